@@ -1,0 +1,23 @@
+import type { Values } from '../errors';
+import type { SubjectAlertCode } from '../requests';
+import type { Instant } from '../time';
+
+export const alertTypes = ['reliability', 'booking', 'session', 'promo'] as const;
+export type AlertType = (typeof alertTypes)[number];
+
+export type AlertCode = SubjectAlertCode;
+
+/** `users/{userId}/alerts/{id}`. A code with values, which the app turns into a sentence. */
+export interface Alert {
+  id: string;
+  userId: string;
+  type: AlertType;
+  code: AlertCode;
+  values: Values;
+  /** What tapping it opens. */
+  purchaseId?: string;
+  stationId?: string;
+  ticketId?: string;
+  read: boolean;
+  createdAt: Instant;
+}

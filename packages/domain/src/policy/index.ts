@@ -1,0 +1,3 @@
+export { chargingPolicy } from './charging';
+export { paymentPolicy } from './payments';
+export { requestPolicy, type Rate } from './requests';

@@ -1,0 +1,16 @@
+import { DAY, MINUTE } from '../time';
+
+export const paymentPolicy = {
+  /** How long a purchase waits for its money. */
+  unpaidWindow: 10 * MINUTE,
+  maxAttempts: 8,
+  firstPollAfter: MINUTE,
+  /** Providers can turn a failed payment into a success this much later. */
+  pollFor: 3 * DAY,
+  /** A payment still pending after this long shows in the back office. */
+  stuckAfter: 30 * MINUTE,
+  /** Fresh refunds tried after a provider reports one as failed. */
+  refundAttempts: 3,
+  /** Banks take up to seven working days. */
+  refundSlowAfter: 10 * DAY,
+} as const;

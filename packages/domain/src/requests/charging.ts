@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import type { ChargerMatch, ChargerProblem, Session } from '../charging';
+import type { Purchase } from '../purchases';
+import { payChoice } from './purchases';
+import { id, paise, position, returns, text, type RequestTable } from './spec';
+
+const connector = z.object({ stationId: id, connectorId: id });
+
+export const chargingRequests = {
+  /** Resolves a scanned, pasted or tapped code. `near` settles a reference that sites share. */
+  'charge.lookUp': {
+    who: 'anyone',
+    input: z.object({ code: text(2000), near: position.optional() }),
+    result: returns<ChargerMatch>(),
+  },
+  /** The same answer, for a connector picked on Station Detail. */
+  'charge.offer': { who: 'anyone', input: connector, result: returns<ChargerMatch>() },
+  'charge.buy': {
+    who: 'buyer',
+    input: connector.extend({
+      amount: z.union([
+        z.strictObject({ paise }),
+        z.strictObject({ energyWh: z.int().min(1).max(10_000_000) }),
+      ]),
+      /** The price of a kWh with GST that the driver was shown. A dearer one is refused. */
+      shownPerKwhPaise: paise.optional(),
+      pay: payChoice,
+    }),
+    result: returns<Purchase>(),
+  },
+  'charge.stop': { who: 'buyer', input: z.object({ purchaseId: id }), result: returns<Session>() },
+} as const satisfies RequestTable;
+
+export type ChargingErrorCode =
+  | ChargerProblem
+  | 'charger_not_registered'
+  | 'code_is_payment_sticker'
+  | 'code_ambiguous'
+  | 'amount_out_of_range'
+  | 'amount_below_fees'
+  | 'price_changed';
+
+export type ChargingAlertCode =
+  | 'session_started'
+  | 'session_failed'
+  | 'session_completed'
+  | 'session_idle'
+  | 'session_awaiting_record';

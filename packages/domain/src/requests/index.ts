@@ -1,0 +1,23 @@
+import type { z } from 'zod';
+import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
+import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
+
+export * from './charging';
+export * from './purchases';
+export type { RequestSpec, RequestTable } from './spec';
+
+/** Every request that the server answers. It types the clients and validates on the server. */
+export const requests = {
+  ...chargingRequests,
+  ...purchaseRequests,
+};
+
+export type SubjectErrorCode = ChargingErrorCode | PurchaseErrorCode;
+
+export type SubjectAlertCode = ChargingAlertCode | PurchaseAlertCode;
+
+export type Requests = typeof requests;
+export type RequestName = keyof Requests;
+export type InputOf<Name extends RequestName> = z.input<Requests[Name]['input']>;
+export type ParsedInputOf<Name extends RequestName> = z.output<Requests[Name]['input']>;
+export type ResultOf<Name extends RequestName> = Requests[Name]['result'];

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import type { ProviderOption, Purchase } from '../purchases';
+import { id, returns, text, type RequestTable } from './spec';
+
+/** How the driver wants to pay. Every request that buys something carries one as `pay`. */
+export const payChoice = z.object({
+  providerId: id,
+  customer: z
+    .object({
+      name: text(80).optional(),
+      phone: z
+        .string()
+        .regex(/^\+91[6-9]\d{9}$/)
+        .optional(),
+      email: z.email().max(254).optional(),
+    })
+    .optional(),
+});
+export type PayChoice = z.infer<typeof payChoice>;
+
+const onePurchase = z.object({ purchaseId: id });
+
+export const purchaseRequests = {
+  'purchase.providers': {
+    who: 'anyone',
+    input: z.object({ method: z.enum(['upi', 'card', 'netbanking']).optional() }),
+    result: returns<ProviderOption[]>(),
+  },
+  'purchase.get': { who: 'buyer', input: onePurchase, result: returns<Purchase>() },
+  /** Asks the provider about open payments, and applies any deadline that has passed. */
+  'purchase.check': { who: 'buyer', input: onePurchase, result: returns<Purchase>() },
+  /** Another attempt to pay. It opens none if an earlier attempt turns out to have paid. */
+  'purchase.pay': {
+    who: 'buyer',
+    input: onePurchase.extend({ pay: payChoice }),
+    result: returns<Purchase>(),
+  },
+  /** Gives up an unpaid purchase and releases what it held. */
+  'purchase.abandon': { who: 'buyer', input: onePurchase, result: returns<Purchase>() },
+  /** Moves the purchases made with this phone's guest secret to the signed-in driver. */
+  'purchase.adopt': { who: 'driver', input: z.object({}), result: returns<{ adopted: number }>() },
+} as const satisfies RequestTable;
+
+export type PurchaseErrorCode =
+  | 'payments_unavailable'
+  | 'provider_unknown'
+  | 'customer_details_needed'
+  | 'purchase_expired'
+  | 'too_many_attempts';
+
+export type PurchaseAlertCode = 'payment_returned' | 'refund_sent';
