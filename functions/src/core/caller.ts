@@ -1,0 +1,67 @@
+import type { Access, Scope } from '@urjapath/domain/access';
+import { Refusal } from '@urjapath/domain/errors';
+import type { RequestSpec } from '@urjapath/domain/requests';
+import { GUEST_SECRET_HEADER } from '@urjapath/domain/wire';
+import type { DecodedIdToken } from 'firebase-admin/auth';
+import { collection } from './collection';
+import type { HttpRequest } from './http';
+import { digest } from './ids';
+import type { Server } from './server';
+
+export const access = collection<Access>('access');
+
+export interface Caller extends Scope {
+  userId: string | null;
+  /** The hash of the secret that a guest's phone made up. */
+  guestKey: string | null;
+  /** Verified by a one-time code. */
+  phone: string | null;
+  email: string | null;
+  address: string;
+}
+
+/** Names a caller, for limits and repeated requests. */
+export function callerKey(caller: Pick<Caller, 'userId' | 'guestKey'>): string | null {
+  return caller.userId ?? caller.guestKey;
+}
+
+async function verify(server: Server, authorization: string): Promise<DecodedIdToken> {
+  try {
+    return await server.auth.verifyIdToken(authorization.replace(/^Bearer /, ''));
+  } catch (error) {
+    // Trouble in reaching Auth is our fault, and must not look like a lapsed sign-in.
+    const { code = '' } = error as { code?: string };
+    if (!code.startsWith('auth/') || code === 'auth/internal-error') throw error;
+    throw new Refusal('sign_in_required');
+  }
+}
+
+export async function identify(server: Server, request: HttpRequest): Promise<Caller> {
+  const { authorization, [GUEST_SECRET_HEADER]: secret } = request.headers;
+  if (secret !== undefined && !/^[\w-]{32,128}$/.test(secret)) {
+    throw new Refusal('invalid_input', { field: GUEST_SECRET_HEADER });
+  }
+  const token = authorization ? await verify(server, authorization) : null;
+  const granted = token && (await access.read(server.db, token.uid));
+  if (granted?.erased) throw new Refusal('sign_in_required');
+  const claimed: unknown[] = Array.isArray(token?.roles) ? token.roles : [];
+  return {
+    userId: token?.uid ?? null,
+    guestKey: secret ? digest('guest', secret) : null,
+    phone: token?.phone_number ?? null,
+    email: token?.email ?? null,
+    address: request.address,
+    roles: granted?.roles.filter((role) => claimed.includes(role)) ?? [],
+    operatorId: granted?.operatorId ?? null,
+    stationIds: granted?.stationIds ?? [],
+    hubId: granted?.hubId ?? null,
+  };
+}
+
+export function admit(caller: Caller, who: RequestSpec['who']): void {
+  if (who === 'anyone' || (who === 'buyer' && caller.guestKey)) return;
+  if (!caller.userId) throw new Refusal('sign_in_required');
+  if (typeof who !== 'string' && !who.some((role) => caller.roles.includes(role))) {
+    throw new Refusal('forbidden');
+  }
+}

@@ -1,0 +1,38 @@
+import { Refusal } from '@urjapath/domain/errors';
+import type { Rate } from '@urjapath/domain/policy';
+import { SECOND, type Instant } from '@urjapath/domain/time';
+import { collection } from './collection';
+import { digest } from './ids';
+import type { Work } from './work';
+
+/** `deleteAt` is for Firestore's time-to-live policy. */
+const limits = collection<{ id: string; used: number; until: Instant; deleteAt: Date }>('limits');
+
+function tooMany(until: Instant, now: Instant): Refusal {
+  return new Refusal('too_many_requests', { seconds: Math.ceil((until - now) / SECOND) });
+}
+
+/** Counts one use against a limit that all instances share. It costs a read and a write. */
+export async function spend(work: Work, key: string, rate: Rate): Promise<void> {
+  const id = digest(key, rate.per);
+  const last = await work.get(limits, id);
+  const { used, until } =
+    last && last.until > work.now ? last : { used: 0, until: work.now + rate.per };
+  if (used >= rate.count) throw tooMany(until, work.now);
+  work.put(limits, { id, used: used + 1, until, deleteAt: new Date(until) });
+}
+
+/** A limit kept in one instance's memory. It costs nothing, so it can guard every request. */
+export function throttle(rate: Rate): (key: string, now: Instant) => void {
+  const used = new Map<string, number>();
+  let until = 0;
+  return (key, now) => {
+    if (now >= until || now < until - rate.per) {
+      used.clear();
+      until = now + rate.per;
+    }
+    const count = (used.get(key) ?? 0) + 1;
+    if (count > rate.count) throw tooMany(until, now);
+    used.set(key, count);
+  };
+}

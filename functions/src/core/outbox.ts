@@ -1,0 +1,113 @@
+import { HOUR, MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
+import { clearAttention, raiseAttention, type AttentionFacts } from './attention';
+import { collection } from './collection';
+import { isDue, type Deadline, type Due } from './deadlines';
+import { newId } from './ids';
+import { describeError, type Server } from './server';
+import { Work } from './work';
+
+const FIRST_RETRY = 45 * SECOND;
+const LONGEST_WAIT = 6 * HOUR;
+const FAILURES_BEFORE_ATTENTION = 4;
+
+interface OutboxEntry extends Due {
+  task: string;
+  payload: unknown;
+  about: AttentionFacts;
+  attempts: number;
+  failures: number;
+  createdAt: Instant;
+}
+
+export const outbox = collection<OutboxEntry>('outbox');
+
+/** `later` means not finished, though nothing went wrong. A thrown error counts as a failure. */
+type Outcome = 'done' | 'later';
+
+export interface TaskRunner<Payload = never> {
+  name: string;
+  /** A task that is unsafe to repeat is tried once, and its record's deadline covers a loss. */
+  retry: boolean;
+  run(server: Server, payload: Payload): Promise<Outcome>;
+}
+
+/** An effect on the outside: stored with the decision, tried at once, and retried by the sweep. */
+export function task<Payload>(runner: TaskRunner<Payload>) {
+  function store(work: Work, payload: Payload, about: AttentionFacts, attempts: number) {
+    return work.create(outbox, {
+      id: newId(),
+      task: runner.name,
+      payload,
+      about,
+      attempts,
+      failures: 0,
+      createdAt: work.now,
+      dueAt: work.now + attempts * FIRST_RETRY,
+    });
+  }
+
+  return {
+    ...runner,
+    enqueue(work: Work, payload: Payload, about: AttentionFacts = {}): void {
+      const entry = store(work, payload, about, 1);
+      // The decision stands whatever happens here, so its caller must not see an error.
+      work.afterCommit(() =>
+        attempt(work.server, runner, entry).catch((error: unknown) =>
+          work.server.log.error('The outbox was not updated', { detail: describeError(error) }),
+        ),
+      );
+    },
+    /** Leaves even the first try to the sweep, for work that no caller should wait for. */
+    defer(work: Work, payload: Payload, about: AttentionFacts = {}): void {
+      store(work, payload, about, 0);
+    },
+  };
+}
+
+async function attempt(server: Server, runner: TaskRunner, entry: OutboxEntry): Promise<void> {
+  let outcome: Outcome;
+  try {
+    outcome = await runner.run(server, entry.payload as never);
+  } catch (error) {
+    const detail = `${entry.task}: ${describeError(error)}`;
+    server.log.warn('A task failed', { id: entry.id, detail });
+    return runner.retry ? noteFailure(server, entry, detail) : finish(server, entry);
+  }
+  if (outcome === 'done') await finish(server, entry);
+}
+
+async function noteFailure(server: Server, { id }: OutboxEntry, detail: string): Promise<void> {
+  await Work.run(server, async (work) => {
+    const entry = await work.get(outbox, id);
+    if (!entry) return;
+    const { failures } = work.put(outbox, { ...entry, failures: entry.failures + 1 });
+    if (failures >= FAILURES_BEFORE_ATTENTION) {
+      raiseAttention(work, 'task_failing', id, { ...entry.about, detail });
+    }
+  });
+}
+
+async function finish(server: Server, entry: OutboxEntry): Promise<void> {
+  await Work.run(server, async (work) => {
+    work.remove(outbox, entry.id);
+    if (entry.failures >= FAILURES_BEFORE_ATTENTION) clearAttention(work, 'task_failing', entry.id);
+  });
+}
+
+export const outboxRetries: Deadline = {
+  path: outbox.path,
+  async advance(server, id) {
+    // Setting the next try first is the lease that keeps an overlapping sweep off this entry.
+    const entry = await Work.run(server, async (work) => {
+      const found = await work.get(outbox, id);
+      if (!found || !isDue(found, work.now)) return null;
+      const wait = Math.min(MINUTE * 2 ** found.attempts, LONGEST_WAIT);
+      return work.put(outbox, { ...found, attempts: found.attempts + 1, dueAt: work.now + wait });
+    });
+    if (!entry) return;
+    const runner = server.registry.tasks.find(({ name }) => name === entry.task);
+    if (!runner) throw new Error(`No task is called ${entry.task}`);
+    if (runner.retry || entry.attempts === 1) await attempt(server, runner, entry);
+    else await finish(server, entry);
+  },
+};

@@ -1,0 +1,98 @@
+import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
+import { requestPolicy } from '@urjapath/domain/policy';
+import { requests, type RequestName, type RequestSpec } from '@urjapath/domain/requests';
+import { routerOf, type ReplyBody, type RouterName } from '@urjapath/domain/wire';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { requireFlag } from '../settings/flags';
+import { openCall, type Call } from './call';
+import { admit, callerKey, identify } from './caller';
+import { json, jsonBody, type Endpoint, type HttpRequest } from './http';
+import { throttle } from './limits';
+import { describeError, type Server } from './server';
+
+const envelope = z.object({ id: z.string().regex(/^[A-Za-z0-9-]{16,64}$/), input: z.unknown() });
+
+const httpStatus: Partial<Record<ErrorCode, number>> = {
+  invalid_input: 400,
+  sign_in_required: 401,
+  forbidden: 403,
+  feature_off: 403,
+  not_found: 404,
+  too_large: 413,
+  too_many_requests: 429,
+  server_error: 500,
+  server_busy: 503,
+};
+
+const passingFaults: unknown[] = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAVAILABLE,
+];
+
+type AnyHandler = (call: Call, input: unknown) => Promise<unknown>;
+
+function parse<Shape>(schema: z.ZodType<Shape>, value: unknown): Shape {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return parsed.data;
+  const field = parsed.error.issues[0]?.path.join('.').slice(0, 100);
+  throw new Refusal('invalid_input', { field: field || 'input' });
+}
+
+function isRequestName(name: string): name is RequestName {
+  return Object.hasOwn(requests, name);
+}
+
+/** Serves its share of the request table. Cheap refusals come first. */
+export function requestRouter(server: Server, router: RouterName): Endpoint {
+  const limitAddress = throttle(requestPolicy.perAddress);
+  const limitCaller = throttle(requestPolicy.perCaller);
+
+  async function answer(request: HttpRequest): Promise<unknown> {
+    const name = request.path.slice(1);
+    if (request.method !== 'POST' || !isRequestName(name) || routerOf(name) !== router) {
+      throw new Refusal('not_found');
+    }
+    const spec: RequestSpec = requests[name];
+    const maxBytes = spec.maxBytes ?? requestPolicy.maxBytes;
+    if (request.rawBody.length > maxBytes) {
+      throw new Refusal('too_large', { maxKb: Math.floor(maxBytes / 1024) });
+    }
+    if (request.address) limitAddress(request.address, server.clock.now());
+
+    const caller = await identify(server, request);
+    const key = callerKey(caller);
+    if (key) limitCaller(key, server.clock.now());
+    admit(caller, spec.who);
+    if (spec.flag) await requireFlag(server, spec.flag);
+
+    const body = parse(envelope, jsonBody(request));
+    const input = parse(spec.input, body.input);
+    const handler = server.registry.handlers[name] as AnyHandler;
+    return handler(openCall(server, caller, name, { id: body.id, input }), input);
+  }
+
+  function asRefusal(error: unknown, request: HttpRequest): Refusal {
+    if (error instanceof Refusal) return error;
+    server.log.error('A request failed', {
+      request: request.path,
+      detail: describeError(error),
+      stack: error instanceof Error ? error.stack : undefined,
+    });
+    const { code } = error as { code?: unknown };
+    return new Refusal(passingFaults.includes(code) ? 'server_busy' : 'server_error');
+  }
+
+  return async (request) => {
+    try {
+      const result = (await answer(request)) ?? null;
+      return json(200, { result, now: server.clock.now() } satisfies ReplyBody);
+    } catch (error) {
+      const { code, values } = asRefusal(error, request);
+      const body: ReplyBody = { error: { code, values }, now: server.clock.now() };
+      return json(httpStatus[code] ?? 409, body);
+    }
+  };
+}

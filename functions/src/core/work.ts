@@ -1,0 +1,133 @@
+import { Refusal } from '@urjapath/domain/errors';
+import type { Instant } from '@urjapath/domain/time';
+import type { PartialWithFieldValue, Query, Transaction } from 'firebase-admin/firestore';
+import type { Collection, Stored } from './collection';
+import type { Topic } from './feature';
+import type { Server } from './server';
+
+/**
+ * One Firestore transaction. Firestore wants every read before the first write; this keeps writes
+ * until the end and shows them to later reads, so steps from different subjects can be combined in
+ * any order. It may run more than once, so nothing in it calls the outside.
+ */
+export class Work {
+  readonly now: Instant;
+  private readonly known = new Map<string, Promise<Stored | null>>();
+  private readonly changes = new Map<string, Stored | null>();
+  private readonly created = new Set<string>();
+  private readonly merges: [path: string, fields: object][] = [];
+  private readonly followUps: (() => Promise<void>)[] = [];
+
+  private constructor(
+    readonly server: Server,
+    private readonly transaction: Transaction,
+  ) {
+    this.now = server.clock.now();
+  }
+
+  /** Runs `steps` atomically. A thrown error, a `Refusal` included, writes nothing. */
+  static async run<Result>(server: Server, steps: (work: Work) => Promise<Result>) {
+    const { result, followUps } = await server.db.runTransaction(async (transaction) => {
+      const work = new Work(server, transaction);
+      const result = await steps(work);
+      work.flush();
+      return { result, followUps: work.followUps };
+    });
+    await Promise.all(followUps.map((followUp) => followUp()));
+    return result;
+  }
+
+  /** A document is read once per transaction, however often it is asked for. */
+  get<Doc extends Stored>(from: Collection<Doc>, id: string): Promise<Doc | null> {
+    const path = `${from.path}/${id}`;
+    if (!this.known.has(path)) {
+      const reading = this.transaction.get(from.in(this.server.db).doc(id));
+      this.known.set(
+        path,
+        reading.then((snapshot) => snapshot.data() ?? null),
+      );
+    }
+    return this.known.get(path) as Promise<Doc | null>;
+  }
+
+  async need<Doc extends Stored>(from: Collection<Doc>, id: string): Promise<Doc> {
+    const doc = await this.get(from, id);
+    if (!doc) throw new Refusal('not_found');
+    return doc;
+  }
+
+  /** Matches what was stored when the transaction began, and returns its latest content. */
+  async find<Doc extends Stored>(
+    from: Collection<Doc>,
+    narrow: (all: Query<Doc, Doc>) => Query<Doc, Doc>,
+  ): Promise<Doc[]> {
+    const { docs } = await this.transaction.get(narrow(from.in(this.server.db)));
+    for (const doc of docs) {
+      if (!this.known.has(doc.ref.path)) this.known.set(doc.ref.path, Promise.resolve(doc.data()));
+    }
+    const latest = await Promise.all(docs.map((doc) => this.get(from, doc.id)));
+    return latest.filter((doc) => doc !== null);
+  }
+
+  put<Doc extends Stored>(into: Collection<Doc>, doc: NoInfer<Doc>): Doc {
+    this.change(`${into.path}/${doc.id}`, doc);
+    return doc;
+  }
+
+  /** Like `put`, but the transaction fails if the document exists. It costs no read. */
+  create<Doc extends Stored>(into: Collection<Doc>, doc: NoInfer<Doc>): Doc {
+    this.created.add(`${into.path}/${doc.id}`);
+    return this.put(into, doc);
+  }
+
+  /** Changes fields on the latest content, so a copy read earlier can undo nothing. */
+  async patch<Doc extends Stored>(
+    into: Collection<Doc>,
+    id: string,
+    fields: Partial<NoInfer<Doc>>,
+  ): Promise<Doc> {
+    return this.put(into, { ...(await this.need(into, id)), ...fields });
+  }
+
+  /** A write without a read, for counters and marks. Reads in this transaction do not see it. */
+  merge<Doc extends Stored>(
+    into: Collection<Doc>,
+    id: string,
+    fields: PartialWithFieldValue<NoInfer<Doc>>,
+  ): void {
+    this.merges.push([`${into.path}/${id}`, { ...fields, id }]);
+  }
+
+  remove<Doc extends Stored>(from: Collection<Doc>, id: string): void {
+    this.change(`${from.path}/${id}`, null);
+  }
+
+  /** Runs the topic's listeners, in this transaction. */
+  async emit<Event>(topic: Topic<Event>, event: NoInfer<Event>): Promise<void> {
+    for (const listener of this.server.registry.listeners) {
+      if (listener.topic === topic.name) await listener.hear(this, event as never);
+    }
+  }
+
+  /** Runs once the transaction has committed. Anything that must happen belongs in the outbox. */
+  afterCommit(followUp: () => Promise<void>): void {
+    this.followUps.push(followUp);
+  }
+
+  private change(path: string, doc: Stored | null): void {
+    this.changes.set(path, doc);
+    this.known.set(path, Promise.resolve(doc));
+  }
+
+  private flush(): void {
+    const { db } = this.server;
+    for (const [path, doc] of this.changes) {
+      if (!doc) this.transaction.delete(db.doc(path));
+      else if (this.created.has(path)) this.transaction.create(db.doc(path), doc);
+      else this.transaction.set(db.doc(path), doc);
+    }
+    for (const [path, fields] of this.merges) {
+      this.transaction.set(db.doc(path), fields, { merge: true });
+    }
+  }
+}

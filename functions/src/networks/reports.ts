@@ -1,0 +1,27 @@
+import type { SessionFailure } from '@urjapath/domain/charging';
+import type { Usage } from '@urjapath/domain/tariffs';
+import { topic } from '../core/feature';
+
+// What networks tell us about a charge, in one shape for every OCPI version, pushed or pulled.
+// Each names the purchase whose token the network used.
+
+/** The whole session as it now stands: patches merged, repeats and older updates left out. */
+export interface SessionReport {
+  purchaseId: string;
+  /** The network's own id, which a stop command needs. */
+  networkSessionId: string;
+  status: 'pending' | 'active' | 'completed' | 'invalid';
+  usage: Usage;
+  powerKw: number | null;
+  batteryPercent: number | null;
+}
+
+export const sessionReported = topic<SessionReport>('network.session');
+
+/** A start was refused, by the command's response or by its result. Acceptance proves nothing. */
+export const startRefused = topic<{ purchaseId: string; failure: SessionFailure }>(
+  'network.startRefused',
+);
+
+/** The CDR that now stands for a purchase. Null when all of its CDRs have been credited. */
+export const chargeRecorded = topic<{ purchaseId: string; usage: Usage | null }>('network.record');
