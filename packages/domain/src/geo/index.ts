@@ -15,3 +15,43 @@ export function distanceKm(from: Position, to: Position): number {
       Math.sin(((to.lng - from.lng) * RADIANS) / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.sqrt(chord));
 }
+
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+export function contains(bounds: Bounds, { lat, lng }: Position): boolean {
+  return lat >= bounds.south && lat <= bounds.north && lng >= bounds.west && lng <= bounds.east;
+}
+
+export function overlaps(a: Bounds, b: Bounds): boolean {
+  return a.south <= b.north && b.south <= a.north && a.west <= b.east && b.west <= a.east;
+}
+
+export function centreOf(bounds: Bounds): Position {
+  return { lat: (bounds.south + bounds.north) / 2, lng: (bounds.west + bounds.east) / 2 };
+}
+
+/** The smallest box around one or more positions. */
+export function boundsOf(positions: Position[]): Bounds {
+  return positions.reduce(
+    (box, { lat, lng }) => ({
+      south: Math.min(box.south, lat),
+      west: Math.min(box.west, lng),
+      north: Math.max(box.north, lat),
+      east: Math.max(box.east, lng),
+    }),
+    { south: 90, west: 180, north: -90, east: -180 },
+  );
+}
+
+/** Zero inside the box. */
+export function distanceToBoundsKm(from: Position, bounds: Bounds): number {
+  return distanceKm(from, {
+    lat: Math.min(Math.max(from.lat, bounds.south), bounds.north),
+    lng: Math.min(Math.max(from.lng, bounds.west), bounds.east),
+  });
+}

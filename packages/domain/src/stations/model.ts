@@ -44,6 +44,9 @@ export type Amenity = (typeof amenities)[number];
 
 export type ConnectorStatus = 'available' | 'charging' | 'reserved' | 'outoforder' | 'unknown';
 
+/** What a pin, a card and Station Detail say about a whole site. */
+export type SiteStatus = 'available' | 'busy' | 'offline' | 'closed' | 'unknown';
+
 export interface Span {
   from: Instant;
   until: Instant;
@@ -77,6 +80,14 @@ export interface PackStock {
   held: number;
 }
 
+/** Chargers of one sort, as a public list gives them. */
+export interface ListedCharger {
+  /** More than one where a charger has several kinds of gun. */
+  standards: Plug[];
+  powerKw: number | null;
+  count: number;
+}
+
 /** `stations/{id}` */
 export interface Station extends Position {
   id: string;
@@ -97,6 +108,8 @@ export interface Station extends Position {
   reliabilityScore: number | null;
   lastChargeAt: Instant | null;
   parking: { feePaise: Paise; capacity: number } | null;
+  /** A listed station has these in place of connector documents. Empty on any other. */
+  listedChargers: ListedCharger[];
   fuels: FuelOffer[];
   packs: PackStock[];
   /** Fuel or swap bookings per 15-minute cell. Zero takes none. */
