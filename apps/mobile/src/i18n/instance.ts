@@ -1,0 +1,23 @@
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { englishParts, type English } from './english';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: English };
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en',
+  fallbackLng: 'en',
+  resources: {},
+  initAsync: false,
+  // React shows values as text. Whatever builds HTML escapes the whole sentence itself.
+  interpolation: { escapeValue: false },
+});
+
+for (const part of englishParts) i18n.addResourceBundle('en', 'translation', part, true);
