@@ -1,3 +1,4 @@
 export { chargingPolicy } from './charging';
 export { paymentPolicy } from './payments';
 export { requestPolicy, type Rate } from './requests';
+export { tariffPolicy } from './tariffs';

@@ -1,1 +1,9 @@
+export { chargeBill, estimateBill } from './bill';
+export * from './cost';
+export * from './explain';
+export * from './forecast';
+export * from './model';
+export * from './pick';
+export * from './read';
+export * from './summary';
 export * from './usage';

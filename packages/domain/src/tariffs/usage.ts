@@ -6,6 +6,8 @@ export interface UsagePeriod {
   energyWh: number;
   chargingSeconds: number;
   idleSeconds: number;
+  /** How long the charger was held before the charge. */
+  reservedSeconds?: number;
   minPowerKw?: number;
   maxPowerKw?: number;
   minAmps?: number;
@@ -19,4 +21,10 @@ export interface Usage {
   endAt: Instant;
   energyWh: number;
   periods: UsagePeriod[];
+}
+
+/** A charge that has not happened yet. */
+export interface ChargePlan {
+  startAt: Instant;
+  powerKw: number;
 }
