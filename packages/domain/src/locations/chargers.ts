@@ -1,0 +1,101 @@
+import { codeKey, readCode, siteKey, type CodeClaim } from '../codes';
+import { isOpenAt } from '../hours';
+import {
+  keyPart,
+  readEnum,
+  readFields,
+  readList,
+  readText,
+  objectKey,
+  type Fields,
+  type Party,
+} from '../ocpi';
+import type { Connector, ConnectorStatus, Station } from '../stations';
+import type { Instant } from '../time';
+import { readElectrics } from './electrics';
+
+/** The time of a status is when we saw it change, which a feed cannot say. */
+export type FeedConnector = Omit<Connector, 'statusAt'> & { ocpi: NonNullable<Connector['ocpi']> };
+
+export interface Site extends Pick<Station, 'id' | 'lat' | 'lng' | 'hours' | 'timeZone'> {
+  networkId: string;
+  party: Party;
+  /** Whether the network named this party when it connected. */
+  registered: boolean;
+  locationId: string;
+  inIndia: boolean;
+}
+
+const STATUSES = new Map<string, ConnectorStatus>([
+  ['AVAILABLE', 'available'],
+  ['CHARGING', 'charging'],
+  ['BLOCKED', 'charging'],
+  ['RESERVED', 'reserved'],
+  ['OUTOFORDER', 'outoforder'],
+  ['INOPERATIVE', 'outoforder'],
+]);
+
+export function isInService({ status }: Fields): boolean {
+  return !['PLANNED', 'REMOVED'].includes(readEnum(status));
+}
+
+function readStatus(raw: unknown, site: Site, now: Instant): ConnectorStatus {
+  const status = readEnum(raw).replace(/[ _-]/g, '');
+  // Many sites switch their chargers off for the night, which is no fault.
+  if (status === 'INOPERATIVE' && !isOpenAt(site.hours, site.timeZone, now)) return 'unknown';
+  return STATUSES.get(status) ?? 'unknown';
+}
+
+function readTariffIds(connector: Fields, { networkId, party }: Site): string[] {
+  const ids = [connector.tariff_ids ?? connector.tariff_id].flat().map((id) => readText(id));
+  return [...new Set(ids.filter((id) => id !== null).map((id) => objectKey(networkId, party, id)))];
+}
+
+function keyOfSticker(code: string | null): string | undefined {
+  const meaning = readCode(code ?? '');
+  return meaning.kind === 'charger' ? meaning.readings[0]?.key : undefined;
+}
+
+/** A site's connectors, and the codes that lead to them. Parts with no id are left out. */
+export function readChargers(evses: Fields[], site: Site, now: Instant) {
+  const { networkId, party, locationId, lat, lng } = site;
+  const connectors = new Map<string, FeedConnector>();
+  const claims = new Map<string, CodeClaim>();
+  const ownPrefix = codeKey(party.countryCode + party.partyId);
+  const wholeSite = site.inIndia ? siteKey(party.partyId, locationId) : undefined;
+
+  function claim(key: string, connectorId: string): void {
+    const isOwn = key === wholeSite ? ownPrefix.startsWith('IN') : key.startsWith(ownPrefix);
+    const connectorIds = [...(claims.get(key)?.connectorIds ?? []), connectorId];
+    claims.set(key, { key, lat, lng, connectorIds, owned: site.registered && isOwn });
+  }
+
+  for (const evse of evses.filter(isInService)) {
+    const evseId = readText(evse.evse_id);
+    const reference = readText(evse.physical_reference);
+    const evseUid = readText(evse.uid) ?? evseId;
+    if (!evseUid) continue;
+    const keys = [wholeSite, keyOfSticker(evseId ?? evseUid), keyOfSticker(reference)];
+    for (const connector of readList(evse.connectors).map(readFields).filter(isInService)) {
+      const connectorId = readText(connector.id);
+      if (!connectorId) continue;
+      const id = `${keyPart(evseUid)}~${keyPart(connectorId)}`;
+      if (connectors.has(id)) continue;
+      connectors.set(id, {
+        id,
+        stationId: site.id,
+        evseKey: objectKey(networkId, party, locationId, evseUid),
+        label: reference ?? evseId ?? evseUid,
+        ...readElectrics(connector, site.inIndia),
+        status: readStatus(evse.status ?? connector.status, site, now),
+        tariffIds: readTariffIds(connector, site),
+        reservable: readList(evse.capabilities).map(readEnum).includes('RESERVABLE'),
+        ocpi: { networkId, ...party, locationId, evseUid, connectorId },
+      });
+      for (const key of new Set([...keys, keyOfSticker(readText(connector.qr_code))])) {
+        if (key) claim(key, id);
+      }
+    }
+  }
+  return { connectors: [...connectors.values()], claims: [...claims.values()] };
+}
