@@ -1,1 +1,4 @@
+export * from './holds';
+export * from './meter';
 export * from './model';
+export * from './prepaid';

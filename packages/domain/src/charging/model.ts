@@ -1,4 +1,4 @@
-import type { Paise } from '../money';
+import type { Bill, Paise } from '../money';
 import type { Transitions } from '../states';
 import type { Connector, Station } from '../stations';
 import type { Tariff } from '../tariffs';
@@ -33,7 +33,12 @@ export interface Session {
   stationId: string;
   stationName: string;
   operatorId: string;
-  connector: Pick<Connector, 'id' | 'label' | 'standard' | 'powerKw'>;
+  connector: Connector;
+  /** Frozen at payment. */
+  tariff: Tariff;
+  timeZone: string;
+  /** Bought together with the charge, such as parking, and kept only if the charge starts. */
+  extras: Bill;
   /** The frozen price of a kWh with GST, at the start. */
   perKwhPaise: Paise | null;
   status: SessionStatus;
@@ -42,6 +47,8 @@ export interface Session {
   prepaidPaise: Paise;
   /** With GST, and never above the prepaid amount. */
   costPaise: Paise;
+  /** The price of the last reading, which may be above the prepaid amount. */
+  metered: Bill;
   energyWh: number;
   powerKw: number | null;
   batteryPercent: number | null;
@@ -52,6 +59,8 @@ export interface Session {
   /** Stop went unanswered and the meter never reported: the money waits for the network's record. */
   awaitingRecord: boolean;
   startedAt: Instant | null;
+  /** When the server stops the charge, unless a newer reading moves it. */
+  stopAt: Instant | null;
   stopAskedAt: Instant | null;
   endedAt: Instant | null;
   dueAt: Instant | null;

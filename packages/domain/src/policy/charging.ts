@@ -21,6 +21,8 @@ export const chargingPolicy = {
   settleAfterStop: 30 * MINUTE,
   /** How often to ask about a session that never gave a reading. */
   heldPollGap: 6 * HOUR,
+  /** How long a credited CDR may wait for its replacement before the charge is refunded. */
+  replacementRecordWait: 7 * DAY,
   /** How long a guest can watch a session by its id. */
   guestViewFor: 2 * DAY,
   /** A driver who scans a charger this long before their booking is sent to the booking. */

@@ -1,9 +1,11 @@
-import { DAY, MINUTE } from '../time';
+import { DAY, MINUTE, SECOND } from '../time';
 
 export const paymentPolicy = {
   /** How long a purchase waits for its money. */
   unpaidWindow: 10 * MINUTE,
   maxAttempts: 8,
+  /** After this long without an answer from a provider, the outcome is unknown. */
+  providerTimeout: 15 * SECOND,
   firstPollAfter: MINUTE,
   /** Providers can turn a failed payment into a success this much later. */
   pollFor: 3 * DAY,

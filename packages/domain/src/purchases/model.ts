@@ -112,6 +112,8 @@ export interface Payment {
   providerPaymentId: string | null;
   /** A web address or a `upi://` intent. Null until the provider has answered. */
   checkoutUrl: string | null;
+  /** What our checkout page posts to a provider that wants a form. Dropped once it is of no use. */
+  checkoutForm: { url: string; fields: Record<string, string> } | null;
   createdAt: Instant;
   dueAt: Instant | null;
 }

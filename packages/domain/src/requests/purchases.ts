@@ -46,6 +46,7 @@ export type PurchaseErrorCode =
   | 'provider_unknown'
   | 'customer_details_needed'
   | 'purchase_expired'
-  | 'too_many_attempts';
+  | 'too_many_attempts'
+  | 'refund_out_of_range';
 
 export type PurchaseAlertCode = 'payment_returned' | 'refund_sent';

@@ -1,0 +1,72 @@
+import {
+  noHold,
+  type ChargerHold,
+  type ChargerReservation,
+  type Session,
+} from '@urjapath/domain/charging';
+import { chargingPolicy } from '@urjapath/domain/policy';
+import { clearAttention, raiseAttention } from '../core/attention';
+import type { Work } from '../core/work';
+import { chargerHolds } from './records';
+
+export async function holdOf(work: Work, evseKey: string): Promise<ChargerHold> {
+  return (await work.get(chargerHolds, evseKey)) ?? noHold(evseKey);
+}
+
+/**
+ * Keeps the charger for someone who is paying. Guests cost nothing to invent, so once a few holds
+ * have gone unpaid none is given: then the first to pay gets the charger, and others a refund.
+ */
+export function holdWhilePaying(work: Work, hold: ChargerHold, purchaseId: string, buyer: string) {
+  const { count, per } = chargingPolicy.unpaidHolds;
+  const recent = hold.unpaidHolds.filter((at) => at > work.now - per);
+  if (recent.length >= count) return;
+  work.put(chargerHolds, {
+    ...hold,
+    holder: { purchaseId, buyer, payingUntil: work.now + chargingPolicy.payingHold },
+    unpaidHolds: [...recent, work.now],
+  });
+}
+
+export function holdWhileCharging(work: Work, hold: ChargerHold, purchaseId: string): void {
+  const holder = { purchaseId, buyer: '', payingUntil: null };
+  work.put(chargerHolds, { ...hold, holder, unpaidHolds: [] });
+}
+
+export async function freeCharger(work: Work, session: Session): Promise<void> {
+  const hold = await holdOf(work, session.connector.evseKey);
+  if (hold.holder?.purchaseId === session.id) work.put(chargerHolds, { ...hold, holder: null });
+}
+
+/** Turns our own walk-ups away during a booking's span. A second call replaces the first. */
+export async function reserveCharger(work: Work, evseKey: string, reservation: ChargerReservation) {
+  const hold = await unreserveCharger(work, evseKey, reservation.bookingId);
+  work.put(chargerHolds, { ...hold, reservations: [...hold.reservations, reservation] });
+}
+
+export async function unreserveCharger(work: Work, evseKey: string, bookingId: string) {
+  const hold = await holdOf(work, evseKey);
+  const reservations = hold.reservations.filter((held) => held.bookingId !== bookingId);
+  if (reservations.length === hold.reservations.length) return hold;
+  return work.put(chargerHolds, { ...hold, reservations });
+}
+
+/** A charger that keeps starting after we have refunded gives energy away, so we stop selling it. */
+export async function noteLateStart(work: Work, session: Session): Promise<void> {
+  const { count, per } = chargingPolicy.lateStarts;
+  const hold = await holdOf(work, session.connector.evseKey);
+  const lateStarts = [...hold.lateStarts.filter((at) => at > work.now - per), work.now];
+  const offSale = hold.offSale || lateStarts.length >= count;
+  work.put(chargerHolds, { ...hold, lateStarts, offSale });
+  if (!offSale) return;
+  raiseAttention(work, 'charger_off_sale', hold.id, {
+    purchaseId: session.id,
+    operatorId: session.operatorId,
+    detail: `${session.stationName}, ${session.connector.label}`,
+  });
+}
+
+export async function putBackOnSale(work: Work, evseKey: string): Promise<void> {
+  work.put(chargerHolds, { ...(await holdOf(work, evseKey)), lateStarts: [], offSale: false });
+  clearAttention(work, 'charger_off_sale', evseKey);
+}

@@ -1,0 +1,52 @@
+import { Refusal } from '@urjapath/domain/errors';
+import type { chargingRequests } from '@urjapath/domain/requests';
+import type { Handlers } from '../core/call';
+import type { Feature } from '../core/feature';
+import { purchaseAdopted } from '../purchases/adopt';
+import { ownedBy } from '../purchases/owner';
+import { purchases } from '../purchases/records';
+import { findChargers } from '../stations/chargers';
+import { sessionDeadline } from './deadline';
+import { askStop } from './end';
+import { offerChargers, readCharger } from './offers';
+import { sessions } from './records';
+import { reportListeners } from './reports';
+import { buyCharge, walkUpCharge } from './sell';
+
+const handlers: Handlers<keyof typeof chargingRequests> = {
+  async 'charge.lookUp'(call, { code, near }) {
+    const { station, connectors } = await findChargers(call.server, code, near);
+    return offerChargers(call, station, connectors);
+  },
+
+  async 'charge.offer'(call, input) {
+    const { station, connector } = await readCharger(call.server, input);
+    return offerChargers(call, station, [connector]);
+  },
+
+  'charge.buy': buyCharge,
+
+  'charge.stop': (call, { purchaseId }) =>
+    call.commit(async (work) => {
+      // The session is locked before its purchase, in the same order as a meter reading does it.
+      const session = await sessionDeadline.current(work, purchaseId);
+      ownedBy(call.caller, await work.get(purchases, purchaseId));
+      if (session.status === 'awaiting_payment' || session.status === 'starting') {
+        throw new Refusal('wrong_state', { state: session.status });
+      }
+      return session.status === 'active' ? askStop(work, session, 'driver') : session;
+    }),
+};
+
+export const charging: Feature = {
+  handlers,
+  products: { charge: walkUpCharge },
+  deadlines: [sessionDeadline],
+  listeners: [
+    ...reportListeners,
+    purchaseAdopted.listen(async (work, { id, userId }) => {
+      const session = await work.get(sessions, id);
+      if (session) work.put(sessions, { ...session, userId, guestViewUntil: null });
+    }),
+  ],
+};

@@ -1,0 +1,64 @@
+import {
+  holdProblem,
+  noHold,
+  ownBooking,
+  siteProblem,
+  type ChargerMatch,
+  type ChargerOffer,
+} from '@urjapath/domain/charging';
+import { Refusal } from '@urjapath/domain/errors';
+import type { Connector, Station } from '@urjapath/domain/stations';
+import { pickTariff, type Tariff } from '@urjapath/domain/tariffs';
+import type { Instant } from '@urjapath/domain/time';
+import type { Call } from '../core/call';
+import { callerKey } from '../core/caller';
+import type { Server } from '../core/server';
+import { connectorsOf, stations, tariffs } from '../stations/records';
+import { chargerHolds } from './records';
+
+// Stations and tariffs are read outside transactions, so that buyers never lock a network's feed.
+
+export async function readCharger(server: Server, ids: { stationId: string; connectorId: string }) {
+  const [station, connector] = await Promise.all([
+    stations.read(server.db, ids.stationId),
+    connectorsOf(ids.stationId).read(server.db, ids.connectorId),
+  ]);
+  if (!station || !connector) throw new Refusal('charger_not_registered');
+  return { station, connector };
+}
+
+export async function readTariffAt(
+  server: Server,
+  connector: Connector,
+  at: Instant,
+): Promise<Tariff | null> {
+  const found = await Promise.all(connector.tariffIds.map((id) => tariffs.read(server.db, id)));
+  return pickTariff(
+    found.filter((tariff) => tariff !== null),
+    at,
+  );
+}
+
+/** Says of each connector what it costs, and what keeps the caller from buying it. */
+export async function offerChargers(
+  { server, caller }: Call,
+  station: Station,
+  connectors: Connector[],
+): Promise<ChargerMatch> {
+  const now = server.clock.now();
+
+  async function offer(connector: Connector): Promise<ChargerOffer> {
+    const [tariff, stored] = await Promise.all([
+      readTariffAt(server, connector, now),
+      chargerHolds.read(server.db, connector.evseKey),
+    ]);
+    const hold = stored ?? noHold(connector.evseKey);
+    const problem =
+      siteProblem(station, connector, now) ??
+      holdProblem(hold, callerKey(caller), now) ??
+      (tariff ? null : 'charger_unpriced');
+    return { connector, tariff, problem, bookingId: ownBooking(hold, caller.userId, now) };
+  }
+
+  return { station, offers: await Promise.all(connectors.map(offer)) };
+}

@@ -1,0 +1,99 @@
+import { Refusal } from '@urjapath/domain/errors';
+import { emptyBill } from '@urjapath/domain/money';
+import { paymentPolicy } from '@urjapath/domain/policy';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { PayChoice } from '@urjapath/domain/requests';
+import type { Call } from '../core/call';
+import type { Caller } from '../core/caller';
+import { newId, newReadableCode } from '../core/ids';
+import type { Work } from '../core/work';
+import { openCheckout, openPayment } from './checkout';
+import { ownPurchase } from './owner';
+import { markPaid } from './payments';
+import { chosenProvider } from './providers';
+import { purchases } from './records';
+
+/** What a product says about the thing being bought. */
+export type Offer = Pick<
+  Purchase,
+  'product' | 'kind' | 'operatorId' | 'stationId' | 'title' | 'quote'
+> &
+  Partial<Pick<Purchase, 'vehicle' | 'serviceAt'>>;
+
+function openPurchase(work: Work, caller: Caller, id: string, { vehicle, ...offer }: Offer) {
+  return work.create(purchases, {
+    id,
+    reference: newReadableCode(10),
+    userId: caller.userId,
+    guestKey: caller.userId ? null : caller.guestKey,
+    vehicle: vehicle ? { id: vehicle.id, label: vehicle.label, plate: vehicle.plate } : null,
+    serviceAt: work.now,
+    ...offer,
+    status: 'pending_payment',
+    group: 'upcoming',
+    timeline: offer.quote.totalPaise > 0 ? [{ status: 'pending_payment', at: work.now }] : [],
+    hasSession: false,
+    state: 'unpaid',
+    bill: null,
+    paidPaise: 0,
+    keptPaise: 0,
+    refundedPaise: 0,
+    lossPaise: 0,
+    payment: null,
+    paymentIds: [],
+    refunds: [],
+    createdAt: work.now,
+    paidAt: null,
+    closedAt: null,
+    dueAt: work.now + paymentPolicy.unpaidWindow,
+  });
+}
+
+/**
+ * The way into the purchase path, and the whole of a buying request's handler. `quote` checks the
+ * request, holds what is bought, stores the product's record under `purchaseId`, and names the
+ * price. The result carries the checkout's address.
+ */
+export async function buy(
+  call: Call,
+  pay: PayChoice,
+  quote: (work: Work, purchaseId: string) => Promise<Offer>,
+): Promise<Purchase> {
+  const provider = chosenProvider(call.server, pay);
+  const purchaseId = await call.commit(async (work) => {
+    const id = newId();
+    const purchase = openPurchase(work, call.caller, id, await quote(work, id));
+    if (purchase.quote.totalPaise > 0) await openPayment(work, purchase, provider);
+    else await markPaid(work, purchase);
+    return id;
+  });
+  return openCheckout(call.server, purchaseId, pay);
+}
+
+/** Like `buy`, for something that is always free and so needs no provider. */
+export function orderFree(
+  call: Call,
+  describe: (work: Work, purchaseId: string) => Promise<Omit<Offer, 'quote'>>,
+): Promise<{ purchaseId: string }> {
+  return call.commit(async (work) => {
+    const id = newId();
+    const offer = { ...(await describe(work, id)), quote: emptyBill };
+    await markPaid(work, openPurchase(work, call.caller, id, offer));
+    return { purchaseId: id };
+  });
+}
+
+/** Opens another attempt, unless the purchase is paid or this provider's checkout is unused. */
+export async function payAgain(call: Call, purchaseId: string, pay: PayChoice): Promise<Purchase> {
+  const provider = chosenProvider(call.server, pay);
+  await call.commit(async (work) => {
+    const purchase = await ownPurchase(work, call.caller, purchaseId);
+    const { state, payment, paymentIds } = purchase;
+    if (state === 'void') throw new Refusal('purchase_expired');
+    const unused = payment?.providerId === provider.id && payment.status === 'created';
+    if (state !== 'unpaid' || unused) return;
+    if (paymentIds.length >= paymentPolicy.maxAttempts) throw new Refusal('too_many_attempts');
+    await openPayment(work, purchase, provider);
+  });
+  return openCheckout(call.server, purchaseId, pay);
+}

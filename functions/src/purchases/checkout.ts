@@ -1,0 +1,78 @@
+import { Refusal } from '@urjapath/domain/errors';
+import { nextPaymentPoll, type Purchase } from '@urjapath/domain/purchases';
+import type { PayChoice } from '@urjapath/domain/requests';
+import type { PaymentProvider } from '../adapters/payment-provider';
+import { newId } from '../core/ids';
+import { describeError, type Server } from '../core/server';
+import { Work } from '../core/work';
+import { progressOf, savePayment } from './payment-record';
+import { productOf } from './product';
+import { askProvider } from './providers';
+import { payments, purchases } from './records';
+
+/** Stores an attempt before the provider hears of it, so that no payment can be unknown to us. */
+export async function openPayment(work: Work, purchase: Purchase, provider: PaymentProvider) {
+  const { method } = productOf(work.server, purchase);
+  if (method && !provider.methods.includes(method)) throw new Refusal('provider_unknown');
+  const payment = work.create(payments, {
+    id: newId(),
+    purchaseId: purchase.id,
+    operatorId: purchase.operatorId,
+    providerId: provider.id,
+    providerName: provider.name,
+    amountPaise: purchase.quote.totalPaise,
+    receivedPaise: 0,
+    returnedPaise: 0,
+    status: 'created',
+    providerRef: null,
+    providerPaymentId: null,
+    checkoutUrl: null,
+    checkoutForm: null,
+    createdAt: work.now,
+    dueAt: nextPaymentPoll(work.now, work.now),
+  });
+  await work.patch(purchases, purchase.id, {
+    payment: progressOf(payment),
+    paymentIds: [...purchase.paymentIds, payment.id],
+  });
+}
+
+/**
+ * Asks the provider for the latest attempt's checkout, if it has none yet. When the provider is
+ * down the purchase comes back with no checkout address, and the driver can try again or switch.
+ */
+export async function openCheckout(
+  server: Server,
+  purchaseId: string,
+  { customer = {} }: PayChoice,
+): Promise<Purchase> {
+  const purchase = await purchases.read(server.db, purchaseId);
+  if (!purchase) throw new Refusal('not_found');
+  const { payment, dueAt } = purchase;
+  if (!payment || payment.checkoutUrl || dueAt === null) return purchase;
+
+  const ownPages = `${server.config.publicUrl}/payments`;
+  const created = await askProvider(server, payment.providerId, (provider) =>
+    provider.createPayment({
+      reference: payment.id,
+      amountPaise: purchase.quote.totalPaise,
+      customer,
+      returnUrl: `${ownPages}/return`,
+      expiresAt: dueAt,
+    }),
+  ).catch((error: unknown) => {
+    server.log.warn('A checkout did not open', { id: payment.id, detail: describeError(error) });
+  });
+  if (!created) return purchase;
+
+  const { providerRef, action } = created;
+  return Work.run(server, async (work) => {
+    await savePayment(work, {
+      ...(await work.need(payments, payment.id)),
+      providerRef,
+      checkoutUrl: action.kind === 'url' ? action.url : `${ownPages}/checkout/${payment.id}`,
+      checkoutForm: action.kind === 'form' ? { url: action.url, fields: action.fields } : null,
+    });
+    return work.need(purchases, purchaseId);
+  });
+}

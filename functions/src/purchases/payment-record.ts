@@ -1,0 +1,17 @@
+import type { Payment, PaymentProgress } from '@urjapath/domain/purchases';
+import type { Work } from '../core/work';
+import { payments, purchases } from './records';
+
+export function progressOf(payment: Payment): PaymentProgress {
+  const { id, providerId, providerName, status, checkoutUrl } = payment;
+  return { id, providerId, providerName, status, checkoutUrl };
+}
+
+/** Stores a payment, and keeps its copy on the purchase in step. */
+export async function savePayment(work: Work, payment: Payment): Promise<Payment> {
+  const purchase = await work.need(purchases, payment.purchaseId);
+  if (purchase.payment?.id === payment.id) {
+    work.put(purchases, { ...purchase, payment: progressOf(payment) });
+  }
+  return work.put(payments, payment);
+}

@@ -1,0 +1,131 @@
+import { paymentPolicy } from '@urjapath/domain/policy';
+import {
+  nextPaymentPoll,
+  paymentTransitions,
+  purchaseTransitions,
+  type Payment,
+  type Purchase,
+  type RefundReason,
+} from '@urjapath/domain/purchases';
+import { canMove, move } from '@urjapath/domain/states';
+import type { ProviderPayment } from '../adapters/payment-provider';
+import { sendAlert } from '../alerts/send';
+import { clearAttention, raiseAttention } from '../core/attention';
+import { isDue, type Deadline } from '../core/deadlines';
+import { describeError, type Server } from '../core/server';
+import { Work } from '../core/work';
+import { post } from './ledger';
+import { progressOf, savePayment } from './payment-record';
+import { productOf } from './product';
+import { askProvider } from './providers';
+import { payments, purchases } from './records';
+import { startRefund } from './refunds';
+import { unpaidExpiry } from './unpaid';
+
+const mayStillSucceed = ({ status }: Payment) => canMove(paymentTransitions, status, 'succeeded');
+
+export async function markPaid(work: Work, { id, state }: Purchase): Promise<void> {
+  const purchase = await work.patch(purchases, id, {
+    state: move(purchaseTransitions, state, 'paid'),
+    dueAt: null,
+  });
+  await productOf(work.server, purchase).deliver(work, purchase);
+}
+
+function reasonToReturn(purchase: Purchase, payment: Payment): RefundReason | null {
+  if (purchase.state === 'void') return 'late_payment';
+  if (purchase.state !== 'unpaid') return 'duplicate_payment';
+  return payment.receivedPaise === payment.amountPaise ? null : 'wrong_amount';
+}
+
+async function receiveMoney(work: Work, payment: Payment): Promise<void> {
+  const { purchaseId, receivedPaise } = payment;
+  const purchase = await unpaidExpiry.current(work, purchaseId);
+  await post(work, purchaseId, 'paid', receivedPaise, payment.id);
+  await work.patch(purchases, purchaseId, { paidAt: purchase.paidAt ?? work.now });
+
+  const reason = reasonToReturn(purchase, payment);
+  if (!reason) {
+    await work.patch(purchases, purchaseId, { payment: progressOf(payment) });
+    return markPaid(work, purchase);
+  }
+  await startRefund(work, {
+    purchaseId,
+    paymentId: payment.id,
+    amountPaise: receivedPaise,
+    reason,
+  });
+  await sendAlert(work, purchase.userId, {
+    type: 'booking',
+    code: 'payment_returned',
+    values: { amountPaise: receivedPaise, title: purchase.title },
+    purchaseId,
+  });
+}
+
+/** Plans the next look at an open payment. `seen` is null when the provider did not answer. */
+function keepWatching(work: Work, payment: Payment, seen: ProviderPayment | null): void {
+  const { id, purchaseId, operatorId, createdAt } = payment;
+  const age = work.now - createdAt;
+  const undecided = !seen || seen.status === 'pending';
+  // Polling ends only on a clear "no money was taken".
+  const lastResort = undecided ? work.now + paymentPolicy.pollFor : null;
+  work.put(payments, {
+    ...payment,
+    checkoutForm: age < paymentPolicy.unpaidWindow ? payment.checkoutForm : null,
+    dueAt: nextPaymentPoll(createdAt, work.now) ?? lastResort,
+  });
+  if (undecided && age >= paymentPolicy.stuckAfter) {
+    raiseAttention(work, 'payment_stuck', id, { purchaseId, operatorId });
+  }
+}
+
+/** The one transition that webhooks, polls and the app's own checks all lead to. */
+async function applyPayment(work: Work, known: Payment, seen: ProviderPayment | null) {
+  // The purchase is locked first, as every request locks it, so that they queue and never deadlock.
+  await work.need(purchases, known.purchaseId);
+  let payment = await work.need(payments, known.id);
+  if (!mayStillSucceed(payment)) return;
+  if (seen && seen.status !== 'pending' && work.now - known.createdAt >= paymentPolicy.stuckAfter) {
+    clearAttention(work, 'payment_stuck', payment.id);
+  }
+  if (seen?.status === 'succeeded') {
+    const received = await savePayment(work, {
+      ...payment,
+      status: seen.status,
+      receivedPaise: seen.amountPaise,
+      providerPaymentId: seen.providerPaymentId,
+      checkoutForm: null,
+      dueAt: null,
+    });
+    return receiveMoney(work, received);
+  }
+  if (seen && canMove(paymentTransitions, payment.status, seen.status)) {
+    payment = await savePayment(work, { ...payment, status: seen.status });
+  }
+  if (isDue(payment, work.now)) keepWatching(work, payment, seen);
+}
+
+/** Asks the provider about a payment and acts on the answer. False when there was no answer. */
+export async function checkPayment(server: Server, payment: Payment): Promise<boolean> {
+  if (!mayStillSucceed(payment)) return true;
+  const seen = await askProvider(server, payment.providerId, (provider) =>
+    provider.getPayment(payment.id),
+  ).catch((error: unknown) => {
+    server.log.warn('A payment was not checked', { id: payment.id, detail: describeError(error) });
+    return null;
+  });
+  const changed = seen !== null && canMove(paymentTransitions, payment.status, seen.status);
+  if (changed || isDue(payment, server.clock.now())) {
+    await Work.run(server, (work) => applyPayment(work, payment, seen));
+  }
+  return seen !== null;
+}
+
+export const paymentPolls: Deadline = {
+  path: payments.path,
+  async advance(server, id) {
+    const payment = await payments.read(server.db, id);
+    if (payment && isDue(payment, server.clock.now())) await checkPayment(server, payment);
+  },
+};

@@ -1,0 +1,25 @@
+import type { PaymentMethod, Purchase } from '@urjapath/domain/purchases';
+import type { Deadline } from '../core/deadlines';
+import type { Server } from '../core/server';
+import type { Work } from '../core/work';
+
+/** All that a kind of purchase adds to the shared path, besides the quote that it gives `buy`. */
+export interface Product {
+  /**
+   * The money arrived in time. Start the service, or `settle` at once if it can no longer be
+   * given. It must not refuse: that would undo the record of the payment.
+   */
+  deliver(work: Work, purchase: Purchase): Promise<unknown>;
+  /** The purchase ended unpaid, as its status says. Give back whatever it held. */
+  release(work: Work, purchase: Purchase): Promise<unknown>;
+  /** Of the records that share the purchase's id. `purchase.check` applies them. */
+  deadlines: Deadline[];
+  /** Set when only providers of one method may be used. */
+  method?: PaymentMethod;
+}
+
+export function productOf(server: Server, { product }: Pick<Purchase, 'product'>): Product {
+  const found = server.registry.products[product];
+  if (!found) throw new Error(`No product is called ${product}`);
+  return found;
+}

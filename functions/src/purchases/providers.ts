@@ -1,0 +1,39 @@
+import { Refusal } from '@urjapath/domain/errors';
+import { paymentPolicy } from '@urjapath/domain/policy';
+import type { PayChoice } from '@urjapath/domain/requests';
+import type { PaymentProvider } from '../adapters/payment-provider';
+import type { Server } from '../core/server';
+
+export function findProvider(server: Server, providerId?: string): PaymentProvider | undefined {
+  return server.paymentProviders.find(({ id }) => id === providerId);
+}
+
+/** Checks a driver's choice before anything is held for them. */
+export function chosenProvider(server: Server, pay: PayChoice): PaymentProvider {
+  if (server.paymentProviders.length === 0) throw new Refusal('payments_unavailable');
+  const provider = findProvider(server, pay.providerId);
+  if (!provider) throw new Refusal('provider_unknown');
+  const field = provider.requiredCustomerFields.find((name) => !pay.customer?.[name]);
+  if (field) throw new Refusal('customer_details_needed', { field });
+  return provider;
+}
+
+/** Calls a provider, and gives up on one that hangs so that it holds up no sweep. */
+export async function askProvider<Answer>(
+  server: Server,
+  providerId: string,
+  question: (provider: PaymentProvider) => Promise<Answer>,
+): Promise<Answer> {
+  const provider = findProvider(server, providerId);
+  if (!provider) throw new Error(`The payment provider ${providerId} is no longer set up`);
+  let timer: NodeJS.Timeout | undefined;
+  const timeout = new Promise<never>((_, reject) => {
+    const giveUp = () => reject(new Error(`The payment provider ${providerId} did not answer`));
+    timer = setTimeout(giveUp, paymentPolicy.providerTimeout);
+  });
+  try {
+    return await Promise.race([question(provider), timeout]);
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,131 @@
+import { Refusal } from '@urjapath/domain/errors';
+import { paymentPolicy } from '@urjapath/domain/policy';
+import type { Refund } from '@urjapath/domain/purchases';
+import type { ProviderRefund } from '../adapters/payment-provider';
+import { sendAlert } from '../alerts/send';
+import { clearAttention, raiseAttention } from '../core/attention';
+import { newId } from '../core/ids';
+import { task } from '../core/outbox';
+import type { Server } from '../core/server';
+import { Work } from '../core/work';
+import { post } from './ledger';
+import { savePayment } from './payment-record';
+import { askProvider } from './providers';
+import { payments, purchases, refundArrived, refunds } from './records';
+
+/** Stores a refund, and keeps its copy on the purchase in step. */
+async function saveRefund(work: Work, refund: Refund): Promise<Refund> {
+  const { id, amountPaise, reason, status, bankReference, createdAt, completedAt } = refund;
+  const progress = { id, amountPaise, reason, status, bankReference, createdAt, completedAt };
+  const purchase = await work.need(purchases, refund.purchaseId);
+  const byId = new Map(purchase.refunds.map((each) => [each.id, each])).set(id, progress);
+  work.put(purchases, { ...purchase, refunds: [...byId.values()] });
+  return work.put(refunds, refund);
+}
+
+async function send(work: Work, refund: Omit<Refund, 'key' | 'accepted' | 'status'>) {
+  const { id, purchaseId, operatorId } = refund;
+  const key = newId();
+  followRefund.enqueue(work, { id, key }, { purchaseId, operatorId });
+  return saveRefund(work, { ...refund, key, accepted: false, status: 'started' });
+}
+
+export async function startRefund(
+  work: Work,
+  order: Pick<Refund, 'purchaseId' | 'paymentId' | 'amountPaise' | 'reason'>,
+): Promise<Refund> {
+  const { operatorId } = await work.need(purchases, order.purchaseId);
+  await post(work, order.purchaseId, 'refunded', order.amountPaise, order.paymentId);
+  return send(work, {
+    ...order,
+    id: newId(),
+    operatorId,
+    bankReference: null,
+    failures: 0,
+    createdAt: work.now,
+    completedAt: null,
+  });
+}
+
+/** Sends a refund again after its automatic tries ran out. */
+export async function retryRefund(work: Work, refundId: string): Promise<Refund> {
+  const refund = await work.need(refunds, refundId);
+  if (refund.status !== 'failed') throw new Refusal('wrong_state', { state: refund.status });
+  clearAttention(work, 'refund_failed', refundId);
+  return send(work, { ...refund, failures: 0 });
+}
+
+async function confirm(work: Work, started: Refund, bankReference: string | null): Promise<void> {
+  const { purchaseId, paymentId, amountPaise } = started;
+  const completedAt = work.now;
+  const refund = await saveRefund(work, {
+    ...started,
+    status: 'succeeded',
+    bankReference,
+    completedAt,
+  });
+  await post(work, purchaseId, 'returned', amountPaise, paymentId);
+
+  const payment = await work.need(payments, paymentId);
+  const returnedPaise = payment.returnedPaise + amountPaise;
+  const status = returnedPaise === payment.receivedPaise ? 'refunded' : payment.status;
+  await savePayment(work, { ...payment, returnedPaise, status });
+
+  const { userId, title } = await work.need(purchases, purchaseId);
+  const values = { amountPaise, title };
+  await sendAlert(work, userId, { type: 'booking', code: 'refund_sent', values, purchaseId });
+  await work.emit(refundArrived, refund);
+}
+
+const isSlow = (refund: Refund, now: number) =>
+  now - refund.createdAt >= paymentPolicy.refundSlowAfter;
+
+async function applyRefund(work: Work, asked: Refund, seen: ProviderRefund): Promise<unknown> {
+  const { id, purchaseId, operatorId } = asked;
+  await work.need(purchases, purchaseId);
+  const refund = await work.need(refunds, id);
+  if (refund.key !== asked.key || refund.status !== 'started') return;
+
+  if (seen.status === 'pending') {
+    if (isSlow(refund, work.now))
+      raiseAttention(work, 'refund_slow', id, { purchaseId, operatorId });
+    return work.put(refunds, { ...refund, accepted: true });
+  }
+  if (isSlow(refund, work.now)) clearAttention(work, 'refund_slow', id);
+  if (seen.status === 'succeeded') return confirm(work, refund, seen.bankReference);
+
+  const failures = refund.failures + 1;
+  if (failures < paymentPolicy.refundAttempts) return send(work, { ...refund, failures });
+  raiseAttention(work, 'refund_failed', id, { purchaseId, operatorId });
+  return saveRefund(work, { ...refund, failures, status: 'failed' });
+}
+
+/** Sends a refund, or asks after one that was sent. True once its present key needs no more looks. */
+export async function checkRefund(server: Server, refund: Refund): Promise<boolean> {
+  if (refund.status !== 'started') return true;
+  const payment = await payments.read(server.db, refund.paymentId);
+  if (!payment) throw new Error(`Refund ${refund.id} has no payment`);
+  const order = {
+    refundId: refund.key,
+    reference: payment.id,
+    providerPaymentId: payment.providerPaymentId,
+    amountPaise: refund.amountPaise,
+  };
+  const seen = await askProvider(server, payment.providerId, (provider) =>
+    refund.accepted ? provider.getRefund(order) : provider.refund(order),
+  );
+  const pending = seen.status === 'pending';
+  if (!pending || !refund.accepted || isSlow(refund, server.clock.now())) {
+    await Work.run(server, (work) => applyRefund(work, refund, seen));
+  }
+  return !pending;
+}
+
+export const followRefund = task<{ id: string; key: string }>({
+  name: 'refund',
+  retry: true,
+  async run(server, { id, key }): Promise<'done' | 'later'> {
+    const refund = await refunds.read(server.db, id);
+    return refund?.key !== key || (await checkRefund(server, refund)) ? 'done' : 'later';
+  },
+});

@@ -1,0 +1,79 @@
+import { isOpenAt } from '../hours';
+import { chargingPolicy } from '../policy';
+import type { Connector, ConnectorStatus, Span, Station } from '../stations';
+import type { Instant } from '../time';
+import type { ChargerProblem } from './model';
+
+/** From when a paid booking's check-in opens until the booking stops needing the charger. */
+export interface ChargerReservation extends Span {
+  bookingId: string;
+  userId: string;
+}
+
+/** `chargerHolds/{evseKey}`: our own claims on an EVSE, on top of what its network reports. */
+export interface ChargerHold {
+  id: string;
+  /** Someone is paying until `payingUntil`, or charging if that is null. */
+  holder: { purchaseId: string; buyer: string; payingUntil: Instant | null } | null;
+  reservations: ChargerReservation[];
+  /** When holds were given that nobody has paid for. */
+  unpaidHolds: Instant[];
+  lateStarts: Instant[];
+  offSale: boolean;
+}
+
+export function noHold(evseKey: string): ChargerHold {
+  return {
+    id: evseKey,
+    holder: null,
+    reservations: [],
+    unpaidHolds: [],
+    lateStarts: [],
+    offSale: false,
+  };
+}
+
+export function isCharging({ holder }: ChargerHold): boolean {
+  return holder?.payingUntil === null;
+}
+
+const statusProblems: Record<ConnectorStatus, ChargerProblem | null> = {
+  available: null,
+  charging: 'charger_busy',
+  reserved: 'charger_reserved',
+  outoforder: 'charger_broken',
+  unknown: 'charger_status_unknown',
+};
+
+/** Why our own claims keep this buyer from walking up to the charger. */
+export function holdProblem(
+  hold: ChargerHold,
+  buyer: string | null,
+  now: Instant,
+): ChargerProblem | null {
+  const { holder, reservations } = hold;
+  if (hold.offSale) return 'charger_broken';
+  if (isCharging(hold)) return 'charger_busy';
+  if (holder && holder.buyer !== buyer && now < (holder.payingUntil ?? 0)) return 'charger_busy';
+  const reserved = reservations.some(({ from, until }) => from <= now && now <= until);
+  return reserved ? 'charger_reserved' : null;
+}
+
+/** Why the site or its network keeps anyone from starting this charger. */
+export function siteProblem(
+  station: Station,
+  connector: Connector,
+  now: Instant,
+): ChargerProblem | null {
+  if (station.hours && !isOpenAt(station.hours, now, station.timeZone)) return 'station_closed';
+  return statusProblems[station.unseen || !connector.ocpi ? 'unknown' : connector.status];
+}
+
+/** The booking that a driver who scans this charger has already paid for. */
+export function ownBooking(hold: ChargerHold, userId: string | null, now: Instant): string | null {
+  const soon = now + chargingPolicy.ownBookingLookahead;
+  const [next] = hold.reservations
+    .filter((held) => held.userId === userId && held.from <= soon && now <= held.until)
+    .sort((a, b) => a.from - b.from);
+  return next?.bookingId ?? null;
+}
