@@ -1,0 +1,130 @@
+import { HOUR, SECOND } from '@urjapath/domain/time';
+import { randomUUID } from 'node:crypto';
+import { powerKwOf, type Spot } from './catalogue';
+import { cdrLocation, evseOf, issueCdr } from './cdrs';
+import { rounded, totalCost } from './cost';
+import type { Charge, Cpo, Start } from './cpo';
+import { obstacleTo, takeUpHolds } from './holds';
+import { dateTime, fold, instantOf, objectsIn, stampAfter, type ChargingPeriod } from './wire';
+
+const BATTERY = { wh: 60_000, percentAtStart: 20 };
+const DEMO = { stepWh: 250, every: 1.5 * SECOND, untilWh: 5000 };
+const RUNNING_READING_GAP = 5 * SECOND;
+/** A healthy meter reports even when no energy flows, or the eMSP would take it for a silent one. */
+const RESTING_READING_GAP = 30 * SECOND;
+
+export function connectorAt({ evse }: Spot, id?: string) {
+  return objectsIn(evse.connectors).find((one) => id === undefined || fold(one.id) === fold(id));
+}
+
+/** Null when the EVSE cannot take this driver. */
+export function beginCharge(cpo: Cpo, start: Start): Charge | null {
+  const spot = cpo.catalogue.spot(start);
+  const connector = spot && connectorAt(spot, start.connectorId);
+  if (!spot || !connector || obstacleTo(cpo, spot, start.token.uid)) return null;
+  const now = cpo.clock.now();
+  const tariff = cpo.catalogue.tariffOf(spot.party, connector);
+  const id = randomUUID();
+  const charge: Charge = {
+    session: {
+      ...spot.party,
+      id,
+      start_date_time: dateTime(now),
+      kwh: 0,
+      cdr_token: start.token,
+      auth_method: start.method,
+      authorization_reference: start.reference,
+      location_id: spot.locationId,
+      evse_uid: spot.evseUid,
+      connector_id: String(connector.id),
+      currency: tariff?.currency ?? 'INR',
+      charging_periods: [],
+      status: 'ACTIVE',
+      last_updated: dateTime(now),
+    },
+    tariff,
+    cdrLocation: cdrLocation(spot, connector),
+    wh: 0,
+    meteredAt: now,
+    powerKw: powerKwOf(connector),
+    meter: cpo.meter,
+    idle: false,
+  };
+  cpo.state.charges[id] = charge;
+  takeUpHolds(cpo, spot, start.token.uid);
+  pushSession(cpo, charge, 'PUT', charge.session);
+  cpo.catalogue.setStatus(spot, 'CHARGING');
+  return charge;
+}
+
+function pushSession(cpo: Cpo, charge: Charge, method: 'PUT' | 'PATCH', body: object): void {
+  const { country_code, party_id, id } = charge.session;
+  cpo.sender.pushObject(method, 'sessions', { country_code, party_id }, [id], evseOf(charge), body);
+}
+
+/** Brings the session up to the meter, with one period for the time since the last reading. */
+function takeReading(cpo: Cpo, charge: Charge): ChargingPeriod {
+  const { session, wh } = charge;
+  const last_updated = stampAfter(session.last_updated, cpo.clock.now());
+  const hours = (instantOf(last_updated) - instantOf(session.last_updated)) / HOUR;
+  const kwh = Math.round(wh) / 1000;
+  const percent = Math.min(100, Math.round(BATTERY.percentAtStart + (100 * wh) / BATTERY.wh));
+  const period = {
+    start_date_time: session.last_updated,
+    tariff_id: charge.tariff?.id,
+    dimensions: [
+      { type: 'ENERGY', volume: rounded(kwh - session.kwh) },
+      { type: charge.idle ? 'PARKING_TIME' : 'TIME', volume: rounded(hours) },
+      { type: 'POWER', volume: kwh > session.kwh ? charge.powerKw : 0 },
+      { type: 'STATE_OF_CHARGE', volume: percent },
+    ],
+  };
+  session.charging_periods.push(period);
+  Object.assign(session, { kwh, last_updated, total_cost: totalCost(charge, cpo.plan.version) });
+  return period;
+}
+
+export function reportMeter(cpo: Cpo, charge: Charge): void {
+  charge.meteredAt = cpo.clock.now();
+  if (cpo.faults.silentMeter) return;
+  const charging_periods = [takeReading(cpo, charge)];
+  const { kwh, total_cost, last_updated } = charge.session;
+  pushSession(cpo, charge, 'PATCH', { kwh, total_cost, charging_periods, last_updated });
+}
+
+/** What the meter shows by now, left to itself. */
+function meterNow(cpo: Cpo, { session, meter, idle, wh, meteredAt, powerKw }: Charge): number {
+  const now = cpo.clock.now();
+  if (idle || meter === 'manual') return wh;
+  if (meter === 'running') return wh + (powerKw * 1000 * Math.max(0, now - meteredAt)) / HOUR;
+  const steps = Math.floor((now - instantOf(session.start_date_time)) / DEMO.every);
+  return Math.max(wh, Math.min(steps * DEMO.stepWh, DEMO.untilWh));
+}
+
+export function runMeter(cpo: Cpo, charge: Charge): void {
+  const wh = meterNow(cpo, charge);
+  const flowingGap = charge.meter === 'running' ? RUNNING_READING_GAP : 0;
+  const gap = wh > charge.wh ? flowingGap : RESTING_READING_GAP;
+  if (cpo.clock.now() - charge.meteredAt < gap) return;
+  charge.wh = wh;
+  reportMeter(cpo, charge);
+}
+
+/** The vehicle stays plugged in and takes no power. */
+export function goIdle(cpo: Cpo, charge: Charge): void {
+  charge.wh = meterNow(cpo, charge);
+  // One reading closes the charging time, and the next opens the parking time.
+  reportMeter(cpo, charge);
+  charge.idle = true;
+  reportMeter(cpo, charge);
+}
+
+export function finishCharge(cpo: Cpo, charge: Charge, status: 'COMPLETED' | 'INVALID'): void {
+  const { session } = charge;
+  if (charge.meter === 'running') charge.wh = meterNow(cpo, charge);
+  takeReading(cpo, charge);
+  Object.assign(session, { status, end_date_time: session.last_updated });
+  pushSession(cpo, charge, 'PUT', session);
+  cpo.catalogue.release(evseOf(charge), 'CHARGING');
+  if (status === 'COMPLETED' && !cpo.faults.holdCdrs) issueCdr(cpo, charge);
+}
