@@ -9,6 +9,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
     env: { METADATA_SERVER_DETECTION: 'none' },
+    silent: 'passed-only',
     projects: [
       {
         extends: true,

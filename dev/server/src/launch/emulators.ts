@@ -1,0 +1,79 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { HOST, portsFrom, PROJECT_ID, type Ports } from '../ports';
+import { startChild, type Child } from './child';
+import { emulatorFolder } from './paths';
+
+interface EmulatorSettings {
+  base: number;
+  /** Also serves the functions that have been built into the emulator folder. */
+  functions?: boolean;
+  /** An earlier export to start from. */
+  importFrom?: string;
+  heapMb?: number;
+  onLine?(line: string): void;
+}
+
+function firebaseJson(ports: Ports, functions: boolean) {
+  const at = (port: number) => ({ host: HOST, port });
+  return {
+    firestore: {},
+    ...(functions && { functions: { source: 'functions' } }),
+    emulators: {
+      auth: at(ports.auth),
+      firestore: { ...at(ports.firestore), websocketPort: ports.firestoreWebsocket },
+      functions: at(ports.functions),
+      hub: at(ports.emulatorHub),
+      logging: at(ports.logging),
+      eventarc: at(ports.eventarc),
+      tasks: at(ports.tasks),
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+}
+
+export function startEmulators(settings: EmulatorSettings): Child {
+  const { base, functions = false, importFrom, heapMb = 1024, onLine } = settings;
+  const folder = emulatorFolder(base);
+  mkdirSync(folder, { recursive: true });
+  const config = firebaseJson(portsFrom(base), functions);
+  writeFileSync(join(folder, 'firebase.json'), JSON.stringify(config, null, 2));
+  // The CLI finds its siblings by project id in the temporary folder, so each stack has its own.
+  const temporary = mkdtempSync(join(tmpdir(), 'urjapath-'));
+
+  const child = startChild({
+    name: 'The Firebase emulators',
+    command: [
+      'firebase',
+      'emulators:start',
+      `--project=${PROJECT_ID}`,
+      `--only=auth,firestore${functions ? ',functions' : ''}`,
+      ...(importFrom ? [`--import=${importFrom}`] : []),
+    ],
+    cwd: folder,
+    env: {
+      TMPDIR: temporary,
+      JAVA_TOOL_OPTIONS: `-Xmx${heapMb}m`,
+      METADATA_SERVER_DETECTION: 'none',
+      NO_UPDATE_NOTIFIER: '1',
+      npm_config_offline: 'true',
+      FUNCTIONS_EMULATOR_PARALLEL: '4',
+      FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    },
+    logFile: join(folder, 'emulators.log'),
+    readyWhen: /All emulators ready/,
+    onLine,
+  });
+  void child.ended.then(() => rmSync(temporary, { recursive: true, force: true }));
+  return child;
+}
+
+/** Points this process's Admin SDK at emulators, each given as host:port. */
+export function pointAtEmulators(firestore: string, auth: string): void {
+  process.env.FIRESTORE_EMULATOR_HOST = firestore;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = auth;
+  process.env.METADATA_SERVER_DETECTION = 'none';
+}

@@ -1,0 +1,45 @@
+import type { ProviderEvent } from '@urjapath/functions/adapters/payment-provider';
+import type { StandIn } from '../stand-in';
+import { isSigned, MIN_REFUND_PAISE, SIGNATURE_HEADER, type Brand } from './brand';
+import { Gateway } from './gateway';
+
+function provider(brand: Brand): StandIn<Gateway> {
+  return {
+    create: (surroundings) => new Gateway(brand, surroundings),
+    adapters: ({ createPayment, getPayment, refund, getRefund }) => ({
+      paymentProviders: [
+        {
+          ...brand.option,
+          minRefundPaise: MIN_REFUND_PAISE,
+          createPayment,
+          getPayment,
+          refund,
+          getRefund,
+          parseWebhook: ({ rawBody, headers }) =>
+            isSigned(brand, rawBody, headers[SIGNATURE_HEADER])
+              ? [JSON.parse(rawBody.toString()) as ProviderEvent]
+              : null,
+        },
+      ],
+    }),
+  };
+}
+
+export const upiProvider = provider({
+  option: { id: 'koyal', name: 'Koyal UPI', methods: ['upi'], requiredCustomerFields: [] },
+  checkout: 'url',
+  colour: '#4338ca',
+  secret: 'koyal-development-secret',
+});
+
+export const cardProvider = provider({
+  option: {
+    id: 'saras',
+    name: 'Saras Pay',
+    methods: ['card', 'netbanking'],
+    requiredCustomerFields: ['phone'],
+  },
+  checkout: 'form',
+  colour: '#9f1239',
+  secret: 'saras-development-secret',
+});

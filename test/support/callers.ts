@@ -1,0 +1,113 @@
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
+import { grant } from '@urjapath/dev-server/accounts';
+import { loopback } from '@urjapath/dev-server/hub/remote';
+import type { Role, Scope } from '@urjapath/domain/access';
+import { Refusal } from '@urjapath/domain/errors';
+import type { InputOf, RequestName, ResultOf } from '@urjapath/domain/requests';
+import type { Vehicle } from '@urjapath/domain/vehicles';
+import { GUEST_SECRET_HEADER, requestPath, type ReplyBody } from '@urjapath/domain/wire';
+import type { Server } from '@urjapath/functions/core/server';
+import { exchangeToken } from './project';
+
+export interface TestCaller {
+  headers: Record<string, string>;
+  /** Sends a request over HTTP, and throws its `Refusal`. Give an `id` to repeat a request. */
+  call<Name extends RequestName>(
+    name: Name,
+    input: InputOf<Name>,
+    options?: { id?: string },
+  ): Promise<ResultOf<Name>>;
+}
+
+export interface TestGuest extends TestCaller {
+  secret: string;
+}
+
+export interface TestUser extends TestCaller {
+  userId: string;
+  phone: string | null;
+  vehicles: Vehicle[];
+}
+
+export interface DriverOptions {
+  /** A random verified number unless given. Null for a driver who has only an e-mail address. */
+  phone?: string | null;
+  email?: string;
+  /** Each is an electric car with CCS2 and Type 2, but for the fields given. */
+  vehicles?: Partial<Vehicle>[];
+  /** The secret that this driver's phone used as a guest. */
+  guestSecret?: string;
+}
+
+function vehicle(fields: Partial<Vehicle>, index: number): Vehicle {
+  return {
+    id: `vehicle-${index + 1}`,
+    label: 'Family car',
+    kind: 'ev',
+    body: 'car',
+    plate: `KA01AB${1234 + index}`,
+    connectorTypes: ['ccs2', 'type2'],
+    batteryKwh: 40,
+    maxAcKw: 7.2,
+    maxDcKw: 50,
+    kwhPerKm: 0.14,
+    swapPackType: null,
+    swapPackCount: null,
+    ...fields,
+  };
+}
+
+interface Backend extends Pick<Server, 'auth' | 'db'> {
+  projectId: string;
+  /** The functions' base address. */
+  url: string;
+}
+
+/** The people who call a backend. */
+export function callersOf({ auth, db, projectId, url }: Backend) {
+  function caller(headers: Record<string, string> = {}): TestCaller {
+    return {
+      headers,
+      async call(name, input, { id = randomUUID() } = {}) {
+        const address = url + requestPath(name);
+        const reply = await loopback.post<ReplyBody<never>>(address, { id, input }, { headers });
+        const { status, data } = reply;
+        if (typeof data !== 'object') throw new Error(`${name} answered ${status}: ${data}`);
+        if ('error' in data) throw new Refusal(data.error.code, data.error.values);
+        return data.result;
+      },
+    };
+  }
+
+  function guest(secret = randomBytes(24).toString('base64url')): TestGuest {
+    return { ...caller({ [GUEST_SECRET_HEADER]: secret }), secret };
+  }
+
+  /** Signs in with a custom token, whose ID token then carries the user's present claims. */
+  async function signIn(customToken: string, guestSecret?: string): Promise<TestCaller> {
+    return caller({
+      authorization: `Bearer ${await exchangeToken(projectId, customToken)}`,
+      ...(guestSecret && { [GUEST_SECRET_HEADER]: guestSecret }),
+    });
+  }
+
+  async function newUser(options: DriverOptions, scope?: Partial<Scope>): Promise<TestUser> {
+    const { phone = `+917${randomInt(1e8, 1e9)}`, email, guestSecret } = options;
+    const { uid: userId } = await auth.createUser({ phoneNumber: phone ?? undefined, email });
+    if (scope) await grant({ auth, db }, userId, scope);
+    const vehicles = options.vehicles?.map(vehicle) ?? [];
+    await Promise.all(vehicles.map((one) => db.doc(`users/${userId}/vehicles/${one.id}`).set(one)));
+    const signedIn = await signIn(await auth.createCustomToken(userId), guestSecret);
+    return { ...signedIn, userId, phone, vehicles };
+  }
+
+  return {
+    /** Sends exactly these headers. With none, it is neither a guest nor signed in. */
+    caller,
+    guest,
+    signIn,
+    driver: (options: DriverOptions = {}) => newUser(options),
+    staff: (role: Role, scope: Partial<Omit<Scope, 'roles'>> = {}, options: DriverOptions = {}) =>
+      newUser(options, { ...scope, roles: [role] }),
+  };
+}

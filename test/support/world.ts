@@ -1,0 +1,142 @@
+import { inspect } from 'node:util';
+import { DevClock } from '@urjapath/dev-server/clock';
+import { startHub } from '@urjapath/dev-server/hub/index';
+import { listen } from '@urjapath/dev-server/hub/listen';
+import { standInAdapters } from '@urjapath/dev-server/stand-ins/index';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { Instant } from '@urjapath/domain/time';
+import type { Adapters } from '@urjapath/functions/adapters/index';
+import { parseConfig } from '@urjapath/functions/core/config';
+import { sweep } from '@urjapath/functions/core/deadlines';
+import { combine, type Feature } from '@urjapath/functions/core/feature';
+import { runJobs } from '@urjapath/functions/core/jobs';
+import type { Log } from '@urjapath/functions/core/server';
+import { createServer } from '@urjapath/functions/create-server';
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { Hono } from 'hono';
+import { assertBooksBalance } from './books';
+import { callersOf } from './callers';
+import { mountEndpoints } from './endpoints';
+import { clearProject, newProjectId } from './project';
+
+/** A Monday morning in India, so that no test depends on when it runs. */
+const START = Date.parse('2030-01-07T10:00:00+05:30');
+
+export interface WorldOptions {
+  now?: Instant;
+  /** Replaces or wraps the stand-ins' adapters. */
+  adapters?: Partial<Adapters> | ((standard: Adapters) => Partial<Adapters>);
+  /** Added to the product's own: a listener that records events, say, or a made-up product. */
+  features?: Feature[];
+}
+
+interface LogLine {
+  level: keyof Log;
+  message: string;
+  fields?: Record<string, unknown>;
+}
+
+/** The whole backend in this process, on a project of its own, with a clock that stands still. */
+export async function startWorld(options: WorldOptions = {}) {
+  const { now = START, adapters, features = [] } = options;
+  const projectId = newProjectId();
+  const clock = new DevClock(() => now);
+  const routes = new Hono();
+  const front = await listen(routes);
+  const hub = await startHub({ clock, publicUrl: front.url });
+  const providers = [hub.services.upi, hub.services.cards];
+
+  const logs: LogLine[] = [];
+  const errors: LogLine[] = [];
+  const record = (level: keyof Log) => (message: string, fields?: LogLine['fields']) => {
+    logs.push({ level, message, fields });
+    if (level === 'error') errors.push({ level, message, fields });
+    if (level !== 'info' && process.env.VITEST) console[level](message, fields);
+  };
+
+  const app = initializeApp({ projectId }, projectId);
+  const standard = standInAdapters(hub.url, clock);
+  const server = createServer({
+    ...standard,
+    ...(typeof adapters === 'function' ? adapters(standard) : adapters),
+    app,
+    config: parseConfig({ publicUrl: front.url, ocpiPartyId: 'URJ' }),
+    log: { info: record('info'), warn: record('warn'), error: record('error') },
+  });
+  server.registry = combine([server.registry, ...features]);
+  mountEndpoints(routes, server);
+  const { auth, db } = server;
+
+  /** A document that must exist, by its path. */
+  async function read<Doc = any>(path: string): Promise<Doc> {
+    const doc = await db.doc(path).get();
+    if (!doc.exists) throw new Error(`There is no ${path}`);
+    return doc.data() as Doc;
+  }
+
+  /** Waits for every push and webhook, and has the banks answer pending refunds. No time passes. */
+  async function settle(): Promise<void> {
+    do await hub.settled();
+    while (providers.some((provider) => provider.finishRefunds() > 0));
+  }
+
+  return {
+    ...hub.services,
+    ...callersOf({ auth, db, projectId, url: front.url }),
+    projectId,
+    /** The functions' base address. */
+    url: front.url,
+    server,
+    db,
+    hub,
+    /** `clock.advance` moves time and nothing else. */
+    clock,
+    logs,
+    read,
+    settle,
+
+    /** Every document in a collection. */
+    async list<Doc = any>(path: string): Promise<Doc[]> {
+      return (await db.collection(path).get()).docs.map((doc) => doc.data() as Doc);
+    },
+
+    /** Jumps ahead, lets the stand-ins do what fell due, and sweeps once. */
+    async advance(duration: number, { jobs = false } = {}) {
+      await hub.settled();
+      clock.advance(duration);
+      await hub.tick();
+      await hub.settled();
+      const report = await sweep(server);
+      if (jobs) await runJobs(server);
+      await hub.settled();
+      return report;
+    },
+
+    /** Acts at the checkout of the purchase's latest attempt. Returns the purchase afterwards. */
+    async pay(purchase: Purchase, choice: 'pay' | 'fail' | 'leavePending' = 'pay') {
+      const provider = providers.find(({ id }) => id === purchase.payment?.providerId);
+      if (!provider || !purchase.payment) throw new Error('The purchase has no payment to make');
+      provider[choice](purchase.payment.id);
+      await hub.settled();
+      return read<Purchase>(`purchases/${purchase.id}`);
+    },
+
+    async expectBooksToBalance(): Promise<void> {
+      await settle();
+      await assertBooksBalance(db, providers);
+    },
+
+    /** The errors that the server has logged. Any that no test takes make `close` fail. */
+    takeErrors: () => errors.splice(0),
+
+    async close(): Promise<void> {
+      await hub.settled();
+      await Promise.all([front.close(), hub.close()]);
+      await db.terminate();
+      await Promise.all([deleteApp(app), clearProject(projectId)]);
+      if (errors.length > 0) throw new Error(`The server logged errors: ${inspect(errors)}`);
+    },
+  };
+}
+
+export type World = Awaited<ReturnType<typeof startWorld>>;
