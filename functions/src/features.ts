@@ -2,5 +2,6 @@ import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
 import { purchasing } from './purchases';
+import { mapTiles } from './tiles';
 
-export const features: Feature[] = [{ deadlines: [outboxRetries] }, purchasing, charging];
+export const features: Feature[] = [{ deadlines: [outboxRetries] }, purchasing, charging, mapTiles];

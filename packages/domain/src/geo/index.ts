@@ -55,3 +55,15 @@ export function distanceToBoundsKm(from: Position, bounds: Bounds): number {
     lng: Math.min(Math.max(from.lng, bounds.west), bounds.east),
   });
 }
+
+/** To about a metre. */
+export function roundPosition({ lat, lng }: Position): Position {
+  return { lat: Math.round(lat * 1e5) / 1e5, lng: Math.round(lng * 1e5) / 1e5 };
+}
+
+export function weightedCentre(points: (Position & { count: number })[]): Position {
+  const total = points.reduce((sum, point) => sum + point.count, 0);
+  const mean = (axis: keyof Position) =>
+    points.reduce((sum, point) => sum + point[axis] * point.count, 0) / total;
+  return { lat: mean('lat'), lng: mean('lng') };
+}

@@ -1,5 +1,6 @@
 export { chargingPolicy } from './charging';
+export { ingestPolicy } from './ingest';
+export { mapPolicy } from './map';
 export { paymentPolicy } from './payments';
 export { requestPolicy, type Rate } from './requests';
 export { tariffPolicy } from './tariffs';
-export { ingestPolicy } from './ingest';

@@ -8,6 +8,7 @@ export type StationKind = (typeof stationKinds)[number];
 export const modes = ['electric', 'fuel'] as const;
 export type Mode = (typeof modes)[number];
 
+/** Map tiles store positions in this list and in `fuels`, so add to their ends. */
 export const plugs = [
   'ccs2',
   'type2',

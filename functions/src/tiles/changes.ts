@@ -1,0 +1,66 @@
+import { roundPosition } from '@urjapath/domain/geo';
+import { pinOf, type StationFacts } from '@urjapath/domain/pins';
+import { modeOf, type Station } from '@urjapath/domain/stations';
+import { pathOf, pinRow } from '@urjapath/domain/tiles';
+import { FieldValue } from 'firebase-admin/firestore';
+import { newId } from '../core/ids';
+import type { Server } from '../core/server';
+import { Work } from '../core/work';
+import { tileChanges, type Place, type QueuedChange } from './records';
+
+const CHANGES_PER_ENTRY = 500;
+
+type Sited = Pick<Station, 'id' | 'kind' | 'lat' | 'lng'>;
+
+export interface StationChange {
+  /** As it was stored. Null for a new station. */
+  before: Sited | null;
+  /** Null for a station that was removed. */
+  after: StationFacts | null;
+}
+
+export function placeOf(station: Sited): Place {
+  return { layer: modeOf(station.kind), path: pathOf(roundPosition(station)) };
+}
+
+function enqueue(work: Work, changes: QueuedChange[]): void {
+  work.create(tileChanges, {
+    // Entries of one transaction share their time, and then sort by id.
+    id: `${String(process.hrtime.bigint()).padStart(20, '0')}-${newId()}`,
+    queuedAt: FieldValue.serverTimestamp(),
+    changes: JSON.stringify(changes),
+  });
+}
+
+function* inEntries(changes: StationChange[]): Generator<StationChange[]> {
+  for (let start = 0; start < changes.length; start += CHANGES_PER_ENTRY) {
+    yield changes.slice(start, start + CHANGES_PER_ENTRY);
+  }
+}
+
+/**
+ * Says that a station, or one of its connectors or tariffs, was changed or removed. It costs one
+ * write, and the tile writer reads the rest. Give `before` when the station may have moved.
+ */
+export function markStation(work: Work, station: Sited, before: Sited = station): void {
+  enqueue(work, [{ id: station.id, from: placeOf(before), pin: 'stored' }]);
+}
+
+/** For a caller that holds the stations' connectors and tariffs: nothing is read, now or later. */
+export function publishStations(work: Work, changes: StationChange[]): void {
+  for (const some of inEntries(changes)) {
+    const queued = some.flatMap(({ before, after }) => {
+      const id = after?.station.id ?? before?.id;
+      const pin = after && pinRow(pinOf(after, work.now));
+      return id ? { id, from: before && placeOf(before), pin } : [];
+    });
+    enqueue(work, queued);
+  }
+}
+
+/** `publishStations` outside a transaction, for any number of changes. */
+export async function queueStations(server: Server, changes: StationChange[]): Promise<void> {
+  for (const some of inEntries(changes)) {
+    await Work.run(server, async (work) => publishStations(work, some));
+  }
+}

@@ -1,0 +1,55 @@
+import { distanceKm, type Bounds, type Position } from '@urjapath/domain/geo';
+import type { Pin } from '@urjapath/domain/pins';
+import { mapPolicy } from '@urjapath/domain/policy';
+import type { Mode } from '@urjapath/domain/stations';
+import {
+  decodeOutline,
+  decodeTile,
+  nearestLeaves,
+  outlineId,
+  tileBounds,
+  tileId,
+  type TileKey,
+} from '@urjapath/domain/tiles';
+import type { Firestore } from 'firebase-admin/firestore';
+import { tiles } from './records';
+
+async function readOutline(db: Firestore, layer: Mode) {
+  return decodeOutline((await tiles.read(db, outlineId(layer)))?.content);
+}
+
+async function readPins(db: Firestore, layer: Mode, keys: TileKey[]): Promise<Pin[]> {
+  if (keys.length === 0) return [];
+  const docs = await db.getAll(...keys.map((key) => tiles.in(db).doc(tileId(layer, key))));
+  return docs.flatMap((doc) => (doc.exists ? decodeTile(doc.get('content') as string).pins : []));
+}
+
+/**
+ * Every pin of a layer, or of the tiles that `wanted` picks, such as those along a route. It costs
+ * a read for about every 25 stations, so a request should pick tiles or keep the answer.
+ */
+export async function layerPins(
+  db: Firestore,
+  layer: Mode,
+  wanted: (tile: Bounds) => boolean = () => true,
+): Promise<Pin[]> {
+  const outline = await readOutline(db, layer);
+  const keys = [...outline.keys()].filter(
+    (key) => outline.get(key) === 'leaf' && wanted(tileBounds(key)),
+  );
+  return readPins(db, layer, keys);
+}
+
+/** Nearest first. It reads at most `maxTiles`, so in a dense city it stops short of the radius. */
+export async function pinsNear(
+  db: Firestore,
+  layer: Mode,
+  from: Position,
+  radiusKm: number,
+  maxTiles: number = mapPolicy.tilesPerView,
+): Promise<Pin[]> {
+  const keys = nearestLeaves(await readOutline(db, layer), from, maxTiles, radiusKm);
+  return (await readPins(db, layer, keys))
+    .filter((pin) => distanceKm(from, pin) <= radiusKm)
+    .sort((a, b) => distanceKm(from, a) - distanceKm(from, b));
+}

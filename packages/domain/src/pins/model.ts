@@ -1,0 +1,59 @@
+import type { Position } from '../geo';
+import type { Paise } from '../money';
+import type { Fuel, FuelOffer, OpeningHours, Plug, SiteStatus, StationKind } from '../stations';
+import type { Instant } from '../time';
+
+export type OfferStatus = Exclude<SiteStatus, 'closed'>;
+
+/** All-in prices per kWh, each from its minute of the UTC day. Empty means unpriced. */
+export type DayPrices = [from: number, paise: Paise][];
+
+/** Something that a driver can use at a station. Its prices include taxes. */
+interface Offer {
+  status: OfferStatus;
+}
+
+export interface PinGun extends Offer {
+  plug: Plug;
+  /** Zero where a list gives none. */
+  powerKw: number;
+  prices: DayPrices;
+}
+
+/** EVSEs that are alike. Each charges one vehicle at a time, through any of its guns. */
+export interface PinChargers {
+  count: number;
+  guns: PinGun[];
+}
+
+export interface PinFuel extends Offer {
+  fuel: Fuel;
+  unit: FuelOffer['unit'];
+  pricePaise: Paise | null;
+}
+
+export interface PinPack extends Offer {
+  packType: string;
+  free: number;
+  pricePaise: Paise;
+}
+
+/** Enough of a station to filter it, sort it and draw its card. */
+export interface Pin extends Position {
+  id: string;
+  kind: StationKind;
+  listed: boolean;
+  bookable: boolean;
+  name: string;
+  operatorName: string;
+  /** With the town. */
+  address: string;
+  timeZone: string;
+  hours: OpeningHours | null;
+  reliability: number | null;
+  /** The latest report of a status. Null where there is none. */
+  statusAt: Instant | null;
+  chargers: PinChargers[];
+  fuels: PinFuel[];
+  packs: PinPack[];
+}

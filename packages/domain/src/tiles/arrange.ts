@@ -1,0 +1,74 @@
+import { boundsOf, weightedCentre, type Bounds, type Position } from '../geo';
+import type { Match, StationFilter } from '../pins';
+import { countIn, type Cell } from './cells';
+import { tileBounds } from './grid';
+
+/** In dp: how close two pins may stand, and how close anything may stand to a cluster. */
+const PIN_ROOM = 20;
+const CLUSTER_ROOM = 50;
+
+/** From here on every pin is drawn, since no zoom would part two stations in one car park. */
+const STREET_ZOOM = 15;
+
+export interface Cluster extends Position {
+  id: string;
+  count: number;
+  /** Holds all its stations. */
+  bounds: Bounds;
+}
+
+interface Spot extends Cluster {
+  /** Set while the spot is a single pin. */
+  match: Match | null;
+}
+
+const cornersOf = ({ bounds }: Spot): Position[] => [
+  { lat: bounds.south, lng: bounds.west },
+  { lat: bounds.north, lng: bounds.east },
+];
+
+function join(a: Spot, b: Spot): Spot {
+  return {
+    id: a.id,
+    ...weightedCentre([a, b]),
+    count: a.count + b.count,
+    bounds: boundsOf([a, b].flatMap(cornersOf)),
+    match: null,
+  };
+}
+
+/** Joins what would overlap on screen into clusters, and leaves the rest as pins. */
+export function arrange(
+  matches: Match[],
+  cells: Cell[],
+  filter: StationFilter,
+  zoom: number,
+): { single: Match[]; clusters: Cluster[] } {
+  const dpPerDegree = (512 * 2 ** zoom) / 360;
+  const pinRoom = zoom >= STREET_ZOOM ? 0 : PIN_ROOM;
+  const spots: Spot[] = [];
+
+  function settle(spot: Spot): void {
+    const index = spots.findIndex((other) => {
+      const room = (spot.match && other.match ? pinRoom : CLUSTER_ROOM) / dpPerDegree;
+      return (spot.lat - other.lat) ** 2 + (spot.lng - other.lng) ** 2 < room ** 2;
+    });
+    const [neighbour] = index < 0 ? [] : spots.splice(index, 1);
+    if (neighbour) settle(join(neighbour, spot));
+    else spots.push(spot);
+  }
+
+  for (const cell of cells) {
+    const { key, lat, lng } = cell;
+    const count = countIn(cell, filter);
+    if (count > 0) settle({ id: key, lat, lng, count, bounds: tileBounds(key), match: null });
+  }
+  for (const match of matches) {
+    const { id, lat, lng } = match.pin;
+    settle({ id, lat, lng, count: 1, bounds: boundsOf([match.pin]), match });
+  }
+  return {
+    single: spots.flatMap((spot) => spot.match ?? []),
+    clusters: spots.filter((spot) => !spot.match),
+  };
+}

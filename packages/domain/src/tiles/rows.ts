@@ -1,0 +1,95 @@
+import type { Pin } from '../pins';
+import type { OpeningHours, Span } from '../stations';
+import { IST_ZONE } from '../time';
+
+// Pins are stored as arrays without field names, which halves their size.
+
+const WEEK = [1, 2, 3, 4, 5, 6, 7];
+
+const spanRow = ({ from, until }: Span) => [from, until] as const;
+const readSpan = ([from, until]: ReturnType<typeof spanRow>): Span => ({ from, until });
+
+/** Days with the same times share an entry, as bits. */
+function hoursRow({ weekly, openings, closings }: OpeningHours) {
+  const periods: [days: number, opens: number, closes: number][] = [];
+  for (const { day, opens, closes } of weekly ?? []) {
+    const same = periods.find((period) => period[1] === opens && period[2] === closes);
+    if (same) same[0] |= 1 << day;
+    else periods.push([1 << day, opens, closes]);
+  }
+  return [weekly && periods, openings.map(spanRow), closings.map(spanRow)] as const;
+}
+
+function readHours([periods, openings, closings]: ReturnType<typeof hoursRow>): OpeningHours {
+  return {
+    weekly:
+      periods &&
+      WEEK.flatMap((day) =>
+        periods
+          .filter(([days]) => days & (1 << day))
+          .map(([, opens, closes]) => ({ day, opens, closes })),
+      ),
+    openings: openings.map(readSpan),
+    closings: closings.map(readSpan),
+  };
+}
+
+export function pinRow(pin: Pin) {
+  return [
+    pin.id,
+    pin.lat,
+    pin.lng,
+    pin.kind,
+    Number(pin.listed),
+    Number(pin.bookable),
+    pin.name,
+    pin.operatorName,
+    pin.address,
+    pin.timeZone === IST_ZONE ? '' : pin.timeZone,
+    pin.hours && hoursRow(pin.hours),
+    pin.reliability,
+    pin.statusAt,
+    pin.chargers.map(
+      ({ count, guns }) =>
+        [
+          count,
+          guns.map((gun) => [gun.plug, gun.powerKw, gun.status, gun.prices] as const),
+        ] as const,
+    ),
+    pin.fuels.map((offer) => [offer.fuel, offer.unit, offer.status, offer.pricePaise] as const),
+    pin.packs.map((pack) => [pack.packType, pack.free, pack.status, pack.pricePaise] as const),
+  ] as const;
+}
+
+export type PinRow = ReturnType<typeof pinRow>;
+
+export function readPin(row: PinRow): Pin {
+  const [id, lat, lng, kind, listed, bookable, name, operatorName, address, ...rest] = row;
+  const [timeZone, hours, reliability, statusAt, chargers, fuels, packs] = rest;
+  return {
+    id,
+    lat,
+    lng,
+    kind,
+    listed: listed === 1,
+    bookable: bookable === 1,
+    name,
+    operatorName,
+    address,
+    timeZone: timeZone || IST_ZONE,
+    hours: hours && readHours(hours),
+    reliability,
+    statusAt,
+    chargers: chargers.map(([count, guns]) => ({
+      count,
+      guns: guns.map(([plug, powerKw, status, prices]) => ({ plug, powerKw, status, prices })),
+    })),
+    fuels: fuels.map(([fuel, unit, status, pricePaise]) => ({ fuel, unit, status, pricePaise })),
+    packs: packs.map(([packType, free, status, pricePaise]) => ({
+      packType,
+      free,
+      status,
+      pricePaise,
+    })),
+  };
+}
