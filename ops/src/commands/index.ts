@@ -1,0 +1,3 @@
+import type { OpsCommand } from '../context';
+
+export const commands: OpsCommand[] = [];
