@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { readDateTime } from '../ocpi/values';
 import { tariffPolicy } from '../policy';
 import type { Dimension, PriceLimit, Tariff, TariffRate } from './model';
 import { conditionsOf, restrictionsSchema, type Restrictions } from './read-conditions';
 import { amount, decimal, optional, word } from './read-fields';
 
-const dateTime = word
-  .transform((text) => Date.parse(/T[\d:.]+$/.test(text) ? `${text}Z` : text))
-  .pipe(z.number('expected a date and time'));
+const dateTime = z.preprocess(readDateTime, z.number('expected a date and time'));
 
 const priceLimit = z.union([
   decimal.transform((beforeTax): PriceLimit => ({ beforeTax, afterTax: null })),

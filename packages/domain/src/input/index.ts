@@ -1,0 +1,7 @@
+export * from './codes';
+export * from './gstin';
+export * from './names';
+export * from './numbers';
+export * from './phone';
+export * from './plates';
+export { toAsciiDigits } from './text';
