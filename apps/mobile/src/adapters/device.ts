@@ -1,0 +1,53 @@
+import type { ComponentType } from 'react';
+
+export type NfcReading =
+  | { status: 'read'; text: string }
+  /** `off` is NFC switched off in the phone's settings, and `empty` a tag with no text or link. */
+  | { status: 'off' | 'empty' | 'cancelled' | 'failed' };
+
+export interface Nfc {
+  isPresent(): Promise<boolean>;
+  /** Waits for one tag. iOS shows `prompt` in a sheet of its own. */
+  read(prompt: string): Promise<NfcReading>;
+  cancel(): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+/** Dates are YYYY-MM-DD in India. */
+export interface DatePickerProps {
+  title: string;
+  value: string;
+  min: string;
+  max: string;
+  onPick(date: string): void;
+  /** Called after a pick too. */
+  onClose(): void;
+}
+
+/** A dialog that is open for as long as it is mounted. */
+export type DatePicker = ComponentType<DatePickerProps>;
+
+export interface Checkout {
+  /**
+   * Shows a provider's page or a `upi://` intent. False when the phone has nothing to open it with.
+   * It may not resolve until the driver is back, and says nothing about whether they paid.
+   */
+  open(url: string): Promise<boolean>;
+}
+
+/** Offers a file to save or share. Names include their extension. A failure rejects. */
+export interface Files {
+  shareText(file: { name: string; mimeType: string; text: string }): Promise<void>;
+  /** A PNG. */
+  shareImage(file: { name: string; base64: string }): Promise<void>;
+  sharePdf(file: { name: string; html: string }): Promise<void>;
+}
+
+export interface Secrets {
+  get(name: string): Promise<string | null>;
+  set(name: string, value: string): Promise<void>;
+}
+
+export interface CrashReports {
+  report(error: Error): void;
+}

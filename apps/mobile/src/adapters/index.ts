@@ -1,0 +1,21 @@
+import type { OpenFirebase } from '@/services/firebase';
+import type { Checkout, DatePicker, Files, Nfc, Secrets } from './device';
+import type { MapView } from './map-view';
+import type { Notifications, PushChannel } from './messages';
+
+export type * from './device';
+export type * from './messages';
+
+/** What an entry point hands to `createApp`. */
+export interface Adapters {
+  openFirebase: OpenFirebase;
+  MapView: MapView;
+  DatePicker: DatePicker;
+  nfc: Nfc;
+  checkout: Checkout;
+  files: Files;
+  secrets: Secrets;
+  notifications: Notifications;
+  /** Without one, alerts still reach the inbox. */
+  push: PushChannel | null;
+}

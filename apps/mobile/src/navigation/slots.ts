@@ -1,0 +1,7 @@
+import type { ComponentType } from 'react';
+
+/** Bars that sit above the tab bar on every tab. Each draws nothing when it has nothing to say. */
+export const aboveTabBar: ComponentType[] = [];
+
+/** Mounted over every screen once navigation is ready, for banners and work that never stops. */
+export const companions: ComponentType[] = [];

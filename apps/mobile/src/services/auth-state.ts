@@ -1,0 +1,45 @@
+import { roles, type Role } from '@urjapath/domain/access';
+import { onIdTokenChanged, type User } from 'firebase/auth';
+import { store } from '@/store';
+import { signedOut, userSeen } from '@/store/auth';
+import { api } from './api';
+import { backend } from './backend';
+
+/** Null when the token has lapsed and there is no connection to renew it. */
+async function claimedRoles(user: User): Promise<Role[] | null> {
+  const token = await user.getIdTokenResult().catch(() => null);
+  if (!token) return null;
+  const claimed = token.claims.roles;
+  return Array.isArray(claimed) ? roles.filter((role) => claimed.includes(role)) : [];
+}
+
+async function noteUser(user: User | null): Promise<void> {
+  const before = store.getState().auth.user;
+  if (before && before.id !== user?.uid) {
+    store.dispatch(signedOut());
+    store.dispatch(api.util.resetApiState());
+  }
+  if (!user) return;
+  const claimed = await claimedRoles(user);
+  if (backend().auth.currentUser?.uid !== user.uid) return;
+  store.dispatch(
+    userSeen({
+      id: user.uid,
+      phone: user.phoneNumber,
+      email: user.email,
+      roles: claimed ?? store.getState().auth.user?.roles ?? [],
+    }),
+  );
+}
+
+/** Keeps the store in step with Firebase Auth. */
+export function followUser(): () => void {
+  return onIdTokenChanged(backend().auth, (user) => void noteUser(user));
+}
+
+/** A token carries its roles for an hour. A new one shows a role granted or revoked since. */
+export async function refreshRoles(): Promise<void> {
+  const { auth } = backend();
+  await auth.authStateReady();
+  await auth.currentUser?.getIdToken(true);
+}

@@ -1,0 +1,55 @@
+import {
+  collection,
+  doc,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  where,
+  type DocumentSnapshot,
+  type QueryConstraint,
+  type QuerySnapshot,
+} from 'firebase/firestore';
+import { backend } from './backend';
+import { readDoc, readQuery } from './documents';
+import { constraintsOf, recordOf, type QuerySpec } from './query-spec';
+import { watch, type ListenerEvents, type Watcher } from './watch';
+
+// A lost connection raises no error in a listener. It shows only as a change to `fromCache`.
+const withMetadata = { includeMetadataChanges: true };
+
+function observer<Snapshot extends DocumentSnapshot | QuerySnapshot, Data>(
+  events: ListenerEvents<Data>,
+  dataOf: (snapshot: Snapshot) => Data,
+) {
+  return {
+    next: (snapshot: Snapshot) =>
+      snapshot.metadata.fromCache ? events.lagging() : events.answered(dataOf(snapshot)),
+    error: events.ended,
+  };
+}
+
+export function watchDoc<Doc>(path: string, watcher: Watcher<Doc | null>): () => void {
+  const target = doc(backend().streamDb, path);
+  const dataOf = (found: DocumentSnapshot) => (found.exists() ? recordOf<Doc>(found) : null);
+  return watch(
+    {
+      listen: (events) => onSnapshot(target, withMetadata, observer(events, dataOf)),
+      read: () => readDoc<Doc>(path),
+    },
+    watcher,
+  );
+}
+
+export function watchQuery<Doc>(spec: QuerySpec, watcher: Watcher<Doc[]>): () => void {
+  const constraints = constraintsOf<QueryConstraint>(spec, { where, orderBy, limit });
+  const target = query(collection(backend().streamDb, spec.path), ...constraints);
+  const dataOf = (found: QuerySnapshot) => found.docs.map(recordOf<Doc>);
+  return watch(
+    {
+      listen: (events) => onSnapshot(target, withMetadata, observer(events, dataOf)),
+      read: () => readQuery<Doc>(spec),
+    },
+    watcher,
+  );
+}

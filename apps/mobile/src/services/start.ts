@@ -1,0 +1,38 @@
+import { setupListeners } from '@reduxjs/toolkit/query/react';
+import { AppState } from 'react-native';
+import { store } from '@/store';
+import { followUser, refreshRoles } from './auth-state';
+import { followConnection } from './connection';
+import { send } from './requests';
+
+/** Any reply sets the clock, and the list of providers costs the server no reads. */
+function catchUp(): void {
+  void Promise.allSettled([refreshRoles(), send('purchase.providers', {})]);
+}
+
+function followReconnections(): () => void {
+  return setupListeners(store.dispatch, (dispatch, { onOnline }) => {
+    let wasOnline = store.getState().connection.online;
+    return store.subscribe(() => {
+      const { online } = store.getState().connection;
+      const reconnected = online && !wasOnline;
+      wasOnline = online;
+      if (!reconnected) return;
+      dispatch(onOnline());
+      catchUp();
+    });
+  });
+}
+
+/** Follows the connection, the signed-in user and the server's clock until told to stop. */
+export function startServices(): () => void {
+  const stops = [followConnection(), followUser(), followReconnections()];
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') catchUp();
+  });
+  catchUp();
+  return () => {
+    for (const stop of stops) stop();
+    foreground.remove();
+  };
+}

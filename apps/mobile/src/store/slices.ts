@@ -1,0 +1,15 @@
+import { authSlice } from './auth';
+import { connectionSlice } from './connection';
+import { keptSlice } from './kept';
+import { locationSlice } from './location';
+import { persisted } from './persisted';
+import { preferencesSlice } from './preferences';
+
+/** These load before the first screen, so they import only types from services and the domain. */
+export const slices = {
+  auth: persisted(authSlice),
+  connection: connectionSlice.reducer,
+  kept: persisted(keptSlice),
+  location: locationSlice.reducer,
+  preferences: persisted(preferencesSlice),
+};
