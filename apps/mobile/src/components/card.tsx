@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Tone } from '@urjapath/tokens';
+import { makeStyles, ThemeScope, useTheme } from '@/theme';
+import { Tappable } from './tappable';
+
+export interface CardProps {
+  /** Makes the whole card one button, so put no other control inside it. */
+  onPress?: () => void;
+  /** What a screen reader calls a card that can be pressed. */
+  label?: string;
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Card({ onPress, label, tone, style, children }: CardProps) {
+  const styles = useStyles();
+  const { tones } = useTheme();
+  const look = [
+    styles.card,
+    tone && { backgroundColor: tones[tone].wash, borderColor: tones[tone].wash },
+    style,
+  ];
+  const content = <ThemeScope washed={tone !== undefined}>{children}</ThemeScope>;
+  return onPress ? (
+    <Tappable aria-label={label} onPress={() => onPress()} style={look}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={look}>{content}</View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, space, shadows }) => ({
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+}));

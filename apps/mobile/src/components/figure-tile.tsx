@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Tone } from '@urjapath/tokens';
+import { makeStyles } from '@/theme';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+
+interface Props {
+  label: string;
+  value: string;
+  unit?: string;
+  icon?: IconName;
+  tone?: Tone;
+}
+
+export function FigureTile({ label, value, unit, icon, tone = 'green' }: Props) {
+  const styles = useStyles();
+  return (
+    <Card style={styles.tile}>
+      <Stack gap="xs" role="group" aria-label={label}>
+        <Row gap="xs">
+          {icon && <Icon name={icon} size={16} color={tone} />}
+          <Text variant="note" bold color="quiet">
+            {label}
+          </Text>
+        </Row>
+        <Text variant="title">
+          {value}
+          {!!unit && <Text color="quiet"> {unit}</Text>}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+/** Lays figure tiles out in pairs. */
+export function FigureGrid({ children }: { children: ReactNode }) {
+  return <View style={useStyles().grid}>{children}</View>;
+}
+
+const useStyles = makeStyles(({ space, compact }) => ({
+  tile: { flexGrow: 1, flexBasis: '40%', padding: compact ? space.md : space.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+}));

@@ -1,0 +1,74 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Tone } from '@urjapath/tokens';
+import { makeStyles } from '@/theme';
+import { FeatureCard } from './feature-card';
+import { Icon } from './icon';
+import { toneIcons } from './note';
+import { Row, Stack } from './stack';
+import { Text } from './text';
+
+const SHOWN_MS = 5000;
+
+interface Toast {
+  title?: string;
+  message: string;
+  tone?: Tone;
+  onPress?: () => void;
+}
+
+const ShowToast = createContext<(toast: Toast) => void>(() => undefined);
+
+/** Returns a function that shows a passing message. A failure to act on belongs in a note. */
+export function useToast() {
+  return use(ShowToast);
+}
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const tone = toast?.tone ?? 'green';
+  function press() {
+    setToast(null);
+    toast?.onPress?.();
+  }
+
+  return (
+    <ShowToast value={setToast}>
+      {children}
+      <View role="status" style={[styles.place, { top }]}>
+        {toast && (
+          <FeatureCard onPress={press}>
+            <Row gap="md">
+              <Icon name={toneIcons[tone]} size={22} color={tone} />
+              <Stack gap="none" grow>
+                {!!toast.title && <Text bold>{toast.title}</Text>}
+                <Text>{toast.message}</Text>
+              </Stack>
+            </Row>
+          </FeatureCard>
+        )}
+      </View>
+    </ShowToast>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  // Below the header, so that Back and the page's action stay within reach.
+  place: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    marginTop: 64,
+    pointerEvents: 'box-none',
+  },
+}));

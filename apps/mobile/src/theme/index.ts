@@ -1,0 +1,2 @@
+export { makeStyles } from './make-styles';
+export { ThemeProvider, ThemeScope, useTheme } from './provider';
