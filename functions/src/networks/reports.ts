@@ -1,4 +1,5 @@
 import type { SessionFailure } from '@urjapath/domain/charging';
+import type { HoldStatus } from '@urjapath/domain/ocpi';
 import type { Usage } from '@urjapath/domain/tariffs';
 import { topic } from '../core/feature';
 
@@ -25,3 +26,6 @@ export const startRefused = topic<{ purchaseId: string; failure: SessionFailure 
 
 /** The CDR that now stands for a purchase. Null when all of its CDRs have been credited. */
 export const chargeRecorded = topic<{ purchaseId: string; usage: Usage | null }>('network.record');
+
+/** Whether the network holds the charger for a booking. `refused` leaves our own calendar alone. */
+export const holdChanged = topic<{ purchaseId: string; status: HoldStatus }>('network.hold');

@@ -1,2 +1,5 @@
+export * from './cdrs';
+export * from './commands';
 export * from './keys';
+export * from './sessions';
 export * from './values';

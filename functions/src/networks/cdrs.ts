@@ -1,0 +1,76 @@
+import { objectKey, readCdr, sameId, standingCdr, type Cdr } from '@urjapath/domain/ocpi';
+import { networkPolicy } from '@urjapath/domain/policy';
+import { collection } from '../core/collection';
+import { digest } from '../core/ids';
+import { Work } from '../core/work';
+import { arrivalOf, type Arrival } from './arrival';
+import { ourUrl } from './identity';
+import { storable } from './json';
+import { accepted, invalid, notAllowed, unknownObject, type Answer, type Receiver } from './receiver';
+import { chargeRecorded } from './reports';
+import { chargeTokens, claimedToken, type ChargeToken } from './tokens';
+
+/** `networkCdrs/{id}`: what we owe a network, as it said it. It never changes. */
+interface StoredCdr {
+  id: string;
+  networkId: string;
+  purchaseId: string;
+  json: string;
+}
+
+const networkCdrs = collection<StoredCdr>('networkCdrs');
+
+/** A network may also bill us for a hold, or for a second charge that the driver did not buy. */
+function concernsDriver({ start, session }: ChargeToken, cdr: Cdr): boolean {
+  if (cdr.credits) return true;
+  const otherSession = session && cdr.sessionId && !sameId(session.id, cdr.sessionId);
+  return start !== null && !cdr.holdOnly && !otherSession;
+}
+
+async function reconcile(work: Work, token: ChargeToken, entry: ChargeToken['cdrs'][number]) {
+  const { cdrs, purchaseId } = work.put(chargeTokens, {
+    ...token,
+    blocked: true,
+    cdrs: [...token.cdrs, entry],
+  });
+  const standing = standingCdr(cdrs);
+  if (standing?.key === standingCdr(token.cdrs)?.key) return;
+  const stored = standing && (await work.need(networkCdrs, standing.key));
+  const usage = stored && readCdr(JSON.parse(stored.json))?.usage;
+  await work.emit(chargeRecorded, { purchaseId, usage: usage ?? null });
+}
+
+/** Takes a pushed or pulled CDR, once. */
+export async function takeCdr({ server, networkId, party, id, fields }: Arrival): Promise<Answer> {
+  const cdr = readCdr(fields);
+  const json = storable(fields);
+  if (!cdr) return invalid('A CDR needs its times and energy, and a credit its reference');
+  if (!json) return invalid('The CDR is too large');
+  const key = digest(objectKey(networkId, party, id));
+  const taken = { ...accepted(), headers: { location: ourUrl(server, 'receiver', 'cdrs', key) } };
+
+  return Work.run(server, async (work) => {
+    if (await work.get(networkCdrs, key)) return taken;
+    const token = await claimedToken(work, networkId, cdr);
+    if (!token) return { ...invalid('The CDR names no token of ours'), statusCode: 2004 };
+    if (token.cdrs.length >= networkPolicy.maxCdrsPerCharge) {
+      return invalid('This charge has too many CDRs');
+    }
+    work.put(networkCdrs, { id: key, networkId, purchaseId: token.purchaseId, json });
+    if (concernsDriver(token, cdr)) {
+      await reconcile(work, token, { key, id, credits: cdr.credits, energyWh: cdr.usage.energyWh });
+    }
+    return taken;
+  });
+}
+
+export const cdrsReceiver: Receiver = async ({ server, network, method, ids: [key = ''], body }) => {
+  if (method === 'GET') {
+    const stored = /^[0-9a-f]{40}$/.test(key) ? await networkCdrs.read(server.db, key) : null;
+    const isOwn = stored?.networkId === network.id;
+    return isOwn ? accepted(JSON.parse(stored.json)) : unknownObject('Unknown CDR');
+  }
+  if (method !== 'POST') return notAllowed;
+  const arrival = arrivalOf(server, network, body);
+  return arrival ? takeCdr(arrival) : invalid('A CDR needs its id');
+};

@@ -1,0 +1,30 @@
+import { readEnum, readFields, reservationStatusOf } from '@urjapath/domain/ocpi';
+import { Work } from '../core/work';
+import { accepted, invalid, notAllowed, unknownObject, type Receiver } from './receiver';
+import { takeReservationStatus } from './reserve-now';
+import { sessionPullTask } from './session-pull';
+import { takeStartResult } from './start';
+import { tokenByReference } from './tokens';
+
+/** Answers at each command's `response_url`. */
+export const commandResultsReceiver: Receiver = async ({ server, network, method, ids, body }) => {
+  if (method !== 'POST') return notAllowed;
+  const [type, reference = '', commandId] = ids;
+  const result = readEnum(readFields(body).result);
+  if (!result) return invalid('A command result needs its result');
+
+  return Work.run(server, async (work) => {
+    const token = await tokenByReference(work, network.id, reference);
+    if (!token || !commandId) return unknownObject('Unknown command');
+    const command = { tokenId: token.id, commandId };
+    if (type === 'START_SESSION') await takeStartResult(work, command, result);
+    if (type === 'RESERVE_NOW') {
+      await takeReservationStatus(work, command, reservationStatusOf(result));
+    }
+    // The session's end is normally pushed moments later. If it is not, the next sweep fetches it.
+    if (type === 'STOP_SESSION' && token.stopCommandId === commandId && !token.session?.ended) {
+      sessionPullTask.defer(work, { tokenId: token.id, unlessEnded: true });
+    }
+    return accepted();
+  });
+};

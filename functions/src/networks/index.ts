@@ -1,0 +1,12 @@
+import type { Feature } from '../core/feature';
+import { bookTask, cancelBookingTask } from './booking-requests';
+import { catchUpJob } from './catch-up';
+import { cancelReservationTask, reserveTask } from './reserve-now';
+import { sessionPullTask } from './session-pull';
+import { startTask } from './start';
+import { stopTask } from './stop';
+
+export const networking: Feature = {
+  tasks: [startTask, stopTask, sessionPullTask, reserveTask, cancelReservationTask, bookTask, cancelBookingTask],
+  jobs: [catchUpJob],
+};

@@ -1,0 +1,94 @@
+import { readNumber, writeDateTime } from '@urjapath/domain/ocpi';
+import { networkPolicy } from '@urjapath/domain/policy';
+import type { Instant } from '@urjapath/domain/time';
+import LinkHeader from 'http-link-header';
+import type { Client } from './client';
+import { NetworkError } from './errors';
+import type { Module } from './records';
+
+/** A place in a list. It is plain data, so a pull can store it and resume in a later run. */
+export interface PageCursor {
+  url: string;
+  pagesRead: number;
+  itemsRead: number;
+  /** The largest `X-Total-Count` so far. */
+  total: number | null;
+  shrank: boolean;
+  /** An earlier page, renewed at each power of two. Links that loop come back to it (Brent). */
+  landmark: string;
+}
+
+export interface Page {
+  items: unknown[];
+  next: PageCursor | null;
+  /** True on the last page if no row can have been missed. Only then does absence mean anything. */
+  complete: boolean;
+}
+
+/** Both ends are on `last_updated`; `from` is inclusive and `until` exclusive. */
+interface Window {
+  from?: Instant | null;
+  until?: Instant | null;
+}
+
+export function firstPageAt(listUrl: string, { from, until }: Window = {}): PageCursor {
+  const address = new URL(listUrl);
+  if (from != null) address.searchParams.set('date_from', writeDateTime(from));
+  if (until != null) address.searchParams.set('date_to', writeDateTime(until));
+  address.searchParams.set('limit', String(networkPolicy.pageSize));
+  const url = address.href;
+  return { url, pagesRead: 0, itemsRead: 0, total: null, shrank: false, landmark: url };
+}
+
+export function firstPage(client: Client, module: Module, window?: Window): PageCursor {
+  return firstPageAt(client.urlOf(module), window);
+}
+
+function nextUrl(link: unknown, base: string): string | null {
+  if (typeof link !== 'string') return null;
+  try {
+    const [next] = LinkHeader.parse(link).rel('next');
+    return next?.uri ? new URL(next.uri, base).href : null;
+  } catch {
+    throw new NetworkError('bad_reply', 'A page has a Link header that cannot be read');
+  }
+}
+
+export async function fetchPage(
+  client: Client,
+  cursor: PageCursor,
+  timeout: number = networkPolicy.pageTimeout,
+): Promise<Page> {
+  const { data, headers } = await client.call({ method: 'GET', url: cursor.url, timeout });
+  const items: unknown = data ?? [];
+  if (!Array.isArray(items)) throw new NetworkError('bad_reply', 'A page’s data is not a list');
+
+  const count = readNumber(headers['x-total-count']);
+  const total = count === null ? cursor.total : Math.max(count, cursor.total ?? 0);
+  const shrank = cursor.shrank || (count !== null && count < (cursor.total ?? 0));
+  const pagesRead = cursor.pagesRead + 1;
+  const itemsRead = cursor.itemsRead + items.length;
+  const url = nextUrl(headers.link, cursor.url);
+  const reachedTotal = total !== null && itemsRead >= total;
+
+  // Some networks link on from every page, even from the empty ones past the end.
+  if (!url || (items.length === 0 && reachedTotal)) {
+    const whole = total === null ? Array.isArray(data) : reachedTotal;
+    return { items, next: null, complete: whole && !shrank };
+  }
+  if (url === cursor.url || url === cursor.landmark || pagesRead >= networkPolicy.maxPages) {
+    throw new NetworkError('bad_reply', 'The pages’ links never end');
+  }
+  const landmark = Number.isInteger(Math.log2(pagesRead)) ? url : cursor.landmark;
+  return { items, next: { url, pagesRead, itemsRead, total, shrank, landmark }, complete: false };
+}
+
+/** The items of a list's first pages, for finding something that OCPI cannot fetch by id. */
+export async function* searchPages(client: Client, first: PageCursor): AsyncGenerator<unknown> {
+  let cursor: PageCursor | null = first;
+  while (cursor && cursor.pagesRead < networkPolicy.maxSearchPages) {
+    const page: Page = await fetchPage(client, cursor, networkPolicy.callTimeout);
+    yield* page.items;
+    cursor = page.next;
+  }
+}

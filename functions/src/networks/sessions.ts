@@ -1,0 +1,102 @@
+import { isFields, isOlder, objectKey, patchSession, readSession, type Fields, type NetworkSession } from '@urjapath/domain/ocpi';
+import { collection } from '../core/collection';
+import { Work } from '../core/work';
+import type { Arrival } from './arrival';
+import { storable } from './json';
+import { accepted, contradictsPath, invalid, notAllowed, ownParty, unknownObject, type Answer, type Receiver } from './receiver';
+import { sessionReported } from './reports';
+import { stopSession } from './stop';
+import { chargeTokens, claimedToken, type ChargeToken } from './tokens';
+
+/** `networkSessions/{objectKey}` */
+interface StoredSession {
+  id: string;
+  tokenId: string;
+  purchaseId: string;
+  /** It is the session that its purchase pays for. */
+  paid: boolean;
+  json: string;
+}
+
+const networkSessions = collection<StoredSession>('networkSessions');
+
+/**
+ * Decides whether this is the session that the token pays for. A token buys one charge, after our
+ * start: a hold's own session, or a second charge, is not the driver's.
+ */
+function bind(
+  work: Work,
+  token: ChargeToken,
+  key: string,
+  session: NetworkSession,
+  passedOver: boolean,
+): boolean {
+  const ended = session.status === 'completed' || session.status === 'invalid';
+  const isBound = token.session?.key === key;
+  const hadBegun = token.session?.begun ?? false;
+  const begun = session.status === 'active' || session.usage.energyWh > 0;
+  if (!token.start || session.status === 'reservation') return false;
+  if (!isBound && (hadBegun || (passedOver && ended && !begun))) return false;
+  const bound = { key, id: session.id, begun: begun || hadBegun, ended };
+  work.put(chargeTokens, { ...token, session: bound });
+  return true;
+}
+
+/** When a long session's periods outgrow a document, its meter must still get through. */
+function merge(before: Fields, update: Fields, partial: boolean): string | null {
+  const merged = partial ? patchSession(before, update) : update;
+  return storable(merged) ?? storable({ ...merged, charging_periods: before.charging_periods });
+}
+
+/** Takes a pushed or pulled session. A meter update costs one read and one write here. */
+export function takeSession(arrival: Arrival, partial = false): Promise<Answer> {
+  const { server, networkId, party, id, fields } = arrival;
+  const key = objectKey(networkId, party, id);
+  return Work.run(server, async (work) => {
+    const stored = await work.get(networkSessions, key);
+    if (!stored && partial) return unknownObject('Unknown session: send it with PUT');
+    const storedFields = JSON.parse(stored?.json ?? '{}') as Fields;
+    const json = merge(storedFields, partial ? fields : { id, ...fields }, partial);
+    if (!json) return invalid('The session is too large');
+    const session = readSession(JSON.parse(json));
+    if (!session) return invalid('A session needs its id, status, kwh and last_updated');
+    const before = readSession(storedFields);
+    if (json === stored?.json || (before && isOlder(session, before))) return accepted();
+
+    const claimed = stored ? null : await claimedToken(work, networkId, session);
+    const link = stored ?? (claimed && { tokenId: claimed.id, purchaseId: claimed.purchaseId });
+    if (!link) return { ...invalid('The session names no token of ours'), statusCode: 2004 };
+    const { tokenId, purchaseId } = link;
+    const { status, usage, powerKw, batteryPercent } = session;
+
+    let paid = stored?.paid ?? false;
+    if (status !== before?.status || !paid) {
+      const token = await work.need(chargeTokens, tokenId);
+      paid = bind(work, token, key, session, stored?.paid === false);
+      const unwanted = !paid || (token.stopCommandId !== null && !token.session?.begun);
+      if (status === 'active' && unwanted) await stopSession(work, tokenId, session.id);
+    }
+    work.put(networkSessions, { id: key, tokenId, purchaseId, paid, json });
+    if (paid && status !== 'reservation') {
+      const report = { status, usage, powerKw, batteryPercent };
+      await work.emit(sessionReported, { purchaseId, networkSessionId: session.id, ...report });
+    }
+    return accepted();
+  });
+}
+
+export const sessionsReceiver: Receiver = async (push) => {
+  const { server, network, method, ids, body } = push;
+  const party = ownParty(push);
+  const id = ids[2];
+  if (!party || !id || ids.length > 3) return unknownObject('Unknown session');
+  if (method === 'GET') {
+    const stored = await networkSessions.read(server.db, objectKey(network.id, party, id));
+    return stored ? accepted(JSON.parse(stored.json)) : unknownObject('Unknown session');
+  }
+  if (method !== 'PUT' && method !== 'PATCH') return notAllowed;
+  if (!isFields(body) || contradictsPath(push)) {
+    return invalid('The body must be the session that the path names');
+  }
+  return takeSession({ server, networkId: network.id, party, id, fields: body }, method === 'PATCH');
+};

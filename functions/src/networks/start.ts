@@ -1,0 +1,50 @@
+import { startFailureOf } from '@urjapath/domain/ocpi';
+import { newId } from '../core/ids';
+import { task } from '../core/outbox';
+import { Work } from '../core/work';
+import { startRefused } from './reports';
+import { chargerFields, sendCommand, type CommandRef } from './send-command';
+import { chargeTokens, referenceOf, tokenFor, type TokenOrder } from './tokens';
+
+/** Takes a start's response or its result. A session that has begun outranks either. */
+export async function takeStartResult(work: Work, command: CommandRef, result: string) {
+  const token = await work.need(chargeTokens, command.tokenId);
+  const { start, session, purchaseId } = token;
+  const failure = startFailureOf(result);
+  if (!failure || start?.commandId !== command.commandId || start.refusal || session?.begun) return;
+  work.put(chargeTokens, { ...token, blocked: true, start: { ...start, refusal: result } });
+  await work.emit(startRefused, { purchaseId, failure });
+}
+
+export const startTask = task<CommandRef>({
+  name: 'network.start',
+  retry: false,
+  async run(server, command) {
+    const token = await chargeTokens.read(server.db, command.tokenId);
+    if (!token || token.blocked) return 'done';
+    const result = await sendCommand(server, token, {
+      type: 'START_SESSION',
+      commandId: command.commandId,
+      fields: { ...chargerFields(server, token), connector_id: token.charger.connectorId },
+    });
+    if (result !== 'ACCEPTED') {
+      await Work.run(server, (work) => takeStartResult(work, command, result));
+    }
+    return 'done';
+  },
+});
+
+/** Sends START_SESSION once per purchase, with the token of its reservation if it has one. */
+export async function requestStart(work: Work, order: TokenOrder): Promise<void> {
+  const token = await tokenFor(work, order);
+  if (token.start) return;
+  const commandId = newId();
+  work.put(chargeTokens, { ...token, start: { commandId, at: work.now, refusal: null } });
+  startTask.enqueue(work, { tokenId: token.id, commandId }, { purchaseId: order.purchaseId });
+}
+
+/** From now on a network that asks about the purchase's token is told BLOCKED. */
+export async function blockToken(work: Work, purchaseId: string): Promise<void> {
+  const token = await work.get(chargeTokens, referenceOf(purchaseId));
+  if (token && !token.blocked) work.put(chargeTokens, { ...token, blocked: true });
+}

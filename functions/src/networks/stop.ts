@@ -1,0 +1,35 @@
+import { networkPolicy } from '@urjapath/domain/policy';
+import type { Instant } from '@urjapath/domain/time';
+import { newId } from '../core/ids';
+import { task } from '../core/outbox';
+import type { Work } from '../core/work';
+import { sendCommand, type CommandRef } from './send-command';
+import { chargeTokens, referenceOf } from './tokens';
+
+export const stopTask = task<CommandRef & { sessionId: string; giveUpAt: Instant }>({
+  name: 'network.stop',
+  retry: true,
+  async run(server, { tokenId, commandId, sessionId, giveUpAt }) {
+    const token = await chargeTokens.read(server.db, tokenId);
+    // Only the newest stop is retried, so asking again never piles up work.
+    if (token?.stopCommandId !== commandId || server.clock.now() > giveUpAt) return 'done';
+    if (token.session?.id === sessionId && token.session.ended) return 'done';
+    const fields = { session_id: sessionId };
+    await sendCommand(server, token, { type: 'STOP_SESSION', commandId, fields });
+    return 'done';
+  },
+});
+
+/** With no session id yet, the wish is kept, and carried out when the session arrives. */
+export async function stopSession(work: Work, tokenId: string, sessionId: string | null) {
+  const commandId = newId();
+  const { purchaseId } = await work.patch(chargeTokens, tokenId, { stopCommandId: commandId });
+  const giveUpAt = work.now + networkPolicy.stopRetryFor;
+  if (sessionId) stopTask.enqueue(work, { tokenId, commandId, sessionId, giveUpAt }, { purchaseId });
+}
+
+/** Sends STOP_SESSION, unless the session has ended. It may be called again at any time. */
+export async function requestStop(work: Work, { purchaseId }: { purchaseId: string }): Promise<void> {
+  const token = await work.get(chargeTokens, referenceOf(purchaseId));
+  if (token && !token.session?.ended) await stopSession(work, token.id, token.session?.id ?? null);
+}

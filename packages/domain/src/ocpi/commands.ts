@@ -1,0 +1,39 @@
+import type { SessionFailure } from '../charging';
+import type { Span } from '../stations';
+import { readDateTime, readEnum, readFields, readList } from './values';
+
+const startFailures = new Map<string, SessionFailure>([
+  ['EVSE_OCCUPIED', 'occupied'],
+  ['EVSE_INOPERATIVE', 'inoperative'],
+  ['TIMEOUT', 'timeout'],
+]);
+
+/** Why a start failed, from its CommandResponse or CommandResult. Null when it was accepted. */
+export function startFailureOf(result: string): SessionFailure | null {
+  return result === 'ACCEPTED' ? null : (startFailures.get(result) ?? 'rejected');
+}
+
+export type HoldStatus = 'held' | 'refused' | 'cancelled_by_network';
+
+/** What the CommandResult of RESERVE_NOW means. */
+export function reservationStatusOf(result: string): HoldStatus {
+  if (result === 'ACCEPTED') return 'held';
+  return result === 'CANCELED_RESERVATION' ? 'cancelled_by_network' : 'refused';
+}
+
+/** What a network's Booking means for the period that we want. Null while it decides nothing. */
+export function bookingStatusOf(raw: unknown, wanted: Span): HoldStatus | null {
+  const booking = readFields(raw);
+  const status = readEnum(booking.reservation_status);
+  if (status === 'REJECTED' || status === 'FAILED') return 'refused';
+  if (status === 'CANCELED') return 'cancelled_by_network';
+  if (status !== 'RESERVED') return null;
+
+  const period = readFields(booking.period);
+  const from = readDateTime(period.start_date_time) ?? wanted.from;
+  const until = readDateTime(period.end_date_time) ?? wanted.until;
+  if (from <= wanted.from && until >= wanted.until) return 'held';
+  // A booking stays RESERVED for its old period while a move is pending, and after one is declined.
+  const move = readEnum(readFields(readList(booking.booking_requests).at(-1)).request_status);
+  return move === 'DECLINED' || move === 'FAILED' ? 'refused' : null;
+}
