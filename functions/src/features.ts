@@ -1,7 +1,14 @@
 import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
+import { networking } from './networks';
 import { purchasing } from './purchases';
 import { mapTiles } from './tiles';
 
-export const features: Feature[] = [{ deadlines: [outboxRetries] }, purchasing, charging, mapTiles];
+export const features: Feature[] = [
+  { deadlines: [outboxRetries] },
+  purchasing,
+  networking,
+  charging,
+  mapTiles,
+];
