@@ -16,5 +16,10 @@ export const networkFaults = {
   down: 'The network neither answers nor pushes',
 } as const;
 
-export type NetworkFault = keyof typeof networkFaults;
-export type NetworkFaults = Partial<Record<NetworkFault, boolean>>;
+export type NetworkFaults = Record<keyof typeof networkFaults, boolean>;
+
+export function noFaults(): NetworkFaults {
+  return Object.fromEntries(
+    Object.keys(networkFaults).map((name) => [name, false]),
+  ) as NetworkFaults;
+}

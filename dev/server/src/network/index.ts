@@ -2,6 +2,5 @@ export type { NetworkState } from './cpo';
 export { networkFaults, type NetworkFaults } from './faults';
 export { SimulatedNetwork } from './network';
 export { planFromFeed, rupeeTariff, type NetworkPlan } from './plan';
-export { remoteNetwork, type RemoteNetwork } from './remote';
 export type { Courier, Push } from './sender';
 export type { WireLocation, WireSession, WireTariff } from './wire';

@@ -1,6 +1,6 @@
 import { SECOND } from '@urjapath/domain/time';
 import type { Clock } from '@urjapath/functions/adapters/index';
-import { Hono } from 'hono';
+import type { Hono } from 'hono';
 import { randomUUID } from 'node:crypto';
 import { presentToken, type Presented } from './authorise';
 import { bookingsAt, markNoShows, moveBooking } from './bookings';
@@ -15,11 +15,10 @@ import {
   type MeterMode,
   type NetworkState,
 } from './cpo';
-import type { NetworkFaults } from './faults';
+import { noFaults, type NetworkFaults } from './faults';
 import { dropReservation } from './holds';
 import { ocpiApp, type ReceivedRequest } from './ocpi-app';
 import type { NetworkPlan } from './plan';
-import { controlApp } from './remote';
 import { Sender, type Courier } from './sender';
 import { beginCharge, finishCharge, goIdle, reportMeter, runMeter } from './sessions';
 import {
@@ -55,7 +54,7 @@ export class SimulatedNetwork implements Cpo {
   /** The latest requests to the eMSP, with its answers. */
   readonly sent = this.sender.sent;
   state = freshState();
-  faults: NetworkFaults = {};
+  faults = noFaults();
   /** The mode that new sessions begin in. */
   meter: MeterMode = 'manual';
   /** The delay of the `slow` fault, in real time. */
@@ -69,7 +68,7 @@ export class SimulatedNetwork implements Cpo {
     this.baseUrl = baseUrl.replace(/\/$/, '');
     this.clock = clock;
     this.catalogue = new Catalogue(this);
-    this.app = new Hono().route('/control', controlApp(this)).route('/', ocpiApp(this));
+    this.app = ocpiApp(this);
   }
 
   /** What a network gives an eMSP privately. Once token A is used, the next call makes a new one. */
@@ -102,8 +101,8 @@ export class SimulatedNetwork implements Cpo {
   }
 
   /** Replaces all faults, so `{}` heals the network. */
-  setFaults(faults: NetworkFaults): void {
-    this.faults = { ...faults };
+  setFaults(faults: Partial<NetworkFaults>): void {
+    this.faults = { ...noFaults(), ...faults };
   }
 
   /** Every session as last reported, oldest first. */
@@ -114,6 +113,7 @@ export class SimulatedNetwork implements Cpo {
   /** Adds energy at once. An idle vehicle takes power again. */
   async deliver(sessionId: string, kwh: number): Promise<void> {
     const charge = this.activeCharge(sessionId);
+    if (!Number.isFinite(kwh) || kwh < 0) throw new ControlError(`A meter cannot add ${kwh} kWh`);
     if (charge.idle) reportMeter(this, charge);
     charge.idle = false;
     charge.wh += kwh * 1000;
