@@ -4,11 +4,24 @@ import { digest } from '../core/ids';
 import { describeError, type Server } from '../core/server';
 import { Work } from '../core/work';
 import { readAddress, sharesOrigin } from './addresses';
-import { discover, readIntroduction, readToken, type Discovery, type Introduction } from './discovery';
-import { NetworkError } from './errors';
+import {
+  discover,
+  readIntroduction,
+  readToken,
+  type Discovery,
+  type Introduction,
+} from './discovery';
+import { NetworkError, wasRefused } from './errors';
 import { clearFailing } from './health';
 import { hashOfToken, newAccessToken, ourCredentials, ourUrl } from './identity';
-import { modules, networkConnected, networkCredentials, networkDisconnected, networks, type Network } from './records';
+import {
+  modules,
+  networkConnected,
+  networkCredentials,
+  networkDisconnected,
+  networks,
+  type Network,
+} from './records';
 import { exchange, type Login } from './transport';
 
 interface NetworkDetails {
@@ -91,6 +104,8 @@ async function handshake(server: Server, draft: Network, token: string, method: 
   } catch (error) {
     await Work.run(server, async (work) => {
       const { status, acceptedTokens } = await work.need(networks, draft.id);
+      // With no clear refusal the network may have taken the new token, and its pushes must get in.
+      if (status === 'connected' && !wasRefused(error)) return;
       await work.patch(networks, draft.id, {
         status: status === 'connected' ? status : 'disconnected',
         acceptedTokens: acceptedTokens.filter((hash) => hash !== hashOfToken(ourToken)),

@@ -39,7 +39,8 @@ export async function requestStart(work: Work, order: TokenOrder): Promise<void>
   const token = await tokenFor(work, order);
   if (token.start) return;
   const commandId = newId();
-  work.put(chargeTokens, { ...token, start: { commandId, at: work.now, refusal: null } });
+  const start = { commandId, at: work.now, refusal: null };
+  work.put(chargeTokens, { ...token, start, stopCommandId: null });
   startTask.enqueue(work, { tokenId: token.id, commandId }, { purchaseId: order.purchaseId });
 }
 

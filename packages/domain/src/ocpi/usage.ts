@@ -72,6 +72,7 @@ export function usageOf(startAt: Instant, endAt: Instant, kwh: number, periods: 
         energyWh: Math.round(exactWh) - whBefore,
         chargingSeconds: timed ? toSeconds(volumes.get('TIME')) : Math.round(lasted / SECOND),
         idleSeconds: toSeconds(volumes.get('PARKING_TIME')),
+        reservedSeconds: toSeconds(volumes.get('RESERVATION_TIME')),
         ...extremesOf(period),
       };
     }),
