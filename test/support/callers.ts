@@ -1,13 +1,13 @@
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 import { grant } from '@urjapath/dev-server/accounts';
 import { loopback } from '@urjapath/dev-server/hub/remote';
+import { exchangeToken } from '@urjapath/dev-server/launch/emulator-admin';
 import type { Role, Scope } from '@urjapath/domain/access';
 import { Refusal } from '@urjapath/domain/errors';
 import type { InputOf, RequestName, ResultOf } from '@urjapath/domain/requests';
 import type { Vehicle } from '@urjapath/domain/vehicles';
 import { GUEST_SECRET_HEADER, requestPath, type ReplyBody } from '@urjapath/domain/wire';
 import type { Server } from '@urjapath/functions/core/server';
-import { exchangeToken } from './project';
 
 export interface TestCaller {
   headers: Record<string, string>;
@@ -85,8 +85,9 @@ export function callersOf({ auth, db, projectId, url }: Backend) {
 
   /** Signs in with a custom token, whose ID token then carries the user's present claims. */
   async function signIn(customToken: string, guestSecret?: string): Promise<TestCaller> {
+    const { idToken } = await exchangeToken(projectId, customToken);
     return caller({
-      authorization: `Bearer ${await exchangeToken(projectId, customToken)}`,
+      authorization: `Bearer ${idToken}`,
       ...(guestSecret && { [GUEST_SECRET_HEADER]: guestSecret }),
     });
   }

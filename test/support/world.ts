@@ -2,11 +2,11 @@ import { inspect } from 'node:util';
 import { DevClock } from '@urjapath/dev-server/clock';
 import { startHub } from '@urjapath/dev-server/hub/index';
 import { listen } from '@urjapath/dev-server/hub/listen';
-import { standInAdapters } from '@urjapath/dev-server/stand-ins/index';
+import { clearProject } from '@urjapath/dev-server/launch/emulator-admin';
+import { devServerParts } from '@urjapath/dev-server/server-parts';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
 import type { Adapters } from '@urjapath/functions/adapters/index';
-import { parseConfig } from '@urjapath/functions/core/config';
 import { sweep } from '@urjapath/functions/core/deadlines';
 import { combine, type Feature } from '@urjapath/functions/core/feature';
 import { runJobs } from '@urjapath/functions/core/jobs';
@@ -17,7 +17,7 @@ import { Hono } from 'hono';
 import { assertBooksBalance } from './books';
 import { callersOf } from './callers';
 import { mountEndpoints } from './endpoints';
-import { clearProject, newProjectId } from './project';
+import { newProjectId } from './project';
 
 /** A Monday morning in India, so that no test depends on when it runs. */
 const START = Date.parse('2030-01-07T10:00:00+05:30');
@@ -55,12 +55,11 @@ export async function startWorld(options: WorldOptions = {}) {
   };
 
   const app = initializeApp({ projectId }, projectId);
-  const standard = standInAdapters(hub.url, clock);
+  const standard = devServerParts({ hubUrl: hub.url, publicUrl: front.url }, clock);
   const server = createServer({
     ...standard,
     ...(typeof adapters === 'function' ? adapters(standard) : adapters),
     app,
-    config: parseConfig({ publicUrl: front.url, ocpiPartyId: 'URJ' }),
     log: { info: record('info'), warn: record('warn'), error: record('error') },
   });
   server.registry = combine([server.registry, ...features]);

@@ -5,6 +5,8 @@ import type { Hosted, StandIn, Surroundings } from '../stand-ins/stand-in';
 import { listen } from './listen';
 import { remoteCalls } from './remote';
 
+export type HubState = Record<string, unknown>;
+
 interface HubSettings {
   clock: Clock;
   /** The functions' base address. */
@@ -15,14 +17,15 @@ interface HubSettings {
 /** The outside world, in one server: every stand-in and simulated network, each under its name. */
 export async function startHub({ clock, publicUrl, port }: HubSettings) {
   const hosted = new Map<string, Hosted>();
-  const sites = new Map<string, Hono>();
+  const sites = new WeakMap<Hosted, Hono>();
   const app = new Hono()
     .route(
       '/',
       remoteCalls((name) => hosted.get(name)),
     )
     .all('/:name/*', (context) => {
-      const site = sites.get(context.req.param('name'));
+      const service = hosted.get(context.req.param('name'));
+      const site = service && sites.get(service);
       return site ? site.fetch(context.req.raw, context.env) : context.notFound();
     });
   const { url, close } = await listen(app, port);
@@ -30,7 +33,7 @@ export async function startHub({ clock, publicUrl, port }: HubSettings) {
   function host<Service extends Hosted>(name: string, create: (at: Surroundings) => Service) {
     const service = create({ clock, publicUrl, baseUrl: `${url}/${name}` });
     hosted.set(name, service);
-    if (service.app) sites.set(name, new Hono().route(`/${name}`, service.app));
+    if (service.app) sites.set(service, new Hono().route(`/${name}`, service.app));
     return service;
   }
 
@@ -44,6 +47,13 @@ export async function startHub({ clock, publicUrl, port }: HubSettings) {
     host,
     hosted,
     services,
+    save: (): HubState =>
+      structuredClone(Object.fromEntries([...hosted].map(([name, one]) => [name, one.save?.()]))),
+    restore(state: HubState): void {
+      for (const [name, service] of hosted) {
+        if (state[name]) service.restore?.(structuredClone(state[name]) as never);
+      }
+    },
     async tick(): Promise<void> {
       await Promise.all([...hosted.values()].map((service) => service.tick?.()));
     },

@@ -11,6 +11,8 @@ interface EmulatorSettings {
   functions?: boolean;
   /** An earlier export to start from. */
   importFrom?: string;
+  /** Where to export the data on stopping. */
+  exportTo?: string;
   heapMb?: number;
   onLine?(line: string): void;
 }
@@ -35,7 +37,7 @@ function firebaseJson(ports: Ports, functions: boolean) {
 }
 
 export function startEmulators(settings: EmulatorSettings): Child {
-  const { base, functions = false, importFrom, heapMb = 1024, onLine } = settings;
+  const { base, functions = false, importFrom, exportTo, heapMb = 1024, onLine } = settings;
   const folder = emulatorFolder(base);
   mkdirSync(folder, { recursive: true });
   const config = firebaseJson(portsFrom(base), functions);
@@ -51,6 +53,7 @@ export function startEmulators(settings: EmulatorSettings): Child {
       `--project=${PROJECT_ID}`,
       `--only=auth,firestore${functions ? ',functions' : ''}`,
       ...(importFrom ? [`--import=${importFrom}`] : []),
+      ...(exportTo ? [`--export-on-exit=${exportTo}`] : []),
     ],
     cwd: folder,
     env: {

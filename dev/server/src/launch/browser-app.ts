@@ -1,0 +1,65 @@
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+import { listen } from '../hub/listen';
+import { loopback } from '../hub/remote';
+import { origin } from '../ports';
+import { startChild, type Child } from './child';
+import { fingerprint } from './fingerprint';
+import { inRepository } from './paths';
+
+const PROJECT = inRepository('dev/browser');
+const EXPORT = join(PROJECT, 'dist/journeys');
+const SOURCES = ['apps/mobile', 'dev/browser', 'packages', 'package-lock.json'];
+
+function expo(args: [string, ...string[]], readyWhen?: RegExp): Child {
+  mkdirSync(inRepository('.dev'), { recursive: true });
+  return startChild({
+    name: 'Expo',
+    command: [inRepository('node_modules/.bin/expo'), ...args],
+    cwd: PROJECT,
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      BROWSER: 'none',
+      // With CI set, Metro would not reload on edits.
+      CI: '0',
+      // So that "localhost" is the same address that everything else here uses.
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
+    logFile: inRepository('.dev', `expo-${args[0]}.log`),
+    readyWhen,
+    onLine: (line) => /error|failed|unable to resolve/i.test(line) && console.log(`app > ${line}`),
+  });
+}
+
+/** Metro, which reloads the page on edits. */
+export function startMetro(port: number): Child {
+  return expo(['start', '--web', '--localhost', `--port=${port}`], /Waiting on/);
+}
+
+/** Has Metro build the bundle now, so that the first visit is not a minute of blank page. */
+export async function warmUpMetro(port: number): Promise<void> {
+  const page = await loopback.get<string>(origin(port), { headers: { accept: 'text/html' } });
+  const script = /<script src="(\/[^"]+)"/.exec(page.data)?.[1];
+  if (script) await loopback.get(origin(port) + script);
+}
+
+/** The static build that journeys use. It is made again only when a source has changed. */
+export async function exportApp(): Promise<void> {
+  const stampFile = join(EXPORT, 'sources');
+  const stamp = fingerprint(SOURCES);
+  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
+  console.log('Exporting the app…');
+  await expo(['export', '--platform=web', '--no-minify', `--output-dir=${EXPORT}`]).ready;
+  writeFileSync(stampFile, stamp);
+}
+
+export function serveExport(port: number) {
+  mkdirSync(EXPORT, { recursive: true });
+  const site = new Hono()
+    .use(serveStatic({ root: EXPORT }))
+    .use(serveStatic({ root: EXPORT, path: 'index.html' }));
+  return listen(site, port);
+}

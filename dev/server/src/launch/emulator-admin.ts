@@ -1,0 +1,82 @@
+import { readFile } from 'node:fs/promises';
+import { loopback } from '../hub/remote';
+import { inRepository } from './paths';
+
+// The emulators' own HTTP interfaces, at the addresses that `pointAtEmulators` set.
+
+const WRITES_PER_COMMIT = 200;
+
+async function ask(method: string, url: string, data?: unknown) {
+  const reply = await loopback({ method, url, data, headers: { authorization: 'Bearer owner' } });
+  if (reply.status !== 200)
+    throw new Error(reply.data?.error?.message ?? `${url}: ${reply.status}`);
+  return reply.data;
+}
+
+const firestore = (path: string) => `http://${process.env.FIRESTORE_EMULATOR_HOST}/${path}`;
+const auth = (path: string) => `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/${path}`;
+const documents = (projectId: string) => `v1/projects/${projectId}/databases/(default)/documents`;
+
+export async function loadRules(projectId: string): Promise<void> {
+  const content = await readFile(inRepository('firestore.rules'), 'utf8');
+  await ask('put', firestore(`emulator/v1/projects/${projectId}:securityRules`), {
+    rules: { files: [{ name: 'firestore.rules', content }] },
+  });
+}
+
+export async function clearProject(projectId: string): Promise<void> {
+  await Promise.all([
+    ask('delete', firestore(`emulator/${documents(projectId)}`)),
+    ask('delete', auth(`emulator/v1/projects/${projectId}/accounts`)),
+  ]);
+}
+
+/** Signs in as a client would. */
+export function exchangeToken(
+  projectId: string,
+  customToken: string,
+): Promise<{ idToken: string; refreshToken: string }> {
+  return ask('post', auth('identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken'), {
+    token: customToken,
+    returnSecureToken: true,
+    targetProjectId: projectId,
+  });
+}
+
+interface WireDocument {
+  name: string;
+  fields: object;
+  updateTime: string;
+}
+
+/** Remembers every document. The function that it returns undoes whatever has changed since. */
+export async function snapshotDocuments(projectId: string): Promise<() => Promise<void>> {
+  const root = firestore(documents(projectId));
+
+  async function list(select?: object): Promise<Map<string, WireDocument>> {
+    const structuredQuery = { from: [{ allDescendants: true }], select };
+    const rows: { document?: WireDocument }[] = await ask('post', `${root}:runQuery`, {
+      structuredQuery,
+    });
+    return new Map(rows.flatMap(({ document }) => (document ? [[document.name, document]] : [])));
+  }
+
+  const versions = () => list({ fields: [{ fieldPath: '__name__' }] });
+  const saved = await list();
+  let restored = saved;
+
+  return async () => {
+    const present = await versions();
+    const writes = [
+      ...[...present.keys()].filter((name) => !saved.has(name)).map((name) => ({ delete: name })),
+      ...[...saved.values()]
+        .filter(({ name }) => present.get(name)?.updateTime !== restored.get(name)?.updateTime)
+        .map(({ name, fields }) => ({ update: { name, fields } })),
+    ];
+    if (writes.length === 0) return;
+    while (writes.length > 0) {
+      await ask('post', `${root}:commit`, { writes: writes.splice(0, WRITES_PER_COMMIT) });
+    }
+    restored = await versions();
+  };
+}
