@@ -1,6 +1,7 @@
 import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
+import { ingest } from './ingest';
 import { networking } from './networks';
 import { purchasing } from './purchases';
 import { mapTiles } from './tiles';
@@ -11,4 +12,5 @@ export const features: Feature[] = [
   networking,
   charging,
   mapTiles,
+  ingest,
 ];

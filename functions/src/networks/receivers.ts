@@ -1,3 +1,4 @@
+import { locationsReceiver, tariffsReceiver } from '../ingest/receivers';
 import { bookingsReceiver } from './bookings';
 import { cdrsReceiver } from './cdrs';
 import { commandResultsReceiver } from './command-results';
@@ -7,7 +8,9 @@ import { sessionsReceiver } from './sessions';
 import { tokensReceiver } from './token-checks';
 
 /** What answers at `/receiver/MODULE`. */
-export const receivers: Partial<Record<Module, Receiver>> = {
+export const receivers: Record<Module, Receiver> = {
+  locations: locationsReceiver,
+  tariffs: tariffsReceiver,
   sessions: sessionsReceiver,
   cdrs: cdrsReceiver,
   commands: commandResultsReceiver,

@@ -1,3 +1,4 @@
+import { toAsciiDigits } from '../input';
 import { keyPart } from '../ocpi';
 
 /** One way to read a code: a key to look up, and the part of what it finds that is meant. */
@@ -21,7 +22,7 @@ const PAYMENT = /^(?:(?:upi|phonepe|paytmmp|tez|gpay|bhim):|00020101021[12].{20}
 
 /** The same for every way of writing a code: any case, with or without separators. */
 export function codeKey(code: string): string {
-  return keyPart(code.normalize('NFKC').replace(/[^\p{L}\p{N}]/gu, ''));
+  return keyPart(toAsciiDigits(code.normalize('NFKC')).replace(/[^\p{L}\p{N}]/gu, ''));
 }
 
 /** Names a whole site. No code that a driver types has a hyphen in its key. */
@@ -77,7 +78,7 @@ function readingsOf(code: string): CodeReading[] {
 
 /** What a scanned, pasted or tapped code may mean. A link is only read, never opened. */
 export function readCode(text: string): CodeMeaning {
-  const code = text.trim();
+  const code = text.replace(/\p{Cf}/gu, '').trim();
   if (PAYMENT.test(code)) return { kind: 'payment_sticker' };
   const readings = readingsOf(code).filter(({ key }) => key !== '');
   return { kind: 'charger', readings: readings.slice(0, MOST_READINGS) };

@@ -42,7 +42,7 @@ export function isInService({ status }: Fields): boolean {
 function readStatus(raw: unknown, site: Site, now: Instant): ConnectorStatus {
   const status = readEnum(raw).replace(/[ _-]/g, '');
   // Many sites switch their chargers off for the night, which is no fault.
-  if (status === 'INOPERATIVE' && !isOpenAt(site.hours, site.timeZone, now)) return 'unknown';
+  if (status === 'INOPERATIVE' && !isOpenAt(site.hours, now, site.timeZone)) return 'unknown';
   return STATUSES.get(status) ?? 'unknown';
 }
 

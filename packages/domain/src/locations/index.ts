@@ -1,3 +1,4 @@
 export * from './location';
 export * from './plugs';
+export * from './report';
 export * from './source';

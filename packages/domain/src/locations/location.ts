@@ -48,13 +48,11 @@ export interface Listing {
   partyName: string;
 }
 
-/** The network means the location not to be shown. */
-type Withdrawal = 'not_published' | 'no_evse_in_service';
+type SkipReason =
+  'no_id' | 'not_published' | 'no_evse_in_service' | 'no_position' | 'no_connectors' | 'too_large';
 
-export type SkipReason =
-  Withdrawal | 'no_id' | 'duplicate' | 'no_position' | 'no_connectors' | 'too_large' | 'unreadable';
-
-export function isWithdrawal(reason: SkipReason): reason is Withdrawal {
+/** The network means the location not to be shown. Any other reason is a fault in its data. */
+export function isWithdrawal(reason: string): boolean {
   return reason === 'not_published' || reason === 'no_evse_in_service';
 }
 

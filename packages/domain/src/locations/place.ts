@@ -10,6 +10,7 @@ import {
 } from '../ocpi';
 import type { Amenity, OpeningHours, Span } from '../stations';
 import { IST_ZONE } from '../time';
+import { isZone } from '../zones';
 
 /** Some feeds quote their booleans, or send 0 and 1. */
 export function readFlag(raw: unknown): boolean | null {
@@ -41,20 +42,10 @@ export function isInIndia(location: Fields): boolean {
   return ['IND', 'IN', 'INDIA', ''].includes(country);
 }
 
-/** Making a formatter is slow, and a feed repeats a handful of zones. */
-const knownZones = new Set([IST_ZONE]);
-
 export function readTimeZone(location: Fields): string {
-  const timeZone = readText(location.time_zone) ?? '';
-  const fallback = isInIndia(location) ? IST_ZONE : 'UTC';
-  if (!timeZone) return fallback;
-  try {
-    if (!knownZones.has(timeZone)) new Intl.DateTimeFormat('en', { timeZone });
-    knownZones.add(timeZone);
-    return timeZone;
-  } catch {
-    return fallback;
-  }
+  const zone = readText(location.time_zone);
+  if (zone && isZone(zone)) return zone;
+  return isInIndia(location) ? IST_ZONE : 'UTC';
 }
 
 function readMinutes(raw: unknown): number | null {

@@ -18,6 +18,8 @@ function snakeCase(name: string): string {
 
 function tidyValue(value: unknown, depth: number): unknown {
   if (depth > DEEPEST) return null;
+  // Half of an emoji, left by a network that cut a name short, cannot be stored.
+  if (typeof value === 'string') return value.replace(/\p{Cs}/gu, '');
   if (Array.isArray(value)) return value.map((item) => tidyValue(item, depth + 1));
   return isFields(value) ? tidy(value, depth) : value;
 }

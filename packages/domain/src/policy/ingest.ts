@@ -4,8 +4,6 @@ export const ingestPolicy = {
   deltaEvery: 5 * MINUTE,
   fullEvery: HOUR,
   retryFullAfter: 15 * MINUTE,
-  /** A delta starts this long before the last pull, since two servers' clocks never agree. */
-  deltaOverlap: 10 * MINUTE,
   /** For this long after a push, a pulled page may be a cached one that is older. */
   pagesLagBy: HOUR,
   unseenAfter: DAY,

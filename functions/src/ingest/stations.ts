@@ -1,0 +1,112 @@
+import { newOperator } from '@urjapath/domain/flags';
+import type { Listing } from '@urjapath/domain/locations';
+import type { Connector, Station } from '@urjapath/domain/stations';
+import { isDeepStrictEqual } from 'node:util';
+import type { Work } from '../core/work';
+import { operators } from '../settings/flags';
+import { evseChanged } from '../stations/events';
+import { connectorsOf, stations, tariffs } from '../stations/records';
+import type { StationChange } from '../tiles/changes';
+
+// The public documents of one station. Each writer returns what the map must be told.
+
+export interface Shown {
+  station: Station;
+  connectors: Connector[];
+}
+
+const NETWORK_STATION = {
+  kind: 'charging',
+  source: 'network',
+  reliabilityScore: null,
+  lastChargeAt: null,
+  parking: null,
+  listedChargers: [],
+  fuels: [],
+  packs: [],
+  slotCapacity: 0,
+} satisfies Partial<Station>;
+
+export async function readShown(work: Work, id: string): Promise<Shown | null> {
+  const [station, connectors] = await Promise.all([
+    work.get(stations, id),
+    work.find(connectorsOf(id), (all) => all),
+  ]);
+  return station && { station, connectors };
+}
+
+export function tariffIdsOf(connectors: Pick<Connector, 'tariffIds'>[]): string[] {
+  return [...new Set(connectors.flatMap(({ tariffIds }) => tariffIds))];
+}
+
+async function announce(work: Work, { station, connectors }: Shown, now: Connector[]) {
+  const statuses = (all: Connector[]) => new Map(all.map((one) => [one.evseKey, one.status]));
+  const after = statuses(now);
+  for (const [evseKey, from] of statuses(connectors)) {
+    const to = after.get(evseKey) ?? 'retired';
+    if (to !== from) await work.emit(evseChanged, { stationId: station.id, evseKey, from, to });
+  }
+}
+
+/** Writes only the documents that differ. */
+async function replace(work: Work, before: Shown | null, after: Shown): Promise<StationChange[]> {
+  const own = connectorsOf(after.station.id);
+  const old = new Map(before?.connectors.map((connector) => [connector.id, connector]));
+  const changed = after.connectors.filter((one) => !isDeepStrictEqual(one, old.get(one.id)));
+  for (const { id } of after.connectors) old.delete(id);
+  const sameStation = isDeepStrictEqual(after.station, before?.station);
+  if (sameStation && changed.length === 0 && old.size === 0) return [];
+
+  if (!sameStation) work.put(stations, after.station);
+  for (const connector of changed) work.put(own, connector);
+  if (before) await announce(work, before, after.connectors);
+  for (const id of old.keys()) work.remove(own, id);
+
+  // A listener may have changed the station, and the pin must show that too.
+  const station = await work.need(stations, after.station.id);
+  const priced = await Promise.all(
+    tariffIdsOf(after.connectors).map((id) => work.get(tariffs, id)),
+  );
+  const known = priced.filter((tariff) => tariff !== null);
+  return [{ before: before?.station ?? null, after: { ...after, station, tariffs: known } }];
+}
+
+/** Fields that a feed does not decide are kept, also from a station that had been `retired`. */
+export async function showListing(
+  work: Work,
+  before: Shown | null,
+  listing: Listing,
+  retired: Station | null,
+): Promise<StationChange[]> {
+  const { operatorId } = listing.station;
+  if (!before && !(await work.get(operators, operatorId))) {
+    work.put(operators, newOperator(operatorId, listing.partyName));
+  }
+  const kept = before?.station ?? retired ?? { ...NETWORK_STATION, updatedAt: work.now };
+  const station: Station = { ...kept, ...listing.station, unseen: false };
+  if (!isDeepStrictEqual(station, before?.station)) station.updatedAt = work.now;
+  const connectors = listing.connectors.map((connector) => {
+    const old = before?.connectors.find(({ id }) => id === connector.id);
+    return { ...connector, statusAt: old?.status === connector.status ? old.statusAt : work.now };
+  });
+  return replace(work, before, { station, connectors });
+}
+
+export function showUnseen(work: Work, before: Shown): Promise<StationChange[]> {
+  return replace(work, before, {
+    station: { ...before.station, unseen: true },
+    connectors: before.connectors.map((connector) =>
+      connector.status === 'unknown'
+        ? connector
+        : { ...connector, status: 'unknown', statusAt: work.now },
+    ),
+  });
+}
+
+export async function retire(work: Work, before: Shown): Promise<StationChange[]> {
+  const { station, connectors } = before;
+  await announce(work, before, []);
+  for (const { id } of connectors) work.remove(connectorsOf(station.id), id);
+  work.remove(stations, station.id);
+  return [{ before: station, after: null }];
+}

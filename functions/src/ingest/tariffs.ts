@@ -1,0 +1,75 @@
+import { readTariff, type Tariff } from '@urjapath/domain/tariffs';
+import { FieldPath } from 'firebase-admin/firestore';
+import { isDeepStrictEqual } from 'node:util';
+import { task } from '../core/outbox';
+import type { Server } from '../core/server';
+import { Work } from '../core/work';
+import { stations, tariffs } from '../stations/records';
+import { markStation } from '../tiles/changes';
+import type { Catalogue } from './catalogue';
+import { inGroupsOf } from './groups';
+import { locationSources, tariffSources, type SourceRecord } from './records';
+
+/** Firestore's limit for `array-contains-any`. */
+const TARIFFS_PER_QUERY = 30;
+const STATIONS_PER_COMMIT = 250;
+const STATIONS_PER_SWEEP = 5000;
+
+interface Repricing {
+  tariffIds: string[];
+  /** The last station that has been dealt with. */
+  after: string | null;
+}
+
+/** The first step is small, since the network that pushed the tariff waits for it. */
+async function reprice(server: Server, { tariffIds, after }: Repricing): Promise<'done'> {
+  const limit = after === null ? STATIONS_PER_COMMIT : STATIONS_PER_SWEEP;
+  const users = locationSources
+    .in(server.db)
+    .where('tariffIds', 'array-contains-any', tariffIds)
+    .orderBy(FieldPath.documentId())
+    .select()
+    .limit(limit);
+  const { docs } = await (after === null ? users : users.startAfter(after)).get();
+  for (const group of inGroupsOf(STATIONS_PER_COMMIT, docs)) {
+    await Work.run(server, async (work) => {
+      for (const station of await Promise.all(group.map(({ id }) => work.get(stations, id)))) {
+        if (station) markStation(work, station);
+      }
+    });
+  }
+  const last = docs[limit - 1];
+  if (last) {
+    await Work.run(server, async (work) => repricePins.defer(work, { tariffIds, after: last.id }));
+  }
+  return 'done';
+}
+
+export const repricePins = task({ name: 'ingest.repricePins', retry: true, run: reprice });
+
+export const tariffCatalogue: Catalogue<Tariff, SourceRecord> = {
+  module: 'tariffs',
+  sources: tariffSources,
+  read(source) {
+    const reading = readTariff(source);
+    return 'tariff' in reading ? reading.tariff : reading.reason;
+  },
+  async apply(work, changes) {
+    const shown = await Promise.all(
+      changes.map(({ before }) => before && work.get(tariffs, before.id)),
+    );
+    const repriced: string[] = [];
+    for (const [at, { record, content }] of changes.entries()) {
+      work.put(tariffSources, record);
+      // No price is better than the old one, when a tariff has changed in a way we cannot read.
+      const tariff = typeof content === 'string' ? null : { ...content, id: record.id };
+      if (isDeepStrictEqual(tariff, shown[at])) continue;
+      if (tariff) work.put(tariffs, tariff);
+      else work.remove(tariffs, record.id);
+      repriced.push(record.id);
+    }
+    for (const tariffIds of inGroupsOf(TARIFFS_PER_QUERY, repriced)) {
+      repricePins.enqueue(work, { tariffIds, after: null });
+    }
+  },
+};

@@ -1,0 +1,15 @@
+import type { ConnectorStatus } from '@urjapath/domain/stations';
+import { topic } from '../core/feature';
+
+export interface EvseChange {
+  stationId: string;
+  evseKey: string;
+  from: ConnectorStatus;
+  to: ConnectorStatus | 'retired';
+}
+
+/**
+ * Not heard for an EVSE that is new. Listeners read the station and its connectors as they now
+ * are, and what is being retired can still be read.
+ */
+export const evseChanged = topic<EvseChange>('station.evseChanged');
