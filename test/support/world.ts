@@ -2,6 +2,8 @@ import { inspect } from 'node:util';
 import { DevClock } from '@urjapath/dev-server/clock';
 import { startHub } from '@urjapath/dev-server/hub/index';
 import { listen } from '@urjapath/dev-server/hub/listen';
+import { hostNetwork } from '@urjapath/dev-server/hub/networks';
+import { timeControls } from '@urjapath/dev-server/hub/time-controls';
 import { clearProject } from '@urjapath/dev-server/launch/emulator-admin';
 import { devServerParts } from '@urjapath/dev-server/server-parts';
 import type { Purchase } from '@urjapath/domain/purchases';
@@ -44,7 +46,6 @@ export async function startWorld(options: WorldOptions = {}) {
   const routes = new Hono();
   const front = await listen(routes);
   const hub = await startHub({ clock, publicUrl: front.url });
-  const providers = [hub.services.upi, hub.services.cards];
 
   const logs: LogLine[] = [];
   const errors: LogLine[] = [];
@@ -65,6 +66,10 @@ export async function startWorld(options: WorldOptions = {}) {
   server.registry = combine([server.registry, ...features]);
   mountEndpoints(routes, server);
   const { auth, db } = server;
+  const time = timeControls(hub, clock, {
+    sweep: () => sweep(server),
+    runJobs: () => runJobs(server),
+  });
 
   /** A document that must exist, by its path. */
   async function read<Doc = any>(path: string): Promise<Doc> {
@@ -73,14 +78,9 @@ export async function startWorld(options: WorldOptions = {}) {
     return doc.data() as Doc;
   }
 
-  /** Waits for every push and webhook, and has the banks answer pending refunds. No time passes. */
-  async function settle(): Promise<void> {
-    do await hub.settled();
-    while (providers.some((provider) => provider.finishRefunds() > 0));
-  }
-
   return {
     ...hub.services,
+    ...time,
     ...callersOf({ auth, db, projectId, url: front.url }),
     projectId,
     /** The functions' base address. */
@@ -92,28 +92,15 @@ export async function startWorld(options: WorldOptions = {}) {
     clock,
     logs,
     read,
-    settle,
 
     /** Every document in a collection. */
     async list<Doc = any>(path: string): Promise<Doc[]> {
       return (await db.collection(path).get()).docs.map((doc) => doc.data() as Doc);
     },
 
-    /** Jumps ahead, lets the stand-ins do what fell due, and sweeps once. */
-    async advance(duration: number, { jobs = false } = {}) {
-      await hub.settled();
-      clock.advance(duration);
-      await hub.tick();
-      await hub.settled();
-      const report = await sweep(server);
-      if (jobs) await runJobs(server);
-      await hub.settled();
-      return report;
-    },
-
     /** Acts at the checkout of the purchase's latest attempt. Returns the purchase afterwards. */
     async pay(purchase: Purchase, choice: 'pay' | 'fail' | 'leavePending' = 'pay') {
-      const provider = providers.find(({ id }) => id === purchase.payment?.providerId);
+      const provider = hub.providers.find(({ id }) => id === purchase.payment?.providerId);
       if (!provider || !purchase.payment) throw new Error('The purchase has no payment to make');
       provider[choice](purchase.payment.id);
       await hub.settled();
@@ -121,8 +108,8 @@ export async function startWorld(options: WorldOptions = {}) {
     },
 
     async expectBooksToBalance(): Promise<void> {
-      await settle();
-      await assertBooksBalance(db, providers);
+      await time.settle();
+      await assertBooksBalance(db, hub.providers);
     },
 
     /** The errors that the server has logged. Any that no test takes make `close` fail. */

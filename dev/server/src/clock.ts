@@ -3,10 +3,12 @@ import type { Clock } from '@urjapath/functions/adapters/index';
 
 /** A clock that can jump forward. It stands still between jumps if its `source` does. */
 export class DevClock implements Clock {
+  /** How far it is ahead of its source. */
+  lead = 0;
+
   constructor(
     private readonly source: () => Instant,
-    /** How far it is ahead of its source. */
-    public lead = 0,
+    private readonly onJump?: (lead: number) => void,
   ) {}
 
   now(): Instant {
@@ -17,6 +19,11 @@ export class DevClock implements Clock {
     if (!Number.isFinite(duration) || duration < 0) {
       throw new RangeError(`The clock only moves forward, not by ${duration} ms.`);
     }
-    this.lead += Math.round(duration);
+    this.setLead(this.lead + Math.round(duration));
+  }
+
+  setLead(lead: number): void {
+    this.lead = lead;
+    this.onJump?.(lead);
   }
 }

@@ -47,6 +47,7 @@ export async function startHub({ clock, publicUrl, port }: HubSettings) {
     host,
     hosted,
     services,
+    providers: [services.upi, services.cards],
     save: (): HubState =>
       structuredClone(Object.fromEntries([...hosted].map(([name, one]) => [name, one.save?.()]))),
     restore(state: HubState): void {
