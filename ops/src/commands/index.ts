@@ -1,3 +1,4 @@
 import type { OpsCommand } from '../context';
+import { price } from './price';
 
-export const commands: OpsCommand[] = [];
+export const commands: OpsCommand[] = [price];
