@@ -2,9 +2,11 @@ import { inspect } from 'node:util';
 import { DevClock } from '@urjapath/dev-server/clock';
 import { startHub } from '@urjapath/dev-server/hub/index';
 import { listen } from '@urjapath/dev-server/hub/listen';
-import { hostNetwork } from '@urjapath/dev-server/hub/networks';
+import { hostNetwork, joinNetwork } from '@urjapath/dev-server/hub/networks';
 import { timeControls } from '@urjapath/dev-server/hub/time-controls';
 import { clearProject } from '@urjapath/dev-server/launch/emulator-admin';
+import type { NetworkPlan, SimulatedNetwork } from '@urjapath/dev-server/network/index';
+import { sampleNetworks } from '@urjapath/dev-server/sample/index';
 import { devServerParts } from '@urjapath/dev-server/server-parts';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
@@ -24,7 +26,11 @@ import { newProjectId } from './project';
 /** A Monday morning in India, so that no test depends on when it runs. */
 const START = Date.parse('2030-01-07T10:00:00+05:30');
 
+type Version = NetworkPlan['version'];
+
 export interface WorldOptions {
+  /** The sample networks to connect and sync, each with only its `showcase` chargers. */
+  networks?: Version[];
   now?: Instant;
   /** Replaces or wraps the stand-ins' adapters. */
   adapters?: Partial<Adapters> | ((standard: Adapters) => Partial<Adapters>);
@@ -78,6 +84,18 @@ export async function startWorld(options: WorldOptions = {}) {
     return doc.data() as Doc;
   }
 
+  /** Serves a network, and connects and syncs it unless told not to. */
+  async function addNetwork(plan: NetworkPlan, { connect = true } = {}) {
+    const network = hostNetwork(hub, plan);
+    if (connect) await joinNetwork(server, network);
+    return network;
+  }
+
+  const networks = {} as Record<Version, SimulatedNetwork>;
+  for (const plan of sampleNetworks('showcase')) {
+    if (options.networks?.includes(plan.version)) networks[plan.version] = await addNetwork(plan);
+  }
+
   return {
     ...hub.services,
     ...time,
@@ -91,6 +109,8 @@ export async function startWorld(options: WorldOptions = {}) {
     /** `clock.advance` moves time and nothing else. */
     clock,
     logs,
+    networks,
+    addNetwork,
     read,
 
     /** Every document in a collection. */
