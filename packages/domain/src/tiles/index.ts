@@ -2,7 +2,7 @@ export { arrange, type Cluster } from './arrange';
 export { countIn, type Cell } from './cells';
 export { decodeTile, type Tile } from './content';
 export { outlineId, pathOf, tileBounds, tileId, type TileDocument, type TileKey } from './grid';
-export { decodeOutline, encodeOutline, leafOf, type Outline } from './outline';
+export { decodeOutline, EMPTY_OUTLINE, encodeOutline, leafOf, type Outline } from './outline';
 export { patchTiles, type PinEdit } from './patch';
 export { nearestLeaves, planView, type ViewPlan } from './plan';
 export { pinRow, readPin, type PinRow } from './rows';

@@ -22,6 +22,8 @@ export function encodeOutline(outline: Outline): string {
   return write([ROOT]);
 }
 
+export const EMPTY_OUTLINE = encodeOutline(new Map());
+
 /** A layer that was never written has no outline, and so no tiles. */
 export function decodeOutline(content: string | null | undefined): Outline {
   const outline: Outline = new Map();

@@ -1,0 +1,142 @@
+import {
+  Camera,
+  CircleLayer,
+  Image,
+  Images,
+  LineLayer,
+  MapView,
+  setAccessToken,
+  ShapeSource,
+  SymbolLayer,
+  type CameraStop,
+  type MapState,
+} from '@rnmapbox/maps';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+import type { MapViewProps } from '../map-view';
+import { CAMERA_MOVE_MS, cameraPadding, handlePress, positionOf, ZOOM_LIMITS } from './gestures';
+import { IndiaWorldview } from './india-worldview';
+import { MARKER, markerImages } from './marker-art';
+import { coordinatesOf, overlayLayers, useOverlay, type OverlayLayer } from './overlay';
+
+const baseMaps = {
+  light: 'mapbox://styles/mapbox/light-v11',
+  dark: 'mapbox://styles/mapbox/dark-v11',
+};
+const FONTS = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
+const ORNAMENT_GAP = 8;
+
+/** Mapbox is idle only once its own tiles have loaded, which on a poor signal is far too late. */
+const AT_REST_AFTER_MS = 150;
+
+function cameraStop(props: MapViewProps): CameraStop {
+  const { camera } = props;
+  const { top, bottom, left, right } = cameraPadding(props);
+  const padding = {
+    paddingTop: top,
+    paddingBottom: bottom,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  if ('centre' in camera) {
+    return { centerCoordinate: coordinatesOf(camera.centre), zoomLevel: camera.zoom, padding };
+  }
+  const { south, west, north, east } = camera.bounds;
+  return { bounds: { sw: [west, south], ne: [east, north] }, padding };
+}
+
+function drawLayer(layer: OverlayLayer) {
+  const { id } = layer;
+  const filter = ['==', ['get', 'part'], layer.part] as const;
+  switch (layer.type) {
+    case 'line':
+      return (
+        <LineLayer key={id} id={id} filter={filter} style={{ ...layer.layout, ...layer.paint }} />
+      );
+    case 'circle':
+      return <CircleLayer key={id} id={id} filter={filter} style={layer.paint} />;
+    case 'symbol':
+      return (
+        <SymbolLayer key={id} id={id} filter={filter} style={{ ...layer.layout, ...layer.paint }} />
+      );
+  }
+}
+
+function MapboxView(props: MapViewProps) {
+  const { label, scheme, camera, covered, onPress, onViewport } = props;
+  const overlay = useOverlay(props);
+  const layers = useMemo(() => overlayLayers(scheme, FONTS).map(drawLayer), [scheme]);
+  const images = useMemo(() => markerImages(scheme), [scheme]);
+  const [start] = useState(() => ({ camera, stop: cameraStop(props) }));
+  const cameraRef = useRef<Camera>(null);
+  const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const move = useEffectEvent(() => {
+    if (camera === start.camera) return;
+    cameraRef.current?.setCamera({ ...cameraStop(props), animationDuration: CAMERA_MOVE_MS });
+  });
+  useEffect(() => move(), [camera]);
+  useEffect(() => () => clearTimeout(resting.current), []);
+
+  function reportAtRest({ properties: { bounds, center, zoom } }: MapState): void {
+    const [sw, ne] = [positionOf(bounds.sw), positionOf(bounds.ne)];
+    const box = { south: sw.lat, west: sw.lng, north: ne.lat, east: ne.lng };
+    clearTimeout(resting.current);
+    resting.current = setTimeout(
+      () => onViewport?.({ bounds: box, centre: positionOf(center), zoom }),
+      AT_REST_AFTER_MS,
+    );
+  }
+
+  const bottom = (covered?.bottom ?? 0) + ORNAMENT_GAP;
+  return (
+    <MapView
+      aria-label={label}
+      style={StyleSheet.absoluteFill}
+      styleURL={baseMaps[scheme]}
+      projection="mercator"
+      pitchEnabled={false}
+      rotateEnabled={false}
+      scaleBarEnabled={false}
+      logoPosition={{ left: ORNAMENT_GAP, bottom }}
+      attributionPosition={{ left: 96, bottom }}
+      onCameraChanged={reportAtRest}
+      onMapIdle={reportAtRest}
+      onPress={({ geometry }) => onPress?.(positionOf(geometry.coordinates))}
+    >
+      <Camera
+        ref={cameraRef}
+        defaultSettings={start.stop}
+        minZoomLevel={ZOOM_LIMITS.min}
+        maxZoomLevel={ZOOM_LIMITS.max}
+      />
+      <IndiaWorldview />
+      <Images>
+        {images.map(({ name, svg }) => (
+          <Image key={name} name={name}>
+            <View collapsable={false} style={styles.marker}>
+              <SvgXml xml={svg} />
+            </View>
+          </Image>
+        ))}
+      </Images>
+      <ShapeSource
+        id="overlay"
+        shape={overlay}
+        onPress={({ features, coordinates: { latitude, longitude } }) =>
+          handlePress(props, { lat: latitude, lng: longitude }, features)
+        }
+      >
+        {layers}
+      </ShapeSource>
+    </MapView>
+  );
+}
+
+export function createMapboxView(accessToken: string) {
+  void setAccessToken(accessToken);
+  return MapboxView;
+}
+
+const styles = StyleSheet.create({ marker: { width: MARKER.width, height: MARKER.height } });

@@ -1,0 +1,83 @@
+import type { GeoJSONSource, Map as LibreMap, MapMouseEvent } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Camera, MapViewProps } from '@/adapters/map-view';
+import { CAMERA_MOVE_MS, handlePress } from '@/adapters/map/gestures';
+import { useOverlay } from '@/adapters/map/overlay';
+import { Text } from '@/components/text';
+import { moveCamera, openMap, viewportOf } from './open-map';
+
+const CREDIT = 'Natural Earth · GeoNames · Streets are schematic';
+const PRESS_SLOP = 8;
+
+/** The map view for a browser: MapLibre over bundled shapes, with no account and no network. */
+export function BrowserMap(props: MapViewProps) {
+  const { label, scheme, camera, covered } = props;
+  const overlay = useOverlay(props);
+  const frame = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<LibreMap | null>(null);
+  /** Where a map that is opened afresh, as for a change of theme, should start. */
+  const latest = useRef<Camera>(camera);
+
+  const move = useEffectEvent((target: LibreMap | null, duration: number) => {
+    if (target) moveCamera(target, { camera: latest.current, covered }, duration);
+  });
+  const follow = useEffectEvent(() => {
+    latest.current = camera;
+    move(map, CAMERA_MOVE_MS);
+  });
+  const rest = useEffectEvent((target: LibreMap) => {
+    // A screen that another covers has no size.
+    if (target.getContainer().clientHeight === 0) return;
+    const viewport = viewportOf(target);
+    latest.current = { centre: viewport.centre, zoom: viewport.zoom };
+    props.onViewport?.(viewport);
+  });
+  const press = useEffectEvent(
+    ({ target, point: { x, y }, lngLat: { lat, lng } }: MapMouseEvent) => {
+      const under = target.queryRenderedFeatures([
+        [x - PRESS_SLOP, y - PRESS_SLOP],
+        [x + PRESS_SLOP, y + PRESS_SLOP],
+      ]);
+      handlePress(props, { lat, lng }, under);
+    },
+  );
+
+  useEffect(() => {
+    const container = document.createElement('div');
+    container.style.height = '100%';
+    frame.current?.append(container);
+    const opening = openMap(container, scheme, label).then((opened) => {
+      if (!container.isConnected) return opened;
+      opened.on('moveend', () => rest(opened));
+      opened.on('click', (event) => press(event));
+      move(opened, 0);
+      setMap(opened);
+      return opened;
+    });
+    return () => {
+      container.remove();
+      setMap(null);
+      void opening.then((opened) => opened.remove());
+    };
+  }, [scheme, label]);
+
+  useEffect(() => follow(), [camera]);
+  useEffect(() => {
+    map?.getSource<GeoJSONSource>('overlay')?.setData(overlay);
+  }, [map, overlay]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <div ref={frame} style={{ height: '100%' }} />
+      <Text variant="note" color="grey" style={[styles.credit, { bottom: covered?.bottom ?? 0 }]}>
+        {CREDIT}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  credit: { position: 'absolute', left: 16, fontSize: 9, pointerEvents: 'none' },
+});
