@@ -15,7 +15,7 @@ import {
   type MeterMode,
   type NetworkState,
 } from './cpo';
-import { noFaults, type NetworkFaults } from './faults';
+import { networkFaults, noFaults, type NetworkFaults } from './faults';
 import { dropReservation } from './holds';
 import { ocpiApp, type ReceivedRequest } from './ocpi-app';
 import type { NetworkPlan } from './plan';
@@ -53,6 +53,7 @@ export class SimulatedNetwork implements Cpo {
   readonly received: ReceivedRequest[] = [];
   /** The latest requests to the eMSP, with its answers. */
   readonly sent = this.sender.sent;
+  readonly faultNotes = networkFaults;
   state = freshState();
   faults = noFaults();
   /** The mode that new sessions begin in. */

@@ -92,10 +92,15 @@ export function reportMeter(cpo: Cpo, charge: Charge): void {
   pushSession(cpo, charge, 'PATCH', { kwh, total_cost, charging_periods, last_updated });
 }
 
+export function isFlowing({ idle, meter, wh }: Charge): boolean {
+  return !idle && (meter === 'running' || (meter === 'demo' && wh < DEMO.untilWh));
+}
+
 /** What the meter shows by now, left to itself. */
-function meterNow(cpo: Cpo, { session, meter, idle, wh, meteredAt, powerKw }: Charge): number {
+function meterNow(cpo: Cpo, charge: Charge): number {
+  const { session, meter, wh, meteredAt, powerKw } = charge;
   const now = cpo.clock.now();
-  if (idle || meter === 'manual') return wh;
+  if (!isFlowing(charge)) return wh;
   if (meter === 'running') return wh + (powerKw * 1000 * Math.max(0, now - meteredAt)) / HOUR;
   const steps = Math.floor((now - instantOf(session.start_date_time)) / DEMO.every);
   return Math.max(wh, Math.min(steps * DEMO.stepWh, DEMO.untilWh));

@@ -1,3 +1,4 @@
 export { sampleNetworks, syntheticNetwork } from './charging';
+export { joinNetwork, seedWorld, visitStaffedStations } from './seed';
 export { showcase } from './showcase';
-export type { WorldSize } from './sites';
+export { staffedShowcase } from './staffed';

@@ -1,4 +1,5 @@
 import { keyPart, objectKey, operatorIdOf } from '@urjapath/domain/ocpi';
+import { networkIdOf } from '@urjapath/functions/networks/connection';
 import type { Version } from '../network/wire';
 import { sampleIdentities } from './brands';
 import { bayIds, type LocationSketch } from './locations';
@@ -9,7 +10,8 @@ const SHOWCASE_BAYS = 4;
 const DEPOT_BAYS = 32;
 
 function showcaseOn(version: Version, front: Place, depot: Place) {
-  const { id: networkId, own: brand } = sampleIdentities[version];
+  const { id: hostedAs, own: brand } = sampleIdentities[version];
+  const networkId = networkIdOf(brand.name);
   const party = { countryCode: 'IN', partyId: brand.partyId };
 
   const sketchOf = (place: Place, serial: number, length: number): LocationSketch => ({
@@ -31,6 +33,8 @@ function showcaseOn(version: Version, front: Place, depot: Place) {
     const ids = bayIds(sketch, index);
     return {
       ...ids,
+      /** The simulated network's name in the hub. */
+      hostedAs,
       networkId,
       operatorId: operatorIdOf(networkId, party),
       stationName: sketch.name,

@@ -1,0 +1,13 @@
+import { html, raw } from 'hono/html';
+import QRCode from 'qrcode';
+import type { Markup } from './panel';
+
+/** A code as a QR to scan, and as text to copy. */
+export async function sticker(code: string): Promise<Awaited<Markup>> {
+  const picture = await QRCode.toString(code, { type: 'svg' });
+  return html`<div class="sticker">
+    <div role="img" aria-label="QR code of ${code}">${raw(picture)}</div>
+    <code>${code}</code>
+    <button type="button" data-copy="${code}" aria-label="Copy code ${code}">Copy code</button>
+  </div>`;
+}

@@ -1,0 +1,132 @@
+import { flagNames, PLATFORM } from '@urjapath/domain/flags';
+import type { Station } from '@urjapath/domain/stations';
+import { HOUR } from '@urjapath/domain/time';
+import type { Collection, Stored } from '@urjapath/functions/core/collection';
+import type { Server } from '@urjapath/functions/core/server';
+import { Work } from '@urjapath/functions/core/work';
+import { syncNetwork } from '@urjapath/functions/ingest/sync';
+import {
+  connectNetwork,
+  forgetConnection,
+  networkIdOf,
+} from '@urjapath/functions/networks/connection';
+import { networks } from '@urjapath/functions/networks/records';
+import { operators, settings } from '@urjapath/functions/settings/flags';
+import { stations } from '@urjapath/functions/stations/records';
+import { publishStations } from '@urjapath/functions/tiles/changes';
+import { writeTiles } from '@urjapath/functions/tiles/writer';
+import type { SimulatedNetwork } from '../network';
+import { sampleOperators } from './operators';
+import type { WorldSize } from './sites';
+import { staffedStations } from './staffed';
+
+const STAFF_VISIT_EVERY = 12 * HOUR;
+
+interface Seeding {
+  /** Already being served. */
+  networks: SimulatedNetwork[];
+  size: WorldSize;
+}
+
+interface SeedStep {
+  /** Shown as progress. */
+  doing: string;
+  /** Runs at every start, so it adds what is missing and undoes nothing that a developer did. */
+  run(server: Server, seeding: Seeding): Promise<unknown>;
+}
+
+async function addMissing<Doc extends Stored>(
+  work: Work,
+  into: Collection<Doc>,
+  docs: NoInfer<Doc>[],
+) {
+  const stored = await Promise.all(docs.map(({ id }) => work.get(into, id)));
+  return docs.filter((_doc, index) => !stored[index]).map((doc) => work.put(into, doc));
+}
+
+const pinChange = (station: Station) => ({
+  before: station,
+  after: { station, connectors: [], tariffs: [] },
+});
+
+/** Connects a network as an operator would, unless both sides remember each other, and syncs it. */
+export async function joinNetwork(server: Server, network: SimulatedNetwork) {
+  const { name } = network;
+  const networkId = networkIdOf(name);
+  const known = await networks.read(server.db, networkId);
+  const connected = known?.status === 'connected';
+  if (!connected || !network.state.link || !known.versionsUrl.startsWith(network.baseUrl)) {
+    // Forgotten without a word, since its old address may now be another program's.
+    if (connected) await Work.run(server, (work) => forgetConnection(work, networkId));
+    const { versionsUrl, token, plainTokens } = network.invitation();
+    await connectNetwork(server, { name, versionsUrl, token, plainToken: plainTokens });
+  }
+  const reports = await syncNetwork(server, networkId, { full: true });
+  const failed = Object.values(reports).find((report) => report?.outcome === 'failed');
+  if (failed) throw new Error(`${name} could not be synced: ${failed.error}`);
+  return { networkId, ...reports };
+}
+
+/** Stands in for the staff whose updates keep a station from turning unknown after a day. */
+export async function visitStaffedStations(server: Server): Promise<void> {
+  const sample = new Set(staffedStations('full', 0).map(({ id }) => id));
+  await Work.run(server, async (work) => {
+    const stale = await work.find(stations, (all) =>
+      all.where('source', '==', 'staff').where('updatedAt', '<=', work.now - STAFF_VISIT_EVERY),
+    );
+    const visited = stale
+      .filter(({ id }) => sample.has(id))
+      .map((station) => {
+        const fuels = station.fuels.map((offer) => ({ ...offer, updatedAt: work.now }));
+        return work.put(stations, { ...station, fuels, unseen: false, updatedAt: work.now });
+      });
+    publishStations(work, visited.map(pinChange));
+  });
+}
+
+const platform = {
+  id: PLATFORM,
+  flags: Object.fromEntries(flagNames.map((flag) => [flag, true])),
+  // No made-up number is safe to dial.
+  helpline: null,
+  grievanceContact: 'grievances@urjapath.example',
+};
+
+/** In order. Steps that add stations go before the one that draws the map. */
+const steps: SeedStep[] = [
+  {
+    doing: 'Adding operators and settings',
+    run: (server) =>
+      Work.run(server, async (work) => {
+        await addMissing(work, settings, [platform]);
+        await addMissing(work, operators, sampleOperators);
+      }),
+  },
+  {
+    doing: 'Adding fuel stations, swap stations and hubs',
+    async run(server, { size }) {
+      await Work.run(server, async (work) => {
+        const added = await addMissing(work, stations, staffedStations(size, work.now));
+        publishStations(work, added.map(pinChange));
+      });
+      await visitStaffedStations(server);
+    },
+  },
+  {
+    doing: 'Connecting the charging networks',
+    async run(server, seeding) {
+      for (const network of seeding.networks) await joinNetwork(server, network);
+    },
+  },
+  { doing: 'Drawing the map', run: (server) => writeTiles(server) },
+];
+
+export async function seedWorld(
+  server: Server,
+  { onStep, ...seeding }: Seeding & { onStep?(doing: string): void },
+): Promise<void> {
+  for (const step of steps) {
+    onStep?.(step.doing);
+    await step.run(server, seeding);
+  }
+}
