@@ -26,8 +26,7 @@ export function deviceLanguage(): Language {
   return match ?? 'en';
 }
 
-export async function showLanguage(language: Language): Promise<void> {
+export async function loadLanguage(language: Language): Promise<void> {
   const file = await files[language]?.();
   if (file) i18n.addResourceBundle(language, 'translation', file.default);
-  await i18n.changeLanguage(language);
 }

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { startCrashReports } from '@/adapters/phone/crash-reports';
+import { createLauncher } from '@/launch/create-launcher';
+
+registerRootComponent(
+  createLauncher({
+    crashReports: startCrashReports(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY ?? ''),
+    loadApp: () => import('./production-app'),
+  }),
+);

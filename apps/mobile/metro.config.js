@@ -1,0 +1,31 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { z } = require('zod');
+
+const setting = z.string('It is not set.').min(1, { error: 'It is empty.', abort: true });
+
+// These are built into the bundle, so a wrong one stops the build rather than the installed app.
+const settings = z
+  .object({
+    EXPO_PUBLIC_FIREBASE_PROJECT_ID: setting.regex(/^[a-z][a-z\d-]+$/, 'It is not a project id.'),
+    EXPO_PUBLIC_FIREBASE_API_KEY: setting,
+    EXPO_PUBLIC_FIREBASE_APP_ID: setting,
+    EXPO_PUBLIC_MAPBOX_TOKEN: setting.startsWith(
+      'pk.',
+      'It must be a public token, starting with "pk.".',
+    ),
+    EXPO_PUBLIC_BUGSNAG_API_KEY: setting.regex(
+      /^[\da-f]{32}$/i,
+      'It must be 32 hexadecimal digits.',
+    ),
+    EXPO_PUBLIC_FUNCTIONS_URL: z
+      .string()
+      .regex(/^(https:\/\/\S+)?$/, 'It must be an https address.')
+      .optional(),
+  })
+  .safeParse(process.env);
+
+if (!settings.success) {
+  throw new Error(`Fix these settings (see .env.example).\n${z.prettifyError(settings.error)}`);
+}
+
+module.exports = getDefaultConfig(__dirname);

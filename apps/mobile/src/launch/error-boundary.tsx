@@ -1,0 +1,31 @@
+import { Component, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CrashReports } from '@/adapters';
+import { ErrorState } from '@/components/error-state';
+import { BarePage } from './bare-page';
+
+function CrashScreen({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <BarePage>
+      <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={onRetry} />
+    </BarePage>
+  );
+}
+
+export class ErrorBoundary extends Component<{ crashReports: CrashReports; children: ReactNode }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  override componentDidCatch(error: Error) {
+    this.props.crashReports.report(error);
+  }
+
+  override render() {
+    if (!this.state.crashed) return this.props.children;
+    return <CrashScreen onRetry={() => this.setState({ crashed: false })} />;
+  }
+}

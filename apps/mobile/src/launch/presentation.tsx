@@ -1,0 +1,48 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import type { Language } from '@urjapath/domain/languages';
+import { useLanguage } from '@/hooks/use-language';
+import { useSetting } from '@/hooks/use-setting';
+import { i18n } from '@/i18n';
+import { loadLanguage } from '@/i18n/languages';
+import { ThemeProvider } from '@/theme';
+
+/** The chosen language, once its words are in. Null until the first one is. */
+function useShownLanguage(): Language | null {
+  const [chosen] = useLanguage();
+  const [shown, setShown] = useState<Language | null>(null);
+
+  useEffect(() => {
+    let wanted = true;
+    function show() {
+      if (!wanted) return;
+      void i18n.changeLanguage(chosen);
+      setShown(chosen);
+    }
+    // A file that fails to load leaves English in its place.
+    loadLanguage(chosen).then(show, show);
+    return () => {
+      wanted = false;
+    };
+  }, [chosen]);
+
+  return shown;
+}
+
+/** Applies the user's language and theme. The splash screen stays until both are ready. */
+export function Presentation({ children }: { children: ReactNode }) {
+  const language = useShownLanguage();
+  const [theme] = useSetting('theme');
+  const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = theme === 'system' ? deviceScheme : theme;
+
+  if (!language) return null;
+  return (
+    <ThemeProvider scheme={scheme} language={language} onReady={hideSplash}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </ThemeProvider>
+  );
+}

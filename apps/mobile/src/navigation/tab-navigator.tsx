@@ -1,0 +1,66 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import type { Mode } from '@urjapath/domain/stations';
+import { TabBar, type Tab } from '@/components/tab-bar';
+import { useSetting } from '@/hooks/use-setting';
+import { aboveTabBar } from './slots';
+import { tabScreens } from './tabs';
+import type { TabName, TabParams } from './types';
+
+/** Scan has a button in the bar, but opens over the tabs. */
+type BarItem = TabName | 'Scan';
+
+const bars: Record<Mode, { items: BarItem[]; raised: BarItem }> = {
+  electric: { items: ['Map', 'Trips', 'Scan', 'Orders', 'Account'], raised: 'Scan' },
+  fuel: { items: ['Map', 'Orders', 'Account'], raised: 'Orders' },
+};
+
+const icons: Record<BarItem, Tab['icon']> = {
+  Map: 'map',
+  Trips: 'navigate',
+  Scan: 'qr-code',
+  Orders: 'receipt',
+  Account: 'person',
+};
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+function Bar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const [mode] = useSetting('mode');
+  const { items, raised } = bars[mode];
+  const tabs = items
+    .filter((key) => key === 'Scan' || state.routeNames.includes(key))
+    .map((key) => ({ key, label: t(`tabs.${key}`), icon: icons[key], raised: key === raised }));
+
+  function select(name: BarItem) {
+    // Lists listen for this, to scroll back to their top.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    if (target) navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <TabBar
+      tabs={tabs}
+      current={state.routeNames[state.index] ?? ''}
+      onSelect={select}
+      accessory={aboveTabBar.map((Accessory, index) => (
+        <Accessory key={index} />
+      ))}
+    />
+  );
+}
+
+export function TabNavigator() {
+  const [mode] = useSetting('mode');
+  return (
+    <Tabs.Navigator tabBar={(props) => <Bar {...props} />} screenOptions={{ headerShown: false }}>
+      {bars[mode].items.map((name) => {
+        if (name === 'Scan') return null;
+        const component = tabScreens[name];
+        return component && <Tabs.Screen key={name} name={name} component={component} />;
+      })}
+    </Tabs.Navigator>
+  );
+}

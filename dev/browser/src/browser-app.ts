@@ -1,0 +1,39 @@
+import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+import { createApp } from '@/create-app';
+import { backend } from '@/services/backend';
+import { createFirebaseClients } from '@/services/firebase';
+import { alertsAsPush } from './alerts-as-push';
+import { DatePicker } from './date-picker';
+import { checkout, files, nfc, secrets } from './device';
+import { emulatorsAt } from './emulators';
+import MapView from './map/BrowserMap';
+import { notifications } from './notifications';
+import { serveQrDecoderLocally } from './qr-decoder';
+
+// The app is served at the port base itself, so one export works with any stack.
+const emulators = emulatorsAt(Number(location.port));
+
+void serveQrDecoderLocally();
+
+export const App = createApp({
+  config: emulators.config,
+  adapters: {
+    openFirebase: (options) =>
+      emulators.connect(createFirebaseClients(options, browserLocalPersistence)),
+    MapView,
+    DatePicker,
+    nfc,
+    checkout,
+    files,
+    secrets,
+    notifications,
+    push: alertsAsPush,
+  },
+});
+
+// For journeys that start signed in.
+Object.assign(globalThis, {
+  async signInWithToken(token: string) {
+    await signInWithCustomToken(backend().auth, token);
+  },
+});

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { startCrashReports } from '@/adapters/phone/crash-reports';
+import { createLauncher } from '@/launch/create-launcher';
+
+const bugsnagKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY;
+
+registerRootComponent(
+  createLauncher({
+    crashReports: bugsnagKey ? startCrashReports(bugsnagKey) : { report: console.error },
+    loadApp: () => import('./phone-app'),
+  }),
+);

@@ -1,0 +1,17 @@
+import { alertsAsPush } from '@urjapath/dev-browser/src/alerts-as-push';
+import { emulatorsAt } from '@urjapath/dev-browser/src/emulators';
+import { basePort } from '@urjapath/dev-server/ports';
+import { phoneAdapters } from '@/adapters/phone';
+import { createApp } from '@/create-app';
+
+// The emulators listen only on loopback. An Android phone reaches them through `adb reverse`.
+const emulators = emulatorsAt(basePort(process.env.EXPO_PUBLIC_URJAPATH_PORT));
+
+export const App = createApp({
+  config: emulators.config,
+  adapters: {
+    ...phoneAdapters,
+    openFirebase: (options) => emulators.connect(phoneAdapters.openFirebase(options)),
+    push: alertsAsPush,
+  },
+});
