@@ -28,4 +28,8 @@ if (!settings.success) {
   throw new Error(`Fix these settings (see .env.example).\n${z.prettifyError(settings.error)}`);
 }
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+// Otherwise Metro's cache would carry an earlier build's settings into this one.
+config.cacheVersion = JSON.stringify(settings.data);
+
+module.exports = config;

@@ -1,12 +1,12 @@
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createApp } from '@/create-app';
 import { backend } from '@/services/backend';
-import { createFirebaseClients } from '@/services/firebase';
+import { createFirebaseClients } from '@/services/clients';
 import { alertsAsPush } from './alerts-as-push';
 import { DatePicker } from './date-picker';
 import { checkout, files, nfc, secrets } from './device';
 import { emulatorsAt } from './emulators';
-import MapView from './map/BrowserMap';
+import { BrowserMap } from './map/browser-map';
 import { notifications } from './notifications';
 import { serveQrDecoderLocally } from './qr-decoder';
 
@@ -20,7 +20,7 @@ export const App = createApp({
   adapters: {
     openFirebase: (options) =>
       emulators.connect(createFirebaseClients(options, browserLocalPersistence)),
-    MapView,
+    MapView: BrowserMap,
     DatePicker,
     nfc,
     checkout,

@@ -4,7 +4,7 @@ import { connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import type { AppConfig } from '@/config';
-import type { FirebaseClients } from '@/services/firebase';
+import type { FirebaseClients } from '@/services/clients';
 
 /** Points the app at the emulators of the stack with this port base. */
 export function emulatorsAt(base: number) {

@@ -1,4 +1,4 @@
-import type { OpenFirebase } from '@/services/firebase';
+import type { OpenFirebase } from '@/services/clients';
 import type { Checkout, DatePicker, Files, Nfc, Secrets } from './device';
 import type { MapView } from './map-view';
 import type { Notifications, PushChannel } from './messages';

@@ -1,6 +1,6 @@
 import type { Adapters } from '@/adapters';
 import type { AppConfig } from '@/config';
-import type { FirebaseClients } from './firebase';
+import type { FirebaseClients } from './clients';
 
 interface Backend extends FirebaseClients {
   functionsUrl: string;

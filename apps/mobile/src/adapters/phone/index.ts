@@ -1,7 +1,7 @@
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
-import { openFirebase } from '@/services/firebase-phone';
+import { openFirebase } from '@/services/phone-clients';
 import type { Adapters } from '..';
-import MapView from '../map/MapboxView';
+import { createMapboxView } from '../map/mapbox-view';
 import { checkout } from './checkout';
 import { DatePicker } from './date-picker';
 import { files } from './files';
@@ -10,7 +10,7 @@ import { notifications } from './notifications';
 
 export const phoneAdapters: Omit<Adapters, 'push'> = {
   openFirebase,
-  MapView,
+  MapView: createMapboxView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? ''),
   DatePicker,
   nfc,
   checkout,

@@ -4,7 +4,7 @@ import {
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
-import { createFirebaseClients, type OpenFirebase } from './firebase';
+import { createFirebaseClients, type OpenFirebase } from './clients';
 
 // Firebase's React Native build exports this, but its published types are the browser's.
 declare module 'firebase/auth' {
