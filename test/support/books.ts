@@ -9,7 +9,10 @@ function total(entries: LedgerEntry[], kind: LedgerEntry['kind']): number {
 }
 
 /** Fails unless the purchases, the ledger and the providers' own books tell the same story. */
-export async function assertBooksBalance(db: Firestore, providers: Gateway[]): Promise<void> {
+export async function assertBooksBalance(
+  db: Firestore,
+  books: ReturnType<Gateway['books']>[],
+): Promise<void> {
   const [purchases, ledger] = await Promise.all([
     readAll(collection<Purchase>('purchases').in(db)),
     readAll(collection<LedgerEntry>('ledger').in(db)),
@@ -25,7 +28,6 @@ export async function assertBooksBalance(db: Firestore, providers: Gateway[]): P
     }
   }
 
-  const books = providers.map((provider) => provider.books());
   for (const [kind, column] of [
     ['paid', 'receivedPaise'],
     ['returned', 'returnedPaise'],

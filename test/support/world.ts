@@ -20,6 +20,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { Hono } from 'hono';
 import { assertBooksBalance } from './books';
 import { callersOf } from './callers';
+import { documentsIn } from './documents';
 import { mountEndpoints } from './endpoints';
 import { newProjectId } from './project';
 
@@ -72,17 +73,11 @@ export async function startWorld(options: WorldOptions = {}) {
   server.registry = combine([server.registry, ...features]);
   mountEndpoints(routes, server);
   const { auth, db } = server;
+  const documents = documentsIn(db);
   const time = timeControls(hub, clock, {
     sweep: () => sweep(server),
     runJobs: () => runJobs(server),
   });
-
-  /** A document that must exist, by its path. */
-  async function read<Doc = any>(path: string): Promise<Doc> {
-    const doc = await db.doc(path).get();
-    if (!doc.exists) throw new Error(`There is no ${path}`);
-    return doc.data() as Doc;
-  }
 
   /** Serves a network, and connects and syncs it unless told not to. */
   async function addNetwork(plan: NetworkPlan, { connect = true } = {}) {
@@ -99,6 +94,7 @@ export async function startWorld(options: WorldOptions = {}) {
   return {
     ...hub.services,
     ...time,
+    ...documents,
     ...callersOf({ auth, db, projectId, url: front.url }),
     projectId,
     /** The functions' base address. */
@@ -111,12 +107,6 @@ export async function startWorld(options: WorldOptions = {}) {
     logs,
     networks,
     addNetwork,
-    read,
-
-    /** Every document in a collection. */
-    async list<Doc = any>(path: string): Promise<Doc[]> {
-      return (await db.collection(path).get()).docs.map((doc) => doc.data() as Doc);
-    },
 
     /** Acts at the checkout of the purchase's latest attempt. Returns the purchase afterwards. */
     async pay(purchase: Purchase, choice: 'pay' | 'fail' | 'leavePending' = 'pay') {
@@ -124,12 +114,15 @@ export async function startWorld(options: WorldOptions = {}) {
       if (!provider || !purchase.payment) throw new Error('The purchase has no payment to make');
       provider[choice](purchase.payment.id);
       await hub.settled();
-      return read<Purchase>(`purchases/${purchase.id}`);
+      return documents.read<Purchase>(`purchases/${purchase.id}`);
     },
 
     async expectBooksToBalance(): Promise<void> {
       await time.settle();
-      await assertBooksBalance(db, hub.providers);
+      await assertBooksBalance(
+        db,
+        hub.providers.map((provider) => provider.books()),
+      );
     },
 
     /** The errors that the server has logged. Any that no test takes make `close` fail. */

@@ -22,6 +22,6 @@ export function addressesOf(base: number): Addresses {
 export function devServerParts({ hubUrl, publicUrl }: Addresses, clock: Clock) {
   return {
     ...standInAdapters(hubUrl, clock),
-    config: parseConfig({ publicUrl, ocpiPartyId: 'URJ' }),
+    config: parseConfig({ publicUrl, appReturnUrl: `${hubUrl}/return`, ocpiPartyId: 'URJ' }),
   };
 }

@@ -30,7 +30,10 @@ export async function startHub({ clock, publicUrl, port }: HubSettings) {
     });
   const { url, close } = await listen(app, port);
 
-  function host<Service extends Hosted>(name: string, create: (at: Surroundings) => Service) {
+  function host<Service extends object>(
+    name: string,
+    create: (at: Surroundings) => Service & Hosted,
+  ): Service {
     const service = create({ clock, publicUrl, baseUrl: `${url}/${name}` });
     hosted.set(name, service);
     if (service.app) sites.set(service, new Hono().route(`/${name}`, service.app));

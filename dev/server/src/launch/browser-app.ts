@@ -14,7 +14,6 @@ const EXPORT = join(PROJECT, 'dist/journeys');
 const SOURCES = ['apps/mobile', 'dev/browser', 'packages', 'package-lock.json'];
 
 function expo(args: [string, ...string[]], readyWhen?: RegExp): Child {
-  mkdirSync(inRepository('.dev'), { recursive: true });
   return startChild({
     name: 'Expo',
     command: [inRepository('node_modules/.bin/expo'), ...args],

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
-import { createWriteStream } from 'node:fs';
+import { createWriteStream, mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
 
@@ -31,6 +32,7 @@ export function startChild(program: Program): Child {
     stdio: ['ignore', 'pipe', 'pipe'],
     detached: true,
   });
+  mkdirSync(dirname(program.logFile), { recursive: true });
   const log = createWriteStream(program.logFile);
   // A second signal would make the Firebase CLI quit at once and leave Java running.
   const terminate = () => child.killed || child.kill('SIGTERM');

@@ -24,10 +24,14 @@ export async function loadRules(projectId: string): Promise<void> {
   });
 }
 
+export async function clearAccounts(projectId: string): Promise<void> {
+  await ask('delete', auth(`emulator/v1/projects/${projectId}/accounts`));
+}
+
 export async function clearProject(projectId: string): Promise<void> {
   await Promise.all([
     ask('delete', firestore(`emulator/${documents(projectId)}`)),
-    ask('delete', auth(`emulator/v1/projects/${projectId}/accounts`)),
+    clearAccounts(projectId),
   ]);
 }
 
@@ -35,7 +39,7 @@ export async function clearProject(projectId: string): Promise<void> {
 export function exchangeToken(
   projectId: string,
   customToken: string,
-): Promise<{ idToken: string; refreshToken: string }> {
+): Promise<{ idToken: string }> {
   return ask('post', auth('identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken'), {
     token: customToken,
     returnSecureToken: true,

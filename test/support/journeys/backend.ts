@@ -1,0 +1,65 @@
+import { remote, type Remote } from '@urjapath/dev-server/hub/remote';
+import { pointAtEmulators } from '@urjapath/dev-server/launch/emulators';
+import type { JourneyControls } from '@urjapath/dev-server/launch/journey-controls';
+import type { SimulatedNetwork } from '@urjapath/dev-server/network/index';
+import { HOST, PROJECT_ID } from '@urjapath/dev-server/ports';
+import { sampleIdentities } from '@urjapath/dev-server/sample/brands';
+import { addressesOf } from '@urjapath/dev-server/server-parts';
+import { standIns, type Services } from '@urjapath/dev-server/stand-ins/index';
+import { DAY, istDate } from '@urjapath/domain/time';
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { assertBooksBalance } from '../books';
+import { callersOf } from '../callers';
+import { documentsIn } from '../documents';
+import { base, hubUrl, ports } from './settings';
+
+export const controls = remote<JourneyControls>(hubUrl, 'journeys');
+
+/** The journeys' backend, from behind the scenes. */
+export function openBackend() {
+  pointAtEmulators(`${HOST}:${ports.firestore}`, `${HOST}:${ports.auth}`);
+  const app = initializeApp({ projectId: PROJECT_ID });
+  const [auth, db] = [getAuth(app), getFirestore(app)];
+  const url = addressesOf(base).publicUrl;
+  const { now, advance, settle, setFaults, addNetwork, takeErrors } = controls;
+  const network = (planId: string) => remote<SimulatedNetwork>(hubUrl, planId);
+  const services = Object.fromEntries(
+    Object.keys(standIns).map((name) => [name, remote(hubUrl, name)]),
+  ) as { [Name in keyof Services]: Remote<Services[Name]> };
+
+  return {
+    ...services,
+    ...callersOf({ auth, db, projectId: PROJECT_ID, url }),
+    ...documentsIn(db),
+    url,
+    auth,
+    db,
+    now,
+    advance,
+    settle,
+    setFaults,
+    takeErrors,
+    addNetwork,
+    network,
+    networks: {
+      '2.2.1': network(sampleIdentities['2.2.1'].id),
+      '2.3.0': network(sampleIdentities['2.3.0'].id),
+    },
+
+    /** Jumps to when India's clocks next show HH:mm, for a journey that needs a time of day. */
+    async advanceTo(time: string, options?: { jobs?: boolean }): Promise<void> {
+      const from = await now();
+      const today = Date.parse(`${istDate(from)}T${time}+05:30`);
+      await advance((today - from + DAY) % DAY, options);
+    },
+
+    async expectBooksToBalance(): Promise<void> {
+      await settle();
+      await assertBooksBalance(db, [await services.upi.books(), await services.cards.books()]);
+    },
+  };
+}
+
+export type Backend = ReturnType<typeof openBackend>;

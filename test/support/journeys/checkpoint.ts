@@ -1,0 +1,92 @@
+import { join } from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test, type Page } from '@playwright/test';
+import { PHONE, SMALL_PHONE } from './settings';
+
+/** Long enough for a fade or a slide to end, on a busy machine too. */
+const PATIENCE = 5000;
+const REDRAW_TIME = 400;
+
+async function seriousFindings(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => {
+        const element = html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 200);
+        return `${id}: ${element} ${failureSummary}`;
+      }),
+    );
+}
+
+/** Text and controls that cross the screen's edge, other than in a row that scrolls sideways. */
+function sidewaysOverflow(page: Page): Promise<string[]> {
+  return page.evaluate(() => {
+    const excused = (element: Element | null): boolean =>
+      element !== null &&
+      (element.matches('[aria-hidden=true], [inert], .maplibregl-map') ||
+        /auto|scroll/.test(getComputedStyle(element).overflowX) ||
+        excused(element.parentElement));
+    const crossing = [...document.querySelectorAll('body *')].filter((element) => {
+      const { left, right } = element.getBoundingClientRect();
+      return (
+        [0, innerWidth].some((edge) => left < edge - 1 && right > edge + 1) &&
+        (element.matches('button, input, [role=button]') ||
+          [...element.childNodes].some((node) => node.nodeValue?.trim())) &&
+        element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+        !excused(element)
+      );
+    });
+    return [
+      ...(document.documentElement.scrollWidth > innerWidth ? ['The page scrolls sideways'] : []),
+      ...crossing.map((element) => `Crosses the edge: ${element.ariaLabel ?? element.textContent}`),
+    ];
+  });
+}
+
+/** What is still found once the screen has had time to come to rest. */
+async function lasting(find: () => Promise<string[]>): Promise<string[]> {
+  let found = await find();
+  const until = Date.now() + PATIENCE;
+  while (found.length > 0 && Date.now() < until) found = await find();
+  return found;
+}
+
+async function savePictures(page: Page, folder: string, name: string): Promise<void> {
+  const own = page.viewportSize()!;
+  const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const stem = name.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '-');
+  for (const size of own.width === PHONE.width ? [own, SMALL_PHONE] : [own]) {
+    await page.setViewportSize(size);
+    for (const colorScheme of ['light', 'dark'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(REDRAW_TIME);
+      await page.screenshot({ path: join(folder, `${stem}-${size.width}-${colorScheme}.png`) });
+    }
+  }
+  await page.setViewportSize(own);
+  await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
+  await page.waitForTimeout(REDRAW_TIME);
+}
+
+/**
+ * Checks the screen as it stands for accessibility and overflow. A finding fails the journey but
+ * lets it go on. With URJAPATH_SCREENSHOTS set to a folder, it also saves pictures there.
+ */
+export function checkpoint(page: Page, name: string): Promise<void> {
+  async function check(): Promise<void> {
+    await page.evaluate(() => document.fonts.ready);
+    const findings = await lasting(async () => [
+      ...(await seriousFindings(page)),
+      ...(await sidewaysOverflow(page)),
+    ]);
+    expect.soft(findings, `Findings on "${name}"`).toEqual([]);
+    const folder = process.env.URJAPATH_SCREENSHOTS;
+    if (folder) await savePictures(page, folder, name);
+  }
+
+  return test.step(`Checkpoint: ${name}`, check, { box: true });
+}

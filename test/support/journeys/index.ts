@@ -1,0 +1,71 @@
+import { test as plain, expect, type BrowserContext, type Page } from '@playwright/test';
+import { HOST } from '@urjapath/dev-server/ports';
+import { controls, openBackend, type Backend } from './backend';
+import { cameraArguments, showToCamera } from './camera';
+import { phoneContext, signInWithToken, type PhoneOptions } from './phone';
+import { chromiumOptions } from './settings';
+
+export { expect, showToCamera };
+export { checkpoint } from './checkpoint';
+export { checkoutOf, goOffline, goOnline, payAtCheckout, relaunch } from './phone';
+export type { Backend };
+
+interface AppOptions extends PhoneOptions {
+  /** Who is signed in: one from `backend.driver()` or `backend.staff()`. Otherwise a guest. */
+  as?: { userId: string };
+  path?: string;
+}
+
+interface Fixtures {
+  /** Opens the app on a phone of its own. A journey may open several. */
+  openApp(options?: AppOptions): Promise<Page>;
+  /** Fails the journey if a page of this context throws, or asks for anything beyond loopback. */
+  guard(context: BrowserContext): void;
+  seededWorld: undefined;
+}
+
+export const test = plain.extend<Fixtures, { backend: Backend }>({
+  launchOptions: [({}, use) => use(chromiumOptions(...cameraArguments)), { scope: 'worker' }],
+  backend: [({}, use) => use(openBackend()), { scope: 'worker' }],
+
+  seededWorld: [
+    async ({}, use) => {
+      showToCamera(null);
+      await controls.reset();
+      await use(undefined);
+      expect(await controls.takeErrors(), 'Errors that the functions logged').toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  async guard({}, use) {
+    const problems: string[] = [];
+    await use((context) => {
+      context.on('weberror', (event) => problems.push(event.error().stack || `${event.error()}`));
+      context.on('request', (request) => {
+        const { protocol, hostname, href } = new URL(request.url());
+        if (protocol.startsWith('http') && hostname !== HOST) problems.push(`Asked for ${href}`);
+      });
+    });
+    expect(problems, 'Page errors, and requests beyond loopback').toEqual([]);
+  },
+
+  async context({ context, guard }, use) {
+    guard(context);
+    await use(context);
+  },
+
+  async openApp({ browser, backend, guard }, use) {
+    const phones: BrowserContext[] = [];
+    await use(async ({ as, path = '/', ...options } = {}) => {
+      const phone = await browser.newContext(phoneContext(options));
+      phones.push(phone);
+      guard(phone);
+      const page = await phone.newPage();
+      await page.goto(path);
+      if (as) await signInWithToken(page, await backend.auth.createCustomToken(as.userId));
+      return page;
+    });
+    await Promise.all(phones.map((phone) => phone.close()));
+  },
+});

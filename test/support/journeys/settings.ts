@@ -1,0 +1,29 @@
+import { findOnPath } from '@urjapath/dev-server/launch/prerequisites';
+import { basePort, HOST, JOURNEYS_OFFSET, origin, portsFrom } from '@urjapath/dev-server/ports';
+
+export const base = basePort(process.env.URJAPATH_PORT) + JOURNEYS_OFFSET;
+export const ports = portsFrom(base);
+export const appUrl = origin(ports.app);
+export const hubUrl = origin(ports.hub);
+
+export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
+export const BENGALURU = { lat: 12.9716, lng: 77.5946 };
+
+/** Launch options for the installed Chromium, in which no address but loopback resolves. */
+export function chromiumOptions(...args: string[]) {
+  const executablePath =
+    process.env.URJAPATH_CHROMIUM || findOnPath('chromium', 'chromium-browser', 'google-chrome');
+  if (!executablePath) {
+    throw new Error('Chromium is missing. Install it, or set URJAPATH_CHROMIUM to its path.');
+  }
+  return {
+    executablePath,
+    args: [
+      `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
+      '--no-proxy-server',
+      '--disable-quic',
+      ...args,
+    ],
+  };
+}
