@@ -16,6 +16,8 @@ import { locationCatalogue } from './locations';
 import type { SourceRecord } from './records';
 import { tariffCatalogue } from './tariffs';
 
+const UNKNOWN_LOCATION = 2003;
+
 /** The ids in an address, under the names that the addressed object's own fields have. */
 function addressedIds([country_code, party_id, id, uid, connectorId]: string[]): Fields {
   if (connectorId) return { id: connectorId };
@@ -37,11 +39,15 @@ async function receive<Content extends object, Doc extends SourceRecord>(
   const party = ownParty(push);
   if (!party || !sourceId || path.includes('')) return unknownObject();
   const id = objectKey(network.id, party, sourceId);
+  const notHeld =
+    catalogue.module === 'locations'
+      ? unknownObject('Unknown location', UNKNOWN_LOCATION)
+      : unknownObject();
 
   if (method === 'GET') {
     const held = sourceOf(await catalogue.sources.read(server.db, id));
     const part = held && partAt(held, path);
-    return part ? accepted(part) : unknownObject();
+    return part ? accepted(part) : notHeld;
   }
 
   async function store(work: Work, before: Doc | null, { json, digest, content }: Item<Content>) {
@@ -62,7 +68,7 @@ async function receive<Content extends object, Doc extends SourceRecord>(
   if (method === 'DELETE') {
     return Work.run(server, async (work) => {
       const before = await work.get(catalogue.sources, id);
-      return before ? store(work, before, goneItem(id)) : unknownObject();
+      return before ? store(work, before, goneItem(id)) : notHeld;
     });
   }
 
@@ -78,7 +84,7 @@ async function receive<Content extends object, Doc extends SourceRecord>(
     const before = await work.get(catalogue.sources, id);
     const update = { method: method === 'PUT' ? 'PUT' : 'PATCH', path, body: sent } as const;
     const merged = applyUpdate(sourceOf(before), update, work.now);
-    if (!merged) return unknownObject();
+    if (!merged) return notHeld;
     const source = tidy(withIds(merged, addressedIds(ids.slice(0, 3))));
     const item = readItem(catalogue, source, network, work.now);
     if (typeof item.content === 'string' && !isWithdrawal(item.content)) {

@@ -1,11 +1,10 @@
 import { readEnum, readNumber, type Fields } from '../ocpi';
-import type { Connector } from '../stations';
+import type { Connector, Plug } from '../stations';
 import { currentOf, readPlug } from './plugs';
 
-/** No charger gives fewer watts than this, so a smaller figure is in kilowatts. */
-const LEAST_WATTS = 1000;
-/** Except light vehicles' sockets, where a figure from here up can only be watts. */
-const LEAST_SOCKET_WATTS = 100;
+/** No charger of its kind gives fewer watts than this, so a smaller figure is in kilowatts. */
+const LEAST_WATTS = { fast: 2000, slow: 100 };
+const LIGHT_VEHICLE_PLUGS: Plug[] = ['bharat_dc', 'type6', 'type7'];
 /** From here up, a three-phase voltage is line-to-line. */
 const LINE_TO_LINE_VOLTS = 340;
 const MOST_STATED_KW = 4000;
@@ -39,7 +38,8 @@ export function readElectrics(
   function statedKw(): number | null {
     const power = positive(connector.max_electric_power);
     if (power === null) return null;
-    const kw = power < (current === 'AC' ? LEAST_SOCKET_WATTS : LEAST_WATTS) ? power : power / 1000;
+    const kind = current === 'AC' || LIGHT_VEHICLE_PLUGS.includes(standard) ? 'slow' : 'fast';
+    const kw = power < LEAST_WATTS[kind] ? power : power / 1000;
     return kw <= MOST_STATED_KW ? kw : null;
   }
 

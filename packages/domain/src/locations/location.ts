@@ -76,9 +76,10 @@ export function readLocation(source: Fields, sender: Sender, now: Instant): List
   if (!locationId) return 'no_id';
   if (readFlag(source.publish) === false) return 'not_published';
   const evses = readList(source.evses).map(readFields);
-  if (!evses.some(isInService)) return 'no_evse_in_service';
   const position = readPosition(source, evses);
   if (!position) return 'no_position';
+  if (!Array.isArray(source.evses ?? [])) return 'no_connectors';
+  if (!evses.some(isInService)) return 'no_evse_in_service';
 
   const party = partyOf(source, sender);
   const registered = sender.parties.find((known) => sameParty(known, party));

@@ -31,7 +31,8 @@ export function readPlug(
   if (inIndia && BORROWED_IN_INDIA.test(plain)) return 'socket_15a';
   const plug = SPELLINGS.find(([spelling]) => spelling.test(plain))?.[1] ?? 'other';
   if (!inIndia) return plain.startsWith('IEC60309') ? 'other' : plug;
-  const lowVoltage = volts !== null && volts <= BHARAT_DC_MAX_VOLTS;
+  // With no voltage to go by, `GB_T_…` is how Indian adaptors name Bharat DC-001.
+  const lowVoltage = volts === null ? /^GB_T_/i.test(name) : volts <= BHARAT_DC_MAX_VOLTS;
   return plug === 'gbt' && plain !== 'GBTAC' && lowVoltage ? 'bharat_dc' : plug;
 }
 
