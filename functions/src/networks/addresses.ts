@@ -4,7 +4,8 @@ const isLoopback = ({ hostname }: URL) =>
   /^((.+\.)?localhost\.?|127\.\d+\.\d+\.\d+|\[::1\])$/.test(hostname);
 
 /** An IP address, or a name that only a private network resolves. */
-const isInternal = ({ hostname }: URL) => /^[\d.]+$|^[^.]+\.?$|\.(internal|local)\.?$/.test(hostname);
+const isInternal = ({ hostname }: URL) =>
+  /^[\d.]+$|^[^.]+\.?$|\.(internal|local)\.?$/.test(hostname);
 
 /** An address that a token may travel to: HTTPS, or anything on this machine. */
 export function readAddress(text: string): URL {

@@ -1,4 +1,12 @@
-import { objectKey, readFields, readParty, readText, sameId, sameParty, writeDateTime } from '@urjapath/domain/ocpi';
+import {
+  objectKey,
+  readFields,
+  readParty,
+  readText,
+  sameId,
+  sameParty,
+  writeDateTime,
+} from '@urjapath/domain/ocpi';
 import { newId } from '../core/ids';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
@@ -48,7 +56,13 @@ async function post(server: Server, client: Client, token: BookedToken, extra: o
   };
   const url = client.urlOf('bookings');
   const fields = readFields((await client.call({ method: 'POST', url, body }, charger)).data);
-  await takeBooking({ server, networkId: charger.networkId, party: charger, id: booking.id, fields });
+  await takeBooking({
+    server,
+    networkId: charger.networkId,
+    party: charger,
+    id: booking.id,
+    fields,
+  });
 }
 
 /** The token, as long as this request for its booking is still the one that awaits an answer. */
@@ -109,7 +123,7 @@ export const cancelBookingTask = task<BookedToken>({
   },
 });
 
-/** Whether the network may have it. After a declined move it still has the old period. */
+/** Whether the network may have it. */
 function isAlive({ status, json }: AdvanceBooking): boolean {
   if (status !== 'refused') return status === 'asked' || status === 'held';
   return readFields(JSON.parse(json ?? '{}')).reservation_status === 'RESERVED';
@@ -120,7 +134,10 @@ export function book(work: Work, token: ChargeToken, { from, until }: Span): voi
   const [id, commandId] = [newId(), newId()];
   const names = [objectKey(charger.networkId, charger, id)];
   const base = last && isAlive(last) ? last : { id, names, bookingLocationId: null, json: null };
-  work.put(chargeTokens, { ...token, booking: { ...base, commandId, status: 'asked', from, until } });
+  work.put(chargeTokens, {
+    ...token,
+    booking: { ...base, commandId, status: 'asked', from, until },
+  });
   bookTask.enqueue(work, { tokenId: token.id, commandId }, { purchaseId });
 }
 

@@ -1,13 +1,32 @@
-import { bookingStatusOf, isFields, objectKey, readDateTime, readText, type Fields, type HoldStatus } from '@urjapath/domain/ocpi';
+import {
+  bookingStatusOf,
+  isFields,
+  objectKey,
+  readDateTime,
+  readText,
+  type Fields,
+  type HoldStatus,
+} from '@urjapath/domain/ocpi';
 import { readAll } from '../core/collection';
+import { topic } from '../core/feature';
 import { Work } from '../core/work';
 import type { Arrival } from './arrival';
 import { storable } from './json';
-import { accepted, invalid, notAllowed, ownParty, unknownObject, type Answer, type Receiver } from './receiver';
+import {
+  accepted,
+  invalid,
+  notAllowed,
+  ownParty,
+  unknownObject,
+  type Answer,
+  type Receiver,
+} from './receiver';
 import { holdChanged } from './reports';
 import { chargeTokens, type AdvanceBooking, type ChargeToken } from './tokens';
 
 // What networks say about our advance bookings. The text lets a path name one by either side's id.
+
+export const bookingRefused = topic<ChargeToken>('network.bookingRefused');
 
 const unknownBooking = unknownObject('Unknown booking');
 
@@ -24,10 +43,13 @@ export async function saveBooking(
   booking: AdvanceBooking,
   status: HoldStatus | null,
 ): Promise<void> {
-  work.put(chargeTokens, { ...token, booking: { ...booking, status: status ?? booking.status } });
-  if (status && status !== booking.status && !token.session?.begun) {
-    await work.emit(holdChanged, { purchaseId: token.purchaseId, status });
-  }
+  const saved = work.put(chargeTokens, {
+    ...token,
+    booking: { ...booking, status: status ?? booking.status },
+  });
+  if (!status || status === booking.status || token.session?.begun) return;
+  if (status === 'refused') await work.emit(bookingRefused, saved);
+  await work.emit(holdChanged, { purchaseId: token.purchaseId, status });
 }
 
 /** Takes a Booking that was pushed, pulled or returned by our request. */

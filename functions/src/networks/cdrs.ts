@@ -6,7 +6,14 @@ import { Work } from '../core/work';
 import { arrivalOf, type Arrival } from './arrival';
 import { ourUrl } from './identity';
 import { storable } from './json';
-import { accepted, invalid, notAllowed, unknownObject, type Answer, type Receiver } from './receiver';
+import {
+  accepted,
+  invalid,
+  notAllowed,
+  unknownObject,
+  type Answer,
+  type Receiver,
+} from './receiver';
 import { chargeRecorded } from './reports';
 import { chargeTokens, claimedToken, type ChargeToken } from './tokens';
 
@@ -64,7 +71,13 @@ export async function takeCdr({ server, networkId, party, id, fields }: Arrival)
   });
 }
 
-export const cdrsReceiver: Receiver = async ({ server, network, method, ids: [key = ''], body }) => {
+export const cdrsReceiver: Receiver = async ({
+  server,
+  network,
+  method,
+  ids: [key = ''],
+  body,
+}) => {
   if (method === 'GET') {
     const stored = /^[0-9a-f]{40}$/.test(key) ? await networkCdrs.read(server.db, key) : null;
     const isOwn = stored?.networkId === network.id;

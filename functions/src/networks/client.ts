@@ -32,7 +32,10 @@ export async function findClient(server: Server, networkId: string): Promise<Cli
     },
     async call(call, to = onlyParty) {
       if (!sharesOrigin(call.url, [network.versionsUrl, ...Object.values(endpoints)])) {
-        throw new NetworkError('bad_address', 'The network linked to an origin that is not its own');
+        throw new NetworkError(
+          'bad_address',
+          'The network linked to an origin that is not its own',
+        );
       }
       const headers = {
         'OCPI-from-country-code': server.config.ocpiCountryCode,

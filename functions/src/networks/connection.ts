@@ -41,6 +41,7 @@ function draftOf({ name, versionsUrl, plainToken = false }: NetworkDetails): Net
     name: name.trim(),
     versionsUrl: readAddress(versionsUrl).href,
     version: ocpiVersions[0],
+    shownVersions: [...ocpiVersions],
     status: 'connecting',
     plainToken,
     acceptedTokens: [],
@@ -62,7 +63,7 @@ async function issueToken(server: Server, draft: Network): Promise<string> {
       throw new NetworkError('name_taken', 'Another network is connected under this name');
     }
     const acceptedTokens = [...network.acceptedTokens, hashOfToken(token)];
-    work.put(networks, { ...network, acceptedTokens });
+    work.put(networks, { ...network, acceptedTokens, shownVersions: draft.shownVersions });
   });
   return token;
 }
@@ -91,7 +92,7 @@ async function handshake(server: Server, draft: Network, token: string, method: 
   const login: Login = { token, plainToken: draft.plainToken };
   const discovery = await discover(login, draft.versionsUrl);
   // Stored first: the network calls us back with it before it answers.
-  const ourToken = await issueToken(server, draft);
+  const ourToken = await issueToken(server, { ...draft, shownVersions: discovery.shownVersions });
   let introduction: Introduction;
   try {
     const { data } = await exchange(login, {

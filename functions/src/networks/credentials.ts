@@ -35,7 +35,12 @@ async function register({ server, network, ids, body }: Push): Promise<Answer> {
 export async function answerCredentials(push: Push, token: string): Promise<Answer> {
   const { server, network, method } = push;
   if (method === 'GET') return accepted(ourCredentials(server, token));
-  const allowed = { invited: ['POST'], connected: ['PUT', 'DELETE'], connecting: [], disconnected: [] };
+  const allowed = {
+    invited: ['POST'],
+    connected: ['PUT', 'DELETE'],
+    connecting: [],
+    disconnected: [],
+  };
   if (!allowed[network.status].some((open) => open === method)) return notAllowed;
   if (method === 'DELETE') {
     await Work.run(server, (work) => forgetConnection(work, network.id));

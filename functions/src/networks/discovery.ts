@@ -16,11 +16,15 @@ import { exchange, type Login } from './transport';
 export interface Discovery {
   versionsUrl: string;
   version: OcpiVersion;
+  shownVersions: OcpiVersion[];
   endpoints: Endpoints;
 }
 
 /** The text calls the module `Booking`, and the OpenAPI files `bookings`. */
-const moduleName = (raw: unknown) => readEnum(raw).toLowerCase().replace(/^booking$/, 'bookings');
+const moduleName = (raw: unknown) =>
+  readEnum(raw)
+    .toLowerCase()
+    .replace(/^booking$/, 'bookings');
 
 /** Finds the first of the wanted versions that a network speaks, and its endpoints there. */
 export async function discover(
@@ -51,7 +55,8 @@ export async function discover(
   if (!credentials || !locations) {
     throw new NetworkError('missing_module', 'The network must offer credentials and locations');
   }
-  return { versionsUrl, version, endpoints: { ...found, credentials } };
+  const shownVersions = ocpiVersions.filter((known) => urls.has(known));
+  return { versionsUrl, version, shownVersions, endpoints: { ...found, credentials } };
 }
 
 /** A token as it may be sent in a header. Spaces around a pasted one are dropped. */
@@ -67,7 +72,8 @@ export type Introduction = Pick<Network, 'parties' | 'hub'> & { token: string };
 export function readIntroduction(raw: unknown): Introduction {
   const { token, roles, hub_party_id } = readFields(raw);
   const listed = readList(roles).map(readFields);
-  const hub = readText(hub_party_id) !== null || listed.some(({ role }) => readEnum(role) === 'HUB');
+  const hub =
+    readText(hub_party_id) !== null || listed.some(({ role }) => readEnum(role) === 'HUB');
   const parties = listed.flatMap((entry) => {
     const party = readParty(entry);
     if (!party || !isWellFormed(party) || !['CPO', 'HUB'].includes(readEnum(entry.role))) return [];

@@ -37,11 +37,14 @@ function segmentsOf(path: string): string[] {
   }
 }
 
-function answerVersions({ server, method, ids: [asked] }: Push): Answer {
+function answerVersions({ server, network, method, ids: [asked] }: Push): Answer {
   if (method !== 'GET') return notAllowed;
   if (!asked) {
     return accepted(
-      ocpiVersions.map((version) => ({ version, url: ourUrl(server, 'versions', version) })),
+      network.shownVersions.map((version) => ({
+        version,
+        url: ourUrl(server, 'versions', version),
+      })),
     );
   }
   const version = ocpiVersions.find((known) => known === asked);

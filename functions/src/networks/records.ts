@@ -33,6 +33,8 @@ export interface Network {
   name: string;
   versionsUrl: string;
   version: OcpiVersion;
+  /** What our versions list shows it. In 2.2.1 the enum is closed, so 2.3.0 could break a parser. */
+  shownVersions: OcpiVersion[];
   /** While `connecting` or `invited`, its token opens only versions and credentials. */
   status: 'invited' | 'connecting' | 'connected' | 'disconnected';
   /** Older partners send and expect tokens without Base64. */

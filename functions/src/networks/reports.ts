@@ -27,5 +27,5 @@ export const startRefused = topic<{ purchaseId: string; failure: SessionFailure 
 /** The CDR that now stands for a purchase. Null when all of its CDRs have been credited. */
 export const chargeRecorded = topic<{ purchaseId: string; usage: Usage | null }>('network.record');
 
-/** Whether the network holds the charger for a booking. `refused` leaves our own calendar alone. */
+/** Whether the network holds the charger. `refused` means only that it does not: it may be fine. */
 export const holdChanged = topic<{ purchaseId: string; status: HoldStatus }>('network.hold');

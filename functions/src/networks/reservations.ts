@@ -32,13 +32,19 @@ async function tokenToHold(work: Work, order: TokenOrder): Promise<ChargeToken> 
 }
 
 /** Holds the charger from now, with RESERVE_NOW. One that an advance booking holds needs none. */
-export async function requestReservation(work: Work, order: TokenOrder & { until: Instant }): Promise<void> {
+export async function requestReservation(
+  work: Work,
+  order: TokenOrder & { until: Instant },
+): Promise<void> {
   const token = await tokenToHold(work, order);
   if (token.booking?.status !== 'held') reserve(work, token, order.until);
 }
 
 /** Books a future period, or moves it. Returns false where the network has no Bookings module. */
-export async function requestAdvanceBooking(work: Work, order: TokenOrder & Span): Promise<boolean> {
+export async function requestAdvanceBooking(
+  work: Work,
+  order: TokenOrder & Span,
+): Promise<boolean> {
   const { ocpi } = order.connector;
   // Read outside the transaction, so that bookings do not queue on the network's document.
   const network = ocpi && (await networks.read(work.server.db, ocpi.networkId));

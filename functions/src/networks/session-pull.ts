@@ -34,7 +34,10 @@ export const sessionPullTask = task<{ tokenId: string; unlessEnded: boolean }>({
 });
 
 /** Fetches this purchase's session and CDR now, in case their pushes were lost. */
-export async function requestSessionPull(work: Work, { purchaseId }: { purchaseId: string }): Promise<void> {
+export async function requestSessionPull(
+  work: Work,
+  { purchaseId }: { purchaseId: string },
+): Promise<void> {
   const tokenId = referenceOf(purchaseId);
   sessionPullTask.enqueue(work, { tokenId, unlessEnded: false }, { purchaseId });
 }

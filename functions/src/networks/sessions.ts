@@ -1,9 +1,26 @@
-import { isFields, isOlder, objectKey, patchSession, readSession, type Fields, type NetworkSession } from '@urjapath/domain/ocpi';
+import {
+  isFields,
+  isOlder,
+  objectKey,
+  patchSession,
+  readSession,
+  type Fields,
+  type NetworkSession,
+} from '@urjapath/domain/ocpi';
 import { collection } from '../core/collection';
 import { Work } from '../core/work';
 import type { Arrival } from './arrival';
 import { storable } from './json';
-import { accepted, contradictsPath, invalid, notAllowed, ownParty, unknownObject, type Answer, type Receiver } from './receiver';
+import {
+  accepted,
+  contradictsPath,
+  invalid,
+  notAllowed,
+  ownParty,
+  unknownObject,
+  type Answer,
+  type Receiver,
+} from './receiver';
 import { sessionReported } from './reports';
 import { stopSession } from './stop';
 import { chargeTokens, claimedToken, type ChargeToken } from './tokens';
@@ -98,5 +115,8 @@ export const sessionsReceiver: Receiver = async (push) => {
   if (!isFields(body) || contradictsPath(push)) {
     return invalid('The body must be the session that the path names');
   }
-  return takeSession({ server, networkId: network.id, party, id, fields: body }, method === 'PATCH');
+  return takeSession(
+    { server, networkId: network.id, party, id, fields: body },
+    method === 'PATCH',
+  );
 };

@@ -25,11 +25,15 @@ export async function stopSession(work: Work, tokenId: string, sessionId: string
   const commandId = newId();
   const { purchaseId } = await work.patch(chargeTokens, tokenId, { stopCommandId: commandId });
   const giveUpAt = work.now + networkPolicy.stopRetryFor;
-  if (sessionId) stopTask.enqueue(work, { tokenId, commandId, sessionId, giveUpAt }, { purchaseId });
+  if (sessionId)
+    stopTask.enqueue(work, { tokenId, commandId, sessionId, giveUpAt }, { purchaseId });
 }
 
 /** Sends STOP_SESSION, unless the session has ended. It may be called again at any time. */
-export async function requestStop(work: Work, { purchaseId }: { purchaseId: string }): Promise<void> {
+export async function requestStop(
+  work: Work,
+  { purchaseId }: { purchaseId: string },
+): Promise<void> {
   const token = await work.get(chargeTokens, referenceOf(purchaseId));
   if (token && !token.session?.ended) await stopSession(work, token.id, token.session?.id ?? null);
 }

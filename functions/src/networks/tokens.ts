@@ -1,5 +1,11 @@
 import { Refusal } from '@urjapath/domain/errors';
-import { sameId, writeDateTime, type CdrEntry, type HoldStatus, type TokenClaim } from '@urjapath/domain/ocpi';
+import {
+  sameId,
+  writeDateTime,
+  type CdrEntry,
+  type HoldStatus,
+  type TokenClaim,
+} from '@urjapath/domain/ocpi';
 import type { Connector, Span } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import { collection, readAll } from '../core/collection';
@@ -65,7 +71,9 @@ export async function tokenFor(work: Work, order: TokenOrder): Promise<ChargeTok
   if (known) return { ...known, charger: connector.ocpi };
 
   const { country_code, party_id } = ourParty(work.server);
-  const contract = digest('contract', userId ?? purchaseId).slice(0, 8).toUpperCase();
+  const contract = digest('contract', userId ?? purchaseId)
+    .slice(0, 8)
+    .toUpperCase();
   return {
     id,
     purchaseId,

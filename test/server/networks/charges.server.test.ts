@@ -8,20 +8,25 @@ const { world, act, partner } = await startPartners();
 afterAll(world.close);
 
 describe('commands', () => {
-  it.each(['2.2.1', '2.3.0'] as const)('starts, meters, stops and records a charge (%s)', async (version) => {
-    const { cpo, start } = await partner({ version });
-    const charge = await start();
-    expect(JSON.stringify(charge.command)).not.toContain(charge.purchaseId);
-    await cpo.deliver(charge.sessionId, 5);
-    await act((work) => requestStop(work, charge));
+  it.each(['2.2.1', '2.3.0'] as const)(
+    'starts, meters, stops and records a charge (%s)',
+    async (version) => {
+      const { cpo, start } = await partner({ version });
+      const charge = await start();
+      expect(JSON.stringify(charge.command)).not.toContain(charge.purchaseId);
+      await cpo.deliver(charge.sessionId, 5);
+      await act((work) => requestStop(work, charge));
 
-    expect(charge.told('sessionReported').slice(-2)).toMatchObject([
-      { status: 'active', usage: { energyWh: 5000 } },
-      { status: 'completed', usage: { energyWh: 5000 }, networkSessionId: charge.sessionId },
-    ]);
-    expect(charge.told('chargeRecorded')).toMatchObject([{ usage: { energyWh: 5000 } }]);
-    expect((await cpo.presentToken('L1', 'E1', charge.command.token.uid)).allowed).toBe('BLOCKED');
-  });
+      expect(charge.told('sessionReported').slice(-2)).toMatchObject([
+        { status: 'active', usage: { energyWh: 5000 } },
+        { status: 'completed', usage: { energyWh: 5000 }, networkSessionId: charge.sessionId },
+      ]);
+      expect(charge.told('chargeRecorded')).toMatchObject([{ usage: { energyWh: 5000 } }]);
+      expect((await cpo.presentToken('L1', 'E1', charge.command.token.uid)).allowed).toBe(
+        'BLOCKED',
+      );
+    },
+  );
 
   it('tells why a start was refused, once', async () => {
     const { cpo, start, order, push } = await partner();
@@ -30,7 +35,9 @@ describe('commands', () => {
     await push('POST', broken.command.response_url, { result: 'FAILED' });
     expect(broken.told('startRefused')).toMatchObject([{ failure: 'inoperative' }]);
     cpo.setFaults({ rejectStart: true });
-    expect((await start(order('E2'))).told('startRefused')).toMatchObject([{ failure: 'rejected' }]);
+    expect((await start(order('E2'))).told('startRefused')).toMatchObject([
+      { failure: 'rejected' },
+    ]);
   });
 
   it('never resends a start whose fate is unknown', async () => {
@@ -49,7 +56,10 @@ describe('commands', () => {
     const charge = await start();
     await act((work) => blockToken(work, charge.purchaseId).then(() => requestStop(work, charge)));
     await world.advance(2 * MINUTE);
-    expect(charge.told('sessionReported').slice(-2)).toMatchObject([{ status: 'active' }, { status: 'completed' }]);
+    expect(charge.told('sessionReported').slice(-2)).toMatchObject([
+      { status: 'active' },
+      { status: 'completed' },
+    ]);
   });
 
   it('retries only the newest of several undelivered stops', async () => {
@@ -71,9 +81,16 @@ describe('commands', () => {
     expect((await cpo.presentToken('L1', 'E2', command.token.uid)).allowed).toBe('NOT_ALLOWED');
     const { sessionId } = await cpo.presentToken('L1', 'E1', command.token.uid.toLowerCase());
 
-    await push('PUT', '/receiver/sessions/IN/AAA/second', { ...cpo.sessions()[0], id: 'second', kwh: 9 });
+    await push('PUT', '/receiver/sessions/IN/AAA/second', {
+      ...cpo.sessions()[0],
+      id: 'second',
+      kwh: 9,
+    });
     expect(got('STOP_SESSION')).toMatchObject([{ session_id: 'second' }]);
-    expect(told('sessionReported').at(-1)).toMatchObject({ networkSessionId: sessionId, status: 'active' });
+    expect(told('sessionReported').at(-1)).toMatchObject({
+      networkSessionId: sessionId,
+      status: 'active',
+    });
   });
 });
 
@@ -91,7 +108,10 @@ describe('sessions and CDRs', () => {
   it('merges patches, and ignores repeats and older updates', async () => {
     const { push, told, at, common } = await silentStart();
     const path = '/receiver/sessions/in/aaa/s%2F1';
-    const [p1, p2] = [2, 3].map((volume, minute) => ({ start_date_time: at(minute), dimensions: [{ type: 'ENERGY', volume }] }));
+    const [p1, p2] = [2, 3].map((volume, minute) => ({
+      start_date_time: at(minute),
+      dimensions: [{ type: 'ENERGY', volume }],
+    }));
     const first = { ...common, id: 'S/1', status: 'ACTIVE', kwh: 2, charging_periods: [p1] };
     expect((await push('PATCH', path, { kwh: 1, last_updated: at(0) })).http).toBe(404);
     await push('PUT', path, first);
@@ -105,25 +125,34 @@ describe('sessions and CDRs', () => {
 
   it('does not take the end of a hold’s own session for the end of the charge', async () => {
     const { push, told, common } = await silentStart();
-    await push('PUT', '/receiver/sessions/IN/AAA/hold', { ...common, status: 'RESERVATION', kwh: 0 });
+    await push('PUT', '/receiver/sessions/IN/AAA/hold', {
+      ...common,
+      status: 'RESERVATION',
+      kwh: 0,
+    });
     await push('PATCH', '/receiver/sessions/IN/AAA/hold', { status: 'COMPLETED' });
     await push('PUT', '/receiver/sessions/IN/AAA/charge', { ...common, status: 'ACTIVE', kwh: 0 });
-    expect(told('sessionReported')).toMatchObject([{ networkSessionId: 'charge', status: 'active' }]);
+    expect(told('sessionReported')).toMatchObject([
+      { networkSessionId: 'charge', status: 'active' },
+    ]);
   });
 
-  it.each(['012', '021', '102', '120', '201', '210'])('leaves 5 kWh of CDRs for 10, −10 and 5 in order %s', async (order) => {
-    const { push, told, at, common } = await silentStart();
-    const cdrs = [
-      { id: 'A', total_energy: 10 },
-      { id: 'A-C', total_energy: 10, credit: true, credit_reference_id: 'a' },
-      { id: 'B', total_energy: 5 },
-    ].map((cdr) => ({ ...common, end_date_time: at(1), ...cdr }));
-    for (const cdr of [...order, order[0]].map((index) => cdrs[Number(index)])) {
-      const { headers } = await push('POST', '/receiver/cdrs', cdr);
-      expect((await push('GET', headers.get('location'))).data).toEqual(cdr);
-    }
-    expect(told('chargeRecorded').at(-1).usage.energyWh).toBe(5000);
-  });
+  it.each(['012', '021', '102', '120', '201', '210'])(
+    'leaves 5 kWh of CDRs for 10, −10 and 5 in order %s',
+    async (order) => {
+      const { push, told, at, common } = await silentStart();
+      const cdrs = [
+        { id: 'A', total_energy: 10 },
+        { id: 'A-C', total_energy: 10, credit: true, credit_reference_id: 'a' },
+        { id: 'B', total_energy: 5 },
+      ].map((cdr) => ({ ...common, end_date_time: at(1), ...cdr }));
+      for (const cdr of [...order, order[0]].map((index) => cdrs[Number(index)])) {
+        const { headers } = await push('POST', '/receiver/cdrs', cdr);
+        expect((await push('GET', headers.get('location'))).data).toEqual(cdr);
+      }
+      expect(told('chargeRecorded').at(-1).usage.energyWh).toBe(5000);
+    },
+  );
 
   it('pulls one session and its CDR when asked', async () => {
     const { cpo, start } = await partner();
@@ -142,7 +171,10 @@ describe('sessions and CDRs', () => {
     up.cpo.setFaults({ dropPushes: true });
     const charges = [await up.start(), await up.start(up.order('E2'))];
     const reports = () => charges.flatMap(({ told }) => told('sessionReported'));
-    const failing = async () => (await world.list('attention')).filter(({ kind }) => kind === 'network_failing').map(({ subjectId }) => subjectId);
+    const failing = async () =>
+      (await world.list('attention'))
+        .filter(({ kind }) => kind === 'network_failing')
+        .map(({ subjectId }) => subjectId);
 
     expect(await catchUpJob.run(world.server, () => false)).toBe('later');
     expect(reports()).toHaveLength(1);
@@ -170,7 +202,9 @@ it('lets no network touch another’s objects', async () => {
   expect((await other.push('PUT', path, session)).status_code).toBe(2004);
   expect((await other.push('POST', '/receiver/cdrs', cdr)).status_code).toBe(2004);
   expect((await other.push('POST', command.response_url, { result: 'FAILED' })).http).toBe(404);
-  expect((await other.push('POST', `/receiver/tokens/${command.token.uid}/authorize`)).http).toBe(404);
+  expect((await other.push('POST', `/receiver/tokens/${command.token.uid}/authorize`)).http).toBe(
+    404,
+  );
   expect((await owner.push('PUT', path.replace('AAA', 'BBB'), session)).http).toBe(404);
   expect([told('sessionReported'), told('chargeRecorded')]).toEqual([reported, []]);
 

@@ -3,7 +3,11 @@ import { join } from 'node:path';
 import { patchSession, readCdr, readSession } from '@urjapath/domain/ocpi';
 import { HOUR } from '@urjapath/domain/time';
 import { requestStop } from '@urjapath/functions/networks/commands';
-import { releaseHold, requestAdvanceBooking, requestReservation } from '@urjapath/functions/networks/reservations';
+import {
+  releaseHold,
+  requestAdvanceBooking,
+  requestReservation,
+} from '@urjapath/functions/networks/reservations';
 import addFormats from 'ajv-formats';
 import Ajv from 'ajv/dist/2020';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -18,24 +22,39 @@ afterAll(world.close);
 
 describe.skipIf(!folder).each(['2.2.1', '2.3.0'] as const)('OCPI %s', (version) => {
   const examples = (prefix: string) =>
-    readdirSync(join(folder!, 'spec-examples', version)).filter((name) => name.startsWith(prefix)).sort().map((name) => load('spec-examples', version, name));
+    readdirSync(join(folder!, 'spec-examples', version))
+      .filter((name) => name.startsWith(prefix))
+      .sort()
+      .map((name) => load('spec-examples', version, name));
 
   it('reads every session and CDR among the examples', () => {
     const sessions = examples('session_example');
     expect(sessions.map(readSession)).toMatchObject([
       { status: 'pending', usage: { energyWh: 0 } },
-      { status: 'completed', usage: { energyWh: 41_120, periods: [{ energyWh: 120 }, { energyWh: 41_000 }, { idleSeconds: 2585 }] } },
+      {
+        status: 'completed',
+        usage: {
+          energyWh: 41_120,
+          periods: [{ energyWh: 120 }, { energyWh: 41_000 }, { idleSeconds: 2585 }],
+        },
+      },
     ]);
-    const patched = examples('session_patch').map((patch) => readSession(patchSession(sessions[0], patch)));
+    const patched = examples('session_patch').map((patch) =>
+      readSession(patchSession(sessions[0], patch)),
+    );
     expect(patched.map((session) => session?.usage.energyWh)).toEqual([15_000, 0]);
-    expect(examples('cdr_').map(readCdr)).toMatchObject([{ usage: { energyWh: 15_342, periods: [{ chargingSeconds: 7103 }] } }]);
+    expect(examples('cdr_').map(readCdr)).toMatchObject([
+      { usage: { energyWh: 15_342, periods: [{ chargingSeconds: 7103 }] } },
+    ]);
   });
 
   it('sends only what passes the official schemas', async () => {
     const { cpo, order, start, got, push } = await partner({ version });
     const held = order('E2');
     await act((work) => requestReservation(work, { ...held, until: work.now + HOUR }));
-    await act((work) => requestAdvanceBooking(work, { ...held, from: work.now + HOUR, until: work.now + 2 * HOUR }));
+    await act((work) =>
+      requestAdvanceBooking(work, { ...held, from: work.now + HOUR, until: work.now + 2 * HOUR }),
+    );
     await act((work) => releaseHold(work, held.purchaseId));
     const charge = await start();
     const verdict = await push('POST', `/receiver/tokens/${charge.command.token.uid}/authorize`);
@@ -59,7 +78,10 @@ describe.skipIf(!folder).each(['2.2.1', '2.3.0'] as const)('OCPI %s', (version) 
       const { components } = load('openapi', version, `${file}.json`);
       const validate = ajv.compile({ components, $ref: `#/components/schemas/${name}` });
       expect(bodies, name).not.toEqual([]);
-      expect(bodies.flatMap((body) => (validate(body) ? [] : validate.errors)), name).toEqual([]);
+      expect(
+        bodies.flatMap((body) => (validate(body) ? [] : validate.errors)),
+        name,
+      ).toEqual([]);
     }
 
     const routed = cpo.received.filter(({ headers }) => headers['ocpi-to-party-id'] === 'AAA');

@@ -8,7 +8,17 @@ import { location, startPartners } from './partners';
 const { world, act, partner } = await startPartners();
 afterAll(world.close);
 
-const awkwardText = fc.constantFrom('', '#NA', '__x__', '__proto__', 'constructor', 'a/b', '\u0000', 'चार्ज', 'x'.repeat(3000));
+const awkwardText = fc.constantFrom(
+  '',
+  '#NA',
+  '__x__',
+  '__proto__',
+  'constructor',
+  'a/b',
+  '\u0000',
+  'चार्ज',
+  'x'.repeat(3000),
+);
 const junk = fc.oneof(
   fc.jsonValue({ maxDepth: 2 }),
   awkwardText,
@@ -19,7 +29,9 @@ const junk = fc.oneof(
 function damaged(body: unknown, choice: number, value: unknown): unknown {
   const root = { body: structuredClone(body) };
   const slotsOf = (parent: any): [any, string][] =>
-    typeof parent === 'object' && parent ? Object.keys(parent).flatMap((key) => [[parent, key], ...slotsOf(parent[key])]) : [];
+    typeof parent === 'object' && parent
+      ? Object.keys(parent).flatMap((key) => [[parent, key], ...slotsOf(parent[key])])
+      : [];
   const slots = slotsOf(root);
   const [parent, key] = slots[choice % slots.length]!;
   parent[key] = value;
@@ -39,7 +51,13 @@ it('answers no damaged push with a 500', { timeout: 240_000 }, async () => {
   const { cpo, start, order, push } = await partner({ version: '2.3.0' });
   await cpo.putTariff(rupeeTariff({ country_code: 'IN', party_id: 'AAA' }));
   await cpo.putLocation(location as any);
-  await act((work) => requestAdvanceBooking(work, { ...order('E2'), from: work.now + HOUR, until: work.now + 2 * HOUR }));
+  await act((work) =>
+    requestAdvanceBooking(work, {
+      ...order('E2'),
+      from: work.now + HOUR,
+      until: work.now + 2 * HOUR,
+    }),
+  );
   await cpo.cancelHolds('L1', 'E2');
   const { sessionId, command } = await start();
   await cpo.deliver(sessionId, 2);
@@ -49,7 +67,8 @@ it('answers no damaged push with a 500', { timeout: 240_000 }, async () => {
   expect(valid.filter(({ statusCode }) => statusCode !== 1000)).toEqual([]);
   expect(new Set(valid.map(({ module }) => module)).size).toBe(7);
 
-  const seldom = <Value>(arbitrary: fc.Arbitrary<Value>) => fc.oneof({ arbitrary, weight: 1 }, { arbitrary: fc.constant(null), weight: 5 });
+  const seldom = <Value>(arbitrary: fc.Arbitrary<Value>) =>
+    fc.oneof({ arbitrary, weight: 1 }, { arbitrary: fc.constant(null), weight: 5 });
   const attempts = fc.record({
     sample: fc.constantFrom(...valid),
     choice: fc.nat(),
@@ -57,7 +76,9 @@ it('answers no damaged push with a 500', { timeout: 240_000 }, async () => {
     otherMethod: seldom(fc.constantFrom('GET', 'POST', 'PUT', 'PATCH', 'DELETE')),
     ending: seldom(fc.oneof(awkwardText.map(encodeURIComponent), fc.constantFrom('%', 'a/b/c/d'))),
   });
-  for (const [turn, attempt] of fc.sample(attempts, { seed: 230, numRuns: 500, unbiased: true }).entries()) {
+  for (const [turn, attempt] of fc
+    .sample(attempts, { seed: 230, numRuns: 500, unbiased: true })
+    .entries()) {
     const { sample, choice, value, otherMethod, ending } = attempt;
     // A new stamp, and for a CDR a new id, so that it is not dismissed as a repeat.
     const fresh = {

@@ -1,5 +1,9 @@
 import { HOUR, MINUTE } from '@urjapath/domain/time';
-import { releaseHold, requestAdvanceBooking, requestReservation } from '@urjapath/functions/networks/reservations';
+import {
+  releaseHold,
+  requestAdvanceBooking,
+  requestReservation,
+} from '@urjapath/functions/networks/reservations';
 import type { TokenOrder } from '@urjapath/functions/networks/tokens';
 import { afterAll, describe, expect, it } from 'vitest';
 import { startPartners } from './partners';
@@ -9,7 +13,8 @@ afterAll(world.close);
 
 const statuses = ({ told }: any) => told('holdChanged').map(({ status }: any) => status);
 const release = ({ purchaseId }: TokenOrder) => act((work) => releaseHold(work, purchaseId));
-const reserve = (order: TokenOrder) => act((work) => requestReservation(work, { ...order, until: work.now + 25 * MINUTE }));
+const reserve = (order: TokenOrder) =>
+  act((work) => requestReservation(work, { ...order, until: work.now + 25 * MINUTE }));
 const book = (order: TokenOrder, hoursAhead: number) =>
   act((work) => {
     const from = work.now + hoursAhead * HOUR;
@@ -38,7 +43,10 @@ describe('RESERVE_NOW', () => {
     await release(first);
     await cpo.cancelHolds('L1', 'E2');
     expect(cpo.state.reservations).toEqual([]);
-    expect([statuses(first), statuses(second)]).toEqual([['held'], ['held', 'cancelled_by_network']]);
+    expect([statuses(first), statuses(second)]).toEqual([
+      ['held'],
+      ['held', 'cancelled_by_network'],
+    ]);
   });
 });
 
@@ -57,7 +65,10 @@ describe('Bookings', () => {
     expect(cpo.state.bookings).toMatchObject([{ period: got('bookings')[1].period }]);
 
     await book(order('E2', mine.purchaseId), 4);
-    expect(cpo.state.bookings).toMatchObject([{ reservation_status: 'CANCELED' }, { reservation_status: 'RESERVED' }]);
+    expect(cpo.state.bookings).toMatchObject([
+      { reservation_status: 'CANCELED' },
+      { reservation_status: 'RESERVED' },
+    ]);
     await release(mine);
     expect(cpo.state.bookings[1]?.reservation_status).toBe('CANCELED');
     expect(statuses(mine)).toEqual(['held', 'held', 'held']);

@@ -14,6 +14,9 @@ export interface Cdr extends TokenClaim {
   usage: Usage;
 }
 
+/** OCPI gives kWh to four places, and a tenth of a Wh can begin another billed step. */
+const toTenths = (wh: number) => Math.round(wh * 10) / 10;
+
 /** Null without a start, an end and a measure of use, or for a credit that names no original. */
 export function readCdr(raw: unknown): Cdr | null {
   const fields = readFields(raw);
@@ -40,7 +43,7 @@ export function readCdr(raw: unknown): Cdr | null {
     sessionId: readText(fields.session_id),
     credits,
     holdOnly: kwh === 0 && totalOf(periods, 'RESERVATION_TIME') > 0,
-    usage: usageOf(startAt, endAt, kwh, periods),
+    usage: usageOf(startAt, endAt, kwh, periods, toTenths),
   };
 }
 

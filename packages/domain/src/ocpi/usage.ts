@@ -51,7 +51,13 @@ function extremesOf({ volumes }: Period): Partial<UsagePeriod> {
   return Object.fromEntries(Object.entries(extremes).filter(([, value]) => value !== undefined));
 }
 
-export function usageOf(startAt: Instant, endAt: Instant, kwh: number, periods: Period[]): Usage {
+export function usageOf(
+  startAt: Instant,
+  endAt: Instant,
+  kwh: number,
+  periods: Period[],
+  roundWh = Math.round,
+): Usage {
   // The total rules. Some networks, like the specification's own example, give periods in Wh.
   const listedKwh = totalOf(periods, 'ENERGY');
   const whPerVolume = listedKwh > kwh ? (1000 * kwh) / listedKwh : 1000;
@@ -60,16 +66,16 @@ export function usageOf(startAt: Instant, endAt: Instant, kwh: number, periods: 
   return {
     startAt,
     endAt: Math.max(startAt, endAt),
-    energyWh: Math.round(kwh * 1000),
+    energyWh: roundWh(kwh * 1000),
     periods: periods.map((period, index) => {
       const { volumes } = period;
-      const whBefore = Math.round(exactWh);
+      const whBefore = roundWh(exactWh);
       exactWh += (volumes.get('ENERGY') ?? 0) * whPerVolume;
       const lasted = Math.max(0, (periods[index + 1]?.startAt ?? endAt) - period.startAt);
       const timed = TIMED.some((dimension) => volumes.has(dimension));
       return {
         startAt: period.startAt,
-        energyWh: Math.round(exactWh) - whBefore,
+        energyWh: roundWh(roundWh(exactWh) - whBefore),
         chargingSeconds: timed ? toSeconds(volumes.get('TIME')) : Math.round(lasted / SECOND),
         idleSeconds: toSeconds(volumes.get('PARKING_TIME')),
         reservedSeconds: toSeconds(volumes.get('RESERVATION_TIME')),
