@@ -28,14 +28,13 @@ const handlers: Handlers<keyof typeof chargingRequests> = {
 
   'charge.stop': (call, { purchaseId }) =>
     call.commit(async (work) => {
-      // The session is locked before its purchase, in the same order as a meter reading does it.
       const session = await sessionDeadline.current(work, purchaseId);
       ownedBy(call.caller, await work.get(purchases, purchaseId));
       if (session.status === 'awaiting_payment' || session.status === 'starting') {
         throw new Refusal('wrong_state', { state: session.status });
       }
       return session.status === 'active' ? askStop(work, session, 'driver') : session;
-    }),
+    }, purchaseId),
 };
 
 export const charging: Feature = {

@@ -20,39 +20,45 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
   const { station, connector } = await readCharger(server, input);
   const tariff = await readTariffAt(server, connector, server.clock.now());
 
-  return buy(call, input.pay, async (work, id) => {
-    const [hold] = await Promise.all([
-      holdOf(work, connector.evseKey),
-      spend(work, `charges ${buyer}`, chargingPolicy.purchasesPerCaller),
-    ]);
-    const problem = siteProblem(station, connector, work.now) ?? holdProblem(hold, buyer, work.now);
-    if (problem) throw new Refusal(problem);
-    if (!tariff) throw new Refusal('charger_unpriced');
+  return buy(
+    call,
+    input.pay,
+    async (work, id) => {
+      const [hold] = await Promise.all([
+        holdOf(work, connector.evseKey),
+        spend(work, `charges ${buyer}`, chargingPolicy.purchasesPerCaller),
+      ]);
+      const problem =
+        siteProblem(station, connector, work.now) ?? holdProblem(hold, buyer, work.now);
+      if (problem) throw new Refusal(problem);
+      if (!tariff) throw new Refusal('charger_unpriced');
 
-    const plan = { startAt: work.now, powerKw: connector.powerKw };
-    const prepaidPaise = prepaidFor(tariff, input.amount, plan, station.timeZone);
-    const { userId } = caller;
-    const { perKwhPaise } = openSession(work, {
-      id,
-      userId,
-      station,
-      connector,
-      tariff,
-      prepaidPaise,
-    });
-    if (perKwhPaise !== null && perKwhPaise > (input.shownPerKwhPaise ?? Infinity)) {
-      throw new Refusal('price_changed', { perKwhPaise });
-    }
-    holdWhilePaying(work, hold, id, buyer);
-    return {
-      product: 'charge',
-      kind: 'charge',
-      operatorId: station.operatorId,
-      stationId: station.id,
-      title: station.name,
-      quote: flatBill('prepaid_charging', prepaidPaise, chargingPolicy.gstPercent),
-    };
-  });
+      const plan = { startAt: work.now, powerKw: connector.powerKw };
+      const prepaidPaise = prepaidFor(tariff, input.amount, plan, station.timeZone);
+      const { userId } = caller;
+      const { perKwhPaise } = openSession(work, {
+        id,
+        userId,
+        station,
+        connector,
+        tariff,
+        prepaidPaise,
+      });
+      if (perKwhPaise !== null && perKwhPaise > (input.shownPerKwhPaise ?? Infinity)) {
+        throw new Refusal('price_changed', { perKwhPaise });
+      }
+      holdWhilePaying(work, hold, id, buyer);
+      return {
+        product: 'charge',
+        kind: 'charge',
+        operatorId: station.operatorId,
+        stationId: station.id,
+        title: station.name,
+        quote: flatBill('prepaid_charging', prepaidPaise, chargingPolicy.gstPercent),
+      };
+    },
+    connector.evseKey,
+  );
 };
 
 export const walkUpCharge: Product = {

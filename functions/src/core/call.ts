@@ -34,7 +34,7 @@ export interface Call<Who extends Caller = Caller> {
    * The request's one change. Its result is stored in the same transaction, and a repeat of the
    * request gets that result without running `steps`. Return no secret from it.
    */
-  commit<Result>(steps: (work: Work) => Promise<Result>): Promise<Result>;
+  commit<Result>(steps: (work: Work) => Promise<Result>, turn?: string): Promise<Result>;
 }
 
 export type SignedInCall = Call<Caller & { userId: string }>;
@@ -52,24 +52,28 @@ export function openCall(
   name: RequestName,
   { id: requestId, input }: RequestBody,
 ): Call {
-  function commit<Result>(steps: (work: Work) => Promise<Result>): Promise<Result> {
+  function commit<Result>(steps: (work: Work) => Promise<Result>, turn?: string): Promise<Result> {
     const id = digest(callerKey(caller), name, requestId);
     const inputDigest = digest(requestId, input);
-    return Work.run(server, async (work) => {
-      const first = await work.get(firstResults, id);
-      if (first && first.inputDigest !== inputDigest) throw new Refusal('request_id_reused');
-      if (first) return JSON.parse(first.result) as Result;
-      const result = await steps(work);
-      await work.emit(requestCommitted, { name, caller, input });
-      work.put(firstResults, {
-        id,
-        userId: caller.userId,
-        inputDigest,
-        result: JSON.stringify(result ?? null),
-        deleteAt: new Date(work.now + requestPolicy.replayWindow),
-      });
-      return result;
-    });
+    return Work.run(
+      server,
+      async (work) => {
+        const first = await work.get(firstResults, id);
+        if (first && first.inputDigest !== inputDigest) throw new Refusal('request_id_reused');
+        if (first) return JSON.parse(first.result) as Result;
+        const result = await steps(work);
+        await work.emit(requestCommitted, { name, caller, input });
+        work.put(firstResults, {
+          id,
+          userId: caller.userId,
+          inputDigest,
+          result: JSON.stringify(result ?? null),
+          deleteAt: new Date(work.now + requestPolicy.replayWindow),
+        });
+        return result;
+      },
+      turn ?? id,
+    );
   }
 
   return { server, caller, commit };

@@ -44,7 +44,7 @@ export function deadline<Doc extends Due>(
   }
 
   async function advance(server: Server, id: string): Promise<void> {
-    await Work.run(server, async (work) => (await work.get(records, id)) && current(work, id));
+    await Work.run(server, async (work) => (await work.get(records, id)) && current(work, id), id);
   }
 
   return { path: records.path, current, advance };

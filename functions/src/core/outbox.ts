@@ -98,12 +98,16 @@ export const outboxRetries: Deadline = {
   path: outbox.path,
   async advance(server, id) {
     // Setting the next try first is the lease that keeps an overlapping sweep off this entry.
-    const entry = await Work.run(server, async (work) => {
-      const found = await work.get(outbox, id);
-      if (!found || !isDue(found, work.now)) return null;
-      const wait = Math.min(MINUTE * 2 ** found.attempts, LONGEST_WAIT);
-      return work.put(outbox, { ...found, attempts: found.attempts + 1, dueAt: work.now + wait });
-    });
+    const entry = await Work.run(
+      server,
+      async (work) => {
+        const found = await work.get(outbox, id);
+        if (!found || !isDue(found, work.now)) return null;
+        const wait = Math.min(MINUTE * 2 ** found.attempts, LONGEST_WAIT);
+        return work.put(outbox, { ...found, attempts: found.attempts + 1, dueAt: work.now + wait });
+      },
+      id,
+    );
     if (!entry) return;
     const runner = server.registry.tasks.find(({ name }) => name === entry.task);
     if (!runner) throw new Error(`No task is called ${entry.task}`);

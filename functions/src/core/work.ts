@@ -4,6 +4,7 @@ import type { PartialWithFieldValue, Query, Transaction } from 'firebase-admin/f
 import type { Collection, Stored } from './collection';
 import type { Topic } from './feature';
 import type { Server } from './server';
+import { inTurn } from './turns';
 
 /**
  * One Firestore transaction. Firestore wants every read before the first write; this keeps writes
@@ -25,14 +26,20 @@ export class Work {
     this.now = server.clock.now();
   }
 
-  /** Runs `steps` atomically. A thrown error, a `Refusal` included, writes nothing. */
-  static async run<Result>(server: Server, steps: (work: Work) => Promise<Result>) {
-    const { result, followUps } = await server.db.runTransaction(async (transaction) => {
-      const work = new Work(server, transaction);
-      const result = await steps(work);
-      work.flush();
-      return { result, followUps: work.followUps };
-    });
+  /**
+   * Runs `steps` atomically. A thrown error, a `Refusal` included, writes nothing. `turn` names
+   * what rivals would fight over, such as a purchase's id: within an instance they then queue,
+   * which is far quicker than aborting each other. Correctness never rests on it.
+   */
+  static async run<Result>(server: Server, steps: (work: Work) => Promise<Result>, turn?: string) {
+    const transact = () =>
+      server.db.runTransaction(async (transaction) => {
+        const work = new Work(server, transaction);
+        const result = await steps(work);
+        work.flush();
+        return { result, followUps: work.followUps };
+      });
+    const { result, followUps } = await (turn ? inTurn(turn, transact) : transact());
     await Promise.all(followUps.map((followUp) => followUp()));
     return result;
   }

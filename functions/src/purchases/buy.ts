@@ -52,12 +52,13 @@ function openPurchase(work: Work, caller: Caller, id: string, { vehicle, ...offe
 /**
  * The way into the purchase path, and the whole of a buying request's handler. `quote` checks the
  * request, holds what is bought, stores the product's record under `purchaseId`, and names the
- * price. The result carries the checkout's address.
+ * price. `turn` names what buyers compete for. The result carries the checkout's address.
  */
 export async function buy(
   call: Call,
   pay: PayChoice,
   quote: (work: Work, purchaseId: string) => Promise<Offer>,
+  turn?: string,
 ): Promise<Purchase> {
   const provider = chosenProvider(call.server, pay);
   const purchaseId = await call.commit(async (work) => {
@@ -66,7 +67,7 @@ export async function buy(
     if (purchase.quote.totalPaise > 0) await openPayment(work, purchase, provider);
     else await markPaid(work, purchase);
     return id;
-  });
+  }, turn);
   return openCheckout(call.server, purchaseId, pay);
 }
 
@@ -94,6 +95,6 @@ export async function payAgain(call: Call, purchaseId: string, pay: PayChoice): 
     if (state !== 'unpaid' || unused) return;
     if (paymentIds.length >= paymentPolicy.maxAttempts) throw new Refusal('too_many_attempts');
     await openPayment(work, purchase, provider);
-  });
+  }, purchaseId);
   return openCheckout(call.server, purchaseId, pay);
 }

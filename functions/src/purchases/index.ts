@@ -42,7 +42,7 @@ const handlers: Handlers<keyof typeof purchaseRequests> = {
     await call.commit(async (work) => {
       const { id, state } = await ownPurchase(work, call.caller, input.purchaseId);
       if (state === 'unpaid') await voidPurchase(work, id, 'cancelled');
-    });
+    }, input.purchaseId);
     return check(call, input);
   },
 

@@ -82,8 +82,6 @@ function keepWatching(work: Work, payment: Payment, seen: ProviderPayment | null
 
 /** The one transition that webhooks, polls and the app's own checks all lead to. */
 async function applyPayment(work: Work, known: Payment, seen: ProviderPayment | null) {
-  // The purchase is locked first, as every request locks it, so that they queue and never deadlock.
-  await work.need(purchases, known.purchaseId);
   let payment = await work.need(payments, known.id);
   if (!mayStillSucceed(payment)) return;
   if (seen && seen.status !== 'pending' && work.now - known.createdAt >= paymentPolicy.stuckAfter) {
@@ -117,7 +115,7 @@ export async function checkPayment(server: Server, payment: Payment): Promise<bo
   });
   const changed = seen !== null && canMove(paymentTransitions, payment.status, seen.status);
   if (changed || isDue(payment, server.clock.now())) {
-    await Work.run(server, (work) => applyPayment(work, payment, seen));
+    await Work.run(server, (work) => applyPayment(work, payment, seen), payment.purchaseId);
   }
   return seen !== null;
 }

@@ -82,7 +82,6 @@ const isSlow = (refund: Refund, now: number) =>
 
 async function applyRefund(work: Work, asked: Refund, seen: ProviderRefund): Promise<unknown> {
   const { id, purchaseId, operatorId } = asked;
-  await work.need(purchases, purchaseId);
   const refund = await work.need(refunds, id);
   if (refund.key !== asked.key || refund.status !== 'started') return;
 
@@ -116,7 +115,7 @@ export async function checkRefund(server: Server, refund: Refund): Promise<boole
   );
   const pending = seen.status === 'pending';
   if (!pending || !refund.accepted || isSlow(refund, server.clock.now())) {
-    await Work.run(server, (work) => applyRefund(work, refund, seen));
+    await Work.run(server, (work) => applyRefund(work, refund, seen), refund.purchaseId);
   }
   return !pending;
 }
