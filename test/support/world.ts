@@ -2,7 +2,7 @@ import { inspect } from 'node:util';
 import { DevClock } from '@urjapath/dev-server/clock';
 import { startHub } from '@urjapath/dev-server/hub/index';
 import { listen } from '@urjapath/dev-server/hub/listen';
-import { hostNetwork, joinNetwork } from '@urjapath/dev-server/hub/networks';
+import { hostNetwork, putOnMap } from '@urjapath/dev-server/hub/networks';
 import { timeControls } from '@urjapath/dev-server/hub/time-controls';
 import { clearProject } from '@urjapath/dev-server/launch/emulator-admin';
 import type { NetworkPlan, SimulatedNetwork } from '@urjapath/dev-server/network/index';
@@ -82,7 +82,7 @@ export async function startWorld(options: WorldOptions = {}) {
   /** Serves a network, and connects and syncs it unless told not to. */
   async function addNetwork(plan: NetworkPlan, { connect = true } = {}) {
     const network = hostNetwork(hub, plan);
-    if (connect) await joinNetwork(server, network);
+    if (connect) await putOnMap(server, network);
     return network;
   }
 

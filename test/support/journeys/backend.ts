@@ -3,7 +3,7 @@ import { pointAtEmulators } from '@urjapath/dev-server/launch/emulators';
 import type { JourneyControls } from '@urjapath/dev-server/launch/journey-controls';
 import type { SimulatedNetwork } from '@urjapath/dev-server/network/index';
 import { HOST, PROJECT_ID } from '@urjapath/dev-server/ports';
-import { sampleIdentities } from '@urjapath/dev-server/sample/brands';
+import { showcase } from '@urjapath/dev-server/sample/index';
 import { addressesOf } from '@urjapath/dev-server/server-parts';
 import { standIns, type Services } from '@urjapath/dev-server/stand-ins/index';
 import { DAY, istDate } from '@urjapath/domain/time';
@@ -44,8 +44,8 @@ export function openBackend() {
     addNetwork,
     network,
     networks: {
-      '2.2.1': network(sampleIdentities['2.2.1'].id),
-      '2.3.0': network(sampleIdentities['2.3.0'].id),
+      '2.2.1': network(showcase['2.2.1'].hostedAs),
+      '2.3.0': network(showcase['2.3.0'].hostedAs),
     },
 
     /** Jumps to when India's clocks next show HH:mm, for a journey that needs a time of day. */

@@ -41,7 +41,10 @@ export async function startHub({ clock, publicUrl, port }: HubSettings) {
   }
 
   const services = Object.fromEntries(
-    Object.entries<StandIn>(standIns).map(([name, { create }]) => [name, host(name, create)]),
+    Object.entries<StandIn>(standIns).map(([name, { create }]) => [
+      name,
+      host<Hosted>(name, create),
+    ]),
   ) as Services;
 
   return {

@@ -1,9 +1,8 @@
 import type { Server } from '@urjapath/functions/core/server';
-import { syncNetwork } from '@urjapath/functions/ingest/sync';
-import { connectNetwork } from '@urjapath/functions/networks/connection';
 import { writeTiles } from '@urjapath/functions/tiles/writer';
 import type { Hub } from '.';
 import { SimulatedNetwork, type NetworkPlan } from '../network';
+import { joinNetwork } from '../sample';
 
 export function hostNetwork(hub: Hub, plan: NetworkPlan): SimulatedNetwork {
   return hub.host(
@@ -12,13 +11,9 @@ export function hostNetwork(hub: Hub, plan: NetworkPlan): SimulatedNetwork {
   );
 }
 
-/** Registers with a network, pulls all that it has and draws the map. Returns the pull's report. */
-export async function joinNetwork(server: Server, network: SimulatedNetwork) {
-  const { plainTokens: plainToken, ...invitation } = network.invitation();
-  const { id } = await connectNetwork(server, { name: network.name, plainToken, ...invitation });
-  const reports = await syncNetwork(server, id, { full: true });
-  const failed = Object.values(reports).find((report) => report?.outcome === 'failed');
-  if (failed) throw new Error(`Pulling ${network.name} failed: ${JSON.stringify(failed.error)}`);
+/** Connects a network, pulls all that it has and draws the map. Returns the pull's report. */
+export async function putOnMap(server: Server, network: SimulatedNetwork) {
+  const reports = await joinNetwork(server, network);
   await writeTiles(server);
   return reports;
 }

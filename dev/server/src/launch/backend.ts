@@ -8,7 +8,7 @@ import { returnPage } from '../hub/return-page';
 import { timeControls } from '../hub/time-controls';
 import { seedLogins } from '../logins';
 import { HOST, portsFrom, PROJECT_ID } from '../ports';
-import { sampleNetworks, seedWorld } from '../sample';
+import { sampleNetworks, seedWorld, visitStaffedStations } from '../sample';
 import { addressesOf, devServerParts } from '../server-parts';
 import { loadRules } from './emulator-admin';
 import { pointAtEmulators, startEmulators } from './emulators';
@@ -67,7 +67,10 @@ export async function startBackend(life: Lifetime, { base, fresh, keep }: Backen
     if (status !== 204) throw new Error(`The ${name} function answered ${status}.`);
   }
 
-  const schedule = { sweep: () => scheduled('sweep'), runJobs: () => scheduled('jobs') };
+  const schedule = {
+    sweep: () => scheduled('sweep'),
+    runJobs: () => visitStaffedStations(server).then(() => scheduled('jobs')),
+  };
   const time = timeControls(hub, clock, schedule);
   return { hub, clock, networks, server, functions, schedule, time };
 }

@@ -1,4 +1,4 @@
-import { hostNetwork, joinNetwork } from '../hub/networks';
+import { hostNetwork, putOnMap } from '../hub/networks';
 import { seedLogins } from '../logins';
 import type { NetworkPlan } from '../network';
 import { PROJECT_ID } from '../ports';
@@ -50,7 +50,7 @@ export async function journeyControls({ hub, clock, server, functions, time }: B
     /** Serves, connects and pulls one more network, until the next reset. */
     addNetwork(plan: NetworkPlan) {
       addedNetworks.push(plan.id);
-      return joinNetwork(server, hostNetwork(hub, plan));
+      return putOnMap(server, hostNetwork(hub, plan));
     },
   };
 }

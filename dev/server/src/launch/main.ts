@@ -36,7 +36,8 @@ async function develop(base: number, fresh: boolean): Promise<void> {
 
   const { hub, networks, schedule, time } = backend;
   for (const network of networks) network.meter = 'demo';
-  hub.host('control', () => ({ app: controlPage(hub, time) }));
+  const advance = (duration: number) => time.advance(duration, { jobs: true });
+  hub.host('control', (at) => ({ app: controlPage({ ...at, hosted: hub.hosted, advance }) }));
   void life.repeat(SECOND, hub.tick);
   void life.repeat(SCHEDULE_PAUSE, schedule.sweep);
   void life.repeat(SCHEDULE_PAUSE, schedule.runJobs);

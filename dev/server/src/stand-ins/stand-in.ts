@@ -1,5 +1,6 @@
 import type { Adapters, Clock } from '@urjapath/functions/adapters/index';
 import type { Hono } from 'hono';
+import type { Panel } from '../control/panel';
 import type { Remote } from '../hub/remote';
 
 export interface Surroundings {
@@ -16,6 +17,9 @@ export interface Hosted {
   app?: Hono;
   /** Switches, which the control page shows and tests set. */
   faults?: object;
+  faultNotes?: Record<string, string>;
+  /** Its own part of the control page. */
+  panel?: Panel;
   /** Does what has fallen due. Called every second, and after each jump of the clock. */
   tick?(): unknown;
   /** Resolves when nothing that it sent is still on its way. */
@@ -30,4 +34,10 @@ export interface StandIn<Service extends Hosted = Hosted> {
   create(surroundings: Surroundings): Service;
   /** Its client, in each function process. Arguments and results travel as JSON. */
   adapters(service: Remote<Service>): Partial<Adapters>;
+}
+
+/** A switch for each described fault. */
+export function allOff<Fault extends string>(notes: Record<Fault, string>) {
+  const switches = Object.keys(notes).map((fault) => [fault, false]);
+  return Object.fromEntries(switches) as Record<Fault, boolean>;
 }

@@ -10,7 +10,7 @@ import type {
   RefundOrder,
 } from '@urjapath/functions/adapters/payment-provider';
 import type { Hono } from 'hono';
-import type { Hosted, Surroundings } from '../stand-in';
+import { allOff, type Hosted, type Surroundings } from '../stand-in';
 import { MIN_REFUND_PAISE, sign, type Brand } from './brand';
 import { checkoutPages } from './checkout';
 import { Webhooks } from './webhooks';
@@ -18,6 +18,17 @@ import { Webhooks } from './webhooks';
 const REFUND_TAKES = 5 * SECOND;
 /** How late a delayed webhook is, and the success that follows a reported failure. */
 export const FAULT_DELAY = 30 * SECOND;
+
+const faultNotes = {
+  dropWebhooks: 'No webhook is sent, so only polling finds the result',
+  repeatWebhooks: 'Every webhook is sent twice at once',
+  delayWebhooks: 'Every webhook is 30 seconds late',
+  timeOutAfterActing: 'Checkouts and refunds are made, but the call times out',
+  failThenSucceed: 'A payment is reported as failed, and succeeds 30 seconds later',
+  failRefunds: 'The bank rejects refunds',
+  holdRefunds: 'Refunds stay pending',
+  down: 'Neither the API nor the checkout answers',
+};
 
 type Order = Parameters<PaymentProvider['createPayment']>[0];
 
@@ -39,16 +50,8 @@ export class Gateway implements Hosted {
   readonly name: string;
   readonly app: Hono;
   readonly webhooks: Webhooks;
-  readonly faults = {
-    dropWebhooks: false,
-    repeatWebhooks: false,
-    delayWebhooks: false,
-    timeOutAfterActing: false,
-    failThenSucceed: false,
-    failRefunds: false,
-    holdRefunds: false,
-    down: false,
-  };
+  readonly faultNotes = faultNotes;
+  readonly faults = allOff(faultNotes);
   private payments = new Map<string, BookedPayment>();
   private refunds = new Map<string, BookedRefund>();
 
