@@ -2,6 +2,7 @@ import { authSlice } from './auth';
 import { connectionSlice } from './connection';
 import { keptSlice } from './kept';
 import { locationSlice } from './location';
+import { mapSlice } from './map';
 import { persisted } from './persisted';
 import { preferencesSlice } from './preferences';
 
@@ -11,5 +12,6 @@ export const slices = {
   connection: connectionSlice.reducer,
   kept: persisted(keptSlice),
   location: locationSlice.reducer,
+  map: persisted(mapSlice),
   preferences: persisted(preferencesSlice),
 };

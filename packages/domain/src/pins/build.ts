@@ -25,7 +25,7 @@ export interface StationFacts {
   tariffs: Tariff[];
 }
 
-const offerStatus: Record<ConnectorStatus, OfferStatus> = {
+export const offerStatus: Record<ConnectorStatus, OfferStatus> = {
   available: 'available',
   charging: 'busy',
   reserved: 'busy',

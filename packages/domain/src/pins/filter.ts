@@ -43,6 +43,8 @@ export interface Standing {
   guns: PinGun[];
   fuels: PinFuel[];
   packs: PinPack[];
+  /** How many guns, fuels and packs those are in all. */
+  offers: number;
   /** The lowest, taxes included. */
   price: { paise: Paise; per: PriceUnit } | null;
 }
@@ -51,6 +53,11 @@ const allows = <Item>(wanted: Item[], item: Item) => wanted.length === 0 || want
 
 export function wantsGun(filter: StationFilter, gun: Pick<PinGun, 'plug' | 'powerKw'>): boolean {
   return allows(filter.plugs, gun.plug) && gun.powerKw >= filter.minPowerKw;
+}
+
+/** Wanted, and it fits the vehicle if the filter names one. */
+export function suitsGun(filter: StationFilter, gun: Pick<PinGun, 'plug' | 'powerKw'>): boolean {
+  return wantsGun(filter, gun) && (!filter.fit || filter.fit.plugs.includes(gun.plug));
 }
 
 export function wantsFuel(filter: StationFilter, fuel: Fuel): boolean {
@@ -81,9 +88,7 @@ export function standingOf(pin: Pin, filter: StationFilter, now: Instant): Stand
   const { fit } = filter;
   const chargers = { free: 0, total: 0 };
   const guns = pin.chargers.flatMap((group) => {
-    const wanted = group.guns.filter(
-      (gun) => wantsGun(filter, gun) && (!fit || fit.plugs.includes(gun.plug)),
-    );
+    const wanted = group.guns.filter((gun) => suitsGun(filter, gun));
     if (wanted.length > 0) chargers.total += group.count;
     if (wanted.some((gun) => gun.status === 'available')) chargers.free += group.count;
     return wanted;
@@ -108,6 +113,7 @@ export function standingOf(pin: Pin, filter: StationFilter, now: Instant): Stand
     guns,
     fuels,
     packs,
+    offers: offers.length,
     price: lowest(gunPrices, 'kwh') ?? lowest(packs, 'pack') ?? soldBy('litre') ?? soldBy('kg'),
   };
 }
@@ -118,8 +124,7 @@ export interface Match {
 }
 
 function passes({ pin, standing }: Match, filter: StationFilter, now: Instant): boolean {
-  const offers = standing.guns.length + standing.fuels.length + standing.packs.length;
-  if (offers === 0 && (asksForEquipment(filter) || filter.fit)) return false;
+  if (standing.offers === 0 && (asksForEquipment(filter) || filter.fit)) return false;
   if (filter.freeNow && standing.status !== 'available') return false;
   // Hours that nobody has told us are no promise of an open gate.
   if (filter.openNow && !(pin.hours && isOpen(pin, now))) return false;

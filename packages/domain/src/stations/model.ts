@@ -147,3 +147,8 @@ export interface Connector {
     connectorId: string;
   } | null;
 }
+
+/** `users/{userId}/favourites/{stationId}`, written by its owner. A guest's stay on the phone. */
+export interface Favourite extends Pick<Station, 'id' | 'name' | 'kind' | 'lat' | 'lng'> {
+  createdAt: Instant;
+}

@@ -10,7 +10,12 @@ const CLUSTER_ROOM = 50;
 /** From here on every pin is drawn, since no zoom would part two stations in one car park. */
 const STREET_ZOOM = 15;
 
-export interface Cluster extends Position {
+/** How wide a tapped cluster's stations are spread on screen, in dp. */
+const OPENED_WIDTH = 260;
+
+export const dpPerDegree = (zoom: number) => (512 * 2 ** zoom) / 360;
+
+interface Cluster extends Position {
   id: string;
   count: number;
   /** Holds all its stations. */
@@ -37,6 +42,13 @@ function join(a: Spot, b: Spot): Spot {
   };
 }
 
+/** The zoom at which a cluster's stations fill the screen. It is always at least one step closer. */
+export function zoomToOpen({ bounds }: Cluster, zoom: number): number {
+  const degrees = Math.max(bounds.east - bounds.west, bounds.north - bounds.south);
+  const filling = Math.log2(OPENED_WIDTH / (degrees * dpPerDegree(0)));
+  return Math.max(zoom + 1, Math.min(filling, STREET_ZOOM + 1));
+}
+
 /** Joins what would overlap on screen into clusters, and leaves the rest as pins. */
 export function arrange(
   matches: Match[],
@@ -44,13 +56,13 @@ export function arrange(
   filter: StationFilter,
   zoom: number,
 ): { single: Match[]; clusters: Cluster[] } {
-  const dpPerDegree = (512 * 2 ** zoom) / 360;
+  const scale = dpPerDegree(zoom);
   const pinRoom = zoom >= STREET_ZOOM ? 0 : PIN_ROOM;
   const spots: Spot[] = [];
 
   function settle(spot: Spot): void {
     const index = spots.findIndex((other) => {
-      const room = (spot.match && other.match ? pinRoom : CLUSTER_ROOM) / dpPerDegree;
+      const room = (spot.match && other.match ? pinRoom : CLUSTER_ROOM) / scale;
       return (spot.lat - other.lat) ** 2 + (spot.lng - other.lng) ** 2 < room ** 2;
     });
     const [neighbour] = index < 0 ? [] : spots.splice(index, 1);

@@ -1,4 +1,4 @@
-export { arrange, type Cluster } from './arrange';
+export { arrange, dpPerDegree, zoomToOpen } from './arrange';
 export { countIn, type Cell } from './cells';
 export { decodeTile, type Tile } from './content';
 export { outlineId, pathOf, tileBounds, tileId, type TileDocument, type TileKey } from './grid';

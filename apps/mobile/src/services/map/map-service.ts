@@ -37,8 +37,8 @@ export interface MapContent {
   nearby: Pin[];
   /** `stale`: the server did not give some of the view, and what was saved is shown in its place. */
   state: 'loading' | 'live' | 'stale';
-  /** When the oldest part was saved. Null when nothing of this layer is on the phone. */
-  savedAt: Instant | null;
+  /** Whether anything of this layer is on the phone. */
+  saved: boolean;
 }
 
 export const noContent: MapContent = {
@@ -47,7 +47,7 @@ export const noContent: MapContent = {
   cells: [],
   nearby: [],
   state: 'loading',
-  savedAt: null,
+  saved: false,
 };
 
 interface Watch {
@@ -80,14 +80,13 @@ export function createMapService({ watch, now, shelf }: MapSources) {
     if (!view) return;
     const { layer } = view;
     const drawn = plan.drawn.flatMap((key) => bestKnown(cache, layer, key));
-    const times = needed.flatMap((id) => cache.get(id)?.savedAt ?? []);
     content = {
       layer,
       pins: pinsOf(drawn),
       cells: drawn.flatMap((tile) => tile.cells),
       nearby: pinsOf(plan.all.flatMap((key) => bestKnown(cache, layer, key))),
       state: stateOfView(),
-      savedAt: times.length > 0 ? Math.min(...times) : null,
+      saved: cache.get(outlineId(layer)) !== undefined,
     };
     listeners.forEach((listener) => listener());
   }

@@ -1,0 +1,58 @@
+import { distanceKm, type Position } from '@urjapath/domain/geo';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/chips';
+import { MenuRow } from '@/components/menu-row';
+import { QueryView } from '@/components/query-view';
+import { Sheet } from '@/components/sheet';
+import { useFavourites } from '@/hooks/use-favourites';
+import { formatDistance } from '@/i18n';
+import { joinFacts, kindIcons } from '@/screens/station/words';
+
+interface Props {
+  from: Position | null;
+  onOpen: (stationId: string) => void;
+}
+
+function FavouriteRows({ from, onOpen }: Props) {
+  const { t } = useTranslation();
+  const { favourites } = useFavourites();
+  return (
+    <QueryView query={favourites} empty={{ drawing: 'map', message: t('map.favourites.none') }}>
+      {(all) =>
+        all.map((station) => (
+          <MenuRow
+            key={station.id}
+            icon={kindIcons[station.kind]}
+            title={station.name}
+            detail={joinFacts([
+              t(`station.kinds.${station.kind}`),
+              from && formatDistance(distanceKm(from, station)),
+            ])}
+            onPress={() => onOpen(station.id)}
+          />
+        ))
+      }
+    </QueryView>
+  );
+}
+
+/** Favourites may be anywhere in the country, so they are a list of their own and not a filter. */
+export function FavouritesChip({ from, onOpen }: Props) {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+
+  function choose(stationId: string) {
+    setOpen(false);
+    onOpen(stationId);
+  }
+
+  return (
+    <>
+      <Chip icon="heart-outline" label={t('map.favourites.title')} onPress={() => setOpen(true)} />
+      <Sheet open={open} title={t('map.favourites.title')} onClose={() => setOpen(false)}>
+        <FavouriteRows from={from} onOpen={choose} />
+      </Sheet>
+    </>
+  );
+}

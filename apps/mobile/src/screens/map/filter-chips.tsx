@@ -1,0 +1,64 @@
+import { fuels, plugs, type Mode } from '@urjapath/domain/stations';
+import { mapPolicy } from '@urjapath/domain/policy';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '@/components/chips';
+import { useMapFilter } from '@/hooks/use-map-filter';
+import { formatPower } from '@/i18n';
+
+// The same chips serve the strip under the search pill and the filter sheet.
+
+function toggled<Item>(list: Item[], item: Item): Item[] {
+  return list.includes(item) ? list.filter((each) => each !== item) : [...list, item];
+}
+
+export function PlugChips() {
+  const { t } = useTranslation();
+  const { filter, change } = useMapFilter('electric');
+  return plugs.map((plug) => (
+    <Chip
+      key={plug}
+      label={t(`plugs.${plug}`)}
+      selected={filter.plugs.includes(plug)}
+      onPress={() => change({ plugs: toggled(filter.plugs, plug) })}
+    />
+  ));
+}
+
+export function PowerChips() {
+  const { t } = useTranslation();
+  const { filter, change } = useMapFilter('electric');
+  return mapPolicy.powerSteps.map((kw) => (
+    <Chip
+      key={kw}
+      label={t('map.filters.atLeast', { power: formatPower(kw) })}
+      selected={filter.minPowerKw === kw}
+      onPress={() => change({ minPowerKw: filter.minPowerKw === kw ? 0 : kw })}
+    />
+  ));
+}
+
+export function FuelChips() {
+  const { t } = useTranslation();
+  const { filter, change } = useMapFilter('fuel');
+  return fuels.map((fuel) => (
+    <Chip
+      key={fuel}
+      label={t(`fuels.${fuel}`)}
+      selected={filter.fuels.includes(fuel)}
+      onPress={() => change({ fuels: toggled(filter.fuels, fuel) })}
+    />
+  ));
+}
+
+export function AvailabilityChips({ mode }: { mode: Mode }) {
+  const { t } = useTranslation();
+  const { filter, change } = useMapFilter(mode);
+  return (['freeNow', 'openNow', 'bookable'] as const).map((name) => (
+    <Chip
+      key={name}
+      label={t(`map.filters.${mode === 'fuel' && name === 'freeNow' ? 'inStock' : name}`)}
+      selected={filter[name]}
+      onPress={() => change({ [name]: !filter[name] })}
+    />
+  ));
+}

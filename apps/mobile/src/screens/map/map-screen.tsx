@@ -1,0 +1,192 @@
+import { useNavigation } from '@react-navigation/native';
+import { needsPins, type Match } from '@urjapath/domain/pins';
+import { zoomToOpen } from '@urjapath/domain/tiles';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapMarker } from '@/adapters/map-view';
+import { Chip, ChipRow } from '@/components/chips';
+import { StaleBanner } from '@/components/stale-banner';
+import { useTabBarClearance } from '@/components/tab-bar';
+import { useAdapters } from '@/hooks/use-adapters';
+import { useLocation } from '@/hooks/use-location';
+import { useMapCamera } from '@/hooks/use-map-camera';
+import { useMapFilter } from '@/hooks/use-map-filter';
+import { useMapStations } from '@/hooks/use-map-stations';
+import { useNow } from '@/hooks/use-now';
+import { useSetting } from '@/hooks/use-setting';
+import { MapSearch } from '@/screens/search/map-search';
+import { StatusPill } from '@/components/status-pill';
+import { makeStyles, useTheme } from '@/theme';
+import { FavouritesChip } from './favourites-chip';
+import { AvailabilityChips, FuelChips } from './filter-chips';
+import { FilterControl } from './filter-control';
+import { LocateControl } from './locate-control';
+import { MapNotice } from './map-notice';
+import { ModeSwitch } from './mode-switch';
+import { StationCarousel } from './station-carousel';
+import { StationList } from './station-list';
+import { useEmptyNotice } from './use-empty-notice';
+
+const CONTROLS_HEIGHT = 112;
+const CARDS_HEIGHT = 132;
+/** In a wider view, the stations that happen to lie in the middle mean nothing to the driver. */
+const CARDS_FROM_ZOOM = 9;
+
+function markersFor(single: Match[], chosen: Match | undefined): MapMarker[] {
+  return [...new Set(chosen ? [...single, chosen] : single)].map((match) => {
+    const { id, lat, lng } = match.pin;
+    return { id, lat, lng, look: match.standing.status, chosen: match === chosen };
+  });
+}
+
+export function MapScreen() {
+  const { t } = useTranslation();
+  const { MapView } = useAdapters();
+  const { scheme } = useTheme();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const clearance = useTabBarClearance();
+  const covered = { top: insets.top + CONTROLS_HEIGHT, bottom: clearance + CARDS_HEIGHT };
+  const openHeight = useWindowDimensions().height - covered.top - covered.bottom;
+
+  const now = useNow();
+  const [mode] = useSetting('mode');
+  const { permission, position } = useLocation();
+  const { filter } = useMapFilter(mode);
+  const { camera, moveTo, viewport, onViewport } = useMapCamera(position);
+  const stations = useMapStations(mode, viewport, openHeight, filter, now);
+  const empty = useEmptyNotice(mode, stations, moveTo);
+  const [listed, setListed] = useState(false);
+  const [chosenId, choose] = useState<string | null>(null);
+
+  const { single, clusters, inView, total } = stations;
+  const middle = viewport?.centre ?? null;
+  const zoom = viewport?.zoom ?? 0;
+  const wide = zoom < CARDS_FROM_ZOOM && clusters.length > 0;
+  const chosen = wide ? undefined : (inView.find(({ pin }) => pin.id === chosenId) ?? inView[0]);
+  const markers = useMemo(() => markersFor(single, chosen), [single, chosen]);
+  const denied = permission === 'denied' || permission === 'blocked';
+
+  function open(stationId: string) {
+    choose(stationId);
+    navigation.navigate('Station', { stationId });
+  }
+
+  function zoomInto(clusterId: string) {
+    const cluster = clusters.find(({ id }) => id === clusterId);
+    if (cluster)
+      moveTo({ centre: { lat: cluster.lat, lng: cluster.lng }, zoom: zoomToOpen(cluster, zoom) });
+  }
+
+  function cardsOrNotice() {
+    if (chosen) {
+      return (
+        <StationCarousel
+          matches={inView}
+          chosen={chosen}
+          from={position}
+          now={now}
+          onChoose={choose}
+          onOpen={open}
+        />
+      );
+    }
+    if (total > 0) {
+      const message = t(denied ? 'map.wide.denied' : 'map.wide.zoomIn');
+      return (
+        <MapNotice drawing="map" title={t('map.wide.title', { count: total })} message={message} />
+      );
+    }
+    return <MapNotice {...(empty ?? { drawing: 'search', message: t('map.finding') })} />;
+  }
+
+  return (
+    <View style={styles.page}>
+      <View aria-hidden={listed} style={[styles.map, listed && styles.hidden]}>
+        <MapView
+          label={t('map.label')}
+          scheme={scheme}
+          camera={camera}
+          covered={covered}
+          markers={markers}
+          clusters={clusters}
+          userPosition={position}
+          onViewport={onViewport}
+          onMarkerPress={open}
+          onClusterPress={zoomInto}
+          onPress={Keyboard.dismiss}
+        />
+      </View>
+      <View style={[styles.controls, { marginTop: insets.top }]}>
+        <MapSearch
+          mode={mode}
+          near={middle}
+          citySearch={denied}
+          onMove={moveTo}
+          onOpenStation={open}
+        >
+          <FilterControl mode={mode} />
+        </MapSearch>
+        <ChipRow>
+          <ModeSwitch />
+          {mode === 'fuel' && <FuelChips />}
+          <AvailabilityChips mode={mode} />
+          <FavouritesChip from={position} onOpen={open} />
+        </ChipRow>
+        {!stations.unreachable && <StaleBanner stale={stations.stale} />}
+        {!listed && needsPins(filter) && total > inView.length && (
+          <StatusPill
+            tone="blue"
+            icon="information-circle-outline"
+            label={t('map.filters.zoomToApply')}
+          />
+        )}
+        {!listed && (
+          <View style={styles.end}>
+            <LocateControl onMove={moveTo} />
+          </View>
+        )}
+      </View>
+      {listed && (
+        <StationList
+          stations={stations}
+          empty={empty}
+          from={position}
+          middle={middle}
+          now={now}
+          onOpen={open}
+        />
+      )}
+      <View style={[styles.foot, { bottom: clearance }]}>
+        <View style={[styles.end, styles.toggle]}>
+          <Chip
+            icon={listed ? 'map-outline' : 'list-outline'}
+            label={t(listed ? 'map.showMap' : 'map.showList')}
+            onPress={() => setListed(!listed)}
+          />
+        </View>
+        {!listed && cardsOrNotice()}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, space }) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  map: { position: 'absolute', inset: 0 },
+  // The map keeps its size under the list, so that a search can still move it.
+  hidden: { opacity: 0, pointerEvents: 'none' },
+  controls: {
+    zIndex: 1,
+    gap: space.xs,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    pointerEvents: 'box-none',
+  },
+  foot: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  end: { alignSelf: 'flex-end' },
+  toggle: { marginRight: space.lg },
+}));

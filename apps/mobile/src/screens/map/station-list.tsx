@@ -1,0 +1,65 @@
+import type { Position } from '@urjapath/domain/geo';
+import { sortMatches, sortOrders, type SortOrder } from '@urjapath/domain/pins';
+import type { Instant } from '@urjapath/domain/time';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CardList } from '@/components/card-list';
+import { EmptyState, type EmptyStateProps } from '@/components/empty-state';
+import { Segments } from '@/components/segments';
+import { CardSkeletons } from '@/components/skeleton';
+import { Stack } from '@/components/stack';
+import { Text } from '@/components/text';
+import type { MapStations } from '@/hooks/use-map-stations';
+import { NavigateButton } from '@/screens/station/navigate-button';
+import { useTheme } from '@/theme';
+import { StationCard } from './station-card';
+
+interface Props {
+  stations: MapStations;
+  empty: EmptyStateProps | null;
+  from: Position | null;
+  /** Distance is sorted from here when the driver's position is not known. */
+  middle: Position | null;
+  now: Instant;
+  onOpen: (stationId: string) => void;
+}
+
+export function StationList({ stations: { inView, total }, empty, middle, ...card }: Props) {
+  const { t } = useTranslation();
+  const { space } = useTheme();
+  const [order, setOrder] = useState<SortOrder>('distance');
+  const origin = card.from ?? middle;
+  const header = (
+    <Stack gap="sm">
+      <Segments
+        label={t('map.sort.label')}
+        options={sortOrders.map((value) => ({ value, label: t(`map.sort.${value}`) }))}
+        value={order}
+        onChange={setOrder}
+      />
+      <Text role="status" variant="note" color="quiet">
+        {total > inView.length
+          ? t('map.list.some', { count: inView.length })
+          : t('map.list.all', { count: total })}
+      </Text>
+    </Stack>
+  );
+  return (
+    <CardList
+      data={origin ? sortMatches(inView, order, origin) : inView}
+      keyExtractor={({ pin }) => pin.id}
+      ListHeaderComponent={inView.length > 0 ? header : null}
+      ListEmptyComponent={empty ? <EmptyState {...empty} /> : <CardSkeletons />}
+      // The last card scrolls clear of the button that returns to the map.
+      ListFooterComponent={<View style={{ height: space.xxl }} />}
+      renderItem={({ item }) => (
+        <View role="article" aria-label={item.pin.name}>
+          <StationCard match={item} {...card}>
+            <NavigateButton kind="link" to={item.pin} />
+          </StationCard>
+        </View>
+      )}
+    />
+  );
+}

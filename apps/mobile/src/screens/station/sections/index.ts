@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import { Connectors } from './connectors';
+import { Fuels } from './fuels';
+import { Hours } from './hours';
+import { Listed } from './listed';
+import { OperatorMessage } from './operator-message';
+import { Packs } from './packs';
+import { Parking } from './parking';
+import type { SectionProps } from './props';
+import { Reliability } from './reliability';
+import { Summary } from './summary';
+import { TariffDetails } from './tariff-details';
+
+/** From the top. Each draws nothing at a station where it has nothing to say. */
+export const sections: ComponentType<SectionProps>[] = [
+  Summary,
+  OperatorMessage,
+  Listed,
+  Connectors,
+  TariffDetails,
+  Packs,
+  Fuels,
+  Parking,
+  Reliability,
+  Hours,
+];

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ItemRow } from '@/components/item-row';
+import { formatAge } from '@/i18n';
+import { priceWords } from '../words';
+import { OfferTag } from './offer-tag';
+import type { SectionProps } from './props';
+import { Section } from './section';
+
+export function Packs({ station, pin, now }: SectionProps) {
+  const { t } = useTranslation();
+  if (pin.packs.length === 0) return null;
+  const updated = t('station.updated', { age: formatAge(station.updatedAt, now) });
+  return (
+    <Section
+      icon="battery-charging-outline"
+      title={t('station.packs.title')}
+      footnote={t('station.withGst')}
+    >
+      {pin.packs.map(({ packType, status, free, pricePaise }) => {
+        const stock =
+          free > 0 ? t('station.packs.ready', { count: free }) : t('station.packs.none');
+        return (
+          <ItemRow key={packType} icon="battery-full" title={packType} detail={updated}>
+            <OfferTag
+              status={status}
+              label={status === 'unknown' ? t('station.status.unknown') : stock}
+              price={priceWords({ paise: pricePaise, per: 'pack' })}
+            />
+          </ItemRow>
+        );
+      })}
+    </Section>
+  );
+}

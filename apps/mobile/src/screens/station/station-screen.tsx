@@ -1,0 +1,66 @@
+import { noFilter, standingOf } from '@urjapath/domain/pins';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/page';
+import { QueryView } from '@/components/query-view';
+import { StaleBanner } from '@/components/stale-banner';
+import { useNow } from '@/hooks/use-now';
+import { useSavedPins } from '@/hooks/use-saved-pins';
+import { useStation, type ConnectorChoice } from '@/hooks/use-station';
+import type { ScreenProps } from '@/navigation/types';
+import { StationCard } from '@/screens/map/station-card';
+import { NavigateButton } from './navigate-button';
+import { sections } from './sections';
+import type { SectionProps } from './sections/props';
+import { StationFooter } from './station-footer';
+import { StationFrame } from './station-frame';
+
+function firstFree(choices: ConnectorChoice[]): ConnectorChoice | undefined {
+  const free = choices.filter(({ wanted, status }) => wanted && status === 'available');
+  return free.find(({ price }) => price) ?? free[0] ?? choices[0];
+}
+
+/** What the map knows of a station whose details cannot be fetched: enough to drive there. */
+function SavedCard({ stationId }: { stationId: string }) {
+  const now = useNow();
+  const savedPins = useSavedPins();
+  const pin = savedPins().find(({ id }) => id === stationId);
+  if (!pin) return null;
+  return (
+    <StationCard match={{ pin, standing: standingOf(pin, noFilter, now) }} from={null} now={now}>
+      <NavigateButton kind="link" to={pin} />
+    </StationCard>
+  );
+}
+
+export function StationScreen({ route }: ScreenProps<'Station'>) {
+  const { t } = useTranslation();
+  const { stationId } = route.params;
+  const query = useStation(stationId);
+  const [pickedId, pick] = useState<string | null>(null);
+  const details = query.data;
+
+  if (!details) {
+    return (
+      <Page title={t('station.title')}>
+        {query.error && <SavedCard stationId={stationId} />}
+        <QueryView query={query} empty={{ drawing: 'map', message: t('station.gone') }} />
+      </Page>
+    );
+  }
+
+  const picked = details.choices.find(({ connector }) => connector.id === pickedId);
+  const props: SectionProps = {
+    ...details,
+    selected: picked ?? firstFree(details.choices) ?? null,
+    onSelect: pick,
+  };
+  return (
+    <StationFrame station={details.station} footer={<StationFooter {...props} />}>
+      <StaleBanner stale={query.stale} />
+      {sections.map((Section, index) => (
+        <Section key={index} {...props} />
+      ))}
+    </StationFrame>
+  );
+}
