@@ -211,6 +211,21 @@ describe('the controls', () => {
     expect(network.sent.at(-1)!.body).toMatchObject({ total_energy: 7, total_parking_time: 0.5 });
   });
 
+  it('lets a running charge go idle when the battery is full', async () => {
+    const { network, command, clock, pushed } = await meetNetwork(plan!);
+    network.meter = 'running';
+    await command('START_SESSION', at(charger));
+    clock.advance(5 * HOUR);
+    await network.tick();
+    const { kwh, charging_periods } = pushed('sessions').at(-1);
+    expect(kwh).toBe(48);
+    expect(charging_periods[0].dimensions.slice(1)).toEqual([
+      { type: 'PARKING_TIME', volume: 0 },
+      { type: 'POWER', volume: 0 },
+      { type: 'STATE_OF_CHARGE', volume: 100 },
+    ]);
+  });
+
   it('passes every push through the courier', async () => {
     const { network, pushed } = await meetNetwork(plan!);
     const held: (() => unknown)[] = [];

@@ -12,7 +12,7 @@ export interface Faulty {
 
 function inWords(name: string): string {
   const words = name.replace(/[A-Z]/g, (capital) => ` ${capital.toLowerCase()}`);
-  return words.charAt(0).toUpperCase() + words.slice(1);
+  return words.charAt(0).toUpperCase() + words.slice(1).replace('cdr', 'CDR');
 }
 
 function group([service, { name = service, faults, faultNotes }]: [string, Faulty]) {

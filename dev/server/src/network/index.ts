@@ -1,5 +1,5 @@
 export type { NetworkState } from './cpo';
-export { networkFaults, type NetworkFaults } from './faults';
+export type { NetworkFaults } from './faults';
 export { SimulatedNetwork } from './network';
 export { planFromFeed, rupeeTariff, type NetworkPlan } from './plan';
 export type { Courier, Push } from './sender';

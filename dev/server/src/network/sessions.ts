@@ -8,6 +8,7 @@ import { obstacleTo, takeUpHolds } from './holds';
 import { dateTime, fold, instantOf, objectsIn, stampAfter, type ChargingPeriod } from './wire';
 
 const BATTERY = { wh: 60_000, percentAtStart: 20 };
+const ROOM_WH = (BATTERY.wh * (100 - BATTERY.percentAtStart)) / 100;
 const DEMO = { stepWh: 250, every: 1.5 * SECOND, untilWh: 5000 };
 const RUNNING_READING_GAP = 5 * SECOND;
 /** A healthy meter reports even when no energy flows, or the eMSP would take it for a silent one. */
@@ -101,13 +102,17 @@ function meterNow(cpo: Cpo, charge: Charge): number {
   const { session, meter, wh, meteredAt, powerKw } = charge;
   const now = cpo.clock.now();
   if (!isFlowing(charge)) return wh;
-  if (meter === 'running') return wh + (powerKw * 1000 * Math.max(0, now - meteredAt)) / HOUR;
+  if (meter === 'running') {
+    const flowed = (powerKw * 1000 * (now - meteredAt)) / HOUR;
+    return Math.max(wh, Math.min(wh + flowed, ROOM_WH));
+  }
   const steps = Math.floor((now - instantOf(session.start_date_time)) / DEMO.every);
   return Math.max(wh, Math.min(steps * DEMO.stepWh, DEMO.untilWh));
 }
 
 export function runMeter(cpo: Cpo, charge: Charge): void {
   const wh = meterNow(cpo, charge);
+  if (isFlowing(charge) && wh >= ROOM_WH) return goIdle(cpo, charge);
   const flowingGap = charge.meter === 'running' ? RUNNING_READING_GAP : 0;
   const gap = wh > charge.wh ? flowingGap : RESTING_READING_GAP;
   if (cpo.clock.now() - charge.meteredAt < gap) return;

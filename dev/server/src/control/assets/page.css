@@ -237,3 +237,6 @@ output:not(:empty) {
   background: var(--feature);
   color: var(--white);
 }
+::placeholder {
+  color: var(--quiet);
+}
