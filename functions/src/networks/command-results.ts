@@ -2,11 +2,10 @@ import { readEnum, readFields, reservationStatusOf } from '@urjapath/domain/ocpi
 import { Work } from '../core/work';
 import { accepted, invalid, notAllowed, unknownObject, type Receiver } from './receiver';
 import { takeReservationStatus } from './reserve-now';
-import { sessionPullTask } from './session-pull';
 import { takeStartResult } from './start';
 import { tokenByReference } from './tokens';
 
-/** Answers at each command's `response_url`. */
+/** Answers at each command's `response_url`. A stop's result proves nothing: its session tells. */
 export const commandResultsReceiver: Receiver = async ({ server, network, method, ids, body }) => {
   if (method !== 'POST') return notAllowed;
   const [type, reference = '', commandId] = ids;
@@ -20,10 +19,6 @@ export const commandResultsReceiver: Receiver = async ({ server, network, method
     if (type === 'START_SESSION') await takeStartResult(work, command, result);
     if (type === 'RESERVE_NOW') {
       await takeReservationStatus(work, command, reservationStatusOf(result));
-    }
-    // The session's end is normally pushed moments later. If it is not, the next sweep fetches it.
-    if (type === 'STOP_SESSION' && token.stopCommandId === commandId && !token.session?.ended) {
-      sessionPullTask.defer(work, { tokenId: token.id, unlessEnded: true });
     }
     return accepted();
   });

@@ -11,12 +11,12 @@ import { takeSession } from './sessions';
 import { chargeTokens, isClaimOn, referenceOf } from './tokens';
 
 /** Not retried, because the scheduled catch-up covers a failure. */
-export const sessionPullTask = task<{ tokenId: string; unlessEnded: boolean }>({
+export const sessionPullTask = task<{ tokenId: string }>({
   name: 'network.pullSession',
   retry: false,
-  async run(server, { tokenId, unlessEnded }) {
+  async run(server, { tokenId }) {
     const token = await chargeTokens.read(server.db, tokenId);
-    if (!token?.start || (unlessEnded && token.session?.ended)) return 'done';
+    if (!token?.start) return 'done';
     const client = await openClient(server, token.charger.networkId);
     const from = token.start.at - networkPolicy.windowOverlap;
 
@@ -39,5 +39,5 @@ export async function requestSessionPull(
   { purchaseId }: { purchaseId: string },
 ): Promise<void> {
   const tokenId = referenceOf(purchaseId);
-  sessionPullTask.enqueue(work, { tokenId, unlessEnded: false }, { purchaseId });
+  sessionPullTask.enqueue(work, { tokenId }, { purchaseId });
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   isFields,
   isOlder,
@@ -65,6 +66,26 @@ function merge(before: Fields, update: Fields, partial: boolean): string | null 
   return storable(merged) ?? storable({ ...merged, charging_periods: before.charging_periods });
 }
 
+async function report(
+  work: Work,
+  purchaseId: string,
+  session: NetworkSession,
+  before: NetworkSession | null,
+) {
+  const { id, status, usage, powerKw, batteryPercent } = session;
+  if (status === 'reservation') return;
+  // Some networks close a session that nobody plugged in for as COMPLETED. It earns no fee.
+  const neverBegan = before?.status === 'pending' && status === 'completed' && usage.energyWh === 0;
+  await work.emit(sessionReported, {
+    purchaseId,
+    networkSessionId: id,
+    status: neverBegan ? 'invalid' : status,
+    usage,
+    powerKw,
+    batteryPercent,
+  });
+}
+
 /** Takes a pushed or pulled session. A meter update costs one read and one write here. */
 export function takeSession(arrival: Arrival, partial = false): Promise<Answer> {
   const { server, networkId, party, id, fields } = arrival;
@@ -84,7 +105,7 @@ export function takeSession(arrival: Arrival, partial = false): Promise<Answer> 
     const link = stored ?? (claimed && { tokenId: claimed.id, purchaseId: claimed.purchaseId });
     if (!link) return { ...invalid('The session names no token of ours'), statusCode: 2004 };
     const { tokenId, purchaseId } = link;
-    const { status, usage, powerKw, batteryPercent } = session;
+    const { status } = session;
 
     let paid = stored?.paid ?? false;
     if (status !== before?.status || !paid) {
@@ -94,10 +115,9 @@ export function takeSession(arrival: Arrival, partial = false): Promise<Answer> 
       if (status === 'active' && unwanted) await stopSession(work, tokenId, session.id);
     }
     work.put(networkSessions, { id: key, tokenId, purchaseId, paid, json });
-    if (paid && status !== 'reservation') {
-      const report = { status, usage, powerKw, batteryPercent };
-      await work.emit(sessionReported, { purchaseId, networkSessionId: session.id, ...report });
-    }
+    // A pull may spell an old reading differently, and that must not make a silent meter look alive.
+    if (paid && !isDeepStrictEqual(session, before))
+      await report(work, purchaseId, session, before);
     return accepted();
   });
 }

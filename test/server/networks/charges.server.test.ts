@@ -118,6 +118,7 @@ describe('sessions and CDRs', () => {
     await push('PATCH', path, { kwh: 5, charging_periods: [p2], last_updated: at(2) });
     await push('PATCH', path, { charging_periods: [p1, p2], last_updated: at(2) });
     await push('PUT', path, first);
+    await push('PATCH', path, { currency: 'INR', last_updated: at(2) });
 
     expect(told('sessionReported').map(({ usage }) => usage.energyWh)).toEqual([2000, 5000]);
     expect((await push('GET', path)).data.charging_periods).toEqual([p1, p2]);
@@ -135,6 +136,14 @@ describe('sessions and CDRs', () => {
     expect(told('sessionReported')).toMatchObject([
       { networkSessionId: 'charge', status: 'active' },
     ]);
+  });
+
+  it('reports a session that ends without having begun as invalid', async () => {
+    const { push, told, common } = await silentStart();
+    for (const status of ['PENDING', 'COMPLETED']) {
+      await push('PUT', '/receiver/sessions/IN/AAA/unused', { ...common, status, kwh: 0 });
+    }
+    expect(told('sessionReported')).toMatchObject([{ status: 'pending' }, { status: 'invalid' }]);
   });
 
   it.each(['012', '021', '102', '120', '201', '210'])(
