@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import type { PayChoiceForm } from '@/hooks/use-pay-choice';
+import { describeFailure } from '@/i18n';
+import { Button } from './button';
+import { ChoiceRow } from './choice-row';
+import { FormField } from './form-field';
+import { Note } from './note';
+import { SectionHeading } from './section-heading';
+import { CardSkeletons } from './skeleton';
+import { Stack } from './stack';
+
+const methodIcons = {
+  upi: 'phone-portrait-outline',
+  card: 'card-outline',
+  netbanking: 'business-outline',
+} as const;
+
+const inputs = {
+  name: { icon: 'person-outline', autoComplete: 'name', autoCapitalize: 'words' },
+  phone: { icon: 'call-outline', autoComplete: 'tel', inputMode: 'tel' },
+  email: {
+    icon: 'mail-outline',
+    autoComplete: 'email',
+    inputMode: 'email',
+    autoCapitalize: 'none',
+  },
+} as const;
+
+/** The payment providers, and whatever the chosen one needs to know. */
+export function ProviderChoice({ choice }: { choice: PayChoiceForm }) {
+  const { t } = useTranslation();
+  const { providers, provider, choose, control } = choice;
+  return (
+    <Stack gap="md">
+      <SectionHeading icon="shield-checkmark-outline" title={t('payment.payWith')} />
+      {providers.loading && <CardSkeletons count={1} />}
+      {providers.empty && <Note tone="amber" message={t('errors.payments_unavailable')} />}
+      {providers.error && (
+        <Note tone="amber" message={describeFailure(providers.error)}>
+          <Button kind="outline" small label={t('components.retry')} onPress={providers.retry} />
+        </Note>
+      )}
+      {provider && (
+        <Stack gap="sm" role="radiogroup" aria-label={t('payment.payWith')}>
+          {providers.data?.map(({ id, name, methods }) => (
+            <ChoiceRow
+              key={id}
+              icon={methodIcons[methods[0] ?? 'card']}
+              title={name}
+              detail={methods.map((method) => t(`payment.methods.${method}`)).join(' · ')}
+              selected={id === provider.id}
+              onPress={() => choose(id)}
+            />
+          ))}
+        </Stack>
+      )}
+      {provider?.requiredCustomerFields.map((field) => (
+        <FormField
+          key={field}
+          control={control}
+          name={field}
+          label={t(`payment.customer.${field}.label`)}
+          invalid={t(`payment.customer.${field}.invalid`)}
+          hint={t('payment.customer.why', { provider: provider.name })}
+          {...inputs[field]}
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,45 @@
+import { formatRupees } from '@urjapath/domain/money';
+import type { RefundProgress } from '@urjapath/domain/purchases';
+import { useTranslation } from 'react-i18next';
+import { formatFullDateTime } from '@/i18n';
+import { Card } from './card';
+import { FactRows } from './fact-rows';
+import { Row, Stack } from './stack';
+import { StatusPill } from './status-pill';
+import { Text } from './text';
+
+const looks = {
+  started: { tone: 'blue', icon: 'time-outline' },
+  succeeded: { tone: 'green', icon: 'checkmark-circle' },
+  failed: { tone: 'amber', icon: 'warning-outline' },
+} as const;
+
+/** A card for each refund of a purchase: how much, why, and how far it has come. */
+export function RefundList({ refunds }: { refunds: RefundProgress[] }) {
+  const { t } = useTranslation();
+  return refunds.map(
+    ({ id, amountPaise, reason, status, bankReference, createdAt, completedAt }) => (
+      <Card key={id}>
+        <Stack gap="sm" role="group" aria-label={t('refund.title')}>
+          <Row spread wrap>
+            <Text variant="title">{formatRupees(amountPaise)}</Text>
+            <StatusPill {...looks[status]} label={t(`refund.${status}.label`)} />
+          </Row>
+          <FactRows
+            facts={[
+              { label: t('refund.reason'), value: t(`refund.reasons.${reason}`) },
+              {
+                label: t(completedAt ? 'refund.sentOn' : 'refund.startedOn'),
+                value: formatFullDateTime(completedAt ?? createdAt),
+              },
+              { label: t('refund.bankReference'), value: bankReference },
+            ]}
+          />
+          <Text variant="note" color="quiet">
+            {t(`refund.${status}.note`)}
+          </Text>
+        </Stack>
+      </Card>
+    ),
+  );
+}

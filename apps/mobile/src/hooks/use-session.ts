@@ -1,0 +1,54 @@
+import type { Session, SessionStatus } from '@urjapath/domain/charging';
+import { useEffect } from 'react';
+import { useLiveDoc, useLiveQuery } from './use-live';
+import { useOnline } from './use-online';
+import { useGuestPurchases, usePurchaseRequest } from './use-purchase';
+import { useUser } from './use-user';
+
+const RUNNING = ['starting', 'active', 'stopping'] as const satisfies SessionStatus[];
+const MOST_SHOWN = 2;
+
+export type RunningSession = Session & { status: (typeof RUNNING)[number] };
+
+export function isRunning(session: Session | null | undefined): session is RunningSession {
+  return RUNNING.some((status) => status === session?.status);
+}
+
+export function useSession(purchaseId: string | null) {
+  return useLiveDoc<Session>(purchaseId && `sessions/${purchaseId}`, { keep: 'personal' });
+}
+
+/** The signed-in driver's charges that are under way. */
+export function useOwnRunningSessions(): RunningSession[] {
+  const user = useUser();
+  const { data } = useLiveQuery<RunningSession>(
+    user && {
+      path: 'sessions',
+      where: [
+        ['userId', '==', user.id],
+        ['status', 'in', [...RUNNING]],
+      ],
+      limit: MOST_SHOWN,
+    },
+    { keep: 'personal' },
+  );
+  return data ?? [];
+}
+
+/** The ids of a guest's charges that had not ended when the phone last heard of them. */
+export function useOpenGuestCharges(): string[] {
+  return useGuestPurchases()
+    .filter(({ product, closedAt }) => product === 'charge' && closedAt === null)
+    .map(({ id }) => id);
+}
+
+/** Follows a guest's session, and renews the phone's copy of its purchase whenever that moves on. */
+export function useGuestSession(purchaseId: string) {
+  const { data } = useSession(purchaseId);
+  const { run } = usePurchaseRequest();
+  const online = useOnline();
+  useEffect(() => {
+    if (online) void run('purchase.get', purchaseId);
+  }, [run, online, purchaseId, data?.status, data?.userId]);
+  return data;
+}

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import type { OrderKind, PaymentMethod, Purchase } from '@urjapath/domain/purchases';
+import type { RouteName, StackParams } from './types';
+
+/** The screens that need only a purchase's id. */
+type PurchaseRoute = {
+  [Name in RouteName]: StackParams[Name] extends { purchaseId: string }
+    ? { purchaseId: string } extends StackParams[Name]
+      ? Name
+      : never
+    : never;
+}[RouteName];
+
+interface PurchaseKind {
+  /** The screen that shows it. `justPaid` is true on the way out of Payment. */
+  screen(purchase: Purchase, justPaid: boolean): PurchaseRoute;
+  /** The only method that can pay for it. */
+  method?: PaymentMethod;
+}
+
+/** A kind with no line here opens its receipt. */
+export const purchaseKinds: Partial<Record<OrderKind, PurchaseKind>> = {
+  charge: {
+    screen: ({ state, status }) =>
+      state === 'paid' || status === 'failed' ? 'Session' : 'Receipt',
+  },
+};
+
+export function purchaseScreen(purchase: Purchase, justPaid = false): PurchaseRoute {
+  if (purchase.state === 'unpaid') return 'Payment';
+  return purchaseKinds[purchase.kind]?.screen(purchase, justPaid) ?? 'Receipt';
+}
+
+/** With only an id in hand, navigate to `Purchase`. */
+export function useOpenPurchase() {
+  const navigation = useNavigation();
+  return (purchase: Purchase) =>
+    navigation.navigate(purchaseScreen(purchase), { purchaseId: purchase.id });
+}

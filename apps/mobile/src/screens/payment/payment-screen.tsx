@@ -1,0 +1,75 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Centered } from '@/components/centered';
+import { Footer } from '@/components/footer';
+import { Outcome } from '@/components/outcome';
+import { Page } from '@/components/page';
+import { QueryView } from '@/components/query-view';
+import { RefundList } from '@/components/refund-list';
+import { usePurchase } from '@/hooks/use-purchase';
+import { useResumePoint } from '@/hooks/use-resume-purchase';
+import { purchaseScreen } from '@/navigation/open-purchase';
+import type { ScreenProps } from '@/navigation/types';
+import { buzz } from '@/utils/haptics';
+import { PaymentSummary } from './payment-summary';
+import { UnpaidPage } from './unpaid-page';
+
+const SUCCESS_SHOWN_MS = 1200;
+
+export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
+  const { t } = useTranslation();
+  const { purchaseId } = route.params;
+  const query = usePurchase(purchaseId);
+  const focused = useIsFocused();
+  useResumePoint(purchaseId);
+
+  const { data } = query;
+  const paid = data?.state === 'paid' || data?.state === 'settled';
+  const next = paid && focused ? purchaseScreen(data, true) : null;
+  useEffect(() => {
+    if (!next) return;
+    buzz('success');
+    const timer = setTimeout(() => {
+      // Back from what was bought leads home, never to a form that would buy it again.
+      navigation.popTo('Tabs');
+      navigation.navigate(next, { purchaseId });
+    }, SUCCESS_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [navigation, next, purchaseId]);
+
+  if (data?.state === 'unpaid') return <UnpaidPage purchase={data} unreachable={query.stale} />;
+  return (
+    <Page
+      title={t('payment.title')}
+      onBack={paid ? null : undefined}
+      footer={
+        data?.state === 'void' && (
+          <Footer>
+            <Button label={t('payment.startAgain')} onPress={navigation.goBack} />
+          </Footer>
+        )
+      }
+    >
+      <QueryView query={query}>
+        {(purchase) => (
+          <Centered>
+            {paid ? (
+              <Outcome tone="green" icon="checkmark" title={t('payment.received')} />
+            ) : (
+              <Outcome
+                tone="grey"
+                icon="hourglass-outline"
+                title={t(purchase.status === 'expired' ? 'payment.expired' : 'payment.cancelled')}
+                message={t('payment.lateMoney')}
+              />
+            )}
+            <PaymentSummary purchase={purchase} />
+            {!paid && <RefundList refunds={purchase.refunds} />}
+          </Centered>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,6 @@
+import { useResumePurchase } from '@/hooks/use-resume-purchase';
+
+export function ResumePurchase() {
+  useResumePurchase();
+  return null;
+}

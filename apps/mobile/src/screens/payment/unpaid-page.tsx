@@ -1,0 +1,104 @@
+import type { Purchase } from '@urjapath/domain/purchases';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Centered } from '@/components/centered';
+import { Footer } from '@/components/footer';
+import { Outcome } from '@/components/outcome';
+import { Page } from '@/components/page';
+import { PayFooter } from '@/components/pay-footer';
+import { ProviderChoice } from '@/components/provider-choice';
+import { Row } from '@/components/stack';
+import { useBuy } from '@/hooks/use-buy';
+import { useCheckout } from '@/hooks/use-checkout';
+import { useOnline } from '@/hooks/use-online';
+import { usePayChoice } from '@/hooks/use-pay-choice';
+import { purchaseKinds } from '@/navigation/open-purchase';
+import { buzz } from '@/utils/haptics';
+import { CancelPayment } from './cancel-payment';
+import { PaymentSummary } from './payment-summary';
+
+const marks = {
+  waiting: { tone: 'blue' },
+  checking: { tone: 'amber' },
+  failed: { tone: 'red', icon: 'close' },
+  unopened: { tone: 'amber', icon: 'cloud-offline-outline' },
+} as const;
+
+/** A payment is called failed only when the server has just said so. */
+function stageOf({ payment }: Purchase, unreachable: boolean): keyof typeof marks {
+  if (unreachable || payment?.status === 'pending') return 'checking';
+  if (payment?.status === 'failed') return 'failed';
+  return payment?.checkoutUrl ? 'waiting' : 'unopened';
+}
+
+export function UnpaidPage({
+  purchase,
+  unreachable,
+}: {
+  purchase: Purchase;
+  unreachable: boolean;
+}) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const openCheckout = useCheckout();
+  const choice = usePayChoice(purchaseKinds[purchase.kind]?.method);
+  const buying = useBuy('purchase.pay');
+  const [givenUpOn, giveUpOn] = useState<string | null | undefined>(null);
+
+  const { id: purchaseId, payment, quote } = purchase;
+  const stage = stageOf(purchase, unreachable);
+  const choosing = stage === 'waiting' ? givenUpOn === payment?.id : stage !== 'checking';
+  useEffect(() => {
+    if (stage === 'failed') buzz('failure');
+  }, [stage]);
+
+  const cancel = <CancelPayment purchaseId={purchaseId} />;
+  const footer = choosing ? (
+    <PayFooter
+      amountPaise={quote.totalPaise}
+      action={stage === 'waiting' ? undefined : t('components.retry')}
+      choice={choice}
+      buying={buying}
+      onPay={(pay) => buying.buy({ purchaseId, pay })}
+    >
+      {cancel}
+    </PayFooter>
+  ) : (
+    <Footer reason={online ? null : t('components.needsConnection')}>
+      {stage === 'waiting' && (
+        <Button
+          icon="open-outline"
+          label={t('payment.openCheckout')}
+          onPress={() => void openCheckout(purchase)}
+        />
+      )}
+      <Row center>
+        {stage === 'waiting' && (
+          <Button
+            kind="link"
+            grow
+            label={t('payment.otherWay')}
+            onPress={() => giveUpOn(payment?.id)}
+          />
+        )}
+        {cancel}
+      </Row>
+    </Footer>
+  );
+
+  const provider = payment?.providerName;
+  return (
+    <Page title={t('payment.title')} footer={footer}>
+      <Centered>
+        <Outcome
+          {...marks[stage]}
+          title={t(`payment.${stage}.title`)}
+          message={t(`payment.${stage}.message`, { provider })}
+        />
+        {choosing && <ProviderChoice choice={choice} />}
+        <PaymentSummary purchase={purchase} />
+      </Centered>
+    </Page>
+  );
+}

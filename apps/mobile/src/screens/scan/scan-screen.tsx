@@ -1,0 +1,76 @@
+import type { ChargerMatch, ChargerOffer } from '@urjapath/domain/charging';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RoundControl } from '@/components/round-control';
+import { CodeScanner } from '@/components/scanner/code-scanner';
+import { ScanProblemSheet } from '@/components/scanner/scan-problem-sheet';
+import { useAction } from '@/hooks/use-action';
+import { useLocation } from '@/hooks/use-location';
+import { useGuestPurchases } from '@/hooks/use-purchase';
+import type { CodeSource } from '@/hooks/use-scan-gate';
+import { describeFailure } from '@/i18n';
+import type { ScreenProps } from '@/navigation/types';
+import { canUse, MatchSheet } from './match-sheet';
+
+export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
+  const { t } = useTranslation();
+  const { position } = useLocation();
+  const hasReceipts = useGuestPurchases().length > 0;
+  const { run, error, reset } = useAction('charge.lookUp');
+  const [match, setMatch] = useState<ChargerMatch | null>(null);
+
+  function proceed({ connector, bookingId }: ChargerOffer) {
+    setMatch(null);
+    if (bookingId) navigation.navigate('Purchase', { purchaseId: bookingId });
+    else
+      navigation.navigate('ChargeAmount', {
+        stationId: connector.stationId,
+        connectorId: connector.id,
+      });
+  }
+
+  function lookUp(code: string, source: CodeSource | 'link') {
+    return run({ code, near: position ?? undefined }).then((outcome) => {
+      if ('error' in outcome) return;
+      const [only, ...others] = outcome.result.offers;
+      // A camera can catch the next charger's sticker, so what it finds is confirmed first.
+      if (only && others.length === 0 && canUse(only) && source !== 'camera') proceed(only);
+      else setMatch(outcome.result);
+    });
+  }
+
+  const linked = route.params?.code;
+  const followLink = useEffectEvent((code: string) => void lookUp(code, 'link'));
+  useEffect(() => {
+    if (linked) followLink(linked);
+  }, [linked]);
+
+  return (
+    <>
+      <CodeScanner
+        title={t('scan.title')}
+        hint={t('scan.hint')}
+        label={t('scan.codeLabel')}
+        onCode={lookUp}
+        paused={match !== null || error !== null}
+        action={
+          hasReceipts && (
+            <RoundControl
+              icon="receipt-outline"
+              label={t('receipt.recent.title')}
+              onPress={() => navigation.navigate('GuestPurchases')}
+            />
+          )
+        }
+      />
+      {match && <MatchSheet match={match} onChoose={proceed} onClose={() => setMatch(null)} />}
+      <ScanProblemSheet
+        problem={error && describeFailure(error)}
+        advice={
+          error?.code === 'charger_not_registered' ? t('scan.notRegisteredAdvice') : undefined
+        }
+        onClose={reset}
+      />
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import { paymentPolicy } from '@urjapath/domain/policy';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { InputOf, PayChoice, RequestName, ResultOf } from '@urjapath/domain/requests';
+import { persistor, store } from '@/store';
+import { orderAnswered, orderSaved, paymentOpened, purchaseSeen } from '@/store/purchases';
+import { requireConnection } from './connection';
+import { failureOf, isDefinite } from './failures';
+import { newRequestId } from './ids';
+import { send } from './requests';
+
+/** The requests that take a way to pay and answer with a purchase. */
+export type BuyRequest = {
+  [Name in RequestName]: [InputOf<Name>, ResultOf<Name>] extends [{ pay: PayChoice }, Purchase]
+    ? Name
+    : never;
+}[RequestName];
+
+export interface SavedOrder {
+  name: BuyRequest;
+  id: string;
+  input: InputOf<BuyRequest>;
+  /** By the phone's clock, since the server's is not yet known after a relaunch. */
+  savedAt: number;
+}
+
+async function sendOrder({ name, input, id }: SavedOrder): Promise<Purchase> {
+  try {
+    const purchase = await send(name, input, id);
+    store.dispatch(purchaseSeen(purchase));
+    store.dispatch(paymentOpened(purchase.id));
+    store.dispatch(orderAnswered(id));
+    // The phone may end this app as soon as the payment app is in front.
+    await persistor.flush();
+    return purchase;
+  } catch (error) {
+    if (isDefinite(failureOf(error))) store.dispatch(orderAnswered(id));
+    throw error;
+  }
+}
+
+/** Stores the request before sending it. Placing an unanswered order again reuses its id. */
+export async function placeOrder(name: BuyRequest, input: InputOf<BuyRequest>): Promise<Purchase> {
+  requireConnection();
+  const last = store.getState().purchases.unanswered;
+  const repeated = last?.name === name && JSON.stringify(last.input) === JSON.stringify(input);
+  const order = { name, input, id: repeated ? last.id : newRequestId(), savedAt: Date.now() };
+  store.dispatch(orderSaved(order));
+  await persistor.flush();
+  return sendOrder(order);
+}
+
+/** The id of the purchase that the driver was paying for when the app last ended, if any. */
+export async function interruptedPurchase(): Promise<string | null> {
+  const { unanswered, paying } = store.getState().purchases;
+  if (!unanswered) return paying;
+  // Its checkout never opened, so nothing was paid. Sent this late, it could only be a surprise.
+  const lapsed = Date.now() - unanswered.savedAt > paymentPolicy.unpaidWindow;
+  if (!lapsed && !paying) return (await sendOrder(unanswered)).id;
+  store.dispatch(orderAnswered(unanswered.id));
+  return paying;
+}
+
+/** Sends a request about one purchase, and remembers the answer if it is a guest's. */
+export async function askAboutPurchase(
+  name: 'purchase.get' | 'purchase.check' | 'purchase.abandon',
+  purchaseId: string,
+): Promise<Purchase> {
+  const purchase = await send(name, { purchaseId });
+  store.dispatch(purchaseSeen(purchase));
+  return purchase;
+}

@@ -1,0 +1,49 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { SavedOrder } from '@/services/purchases';
+import { signedOut } from './auth';
+
+const REMEMBERED = 30;
+
+interface PurchasesState {
+  /** A buying request that the server has not answered with a yes or a no. */
+  unanswered: SavedOrder | null;
+  /** The purchase whose Payment screen is open, to go back to after a relaunch. */
+  paying: string | null;
+  /** A guest has no history on the server, so the phone keeps it. Newest first. */
+  ofGuest: Purchase[];
+}
+
+const initialState: PurchasesState = { unanswered: null, paying: null, ofGuest: [] };
+
+export const purchasesSlice = createSlice({
+  name: 'purchases',
+  initialState,
+  reducers: {
+    orderSaved(state, { payload }: PayloadAction<SavedOrder>) {
+      state.unanswered = payload;
+    },
+    orderAnswered(state, { payload: id }: PayloadAction<string>) {
+      if (state.unanswered?.id === id) state.unanswered = null;
+    },
+    paymentOpened(state, { payload: id }: PayloadAction<string>) {
+      state.paying = id;
+    },
+    paymentLeft(state, { payload: id }: PayloadAction<string>) {
+      if (state.paying === id) state.paying = null;
+    },
+    purchaseSeen(state, { payload: purchase }: PayloadAction<Purchase>) {
+      const known = state.ofGuest.find(({ id }) => id === purchase.id);
+      // Replies can overtake each other, and a timeline only grows.
+      if (known && known.timeline.length > purchase.timeline.length) return;
+      state.ofGuest = [purchase, ...state.ofGuest.filter((each) => each !== known)]
+        .filter(({ userId }) => userId === null)
+        .sort((a, b) => b.createdAt - a.createdAt)
+        .slice(0, REMEMBERED);
+    },
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+});
+
+export const { orderSaved, orderAnswered, paymentOpened, paymentLeft, purchaseSeen } =
+  purchasesSlice.actions;
