@@ -1,7 +1,9 @@
 import type { ComponentType } from 'react';
+import { ResumePurchase } from '@/screens/payment/resume-purchase';
+import { ChargingNow } from '@/screens/session/charging-now';
 
 /** Bars that sit above the tab bar on every tab. Each draws nothing when it has nothing to say. */
-export const aboveTabBar: ComponentType[] = [];
+export const aboveTabBar: ComponentType[] = [ChargingNow];
 
 /** Mounted over every screen once navigation is ready, for banners and work that never stops. */
-export const companions: ComponentType[] = [];
+export const companions: ComponentType[] = [ResumePurchase];

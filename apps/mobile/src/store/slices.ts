@@ -5,6 +5,7 @@ import { locationSlice } from './location';
 import { mapSlice } from './map';
 import { persisted } from './persisted';
 import { preferencesSlice } from './preferences';
+import { purchasesSlice } from './purchases';
 
 /** These load before the first screen, so they import only types from services and the domain. */
 export const slices = {
@@ -14,4 +15,5 @@ export const slices = {
   location: locationSlice.reducer,
   map: persisted(mapSlice),
   preferences: persisted(preferencesSlice),
+  purchases: persisted(purchasesSlice),
 };
