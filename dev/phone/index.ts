@@ -1,3 +1,5 @@
+// Hermes lacks the plural rules that i18next needs.
+import 'intl-pluralrules';
 import { registerRootComponent } from 'expo';
 import { startCrashReports } from '@/adapters/phone/crash-reports';
 import { createLauncher } from '@/launch/create-launcher';

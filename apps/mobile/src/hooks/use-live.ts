@@ -2,7 +2,7 @@ import type { Instant } from '@urjapath/domain/time';
 import type { Failure } from '@urjapath/domain/wire';
 import { useCallback, useEffect, useState } from 'react';
 import { serverNow } from '@/services/connection';
-import { watchDoc, watchQuery } from '@/services/live';
+import { watchDoc, watchDocs, watchQuery } from '@/services/live';
 import type { QuerySpec } from '@/services/query-spec';
 import type { Watcher } from '@/services/watch';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -21,8 +21,8 @@ interface LiveOptions {
   keep?: Keep;
 }
 
-/** A document's path, or a query. */
-type Target = string | QuerySpec;
+/** A document's path, several paths, or a query. */
+type Target = string | string[] | QuerySpec;
 
 interface Heard {
   /** What was asked, and by whom. An answer is shown only while this stays the same. */
@@ -65,7 +65,8 @@ function useLive<Data>(
         setHeard((last) => ({ ...(last?.subject === subject && last), subject, round, failure }));
       },
     };
-    return typeof wanted === 'string' ? watchDoc(wanted, watcher) : watchQuery(wanted, watcher);
+    if (typeof wanted === 'string') return watchDoc(wanted, watcher);
+    return Array.isArray(wanted) ? watchDocs(wanted, watcher) : watchQuery(wanted, watcher);
   }, [dispatch, keep, key, online, round, subject, targetText]);
 
   const current = heard?.subject === subject ? heard : undefined;
@@ -87,6 +88,19 @@ function useLive<Data>(
 /** Follows a document. `data` is null when there is none. A null path follows nothing. */
 export function useLiveDoc<Doc>(path: string | null, options: LiveOptions = {}) {
   return useLive<Doc | null>(path, options);
+}
+
+const NO_DOCS = remoteState<never[]>({
+  wanted: true,
+  data: [],
+  confirmed: true,
+  failure: undefined,
+});
+
+/** Follows a few documents that no query may list. Missing ones are left out. */
+export function useLiveDocs<Doc>(paths: string[] | null, options: LiveOptions = {}): Live<Doc[]> {
+  const docs = useLive<Doc[]>(paths, options);
+  return paths?.length === 0 ? { ...docs, ...NO_DOCS } : docs;
 }
 
 export function useLiveQuery<Doc>(spec: QuerySpec | null, options: LiveOptions = {}) {

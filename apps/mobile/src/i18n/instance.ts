@@ -1,4 +1,3 @@
-import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { englishParts, type English } from './english';

@@ -5,7 +5,7 @@ import { useColorScheme } from 'react-native';
 import type { Language } from '@urjapath/domain/languages';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
-import { i18n } from '@/i18n';
+import { i18n } from '@/i18n/instance';
 import { loadLanguage } from '@/i18n/languages';
 import { ThemeProvider } from '@/theme';
 

@@ -53,3 +53,22 @@ export function watchQuery<Doc>(spec: QuerySpec, watcher: Watcher<Doc[]>): () =>
     watcher,
   );
 }
+
+/** Answers once every document has, with those that exist. */
+export function watchDocs<Doc>(paths: string[], watcher: Watcher<Doc[]>): () => void {
+  const answers = new Map<number, Doc | null>();
+  const stops = paths.map((path, index) =>
+    watchDoc<Doc>(path, {
+      onData(found) {
+        answers.set(index, found);
+        if (answers.size < paths.length) return;
+        watcher.onData(paths.flatMap((_path, each) => answers.get(each) ?? []));
+      },
+      onDrop(failure) {
+        answers.delete(index);
+        watcher.onDrop(failure);
+      },
+    }),
+  );
+  return () => stops.forEach((stop) => stop());
+}
