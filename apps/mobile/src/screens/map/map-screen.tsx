@@ -100,7 +100,11 @@ export function MapScreen() {
         <MapNotice drawing="map" title={t('map.wide.title', { count: total })} message={message} />
       );
     }
-    return <MapNotice {...(empty ?? { drawing: 'search', message: t('map.finding') })} />;
+    return empty ? (
+      <MapNotice {...empty} />
+    ) : (
+      <MapNotice drawing="search" message={t('map.finding')} />
+    );
   }
 
   return (

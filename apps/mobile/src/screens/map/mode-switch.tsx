@@ -20,12 +20,11 @@ export function ModeSwitch() {
       <View style={styles.track} />
       {modes.map((mode) => {
         const selected = mode === current;
-        const ink = selected ? 'onBrand' : 'text';
         return (
           <Tappable key={mode} role="radio" aria-checked={selected} onPress={() => setMode(mode)}>
             <Row gap="xs" style={[styles.face, selected && styles.selected]}>
-              <Icon name={icons[mode]} size={14} color={ink} />
-              <Text bold color={ink}>
+              <Icon name={icons[mode]} size={14} color={selected ? 'onBrand' : 'text'} />
+              <Text bold color={selected ? 'onBrand' : 'text'}>
                 {t(`modes.${mode}`)}
               </Text>
             </Row>
