@@ -57,7 +57,7 @@ export async function takeBooking(arrival: Arrival, partial = false): Promise<An
   const { server, networkId, party, fields } = arrival;
   const found = await bookedToken(arrival);
   if (!found) return unknownBooking;
-  return Work.run(server, async (work) => {
+  const take = async (work: Work) => {
     const token = await work.need(chargeTokens, found.id);
     const { booking } = token;
     if (!booking || booking.id !== found.booking?.id) return unknownBooking;
@@ -75,7 +75,8 @@ export async function takeBooking(arrival: Arrival, partial = false): Promise<An
     const status = closed ? null : bookingStatusOf(merged, booking);
     await saveBooking(work, token, { ...booking, names, json }, status);
     return accepted();
-  });
+  };
+  return Work.run(server, take, found.purchaseId);
 }
 
 export const bookingsReceiver: Receiver = async (push) => {

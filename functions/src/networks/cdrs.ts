@@ -10,6 +10,7 @@ import {
   accepted,
   invalid,
   notAllowed,
+  notOurToken,
   unknownObject,
   type Answer,
   type Receiver,
@@ -56,10 +57,12 @@ export async function takeCdr({ server, networkId, party, id, fields }: Arrival)
   const key = digest(objectKey(networkId, party, id));
   const taken = { ...accepted(), headers: { location: ourUrl(server, 'receiver', 'cdrs', key) } };
 
-  return Work.run(server, async (work) => {
+  const claimed = await claimedToken(server, networkId, cdr);
+  if (!claimed) return notOurToken;
+
+  const take = async (work: Work) => {
     if (await work.get(networkCdrs, key)) return taken;
-    const token = await claimedToken(work, networkId, cdr);
-    if (!token) return { ...invalid('The CDR names no token of ours'), statusCode: 2004 };
+    const token = await work.need(chargeTokens, claimed.id);
     if (token.cdrs.length >= networkPolicy.maxCdrsPerCharge) {
       return invalid('This charge has too many CDRs');
     }
@@ -68,7 +71,8 @@ export async function takeCdr({ server, networkId, party, id, fields }: Arrival)
       await reconcile(work, token, { key, id, credits: cdr.credits, energyWh: cdr.usage.energyWh });
     }
     return taken;
-  });
+  };
+  return Work.run(server, take, claimed.purchaseId);
 }
 
 export const cdrsReceiver: Receiver = async ({

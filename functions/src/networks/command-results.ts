@@ -12,14 +12,15 @@ export const commandResultsReceiver: Receiver = async ({ server, network, method
   const result = readEnum(readFields(body).result);
   if (!result) return invalid('A command result needs its result');
 
-  return Work.run(server, async (work) => {
-    const token = await tokenByReference(work, network.id, reference);
-    if (!token || !commandId) return unknownObject('Unknown command');
-    const command = { tokenId: token.id, commandId };
+  const token = await tokenByReference(server, network.id, reference);
+  if (!token || !commandId) return unknownObject('Unknown command');
+  const command = { tokenId: token.id, commandId };
+  const take = async (work: Work) => {
     if (type === 'START_SESSION') await takeStartResult(work, command, result);
     if (type === 'RESERVE_NOW') {
       await takeReservationStatus(work, command, reservationStatusOf(result));
     }
-    return accepted();
-  });
+  };
+  await Work.run(server, take, token.purchaseId);
+  return accepted();
 };

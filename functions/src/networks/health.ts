@@ -19,7 +19,7 @@ export async function noteHealth(
 ): Promise<void> {
   const detail = error === null ? null : describeError(error);
   if (detail !== null) server.log.warn('A network failed', { networkId, module, detail });
-  await Work.run(server, async (work) => {
+  const note = async (work: Work) => {
     const network = await work.get(networks, networkId);
     if (network?.status !== 'connected') return;
     const last = network.health[module];
@@ -37,5 +37,6 @@ export async function noteHealth(
         detail: `${network.name}: ${detail}`,
       });
     }
-  });
+  };
+  await Work.run(server, note, networkId);
 }

@@ -40,6 +40,8 @@ export function turnedAway(httpStatus: number, message: string): Answer {
   return { httpStatus, statusCode: 2000, message };
 }
 
+export const notOurToken: Answer = { httpStatus: 200, statusCode: 2004, message: 'Unknown token' };
+
 export const notAllowed = turnedAway(405, 'Method not allowed');
 
 /** The party in the path, if this network speaks for it. */

@@ -35,7 +35,11 @@ export const reserveTask = task<CommandRef>({
     };
     const result = await sendCommand(server, token, { type: 'RESERVE_NOW', commandId, fields });
     if (result !== 'ACCEPTED') {
-      await Work.run(server, (work) => takeReservationStatus(work, command, 'refused'));
+      await Work.run(
+        server,
+        (work) => takeReservationStatus(work, command, 'refused'),
+        token.purchaseId,
+      );
     }
     return 'done';
   },

@@ -5,6 +5,7 @@ import {
   objectKey,
   patchSession,
   readSession,
+  readTokenClaim,
   type Fields,
   type NetworkSession,
 } from '@urjapath/domain/ocpi';
@@ -17,6 +18,7 @@ import {
   contradictsPath,
   invalid,
   notAllowed,
+  notOurToken,
   ownParty,
   unknownObject,
   type Answer,
@@ -24,12 +26,11 @@ import {
 } from './receiver';
 import { sessionReported } from './reports';
 import { stopSession } from './stop';
-import { chargeTokens, claimedToken, type ChargeToken } from './tokens';
+import { chargeTokens, claimedToken, referenceOf, type ChargeToken } from './tokens';
 
 /** `networkSessions/{objectKey}` */
 interface StoredSession {
   id: string;
-  tokenId: string;
   purchaseId: string;
   /** It is the session that its purchase pays for. */
   paid: boolean;
@@ -86,13 +87,19 @@ async function report(
   });
 }
 
-/** Takes a pushed or pulled session. A meter update costs one read and one write here. */
-export function takeSession(arrival: Arrival, partial = false): Promise<Answer> {
+/** Takes a pushed or pulled session. A meter update costs two reads and one write here. */
+export async function takeSession(arrival: Arrival, partial = false): Promise<Answer> {
   const { server, networkId, party, id, fields } = arrival;
   const key = objectKey(networkId, party, id);
-  return Work.run(server, async (work) => {
+  const known = await networkSessions.read(server.db, key);
+  if (!known && partial) return unknownObject('Unknown session: send it with PUT');
+  const { purchaseId } =
+    known ?? (await claimedToken(server, networkId, readTokenClaim(fields))) ?? {};
+  if (!purchaseId) return notOurToken;
+  const tokenId = referenceOf(purchaseId);
+
+  const take = async (work: Work) => {
     const stored = await work.get(networkSessions, key);
-    if (!stored && partial) return unknownObject('Unknown session: send it with PUT');
     const storedFields = JSON.parse(stored?.json ?? '{}') as Fields;
     const json = merge(storedFields, partial ? fields : { id, ...fields }, partial);
     if (!json) return invalid('The session is too large');
@@ -101,10 +108,6 @@ export function takeSession(arrival: Arrival, partial = false): Promise<Answer> 
     const before = readSession(storedFields);
     if (json === stored?.json || (before && isOlder(session, before))) return accepted();
 
-    const claimed = stored ? null : await claimedToken(work, networkId, session);
-    const link = stored ?? (claimed && { tokenId: claimed.id, purchaseId: claimed.purchaseId });
-    if (!link) return { ...invalid('The session names no token of ours'), statusCode: 2004 };
-    const { tokenId, purchaseId } = link;
     const { status } = session;
 
     let paid = stored?.paid ?? false;
@@ -114,12 +117,13 @@ export function takeSession(arrival: Arrival, partial = false): Promise<Answer> 
       const unwanted = !paid || (token.stopCommandId !== null && !token.session?.begun);
       if (status === 'active' && unwanted) await stopSession(work, tokenId, session.id);
     }
-    work.put(networkSessions, { id: key, tokenId, purchaseId, paid, json });
+    work.put(networkSessions, { id: key, purchaseId, paid, json });
     // A pull may spell an old reading differently, and that must not make a silent meter look alive.
     if (paid && !isDeepStrictEqual(session, before))
       await report(work, purchaseId, session, before);
     return accepted();
-  });
+  };
+  return Work.run(server, take, purchaseId);
 }
 
 export const sessionsReceiver: Receiver = async (push) => {

@@ -8,10 +8,11 @@ import { chargeTokens, referenceOf, tokenFor, type TokenOrder } from './tokens';
 
 /** Takes a start's response or its result. A session that has begun outranks either. */
 export async function takeStartResult(work: Work, command: CommandRef, result: string) {
+  const failure = startFailureOf(result);
+  if (!failure) return;
   const token = await work.need(chargeTokens, command.tokenId);
   const { start, session, purchaseId } = token;
-  const failure = startFailureOf(result);
-  if (!failure || start?.commandId !== command.commandId || start.refusal || session?.begun) return;
+  if (start?.commandId !== command.commandId || start.refusal || session?.begun) return;
   work.put(chargeTokens, { ...token, blocked: true, start: { ...start, refusal: result } });
   await work.emit(startRefused, { purchaseId, failure });
 }
@@ -28,7 +29,7 @@ export const startTask = task<CommandRef>({
       fields: { ...chargerFields(server, token), connector_id: token.charger.connectorId },
     });
     if (result !== 'ACCEPTED') {
-      await Work.run(server, (work) => takeStartResult(work, command, result));
+      await Work.run(server, (work) => takeStartResult(work, command, result), token.purchaseId);
     }
     return 'done';
   },

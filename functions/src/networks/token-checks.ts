@@ -1,9 +1,7 @@
 import { readFields, readList, readText, sameId } from '@urjapath/domain/ocpi';
 import { networkPolicy } from '@urjapath/domain/policy';
-import { accepted, notAllowed, unknownObject, type Receiver } from './receiver';
+import { accepted, notAllowed, notOurToken, type Receiver } from './receiver';
 import { isSpent, tokenByUid, tokenObject, type ChargeToken } from './tokens';
-
-const UNKNOWN_TOKEN = 2004;
 
 /** A token opens only the charger that was paid for, and only once we have sent its start. */
 function verdictOn(token: ChargeToken, locationReferences: unknown) {
@@ -27,7 +25,7 @@ export const tokensReceiver: Receiver = async ({ server, network, method, ids, b
   }
   if (method !== 'POST') return notAllowed;
   const token = uid && action === 'authorize' && (await tokenByUid(server, network.id, uid));
-  if (!token) return unknownObject('Unknown token', UNKNOWN_TOKEN);
+  if (!token) return { ...notOurToken, httpStatus: 404 };
 
   const allowed = verdictOn(token, body);
   const { locationId, evseUid } = token.charger;

@@ -111,13 +111,13 @@ export function tokenObject(server: Server, token: ChargeToken) {
 }
 
 /** To a network, a token that was issued for another does not exist. */
-export function ownedBy(networkId: string, token?: ChargeToken | null): ChargeToken | null {
+function ownedBy(networkId: string, token?: ChargeToken | null): ChargeToken | null {
   return token?.charger.networkId === networkId ? token : null;
 }
 
-export async function tokenByReference(work: Work, networkId: string, reference: string) {
+export async function tokenByReference(server: Server, networkId: string, reference: string) {
   if (!/^[0-9a-f]{32}$/i.test(reference)) return null;
-  return ownedBy(networkId, await work.get(chargeTokens, reference.toUpperCase()));
+  return ownedBy(networkId, await chargeTokens.read(server.db, reference.toUpperCase()));
 }
 
 export async function tokenByUid(server: Server, networkId: string, uid: string) {
@@ -127,11 +127,9 @@ export async function tokenByUid(server: Server, networkId: string, uid: string)
 }
 
 /** Our reference should come back on a session or CDR. Where it does not, the uid does. */
-export async function claimedToken(work: Work, networkId: string, claim: TokenClaim) {
-  const referenced = await tokenByReference(work, networkId, claim.reference ?? '');
-  if (referenced) return referenced;
-  const used = await tokenByUid(work.server, networkId, claim.tokenUid ?? '');
-  return used && work.get(chargeTokens, used.id);
+export async function claimedToken(server: Server, networkId: string, claim: TokenClaim) {
+  const referenced = await tokenByReference(server, networkId, claim.reference ?? '');
+  return referenced ?? tokenByUid(server, networkId, claim.tokenUid ?? '');
 }
 
 export function isClaimOn({ id, uid }: ChargeToken, { reference, tokenUid }: TokenClaim): boolean {

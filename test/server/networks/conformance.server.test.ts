@@ -8,10 +8,9 @@ import {
   requestAdvanceBooking,
   requestReservation,
 } from '@urjapath/functions/networks/reservations';
-import addFormats from 'ajv-formats';
-import Ajv from 'ajv/dist/2020';
 import { afterAll, describe, expect, it } from 'vitest';
 import { realData } from '../../support/data';
+import { officialSchemas } from '../../support/ocpi-schemas';
 import { startPartners } from './partners';
 
 const folder = realData('ocpi');
@@ -73,16 +72,8 @@ describe.skipIf(!folder).each(['2.2.1', '2.3.0'] as const)('OCPI %s', (version) 
     ];
     if (version === '2.3.0') sent.push(['bookings-sender', 'BookingRequest', got('bookings')]);
 
-    for (const [file, name, bodies] of sent) {
-      const ajv = addFormats(new Ajv({ strict: false, logger: false }));
-      const { components } = load('openapi', version, `${file}.json`);
-      const validate = ajv.compile({ components, $ref: `#/components/schemas/${name}` });
-      expect(bodies, name).not.toEqual([]);
-      expect(
-        bodies.flatMap((body) => (validate(body) ? [] : validate.errors)),
-        name,
-      ).toEqual([]);
-    }
+    const errorsIn = officialSchemas(folder!, version);
+    expect(sent.flatMap((bodies) => errorsIn(...bodies))).toEqual([]);
 
     const routed = cpo.received.filter(({ headers }) => headers['ocpi-to-party-id'] === 'AAA');
     expect(routed).toEqual(cpo.received.filter(({ path }) => /commands|bookings/.test(path)));
