@@ -1,1 +1,3 @@
+export * from './fit';
 export * from './model';
+export * from './schema';

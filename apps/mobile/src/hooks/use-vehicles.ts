@@ -1,0 +1,39 @@
+import { accountPolicy } from '@urjapath/domain/policy';
+import type { Vehicle } from '@urjapath/domain/vehicles';
+import { vehicleChosen } from '@/store/account';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useLiveQuery } from './use-live';
+import { useUser } from './use-user';
+
+const NONE: Vehicle[] = [];
+
+/**
+ * The driver's vehicles, which for a guest are none. `chosen` is the last one used if it `fits`,
+ * or else the first that does.
+ */
+export function useVehicles(fits: (vehicle: Vehicle) => boolean = () => true) {
+  const user = useUser();
+  const dispatch = useAppDispatch();
+  const lastId = useAppSelector((state) => state.account.lastVehicleId);
+  const live = useLiveQuery<Vehicle>(
+    user && {
+      path: `users/${user.id}/vehicles`,
+      orderBy: [['label', 'asc']],
+      limit: accountPolicy.mostVehicles,
+    },
+    { keep: 'personal' },
+  );
+  const fitting = live.data?.filter(fits) ?? NONE;
+
+  return {
+    ...live,
+    ...(!user && { data: NONE, empty: true }),
+    fits,
+    chosen: fitting.find(({ id }) => id === lastId) ?? fitting[0] ?? null,
+    choose(vehicleId: string) {
+      dispatch(vehicleChosen(vehicleId));
+    },
+  };
+}
+
+export type Vehicles = ReturnType<typeof useVehicles>;

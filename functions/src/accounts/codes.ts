@@ -1,0 +1,114 @@
+import { randomInt } from 'node:crypto';
+import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
+import { accountPolicy, type Rate } from '@urjapath/domain/policy';
+import type { CodeAnswer, ParsedInputOf } from '@urjapath/domain/requests';
+import { MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
+import type { SmsChannel } from '../adapters/sms-channel';
+import type { Call } from '../core/call';
+import { collection } from '../core/collection';
+import { digest } from '../core/ids';
+import { spend } from '../core/limits';
+import { describeError, type Server } from '../core/server';
+import { Work } from '../core/work';
+
+/** A number's one live code. */
+interface SignInCode {
+  id: string;
+  attemptHash: string;
+  /** Salted with the attempt's secret, which is not stored: six digits alone are quickly tried. */
+  codeHash: string;
+  guessesLeft: number;
+  sentAt: Instant;
+  /** For Firestore's time-to-live policy. */
+  deleteAt: Date;
+}
+
+type CodeRequest = ParsedInputOf<'account.sendCode'>;
+
+const signInCodes = collection<SignInCode>('signInCodes');
+
+const idOf = (phone: string) => digest('sign-in', phone);
+
+async function spendAll(work: Work, key: string, rates: readonly Rate[], refusal: ErrorCode) {
+  try {
+    for (const rate of rates) await spend(work, key, rate);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Refusal(refusal, { retryAt: work.now + Number(error.values.seconds) * SECOND });
+  }
+}
+
+async function countSend(work: Work, phone: string, address: string): Promise<void> {
+  const last = await work.get(signInCodes, idOf(phone));
+  const wait = last ? last.sentAt + accountPolicy.resendWait - work.now : 0;
+  if (wait > 0) throw new Refusal('code_too_soon', { count: Math.ceil(wait / SECOND) });
+  await spendAll(work, `sms to ${phone}`, accountPolicy.sendsPerNumber, 'code_limit');
+  if (address) {
+    await spendAll(work, `sms from ${address}`, accountPolicy.sendsPerAddress, 'sms_unavailable');
+  }
+  await spendAll(work, 'sms', accountPolicy.sendsOverall, 'sms_unavailable');
+}
+
+/** Not an outbox task, which would have to store the code. The driver asks again instead. */
+async function deliver(server: Server, sms: SmsChannel, request: CodeRequest, code: string) {
+  const { phone, language, attempt } = request;
+  const variables = { code, minutes: String(accountPolicy.codeLifetime / MINUTE) };
+  const { status } = await sms
+    .send({ to: phone, template: 'sign_in_code', language, variables })
+    .catch((error: unknown) => {
+      // A channel's error may quote the number or the code.
+      const detail = describeError(error).replace(/\d{6,}/g, '…');
+      server.log.warn('An SMS was not sent', { detail });
+      return { status: 'retryable' };
+    });
+  if (status === 'sent') return;
+  await Work.run(server, async (work) => {
+    const stored = await work.get(signInCodes, idOf(phone));
+    if (stored?.codeHash === digest(attempt, code)) work.remove(signInCodes, stored.id);
+  });
+  throw new Refusal(status === 'rejected' ? 'sms_rejected' : 'sms_failed');
+}
+
+export async function sendCode({ server, caller, commit }: Call, request: CodeRequest) {
+  const { sms } = server;
+  if (!sms) throw new Refusal('sms_unavailable');
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  return commit(async (work) => {
+    await countSend(work, request.phone, caller.address);
+    work.put(signInCodes, {
+      id: idOf(request.phone),
+      attemptHash: digest(request.attempt),
+      codeHash: digest(request.attempt, code),
+      guessesLeft: accountPolicy.guessesPerCode,
+      sentAt: work.now,
+      deleteAt: new Date(work.now + accountPolicy.codeLifetime),
+    });
+    work.afterCommit(() => deliver(server, sms, request, code));
+    return { resendAt: work.now + accountPolicy.resendWait };
+  }, signInCodes.path);
+}
+
+/** Uses up a code, or refuses. It is never replayed, so it stays outside `call.commit`. */
+export async function redeemCode(server: Server, { phone, attempt, code }: CodeAnswer) {
+  const id = idOf(phone);
+  // Thrown inside the transaction, a wrong guess would undo its own counting.
+  async function judge(work: Work): Promise<Refusal | null> {
+    const stored = await work.get(signInCodes, id);
+    // Without the attempt's secret a guess cannot be right, so it costs the number's owner nothing.
+    const live =
+      stored?.attemptHash === digest(attempt) &&
+      work.now < stored.sentAt + accountPolicy.codeLifetime;
+    if (!live) return new Refusal('code_expired');
+    if (stored.guessesLeft === 0) return new Refusal('code_spent');
+    await spendAll(work, `guess at ${phone}`, [accountPolicy.guessesPerNumber], 'code_limit');
+    if (stored.codeHash === digest(attempt, code)) {
+      work.remove(signInCodes, id);
+      return null;
+    }
+    const count = stored.guessesLeft - 1;
+    work.put(signInCodes, { ...stored, guessesLeft: count });
+    return count > 0 ? new Refusal('code_wrong', { count }) : new Refusal('code_spent');
+  }
+  const refusal = await Work.run(server, judge, id);
+  if (refusal) throw refusal;
+}

@@ -1,0 +1,30 @@
+import { Refusal } from '@urjapath/domain/errors';
+import type { accountRequests } from '@urjapath/domain/requests';
+import type { Handlers } from '../core/call';
+import type { Feature } from '../core/feature';
+import { redeemCode, sendCode } from './codes';
+import { attachPhone, userOfPhone } from './logins';
+
+const handlers: Handlers<keyof typeof accountRequests> = {
+  'account.methods': async ({ server }) => ({ phone: server.sms !== undefined }),
+
+  'account.sendCode': sendCode,
+
+  async 'account.signIn'({ server }, answer) {
+    await redeemCode(server, answer);
+    const { uid } = await userOfPhone(server.auth, answer.phone);
+    return { token: await server.auth.createCustomToken(uid) };
+  },
+
+  async 'account.addPhone'({ server, caller }, answer) {
+    // The caller's token may be older than the number, as after a lost reply.
+    const { phoneNumber } = await server.auth.getUser(caller.userId);
+    if (phoneNumber === answer.phone) return null;
+    if (phoneNumber) throw new Refusal('wrong_state');
+    await redeemCode(server, answer);
+    await attachPhone(server.auth, caller.userId, answer.phone);
+    return null;
+  },
+};
+
+export const accounts: Feature = { handlers };

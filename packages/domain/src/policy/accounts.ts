@@ -1,0 +1,22 @@
+import { DAY, HOUR, MINUTE, SECOND } from '../time';
+
+export const accountPolicy = {
+  codeLifetime: 10 * MINUTE,
+  resendWait: 30 * SECOND,
+  guessesPerCode: 5,
+  guessesPerNumber: { count: 25, per: DAY },
+  sendsPerNumber: [
+    { count: 5, per: HOUR },
+    { count: 10, per: DAY },
+  ],
+  /** Loose, because carriers put many phones behind one address. */
+  sendsPerAddress: [{ count: 300, per: HOUR }],
+  /** The ceiling on the SMS bill. The hourly one keeps a burst from using up the whole day. */
+  sendsOverall: [
+    { count: 2000, per: HOUR },
+    { count: 20_000, per: DAY },
+  ],
+  shortestPassword: 8,
+  mostVehicles: 50,
+  ordersPerPage: 20,
+} as const;

@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { typedPhone } from '../accounts';
+import { parseOneTimeCode } from '../input';
+import { languages } from '../languages';
+import type { Instant } from '../time';
+import { returns, type RequestTable } from './spec';
+
+const codeAddress = z.object({
+  phone: typedPhone,
+  /** A secret that the asking phone makes up. A code works only together with it. */
+  attempt: z.string().regex(/^[\w-]{32,128}$/),
+});
+
+const codeAnswer = codeAddress.extend({
+  code: z.string().transform(parseOneTimeCode).pipe(z.string()),
+});
+export type CodeAnswer = z.output<typeof codeAnswer>;
+
+export const accountRequests = {
+  /** E-mail always works. Phone numbers need an SMS channel. */
+  'account.methods': { who: 'anyone', input: z.object({}), result: returns<{ phone: boolean }>() },
+  'account.sendCode': {
+    who: 'buyer',
+    input: codeAddress.extend({ language: z.enum(languages) }),
+    result: returns<{ resendAt: Instant }>(),
+  },
+  /** Answers with a Firebase custom token, and opens an account for a new number. */
+  'account.signIn': { who: 'anyone', input: codeAnswer, result: returns<{ token: string }>() },
+  /** Gives an account that has only an e-mail address a verified number. */
+  'account.addPhone': { who: 'driver', input: codeAnswer, result: returns<null>() },
+} as const satisfies RequestTable;
+
+export type AccountErrorCode =
+  | 'sms_unavailable'
+  | 'sms_failed'
+  | 'sms_rejected'
+  | 'code_too_soon'
+  | 'code_limit'
+  | 'code_wrong'
+  | 'code_spent'
+  | 'code_expired'
+  | 'phone_taken'
+  | 'vehicle_unknown'
+  | 'vehicle_invalid'
+  | 'vehicle_incompatible'
+  | 'works_elsewhere'
+  // Firebase Auth's refusals, as the client names them.
+  | 'wrong_password'
+  | 'email_taken'
+  | 'weak_password'
+  | 'account_disabled';
