@@ -1,3 +1,4 @@
+import { parseOneTimeCode, toAsciiDigits } from '@urjapath/domain/input';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { makeStyles } from '@/theme';
@@ -21,7 +22,7 @@ export function CodeField({ value, onChange, onComplete, autoFocus, ...words }: 
   const cursor = focused ? Math.min(value.length, LENGTH - 1) : null;
 
   function change(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, LENGTH);
+    const code = parseOneTimeCode(text) ?? toAsciiDigits(text).replace(/\D/g, '').slice(0, LENGTH);
     onChange(code);
     if (code.length === LENGTH && code !== value) onComplete?.(code);
   }

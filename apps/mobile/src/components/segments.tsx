@@ -13,6 +13,8 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+const inkFor = (selected: boolean) => (selected ? 'green' : 'grey');
+
 export function Segments<Value extends string | number>({
   label,
   options,
@@ -24,7 +26,7 @@ export function Segments<Value extends string | number>({
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const selected = option.value === value;
-        const ink = selected ? 'green' : 'grey';
+        const ink = inkFor(selected);
         return (
           <Tappable
             key={option.value}

@@ -30,13 +30,15 @@ export function Stepper({ label, value, min, max, step = 1, format = String, onC
       <Icon name={icon} color="green" />
     </Tappable>
   );
+  const less = control('remove', Math.max(min, value - step));
+  const more = control('add', Math.min(max, value + step));
   return (
     <Row gap="xs" spread role="group" aria-label={label} style={styles.frame}>
-      {control('remove', Math.max(min, value - step))}
+      {less}
       <Text variant="lead" bold center aria-live="polite" style={styles.value}>
         {format(value)}
       </Text>
-      {control('add', Math.min(max, value + step))}
+      {more}
     </Row>
   );
 }

@@ -1,6 +1,7 @@
 import type { ChargerOffer } from '@urjapath/domain/charging';
+import { toPaise } from '@urjapath/domain/money';
 import type { Station } from '@urjapath/domain/stations';
-import { priceSummary } from '@urjapath/domain/tariffs';
+import { priceSummary, type ChargePlan, type Tariff } from '@urjapath/domain/tariffs';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
@@ -8,30 +9,55 @@ import { FactRows } from '@/components/fact-rows';
 import { ItemRow } from '@/components/item-row';
 import { Text } from '@/components/text';
 import { useNow } from '@/hooks/use-now';
-import { describePlug, priceFacts } from './charger-words';
+import { sentence } from '@/i18n';
+import { tariffFacts } from '../station/tariff-words';
+import { connectorWords, joinFacts } from '../station/words';
+
+function Prices({ tariff, plan, zone }: { tariff: Tariff; plan: ChargePlan; zone: string }) {
+  const { t } = useTranslation();
+  const { free, perKwh, perKwhPaise } = priceSummary(tariff, plan, zone);
+  if (free) return <Text bold>{t('station.price.free')}</Text>;
+
+  const rules = tariffFacts(tariff);
+  const headline =
+    perKwhPaise > 0 &&
+    sentence('charge.priceWithGst', { netPaise: toPaise(perKwh), grossPaise: perKwhPaise });
+  return (
+    <>
+      {headline && (
+        <Text variant="lead" bold>
+          {headline}
+        </Text>
+      )}
+      {(rules.length > 1 || !headline) && (
+        <>
+          <FactRows facts={rules} />
+          <Text variant="note" color="quiet">
+            {t('charge.gstIncluded')}
+          </Text>
+        </>
+      )}
+    </>
+  );
+}
 
 /** Which charger this is, and what it costs. */
 export function ChargerCard({ station, offer }: { station: Station; offer: ChargerOffer }) {
   const { t } = useTranslation();
-  const startAt = useNow();
   const { connector, tariff } = offer;
-  const price =
-    tariff && priceSummary(tariff, { startAt, powerKw: connector.powerKw }, station.timeZone);
+  const plan = { startAt: useNow(), powerKw: connector.powerKw };
   return (
     <Card>
       <ItemRow
         icon="flash"
         title={station.name}
-        detail={`${connector.label} · ${describePlug(connector)}`}
+        detail={joinFacts([connector.label, connectorWords(connector)])}
       />
       <Divider />
-      <FactRows
-        facts={price ? priceFacts(price) : [{ label: t('scan.price'), value: t('charge.noPrice') }]}
-      />
-      {price?.varies && (
-        <Text variant="note" color="quiet">
-          {t('charge.varies')}
-        </Text>
+      {tariff ? (
+        <Prices tariff={tariff} plan={plan} zone={station.timeZone} />
+      ) : (
+        <Text bold>{t('station.price.unavailable')}</Text>
       )}
     </Card>
   );

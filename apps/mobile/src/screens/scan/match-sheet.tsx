@@ -9,7 +9,7 @@ import { Sheet } from '@/components/sheet';
 import { Stack } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { ChargerCard } from './charger-card';
-import { describePlug } from './charger-words';
+import { connectorWords } from '../station/words';
 
 /** A charger that is held for the driver's own booking is no problem to them. */
 export function canUse({ problem, bookingId }: ChargerOffer): boolean {
@@ -60,7 +60,7 @@ export function MatchSheet({ match: { station, offers }, onChoose, onClose }: Pr
                 key={offer.connector.id}
                 icon="flash-outline"
                 title={offer.connector.label}
-                detail={describePlug(offer.connector)}
+                detail={connectorWords(offer.connector)}
                 trailing={
                   offer.problem && !canUse(offer) ? (
                     <StatusPill tone="grey" label={t(`scan.problems.${offer.problem}`)} />

@@ -15,7 +15,7 @@ import { Text } from '@/components/text';
 import { useNow } from '@/hooks/use-now';
 import { formatAge, formatDuration, formatTimer, sentence } from '@/i18n';
 import { useTheme } from '@/theme';
-import { describePlug } from '../scan/charger-words';
+import { connectorWords } from '../station/words';
 
 function troubleWith(session: Session, now: Instant) {
   const { awaitingRecord, stopAskedAt, readingAt, startedAt } = session;
@@ -107,7 +107,7 @@ export function LiveCharge({ session, stale }: { session: Session; stale: boolea
               value: batteryPercent === null ? null : `${Math.round(batteryPercent)}%`,
             },
             { label: t('scan.charger'), value: connector.label },
-            { label: t('scan.connector'), value: describePlug(connector) },
+            { label: t('scan.connector'), value: connectorWords(connector) },
             {
               label: t('scan.price'),
               value: perKwhPaise ? sentence('session.perKwh', { perKwhPaise }) : null,

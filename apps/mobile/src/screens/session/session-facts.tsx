@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FactRows } from '@/components/fact-rows';
 import { useSession } from '@/hooks/use-session';
 import { formatDuration } from '@/i18n';
-import { describePlug } from '../scan/charger-words';
+import { connectorWords } from '../station/words';
 
 /** What a receipt says about its charging session. */
 export function SessionFacts({ purchase }: { purchase: Purchase }) {
@@ -15,7 +15,7 @@ export function SessionFacts({ purchase }: { purchase: Purchase }) {
     <FactRows
       facts={[
         { label: t('scan.charger'), value: connector.label },
-        { label: t('scan.connector'), value: describePlug(connector) },
+        { label: t('scan.connector'), value: connectorWords(connector) },
         {
           label: t('session.time'),
           value: startedAt && endedAt ? formatDuration(endedAt - startedAt) : null,
