@@ -104,6 +104,7 @@ export default defineConfig(
           'jsx-attributes': {
             include: ['label', 'title', 'subtitle', 'placeholder', 'message', 'aria-label', 'alt'],
           },
+          callees: { exclude: ['t', 'sentence', 'includes', 'startsWith', 'endsWith'] },
           words: { exclude: [/^[^\p{L}]+$/u] },
         },
       ],
