@@ -59,6 +59,62 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      function writesOnlyOwnFields(before) {
+        return request.resource.data.diff(before).affectedKeys()
+          .hasOnly(['id', 'name', 'language', 'mode', 'theme', 'notifications']);
+      }
+
+      function areSwitches(types) {
+        return types.size() == 4
+          && types.reliability is bool && types.booking is bool
+          && types.session is bool && types.promo is bool;
+      }
+
+      function isProfile(data) {
+        return data.id == userId
+          && data.get('name', '') is string && data.get('name', '').size() <= 80
+          && data.get('language', null) in [null, 'en', 'hi', 'ta', 'te', 'kn', 'mr', 'bn']
+          && data.get('mode', 'electric') in ['electric', 'fuel']
+          && data.get('theme', 'system') in ['system', 'light', 'dark']
+          && (!('notifications' in data) || areSwitches(data.notifications));
+      }
+
+      allow get: if isUser(userId);
+      allow create: if writesOnlyOwnFields({})
+        && isProfile(request.resource.data) && isLivingUser(userId);
+      allow update: if writesOnlyOwnFields(resource.data)
+        && isProfile(request.resource.data) && isLivingUser(userId);
+
+      match /vehicles/{vehicleId} {
+        function isTextOf(value, shortest, longest) {
+          return value is string && value.trim().size() >= shortest && value.size() <= longest;
+        }
+
+        function isNullOrWithin(value, min, max) {
+          return value == null || (value is number && value >= min && value <= max);
+        }
+
+        function isVehicle(data) {
+          return data.size() == 12
+            && data.id == vehicleId
+            && isTextOf(data.label, 1, 60) && isTextOf(data.plate, 0, 20)
+            && data.kind in ['ev', 'petrol', 'cng', 'biodiesel', 'h2', 'hybrid']
+            && data.body in ['car', 'two_wheeler', 'three_wheeler']
+            && data.connectorTypes is list && data.connectorTypes.size() <= 13
+            && data.connectorTypes.hasOnly(['ccs2', 'type2', 'chademo', 'bharat_ac', 'bharat_dc',
+              'gbt', 'lev_ac', 'type6', 'type7', 'socket_15a', 'ccs1', 'type1', 'other'])
+            && isNullOrWithin(data.batteryKwh, 0.2, 300)
+            && isNullOrWithin(data.maxAcKw, 0.1, 50)
+            && isNullOrWithin(data.maxDcKw, 0.5, 500)
+            && isNullOrWithin(data.kwhPerKm, 0.005, 1)
+            && (data.swapPackType == null || isTextOf(data.swapPackType, 1, 40))
+            && data.swapPackCount in [null, 1, 2, 3, 4];
+        }
+
+        allow read, delete: if isUser(userId);
+        allow create, update: if isVehicle(request.resource.data) && isLivingUser(userId);
+      }
+
       match /alerts/{alertId} {
         allow read: if isUser(userId);
         allow update: if isLivingUser(userId)

@@ -1,3 +1,5 @@
+import { accessControl } from './access';
+import { accounts } from './accounts';
 import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
@@ -8,6 +10,8 @@ import { mapTiles } from './tiles';
 
 export const features: Feature[] = [
   { deadlines: [outboxRetries] },
+  accounts,
+  accessControl,
   purchasing,
   networking,
   charging,

@@ -1,3 +1,4 @@
+import { accountSlice } from './account';
 import { authSlice } from './auth';
 import { connectionSlice } from './connection';
 import { keptSlice } from './kept';
@@ -9,6 +10,7 @@ import { purchasesSlice } from './purchases';
 
 /** These load before the first screen, so they import only types from services and the domain. */
 export const slices = {
+  account: persisted(accountSlice),
   auth: persisted(authSlice),
   connection: connectionSlice.reducer,
   kept: persisted(keptSlice),

@@ -1,3 +1,4 @@
+export { accountPolicy } from './accounts';
 export { chargingPolicy } from './charging';
 export { ingestPolicy } from './ingest';
 export { mapPolicy } from './map';

@@ -1,18 +1,21 @@
 import type { z } from 'zod';
+import { accountRequests, type AccountErrorCode } from './accounts';
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
 
+export * from './accounts';
 export * from './charging';
 export * from './purchases';
 export type { RequestSpec, RequestTable } from './spec';
 
 /** Every request that the server answers. It types the clients and validates on the server. */
 export const requests = {
+  ...accountRequests,
   ...chargingRequests,
   ...purchaseRequests,
 };
 
-export type SubjectErrorCode = ChargingErrorCode | PurchaseErrorCode;
+export type SubjectErrorCode = AccountErrorCode | ChargingErrorCode | PurchaseErrorCode;
 
 export type SubjectAlertCode = ChargingAlertCode | PurchaseAlertCode;
 
