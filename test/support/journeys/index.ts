@@ -39,15 +39,17 @@ export const test = plain.extend<Fixtures, { backend: Backend }>({
   ],
 
   async guard({}, use) {
-    const problems: string[] = [];
+    const problems = new Set<string>();
     await use((context) => {
-      context.on('weberror', (event) => problems.push(event.error().stack || `${event.error()}`));
+      context.on('weberror', (event) =>
+        problems.add((event.error().stack || `${event.error()}`).slice(0, 600)),
+      );
       context.on('request', (request) => {
         const { protocol, hostname, href } = new URL(request.url());
-        if (protocol.startsWith('http') && hostname !== HOST) problems.push(`Asked for ${href}`);
+        if (protocol.startsWith('http') && hostname !== HOST) problems.add(`Asked for ${href}`);
       });
     });
-    expect(problems, 'Page errors, and requests beyond loopback').toEqual([]);
+    expect([...problems], 'Page errors, and requests beyond loopback').toEqual([]);
   },
 
   async context({ context, guard }, use) {

@@ -43,15 +43,16 @@ export async function relaunch(page: Page, meanwhile?: () => Promise<unknown>): 
 
 /** Cuts the phone's connection. The app's own files still load, as they would from its disk. */
 export async function goOffline(page: Page): Promise<void> {
-  await page.route(`${appUrl}/**`, async (route) =>
-    route.fulfill({ response: await route.fetch() }),
-  );
+  await page.route(`${appUrl}/**`, async (route) => {
+    // This fails when the journey ends while a file is on its way.
+    const response = await route.fetch().catch(() => null);
+    if (response) await route.fulfill({ response }).catch(() => {});
+  });
   await page.context().setOffline(true);
 }
 
 export async function goOnline(page: Page): Promise<void> {
   await page.context().setOffline(false);
-  await page.unroute(`${appUrl}/**`);
 }
 
 /** The provider's checkout window, once the app has opened it. */
