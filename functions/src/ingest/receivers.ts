@@ -65,11 +65,12 @@ async function receive<Content extends object, Doc extends SourceRecord>(
     return accepted();
   }
 
+  // A site's EVSEs often report together, and they all change its one record.
+  const change = (steps: (work: Work, before: Doc | null) => Promise<Answer>) =>
+    Work.run(server, async (work) => steps(work, await work.get(catalogue.sources, id)), id);
+
   if (method === 'DELETE') {
-    return Work.run(server, async (work) => {
-      const before = await work.get(catalogue.sources, id);
-      return before ? store(work, before, goneItem(id)) : notHeld;
-    });
+    return change(async (work, before) => (before ? store(work, before, goneItem(id)) : notHeld));
   }
 
   if (!isFields(push.body)) return invalid('The body must be a JSON object');
@@ -80,8 +81,7 @@ async function receive<Content extends object, Doc extends SourceRecord>(
     if (given && !sameId(given, String(wanted))) return invalid(`${name} differs from the URL`);
   }
 
-  return Work.run(server, async (work) => {
-    const before = await work.get(catalogue.sources, id);
+  return change(async (work, before) => {
     const update = { method: method === 'PUT' ? 'PUT' : 'PATCH', path, body: sent } as const;
     const merged = applyUpdate(sourceOf(before), update, work.now);
     if (!merged) return notHeld;

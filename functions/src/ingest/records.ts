@@ -1,4 +1,5 @@
-import type { Feed, Station } from '@urjapath/domain/stations';
+import type { Feed } from '@urjapath/domain/locations';
+import type { Station } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import { collection } from '../core/collection';
 

@@ -1,6 +1,6 @@
-import { readTariff, type Tariff } from '@urjapath/domain/tariffs';
+import { pickTariff, readTariff, type Tariff } from '@urjapath/domain/tariffs';
+import { istDate, type Instant } from '@urjapath/domain/time';
 import { FieldPath } from 'firebase-admin/firestore';
-import { isDeepStrictEqual } from 'node:util';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
@@ -47,25 +47,35 @@ async function reprice(server: Server, { tariffIds, after }: Repricing): Promise
 
 export const repricePins = task({ name: 'ingest.repricePins', retry: true, run: reprice });
 
-export const tariffCatalogue: Catalogue<Tariff, SourceRecord> = {
+/**
+ * Pins hold one day's prices. This changes when the calendar alone may have changed them, so that
+ * the next full pull takes the tariff for a changed one.
+ */
+function seasonOf(tariff: Tariff, now: Instant): string {
+  if (!pickTariff([tariff], now)) return 'unused';
+  const conditions = tariff.rates.flatMap((rate) => rate.conditions);
+  return conditions.some(({ kind }) => kind === 'weekdays' || kind === 'dates')
+    ? istDate(now)
+    : 'always';
+}
+
+export const tariffCatalogue: Catalogue<{ tariff: Tariff; season: string }, SourceRecord> = {
   module: 'tariffs',
   sources: tariffSources,
-  read(source) {
+  read(source, _sender, now) {
     const reading = readTariff(source);
-    return 'tariff' in reading ? reading.tariff : reading.reason;
+    return 'reason' in reading
+      ? reading.reason
+      : { ...reading, season: seasonOf(reading.tariff, now) };
   },
   async apply(work, changes) {
-    const shown = await Promise.all(
-      changes.map(({ before }) => before && work.get(tariffs, before.id)),
-    );
     const repriced: string[] = [];
-    for (const [at, { record, content }] of changes.entries()) {
+    for (const { before, record, content } of changes) {
       work.put(tariffSources, record);
+      if (record.digest === before?.digest) continue;
       // No price is better than the old one, when a tariff has changed in a way we cannot read.
-      const tariff = typeof content === 'string' ? null : { ...content, id: record.id };
-      if (isDeepStrictEqual(tariff, shown[at])) continue;
-      if (tariff) work.put(tariffs, tariff);
-      else work.remove(tariffs, record.id);
+      if (typeof content === 'string') work.remove(tariffs, record.id);
+      else work.put(tariffs, { ...content.tariff, id: record.id });
       repriced.push(record.id);
     }
     for (const tariffIds of inGroupsOf(TARIFFS_PER_QUERY, repriced)) {

@@ -1,4 +1,3 @@
-import { SimulatedNetwork } from '@urjapath/dev-server/network/network';
 import type { NetworkPlan } from '@urjapath/dev-server/network/plan';
 import { syncNetwork } from '@urjapath/functions/ingest/sync';
 import { connectNetwork } from '@urjapath/functions/networks/connection';
@@ -29,7 +28,7 @@ export async function startIngest() {
       locations,
       ...overrides,
     };
-    const cpo = world.hub.host(name, (at) => new SimulatedNetwork({ ...plan, ...at }));
+    const cpo = await world.addNetwork(plan, { connect: false });
     const { id } = await connectNetwork(world.server, { name, ...cpo.invitation() });
     const stationId = (locationId: string) => `${id}~IN~${plan.partyId}~${locationId}`;
     const connectors = (locationId: string) =>

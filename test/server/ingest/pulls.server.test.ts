@@ -1,5 +1,5 @@
 import { planFromFeed } from '@urjapath/dev-server/network/plan';
-import { MINUTE, SECOND } from '@urjapath/domain/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
 import { readdirSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { realData } from '../../support/data';
@@ -240,6 +240,23 @@ test('each party’s tariff 1 prices its own pins, and a change reaches them', a
   await partner.push('DELETE', 'tariffs/IN/XYZ/1');
   await partner.pull();
   expect(await prices()).toEqual([1180, undefined, undefined, 0]);
+});
+
+test('pins follow the calendar: a tariff that begins later, and a rate for Tuesdays', async () => {
+  const { world, connect, pins, stamp } = await startIngest();
+  const tariff = aTariff(20, { start_date_time: stamp(HOUR) });
+  tariff.elements.unshift({
+    ...aTariff(10).elements[0],
+    restrictions: { day_of_week: ['TUESDAY'] },
+  });
+  const partner = await connect([aLocation('1')], { tariffs: [tariff] });
+  const prices = [];
+  for (const later of [0, HOUR, DAY]) {
+    world.clock.advance(later);
+    await partner.pull();
+    prices.push((await pins())[0]!.chargers[0]!.guns[0]!.prices[0]?.[1]);
+  }
+  expect(prices).toEqual([undefined, 2360, 1180]);
 });
 
 const feeds = realData('ocpi/feeds');

@@ -62,6 +62,23 @@ test('a status push leaves the rest of the station alone, and its repeat writes 
   expect((await metered(push)).writes).toBe(0);
 });
 
+test('pushes for all of a site’s EVSEs at once, during a pull, all count', async () => {
+  const { connect, stamp } = await startIngest();
+  const uids = ['A', 'B', 'C', 'D', 'E', 'F'];
+  const list = [aLocation('1', { evses: uids.map((uid) => anEvse(uid)) })];
+  const partner = await connect(list);
+  await partner.pull();
+  list[0].name = 'Renamed';
+
+  const body = { status: 'CHARGING', last_updated: stamp() };
+  await Promise.all([
+    partner.pull(),
+    ...uids.map((uid) => partner.push('PATCH', `${SITE}/${uid}`, body)),
+  ]);
+  expect(await partner.statuses('1')).toEqual(uids.map(() => 'charging'));
+  expect((await partner.station('1')).name).toBe('Renamed');
+});
+
 test('INOPERATIVE is no fault while the site is closed, and is one once it has opened', async () => {
   const { world, connect, events } = await startIngest();
   const partner = await connect([aLocation('1', { opening_times: officeHours })]);

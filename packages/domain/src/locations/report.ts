@@ -26,3 +26,12 @@ export function newSyncReport(full: boolean, startedAt: Instant): SyncReport {
   const counts = { pages: 0, received: 0, changed: 0, retired: 0, skippedCount: 0 };
   return { full, startedAt, outcome: 'paused', error: null, ...counts, skipped: [] };
 }
+
+/**
+ * `feeds/{networkId}`, readable by everyone. An unchanged connector is not rewritten, so unless its
+ * station is unseen, its status is as fresh as the later of `heardAt` and its own `statusAt`.
+ */
+export interface Feed {
+  id: string;
+  heardAt: Instant;
+}
