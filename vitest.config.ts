@@ -10,6 +10,8 @@ export default defineConfig({
   test: {
     env: { METADATA_SERVER_DETECTION: 'none' },
     silent: 'passed-only',
+    maxWorkers: 2,
+    experimental: { fsModuleCache: true, fsModuleCachePath: '.cache/vitest' },
     projects: [
       {
         extends: true,
@@ -26,6 +28,8 @@ export default defineConfig({
           name: 'server',
           include: [needEmulators],
           exclude,
+          // Each test world has its own project, so files can share a worker's loaded modules.
+          isolate: false,
           globalSetup: 'test/support/emulators.ts',
           testTimeout: 120_000,
           hookTimeout: 120_000,

@@ -12,7 +12,7 @@ import { sampleNetworks, seedWorld, visitStaffedStations } from '../sample';
 import { addressesOf, devServerParts } from '../server-parts';
 import { loadRules } from './emulator-admin';
 import { pointAtEmulators, startEmulators } from './emulators';
-import { watchFunctions } from './functions';
+import { buildFunctions } from './functions';
 import type { Lifetime } from './lifetime';
 import { savedRun } from './saved-run';
 
@@ -42,7 +42,7 @@ export async function startBackend(life: Lifetime, { base, fresh, keep }: Backen
   life.onEnd(() => keep && started && run.keep({ clockLead: clock.lead, hub: hub.save() }));
 
   const functions = await life.step('Building the functions', () =>
-    watchFunctions(base, run.clockFile),
+    buildFunctions(base, run.clockFile),
   );
   await life.step('Starting the Firebase emulators', async () => {
     const data = { importFrom: run.importFrom, exportTo: keep ? run.exportTo : undefined };

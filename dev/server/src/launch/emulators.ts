@@ -5,6 +5,8 @@ import { HOST, portsFrom, PROJECT_ID, type Ports } from '../ports';
 import { startChild, type Child } from './child';
 import { emulatorFolder } from './paths';
 
+const LIGHT_JAVA = '-Xms128m -Xmx1536m -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
+
 interface EmulatorSettings {
   base: number;
   /** Also serves the functions that have been built into the emulator folder. */
@@ -13,6 +15,7 @@ interface EmulatorSettings {
   importFrom?: string;
   /** Where to export the data on stopping. */
   exportTo?: string;
+  /** For heavy use: Java with this heap and its full compiler, rather than a light one. */
   heapMb?: number;
   onLine?(line: string): void;
 }
@@ -37,7 +40,7 @@ function firebaseJson(ports: Ports, functions: boolean) {
 }
 
 export function startEmulators(settings: EmulatorSettings): Child {
-  const { base, functions = false, importFrom, exportTo, heapMb = 1024, onLine } = settings;
+  const { base, functions = false, importFrom, exportTo, heapMb, onLine } = settings;
   const folder = emulatorFolder(base);
   mkdirSync(folder, { recursive: true });
   const config = firebaseJson(portsFrom(base), functions);
@@ -58,7 +61,7 @@ export function startEmulators(settings: EmulatorSettings): Child {
     cwd: folder,
     env: {
       TMPDIR: temporary,
-      JAVA_TOOL_OPTIONS: `-Xmx${heapMb}m`,
+      JAVA_TOOL_OPTIONS: heapMb ? `-Xmx${heapMb}m` : LIGHT_JAVA,
       METADATA_SERVER_DETECTION: 'none',
       NO_UPDATE_NOTIFIER: '1',
       npm_config_offline: 'true',

@@ -11,8 +11,8 @@ import { emulatorFolder, inRepository } from './paths';
 const RELOAD_DEBOUNCE = 1000;
 const FIRST_USED = ['driver', 'payments', 'ocpi'];
 
-/** Builds the dev functions, again after each edit, and follows what the emulator says of them. */
-export async function watchFunctions(base: number, clockFile: string) {
+/** Builds the dev functions, and follows what the emulator says of them. */
+export async function buildFunctions(base: number, clockFile: string) {
   const folder = join(emulatorFolder(base), 'functions');
   const options = prepareBundle(inRepository('dev/server/src/functions.ts'), folder);
   writeFileSync(
@@ -21,12 +21,13 @@ export async function watchFunctions(base: number, clockFile: string) {
   );
   const builder = await context({ ...options, logLevel: 'warning' });
   await builder.rebuild();
-  await builder.watch();
 
   let load: { at: number; failure: string | null } | null = null;
   const errors: string[] = [];
 
   return {
+    rebuildOnEdits: () => builder.watch(),
+
     /** What the functions have logged as errors, since the last call. */
     takeErrors: () => errors.splice(0),
 
@@ -53,5 +54,3 @@ export async function watchFunctions(base: number, clockFile: string) {
     },
   };
 }
-
-export type WatchedFunctions = Awaited<ReturnType<typeof watchFunctions>>;

@@ -34,13 +34,14 @@ async function develop(base: number, fresh: boolean): Promise<void> {
     }),
   ]);
 
-  const { hub, networks, schedule, time } = backend;
+  const { hub, networks, functions, schedule, time } = backend;
   for (const network of networks) network.meter = 'demo';
   const advance = (duration: number) => time.advance(duration, { jobs: true });
   hub.host('control', (at) => ({ app: controlPage({ ...at, hosted: hub.hosted, advance }) }));
   void life.repeat(SECOND, hub.tick);
   void life.repeat(SCHEDULE_PAUSE, schedule.sweep);
   void life.repeat(SCHEDULE_PAUSE, schedule.runJobs);
+  await functions.rebuildOnEdits();
   watchFile(inRepository('firestore.rules'), { interval: SECOND }, () =>
     loadRules(PROJECT_ID).then(
       () => console.log('Reloaded the rules.'),

@@ -9,7 +9,7 @@ import type { BookedPayment, Gateway } from './gateway';
 const methodNames: Record<PaymentMethod, string> = {
   upi: 'UPI',
   card: 'Card',
-  netbanking: 'Netbanking',
+  netbanking: 'netbanking',
 };
 
 const choices = ['pay', 'fail', 'leavePending'] as const;

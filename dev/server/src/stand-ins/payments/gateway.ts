@@ -73,7 +73,7 @@ export class Gateway implements Hosted {
       if (missing) throw new Error(`${this.name} needs the customer's ${missing}`);
       this.payments.set(reference, {
         ...order,
-        providerRef: `order_${randomBytes(8).toString('hex')}`,
+        providerRef: `order_${randomBytes(5).toString('hex')}`,
         status: 'created',
         providerPaymentId: null,
         succeedsAt: null,
