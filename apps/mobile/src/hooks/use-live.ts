@@ -27,13 +27,18 @@ type Target = string | string[] | QuerySpec;
 interface Heard {
   /** What was asked, and by whom. An answer is shown only while this stays the same. */
   subject: string;
-  /** The subscription that last spoke. */
-  round: string;
+  /** The subscription that last spoke, or null once it has been stopped. */
+  round: string | null;
   answer?: { data: unknown; updatedAt: Instant };
   failure?: Failure;
 }
 
 const OFFLINE: Failure = { code: 'offline', values: {} };
+
+function watchTarget(target: Target, watcher: Watcher<unknown>): () => void {
+  if (typeof target === 'string') return watchDoc(target, watcher);
+  return Array.isArray(target) ? watchDocs(target, watcher) : watchQuery(target, watcher);
+}
 
 function useLive<Data>(
   target: Target | null,
@@ -65,8 +70,11 @@ function useLive<Data>(
         setHeard((last) => ({ ...(last?.subject === subject && last), subject, round, failure }));
       },
     };
-    if (typeof wanted === 'string') return watchDoc(wanted, watcher);
-    return Array.isArray(wanted) ? watchDocs(wanted, watcher) : watchQuery(wanted, watcher);
+    const stop = watchTarget(wanted, watcher);
+    return () => {
+      stop();
+      setHeard((last) => last && { ...last, round: null });
+    };
   }, [dispatch, keep, key, online, round, subject, targetText]);
 
   const current = heard?.subject === subject ? heard : undefined;

@@ -1,5 +1,5 @@
 import { SECOND, type Instant } from '@urjapath/domain/time';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useAppSelector } from '@/store/hooks';
 import { useOnline } from './use-online';
 
@@ -18,16 +18,19 @@ export function useNow(everyMs = 15 * SECOND): Instant {
 
 /**
  * The milliseconds left until a deadline on the server's clock, or 0 without one.
- * `onEnd` is for telling the server, so it waits for a connection.
+ * `onEnd` is for telling the server, so it waits for a connection. It runs once for each deadline.
  */
 export function useCountdown(dueAt: Instant | null | undefined, onEnd?: () => void): number {
   const now = useNow(SECOND);
   const online = useOnline();
   const ended = dueAt != null && now >= dueAt;
+  const reported = useRef<Instant>(null);
   const end = useEffectEvent(() => onEnd?.());
 
   useEffect(() => {
-    if (ended && online) end();
+    if (!ended || !online || reported.current === dueAt) return;
+    reported.current = dueAt;
+    end();
   }, [ended, online, dueAt]);
 
   return Math.max(0, (dueAt ?? now) - now);

@@ -4,6 +4,7 @@ import { store } from '@/store';
 import { signedOut, userSeen } from '@/store/auth';
 import { api } from './api';
 import { backend } from './backend';
+import { replaceGuestSecret } from './guest-secret';
 
 /** Null when the token has lapsed and there is no connection to renew it. */
 async function claimedRoles(user: User): Promise<Role[] | null> {
@@ -13,12 +14,20 @@ async function claimedRoles(user: User): Promise<Role[] | null> {
   return Array.isArray(claimed) ? roles.filter((role) => claimed.includes(role)) : [];
 }
 
+async function cancelReminders(): Promise<void> {
+  const { notifications } = backend().adapters;
+  for (const id of await notifications.scheduledIds()) await notifications.cancel(id);
+}
+
+function forgetUser(): void {
+  store.dispatch(signedOut());
+  store.dispatch(api.util.resetApiState());
+  void Promise.allSettled([replaceGuestSecret(), cancelReminders()]);
+}
+
 async function noteUser(user: User | null): Promise<void> {
   const before = store.getState().auth.user;
-  if (before && before.id !== user?.uid) {
-    store.dispatch(signedOut());
-    store.dispatch(api.util.resetApiState());
-  }
+  if (before && before.id !== user?.uid) forgetUser();
   if (!user) return;
   const claimed = await claimedRoles(user);
   if (backend().auth.currentUser?.uid !== user.uid) return;

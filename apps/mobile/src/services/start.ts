@@ -1,7 +1,9 @@
 import { setupListeners } from '@reduxjs/toolkit/query/react';
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AppState } from 'react-native';
 import { store } from '@/store';
 import { followUser, refreshRoles } from './auth-state';
+import { backend } from './backend';
 import { followConnection } from './connection';
 import { send } from './requests';
 
@@ -15,9 +17,11 @@ function followReconnections(): () => void {
     let wasOnline = store.getState().connection.online;
     return store.subscribe(() => {
       const { online } = store.getState().connection;
-      const reconnected = online && !wasOnline;
+      if (online === wasOnline) return;
       wasOnline = online;
-      if (!reconnected) return;
+      // Left to itself, Firestore keeps retrying while offline and then waits up to a minute.
+      void (online ? enableNetwork : disableNetwork)(backend().streamDb);
+      if (!online) return;
       dispatch(onOnline());
       catchUp();
     });
@@ -26,7 +30,7 @@ function followReconnections(): () => void {
 
 /** Follows the connection, the signed-in user and the server's clock until told to stop. */
 export function startServices(): () => void {
-  const stops = [followConnection(), followUser(), followReconnections()];
+  const stops = [followReconnections(), followConnection(), followUser()];
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') catchUp();
   });

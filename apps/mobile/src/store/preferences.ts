@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@urjapath/domain/languages';
 import type { Mode } from '@urjapath/domain/stations';
+import { signedOut } from './auth';
 
 export interface Preferences {
   /** Null follows the device. */
@@ -28,6 +29,8 @@ export const preferencesSlice = createSlice({
       ...payload,
     }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(signedOut, (state) => ({ ...state, lastProviderId: null })),
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;
