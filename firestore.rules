@@ -30,6 +30,10 @@ service cloud.firestore {
       match /connectors/{connectorId} {
         allow read: if true;
       }
+
+      match /slots/{date} {
+        allow get: if true;
+      }
     }
 
     match /tariffs/{tariffId} {
@@ -139,6 +143,16 @@ service cloud.firestore {
 
     match /purchases/{purchaseId} {
       allow read: if ownsIt();
+    }
+
+    match /bookings/{purchaseId} {
+      allow read: if ownsIt();
+    }
+
+    match /swaps/{purchaseId} {
+      allow read: if ownsIt();
+      // Its driver listens for it before it exists.
+      allow get: if request.auth != null && resource == null;
     }
 
     match /sessions/{purchaseId} {

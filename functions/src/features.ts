@@ -1,5 +1,6 @@
 import { accessControl } from './access';
 import { accounts } from './accounts';
+import { slotBooking } from './bookings';
 import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   purchasing,
   networking,
   charging,
+  slotBooking,
   mapTiles,
   ingest,
 ];

@@ -2,6 +2,7 @@ import type { Instant } from '@urjapath/domain/time';
 import type { PaymentProvider } from './payment-provider';
 import type { PushChannel } from './push-channel';
 import type { SmsChannel } from './sms-channel';
+import type { SwapCabinet } from './swap-cabinet';
 
 export interface Clock {
   now(): Instant;
@@ -13,4 +14,5 @@ export interface Adapters {
   paymentProviders: PaymentProvider[];
   sms?: SmsChannel;
   push?: PushChannel;
+  cabinets?: SwapCabinet;
 }

@@ -3,6 +3,7 @@ import { paymentPolicy } from '@urjapath/domain/policy';
 import type { PayChoice } from '@urjapath/domain/requests';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import type { Server } from '../core/server';
+import { answerWithin } from '../core/timeout';
 
 export function findProvider(server: Server, providerId?: string): PaymentProvider | undefined {
   return server.paymentProviders.find(({ id }) => id === providerId);
@@ -26,14 +27,6 @@ export async function askProvider<Answer>(
 ): Promise<Answer> {
   const provider = findProvider(server, providerId);
   if (!provider) throw new Error(`The payment provider ${providerId} is no longer set up`);
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_, reject) => {
-    const giveUp = () => reject(new Error(`The payment provider ${providerId} did not answer`));
-    timer = setTimeout(giveUp, paymentPolicy.providerTimeout);
-  });
-  try {
-    return await Promise.race([question(provider), timeout]);
-  } finally {
-    clearTimeout(timer);
-  }
+  const name = `The payment provider ${providerId}`;
+  return answerWithin(paymentPolicy.providerTimeout, name, question(provider));
 }

@@ -1,5 +1,6 @@
 import type { Adapters, Clock } from '@urjapath/functions/adapters/index';
 import { remote } from '../hub/remote';
+import { swapCabinets } from './cabinets';
 import { cardProvider, upiProvider } from './payments';
 import type { StandIn } from './stand-in';
 
@@ -7,6 +8,7 @@ import type { StandIn } from './stand-in';
 export const standIns = {
   upi: upiProvider,
   cards: cardProvider,
+  cabinets: swapCabinets,
 };
 
 export type Services = {

@@ -69,11 +69,11 @@ export function siteProblem(
   return statusProblems[station.unseen || !connector.ocpi ? 'unknown' : connector.status];
 }
 
-/** The booking that a driver who scans this charger has already paid for. */
+/** The booking that a driver who scans this charger has already paid for, even past its slot. */
 export function ownBooking(hold: ChargerHold, userId: string | null, now: Instant): string | null {
   const soon = now + chargingPolicy.ownBookingLookahead;
   const [next] = hold.reservations
-    .filter((held) => held.userId === userId && held.from <= soon && now <= held.until)
+    .filter((held) => held.userId === userId && held.from <= soon)
     .sort((a, b) => a.from - b.from);
   return next?.bookingId ?? null;
 }

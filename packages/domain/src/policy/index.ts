@@ -1,4 +1,5 @@
 export { accountPolicy } from './accounts';
+export { bookingPolicy } from './bookings';
 export { chargingPolicy } from './charging';
 export { ingestPolicy } from './ingest';
 export { mapPolicy } from './map';

@@ -1,9 +1,11 @@
 import type { z } from 'zod';
 import { accountRequests, type AccountErrorCode } from './accounts';
+import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from './bookings';
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
 
 export * from './accounts';
+export * from './bookings';
 export * from './charging';
 export * from './purchases';
 export type { RequestSpec, RequestTable } from './spec';
@@ -11,13 +13,15 @@ export type { RequestSpec, RequestTable } from './spec';
 /** Every request that the server answers. It types the clients and validates on the server. */
 export const requests = {
   ...accountRequests,
+  ...bookingRequests,
   ...chargingRequests,
   ...purchaseRequests,
 };
 
-export type SubjectErrorCode = AccountErrorCode | ChargingErrorCode | PurchaseErrorCode;
+export type SubjectErrorCode =
+  AccountErrorCode | BookingErrorCode | ChargingErrorCode | PurchaseErrorCode;
 
-export type SubjectAlertCode = ChargingAlertCode | PurchaseAlertCode;
+export type SubjectAlertCode = BookingAlertCode | ChargingAlertCode | PurchaseAlertCode;
 
 export type Requests = typeof requests;
 export type RequestName = keyof Requests;

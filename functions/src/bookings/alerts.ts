@@ -1,0 +1,21 @@
+import type { AlertType } from '@urjapath/domain/alerts';
+import type { Booking } from '@urjapath/domain/bookings';
+import type { Values } from '@urjapath/domain/errors';
+import type { BookingAlertCode } from '@urjapath/domain/requests';
+import { sendAlert } from '../alerts/send';
+import type { Work } from '../core/work';
+
+const alertOfType =
+  (type: AlertType) => (work: Work, booking: Booking, code: BookingAlertCode, values?: Values) =>
+    sendAlert(work, booking.userId, {
+      type,
+      code,
+      values: { station: booking.place.name, slotAt: booking.slotStart, ...values },
+      purchaseId: booking.id,
+      stationId: booking.stationId,
+    });
+
+export const tellDriver = alertOfType('booking');
+
+/** For news after which the booking is free to cancel. */
+export const warnDriver = alertOfType('reliability');

@@ -1,0 +1,66 @@
+import {
+  awaitsService,
+  checkInOpens,
+  owedSpan,
+  spanOf,
+  type Booking,
+  type NetworkHold,
+} from '@urjapath/domain/bookings';
+import { reserveCharger, unreserveCharger } from '../charging/holds';
+import type { Work } from '../core/work';
+import {
+  holdChanged,
+  releaseHold,
+  requestAdvanceBooking,
+  requestReservation,
+} from '../networks/reservations';
+import { warnDriver } from './alerts';
+import { bookings } from './records';
+
+type Charge = Booking<'charge'>;
+
+const tokenOrder = ({ id, connector, userId }: Charge) => ({ purchaseId: id, connector, userId });
+
+function unheld(work: Work, booking: Charge): NetworkHold {
+  return booking.connector.reservable && work.now < checkInOpens(booking) ? 'later' : 'none';
+}
+
+/** Asks the network for the charger, once check-in has opened. */
+export async function reserveAtNetwork(work: Work, booking: Charge): Promise<void> {
+  const { id, connector, networkHold } = booking;
+  if (!connector.reservable || networkHold === 'held' || work.now < checkInOpens(booking)) return;
+  await requestReservation(work, { ...tokenOrder(booking), until: owedSpan(booking).until });
+  await work.patch(bookings, id, { networkHold: 'asked' });
+}
+
+/** Claims the charger for a slot that was just paid for, or moved. */
+export async function claimCharger(work: Work, booking: Charge): Promise<void> {
+  const { id, userId, connector } = booking;
+  await reserveCharger(work, connector.evseKey, {
+    bookingId: id,
+    userId,
+    from: checkInOpens(booking),
+    until: owedSpan(booking).until,
+  });
+  const asked = await requestAdvanceBooking(work, { ...tokenOrder(booking), ...spanOf(booking) });
+  const networkHold = asked ? 'asked' : unheld(work, booking);
+  await work.patch(bookings, id, { networkHold });
+  if (!asked) await reserveAtNetwork(work, { ...booking, networkHold });
+}
+
+export async function releaseCharger(work: Work, { id, connector }: Charge): Promise<void> {
+  await unreserveCharger(work, connector.evseKey, id);
+  await releaseHold(work, id);
+}
+
+export const followNetworkHold = holdChanged.listen(async (work, { purchaseId, status }) => {
+  const booking = await work.get(bookings, purchaseId);
+  if (booking?.type !== 'charge' || !awaitsService(booking)) return;
+  const withdrawn = status === 'cancelled_by_network' && work.now < owedSpan(booking).until;
+  work.put(bookings, {
+    ...booking,
+    networkHold: status === 'held' ? status : unheld(work, booking),
+    excused: booking.excused || withdrawn,
+  });
+  if (withdrawn && !booking.trouble) await warnDriver(work, booking, 'booking_hold_lost');
+});

@@ -1,0 +1,84 @@
+import {
+  bookingTransitions,
+  noShowFee,
+  resourcesOf,
+  withoutParking,
+  type Booking,
+  type BookingFailure,
+  type BookingState,
+} from '@urjapath/domain/bookings';
+import { emptyBill, type Bill } from '@urjapath/domain/money';
+import type { Purchase } from '@urjapath/domain/purchases';
+import { move } from '@urjapath/domain/states';
+import { clearAttention } from '../core/attention';
+import type { Work } from '../core/work';
+import { purchaseSettled } from '../purchases/records';
+import { settle, type Settlement } from '../purchases/settle';
+import { tellDriver } from './alerts';
+import { countPacks, freeSlot } from './capacity';
+import { releaseCharger } from './charger';
+import { bookings } from './records';
+
+function endStateOf({ status }: Purchase): BookingState {
+  return status === 'completed' || status === 'no_show' || status === 'expired'
+    ? status
+    : 'cancelled';
+}
+
+/** Ends the booking of a purchase that has ended, and gives back all that it held. */
+export async function closeBooking(work: Work, purchase: Purchase): Promise<Booking> {
+  const before = await work.need(bookings, purchase.id);
+  const chargerFailed = purchase.status === 'failed' && purchase.hasSession;
+  const booking = work.put(bookings, {
+    ...before,
+    state: move(bookingTransitions, before.state, endStateOf(purchase)),
+    failure: chargerFailed ? 'start_failed' : before.failure,
+    dueAt: null,
+  });
+  const served = booking.state === 'completed';
+  const resources = resourcesOf(booking);
+  await freeSlot(work, booking, served ? withoutParking(resources) : resources);
+  if (booking.type === 'charge' && before.state !== 'pending_payment') {
+    await releaseCharger(work, booking);
+  }
+  if (booking.type === 'swap') await countPacks(work, booking, served ? 'handOver' : 'release');
+  if ((booking.type === 'fuel' || booking.type === 'swap') && booking.servedFrom !== null) {
+    clearAttention(work, `${booking.type}_unsettled`, booking.id);
+  }
+  return booking;
+}
+
+/** Whoever settles the purchase, be it a session or support, thereby ends its booking. */
+export const followSettlement = purchaseSettled.listen(async (work, purchase) => {
+  if (purchase.product === 'booking') await closeBooking(work, purchase);
+});
+
+async function settleAndTell(
+  work: Work,
+  booking: Booking,
+  settlement: Settlement & { status: 'completed' | 'failed' | 'no_show' },
+) {
+  const { keptPaise } = await settle(work, booking.id, settlement);
+  const figures = { keptPaise, refundPaise: booking.quote.totalPaise - keptPaise };
+  await tellDriver(work, booking, `booking_${settlement.status}`, figures);
+  return figures;
+}
+
+export function completeBooking(work: Work, booking: Booking, bill: Bill = booking.quote) {
+  return settleAndTell(work, booking, { bill, status: 'completed', reason: 'unused' });
+}
+
+export async function failBooking(work: Work, { id }: Booking, failure: BookingFailure) {
+  return settleAndTell(work, await work.patch(bookings, id, { failure }), {
+    bill: emptyBill,
+    status: 'failed',
+    reason: 'station_failed',
+  });
+}
+
+/** Nobody was served. Whose fault that was decides the money. */
+export function lapseBooking(work: Work, booking: Booking) {
+  if (booking.excused) return failBooking(work, booking, booking.trouble ?? 'other');
+  const bill = noShowFee(booking);
+  return settleAndTell(work, booking, { bill, status: 'no_show', reason: 'no_show' });
+}

@@ -1,0 +1,50 @@
+import type { Booking } from '@urjapath/domain/bookings';
+import type { bookingRequests } from '@urjapath/domain/requests';
+import type { Call, Handlers } from '../core/call';
+import type { Feature } from '../core/feature';
+import { Work } from '../core/work';
+import { checkIn, startCharge } from './arrive';
+import { cancelBooking, moveBooking, termsNow } from './change';
+import { followNetworkHold } from './charger';
+import { counterHandlers } from './counter';
+import { bookingDeadline, ownBooking } from './deadline';
+import { followSettlement } from './end';
+import { bookedSlot, buyBooking } from './sell';
+import { cabinetTask, closeSwapRecord, swapDeadline, swapHandlers } from './swaps';
+import { followChargers, reviewTask } from './trouble';
+
+function changeOwn(
+  { caller, commit }: Call,
+  id: string,
+  change: (work: Work, booking: Booking) => Promise<Booking>,
+): Promise<Booking> {
+  return commit(async (work) => change(work, await ownBooking(work, caller, id)), id);
+}
+
+const handlers: Handlers<keyof typeof bookingRequests> = {
+  'booking.buy': buyBooking,
+
+  'booking.checkIn': (call, { purchaseId }) => changeOwn(call, purchaseId, checkIn),
+
+  'booking.startCharge': (call, { purchaseId }) => changeOwn(call, purchaseId, startCharge),
+
+  'booking.cancelTerms': ({ server, caller }, { purchaseId: id }) =>
+    Work.run(server, async (work) => termsNow(work, await ownBooking(work, caller, id)), id),
+
+  'booking.cancel': (call, { purchaseId, refundPaise }) =>
+    changeOwn(call, purchaseId, (work, booking) => cancelBooking(work, booking, refundPaise)),
+
+  'booking.move': (call, { purchaseId, slotStart }) =>
+    changeOwn(call, purchaseId, (work, booking) => moveBooking(work, booking, slotStart)),
+
+  ...swapHandlers,
+  ...counterHandlers,
+};
+
+export const slotBooking: Feature = {
+  handlers,
+  products: { booking: bookedSlot },
+  deadlines: [bookingDeadline, swapDeadline],
+  tasks: [reviewTask, cabinetTask],
+  listeners: [followSettlement, closeSwapRecord, followNetworkHold, followChargers],
+};

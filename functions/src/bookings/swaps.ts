@@ -1,0 +1,160 @@
+import {
+  requireAwaitingService,
+  requireCheckInOpen,
+  requireOpen,
+  swapTransitions,
+  type Booking,
+  type SwapRecord,
+} from '@urjapath/domain/bookings';
+import { Refusal } from '@urjapath/domain/errors';
+import { bookingPolicy } from '@urjapath/domain/policy';
+import { move } from '@urjapath/domain/states';
+import type { Cabinet, SwapCabinet, SwapOrder, SwapProgress } from '../adapters/swap-cabinet';
+import { raiseAttention } from '../core/attention';
+import type { Handlers } from '../core/call';
+import { deadline } from '../core/deadlines';
+import { task } from '../core/outbox';
+import { describeError, type Server } from '../core/server';
+import { answerWithin } from '../core/timeout';
+import { Work } from '../core/work';
+import { purchaseSettled } from '../purchases/records';
+import { beginService, checkIn } from './arrive';
+import { ownBooking } from './deadline';
+import { completeBooking, failBooking } from './end';
+import { bookings, swaps } from './records';
+
+type Exchange = Pick<SwapRecord, 'oldPacks' | 'newPacks'>;
+
+/** Undefined when no answer came. */
+async function askCabinets<Answer>(
+  { cabinets, log }: Server,
+  question: (cabinets: SwapCabinet) => Promise<Answer>,
+): Promise<Answer | undefined> {
+  if (!cabinets) return undefined;
+  try {
+    return await answerWithin(bookingPolicy.cabinetTimeout, 'The cabinet', question(cabinets));
+  } catch (error) {
+    log.warn('A cabinet did not answer', { detail: describeError(error) });
+    return undefined;
+  }
+}
+
+function openSwap(work: Work, { id, userId, stationId }: Booking, cabinetId: string | null) {
+  return work.create(swaps, {
+    id,
+    userId,
+    stationId,
+    cabinetId,
+    status: 'swapping',
+    oldPacks: [],
+    newPacks: [],
+    costPaise: 0,
+    startedAt: work.now,
+    dueAt: work.now + bookingPolicy.cabinetPollGap,
+  });
+}
+
+export async function completeSwap(work: Work, booking: Booking, exchange: Exchange) {
+  const record = (await work.get(swaps, booking.id)) ?? openSwap(work, booking, null);
+  work.put(swaps, { ...record, ...exchange });
+  await completeBooking(work, booking);
+}
+
+/** However its purchase is settled, a swap's record ends with it. */
+export const closeSwapRecord = purchaseSettled.listen(async (work, purchase) => {
+  const record = purchase.kind === 'swap' ? await work.get(swaps, purchase.id) : null;
+  if (!record) return;
+  const outcome = purchase.status === 'completed' ? 'completed' : 'failed';
+  const status = move(swapTransitions, record.status, outcome);
+  work.put(swaps, { ...record, status, costPaise: purchase.keptPaise, dueAt: null });
+});
+
+async function takeOutcome(work: Work, id: string, progress: SwapProgress): Promise<void> {
+  const record = await work.get(swaps, id);
+  if (record?.status !== 'swapping') return;
+  const booking = await work.need(bookings, id);
+  if (progress.status === 'done') {
+    return completeSwap(work, booking, { oldPacks: progress.taken, newPacks: progress.given });
+  }
+  const kept = progress.status === 'failed' ? progress.kept : [];
+  work.put(swaps, { ...record, oldPacks: kept });
+  await failBooking(work, booking, 'cabinet_failed');
+
+  const detail = [booking.place.name, record.cabinetId, ...kept.map(({ packId }) => packId)];
+  const facts = { purchaseId: id, operatorId: booking.operatorId, detail: detail.join(', ') };
+  if (kept.length > 0) raiseAttention(work, 'pack_kept', id, facts);
+  // Nobody knows what a cabinet that never finished has taken or given, so staff must look.
+  if (progress.status === 'working') raiseAttention(work, 'swap_unsettled', id, facts);
+}
+
+/** The record's deadline repeats it, until the cabinet has finished or its time is up. */
+export const cabinetTask = task<SwapOrder>({
+  name: 'swap.cabinet',
+  retry: false,
+  async run(server, order) {
+    const lastChance = server.clock.now() >= order.expiresAt;
+    const answer = await askCabinets(server, (cabinets) => cabinets.swap(order));
+    const progress = answer ?? { status: 'working' };
+    if (progress.status !== 'working' || lastChance) {
+      await Work.run(server, (work) => takeOutcome(work, order.swapId, progress), order.swapId);
+    }
+    return 'done';
+  },
+});
+
+async function sendToCabinet(work: Work, { id, cabinetId, startedAt }: SwapRecord): Promise<void> {
+  const booking = await work.need(bookings, id);
+  if (booking.type !== 'swap' || cabinetId === null) return;
+  const { packType, packCount } = booking;
+  const expiresAt = startedAt + bookingPolicy.cabinetWait;
+  cabinetTask.enqueue(work, { swapId: id, cabinetId, packType, packCount, expiresAt });
+}
+
+export const swapDeadline = deadline<SwapRecord>(swaps, (work, record) =>
+  sendToCabinet(
+    work,
+    work.put(swaps, { ...record, dueAt: work.now + bookingPolicy.cabinetPollGap }),
+  ),
+);
+
+async function identify(server: Server, code: string): Promise<Cabinet> {
+  if (!server.cabinets) throw new Refusal('cabinets_unavailable');
+  const cabinet = await askCabinets(server, (cabinets) => cabinets.identify(code));
+  if (cabinet === undefined) throw new Refusal('cabinet_unreachable');
+  if (cabinet === null) throw new Refusal('cabinet_unknown');
+  return cabinet;
+}
+
+function requireCabinetOf(booking: Booking, cabinet: Cabinet): void {
+  if (booking.type !== 'swap') throw new Refusal('not_found');
+  if (cabinet.stationId !== booking.stationId) {
+    throw new Refusal('cabinet_elsewhere', { station: booking.place.name });
+  }
+}
+
+export const swapHandlers: Handlers<'swap.lookUp' | 'swap.start'> = {
+  async 'swap.lookUp'({ server, caller }, { purchaseId, code }) {
+    const booking = await Work.run(server, (work) => ownBooking(work, caller, purchaseId));
+    requireOpen(booking);
+    const cabinet = await identify(server, code);
+    requireCabinetOf(booking, cabinet);
+    requireCheckInOpen(booking, server.clock.now());
+    return { label: cabinet.label };
+  },
+
+  async 'swap.start'({ server, caller, commit }, { purchaseId, code }) {
+    const cabinet = await identify(server, code);
+    const opened = await commit(async (work) => {
+      const booking = await ownBooking(work, caller, purchaseId);
+      const earlier = await work.get(swaps, purchaseId);
+      if (earlier) return earlier;
+      requireCabinetOf(booking, cabinet);
+      requireAwaitingService(booking);
+      await beginService(work, await checkIn(work, booking), null);
+      const record = openSwap(work, booking, cabinet.cabinetId);
+      await sendToCabinet(work, record);
+      return record;
+    }, purchaseId);
+    return (await swaps.read(server.db, purchaseId)) ?? opened;
+  },
+};

@@ -1,0 +1,6 @@
+export * from './counter';
+export * from './model';
+export * from './quote';
+export * from './slots';
+export * from './terms';
+export * from './trouble';

@@ -1,0 +1,81 @@
+import { isCharging, type ChargerHold } from '../charging';
+import { isOpenAt } from '../hours';
+import { reliabilityGrade, type Connector, type Station } from '../stations';
+import type { Instant } from '../time';
+import type { Booking, Trouble } from './model';
+import { isOwedAt } from './terms';
+
+export interface Charger {
+  connector: Connector;
+  hold: ChargerHold;
+}
+
+/** What the network or the staff last said. Null is something that has been removed. */
+export interface SiteReport {
+  station: Station | null;
+  charger: Charger | null;
+}
+
+export function isReliable({ reliabilityScore }: Station): boolean {
+  return reliabilityScore === null || reliabilityGrade(reliabilityScore) !== 'poor';
+}
+
+/** Networks report the chargers of a closed site as inoperative, which is no fault. */
+export function isBroken(station: Station, { connector, hold }: Charger, now: Instant): boolean {
+  if (hold.offSale) return true;
+  return connector.status === 'outoforder' && isOpenAt(station.hours, now, station.timeZone);
+}
+
+export function isInUse({ connector, hold }: Charger): boolean {
+  return connector.status === 'charging' || isCharging(hold);
+}
+
+function chargerTrouble(booking: Booking, station: Station, charger: Charger, now: Instant) {
+  const { status } = charger.connector;
+  // Neither closing time nor silence mends a charger.
+  const unmended =
+    booking.trouble === 'broken' && (status === 'outoforder' || status === 'unknown');
+  if (unmended || isBroken(station, charger, now)) return 'broken';
+  return isInUse(charger) && isOwedAt(booking, now) ? 'occupied' : null;
+}
+
+function serviceTrouble(booking: Booking, station: Station, charger: Charger | null, now: Instant) {
+  switch (booking.type) {
+    case 'charge':
+      return charger ? chargerTrouble(booking, station, charger, now) : 'removed';
+    case 'fuel': {
+      const offer = station.fuels.find(({ fuel }) => fuel === booking.fuel);
+      return offer?.available ? null : 'out_of_fuel';
+    }
+    case 'swap': {
+      const stock = station.packs.find(({ packType }) => packType === booking.packType);
+      return (stock?.ready ?? 0) < booking.packCount ? 'out_of_packs' : null;
+    }
+    case 'parking':
+      return station.parking ? null : 'removed';
+  }
+}
+
+function troubleOf(booking: Booking, report: SiteReport, now: Instant): Trouble | null {
+  const { station, charger } = report;
+  if (!station) return 'removed';
+  if (!isOpenAt(station.hours, booking.slotStart, station.timeZone)) return 'closed';
+  // A driver who booked a station that already scored poorly has not been let down by that.
+  const declined = booking.wasReliable && !isReliable(station);
+  return serviceTrouble(booking, station, charger, now) ?? (declined ? 'unreliable' : null);
+}
+
+/** A booking that awaits its service, in the light of what is known of its station. */
+export function reviewed<Kind extends Booking>(
+  booking: Kind,
+  report: SiteReport,
+  now: Instant,
+): Kind {
+  const trouble = troubleOf(booking, report, now);
+  return {
+    ...booking,
+    trouble,
+    excused: booking.excused || trouble !== null,
+    wasReliable: booking.wasReliable || (report.station !== null && isReliable(report.station)),
+  };
+}

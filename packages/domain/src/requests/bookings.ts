@@ -1,0 +1,176 @@
+import { z } from 'zod';
+import type {
+  Booking,
+  CancelTerms,
+  CounterBooking,
+  Shortage,
+  SlotProblem,
+  SwapRecord,
+  Trouble,
+} from '../bookings';
+import type { Paise } from '../money';
+import { bookingPolicy } from '../policy';
+import type { Purchase } from '../purchases';
+import { fuels } from '../stations';
+import { MINUTE } from '../time';
+import { payChoice } from './purchases';
+import { id, instant, paise, returns, text, type RequestTable } from './spec';
+
+const { cellMinutes } = bookingPolicy;
+const slotStart = instant.refine((at) => at % (cellMinutes * MINUTE) === 0);
+const oneBooking = z.object({ purchaseId: id });
+const atCabinet = oneBooking.extend({ code: text(2000) });
+
+const wanted = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('charge'), connectorId: id, amountPaise: paise.optional() }),
+  z.object({
+    type: z.literal('fuel'),
+    fuel: z.enum(fuels),
+    amount: z.union([
+      z.strictObject({ paise }),
+      z.strictObject({ quantity: z.number().positive().max(10_000) }),
+    ]),
+  }),
+  z.object({ type: z.literal('parking') }),
+  z.object({ type: z.literal('swap') }),
+]);
+
+const counterStaff = ['attendant', 'operator', 'admin'] as const;
+const reason = text(500);
+const typedCode = z.object({ stationId: id, code: text(40) });
+const packs = z
+  .array(z.object({ packId: text(60), chargePercent: z.int().min(0).max(100) }))
+  .min(1)
+  .max(10);
+
+export const bookingRequests = {
+  'booking.buy': {
+    who: 'driver',
+    input: z
+      .object({
+        stationId: id,
+        vehicleId: id,
+        wanted,
+        /** `now` is the slot that is under way, which only a swap may take. */
+        slotStart: slotStart.or(z.literal('now')),
+        slotMinutes: z
+          .int()
+          .min(cellMinutes)
+          .max(24 * 60),
+        parking: z.boolean().default(false),
+        /** The prices that the driver was shown. Dearer ones are refused. */
+        shown: z.object({ totalPaise: paise, unitPaise: paise }).optional(),
+        pay: payChoice,
+      })
+      .refine((order) => order.slotStart !== 'now' || order.wanted.type === 'swap', {
+        path: ['slotStart'],
+      }),
+    result: returns<Purchase>(),
+  },
+  'booking.checkIn': { who: 'driver', input: oneBooking, result: returns<Booking>() },
+  /** Checks in too. Where the charger is broken or in use, nothing starts and `trouble` says why. */
+  'booking.startCharge': { who: 'driver', input: oneBooking, result: returns<Booking>() },
+  'booking.cancelTerms': { who: 'driver', input: oneBooking, result: returns<CancelTerms>() },
+  /** Refused unless the refund is the one that the driver agreed to. */
+  'booking.cancel': {
+    who: 'driver',
+    input: oneBooking.extend({ refundPaise: paise }),
+    result: returns<Booking>(),
+  },
+  'booking.move': {
+    who: 'driver',
+    input: oneBooking.extend({ slotStart }),
+    result: returns<Booking>(),
+  },
+  /** Names the cabinet that a code is on, for the driver to confirm. */
+  'swap.lookUp': { who: 'driver', input: atCabinet, result: returns<{ label: string }>() },
+  /** A second scan returns the same record. */
+  'swap.start': { who: 'driver', input: atCabinet, result: returns<SwapRecord>() },
+
+  'staff.booking.lookUp': {
+    who: counterStaff,
+    input: typedCode,
+    result: returns<CounterBooking>(),
+  },
+  /** A station's paid bookings for today, earliest first. `after` is the last id already shown. */
+  'staff.booking.today': {
+    who: counterStaff,
+    input: z.object({ stationId: id, after: id.optional() }),
+    result: returns<{ bookings: CounterBooking[]; more: boolean }>(),
+  },
+  /** Checks the driver in. A fill or a swap must then be recorded, or reported as failed. */
+  'staff.booking.redeem': {
+    who: counterStaff,
+    input: typedCode.extend({ reason: reason.optional() }),
+    result: returns<CounterBooking>(),
+  },
+  /** The amount on the pump. `duePaise` is what the driver still has to pay there. */
+  'staff.booking.recordFill': {
+    who: counterStaff,
+    input: oneBooking.extend({ finalPaise: paise.min(1), reason: reason.optional() }),
+    result: returns<{ refundPaise: Paise; duePaise: Paise }>(),
+  },
+  'staff.booking.recordSwap': {
+    who: counterStaff,
+    input: oneBooking.extend({ oldPacks: packs, newPacks: packs, reason: reason.optional() }),
+    result: returns<CounterBooking>(),
+  },
+  /** The station could not serve the driver. It refunds in full. */
+  'staff.booking.fail': {
+    who: counterStaff,
+    input: oneBooking.extend({
+      failure: z.enum(['broken', 'occupied', 'closed', 'out_of_fuel', 'out_of_packs', 'other']),
+      reason: reason.optional(),
+    }),
+    result: returns<CounterBooking>(),
+  },
+  'staff.booking.waiveNoShow': {
+    who: ['operator', 'admin'],
+    input: oneBooking.extend({ reason }),
+    result: returns<{ refundPaise: Paise }>(),
+  },
+  'staff.fuel.setAvailable': {
+    who: counterStaff,
+    input: z.object({
+      stationId: id,
+      fuel: z.enum(fuels),
+      available: z.boolean(),
+      reason: reason.optional(),
+    }),
+    result: returns<null>(),
+  },
+} as const satisfies RequestTable;
+
+export type BookingErrorCode =
+  | SlotProblem
+  | Shortage
+  | 'not_bookable'
+  | 'fuel_unavailable'
+  | 'fuel_unpriced'
+  | 'packs_unavailable'
+  | 'booking_price_changed'
+  | 'too_many_unpaid'
+  | 'check_in_not_open'
+  | 'booking_unpaid'
+  | 'booking_over'
+  | 'booking_in_service'
+  | 'charger_not_free_yet'
+  | 'refund_changed'
+  | 'already_moved'
+  | 'same_slot'
+  | 'booking_code_unknown'
+  | 'booking_not_redeemed'
+  | 'wrong_pack_count'
+  | 'cabinets_unavailable'
+  | 'cabinet_unknown'
+  | 'cabinet_elsewhere'
+  | 'cabinet_unreachable';
+
+export type BookingAlertCode =
+  | `booking_${Trouble}`
+  | 'booking_hold_lost'
+  | 'booking_confirmed'
+  | 'booking_expired'
+  | 'booking_completed'
+  | 'booking_no_show'
+  | 'booking_failed';
