@@ -1,11 +1,25 @@
+import { accountRoutes } from '@/screens/account/routes';
+import { orderRoutes } from '@/screens/orders/routes';
 import { paymentRoutes } from '@/screens/payment/routes';
 import { receiptRoutes } from '@/screens/receipt/routes';
 import { scanRoutes } from '@/screens/scan/routes';
 import { sessionRoutes } from '@/screens/session/routes';
+import { signInRoutes } from '@/screens/sign-in/routes';
 import { stationRoutes } from '@/screens/station/routes';
+import { vehicleRoutes } from '@/screens/vehicles/routes';
 import type { Route } from './types';
 
-const flows: Route[][] = [paymentRoutes, receiptRoutes, scanRoutes, sessionRoutes, stationRoutes];
+const flows: Route[][] = [
+  accountRoutes,
+  orderRoutes,
+  signInRoutes,
+  vehicleRoutes,
+  paymentRoutes,
+  receiptRoutes,
+  scanRoutes,
+  sessionRoutes,
+  stationRoutes,
+];
 
 /** Every screen that opens over the tabs. */
 export const routes = flows.flat();

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { AccountSync } from '@/screens/account/account-sync';
 import { ResumePurchase } from '@/screens/payment/resume-purchase';
 import { ChargingNow } from '@/screens/session/charging-now';
 
@@ -6,4 +7,4 @@ import { ChargingNow } from '@/screens/session/charging-now';
 export const aboveTabBar: ComponentType[] = [ChargingNow];
 
 /** Mounted over every screen once navigation is ready, for banners and work that never stops. */
-export const companions: ComponentType[] = [ResumePurchase];
+export const companions: ComponentType[] = [AccountSync, ResumePurchase];

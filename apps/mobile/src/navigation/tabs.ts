@@ -1,5 +1,11 @@
 import type { ComponentType } from 'react';
+import { AccountScreen } from '@/screens/account/account-screen';
 import { MapScreen } from '@/screens/map/map-screen';
+import { OrdersScreen } from '@/screens/orders/orders-screen';
 import type { TabName } from './types';
 
-export const tabScreens: Partial<Record<TabName, ComponentType>> = { Map: MapScreen };
+export const tabScreens: Partial<Record<TabName, ComponentType>> = {
+  Map: MapScreen,
+  Orders: OrdersScreen,
+  Account: AccountScreen,
+};

@@ -1,16 +1,37 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { AccountPreferences } from '@urjapath/domain/accounts';
 import { signedOut } from './auth';
+import { preferencesChanged } from './preferences';
+
+type SomePreferences = Partial<AccountPreferences>;
 
 interface AccountState {
   lastVehicleId: string | null;
   /** What this phone did as a guest has been moved into the account. */
   adopted: boolean;
-  /** The account's preferences as last heard. Where this phone's differ, it has changed them. */
-  heard: Partial<AccountPreferences>;
+  /** The account's preferences have reached this phone at least once. */
+  heard: boolean;
+  /** Changes on this phone that the account does not have yet. */
+  unsaved: SomePreferences;
 }
 
-const initialState: AccountState = { lastVehicleId: null, adopted: false, heard: {} };
+const initialState: AccountState = {
+  lastVehicleId: null,
+  adopted: false,
+  heard: false,
+  unsaved: {},
+};
+
+/** Picks out the preferences that follow the account. */
+export function followed(
+  from: SomePreferences,
+  wanted: (name: keyof AccountPreferences) => boolean = () => true,
+): SomePreferences {
+  const names = (['language', 'mode', 'theme'] as const).filter(
+    (name) => from[name] !== undefined && wanted(name),
+  );
+  return Object.fromEntries(names.map((name) => [name, from[name]]));
+}
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -22,11 +43,19 @@ export const accountSlice = createSlice({
     guestAdopted(state) {
       state.adopted = true;
     },
-    preferencesHeard(state, { payload }: PayloadAction<AccountState['heard']>) {
-      Object.assign(state.heard, payload);
+    /** The account is known to hold these. */
+    preferencesAgreed(state, { payload }: PayloadAction<SomePreferences>) {
+      const { unsaved } = state;
+      state.heard = true;
+      state.unsaved = followed(unsaved, (name) => unsaved[name] !== payload[name]);
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(preferencesChanged, (state, { payload }) => {
+        Object.assign(state.unsaved, followed(payload));
+      })
+      .addCase(signedOut, () => initialState),
 });
 
-export const { vehicleChosen, guestAdopted, preferencesHeard } = accountSlice.actions;
+export const { vehicleChosen, guestAdopted, preferencesAgreed } = accountSlice.actions;

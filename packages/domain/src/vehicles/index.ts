@@ -1,3 +1,5 @@
 export * from './fit';
 export * from './model';
+export * from './presets';
 export * from './schema';
+export * from './typed';

@@ -32,6 +32,7 @@ export function OnboardingScreen({ onDone }: { onDone: (opening?: RouteName) => 
       footer={
         <Footer>
           <Button label={t('onboarding.continueAsGuest')} onPress={() => onDone()} />
+          <Button kind="outline" label={t('signIn.title')} onPress={() => onDone('SignIn')} />
         </Footer>
       }
     >

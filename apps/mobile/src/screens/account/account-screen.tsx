@@ -1,0 +1,35 @@
+import Constants from 'expo-constants';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/page';
+import { Text } from '@/components/text';
+import { useUser } from '@/hooks/use-user';
+import { AccountMenu } from './account-menu';
+import { GuestCard, IdentityCard } from './identity-card';
+import { LanguageRow, ModeRow, ThemeRow } from './preference-rows';
+import { SignOutButton } from './sign-out-button';
+
+export function AccountScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const version = Constants.expoConfig?.version;
+  return (
+    <Page tab inset title={t('tabs.Account')} subtitle={t('account.subtitle')}>
+      {user ? <IdentityCard user={user} /> : <GuestCard />}
+      <AccountMenu name="driving" />
+      <AccountMenu name="services" />
+      <AccountMenu name="money" />
+      <AccountMenu name="settings">
+        <LanguageRow />
+        <ModeRow />
+        <ThemeRow />
+      </AccountMenu>
+      <AccountMenu name="help" />
+      {user && <SignOutButton />}
+      {!!version && (
+        <Text variant="note" color="quiet" center>
+          {t('account.version', { version })}
+        </Text>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Role } from '@urjapath/domain/access';
+import type { FlagName } from '@urjapath/domain/flags';
+import type { Tone } from '@urjapath/tokens';
+import type { ParseKeys } from 'i18next';
+import type { IconName } from '@/components/icon';
+import type { RouteName, StackParams } from '@/navigation/types';
+
+type PlainRoute = {
+  [Name in RouteName]: undefined extends StackParams[Name] ? Name : never;
+}[RouteName];
+
+export interface MenuEntry {
+  route: PlainRoute;
+  icon: IconName;
+  tone: Tone;
+  title: ParseKeys;
+  detail: ParseKeys;
+  /** Shown only while this platform flag is on. */
+  flag?: FlagName;
+  /** Shown only to a user with this role. */
+  role?: Role;
+  /** Shown to guests too. */
+  guests?: boolean;
+}
+
+export type MenuName = 'driving' | 'services' | 'money' | 'settings' | 'help';
+
+/** The Account tab's menus. One with nothing to show is left out. */
+export const menus: Record<MenuName, MenuEntry[]> = {
+  driving: [
+    {
+      route: 'Vehicles',
+      icon: 'car-outline',
+      tone: 'green',
+      title: 'vehicles.title',
+      detail: 'vehicles.menu',
+    },
+    {
+      route: 'Sessions',
+      icon: 'flash-outline',
+      tone: 'blue',
+      title: 'orders.sessions.title',
+      detail: 'orders.sessions.menu',
+    },
+  ],
+  services: [],
+  money: [
+    {
+      route: 'PaymentHistory',
+      icon: 'card-outline',
+      tone: 'blue',
+      title: 'orders.payments.title',
+      detail: 'orders.payments.menu',
+    },
+  ],
+  settings: [
+    {
+      route: 'NotificationSettings',
+      icon: 'notifications-outline',
+      tone: 'amber',
+      title: 'account.notifications.title',
+      detail: 'account.notifications.menu',
+    },
+  ],
+  help: [],
+};

@@ -1,0 +1,86 @@
+import { formatRupees } from '@urjapath/domain/money';
+import type { OrderKind, Purchase } from '@urjapath/domain/purchases';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { Divider } from '@/components/divider';
+import { Icon, type IconName } from '@/components/icon';
+import { IconLine } from '@/components/icon-line';
+import { ItemRow } from '@/components/item-row';
+import { OrderStatusPill } from '@/components/order-status-pill';
+import { RefundPill } from '@/components/refund-pill';
+import { Row, Stack } from '@/components/stack';
+import { Text } from '@/components/text';
+import { vehicleName } from '@/components/vehicle-words';
+import { formatDateTime, sentence } from '@/i18n';
+import { useOpenPurchase } from '@/navigation/open-purchase';
+import { joinFacts } from '../station/words';
+
+export const orderIcons: Record<OrderKind, IconName> = {
+  charge: 'flash-outline',
+  charge_booking: 'flash-outline',
+  fuel: 'water-outline',
+  parking: 'car-outline',
+  swap: 'battery-charging-outline',
+  mobility_charge: 'bus-outline',
+  mobility_swap: 'bus-outline',
+  ride: 'bicycle-outline',
+  ride_debt: 'bicycle-outline',
+  goods: 'cube-outline',
+  care: 'leaf-outline',
+};
+
+const leastAdvancedFirst = ['failed', 'started', 'succeeded'] as const;
+
+function amountOf({ state, quote, keptPaise }: Purchase) {
+  return state === 'unpaid' || state === 'paid' ? quote.totalPaise : keptPaise;
+}
+
+export function OrderCard({ purchase }: { purchase: Purchase }) {
+  const { t } = useTranslation();
+  const open = useOpenPurchase();
+  const { kind, state, vehicle, refunds, refundedPaise } = purchase;
+  const refundStatus = leastAdvancedFirst.find((status) =>
+    refunds.some((refund) => refund.status === status),
+  );
+
+  return (
+    <Card onPress={() => open(purchase)}>
+      <ItemRow
+        icon={orderIcons[kind]}
+        title={purchase.title}
+        detail={joinFacts([t(`purchase.kinds.${kind}`), purchase.reference])}
+      />
+      <Stack gap="xs">
+        <Row spread wrap>
+          <IconLine icon="calendar-outline" text={formatDateTime(purchase.serviceAt)} />
+          <OrderStatusPill status={purchase.status} />
+        </Row>
+        {vehicle && <IconLine icon="car-outline" text={vehicleName(vehicle)} />}
+        {refundStatus && (
+          <Row spread wrap>
+            <IconLine
+              icon="return-down-back-outline"
+              text={sentence('orders.back', { refundedPaise })}
+            />
+            <RefundPill status={refundStatus} />
+          </Row>
+        )}
+      </Stack>
+      <Divider />
+      <Row spread wrap>
+        <Row>
+          <Text variant="section">{formatRupees(amountOf(purchase))}</Text>
+          <Text variant="note" color="quiet">
+            {t(`orders.amounts.${state}`)}
+          </Text>
+        </Row>
+        <Row gap="xs">
+          <Text bold color="green">
+            {t(state === 'unpaid' ? 'orders.actions.pay' : `orders.actions.${purchase.group}`)}
+          </Text>
+          <Icon name="chevron-forward" size={16} color="green" />
+        </Row>
+      </Row>
+    </Card>
+  );
+}
