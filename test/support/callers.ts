@@ -1,5 +1,5 @@
 import { randomBytes, randomInt, randomUUID } from 'node:crypto';
-import { grant } from '@urjapath/dev-server/accounts';
+import { furnishAccount } from '@urjapath/dev-server/accounts';
 import { loopback } from '@urjapath/dev-server/hub/remote';
 import { exchangeToken } from '@urjapath/dev-server/launch/emulator-admin';
 import type { Role, Scope } from '@urjapath/domain/access';
@@ -30,6 +30,8 @@ export interface TestUser extends TestCaller {
 }
 
 export interface DriverOptions {
+  /** Null for a driver who has yet to set up a profile. */
+  name?: string | null;
   /** A random verified number unless given. Null for a driver who has only an e-mail address. */
   phone?: string | null;
   email?: string;
@@ -57,14 +59,17 @@ function vehicle(fields: Partial<Vehicle>, index: number): Vehicle {
   };
 }
 
-interface Backend extends Pick<Server, 'auth' | 'db'> {
+interface Backend {
+  server: Server;
   projectId: string;
   /** The functions' base address. */
   url: string;
 }
 
 /** The people who call a backend. */
-export function callersOf({ auth, db, projectId, url }: Backend) {
+export function callersOf({ server, projectId, url }: Backend) {
+  const { auth } = server;
+
   function caller(headers: Record<string, string> = {}): TestCaller {
     return {
       headers,
@@ -93,11 +98,15 @@ export function callersOf({ auth, db, projectId, url }: Backend) {
   }
 
   async function newUser(options: DriverOptions, scope?: Partial<Scope>): Promise<TestUser> {
-    const { phone = `+917${randomInt(1e8, 1e9)}`, email, guestSecret } = options;
+    const {
+      name = 'Test driver',
+      phone = `+917${randomInt(1e8, 1e9)}`,
+      email,
+      guestSecret,
+    } = options;
     const { uid: userId } = await auth.createUser({ phoneNumber: phone ?? undefined, email });
-    if (scope) await grant({ auth, db }, userId, scope);
     const vehicles = options.vehicles?.map(vehicle) ?? [];
-    await Promise.all(vehicles.map((one) => db.doc(`users/${userId}/vehicles/${one.id}`).set(one)));
+    await furnishAccount(server, userId, { name, vehicles, scope });
     const signedIn = await signIn(await auth.createCustomToken(userId), guestSecret);
     return { ...signedIn, userId, phone, vehicles };
   }

@@ -72,7 +72,7 @@ export async function startWorld(options: WorldOptions = {}) {
   });
   server.registry = combine([server.registry, ...features]);
   mountEndpoints(routes, server);
-  const { auth, db } = server;
+  const { db } = server;
   const documents = documentsIn(db);
   const time = timeControls(hub, clock, {
     sweep: () => sweep(server),
@@ -95,7 +95,7 @@ export async function startWorld(options: WorldOptions = {}) {
     ...hub.services,
     ...time,
     ...documents,
-    ...callersOf({ auth, db, projectId, url: front.url }),
+    ...callersOf({ server, projectId, url: front.url }),
     projectId,
     /** The functions' base address. */
     url: front.url,

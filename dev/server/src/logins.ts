@@ -1,15 +1,28 @@
 import type { Scope } from '@urjapath/domain/access';
+import { vehiclePresets } from '@urjapath/domain/vehicles';
 import type { Server } from '@urjapath/functions/core/server';
-import { grant } from './accounts';
+import { furnishAccount } from './accounts';
 import { showcase } from './sample';
 
 export const TEST_PASSWORD = 'urjapath-dev';
 
 const { operatorId, stationId } = showcase['2.2.1'];
 
+const plates: Record<string, string> = {
+  'Tata Nexon EV': 'KA01EV0001',
+  'Maruti Suzuki WagonR CNG': 'KA01CN0002',
+  '48 V swap scooter': 'KA01SW0003',
+};
+
+const vehicles = vehiclePresets.flatMap((preset) => {
+  const plate = plates[preset.label];
+  return plate ? { ...preset, id: plate, plate } : [];
+});
+
 function login(name: string, serial: number, scope: Partial<Scope>) {
   return {
     uid: `test-${name}`,
+    name: `Test ${name}`,
     email: `${name}@urjapath.test`,
     phone: `+91900000000${serial}`,
     scope,
@@ -27,7 +40,7 @@ export const logins = {
 
 /** Creates those that are missing, and leaves alone what a developer has changed. */
 export async function seedLogins(server: Server): Promise<void> {
-  for (const { uid, email, phone: phoneNumber, scope } of Object.values(logins)) {
+  for (const { uid, name, email, phone: phoneNumber, scope } of Object.values(logins)) {
     const { users } = await server.auth.getUsers([{ uid }, { email }, { phoneNumber }]);
     if (users.length > 0) continue;
     await server.auth.createUser({
@@ -37,6 +50,6 @@ export async function seedLogins(server: Server): Promise<void> {
       phoneNumber,
       password: TEST_PASSWORD,
     });
-    await grant(server, uid, scope);
+    await furnishAccount(server, uid, { name, vehicles, scope });
   }
 }

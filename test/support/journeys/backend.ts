@@ -4,9 +4,10 @@ import type { JourneyControls } from '@urjapath/dev-server/launch/journey-contro
 import type { SimulatedNetwork } from '@urjapath/dev-server/network/index';
 import { HOST, PROJECT_ID } from '@urjapath/dev-server/ports';
 import { showcase } from '@urjapath/dev-server/sample/index';
-import { addressesOf } from '@urjapath/dev-server/server-parts';
+import { addressesOf, devServerParts } from '@urjapath/dev-server/server-parts';
 import { standIns, type Services } from '@urjapath/dev-server/stand-ins/index';
 import { DAY, istDate } from '@urjapath/domain/time';
+import { combine } from '@urjapath/functions/core/feature';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -22,6 +23,8 @@ export function openBackend() {
   pointAtEmulators(`${HOST}:${ports.firestore}`, `${HOST}:${ports.auth}`);
   const app = initializeApp({ projectId: PROJECT_ID });
   const [auth, db] = [getAuth(app), getFirestore(app)];
+  const parts = devServerParts(addressesOf(base), { now: Date.now });
+  const server = { ...parts, auth, db, log: console, registry: combine([]) };
   const url = addressesOf(base).publicUrl;
   const { now, advance, settle, setFaults, addNetwork, takeErrors } = controls;
   const network = (planId: string) => remote<SimulatedNetwork>(hubUrl, planId);
@@ -31,7 +34,7 @@ export function openBackend() {
 
   return {
     ...services,
-    ...callersOf({ auth, db, projectId: PROJECT_ID, url }),
+    ...callersOf({ server, projectId: PROJECT_ID, url }),
     ...documentsIn(db),
     url,
     auth,

@@ -2,12 +2,14 @@ import type { Adapters, Clock } from '@urjapath/functions/adapters/index';
 import { remote } from '../hub/remote';
 import { swapCabinets } from './cabinets';
 import { cardProvider, upiProvider } from './payments';
+import { smsInbox } from './sms';
 import type { StandIn } from './stand-in';
 
 /** A line here puts a stand-in in the hub, the dev functions, the test world and the journeys. */
 export const standIns = {
   upi: upiProvider,
   cards: cardProvider,
+  sms: smsInbox,
   cabinets: swapCabinets,
 };
 
