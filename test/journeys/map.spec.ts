@@ -176,3 +176,24 @@ test(
     await expect(shown(page, 'may be stale')).toBeHidden();
   },
 );
+
+test(
+  "a signed-in driver's map fits their vehicle, and favourites go to their account",
+  { tag: '@map' },
+  async ({ openApp, backend }) => {
+    const scooter = { connectorTypes: [], swapPackType: 'lfp-48v-2kwh', swapPackCount: 1 };
+    const driver = await backend.driver({ vehicles: [scooter] });
+    const page = await openApp({ as: driver });
+    await chip(page, 'Fits my vehicle').click();
+    await expect(cards(page).first()).toContainText(/Hudson Circle.*₹90\/pack.*12 packs ready/);
+
+    await cards(page).first().getByRole('button', { name: 'Details' }).click();
+    await expect(shown(page, 'counts only what matches your map filters')).toBeVisible();
+    await button(page, 'Add to favourites').click();
+    await expect(button(page, 'Remove from favourites')).toBeVisible();
+    await checkpoint(page, 'swap station');
+    expect(await backend.list(`users/${driver.userId}/favourites`)).toMatchObject([
+      { kind: 'swap' },
+    ]);
+  },
+);

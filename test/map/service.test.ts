@@ -109,3 +109,13 @@ it('keeps its saved tiles and its listeners within their caps', async () => {
   expect(saved.has(outlineId('electric'))).toBe(true);
   expect(open.size).toBeLessThanOrEqual(mapPolicy.watchedTiles);
 });
+
+it('asks for nothing while offline, and catches up afterwards', async () => {
+  const { service, open } = await launch();
+  const { pins } = await service.load('electric', town);
+  service.setOnline(false);
+  expect(await service.load('electric', town)).toMatchObject({ state: 'stale', pins });
+  expect(open.size).toBe(0);
+  service.setOnline(true);
+  expect(await service.load('electric', town)).toMatchObject({ state: 'live', pins });
+});

@@ -1,8 +1,8 @@
+import { distanceKm, type Position } from '@urjapath/domain/geo';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { Camera, Viewport } from '@/adapters/map-view';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { mapMoved } from '@/store/map';
-import { distanceKm, type Position } from '@urjapath/domain/geo';
 import { useOnline } from './use-online';
 
 const INDIA: Camera = { bounds: { south: 8, west: 69, north: 33, east: 93 } };

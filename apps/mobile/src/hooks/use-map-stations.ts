@@ -67,14 +67,12 @@ export function useMapStations(
   const latest = useSyncExternalStore(mapService.subscribe, mapService.current);
   const content = viewport && latest.layer === mode ? latest : noContent;
 
+  useEffect(() => mapService.setOnline(online), [online]);
   useEffect(() => {
     if (viewport && focused) mapService.show(mode, viewport.bounds);
     else mapService.hide();
   }, [mode, viewport, focused]);
   useEffect(() => mapService.hide, []);
-  useEffect(() => {
-    if (online) mapService.retry();
-  }, [online]);
 
   const found = useMemo(
     () => survey(content, viewport ?? nowhere, openHeight, filter, now),

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Position } from '@urjapath/domain/geo';
 import type { StationFilter } from '@urjapath/domain/pins';
 import type { Favourite, Mode } from '@urjapath/domain/stations';
+import { signedOut } from './auth';
 
 /** A filter as the driver sets it: it names a vehicle, whose plugs may change later. */
 export type FilterChoices = Partial<Omit<StationFilter, 'fit'> & { vehicleId: string | null }>;
@@ -38,6 +39,7 @@ export const mapSlice = createSlice({
       state.guestFavourites = state.guestFavourites.filter(({ id }) => id !== payload);
     },
   },
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
 });
 
 export const { mapMoved, filtersSet, guestFavouriteAdded, guestFavouriteRemoved } =

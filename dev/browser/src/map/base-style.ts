@@ -20,12 +20,12 @@ const paints = {
     name: '#4B5563',
   },
   dark: {
-    land: '#171D1C',
-    town: '#1D2423',
-    sea: '#0A141A',
-    park: '#16301F',
-    lane: '#262E2C',
-    road: '#343D3B',
+    land: '#0E1312',
+    town: '#171E1C',
+    sea: '#10222E',
+    park: '#11261A',
+    lane: '#1C2322',
+    road: '#2A3230',
     highway: '#554A30',
     name: '#9CA3AF',
   },
@@ -174,8 +174,7 @@ function hyphenated(properties: object = {}) {
   );
 }
 
-/** It names no address: shapes are inline, and labels are drawn from the app's own fonts. */
-export function browserStyle(base: typeof baseMap, scheme: Scheme): StyleSpecification {
+export function browserLayers(scheme: Scheme): LayerSpecification[] {
   const overlay = overlayLayers(scheme, [fontFamily('en', 'semiBold')]).map(
     ({ id, type, part, layout, paint }): LayerSpecification => ({
       id,
@@ -186,5 +185,15 @@ export function browserStyle(base: typeof baseMap, scheme: Scheme): StyleSpecifi
       paint: hyphenated(paint),
     }),
   );
-  return { version: 8, sources: sources(base), layers: [...baseLayers(scheme), ...overlay] };
+  return [...baseLayers(scheme), ...overlay];
+}
+
+/** It names no address: shapes are inline, and labels are drawn from the app's own fonts. */
+export function browserStyle(base: typeof baseMap, scheme: Scheme): StyleSpecification {
+  return {
+    version: 8,
+    transition: { duration: 0 },
+    sources: sources(base),
+    layers: browserLayers(scheme),
+  };
 }

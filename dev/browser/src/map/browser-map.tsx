@@ -2,13 +2,13 @@ import type { GeoJSONSource, Map as LibreMap, MapMouseEvent } from 'maplibre-gl'
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Camera, MapViewProps } from '@/adapters/map-view';
+import type { MapViewProps } from '@/adapters/map-view';
 import { CAMERA_MOVE_MS, handlePress } from '@/adapters/map/gestures';
 import { useOverlay } from '@/adapters/map/overlay';
 import { Text } from '@/components/text';
-import { moveCamera, openMap, viewportOf } from './open-map';
+import { moveCamera, openMap, repaint, viewportOf } from './open-map';
 
-const CREDIT = 'Natural Earth · GeoNames · Streets are schematic';
+const CREDIT = '© GeoNames · Schematic streets';
 const PRESS_SLOP = 8;
 
 /** The map view for a browser: MapLibre over bundled shapes, with no account and no network. */
@@ -17,22 +17,14 @@ export function BrowserMap(props: MapViewProps) {
   const overlay = useOverlay(props);
   const frame = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<LibreMap | null>(null);
-  /** Where a map that is opened afresh, as for a change of theme, should start. */
-  const latest = useRef<Camera>(camera);
 
-  const move = useEffectEvent((target: LibreMap | null, duration: number) => {
-    if (target) moveCamera(target, { camera: latest.current, covered }, duration);
-  });
-  const follow = useEffectEvent(() => {
-    latest.current = camera;
-    move(map, CAMERA_MOVE_MS);
+  const open = useEffectEvent((container: HTMLElement) => openMap(container, scheme, label));
+  const move = useEffectEvent((duration: number, target: LibreMap | null = map) => {
+    if (target) moveCamera(target, props, duration);
   });
   const rest = useEffectEvent((target: LibreMap) => {
     // A screen that another covers has no size.
-    if (target.getContainer().clientHeight === 0) return;
-    const viewport = viewportOf(target);
-    latest.current = { centre: viewport.centre, zoom: viewport.zoom };
-    props.onViewport?.(viewport);
+    if (target.getContainer().clientHeight > 0) props.onViewport?.(viewportOf(target));
   });
   const press = useEffectEvent(
     ({ target, point: { x, y }, lngLat: { lat, lng } }: MapMouseEvent) => {
@@ -48,11 +40,11 @@ export function BrowserMap(props: MapViewProps) {
     const container = document.createElement('div');
     container.style.height = '100%';
     frame.current?.append(container);
-    const opening = openMap(container, scheme, label).then((opened) => {
+    const opening = open(container).then((opened) => {
       if (!container.isConnected) return opened;
       opened.on('moveend', () => rest(opened));
       opened.on('click', (event) => press(event));
-      move(opened, 0);
+      move(0, opened);
       setMap(opened);
       return opened;
     });
@@ -61,9 +53,12 @@ export function BrowserMap(props: MapViewProps) {
       setMap(null);
       void opening.then((opened) => opened.remove());
     };
-  }, [scheme, label]);
+  }, []);
 
-  useEffect(() => follow(), [camera]);
+  useEffect(() => move(CAMERA_MOVE_MS), [camera]);
+  useEffect(() => {
+    if (map) repaint(map, scheme);
+  }, [map, scheme]);
   useEffect(() => {
     map?.getSource<GeoJSONSource>('overlay')?.setData(overlay);
   }, [map, overlay]);

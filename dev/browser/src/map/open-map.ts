@@ -3,7 +3,7 @@ import type { GeoJSONSource, Map as LibreMap } from 'maplibre-gl';
 import type { MapViewProps, Viewport } from '@/adapters/map-view';
 import { cameraPadding, ZOOM_LIMITS } from '@/adapters/map/gestures';
 import { MARKER, markerImages } from '@/adapters/map/marker-art';
-import { browserStyle } from './base-style';
+import { browserLayers, browserStyle } from './base-style';
 import { streetsIn } from './streets';
 
 const PIXEL_RATIO = 2;
@@ -46,12 +46,18 @@ export function moveCamera(
   map.easeTo({ ...fit, padding, duration });
 }
 
+export function repaint(map: LibreMap, scheme: Scheme): void {
+  for (const { id, paint = {} } of browserLayers(scheme)) {
+    for (const [name, value] of Object.entries(paint)) map.setPaintProperty(id, name, value);
+  }
+}
+
 /** MapLibre and the base map load only when a map is first shown. */
 export async function openMap(container: HTMLElement, scheme: Scheme, label: string) {
   const [{ default: maplibre }, { default: base }, markers] = await Promise.all([
     import('maplibre-gl'),
     import('./base-map.json'),
-    Promise.all(markerImages(scheme).map(drawMarker)),
+    Promise.all([...markerImages('light'), ...markerImages('dark')].map(drawMarker)),
   ]);
   const map = new maplibre.Map({
     container,

@@ -100,6 +100,7 @@ export function pinOf(facts: StationFacts, now: Instant): Pin {
     hours: hours && { ...hours, openings: ahead(hours.openings), closings: ahead(hours.closings) },
     reliability: station.reliabilityScore,
     statusAt: listed ? null : latestReport(facts),
+    feedId: station.unseen ? null : station.networkId,
     chargers,
     fuels: station.fuels.map(({ fuel, unit, available, pricePerUnit }) => ({
       fuel,

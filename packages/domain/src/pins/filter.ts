@@ -1,6 +1,6 @@
 import { isOpenAt } from '../hours';
 import type { Paise } from '../money';
-import type { Fuel, Plug, SiteStatus } from '../stations';
+import { fuels as commonestFirst, type Fuel, type Plug, type SiteStatus } from '../stations';
 import type { Instant } from '../time';
 import type { Pin, PinFuel, PinGun, PinPack } from './model';
 import { priceAt } from './price';
@@ -45,7 +45,7 @@ export interface Standing {
   packs: PinPack[];
   /** How many guns, fuels and packs those are in all. */
   offers: number;
-  /** The lowest, taxes included. */
+  /** Taxes included. */
   price: { paise: Paise; per: PriceUnit } | null;
 }
 
@@ -83,6 +83,14 @@ function lowest(offers: { pricePaise: Paise | null }[], per: PriceUnit): Standin
   return prices.length > 0 ? { paise: Math.min(...prices), per } : null;
 }
 
+/** One fuel's price says nothing of another's, so this is the commonest fuel's. */
+function pumpPrice(offers: PinFuel[]): Standing['price'] {
+  const [first] = commonestFirst.flatMap((fuel) =>
+    offers.filter((offer) => offer.fuel === fuel && offer.pricePaise !== null),
+  );
+  return first ? lowest([first], first.unit) : null;
+}
+
 /** The one rule behind a pin's colour, its card and Station Detail. */
 export function standingOf(pin: Pin, filter: StationFilter, now: Instant): Standing {
   const { fit } = filter;
@@ -102,19 +110,16 @@ export function standingOf(pin: Pin, filter: StationFilter, now: Instant): Stand
   const offers = [...guns, ...fuels, ...packs];
   const best = bestFirst.find((status) => offers.some((offer) => offer.status === status));
   const gunPrices = guns.map(({ prices }) => ({ pricePaise: priceAt(prices, now) }));
-  const soldBy = (unit: PinFuel['unit']) =>
-    lowest(
-      fuels.filter((fuel) => fuel.unit === unit),
-      unit,
-    );
+  // A hub may have nothing but vehicles, which have a map of their own.
+  const bare = pin.kind === 'hub' && !pin.listed ? 'available' : 'unknown';
   return {
-    status: !pin.listed && !isOpen(pin, now) ? 'closed' : (best ?? 'unknown'),
+    status: !pin.listed && !isOpen(pin, now) ? 'closed' : (best ?? bare),
     chargers,
     guns,
     fuels,
     packs,
     offers: offers.length,
-    price: lowest(gunPrices, 'kwh') ?? lowest(packs, 'pack') ?? soldBy('litre') ?? soldBy('kg'),
+    price: lowest(gunPrices, 'kwh') ?? lowest(packs, 'pack') ?? pumpPrice(fuels),
   };
 }
 
@@ -124,7 +129,8 @@ export interface Match {
 }
 
 function passes({ pin, standing }: Match, filter: StationFilter, now: Instant): boolean {
-  if (standing.offers === 0 && (asksForEquipment(filter) || filter.fit)) return false;
+  if (standing.offers === 0 && (asksForEquipment(filter) || filter.fit || filter.freeNow))
+    return false;
   if (filter.freeNow && standing.status !== 'available') return false;
   // Hours that nobody has told us are no promise of an open gate.
   if (filter.openNow && !(pin.hours && isOpen(pin, now))) return false;

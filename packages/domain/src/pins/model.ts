@@ -53,6 +53,8 @@ export interface Pin extends Position {
   reliability: number | null;
   /** The latest report of a status. Null where there is none. */
   statusAt: Instant | null;
+  /** The network whose feed keeps its statuses current, if one does. */
+  feedId: string | null;
   chargers: PinChargers[];
   fuels: PinFuel[];
   packs: PinPack[];

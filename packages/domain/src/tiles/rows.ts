@@ -58,6 +58,7 @@ export function pinRow(pin: Pin) {
     ),
     pin.fuels.map((offer) => [offer.fuel, offer.unit, offer.status, offer.pricePaise] as const),
     pin.packs.map((pack) => [pack.packType, pack.free, pack.status, pack.pricePaise] as const),
+    pin.feedId,
   ] as const;
 }
 
@@ -65,7 +66,7 @@ export type PinRow = ReturnType<typeof pinRow>;
 
 export function readPin(row: PinRow): Pin {
   const [id, lat, lng, kind, listed, bookable, name, operatorName, address, ...rest] = row;
-  const [timeZone, hours, reliability, statusAt, chargers, fuels, packs] = rest;
+  const [timeZone, hours, reliability, statusAt, chargers, fuels, packs, feedId] = rest;
   return {
     id,
     lat,
@@ -80,6 +81,7 @@ export function readPin(row: PinRow): Pin {
     hours: hours && readHours(hours),
     reliability,
     statusAt,
+    feedId,
     chargers: chargers.map(([count, guns]) => ({
       count,
       guns: guns.map(([plug, powerKw, status, prices]) => ({ plug, powerKw, status, prices })),

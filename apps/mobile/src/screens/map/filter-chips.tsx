@@ -1,8 +1,10 @@
 import { fuels, plugs, type Mode } from '@urjapath/domain/stations';
 import { mapPolicy } from '@urjapath/domain/policy';
+import { fitOf } from '@urjapath/domain/vehicles';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/chips';
 import { useMapFilter } from '@/hooks/use-map-filter';
+import { useVehicles } from '@/hooks/use-vehicles';
 import { formatPower } from '@/i18n';
 
 // The same chips serve the strip under the search pill and the filter sheet.
@@ -59,6 +61,27 @@ export function AvailabilityChips({ mode }: { mode: Mode }) {
       label={t(`map.filters.${mode === 'fuel' && name === 'freeNow' ? 'inStock' : name}`)}
       selected={filter[name]}
       onPress={() => change({ [name]: !filter[name] })}
+    />
+  ));
+}
+
+/** One for each of the driver's vehicles that can use this mode's stations. */
+export function VehicleChips({ mode }: { mode: Mode }) {
+  const { t } = useTranslation();
+  const { vehicleId, change } = useMapFilter(mode);
+  const vehicles = (useVehicles().data ?? []).filter((vehicle) => {
+    const fit = fitOf(vehicle);
+    return mode === 'fuel' ? fit.fuels.length > 0 : fit.plugs.length > 0 || fit.packType !== null;
+  });
+  return vehicles.map(({ id, label }) => (
+    <Chip
+      key={id}
+      icon="car-outline"
+      label={
+        vehicles.length > 1 ? t('map.filters.fits', { vehicle: label }) : t('map.filters.fitsMine')
+      }
+      selected={id === vehicleId}
+      onPress={() => change({ vehicleId: id === vehicleId ? null : id })}
     />
   ));
 }

@@ -8,7 +8,7 @@ import { Sheet } from '@/components/sheet';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useMapFilter } from '@/hooks/use-map-filter';
-import { AvailabilityChips, FuelChips, PlugChips, PowerChips } from './filter-chips';
+import { AvailabilityChips, FuelChips, PlugChips, PowerChips, VehicleChips } from './filter-chips';
 
 function Group({ title, note, children }: { title: string; note?: string; children: ReactNode }) {
   return (
@@ -65,6 +65,7 @@ export function FilterControl({ mode }: { mode: Mode }) {
         )}
         <Group title={t('map.filters.only')} note={t('map.filters.pinsOnly')}>
           <AvailabilityChips mode={mode} />
+          <VehicleChips mode={mode} />
         </Group>
       </Sheet>
     </>

@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapMarker } from '@/adapters/map-view';
-import { Chip, ChipRow } from '@/components/chips';
+import { ChipRow } from '@/components/chips';
 import { StaleBanner } from '@/components/stale-banner';
+import { StatusPill } from '@/components/status-pill';
 import { useTabBarClearance } from '@/components/tab-bar';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLocation } from '@/hooks/use-location';
@@ -17,10 +18,9 @@ import { useMapStations } from '@/hooks/use-map-stations';
 import { useNow } from '@/hooks/use-now';
 import { useSetting } from '@/hooks/use-setting';
 import { MapSearch } from '@/screens/search/map-search';
-import { StatusPill } from '@/components/status-pill';
 import { makeStyles, useTheme } from '@/theme';
 import { FavouritesChip } from './favourites-chip';
-import { AvailabilityChips, FuelChips } from './filter-chips';
+import { AvailabilityChips, FuelChips, VehicleChips } from './filter-chips';
 import { FilterControl } from './filter-control';
 import { LocateControl } from './locate-control';
 import { MapNotice } from './map-notice';
@@ -28,6 +28,7 @@ import { ModeSwitch } from './mode-switch';
 import { StationCarousel } from './station-carousel';
 import { StationList } from './station-list';
 import { useEmptyNotice } from './use-empty-notice';
+import { ViewToggle } from './view-toggle';
 
 const CONTROLS_HEIGHT = 112;
 const CARDS_HEIGHT = 132;
@@ -138,6 +139,7 @@ export function MapScreen() {
           <ModeSwitch />
           {mode === 'fuel' && <FuelChips />}
           <AvailabilityChips mode={mode} />
+          <VehicleChips mode={mode} />
           <FavouritesChip from={position} onOpen={open} />
         </ChipRow>
         {!stations.unreachable && <StaleBanner stale={stations.stale} />}
@@ -156,6 +158,7 @@ export function MapScreen() {
       </View>
       {listed && (
         <StationList
+          mode={mode}
           stations={stations}
           empty={empty}
           from={position}
@@ -165,13 +168,7 @@ export function MapScreen() {
         />
       )}
       <View style={[styles.foot, { bottom: clearance }]}>
-        <View style={[styles.end, styles.toggle]}>
-          <Chip
-            icon={listed ? 'map-outline' : 'list-outline'}
-            label={t(listed ? 'map.showMap' : 'map.showList')}
-            onPress={() => setListed(!listed)}
-          />
-        </View>
+        <ViewToggle listed={listed} onPress={() => setListed(!listed)} />
         {!listed && cardsOrNotice()}
       </View>
     </View>
@@ -192,5 +189,4 @@ const useStyles = makeStyles(({ colors, space }) => ({
   },
   foot: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   end: { alignSelf: 'flex-end' },
-  toggle: { marginRight: space.lg },
 }));

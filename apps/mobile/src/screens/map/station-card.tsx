@@ -91,7 +91,9 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
     <Card style={[styles.card, style]}>
       {onOpen ? <Tappable onPress={() => onOpen(pin.id)}>{face}</Tappable> : face}
       <Row spread>
-        <StationStatus match={match} now={now} />
+        <Stack grow style={styles.status}>
+          <StationStatus match={match} now={now} />
+        </Stack>
         {children}
       </Row>
     </Card>
@@ -100,5 +102,6 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
 
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: 0, padding: space.md, paddingBottom: 0 },
+  status: { paddingVertical: space.sm },
   price: { flexShrink: 0, maxWidth: '100%' },
 }));

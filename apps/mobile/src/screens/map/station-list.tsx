@@ -1,5 +1,6 @@
 import type { Position } from '@urjapath/domain/geo';
 import { sortMatches, sortOrders, type SortOrder } from '@urjapath/domain/pins';
+import type { Mode } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { useTheme } from '@/theme';
 import { StationCard } from './station-card';
 
 interface Props {
+  mode: Mode;
   stations: MapStations;
   empty: EmptyStateProps | null;
   from: Position | null;
@@ -25,16 +27,19 @@ interface Props {
   onOpen: (stationId: string) => void;
 }
 
-export function StationList({ stations: { inView, total }, empty, middle, ...card }: Props) {
+export function StationList({ mode, stations: { inView, total }, empty, middle, ...card }: Props) {
   const { t } = useTranslation();
   const { space } = useTheme();
-  const [order, setOrder] = useState<SortOrder>('distance');
+  const [picked, setOrder] = useState<SortOrder>('distance');
+  // Only chargers have a reliability score.
+  const orders = sortOrders.filter((each) => mode === 'electric' || each !== 'reliability');
+  const order = orders.includes(picked) ? picked : 'distance';
   const origin = card.from ?? middle;
   const header = (
     <Stack gap="sm">
       <Segments
         label={t('map.sort.label')}
-        options={sortOrders.map((value) => ({ value, label: t(`map.sort.${value}`) }))}
+        options={orders.map((value) => ({ value, label: t(`map.sort.${value}`) }))}
         value={order}
         onChange={setOrder}
       />

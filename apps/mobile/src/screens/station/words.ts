@@ -25,12 +25,13 @@ export const statusLooks: Record<SiteStatus, { tone: Tone; icon: IconName }> = {
 export const joinFacts = (facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
 
-export function statusWords({ pin, standing: { status, chargers, packs } }: Match): string {
+export function statusWords({ pin, standing: { status, chargers, packs, offers } }: Match): string {
   if (pin.listed) return i18n.t('station.listed.title');
   const freePacks = packs.reduce((sum, pack) => sum + pack.free, 0);
   if (status === 'available' && chargers.free > 0) return i18n.t('station.chargersFree', chargers);
   if (status === 'available' && freePacks > 0)
     return i18n.t('station.packs.ready', { count: freePacks });
+  if (status === 'available' && offers === 0) return i18n.t('station.open');
   if (status === 'busy' && chargers.total === 0) return i18n.t('station.packs.none');
   if (status === 'offline' && pin.kind === 'fuel') return i18n.t('station.fuels.out');
   return i18n.t(`station.status.${status}`);

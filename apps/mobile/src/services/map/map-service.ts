@@ -66,10 +66,12 @@ export function createMapService({ watch, now, shelf }: MapSources) {
   let view: { layer: Mode; bounds: Bounds } | null = null;
   let plan: ViewPlan = { drawn: [], all: [] };
   let needed: string[] = [];
+  let online = true;
   let content = noContent;
   let pending: ReturnType<typeof setTimeout> | undefined;
 
   function stateOfView(): MapContent['state'] {
+    if (!online) return 'stale';
     const states = needed.map((id) => watches.get(id)?.state);
     return states.includes('stale') ? 'stale' : states.includes('loading') ? 'loading' : 'live';
   }
@@ -97,6 +99,7 @@ export function createMapService({ watch, now, shelf }: MapSources) {
     watches.delete(id);
   }
 
+  const endAll = () => [...watches.keys()].forEach(end);
   const inUse = (id: string) => needed.includes(id) || modes.map(outlineId).includes(id);
 
   function receive(id: string, entry: Watch, doc: TileDocument | null): void {
@@ -137,13 +140,14 @@ export function createMapService({ watch, now, shelf }: MapSources) {
       plan = planView(knownOutline(cache, layer), bounds);
       needed = [outlineId(layer), ...plan.all.map((key) => tileId(layer, key))];
     }
+    needed.forEach(cache.touch);
+    if (!online) return endAll();
     for (const id of needed) {
       const entry = watches.get(id) ?? { state: 'loading' };
       const running = watches.delete(id);
       watches.set(id, entry);
       clearTimeout(entry.release);
       entry.release = undefined;
-      cache.touch(id);
       if (!running) begin(id, entry);
     }
     for (const [id, entry] of watches) {
@@ -195,6 +199,12 @@ export function createMapService({ watch, now, shelf }: MapSources) {
       });
     },
 
+    /** With no connection nothing is watched, and views are drawn from what was saved. */
+    setOnline(connected: boolean): void {
+      online = connected;
+      redraw();
+    },
+
     retry(): void {
       needed.filter((id) => watches.get(id)?.state === 'stale').forEach(end);
       redraw();
@@ -202,7 +212,7 @@ export function createMapService({ watch, now, shelf }: MapSources) {
 
     close(): void {
       hide();
-      [...watches.keys()].forEach(end);
+      endAll();
     },
   };
 }

@@ -9,6 +9,7 @@ import { Note } from '@/components/note';
 import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useHeardAt } from '@/hooks/use-heard-at';
 import { formatAge, i18n } from '@/i18n';
 import { connectorWords, joinFacts, priceWords } from '../words';
 import { OfferTag } from './offer-tag';
@@ -26,9 +27,10 @@ function feeWords(price: PriceSummary): string {
   ]);
 }
 
-export function Connectors({ station, choices, selected, onSelect, now }: SectionProps) {
+export function Connectors({ station, pin, choices, selected, onSelect, now }: SectionProps) {
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(false);
+  const heardAt = useHeardAt(pin);
   if (choices.length === 0) return null;
   const shown = choices.filter(
     (choice, index) => expanded || index < SHOWN_AT_FIRST || choice === selected,
@@ -65,7 +67,9 @@ export function Connectors({ station, choices, selected, onSelect, now }: Sectio
               <Text variant="note" color="quiet">
                 {joinFacts([
                   price && feeWords(price),
-                  t('station.updated', { age: formatAge(connector.statusAt, now) }),
+                  t('station.updated', {
+                    age: formatAge(Math.max(connector.statusAt, heardAt), now),
+                  }),
                 ])}
               </Text>
             </ChoiceRow>

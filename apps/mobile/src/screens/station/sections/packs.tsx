@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ItemRow } from '@/components/item-row';
+import { packName } from '@/components/vehicle-words';
 import { formatAge } from '@/i18n';
 import { priceWords } from '../words';
 import { OfferTag } from './offer-tag';
@@ -20,7 +21,7 @@ export function Packs({ station, pin, now }: SectionProps) {
         const stock =
           free > 0 ? t('station.packs.ready', { count: free }) : t('station.packs.none');
         return (
-          <ItemRow key={packType} icon="battery-full" title={packType} detail={updated}>
+          <ItemRow key={packType} icon="battery-full" title={packName(packType)} detail={updated}>
             <OfferTag
               status={status}
               label={status === 'unknown' ? t('station.status.unknown') : stock}
