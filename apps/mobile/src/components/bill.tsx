@@ -1,9 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { formatRupees, toPaise, type Bill, type BillLine } from '@urjapath/domain/money';
+import {
+  formatRupees,
+  toPaise,
+  type Bill,
+  type BillLine,
+  type Decimal,
+} from '@urjapath/domain/money';
 import { Divider } from './divider';
 import { FactRows } from './fact-rows';
 import { Row, Stack } from './stack';
 import { Text } from './text';
+
+/** A price finer than a paisa is printed whole, so that the line can be checked by hand. */
+function formatUnitPrice(price: Decimal): string {
+  return /\.\d\d+[1-9]/.test(price)
+    ? `₹${Number(Number(price).toFixed(4))}`
+    : formatRupees(toPaise(price));
+}
 
 function taxByRate(lines: BillLine[]) {
   const rates = new Map<number, number>();
@@ -20,7 +33,7 @@ export function BillView({ bill, totalLabel }: { bill: Bill; totalLabel?: string
   function measure({ quantity, unit, unitPrice }: BillLine) {
     if (quantity === undefined || !unit) return undefined;
     const amount = t(`components.bill.units.${unit}`, { count: Number(quantity.toFixed(3)) });
-    return unitPrice ? `${amount} × ${formatRupees(toPaise(unitPrice))}` : amount;
+    return unitPrice ? `${amount} × ${formatUnitPrice(unitPrice)}` : amount;
   }
 
   const lines = bill.lines.map((line) => ({

@@ -10,15 +10,18 @@ export interface CardProps {
   /** What a screen reader calls a card that can be pressed. */
   label?: string;
   tone?: Tone;
+  /** No shadow, for a card that is saved as a picture. */
+  flat?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ onPress, label, tone, style, children }: CardProps) {
+export function Card({ onPress, label, tone, flat, style, children }: CardProps) {
   const styles = useStyles();
   const { tones } = useTheme();
   const look = [
     styles.card,
+    !flat && styles.raised,
     tone && { backgroundColor: tones[tone].wash, borderColor: tones[tone].wash },
     style,
   ];
@@ -40,6 +43,6 @@ const useStyles = makeStyles(({ colors, radius, space, shadows }) => ({
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.card,
-    boxShadow: shadows.card,
   },
+  raised: { boxShadow: shadows.card },
 }));

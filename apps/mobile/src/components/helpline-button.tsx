@@ -15,6 +15,7 @@ export function HelplineButton({ operatorId }: { operatorId: string }) {
   const number = operator.data?.helpline ?? settings?.helpline;
   if (!number) return null;
 
+  const unbroken = number.replace(/ /g, '\u00A0');
   const call = () =>
     Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`).catch(() =>
       toast({ tone: 'amber', message: t('purchase.cannotCall', { number }) }),
@@ -24,7 +25,7 @@ export function HelplineButton({ operatorId }: { operatorId: string }) {
       kind="outline"
       small
       icon="call-outline"
-      label={t('purchase.callHelpline', { number })}
+      label={t('purchase.callHelpline', { number: unbroken })}
       onPress={call}
     />
   );

@@ -4,26 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { formatFullDateTime } from '@/i18n';
 import { Card } from './card';
 import { FactRows } from './fact-rows';
+import { RefundPill } from './refund-pill';
 import { Row, Stack } from './stack';
-import { StatusPill } from './status-pill';
 import { Text } from './text';
-
-const looks = {
-  started: { tone: 'blue', icon: 'time-outline' },
-  succeeded: { tone: 'green', icon: 'checkmark-circle' },
-  failed: { tone: 'amber', icon: 'warning-outline' },
-} as const;
 
 /** A card for each refund of a purchase: how much, why, and how far it has come. */
 export function RefundList({ refunds }: { refunds: RefundProgress[] }) {
   const { t } = useTranslation();
   return refunds.map(
     ({ id, amountPaise, reason, status, bankReference, createdAt, completedAt }) => (
-      <Card key={id}>
+      <Card key={id} flat>
         <Stack gap="sm" role="group" aria-label={t('refund.title')}>
           <Row spread wrap>
             <Text variant="title">{formatRupees(amountPaise)}</Text>
-            <StatusPill {...looks[status]} label={t(`refund.${status}.label`)} />
+            <RefundPill status={status} />
           </Row>
           <FactRows
             facts={[

@@ -24,7 +24,7 @@ export function StaleBanner({ stale }: { stale?: boolean }) {
 
 const useStyles = makeStyles(({ tones, radius, space }) => ({
   banner: {
-    marginVertical: space.xs,
+    marginTop: space.sm,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: radius.control,

@@ -17,10 +17,10 @@ interface Props {
 
 export function StatusPill({ tone, label, dot, live = false, icon }: Props) {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { colors, tones, washed } = useTheme();
   return (
     <View style={styles.holder}>
-      <Row style={[styles.pill, { backgroundColor: tones[tone].wash }]}>
+      <Row style={[styles.pill, { backgroundColor: washed ? colors.card : tones[tone].wash }]}>
         {(dot || live) && <PulseDot tone={tone} live={live} />}
         {icon && <Icon name={icon} size={14} color={tone} />}
         <Text variant="note" bold color={tone}>

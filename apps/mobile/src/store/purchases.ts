@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { SavedOrder } from '@/services/purchases';
+import { guestAdopted } from './account';
 import { signedOut } from './auth';
 
 const REMEMBERED = 30;
@@ -42,7 +43,12 @@ export const purchasesSlice = createSlice({
         .slice(0, REMEMBERED);
     },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  extraReducers: (builder) =>
+    builder
+      .addCase(guestAdopted, (state) => {
+        state.ofGuest = [];
+      })
+      .addCase(signedOut, () => initialState),
 });
 
 export const { orderSaved, orderAnswered, paymentOpened, paymentLeft, purchaseSeen } =

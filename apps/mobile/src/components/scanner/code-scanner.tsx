@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCameraAccess } from '@/hooks/use-camera-access';
 import { useOnline } from '@/hooks/use-online';
@@ -23,12 +23,10 @@ interface Props {
   onCode: CodeHandler;
   /** Set while a sheet shows what the last code led to. */
   paused?: boolean;
-  /** A control for the header. */
-  action?: ReactNode;
 }
 
 /** A whole page, always dark, that reads a code by camera, keyboard, clipboard or NFC. */
-export function CodeScanner({ title, hint, label, onCode, paused = false, action }: Props) {
+export function CodeScanner({ title, hint, label, onCode, paused = false }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
   const focused = useIsFocused();
@@ -67,7 +65,7 @@ export function CodeScanner({ title, hint, label, onCode, paused = false, action
   return (
     <ThemeScope scheme="dark">
       {focused && <StatusBar style="light" />}
-      <Page title={title} action={action} scroll={typing} footer={footer}>
+      <Page title={title} scroll={typing} footer={footer}>
         {typing ? (
           <CodeEntry
             label={label}

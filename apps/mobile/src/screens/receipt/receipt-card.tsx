@@ -16,7 +16,7 @@ export function ReceiptCard({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const { bill, quote, state, vehicle, paidPaise, keptPaise, refundedPaise } = purchase;
   return (
-    <Card>
+    <Card flat>
       <Row gap="md">
         <Logo size={40} />
         <Stack gap="none" grow>

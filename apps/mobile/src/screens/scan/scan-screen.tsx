@@ -1,12 +1,10 @@
 import type { ChargerMatch, ChargerOffer } from '@urjapath/domain/charging';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RoundControl } from '@/components/round-control';
 import { CodeScanner } from '@/components/scanner/code-scanner';
 import { ScanProblemSheet } from '@/components/scanner/scan-problem-sheet';
 import { useAction } from '@/hooks/use-action';
 import { useLocation } from '@/hooks/use-location';
-import { useGuestPurchases } from '@/hooks/use-purchase';
 import type { CodeSource } from '@/hooks/use-scan-gate';
 import { describeFailure } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
@@ -15,7 +13,6 @@ import { canUse, MatchSheet } from './match-sheet';
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { position } = useLocation();
-  const hasReceipts = useGuestPurchases().length > 0;
   const { run, error, reset } = useAction('charge.lookUp');
   const [match, setMatch] = useState<ChargerMatch | null>(null);
 
@@ -53,15 +50,6 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         label={t('scan.codeLabel')}
         onCode={lookUp}
         paused={match !== null || error !== null}
-        action={
-          hasReceipts && (
-            <RoundControl
-              icon="receipt-outline"
-              label={t('receipt.recent.title')}
-              onPress={() => navigation.navigate('GuestPurchases')}
-            />
-          )
-        }
       />
       {match && <MatchSheet match={match} onChoose={proceed} onClose={() => setMatch(null)} />}
       <ScanProblemSheet

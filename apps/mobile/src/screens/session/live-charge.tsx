@@ -76,6 +76,16 @@ export function LiveCharge({ session, stale }: { session: Session; stale: boolea
       </Card>
       <FigureGrid>
         <FigureTile
+          icon="receipt-outline"
+          label={t('session.cost')}
+          value={formatRupees(costPaise)}
+        />
+        <FigureTile
+          icon="shield-checkmark-outline"
+          label={t('session.balance')}
+          value={formatRupees(prepaidPaise - costPaise)}
+        />
+        <FigureTile
           icon="flash-outline"
           tone="blue"
           label={t('session.power')}
@@ -87,16 +97,6 @@ export function LiveCharge({ session, stale }: { session: Session; stale: boolea
           tone="blue"
           label={t('session.time')}
           value={formatTimer(now - (session.startedAt ?? now))}
-        />
-        <FigureTile
-          icon="receipt-outline"
-          label={t('session.cost')}
-          value={formatRupees(costPaise)}
-        />
-        <FigureTile
-          icon="shield-checkmark-outline"
-          label={t('session.balance')}
-          value={formatRupees(prepaidPaise - costPaise)}
         />
       </FigureGrid>
       <Card>
