@@ -51,6 +51,11 @@ export async function changeRoleOf(
   user: string,
   change: RoleChange,
 ): Promise<Access> {
+  if (!process.env.FIRESTORE_EMULATOR_HOST !== !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
+    throw new Error(
+      'Set both FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST, or neither.',
+    );
+  }
   const found = await findUser(server.auth, identifierOf(user));
   if (!found) throw new Error(`No account matches ${user}. Sign up in the app first.`);
   // Whoever holds the project's credentials can do all that an admin can.

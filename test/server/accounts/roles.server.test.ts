@@ -1,0 +1,99 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+import { inRepository } from '@urjapath/dev-server/launch/paths';
+import type { RoleChange } from '@urjapath/domain/access';
+import { newOperator } from '@urjapath/domain/flags';
+import { MINUTE } from '@urjapath/domain/time';
+import { changeRole } from '@urjapath/functions/access/roles';
+import { identify } from '@urjapath/functions/core/caller';
+import { Work } from '@urjapath/functions/core/work';
+import { afterAll, expect, test, vi } from 'vitest';
+import { appointment, changeRoleOf } from '../../../ops/src/roles';
+import type { TestCaller, TestUser } from '../../support/callers';
+import { stationFacts } from '../../support/stations';
+import { startWorld } from '../../support/world';
+
+const world = await startWorld();
+const { server } = world;
+afterAll(world.close);
+
+for (const operatorId of ['ours', 'theirs']) {
+  const { station } = stationFacts({ id: `${operatorId}-hub`, kind: 'hub', operatorId });
+  await world.db.doc(`operators/${operatorId}`).set(newOperator(operatorId, operatorId));
+  await world.db.doc(`stations/${station.id}`).set(station);
+}
+const operator = await world.staff('operator', { operatorId: 'ours' });
+const asCrew = { grant: 'crew', operatorId: 'ours', hubId: 'ours-hub' } as const;
+
+const seenAs = ({ headers }: TestCaller) => identify(server, { headers } as any);
+const renewed = async ({ userId }: TestUser) =>
+  world.signIn(await server.auth.createCustomToken(userId));
+
+async function change(by: TestUser, { userId }: TestUser, what: RoleChange) {
+  const caller = await seenAs(by);
+  return Work.run(server, (work) => changeRole(work, caller, userId, what));
+}
+
+test('a granted role comes with the next token, and a revoked one goes at once', async () => {
+  const driver = await world.driver();
+  await change(operator, driver, asCrew);
+  const crew = await renewed(driver);
+  expect(await seenAs(crew)).toMatchObject({ roles: ['crew'], hubId: 'ours-hub' });
+
+  await change(operator, driver, { revoke: 'crew' });
+  expect(await seenAs(crew)).toMatchObject({ roles: [], hubId: null, operatorId: null });
+  expect((await server.auth.getUser(driver.userId)).customClaims).toEqual({ roles: [] });
+});
+
+test('claims catch up after Auth was unreachable', async () => {
+  const driver = await world.driver();
+  vi.spyOn(server.auth, 'setCustomUserClaims').mockRejectedValueOnce(new Error('unreachable'));
+  await change(operator, driver, asCrew);
+  expect((await seenAs(await renewed(driver))).roles).toEqual([]);
+  await world.advance(MINUTE);
+  expect((await seenAs(await renewed(driver))).roles).toEqual(['crew']);
+});
+
+test.each<[RoleChange, string]>([
+  [{ grant: 'admin' }, 'forbidden'],
+  [{ ...asCrew, operatorId: 'theirs', hubId: 'theirs-hub' }, 'forbidden'],
+  [{ ...asCrew, hubId: 'theirs-hub' }, 'invalid_input'],
+  [
+    { grant: 'attendant', operatorId: 'ours', stationIds: ['ours-hub', 'theirs-hub'] },
+    'invalid_input',
+  ],
+])('an operator is refused %j', async (what, code) => {
+  await expect(change(operator, await world.driver(), what)).rejects.toThrow(code);
+});
+
+test('an admin cannot dismiss themself, nor revive a deleted account', async () => {
+  const [admin, gone] = [await world.staff('admin'), await world.staff('crew')];
+  await world.db.doc(`access/${gone.userId}`).update({ erased: true });
+  await expect(change(admin, admin, { revoke: 'admin' })).rejects.toThrow('forbidden');
+  await expect(change(admin, gone, { grant: 'admin' })).rejects.toThrow('not_found');
+});
+
+test('ops grant makes the first admin', async () => {
+  const owner = await world.driver({ email: 'owner@example.com' });
+  const command = ['grant', 'Owner@Example.com', 'admin', '--json', '--project', world.projectId];
+  const { stdout } = await promisify(execFile)(
+    'npm',
+    ['run', '--silent', 'ops', '--', ...command],
+    {
+      cwd: inRepository('.'),
+    },
+  );
+  expect(JSON.parse(stdout)).toMatchObject({ id: owner.userId, roles: ['admin'] });
+  expect((await seenAs(await renewed(owner))).roles).toEqual(['admin']);
+});
+
+test('ops finds an account by its number, and says what is wrong', async () => {
+  await world.driver({ phone: '+919876543210' });
+  expect(await changeRoleOf(server, '098765 43210', asCrew)).toMatchObject({ roles: ['crew'] });
+  await expect(
+    changeRoleOf(server, '9876543210', { grant: 'operator', operatorId: 'theirs' }),
+  ).rejects.toThrow('works for another operator');
+  await expect(changeRoleOf(server, 'nobody@example.com', asCrew)).rejects.toThrow('Sign up');
+  expect(() => appointment('crew', { operator: 'ours' })).toThrow('needs --hub');
+  expect(() => appointment('admin', { operator: 'ours' })).toThrow('cannot be limited');
+});
