@@ -18,8 +18,21 @@ interface PurchaseKind {
   method?: PaymentMethod;
 }
 
+const booking: PurchaseKind = {
+  screen({ state, hasSession, serviceAt, createdAt }, justPaid) {
+    if (state !== 'paid') return 'Booking';
+    if (hasSession) return 'Session';
+    // A driver whose slot is already under way needs the booking itself, not advice on arriving.
+    return justPaid && serviceAt > createdAt ? 'Booked' : 'Booking';
+  },
+};
+
 /** A kind with no line here opens its receipt. */
 export const purchaseKinds: Partial<Record<OrderKind, PurchaseKind>> = {
+  charge_booking: booking,
+  fuel: booking,
+  parking: booking,
+  swap: booking,
   charge: {
     screen: ({ state, status }) =>
       state === 'paid' || status === 'failed' ? 'Session' : 'Receipt',

@@ -1,4 +1,5 @@
 import { accountRoutes } from '@/screens/account/routes';
+import { bookingRoutes } from '@/screens/booking/routes';
 import { orderRoutes } from '@/screens/orders/routes';
 import { paymentRoutes } from '@/screens/payment/routes';
 import { receiptRoutes } from '@/screens/receipt/routes';
@@ -11,6 +12,7 @@ import type { Route } from './types';
 
 const flows: Route[][] = [
   accountRoutes,
+  bookingRoutes,
   orderRoutes,
   signInRoutes,
   vehicleRoutes,

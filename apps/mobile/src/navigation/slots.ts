@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AccountSync } from '@/screens/account/account-sync';
+import { BookingReminders } from '@/screens/booking/reminders';
 import { ResumePurchase } from '@/screens/payment/resume-purchase';
 import { ChargingNow } from '@/screens/session/charging-now';
 
@@ -7,4 +8,4 @@ import { ChargingNow } from '@/screens/session/charging-now';
 export const aboveTabBar: ComponentType[] = [ChargingNow];
 
 /** Mounted over every screen once navigation is ready, for banners and work that never stops. */
-export const companions: ComponentType[] = [AccountSync, ResumePurchase];
+export const companions: ComponentType[] = [AccountSync, BookingReminders, ResumePurchase];

@@ -86,3 +86,13 @@ export function noShowFee(booking: Booking): Bill {
 export function mayMove({ state, moved }: Booking): boolean {
   return state === 'confirmed' && moved === 'no';
 }
+
+/** The reminders that are still to come. */
+export function remindersFor(booking: Booking, now: Instant) {
+  const feeComes = !booking.excused && cancelsFree(booking, now);
+  const lastFreeCall = lateFrom(booking) - bookingPolicy.remindBeforeFee;
+  return [
+    ...(feeComes ? [{ kind: 'freeCancel', at: lastFreeCall } as const] : []),
+    { kind: 'checkIn', at: checkInOpens(booking) } as const,
+  ].filter(({ at }) => booking.state === 'confirmed' && at > now);
+}

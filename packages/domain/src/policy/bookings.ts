@@ -6,6 +6,8 @@ export const bookingPolicy = {
   defaultMinutes: { charge: 30, fuel: 15, parking: 60, swap: 15 },
   /** Back-to-back slots, bought together. */
   maxMinutes: { charge: 240, fuel: 30, parking: 240, swap: 30 },
+  /** The slot that starts out chosen leaves at least this long to pay. */
+  defaultLead: 3 * MINUTE,
   maxUnpaid: 3,
   bookingsPerDriver: { count: 20, per: HOUR },
   checkInOpensBefore: 10 * MINUTE,

@@ -1,12 +1,13 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { ComponentType } from 'react';
+import { BookingFacts } from '../booking/receipt-facts';
 import { SessionFacts } from '../session/session-facts';
 
 /** Each is given every purchase, and draws nothing for one that is not its own. */
 type Extra = ComponentType<{ purchase: Purchase }>;
 
 /** Printed on the receipt, above the bill. */
-export const receiptFacts: Extra[] = [SessionFacts];
+export const receiptFacts: Extra[] = [BookingFacts, SessionFacts];
 
 /** Offered under the receipt, and left out of its picture. */
 export const receiptActions: Extra[] = [];

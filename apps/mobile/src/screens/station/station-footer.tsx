@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Footer } from '@/components/footer';
+import { RoundControl } from '@/components/round-control';
 import { Row } from '@/components/stack';
 import { useOnline } from '@/hooks/use-online';
 import type { ConnectorChoice } from '@/hooks/use-station';
+import { BookButton, canBook } from '../booking/station-actions';
+import { SwapFooter } from '../swap/swap-footer';
 import { NavigateButton } from './navigate-button';
 import type { SectionProps } from './sections/props';
 import { connectorWords } from './words';
@@ -15,15 +18,21 @@ function obstacleTo({ status, price }: ConnectorChoice, closed: boolean) {
   return price ? null : 'unpriced';
 }
 
-export function StationFooter({ station, standing, selected }: SectionProps) {
+export function StationFooter(at: SectionProps) {
+  const { station, standing, selected } = at;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
 
   if (!selected) {
+    if (canBook(at, 'swap')) return <SwapFooter {...at} />;
+    const bookable = canBook(at, 'fuel');
     return (
-      <Footer>
-        <NavigateButton to={station} />
+      <Footer reason={bookable && !online ? t('components.needsConnection') : null}>
+        <Row wrap>
+          <NavigateButton grow kind={bookable ? 'outline' : 'main'} to={station} />
+          <BookButton grow at={at} type="fuel" />
+        </Row>
       </Footer>
     );
   }
@@ -39,15 +48,14 @@ export function StationFooter({ station, standing, selected }: SectionProps) {
       }
     >
       <Row wrap>
-        <Button
-          grow
-          kind="outline"
+        <RoundControl
+          icon="qr-code-outline"
           label={t('station.scan')}
-          disabled={!online}
           onPress={() => navigation.navigate('Scan')}
         />
         <Button
           grow
+          kind={canBook(at, 'charge') ? 'outline' : 'main'}
           label={t('station.charge')}
           disabled={!online || obstacle !== null}
           onPress={() =>
@@ -57,6 +65,7 @@ export function StationFooter({ station, standing, selected }: SectionProps) {
             })
           }
         />
+        <BookButton grow at={at} type="charge" />
       </Row>
     </Footer>
   );

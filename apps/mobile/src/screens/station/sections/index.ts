@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { BookParking, BookSwap } from '../../booking/station-actions';
 import { Connectors } from './connectors';
 import { Fuels } from './fuels';
 import { Hours } from './hours';
@@ -19,8 +20,10 @@ export const sections: ComponentType<SectionProps>[] = [
   Connectors,
   TariffDetails,
   Packs,
+  BookSwap,
   Fuels,
   Parking,
+  BookParking,
   Reliability,
   Hours,
 ];

@@ -1,0 +1,121 @@
+import { awaitsService, mayMove, type Booking } from '@urjapath/domain/bookings';
+import type { Purchase } from '@urjapath/domain/purchases';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BillView } from '@/components/bill';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { HelplineButton } from '@/components/helpline-button';
+import { Note } from '@/components/note';
+import { OrderTimeline } from '@/components/order-timeline';
+import { Page } from '@/components/page';
+import { QueryView } from '@/components/query-view';
+import { RefundList } from '@/components/refund-list';
+import { SectionHeading } from '@/components/section-heading';
+import { Row } from '@/components/stack';
+import { useBooking } from '@/hooks/use-booking';
+import { usePurchase } from '@/hooks/use-purchase';
+import type { ScreenProps } from '@/navigation/types';
+import { NavigateButton } from '../station/navigate-button';
+import { SwapProgress } from '../swap/swap-progress';
+import { BookingFooter } from './booking-footer';
+import { CancelSheet } from './cancel-sheet';
+import { CountdownCard } from './countdown-card';
+import { Ending } from './ending';
+import { PlaceCard } from './place-card';
+import { PolicyNote } from './policy-note';
+import { TroubleNote } from './trouble-note';
+
+const holdTones = { held: 'green', asked: 'blue', later: 'blue', none: 'amber' } as const;
+
+interface Props {
+  booking: Booking;
+  /** The page does without it, so that the code shows offline. */
+  purchase?: Purchase | null;
+  onMove: () => void;
+}
+
+function Details({ booking, purchase, onMove }: Props) {
+  const { t } = useTranslation();
+  const [cancelling, setCancelling] = useState(false);
+  const cancel = () => setCancelling(true);
+  const { state, type, place, networkHold } = booking;
+  const open = state === 'confirmed' || state === 'checked_in';
+  const unserved = awaitsService(booking);
+  const bill = open ? booking.quote : purchase?.bill;
+
+  return (
+    <>
+      {unserved && booking.excused && <TroubleNote booking={booking} onCancel={cancel} />}
+      {open && <CountdownCard booking={booking} />}
+      <Ending booking={booking} purchase={purchase} />
+      {type === 'swap' && booking.servedFrom !== null && <SwapProgress booking={booking} />}
+      {unserved && type === 'charge' && !booking.trouble && (
+        <Note tone={holdTones[networkHold]} message={t(`booking.holds.${networkHold}`)} />
+      )}
+      <PlaceCard
+        place={place}
+        slot={open ? undefined : booking}
+        service={booking}
+        vehicle={purchase?.vehicle}
+        parking={booking.parkingPaise !== null}
+      >
+        {open && <NavigateButton kind="outline" small to={place} />}
+        {open && <HelplineButton operatorId={booking.operatorId} />}
+      </PlaceCard>
+      {unserved && (
+        <Row wrap>
+          {mayMove(booking) && (
+            <Button grow small kind="outline" label={t('booking.move.action')} onPress={onMove} />
+          )}
+          <Button
+            grow
+            small
+            kind="dangerOutline"
+            label={t('booking.cancel.action')}
+            onPress={cancel}
+          />
+        </Row>
+      )}
+      {unserved && !booking.excused && <PolicyNote slot={booking} />}
+      {bill && bill.lines.length > 0 && (
+        <Card>
+          <SectionHeading icon="receipt-outline" title={t('booking.bill')} />
+          <BillView bill={bill} totalLabel={open ? t('booking.paid') : undefined} />
+        </Card>
+      )}
+      {purchase && <RefundList refunds={purchase.refunds} />}
+      {purchase && <OrderTimeline purchase={purchase} />}
+      {cancelling && unserved && (
+        <CancelSheet booking={booking} onClose={() => setCancelling(false)} />
+      )}
+    </>
+  );
+}
+
+export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
+  const { t } = useTranslation();
+  const { purchaseId, scanned = false } = route.params;
+  const query = useBooking(purchaseId);
+  const purchase = usePurchase(purchaseId).data;
+
+  function move() {
+    // A scan says where the driver is now, and nothing about the new time.
+    navigation.setParams({ scanned: false });
+    navigation.navigate('MoveBooking', { purchaseId });
+  }
+
+  return (
+    <Page
+      title={t('booking.title')}
+      stale={query.stale}
+      footer={
+        query.data && <BookingFooter booking={query.data} purchase={purchase} scanned={scanned} />
+      }
+    >
+      <QueryView query={query} skeletons={3}>
+        {(booking) => <Details booking={booking} purchase={purchase} onMove={move} />}
+      </QueryView>
+    </Page>
+  );
+}

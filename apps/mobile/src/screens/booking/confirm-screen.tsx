@@ -1,0 +1,127 @@
+import { cellAt } from '@urjapath/domain/bookings';
+import { bookingPolicy, paymentPolicy } from '@urjapath/domain/policy';
+import { fullAddress } from '@urjapath/domain/stations';
+import { MINUTE } from '@urjapath/domain/time';
+import { useTranslation } from 'react-i18next';
+import { BillView } from '@/components/bill';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { FactRows } from '@/components/fact-rows';
+import { IconLine } from '@/components/icon-line';
+import { Note } from '@/components/note';
+import { Page } from '@/components/page';
+import { PayFooter } from '@/components/pay-footer';
+import { ProviderChoice } from '@/components/provider-choice';
+import { SectionHeading } from '@/components/section-heading';
+import { VehicleChooser } from '@/components/vehicle-chooser';
+import { shownPrices, useBookingQuote } from '@/hooks/use-booking-quote';
+import { useBuy } from '@/hooks/use-buy';
+import { usePayChoice } from '@/hooks/use-pay-choice';
+import type { StationDetails } from '@/hooks/use-station';
+import { useVehicles } from '@/hooks/use-vehicles';
+import { describeFailure, formatDay, formatDuration } from '@/i18n';
+import type { ScreenProps } from '@/navigation/types';
+import { AccountGate } from '../sign-in/account-gate';
+import { AtStation } from './at-station';
+import { PlaceCard } from './place-card';
+import { PolicyNote } from './policy-note';
+import { fitsBooking } from './use-draft';
+import { slotTimes } from './words';
+
+type Props = ScreenProps<'ConfirmBooking'>;
+
+function Confirmation({ navigation, route, details }: Props & { details: StationDetails }) {
+  const { t } = useTranslation();
+  const choice = usePayChoice();
+  const buying = useBuy('booking.buy');
+  const { station, choices, now } = details;
+  const { wanted, slotStart, slotMinutes, parking } = route.params;
+  const immediate = slotStart === 'now';
+  const slot = { slotStart: immediate ? cellAt(now) : slotStart, slotMinutes };
+
+  const connectorId = wanted.type === 'charge' ? wanted.connectorId : null;
+  const connector = choices.find((each) => each.connector.id === connectorId)?.connector ?? null;
+  const vehicles = useVehicles(fitsBooking(wanted.type, station, connector));
+  const vehicle = vehicles.chosen;
+  const quoteFor = useBookingQuote(station, connector, vehicle);
+  const { quote, refusal } = quoteFor({ ...slot, wanted, parking });
+  const timeIsGone = buying.error && /^(slot_|parking_full)/.test(buying.error.code);
+
+  const footer = (
+    <PayFooter
+      amountPaise={quote?.bill.totalPaise ?? null}
+      blocker={refusal && !buying.busy && !buying.checking ? describeFailure(refusal) : null}
+      choice={choice}
+      buying={buying}
+      onPay={(pay) =>
+        quote &&
+        vehicle &&
+        buying.buy({ ...route.params, vehicleId: vehicle.id, shown: shownPrices(quote), pay })
+      }
+    >
+      {timeIsGone && (
+        <Button kind="outline" label={t('booking.confirm.otherTime')} onPress={navigation.goBack} />
+      )}
+    </PayFooter>
+  );
+  const grace = formatDuration(bookingPolicy.checkInClosesAfter);
+  return (
+    <Page title={t('booking.confirm.title')} footer={footer}>
+      <PlaceCard
+        place={{ name: station.name, address: fullAddress(station) }}
+        service={quote?.service}
+        vehicle={immediate ? null : vehicle}
+        parking={parking}
+      >
+        {connector && (
+          <IconLine
+            icon={connector.reservable ? 'lock-closed-outline' : 'lock-open-outline'}
+            text={t(connector.reservable ? 'booking.holds.willAsk' : 'booking.holds.none')}
+          />
+        )}
+      </PlaceCard>
+      {immediate && <VehicleChooser vehicles={vehicles} />}
+      <Card>
+        <SectionHeading icon="time-outline" title={t('booking.confirm.slot')} />
+        <FactRows
+          facts={
+            immediate
+              ? [{ label: t('booking.time'), value: t('swap.within', { grace }) }]
+              : [
+                  { label: t('booking.date'), value: formatDay(slot.slotStart, now) },
+                  { label: t('booking.time'), value: slotTimes(slot) },
+                  {
+                    label: t('booking.picker.length'),
+                    value: formatDuration(slotMinutes * MINUTE),
+                  },
+                ]
+          }
+        />
+        <Note
+          message={t('booking.confirm.hold', { time: formatDuration(paymentPolicy.unpaidWindow) })}
+        />
+      </Card>
+      {quote && (
+        <Card>
+          <SectionHeading icon="receipt-outline" title={t('booking.bill')} />
+          <BillView bill={quote.bill} />
+        </Card>
+      )}
+      <Card>
+        <ProviderChoice choice={choice} />
+      </Card>
+      <PolicyNote slot={slot} />
+    </Page>
+  );
+}
+
+export function ConfirmScreen(props: Props) {
+  const { t } = useTranslation();
+  return (
+    <AccountGate vehicle>
+      <AtStation stationId={props.route.params.stationId} title={t('booking.confirm.title')}>
+        {(details) => <Confirmation {...props} details={details} />}
+      </AtStation>
+    </AccountGate>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { cancelsFree, resourcesOf, slotEnd, type Booking } from '@urjapath/domain/bookings';
+import { bookingPolicy } from '@urjapath/domain/policy';
+import type { Station } from '@urjapath/domain/stations';
+import { useTranslation } from 'react-i18next';
+import { Note } from '@/components/note';
+import { Page } from '@/components/page';
+import { QueryView } from '@/components/query-view';
+import { TaskFooter } from '@/components/task-footer';
+import { Text } from '@/components/text';
+import { useAction } from '@/hooks/use-action';
+import { useBooking } from '@/hooks/use-booking';
+import { useSlotChoice } from '@/hooks/use-slot-choice';
+import { formatTime } from '@/i18n';
+import type { ScreenProps } from '@/navigation/types';
+import { AtStation } from './at-station';
+import { DayStrip } from './day-strip';
+import { TimeGrid } from './time-grid';
+import { slotWords } from './words';
+
+function MovePage({ booking, station }: { booking: Booking; station: Station }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const task = useAction('booking.move');
+  const choice = useSlotChoice({
+    station,
+    resources: resourcesOf(booking),
+    minutes: booking.slotMinutes,
+    startAt: booking.slotStart,
+    moving: booking,
+  });
+  const { chosen, now } = choice;
+
+  async function move() {
+    if (!chosen) return;
+    const outcome = await task.run({ purchaseId: booking.id, slotStart: chosen.slotStart });
+    if ('result' in outcome) navigation.goBack();
+  }
+
+  return (
+    <Page
+      title={t('booking.move.title')}
+      subtitle={station.name}
+      footer={
+        <TaskFooter
+          label={t('booking.move.confirm')}
+          task={task}
+          onPress={move}
+          blocker={chosen ? null : t('booking.picker.needsTime')}
+          hint={chosen && t('booking.move.to', { slot: slotWords(chosen, now) })}
+        />
+      }
+    >
+      <Note
+        title={t('booking.move.from', { slot: slotWords(booking, now) })}
+        message={t('booking.move.once')}
+      >
+        {!cancelsFree(booking, now) && (
+          <Text>
+            {t('booking.move.late', { percent: 100 - bookingPolicy.lateCancelFeePercent })}
+          </Text>
+        )}
+      </Note>
+      <DayStrip choice={choice} />
+      <TimeGrid
+        choice={choice}
+        describe={(slot) => t('booking.move.until', { time: formatTime(slotEnd(slot)) })}
+      />
+    </Page>
+  );
+}
+
+export function MoveScreen({ route }: ScreenProps<'MoveBooking'>) {
+  const { t } = useTranslation();
+  const query = useBooking(route.params.purchaseId);
+  const booking = query.data;
+  const title = t('booking.move.title');
+  return booking ? (
+    <AtStation stationId={booking.stationId} title={title}>
+      {({ station }) => <MovePage booking={booking} station={station} />}
+    </AtStation>
+  ) : (
+    <Page title={title}>
+      <QueryView query={query} />
+    </Page>
+  );
+}

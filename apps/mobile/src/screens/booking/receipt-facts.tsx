@@ -1,0 +1,32 @@
+import type { Purchase } from '@urjapath/domain/purchases';
+import { useTranslation } from 'react-i18next';
+import { FactRows } from '@/components/fact-rows';
+import { useBooking, useSwapRecord } from '@/hooks/use-booking';
+import { formatDate } from '@/i18n';
+import { joinFacts } from '../station/words';
+import { packFacts } from '../swap/words';
+import { slotTimes } from './words';
+
+/** What a receipt says about its booking. */
+export function BookingFacts({ purchase }: { purchase: Purchase }) {
+  const { t } = useTranslation();
+  const booking = useBooking(purchase.product === 'booking' ? purchase.id : null).data;
+  const swap = useSwapRecord(purchase.kind === 'swap' ? purchase.id : null).data;
+  if (!booking) return null;
+  return (
+    <FactRows
+      facts={[
+        { label: t('booking.code'), value: booking.code },
+        {
+          label: t('booking.slot'),
+          value: joinFacts([formatDate(booking.slotStart), slotTimes(booking)]),
+        },
+        {
+          label: t('purchase.kinds.fuel'),
+          value: booking.type === 'fuel' ? t(`fuels.${booking.fuel}`) : null,
+        },
+        ...(swap ? packFacts(swap) : []),
+      ]}
+    />
+  );
+}

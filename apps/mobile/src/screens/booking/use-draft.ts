@@ -1,0 +1,115 @@
+import {
+  fitMinutes,
+  packsFor,
+  type BookingType,
+  type FuelAmount,
+  type Wanted,
+} from '@urjapath/domain/bookings';
+import { parseDecimal, parseRupees } from '@urjapath/domain/input';
+import { toRupees } from '@urjapath/domain/money';
+import { bookingPolicy } from '@urjapath/domain/policy';
+import type { Connector, Fuel, Station } from '@urjapath/domain/stations';
+import { fitOf, takesPlug, type Vehicle } from '@urjapath/domain/vehicles';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { StationDetails } from '@/hooks/use-station';
+import { useVehicles } from '@/hooks/use-vehicles';
+import type { StackParams } from '@/navigation/types';
+
+/** The station's fuels that a vehicle takes, with its own fuel first. */
+export function fuelsFor(station: Station, vehicle: Vehicle) {
+  return fitOf(vehicle).fuels.flatMap((fuel) => station.fuels.filter((sold) => sold.fuel === fuel));
+}
+
+export function fitsBooking(type: BookingType, station: Station, connector: Connector | null) {
+  return (vehicle: Vehicle): boolean => {
+    if (type === 'charge') return connector !== null && takesPlug(vehicle, connector.standard);
+    if (type === 'fuel') return fuelsFor(station, vehicle).length > 0;
+    return type === 'parking' || packsFor(station, vehicle) !== undefined;
+  };
+}
+
+function defaultConnector({ choices }: StationDetails, vehicle: Vehicle | null): Connector | null {
+  const fitting = choices.filter(
+    ({ connector }) => vehicle && takesPlug(vehicle, connector.standard),
+  );
+  const working = fitting.find(({ status, price }) => price && status !== 'outoforder');
+  return (working ?? fitting[0] ?? choices[0])?.connector ?? null;
+}
+
+function chosenFuel(station: Station, vehicle: Vehicle | null, picked?: Fuel) {
+  const offers = vehicle ? fuelsFor(station, vehicle) : [];
+  const inStock = offers.find(({ available }) => available);
+  return offers.find(({ fuel }) => fuel === picked) ?? inStock ?? offers[0] ?? null;
+}
+
+export interface TypedAmount {
+  by: 'rupees' | 'quantity';
+  /** Null while a charge follows its estimate. */
+  rupees: string | null;
+  quantity: string;
+}
+
+function readAmount({ by, rupees, quantity }: TypedAmount): FuelAmount | null {
+  const value = by === 'rupees' ? parseRupees(rupees ?? '') : parseDecimal(quantity, 2);
+  if (value === null) return null;
+  return by === 'rupees' ? { paise: value } : { quantity: value };
+}
+
+/** All that the picker asks, but for the time. Each choice starts with a default. */
+export function useDraft(details: StationDetails, given: StackParams['SlotPicker']) {
+  const { station, choices } = details;
+  const { type = 'charge', vehicleId } = given;
+  const [connectorId, setConnectorId] = useState(given.connectorId);
+  const [pickedFuel, setFuel] = useState(given.fuel);
+  const [parks, setParking] = useState(given.parking ?? false);
+  const [minutes, setMinutes] = useState(
+    fitMinutes(type, given.minutes ?? bookingPolicy.defaultMinutes[type]),
+  );
+  const firstPaise = given.amountPaise ?? (type === 'fuel' ? bookingPolicy.defaultFuelPaise : null);
+  const [typed, setTyped] = useState<TypedAmount>({
+    by: 'rupees',
+    rupees: firstPaise === null ? null : toRupees(firstPaise).toFixed(),
+    quantity: '5',
+  });
+
+  const usual = useVehicles((vehicle) =>
+    choices.some(({ connector }) => takesPlug(vehicle, connector.standard)),
+  );
+  const named = choices.find((choice) => choice.connector.id === connectorId)?.connector;
+  const connector = type === 'charge' ? (named ?? defaultConnector(details, usual.chosen)) : null;
+  const vehicles = useVehicles(fitsBooking(type, station, connector));
+  const chooseVehicle = useEffectEvent(vehicles.choose);
+  useEffect(() => {
+    if (vehicleId) chooseVehicle(vehicleId);
+  }, [vehicleId]);
+  const fuel = type === 'fuel' ? chosenFuel(station, vehicles.chosen, pickedFuel) : null;
+
+  const amount = readAmount(typed);
+  const unreadable = amount === null && typed.rupees !== null;
+  function readWanted(): Wanted | null {
+    if (type === 'parking' || type === 'swap') return { type };
+    if (type === 'fuel') return fuel && amount && { type, fuel: fuel.fuel, amount };
+    if (!connector || unreadable) return null;
+    const amountPaise = amount && 'paise' in amount ? amount.paise : undefined;
+    return { type, connectorId: connector.id, amountPaise };
+  }
+
+  return {
+    type,
+    wanted: readWanted(),
+    vehicles,
+    connector,
+    setConnectorId,
+    fuel,
+    setFuel,
+    parking: parks && station.parking !== null,
+    setParking,
+    minutes,
+    setMinutes,
+    typed,
+    unreadable,
+    retype: (change: Partial<TypedAmount>) => setTyped({ ...typed, ...change }),
+  };
+}
+
+export type Draft = ReturnType<typeof useDraft>;
