@@ -10,6 +10,9 @@ export { checkpoint } from './checkpoint';
 export { checkoutOf, goOffline, goOnline, payAtCheckout, relaunch } from './phone';
 export type { Backend };
 
+/** Firestore's SDK tries this image when its stream drops. The page's content policy refuses it. */
+const FIRESTORE_PROBE = 'https://www.google.com/images/cleardot.gif?';
+
 interface AppOptions extends PhoneOptions {
   /** Who is signed in: one from `backend.driver()` or `backend.staff()`. Otherwise a guest. */
   as?: { userId: string };
@@ -46,6 +49,7 @@ export const test = plain.extend<Fixtures, { backend: Backend }>({
       );
       context.on('request', (request) => {
         const { protocol, hostname, href } = new URL(request.url());
+        if (href.startsWith(FIRESTORE_PROBE)) return;
         if (protocol.startsWith('http') && hostname !== HOST) problems.add(`Asked for ${href}`);
       });
     });

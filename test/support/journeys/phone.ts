@@ -21,6 +21,8 @@ export function phoneContext(options: PhoneOptions = {}): BrowserContextOptions 
       'camera',
       'clipboard-read',
       'clipboard-write',
+      // Chromium takes a page that was loaded offline for a public one.
+      'local-network-access',
       ...(position ? ['geolocation'] : []),
     ],
     storageState: { cookies: [], origins: [{ origin: appUrl, localStorage: [stored] }] },

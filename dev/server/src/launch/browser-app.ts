@@ -58,6 +58,10 @@ export async function exportApp(): Promise<void> {
 export function serveExport(port: number) {
   mkdirSync(EXPORT, { recursive: true });
   const site = new Hono()
+    .use((context, next) => {
+      context.header('content-security-policy', "img-src 'self' data: blob:");
+      return next();
+    })
     .use(serveStatic({ root: EXPORT }))
     .use(serveStatic({ root: EXPORT, path: 'index.html' }));
   return listen(site, port);
