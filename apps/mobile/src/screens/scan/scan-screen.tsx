@@ -18,7 +18,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
 
   function proceed({ connector, bookingId }: ChargerOffer) {
     setMatch(null);
-    if (bookingId) navigation.navigate('Purchase', { purchaseId: bookingId });
+    if (bookingId) navigation.popTo('Booking', { purchaseId: bookingId, scanned: true });
     else
       navigation.navigate('ChargeAmount', {
         stationId: connector.stationId,
