@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { ListErrorCode } from '../lists';
 import { accountRequests, type AccountErrorCode } from './accounts';
 import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from './bookings';
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
@@ -19,7 +20,7 @@ export const requests = {
 };
 
 export type SubjectErrorCode =
-  AccountErrorCode | BookingErrorCode | ChargingErrorCode | PurchaseErrorCode;
+  AccountErrorCode | BookingErrorCode | ChargingErrorCode | ListErrorCode | PurchaseErrorCode;
 
 export type SubjectAlertCode = BookingAlertCode | ChargingAlertCode | PurchaseAlertCode;
 

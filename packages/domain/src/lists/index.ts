@@ -1,0 +1,6 @@
+export { findHeader, likeliestHeader, listFields, type ListField } from './columns';
+export * from './model';
+export { partnerFinder } from './partners';
+export * from './problems';
+export { readTables } from './read';
+export { listedStation } from './station';

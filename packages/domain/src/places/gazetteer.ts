@@ -1,0 +1,75 @@
+import type { Position } from '../geo';
+import { groupBy } from '../groups';
+import { soundOf, Vocabulary, wordsOf } from '../spelling';
+import { STATES } from './states';
+import { townNames } from './town-names';
+import generated from './towns.generated.json';
+
+export interface Place extends Position {
+  name: string;
+  state: string;
+  kind: 'town' | 'state';
+}
+
+/** One way into a place: one of its names, or the later words of one. */
+export interface Spelling {
+  place: Place;
+  people: number;
+  name: string;
+  /** Without spaces, since "Dehra Dun" and "Navimumbai" are both typed. */
+  letters: string;
+  whole: boolean;
+}
+
+interface Known {
+  place: Place;
+  people: number;
+  names: string[];
+}
+
+/** A state ranks as a city of this size would. */
+const STATE_PEOPLE = 1_000_000;
+/** Their towns stand for them. */
+const CITY_STATES = ['Chandigarh', 'Delhi', 'Puducherry'];
+
+const stateNames = (code: string) => STATES[code]?.[2].split(', ') ?? [];
+
+function states(): Known[] {
+  return Object.entries(STATES).flatMap(([code, [lat, lng]]) => {
+    const names = stateNames(code);
+    const [name = ''] = names;
+    const place: Place = { name, state: name, lat, lng, kind: 'state' };
+    return CITY_STATES.includes(name) ? [] : { place, people: STATE_PEOPLE, names };
+  });
+}
+
+function towns(): Known[] {
+  const renamed = new Map(
+    townNames().flatMap(({ state, names }) => names.map((name) => [state + name, names])),
+  );
+  return generated.towns.map((line) => {
+    const [listedAs = '', code = '', lat, lng, people] = line.split('|');
+    const names = renamed.get(code + listedAs) ?? [listedAs];
+    // The largest town comes first. A smaller one of the same name has none of its other names.
+    for (const taken of names) renamed.delete(code + taken);
+    const [[name = listedAs], [state = '']] = [names, stateNames(code)];
+    const place: Place = { name, state, lat: Number(lat), lng: Number(lng), kind: 'town' };
+    return { place, people: Number(people), names };
+  });
+}
+
+export const lettersOf = (words: string[]) => words.filter((word) => word !== 'and').join('');
+
+function spellingsOf({ place, people, names }: Known): Spelling[] {
+  return names.flatMap((name) =>
+    wordsOf(name).map((_, from, words) => {
+      return { place, people, name, letters: lettersOf(words.slice(from)), whole: from === 0 };
+    }),
+  );
+}
+
+export function buildGazetteer() {
+  const spellings = [...states(), ...towns()].flatMap(spellingsOf);
+  const bySound = groupBy(spellings, ({ letters }) => soundOf(letters));
+  return { bySound, vocabulary: new Vocabulary().add(bySound.keys()) };
+}

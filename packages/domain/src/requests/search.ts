@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { searchPolicy } from '../policy';
+import type { StationEntry } from '../search';
+import { modes } from '../stations';
+import { position, returns, text, type RequestTable } from './spec';
+
+export const searchRequests = {
+  'search.stations': {
+    who: 'anyone',
+    input: z.object({ text: text(searchPolicy.longestText), mode: z.enum(modes), near: position }),
+    result: returns<StationEntry[]>(),
+  },
+} as const satisfies RequestTable;
