@@ -20,9 +20,9 @@ import { connectorsOf, stations, tariffs } from '../stations/records';
 import { placeOf } from './changes';
 import { tileChanges, tiles, type Place, type QueuedChange } from './records';
 
-const ENTRIES_PER_PAGE = 100;
+const ENTRIES_PER_PAGE = 50;
 /** A larger round rewrites each tile less often during an import, and takes more memory. */
-const ROUND = { entries: 2000, changes: 30_000 };
+const ROUND = { entries: 2000, changes: 5000 };
 /** These keep one transaction near 2 MB. */
 const STEP = { leaves: 100, edits: 2000 };
 const READS_AT_ONCE = 16;

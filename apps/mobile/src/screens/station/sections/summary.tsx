@@ -1,8 +1,6 @@
 import { distanceKm } from '@urjapath/domain/geo';
-import { fullAddress, type Amenity } from '@urjapath/domain/stations';
+import { fullAddress } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/components/chips';
-import type { IconName } from '@/components/icon';
 import { IconLine } from '@/components/icon-line';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -13,21 +11,9 @@ import { NavigateButton } from '../navigate-button';
 import { ReliabilityBadge } from '../reliability-badge';
 import { StationStatus } from '../station-status';
 import { joinFacts } from '../words';
+import { Amenities } from './amenities';
 import { openWords } from './hours';
 import type { SectionProps } from './props';
-
-const amenityIcons: Record<Amenity, IconName> = {
-  restroom: 'man-outline',
-  food: 'restaurant-outline',
-  shop: 'bag-handle-outline',
-  wifi: 'wifi-outline',
-  hotel: 'bed-outline',
-  air: 'speedometer-outline',
-  puc: 'leaf-outline',
-  car_wash: 'sparkles-outline',
-  oil_change: 'construct-outline',
-  atm: 'cash-outline',
-};
 
 export function Summary(props: SectionProps) {
   const { station, pin, narrowed, selected, now } = props;
@@ -61,15 +47,9 @@ export function Summary(props: SectionProps) {
         <Stack grow>
           <IconLine icon="location-outline" text={fullAddress(station) || t('station.noAddress')} />
         </Stack>
-        {selected && <NavigateButton kind="link" to={station} />}
+        {!pin.listed && <NavigateButton kind="link" to={station} />}
       </Row>
-      {station.amenities.length > 0 && (
-        <ChipRow wrap>
-          {station.amenities.map((amenity) => (
-            <Chip key={amenity} icon={amenityIcons[amenity]} label={t(`amenities.${amenity}`)} />
-          ))}
-        </ChipRow>
-      )}
+      <Amenities amenities={station.amenities} />
     </Stack>
   );
 }
