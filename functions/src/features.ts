@@ -5,8 +5,10 @@ import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
 import { ingest } from './ingest';
+import { stationLists } from './lists';
 import { networking } from './networks';
 import { purchasing } from './purchases';
+import { stationSearch } from './search';
 import { mapTiles } from './tiles';
 
 export const features: Feature[] = [
@@ -18,5 +20,7 @@ export const features: Feature[] = [
   charging,
   slotBooking,
   mapTiles,
+  stationSearch,
+  stationLists,
   ingest,
 ];

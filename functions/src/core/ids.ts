@@ -21,3 +21,8 @@ export function newReadableCode(length: number): string {
 export function digest(...parts: unknown[]): string {
   return createHash('sha256').update(JSON.stringify(parts)).digest('hex').slice(0, 40);
 }
+
+/** Spreads ids evenly over a number of documents, always in the same way. */
+export function shardOf(id: string, shards: number): number {
+  return parseInt(digest(id).slice(0, 8), 16) % shards;
+}

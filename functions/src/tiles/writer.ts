@@ -19,6 +19,7 @@ import { Work } from '../core/work';
 import { connectorsOf, stations, tariffs } from '../stations/records';
 import { placeOf } from './changes';
 import { tileChanges, tiles, type Place, type QueuedChange } from './records';
+import { siteChanges, sitesChanged } from './sites';
 
 const ENTRIES_PER_PAGE = 50;
 /** A larger round rewrites each tile less often during an import, and takes more memory. */
@@ -90,13 +91,19 @@ async function applyStep(work: Work, layer: Mode, edits: PinEdit[]): Promise<num
   const outline = decodeOutline(stored?.content);
   const leaves = new Set<string>();
   const taken = edits.filter(({ path }) => leaves.add(leafOf(outline, path)).size <= STEP.leaves);
-  const read = async (key: string) => (await work.need(tiles, tileId(layer, key))).content;
+  const before: string[] = [];
+  async function read(key: string) {
+    const { content } = await work.need(tiles, tileId(layer, key));
+    before.push(content);
+    return content;
+  }
   for (const [key, content] of await patchTiles(outline, taken, read)) {
     if (content) work.put(tiles, { id: tileId(layer, key), content });
     else work.remove(tiles, tileId(layer, key));
   }
   const content = encodeOutline(outline);
   if (content !== stored?.content) work.put(tiles, { id: outlineId(layer), content });
+  await work.emit(sitesChanged, { layer, changes: siteChanges(before, taken) });
   return taken.length;
 }
 

@@ -1,6 +1,7 @@
 import type { OpsCommand } from '../context';
 import { checkFeed } from './check-feed';
+import { importStations } from './import-stations';
 import { price } from './price';
 import { grantAndRevoke } from './roles';
 
-export const commands: OpsCommand[] = [checkFeed, price, grantAndRevoke];
+export const commands: OpsCommand[] = [checkFeed, importStations, price, grantAndRevoke];

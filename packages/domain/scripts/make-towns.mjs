@@ -20,6 +20,9 @@ const POPULATIONS = {
 /** Daman and Diu joined Dadra and Nagar Haveli in 2020. */
 const MERGED_STATES = { 32: '06' };
 
+/** GeoNames puts it three degrees too far east. */
+const MISPLACED = ['Sarupathar'];
+
 const round = (degrees) => Math.round(degrees * 1000) / 1000;
 
 const all = cities
@@ -30,6 +33,7 @@ const all = cities
     const [lng, lat] = loc.coordinates.map(round);
     return { name, state, lat, lng, people: POPULATIONS[`${state} ${name}`] ?? population };
   })
+  .filter(({ name }) => !MISPLACED.includes(name))
   .sort((a, b) => b.people - a.people);
 
 const isSame = (a, b) => a.name === b.name && Math.hypot(a.lat - b.lat, a.lng - b.lng) < 0.15;

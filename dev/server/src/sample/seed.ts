@@ -11,6 +11,7 @@ import {
   networkIdOf,
 } from '@urjapath/functions/networks/connection';
 import { networks } from '@urjapath/functions/networks/records';
+import { writeSearchIndex } from '@urjapath/functions/search/writer';
 import { operators, settings } from '@urjapath/functions/settings/flags';
 import { stations } from '@urjapath/functions/stations/records';
 import { publishStations } from '@urjapath/functions/tiles/changes';
@@ -69,17 +70,19 @@ export async function joinNetwork(server: Server, network: SimulatedNetwork) {
 
 /** Stands in for the staff whose updates keep a station from turning unknown after a day. */
 export async function visitStaffedStations(server: Server): Promise<void> {
-  const sample = new Set(staffedStations('full', 0).map(({ id }) => id));
+  // By id, because the emulator answers a query by going through every imported station.
+  const sample = staffedStations('full', 0).map(({ id }) => stations.in(server.db).doc(id));
+  const visitedBy = server.clock.now() - STAFF_VISIT_EVERY;
+  const stale = (await server.db.getAll(...sample, { fieldMask: ['updatedAt'] })).filter(
+    (doc) => doc.get('updatedAt') <= visitedBy,
+  );
+  if (stale.length === 0) return;
   await Work.run(server, async (work) => {
-    const stale = await work.find(stations, (all) =>
-      all.where('source', '==', 'staff').where('updatedAt', '<=', work.now - STAFF_VISIT_EVERY),
-    );
-    const visited = stale
-      .filter(({ id }) => sample.has(id))
-      .map((station) => {
-        const fuels = station.fuels.map((offer) => ({ ...offer, updatedAt: work.now }));
-        return work.put(stations, { ...station, fuels, unseen: false, updatedAt: work.now });
-      });
+    const due = await Promise.all(stale.map(({ id }) => work.need(stations, id)));
+    const visited = due.map((station) => {
+      const fuels = station.fuels.map((offer) => ({ ...offer, updatedAt: work.now }));
+      return work.put(stations, { ...station, fuels, unseen: false, updatedAt: work.now });
+    });
     publishStations(work, visited.map(pinChange));
   });
 }
@@ -119,6 +122,7 @@ const steps: SeedStep[] = [
     },
   },
   { doing: 'Drawing the map', run: (server) => writeTiles(server) },
+  { doing: 'Indexing the stations', run: (server) => writeSearchIndex(server) },
 ];
 
 export async function seedWorld(

@@ -1,4 +1,4 @@
-import { searchPolicy } from '../policy';
+import { searchPolicy } from '../policy/search';
 import { typedWords, type Fit } from '../spelling';
 import { buildGazetteer, lettersOf, type Place, type Spelling } from './gazetteer';
 

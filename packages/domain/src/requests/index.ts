@@ -4,6 +4,7 @@ import { accountRequests, type AccountErrorCode } from './accounts';
 import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from './bookings';
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
+import { searchRequests } from './search';
 
 export * from './accounts';
 export * from './bookings';
@@ -17,6 +18,7 @@ export const requests = {
   ...bookingRequests,
   ...chargingRequests,
   ...purchaseRequests,
+  ...searchRequests,
 };
 
 export type SubjectErrorCode =

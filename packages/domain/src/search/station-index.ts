@@ -2,7 +2,7 @@ import FlatQueue from 'flatqueue';
 import { brandKey } from '../brands';
 import { distanceKm, type Position } from '../geo';
 import { townNames } from '../places/town-names';
-import { searchPolicy } from '../policy';
+import { searchPolicy } from '../policy/search';
 import { soundOf, typedWords, Vocabulary, wordsOf, type Fit } from '../spelling';
 import type { Shard, StationEntry } from './entries';
 

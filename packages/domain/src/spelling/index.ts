@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { toAsciiDigits } from '../input/text';
-import { searchPolicy } from '../policy';
+import { searchPolicy } from '../policy/search';
 
 /** How a typed word fits a known one: it sounds the same, begins it, or is one or two slips off. */
 export type Fit = 'same' | 'start' | 'slip' | 'slips';

@@ -1,20 +1,25 @@
 import type { Position } from '@urjapath/domain/geo';
-import type { Pin } from '@urjapath/domain/pins';
+import type { Place } from '@urjapath/domain/places';
+import { searchPolicy } from '@urjapath/domain/policy';
+import type { StationEntry } from '@urjapath/domain/search';
 import type { Mode } from '@urjapath/domain/stations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, TextInput } from 'react-native';
+import { ActivityIndicator, Keyboard, ScrollView, TextInput } from 'react-native';
 import type { Camera } from '@/adapters/map-view';
 import { Icon } from '@/components/icon';
-import { MenuRow } from '@/components/menu-row';
 import { RoundControl } from '@/components/round-control';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { kindIcons } from '@/screens/station/words';
+import { usePlaces } from '@/hooks/use-finder';
 import { makeStyles, useTheme } from '@/theme';
-import { useSearch } from './use-search';
+import { PlaceRows } from './place-rows';
+import { StationRows } from './station-rows';
+import { useStationSearch } from './use-station-search';
 
-const STATION_ZOOM = 15;
+const ZOOM = { state: 6, town: 11, station: 15 };
+const MOST_PLACES = { withStations: 3, citySearch: 6 };
+const MIDDLE_OF_INDIA = { lat: 22, lng: 79 };
 
 interface Props {
   mode: Mode;
@@ -33,20 +38,38 @@ export function MapSearch({ mode, near, citySearch, onMove, onOpenStation, child
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [text, setText] = useState('');
-  const results = useSearch(text, mode, near);
+  const query = text.trim().length >= searchPolicy.shortestText ? text.trim() : '';
+  const places = usePlaces(text, MOST_PLACES[citySearch ? 'citySearch' : 'withStations']);
+  const search = useStationSearch(query, mode, near ?? MIDDLE_OF_INDIA);
+  const searching = !!query && (search.state === 'searching' || !places);
+  const nothing = !places?.length && search.stations.length === 0;
   const label = t(citySearch ? 'search.cityField' : 'search.field');
 
-  function pick({ id, lat, lng }: Pin) {
+  function goTo({ lat, lng }: Position, zoom: number) {
     Keyboard.dismiss();
     setText('');
-    onMove({ centre: { lat, lng }, zoom: STATION_ZOOM });
-    onOpenStation(id);
+    onMove({ centre: { lat, lng }, zoom });
+  }
+
+  const goToPlace = (place: Place) => goTo(place, ZOOM[place.kind]);
+
+  function openStation(station: StationEntry) {
+    goTo(station, ZOOM.station);
+    onOpenStation(station.id);
+  }
+
+  function pickFirst() {
+    if (places?.[0]) goToPlace(places[0]);
   }
 
   return (
     <Stack gap="none" style={styles.pill}>
       <Row style={styles.field}>
-        <Icon name="search-outline" color="quiet" />
+        {searching ? (
+          <ActivityIndicator aria-label={t('search.searching')} color={colors.quiet} />
+        ) : (
+          <Icon name="search-outline" color="quiet" />
+        )}
         <TextInput
           role="searchbox"
           aria-label={label}
@@ -55,9 +78,10 @@ export function MapSearch({ mode, near, citySearch, onMove, onOpenStation, child
           keyboardAppearance={scheme}
           enterKeyHint="search"
           autoCorrect={false}
-          maxLength={80}
+          maxLength={searchPolicy.longestText}
           value={text}
           onChangeText={setText}
+          onSubmitEditing={citySearch ? pickFirst : undefined}
           style={styles.input}
         />
         {text ? (
@@ -66,22 +90,17 @@ export function MapSearch({ mode, near, citySearch, onMove, onOpenStation, child
           children
         )}
       </Row>
-      {!!text.trim() && (
+      {!!query && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
           style={styles.results}
           contentContainerStyle={styles.rows}
         >
-          {results.map((pin) => (
-            <MenuRow
-              key={pin.id}
-              icon={kindIcons[pin.kind]}
-              title={pin.name}
-              detail={pin.address}
-              onPress={() => pick(pin)}
-            />
-          ))}
-          {results.length === 0 && <Text role="status">{t('search.nothing')}</Text>}
+          <PlaceRows places={places ?? []} onPick={goToPlace} />
+          <StationRows search={search} onPick={openStation} />
+          {nothing && (searching || search.state === 'complete') && (
+            <Text role="status">{t(searching ? 'search.searching' : 'search.nothing')}</Text>
+          )}
         </ScrollView>
       )}
     </Stack>

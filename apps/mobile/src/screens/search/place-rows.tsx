@@ -1,0 +1,36 @@
+import type { FoundPlace } from '@urjapath/domain/places';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '@/components/menu-row';
+import { Stack } from '@/components/stack';
+import { Text } from '@/components/text';
+
+interface Props {
+  places: FoundPlace[];
+  onPick: (place: FoundPlace) => void;
+}
+
+export function PlaceRows({ places, onPick }: Props) {
+  const { t } = useTranslation();
+  if (places.length === 0) return null;
+  return (
+    <Stack gap="xs" role="group" aria-label={t('search.places')}>
+      {places.map((place) => {
+        const { name, kind, lat, foundAs } = place;
+        const region = kind === 'state' ? t('search.wholeState') : place.state;
+        return (
+          <MenuRow
+            key={`${name} ${lat}`}
+            icon={kind === 'state' ? 'map-outline' : 'location-outline'}
+            tone="blue"
+            title={name}
+            detail={foundAs ? `${foundAs} · ${region}` : region}
+            onPress={() => onPick(place)}
+          />
+        );
+      })}
+      <Text variant="note" color="quiet">
+        {t('search.credit')}
+      </Text>
+    </Stack>
+  );
+}

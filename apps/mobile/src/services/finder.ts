@@ -1,0 +1,3 @@
+// Everything that searches on the phone, the town list included. It loads when first wanted.
+export { searchPlaces } from '@urjapath/domain/places';
+export { buildShard, StationIndex } from '@urjapath/domain/search';
