@@ -23,6 +23,9 @@ export function chromiumOptions(...args: string[]) {
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       '--no-proxy-server',
       '--disable-quic',
+      // Painting pages through an emulated GPU is far slower. WebGL still gets one.
+      '--disable-gpu-rasterization',
+      '--disable-gpu-compositing',
       ...args,
     ],
   };

@@ -22,6 +22,10 @@ function expo(args: [string, ...string[]], readyWhen?: RegExp): Child {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       BROWSER: 'none',
+      // One bundle, so that warming it up leaves nothing for the first visit to wait for.
+      EXPO_NO_METRO_LAZY: '1',
+      // Even offline, Expo would otherwise try to download the native debugger.
+      EXPO_UNSTABLE_HEADLESS: '1',
       // With CI set, Metro would not reload on edits.
       CI: '0',
       // So that "localhost" is the same address that everything else here uses.
