@@ -23,7 +23,7 @@ export function chromiumOptions(...args: string[]) {
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       '--no-proxy-server',
       '--disable-quic',
-      // Painting pages through an emulated GPU is far slower. WebGL still gets one.
+      // Only WebGL needs the emulated GPU.
       '--disable-gpu-rasterization',
       '--disable-gpu-compositing',
       ...args,
