@@ -22,10 +22,12 @@ interface BackendSettings {
   fresh: boolean;
   /** Saves this run's data at its end. */
   keep: boolean;
+  /** For the Firestore emulator, where it will hold more than the sample. */
+  heapMb?: number;
 }
 
 /** Starts everything behind the app: the hub, the emulators, the functions and the sample world. */
-export async function startBackend(life: Lifetime, { base, fresh, keep }: BackendSettings) {
+export async function startBackend(life: Lifetime, { base, fresh, keep, heapMb }: BackendSettings) {
   const ports = portsFrom(base);
   const addresses = addressesOf(base);
   const run = savedRun(base, { fresh });
@@ -46,7 +48,9 @@ export async function startBackend(life: Lifetime, { base, fresh, keep }: Backen
   );
   await life.step('Starting the Firebase emulators', async () => {
     const data = { importFrom: run.importFrom, exportTo: keep ? run.exportTo : undefined };
-    await life.keep(startEmulators({ base, functions: true, onLine: functions.hear, ...data }));
+    await life.keep(
+      startEmulators({ base, heapMb, functions: true, onLine: functions.hear, ...data }),
+    );
     pointAtEmulators(`${HOST}:${ports.firestore}`, `${HOST}:${ports.auth}`);
     await Promise.all([loadRules(PROJECT_ID), functions.upToDate()]);
   });

@@ -12,6 +12,7 @@ import { journeyControls } from './journey-controls';
 import { Lifetime } from './lifetime';
 import { inRepository } from './paths';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
+import { heapForRealLists, loadRealLists } from './real-lists';
 
 const USAGE = `Usage: npm run dev [-- OPTION]
   --fresh     forget the data of earlier runs
@@ -27,7 +28,7 @@ async function develop(base: number, fresh: boolean): Promise<void> {
   const ports = portsFrom(base);
   await requireFreePorts(ports);
   const [backend] = await Promise.all([
-    startBackend(life, { base, fresh, keep: true }),
+    startBackend(life, { base, fresh, keep: true, heapMb: heapForRealLists }),
     life.step('Bundling the app', async () => {
       await life.keep(startMetro(ports.app));
       await warmUpMetro(ports.app);
@@ -64,6 +65,9 @@ Test logins, all with the password ${TEST_PASSWORD}:
 
 ${accounts.join('\n')}
 `);
+  await loadRealLists(life, backend.server.db, base).catch((error: Error) =>
+    console.error(error.message),
+  );
 }
 
 /** Nothing sweeps by itself here: a journey decides when time passes. */

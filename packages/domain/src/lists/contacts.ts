@@ -1,6 +1,6 @@
 import { toAsciiDigits } from '../input';
 
-const NUMBER_LABEL = String.raw`(?:\b(?:mob(?:ile)?|ph(?:one)?|tel(?:ephone)?|cell|contact|call|whatsapp|fax|tin|cst|lock)\b\.? ?(?:no|number)?[ .:-]*)?`;
+const NUMBER_LABEL = String.raw`(?:\b(?:mob(?:ile)?|ph(?:one)?|tel(?:ephone)?|cell|contact|call|whatsapp|fax|tin|cst|lock|consumer)\b\.? ?(?:no|number)?[ .:-]*)?`;
 
 /** Long runs of digits are phone or tax numbers. A PIN code has six, and stays. */
 const LONG_NUMBER = [
@@ -14,9 +14,12 @@ const LONG_NUMBER = [
 const CONTACTS = [
   /(?:\be-?mail(?: id)?[ :-]*)?[\w.+-]+@[a-z][\w.-]*/gi,
   new RegExp(String.raw`${NUMBER_LABEL}(?:\+91[ -]?(?:\d[ -]?){9}\d|${LONG_NUMBER})(?!\d)`, 'gi'),
+  // A home address may open with its resident's name, after their father's or before the house's.
+  /^[sdw]\/o [^,]*, ?[a-z. ]+(?=,)/i,
+  /^(?:[a-z]+ ){1,2}([a-z]+) \1 (?:house|niwas|bhavan)\b/i,
   // In "A S/o B" both are people. In "A C/o B" and "A, Prop. B", A is the business.
   /(?:^|,)[^,]*\b(?:[sdw] ?\/ ?o|(?:son|wife|daughter) of)\b[^,]*/gi,
-  /\b(?:c ?\/ ?o|propr?(?![ .]*(?:no|pvt)\b)|proprietor|contact person|owner ?[:-])(?![a-z])[^,]*/gi,
+  /\b(?:c ?\/ ?o|propr?(?![ .]*(?:no|pvt)\b)|propriet(?:or|ress)|contact person|owner ?[:-])(?![a-z])[^,]*/gi,
 ];
 
 /** Roads are named after people too, and MR 10 is one. */
