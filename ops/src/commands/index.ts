@@ -1,7 +1,14 @@
 import type { OpsCommand } from '../context';
 import { checkFeed } from './check-feed';
 import { importStations } from './import-stations';
+import { importRoads } from './import-roads';
 import { price } from './price';
 import { grantAndRevoke } from './roles';
 
-export const commands: OpsCommand[] = [checkFeed, importStations, price, grantAndRevoke];
+export const commands: OpsCommand[] = [
+  checkFeed,
+  importStations,
+  price,
+  grantAndRevoke,
+  importRoads,
+];

@@ -7,5 +7,7 @@ export { mapPolicy } from './map';
 export { networkPolicy } from './networks';
 export { paymentPolicy } from './payments';
 export { requestPolicy, type Rate } from './requests';
+export { roadPolicy } from './roads';
 export { searchPolicy } from './search';
 export { tariffPolicy } from './tariffs';
+export { tripPolicy } from './trips';

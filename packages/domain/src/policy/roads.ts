@@ -1,0 +1,21 @@
+export const roadPolicy = {
+  /** Averages over a day's drive, with tolls and towns. */
+  speedKmh: { expressway: 80, national: 54, state: 40, district: 31, estimate: 40, street: 25 },
+  /** A drawn road is a little shorter than the real one, and a straight line much shorter. */
+  bends: { drawn: 1.02, straight: 1.3 },
+  /** Junctions this close are one. */
+  mergeKm: 0.06,
+  /** A line's end meets every road this close. */
+  touchKm: 0.3,
+  /** An end that meets none is bridged to the nearest, up to this far. */
+  bridgeKm: 5,
+  /** A cut-off network shorter than this is a flaw in the data, and would trap a trip's end. */
+  leastNetworkKm: 100,
+  shapeToleranceKm: 0.02,
+  /** Longer straight lines could cross the sea. */
+  longestEstimateKm: 200,
+  maxUnzippedMb: 400,
+  /** What a 512 MB function can hold beside the stations. */
+  maxPoints: 2_000_000,
+  maxEdges: 250_000,
+} as const;

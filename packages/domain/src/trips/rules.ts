@@ -1,0 +1,49 @@
+import { distanceKm } from '../geo';
+import type { Paise } from '../money';
+import { chargingPolicy, tripPolicy } from '../policy';
+import type { Connector } from '../stations';
+import type { Vehicle } from '../vehicles';
+import type { TripPlan, TripSettings, TripStation } from './model';
+
+const PREPAY_STEP: Paise = 10_00;
+
+export type TripVehicle = Vehicle & { batteryKwh: number };
+
+/** A hybrid carries on with fuel, so it needs no plan. */
+export function canPlanFor(vehicle: Vehicle): vehicle is TripVehicle {
+  return vehicle.kind === 'ev' && vehicle.batteryKwh !== null;
+}
+
+export function totalsOf({ stops, end }: TripPlan) {
+  const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+  return {
+    estimatedKm: sum([...stops, end].map(({ leg }) => leg.estimatedKm)),
+    stoppedMinutes: sum(stops.map((stop) => stop.waitMinutes + stop.minutes)),
+    costPaise: sum(stops.map((stop) => stop.costPaise ?? 0)),
+    unpricedStops: stops.filter((stop) => stop.costPaise === null).length,
+  };
+}
+
+/** A charge stops when its money runs out, so a booking prepays more than the estimate. */
+export function prepayFor(costPaise: Paise): Paise {
+  const padded = costPaise * (1 + tripPolicy.prepayExtraPercent / 100);
+  const paise = Math.ceil(padded / PREPAY_STEP) * PREPAY_STEP;
+  return Math.min(Math.max(paise, chargingPolicy.minPrepaidPaise), chargingPolicy.maxPrepaidPaise);
+}
+
+/** The working, priced connector that is most like the one that the plan counted on. */
+export function connectorFor({ gun }: TripStation, connectors: Connector[]): Connector | undefined {
+  const unlike = ({ powerKw }: Connector) => Math.abs(powerKw - (gun?.powerKw ?? 0));
+  return connectors
+    .filter(({ standard }) => standard === gun?.standard)
+    .filter(({ status, tariffIds }) => status !== 'outoforder' && tariffIds.length > 0)
+    .sort((a, b) => unlike(a) - unlike(b))[0];
+}
+
+const SAME_PLACE_KM = 0.1;
+
+/** What stops a trip from being planned at all. */
+export function tripProblem(trip: TripSettings) {
+  if (distanceKm(trip.origin, trip.destination) < SAME_PLACE_KM) return 'trip_same_place';
+  return trip.startPercent <= trip.minPercent ? 'trip_starts_too_low' : null;
+}
