@@ -59,8 +59,8 @@ export function MatchSheet({ match: { station, offers }, onChoose, onClose }: Pr
               <ChoiceRow
                 key={offer.connector.id}
                 icon="flash-outline"
-                title={offer.connector.label}
-                detail={connectorWords(offer.connector)}
+                title={connectorWords(offer.connector)}
+                detail={offer.connector.label}
                 trailing={
                   offer.problem && !canUse(offer) ? (
                     <StatusPill tone="grey" label={t(`scan.problems.${offer.problem}`)} />
