@@ -1,6 +1,7 @@
 export { accountPolicy } from './accounts';
 export { bookingPolicy } from './bookings';
 export { chargingPolicy } from './charging';
+export { hubPolicy, mobilityPolicy, ridePolicy } from './hubs';
 export { ingestPolicy } from './ingest';
 export { listPolicy } from './lists';
 export { mapPolicy } from './map';

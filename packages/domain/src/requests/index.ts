@@ -3,13 +3,19 @@ import type { ListErrorCode } from '../lists';
 import { accountRequests, type AccountErrorCode } from './accounts';
 import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from './bookings';
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
+import { hubRequests, type HubErrorCode } from './hubs';
+import { mobilityRequests, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
+import { rideRequests, type RideAlertCode, type RideErrorCode } from './rides';
 import { searchRequests } from './search';
 
 export * from './accounts';
 export * from './bookings';
 export * from './charging';
+export * from './hubs';
+export * from './mobility';
 export * from './purchases';
+export * from './rides';
 export type { RequestSpec, RequestTable } from './spec';
 
 /** Every request that the server answers. It types the clients and validates on the server. */
@@ -17,14 +23,25 @@ export const requests = {
   ...accountRequests,
   ...bookingRequests,
   ...chargingRequests,
+  ...hubRequests,
+  ...mobilityRequests,
   ...purchaseRequests,
+  ...rideRequests,
   ...searchRequests,
 };
 
 export type SubjectErrorCode =
-  AccountErrorCode | BookingErrorCode | ChargingErrorCode | ListErrorCode | PurchaseErrorCode;
+  | AccountErrorCode
+  | BookingErrorCode
+  | ChargingErrorCode
+  | ListErrorCode
+  | HubErrorCode
+  | MobilityErrorCode
+  | PurchaseErrorCode
+  | RideErrorCode;
 
-export type SubjectAlertCode = BookingAlertCode | ChargingAlertCode | PurchaseAlertCode;
+export type SubjectAlertCode =
+  BookingAlertCode | ChargingAlertCode | MobilityAlertCode | PurchaseAlertCode | RideAlertCode;
 
 export type Requests = typeof requests;
 export type RequestName = keyof Requests;

@@ -1,0 +1,60 @@
+import { distanceKm, type Position } from '../geo';
+import type { Hub, SupportVehicle } from '../hubs';
+import { emptyBill, type Bill } from '../money';
+import { mobilityPolicy } from '../policy';
+import type { Instant } from '../time';
+import {
+  workingStatuses,
+  type CrewPosition,
+  type CrewStep,
+  type Help,
+  type MobilityRequest,
+} from './model';
+import { callOutBill } from './quote';
+
+type Stage = Pick<MobilityRequest, 'status' | 'mode'>;
+
+export function isWorking({ status }: Pick<Stage, 'status'>): boolean {
+  return workingStatuses.some((working) => working === status);
+}
+
+export function freeSupportVehicle(hub: Hub, help: Help): SupportVehicle | undefined {
+  const carries = ({ plugs, packTypes }: SupportVehicle) =>
+    help.type === 'swap'
+      ? packTypes.includes(help.packType)
+      : plugs.some((plug) => help.plugs.includes(plug));
+  return hub.supportVehicles.find((van) => van.inService && !van.taken && carries(van));
+}
+
+/** Nobody travels to a job at the hub. */
+export function nextCrewStep({ status, mode }: Stage): CrewStep | null {
+  if (status === 'assigned') return mode === 'on_call' ? 'en_route' : 'arrived';
+  if (status === 'en_route') return 'arrived';
+  return status === 'arrived' ? 'charging' : null;
+}
+
+export function awaitsSetOff(job: Stage): boolean {
+  return nextCrewStep(job) === 'en_route';
+}
+
+/** How long an open job may stay as it is. */
+export function timeAllowed(job: Stage): number {
+  if (job.status === 'requested') return mobilityPolicy.acceptWithin;
+  return awaitsSetOff(job) ? mobilityPolicy.setOffWithin : mobilityPolicy.overdueAfter;
+}
+
+/** Cancelling is free until the crew sets off, and again once they are overdue. */
+export function cancellationBill(job: MobilityRequest): Bill {
+  const calledOut = job.status === 'en_route' || job.status === 'arrived';
+  return calledOut && !job.overdue ? callOutBill(job) : emptyBill;
+}
+
+export function travelMinutes(from: Position, to: Position): number {
+  const { roadFactor, speedKmh } = mobilityPolicy;
+  return Math.max(1, Math.round(((distanceKm(from, to) * roadFactor) / speedKmh) * 60));
+}
+
+/** Null when the position is too old to promise anything. */
+export function minutesToArrive(crew: CrewPosition, to: Position, now: Instant): number | null {
+  return now - crew.at > mobilityPolicy.positionStaleAfter ? null : travelMinutes(crew, to);
+}

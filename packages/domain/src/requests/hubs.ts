@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { sharedVehicleKinds, type Hub } from '../hubs';
+import { parsePlate } from '../input';
+import { plugs } from '../stations';
+import { id, paise, returns, text, type RequestTable } from './spec';
+
+export const hubManagers = ['operator', 'admin'] as const;
+
+const hubChange = z.object({ hubId: id, reason: text(500).optional() });
+const price = paise.min(1_00).max(10_000_00);
+const packType = text(40);
+
+export const hubPricesSchema = z.object({
+  callOutPaise: price.or(z.literal(0)),
+  perKwhPaise: price.max(500_00).nullable(),
+  packs: z
+    .array(z.object({ packType, pricePaise: price }))
+    .max(10)
+    .refine((packs) => new Set(packs.map((pack) => pack.packType)).size === packs.length),
+});
+
+export const supportVehicleSchema = z.object({
+  plate: z.string().transform(parsePlate).pipe(z.string()),
+  label: text(60),
+  plugs: z.array(z.enum(plugs)).max(plugs.length),
+  packTypes: z.array(packType).max(10),
+  inService: z.boolean(),
+});
+
+export const sharedVehicleSchema = z
+  .object({
+    code: text(30).regex(/^(?:[A-Za-z0-9][ -]?){4,}$/),
+    kind: z.enum(sharedVehicleKinds),
+    label: text(60),
+    ratePaise: paise.min(1).max(100_00),
+    depositPaise: price,
+    inService: z.boolean(),
+  })
+  .refine((vehicle) => vehicle.depositPaise >= vehicle.ratePaise, { path: ['depositPaise'] });
+
+export const hubRequests = {
+  /** A hub's prices, support vehicles and shared vehicles. */
+  'staff.hub.get': { who: hubManagers, input: z.object({ hubId: id }), result: returns<Hub>() },
+  'staff.hub.setPrices': {
+    who: hubManagers,
+    input: hubChange.extend({ prices: hubPricesSchema }),
+    result: returns<Hub>(),
+  },
+  /** Adds one, or changes the one with this plate. */
+  'staff.hub.saveSupportVehicle': {
+    who: hubManagers,
+    input: hubChange.extend({ vehicle: supportVehicleSchema }),
+    result: returns<Hub>(),
+  },
+  /** Adds one, changes the one with this code, or moves it from another of the operator's hubs. */
+  'staff.hub.saveSharedVehicle': {
+    who: hubManagers,
+    input: hubChange.extend({ vehicle: sharedVehicleSchema }),
+    result: returns<Hub>(),
+  },
+  /** Refused while the vehicle is out. */
+  'staff.hub.removeVehicle': {
+    who: hubManagers,
+    input: hubChange.extend({
+      fleet: z.enum(['supportVehicles', 'sharedVehicles']),
+      vehicleId: text(60),
+    }),
+    result: returns<Hub>(),
+  },
+} as const satisfies RequestTable;
+
+export type HubErrorCode = 'hub_closed' | 'hub_full' | 'hub_vehicle_out' | 'hub_code_taken';

@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import type { HubSite } from '../hubs';
+import { parsePhone } from '../input';
+import { crewFailures, crewSteps, type MobilityRequest } from '../mobility';
+import { mobilityPolicy } from '../policy';
+import type { Purchase } from '../purchases';
+import { hubManagers } from './hubs';
+import { payChoice } from './purchases';
+import { id, paise, position, returns, text, type RequestTable } from './spec';
+
+const oneJob = z.object({ purchaseId: id });
+/** Watt-hours for a charge, and packs for a swap. */
+const delivered = z.int().min(1).max(1_000_000);
+
+/** How the crew finds and reaches the driver. */
+export const meetingSchema = z.object({
+  landmark: z.string().trim().max(mobilityPolicy.maxLandmarkLength),
+  phone: z.string().transform(parsePhone).pipe(z.string()),
+});
+
+/** No flag guards these, because a job exists only once it has been paid for. */
+const crewWork = <Input extends z.ZodType>(input: Input) =>
+  ({ who: ['crew'], input, result: returns<MobilityRequest>() }) as const;
+
+export const mobilityRequests = {
+  /** The hubs whose crew would come to a place, nearest first. */
+  'mobility.hubs': {
+    who: 'driver',
+    flag: 'crew',
+    input: z.object({ near: position }),
+    result: returns<HubSite[]>(),
+  },
+  'mobility.buy': {
+    who: 'driver',
+    flag: 'crew',
+    input: meetingSchema.extend({
+      hubId: id,
+      vehicleId: id,
+      wanted: z.discriminatedUnion('type', [
+        z.object({ type: z.literal('charge'), energyWh: z.int().min(0) }),
+        z.object({ type: z.literal('swap') }),
+      ]),
+      /** Null when the driver comes to the hub. */
+      pin: position.nullable(),
+      /** The total that the driver was shown. A dearer one is refused. */
+      shownPaise: paise.optional(),
+      pay: payChoice,
+    }),
+    result: returns<Purchase>(),
+  },
+  /** Refused if the fee is more than the driver agreed to. */
+  'mobility.cancel': {
+    who: 'driver',
+    input: oneJob.extend({ feePaise: paise }),
+    result: returns<MobilityRequest>(),
+  },
+
+  'crew.accept': crewWork(oneJob.extend({ position })),
+  /** Repeating the step that the job is at changes nothing. */
+  'crew.advance': crewWork(oneJob.extend({ to: z.enum(crewSteps) })),
+  /** Bills up to the target. Repeating it with the same amount changes nothing. */
+  'crew.complete': crewWork(oneJob.extend({ delivered })),
+  'crew.handBack': crewWork(oneJob.extend({ failure: z.enum(crewFailures) })),
+  /** Refunds in full. */
+  'crew.fail': crewWork(oneJob.extend({ failure: z.enum(crewFailures) })),
+
+  /** A hub's paid jobs that are not over, oldest first. */
+  'staff.job.list': {
+    who: hubManagers,
+    input: z.object({ hubId: id }),
+    result: returns<MobilityRequest[]>(),
+  },
+  /** Refunds in full, unless the work had started and `delivered` says how much was done. */
+  'staff.job.close': {
+    who: hubManagers,
+    input: oneJob.extend({ delivered: delivered.optional(), reason: text(500) }),
+    result: returns<MobilityRequest>(),
+  },
+} as const satisfies RequestTable;
+
+export type MobilityErrorCode =
+  | 'out_of_reach'
+  | 'help_unsuited'
+  | 'target_out_of_range'
+  | 'help_price_changed'
+  | 'help_already_asked'
+  | 'call_out_fee_due'
+  | 'job_started'
+  | 'job_taken'
+  | 'job_over'
+  | 'job_is_own'
+  | 'crew_busy'
+  | 'no_support_vehicle';
+
+export type MobilityAlertCode =
+  | 'mobility_requested'
+  | 'mobility_assigned'
+  | 'mobility_en_route'
+  | 'mobility_arrived'
+  | 'mobility_charging'
+  | 'mobility_completed'
+  | 'mobility_cancelled'
+  | 'mobility_failed'
+  | 'mobility_no_crew'
+  | 'mobility_handed_back'
+  | 'mobility_overdue'
+  | 'job_offered'
+  | 'job_withdrawn';

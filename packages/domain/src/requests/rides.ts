@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import type { HubPlace, SharedVehicle } from '../hubs';
+import type { Purchase } from '../purchases';
+import type { Ride } from '../rides';
+import type { Station } from '../stations';
+import { hubManagers } from './hubs';
+import { payChoice } from './purchases';
+import { id, paise, position, returns, text, type RequestTable } from './spec';
+
+const oneRide = z.object({ purchaseId: id });
+const scanned = z.object({ code: text(2000) });
+
+export const rideRequests = {
+  /** The hubs that lend vehicles, nearest first. `locks` is false where none can be unlocked. */
+  'ride.hubs': {
+    who: 'anyone',
+    flag: 'sharedMobility',
+    input: z.object({ near: position }),
+    result: returns<{ stations: Station[]; locks: boolean }>(),
+  },
+  /** The vehicle that a code is on, as its lock reports it now, if it can be ridden. */
+  'ride.lookUp': {
+    who: 'anyone',
+    flag: 'sharedMobility',
+    input: scanned,
+    result: returns<{ vehicle: SharedVehicle; hub: HubPlace }>(),
+  },
+  'ride.buy': {
+    who: 'driver',
+    flag: 'sharedMobility',
+    input: scanned.extend({
+      /** The prices that the rider was shown. Dearer ones are refused. */
+      shown: z.object({ ratePaise: paise, depositPaise: paise }).optional(),
+      pay: payChoice,
+    }),
+    result: returns<Purchase>(),
+  },
+  /** Where a ride may end, nearest first. */
+  'ride.returnHubs': {
+    who: 'driver',
+    input: oneRide.extend({ near: position }),
+    result: returns<HubPlace[]>(),
+  },
+  /** The lock, not the phone, must say that the vehicle stands still at a hub. */
+  'ride.end': { who: 'driver', input: oneRide, result: returns<Ride>() },
+  'ride.payDebt': {
+    who: 'driver',
+    input: z.object({ rideId: id, pay: payChoice }),
+    result: returns<Purchase>(),
+  },
+
+  /** The paid rides from a hub that are not over, oldest first. */
+  'staff.ride.list': {
+    who: hubManagers,
+    input: z.object({ hubId: id }),
+    result: returns<Ride[]>(),
+  },
+  /**
+   * Bills `minutes`, or the time ridden if that is less. It sends the lock nothing, and takes the
+   * vehicle out of service until staff have found it.
+   */
+  'staff.ride.close': {
+    who: hubManagers,
+    input: oneRide.extend({ minutes: z.int().min(0), reason: text(500) }),
+    result: returns<Ride>(),
+  },
+} as const satisfies RequestTable;
+
+export type RideErrorCode =
+  | 'locks_unavailable'
+  | 'lock_unreachable'
+  | 'ride_code_unknown'
+  | 'ride_vehicle_off'
+  | 'ride_vehicle_taken'
+  | 'ride_battery_low'
+  | 'ride_price_changed'
+  | 'ride_needs_phone'
+  | 'ride_under_way'
+  | 'ride_debt_owed'
+  | 'ride_debt_paid'
+  | 'ride_moving'
+  | 'ride_not_at_hub';
+
+export type RideAlertCode =
+  | 'ride_started'
+  | 'ride_unlock_failed'
+  | 'ride_deposit_used'
+  | 'ride_lock_failed'
+  | 'ride_completed'
+  | 'ride_overrun'
+  | 'ride_debt_cleared';

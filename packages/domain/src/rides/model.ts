@@ -1,0 +1,69 @@
+import type { HubPlace, SharedVehicle } from '../hubs';
+import type { Paise } from '../money';
+import type { Transitions } from '../states';
+import type { Instant } from '../time';
+
+/** Paid for, and not yet over. */
+export const openRideStatuses = ['unlocking', 'riding', 'locking'] as const;
+
+export type RideStatus =
+  | 'pending_payment'
+  | (typeof openRideStatuses)[number]
+  | 'completed'
+  | 'failed'
+  | 'cancelled'
+  | 'expired';
+
+/** Only staff complete a ride whose lock was not asked to close. */
+export const rideTransitions: Transitions<RideStatus> = {
+  pending_payment: ['unlocking', 'cancelled', 'expired'],
+  unlocking: ['riding', 'failed'],
+  riding: ['locking', 'completed'],
+  locking: ['riding', 'completed'],
+  completed: [],
+  failed: [],
+  cancelled: [],
+  expired: [],
+};
+
+export type RideTerms = Pick<SharedVehicle, 'ratePaise' | 'depositPaise'>;
+
+/** `rides/{purchaseId}` */
+export interface Ride extends RideTerms {
+  id: string;
+  userId: string;
+  operatorId: string;
+  /** Where it began. The vehicle stays on this hub's list until the ride ends. */
+  hubId: string;
+  from: HubPlace;
+  /** Where it ended, or is being locked. */
+  to: HubPlace | null;
+  vehicle: Pick<SharedVehicle, 'id' | 'code' | 'kind' | 'label'>;
+  status: RideStatus;
+  /** When the lock was last told to open or close. */
+  askedAt: Instant | null;
+  /** The last try to end the ride did not lock the vehicle. */
+  lockFailed: boolean;
+  /** When the lock confirmed that it was open. */
+  startedAt: Instant | null;
+  endedAt: Instant | null;
+  /** The whole ride's, with any overrun. */
+  costPaise: Paise;
+  createdAt: Instant;
+  dueAt: Instant | null;
+}
+
+/** `rideDebts/{rideId}`: what a ride cost beyond its deposit. It is a financial record. */
+export interface RideDebt {
+  id: string;
+  /** Null once the account has been deleted. */
+  userId: string | null;
+  operatorId: string;
+  hubId: string;
+  hubName: string;
+  amountPaise: Paise;
+  owed: boolean;
+  /** The latest purchase that was opened to pay it. */
+  purchaseId: string | null;
+  createdAt: Instant;
+}

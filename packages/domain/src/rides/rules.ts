@@ -1,0 +1,44 @@
+import { Refusal } from '../errors';
+import { isRentable, type SharedVehicle } from '../hubs';
+import { flatBill, makeBill, toRupees, type Bill, type Paise } from '../money';
+import { ridePolicy } from '../policy';
+import { MINUTE, type Instant } from '../time';
+import type { RideTerms } from './model';
+
+const { gstPercent } = ridePolicy;
+
+export function requireRentable(vehicle: SharedVehicle): void {
+  if (!vehicle.inService) throw new Refusal('ride_vehicle_off');
+  if (vehicle.taken) throw new Refusal('ride_vehicle_taken');
+  if (!isRentable(vehicle)) throw new Refusal('ride_battery_low');
+}
+
+/** Each minute begun counts. */
+export function rideMinutes(startedAt: Instant, until: Instant): number {
+  return Math.max(1, Math.ceil((until - startedAt) / MINUTE));
+}
+
+export function minutesCovered({ depositPaise, ratePaise }: RideTerms): number {
+  return Math.floor(depositPaise / ratePaise);
+}
+
+export function depositBill({ depositPaise }: RideTerms): Bill {
+  return flatBill('deposit', depositPaise, gstPercent);
+}
+
+/** For a part of a ride's cost: what its deposit covered, or its overrun. */
+export function ridePartBill(amount: Paise): Bill {
+  return flatBill('ride', amount, gstPercent);
+}
+
+/** What a ride costs, as the bill that its deposit pays and the debt that is left. */
+export function rideCharges({ ratePaise, depositPaise }: RideTerms, minutes: number) {
+  const costPaise = ratePaise * minutes;
+  const overrun = costPaise - depositPaise;
+  if (overrun >= ridePolicy.minDebtPaise) {
+    return { costPaise, bill: ridePartBill(depositPaise), debtPaise: overrun };
+  }
+  const line = { code: 'ride', unit: 'minute', quantity: minutes, gstPercent } as const;
+  const bill = makeBill([{ ...line, rupees: toRupees(costPaise), taxIncluded: true }]);
+  return { costPaise, bill, debtPaise: 0 };
+}
