@@ -47,8 +47,11 @@ test(
     await stationCard(page, plaza.stationName).click();
     await expect(button(page, 'Book slot')).toBeEnabled();
     await checkpoint(page, 'bookable station');
+    await page.getByRole('radio', { name: /Bay 2/ }).click();
     await button(page, 'Book slot').click();
     await signIn(page, backend, me);
+    await button(page, /Bay 2.*Change/).click();
+    await page.getByRole('radio', { name: /Bay 1/ }).click();
 
     await test.step('the picker has every default, in India time', async () => {
       await expect(time(page, '8:15 am')).toBeChecked();

@@ -1,6 +1,7 @@
 import {
   bookingTransitions,
   isInUse,
+  isNeededByOthers,
   isOwedAt,
   nextLook,
   parkingBill,
@@ -43,9 +44,7 @@ export async function checkIn(work: Work, before: Booking): Promise<Booking> {
 
 /** Before or after their own slot, a driver may have the charger only if nobody else needs it. */
 function requireSpareCharger(booking: Booking, charger: Charger, now: Instant): void {
-  const needed = charger.hold.reservations.some(
-    ({ bookingId, from, until }) => bookingId !== booking.id && from <= now && now <= until,
-  );
+  const needed = isNeededByOthers(charger.hold, booking, now);
   if (!needed && !isInUse(charger)) return;
   if (now < booking.slotStart)
     throw new Refusal('charger_not_free_yet', { startAt: booking.slotStart });

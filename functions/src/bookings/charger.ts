@@ -1,12 +1,13 @@
 import {
   awaitsService,
   checkInOpens,
+  isNeededByOthers,
   owedSpan,
   spanOf,
   type Booking,
   type NetworkHold,
 } from '@urjapath/domain/bookings';
-import { reserveCharger, unreserveCharger } from '../charging/holds';
+import { holdOf, reserveCharger, unreserveCharger } from '../charging/holds';
 import type { Work } from '../core/work';
 import {
   holdChanged,
@@ -29,8 +30,12 @@ function unheld(work: Work, booking: Charge): NetworkHold {
 export async function reserveAtNetwork(work: Work, booking: Charge): Promise<void> {
   const { id, connector, networkHold } = booking;
   if (!connector.reservable || networkHold === 'held' || work.now < checkInOpens(booking)) return;
+  // A reservation made during the previous driver's slot would lock that driver out.
+  const hold = await holdOf(work, connector.evseKey);
+  const mustWait = work.now < booking.slotStart && isNeededByOthers(hold, booking, work.now);
+  await work.patch(bookings, id, { networkHold: mustWait ? 'later' : 'asked' });
+  if (mustWait) return;
   await requestReservation(work, { ...tokenOrder(booking), until: owedSpan(booking).until });
-  await work.patch(bookings, id, { networkHold: 'asked' });
 }
 
 /** Claims the charger for a slot that was just paid for, or moved. */

@@ -67,7 +67,10 @@ test("an early driver cannot start in the previous driver's slot", async () => {
   await first.checkIn();
   await reach(site.slotStart + 20 * MINUTE);
   expect(await refusalOf(next.start())).toBe('charger_not_free_yet');
-  expect((await next.booking()).excused).toBe(false);
+  expect(await next.booking()).toMatchObject({ excused: false, networkHold: 'later' });
+  await first.cancel(100_00);
+  await reach(site.slotStart + 30 * MINUTE);
+  expect((await next.booking()).networkHold).toBe('held');
 });
 
 describe("the network's hold", () => {
@@ -134,6 +137,15 @@ describe('a station that fails the driver', () => {
     expect(await refusalOf(site.buy({ slotStart: midnight + 7 * HOUR }))).toBe('slot_closed');
     await reach(midnight + 10 * HOUR - 10 * MINUTE);
     expect(await booked.alerts('reliability')).toEqual(['booking_broken']);
+  });
+
+  test('by holding the charger for someone else costs no no-show fee', async () => {
+    const site = charger();
+    const booked = await site.book();
+    await site.report('RESERVED');
+    await reach(site.slotStart);
+    await reach(site.slotStart + 16 * MINUTE);
+    expect(await booked.purchase()).toMatchObject(refundedInFull);
   });
 
   test('by removing the charger costs no no-show fee', async () => {

@@ -18,6 +18,7 @@ import { publishStations } from '@urjapath/functions/tiles/changes';
 import { writeTiles } from '@urjapath/functions/tiles/writer';
 import type { SimulatedNetwork } from '../network';
 import { sampleOperators } from './operators';
+import { showcase } from './showcase';
 import type { WorldSize } from './sites';
 import { staffedStations } from './staffed';
 
@@ -120,6 +121,15 @@ const steps: SeedStep[] = [
     async run(server, seeding) {
       for (const network of seeding.networks) await joinNetwork(server, network);
     },
+  },
+  {
+    doing: 'Adding parking to a charging station',
+    run: (server) =>
+      Work.run(server, async (work) => {
+        const station = await work.get(stations, showcase['2.3.0'].stationId);
+        const parking = { feePaise: 40_00, capacity: 4 };
+        if (station && !station.parking) work.put(stations, { ...station, parking });
+      }),
   },
   { doing: 'Drawing the map', run: (server) => writeTiles(server) },
   { doing: 'Indexing the stations', run: (server) => writeSearchIndex(server) },

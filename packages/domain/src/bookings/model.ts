@@ -31,7 +31,7 @@ export interface Slot {
   slotMinutes: number;
 }
 
-/** Whether the network holds the charger. With `later`, we will ask it when check-in opens. */
+/** Whether the network holds the charger. With `later`, we will ask it just before the slot. */
 export type NetworkHold = 'none' | 'later' | 'asked' | 'held';
 
 /** What is booked, at the prices of the moment of booking. */

@@ -30,13 +30,21 @@ export function isInUse({ connector, hold }: Charger): boolean {
   return connector.status === 'charging' || isCharging(hold);
 }
 
+/** Another booking's check-in or slot is under way at this charger. */
+export function isNeededByOthers(hold: ChargerHold, { id }: Booking, now: Instant): boolean {
+  return hold.reservations.some(
+    ({ bookingId, from, until }) => bookingId !== id && from <= now && now <= until,
+  );
+}
+
 function chargerTrouble(booking: Booking, station: Station, charger: Charger, now: Instant) {
   const { status } = charger.connector;
   // Neither closing time nor silence mends a charger.
   const unmended =
     booking.trouble === 'broken' && (status === 'outoforder' || status === 'unknown');
   if (unmended || isBroken(station, charger, now)) return 'broken';
-  return isInUse(charger) && isOwedAt(booking, now) ? 'occupied' : null;
+  const heldForOthers = status === 'reserved' && booking.networkHold === 'none';
+  return (isInUse(charger) || heldForOthers) && isOwedAt(booking, now) ? 'occupied' : null;
 }
 
 function serviceTrouble(booking: Booking, station: Station, charger: Charger | null, now: Instant) {

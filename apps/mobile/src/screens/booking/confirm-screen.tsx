@@ -49,6 +49,8 @@ function Confirmation({ navigation, route, details }: Props & { details: Station
 
   const footer = (
     <PayFooter
+      label={choice.provider && t('payment.payWith')}
+      value={choice.provider?.name}
       amountPaise={quote?.bill.totalPaise ?? null}
       blocker={refusal && !buying.busy && !buying.checking ? describeFailure(refusal) : null}
       choice={choice}

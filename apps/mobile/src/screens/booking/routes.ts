@@ -35,7 +35,7 @@ declare module '@/navigation/types' {
     /** `scanned` means that the driver is at the charger, which checks them in. */
     Booking: { purchaseId: string; scanned?: boolean };
     MoveBooking: { purchaseId: string };
-    CabinetScan: { purchaseId: string };
+    CabinetScan: { purchaseId: string; code?: string };
   }
 }
 

@@ -95,6 +95,7 @@ function PackSummary({ details: { station }, draft }: Props) {
   const { t } = useTranslation();
   const packs = draft.vehicles.chosen && packsFor(station, draft.vehicles.chosen);
   if (!packs) return null;
+  const price = priceWords({ paise: packs.pricePaise, per: 'pack' });
   return (
     <Card>
       <ItemRow
@@ -103,7 +104,7 @@ function PackSummary({ details: { station }, draft }: Props) {
         title={packName(packs.packType)}
         detail={t('station.packs.ready', { count: freePacks(packs) })}
       >
-        <Text bold>{priceWords({ paise: packs.pricePaise, per: 'pack' })}</Text>
+        <Text bold>{price}</Text>
       </ItemRow>
     </Card>
   );

@@ -17,7 +17,7 @@ export function canBook({ station, operator, selected }: SectionProps, type: Boo
   return sold[type] && takesBookings(station, type) && offers(operator, switchFor(type));
 }
 
-interface Props extends Partial<Pick<ButtonProps, 'kind' | 'grow' | 'label' | 'icon'>> {
+interface Props extends Partial<Pick<ButtonProps, 'kind' | 'grow' | 'label' | 'small'>> {
   at: SectionProps;
   type: BookingType;
 }

@@ -43,6 +43,7 @@ function DayTimes({ choice: { chosen, pickTime }, describe, times }: Props & { t
   const chosenIndex = inPart.findIndex(({ slot }) => slot === chosen);
   const first = Math.floor(Math.max(0, chosenIndex) / SHOWN_AT_FIRST) * SHOWN_AT_FIRST;
   const shown = opened ? inPart : inPart.slice(first, first + SHOWN_AT_FIRST);
+  const inkOf = (slot: Slot) => (slot === chosen ? 'onBrand' : undefined);
 
   return (
     <Stack gap="sm">
@@ -63,7 +64,7 @@ function DayTimes({ choice: { chosen, pickTime }, describe, times }: Props & { t
         {shown.map(({ slot, shortage }) => {
           const time = formatTime(slot.slotStart);
           const detail = shortage ? t(`booking.picker.shortages.${shortage}`) : describe(slot);
-          const ink = slot === chosen ? 'onBrand' : undefined;
+          const ink = inkOf(slot);
           return (
             <ChoiceTile
               key={slot.slotStart}

@@ -6,6 +6,7 @@ import { RoundControl } from '@/components/round-control';
 import { Row } from '@/components/stack';
 import { useOnline } from '@/hooks/use-online';
 import type { ConnectorChoice } from '@/hooks/use-station';
+import { useTheme } from '@/theme';
 import { BookButton, canBook } from '../booking/station-actions';
 import { SwapFooter } from '../swap/swap-footer';
 import { NavigateButton } from './navigate-button';
@@ -23,16 +24,14 @@ export function StationFooter(at: SectionProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
+  const { compact } = useTheme();
 
   if (!selected) {
     if (canBook(at, 'swap')) return <SwapFooter {...at} />;
     const bookable = canBook(at, 'fuel');
     return (
       <Footer reason={bookable && !online ? t('components.needsConnection') : null}>
-        <Row wrap>
-          <NavigateButton grow kind={bookable ? 'outline' : 'main'} to={station} />
-          <BookButton grow at={at} type="fuel" />
-        </Row>
+        {bookable ? <BookButton at={at} type="fuel" /> : <NavigateButton to={station} />}
       </Footer>
     );
   }
@@ -55,6 +54,7 @@ export function StationFooter(at: SectionProps) {
         />
         <Button
           grow
+          small={compact}
           kind={canBook(at, 'charge') ? 'outline' : 'main'}
           label={t('station.charge')}
           disabled={!online || obstacle !== null}
@@ -65,7 +65,7 @@ export function StationFooter(at: SectionProps) {
             })
           }
         />
-        <BookButton grow at={at} type="charge" />
+        <BookButton grow small={compact} at={at} type="charge" />
       </Row>
     </Footer>
   );

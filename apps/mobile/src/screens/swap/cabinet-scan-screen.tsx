@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
@@ -14,20 +14,27 @@ import { serviceItem } from '../booking/words';
 
 export function CabinetScanScreen({ navigation, route }: ScreenProps<'CabinetScan'>) {
   const { t } = useTranslation();
-  const { purchaseId } = route.params;
+  const { purchaseId, code: scanned } = route.params;
   const booking = useBooking(purchaseId).data;
   const lookUp = useAction('swap.lookUp');
   const start = useAction('swap.start');
   const [found, setFound] = useState<{ code: string; label: string } | null>(null);
 
-  async function identify(code: string) {
-    start.reset();
-    const outcome = await lookUp.run({ purchaseId, code });
-    if ('result' in outcome) setFound({ code, ...outcome.result });
+  function identify(code: string) {
+    return lookUp.run({ purchaseId, code }).then((outcome) => {
+      start.reset();
+      if ('result' in outcome) setFound({ code, ...outcome.result });
+    });
   }
 
+  const takeScanned = useEffectEvent((code: string) => void identify(code));
+  useEffect(() => {
+    if (scanned) takeScanned(scanned);
+  }, [scanned]);
+
   async function open(code: string) {
-    if ('result' in (await start.run({ purchaseId, code }))) navigation.goBack();
+    const outcome = await start.run({ purchaseId, code });
+    if ('result' in outcome) navigation.popTo('Booking', { purchaseId });
   }
 
   return (
