@@ -12,3 +12,9 @@ export function parseOneTimeCode(text: string): string | null {
 export function parsePinCode(text: string): string | null {
   return /^[1-9]\d{5}$/.exec(compactText(text))?.[0] ?? null;
 }
+
+/** The serial number on a battery pack's label, in capitals and without spaces, or null. */
+export function parsePackId(text: string): string | null {
+  const packId = plainText(text).replace(/ /g, '').toUpperCase();
+  return /^[A-Z0-9][\w./:#-]{3,59}$/.test(packId) ? packId : null;
+}

@@ -1,4 +1,5 @@
 export * from './codes';
+export * from './gst-states';
 export * from './gstin';
 export * from './names';
 export * from './numbers';

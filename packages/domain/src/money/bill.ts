@@ -30,6 +30,8 @@ interface LineFacts {
   /** Rupees per unit, as the seller quotes it. */
   unitPrice?: Decimal;
   gstPercent: number;
+  /** Goods carry their own HSN code, for the invoice. */
+  hsn?: string;
 }
 
 /** A line before rounding. `rupees` is before tax unless `taxIncluded` is set. */

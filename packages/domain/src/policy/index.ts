@@ -10,5 +10,7 @@ export { paymentPolicy } from './payments';
 export { requestPolicy, type Rate } from './requests';
 export { roadPolicy } from './roads';
 export { searchPolicy } from './search';
+export { carePolicy, rewardPolicy, shopPolicy } from './shop';
+export { photoPolicy, supportPolicy } from './support';
 export { tariffPolicy } from './tariffs';
 export { tripPolicy } from './trips';

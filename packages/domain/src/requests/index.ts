@@ -5,16 +5,29 @@ import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from '.
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { hubRequests, type HubErrorCode } from './hubs';
 import { mobilityRequests, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
+import { photoRequests, type PhotoErrorCode } from './photos';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
 import { rideRequests, type RideAlertCode, type RideErrorCode } from './rides';
 import { searchRequests } from './search';
+import {
+  careRequests,
+  rewardRequests,
+  shopRequests,
+  type ShopAlertCode,
+  type ShopErrorCode,
+} from './shop';
+import { supportRequests, type SupportAlertCode, type SupportErrorCode } from './support';
 
 export * from './accounts';
 export * from './bookings';
 export * from './charging';
 export * from './hubs';
 export * from './mobility';
+export * from './paging';
+export * from './photos';
 export * from './purchases';
+export * from './shop';
+export * from './support';
 export * from './rides';
 export type { RequestSpec, RequestTable } from './spec';
 
@@ -28,6 +41,11 @@ export const requests = {
   ...purchaseRequests,
   ...rideRequests,
   ...searchRequests,
+  ...shopRequests,
+  ...careRequests,
+  ...rewardRequests,
+  ...supportRequests,
+  ...photoRequests,
 };
 
 export type SubjectErrorCode =
@@ -37,11 +55,20 @@ export type SubjectErrorCode =
   | ListErrorCode
   | HubErrorCode
   | MobilityErrorCode
+  | PhotoErrorCode
   | PurchaseErrorCode
+  | ShopErrorCode
+  | SupportErrorCode
   | RideErrorCode;
 
 export type SubjectAlertCode =
-  BookingAlertCode | ChargingAlertCode | MobilityAlertCode | PurchaseAlertCode | RideAlertCode;
+  | BookingAlertCode
+  | ChargingAlertCode
+  | MobilityAlertCode
+  | PurchaseAlertCode
+  | ShopAlertCode
+  | SupportAlertCode
+  | RideAlertCode;
 
 export type Requests = typeof requests;
 export type RequestName = keyof Requests;

@@ -1,0 +1,170 @@
+import { z } from 'zod';
+import { careStates, typedCare, type CareRequest } from '../care';
+import { carePolicy, shopPolicy } from '../policy';
+import type { Purchase } from '../purchases';
+import type { RewardEntry } from '../rewards';
+import {
+  goodsStates,
+  productCategories,
+  productDetails,
+  typedAddress,
+  type GoodsOrder,
+  type ShopProduct,
+} from '../shop';
+import { paged, type Page } from './paging';
+import { attachedPhotos, BYTES_WITH_PHOTOS } from './photos';
+import { payChoice } from './purchases';
+import { id, returns, text, type RequestTable } from './spec';
+import type { Contact } from './support';
+
+const admin = ['admin'] as const;
+const reason = text(500);
+const oneOrder = z.object({ purchaseId: id });
+const routine = oneOrder.extend({ reason: reason.optional() });
+const note = text(carePolicy.maxNoteLength);
+
+export const shopRequests = {
+  /** What is on sale, cheapest first. */
+  'shop.products': {
+    who: 'driver',
+    flag: 'marketplace',
+    input: paged.extend({ category: z.enum(productCategories).optional() }),
+    result: returns<Page<ShopProduct>>(),
+  },
+  /** Today's price and stock of some products. Those no longer on sale are left out. */
+  'shop.lookUp': {
+    who: 'driver',
+    flag: 'marketplace',
+    input: z.object({ productIds: z.array(id).max(shopPolicy.maxLines) }),
+    result: returns<ShopProduct[]>(),
+  },
+  'shop.buy': {
+    who: 'driver',
+    flag: 'marketplace',
+    input: z.object({
+      items: z
+        .array(z.object({ productId: id, quantity: z.int().min(1).max(shopPolicy.maxQuantity) }))
+        .min(1)
+        .max(shopPolicy.maxLines)
+        .refine((items) => new Set(items.map((item) => item.productId)).size === items.length),
+      address: typedAddress,
+      /** The total that the driver was shown. A dearer one is refused. */
+      shownPaise: z.int().min(0),
+      pay: payChoice,
+    }),
+    result: returns<Purchase>(),
+  },
+  /** Free until dispatch. It works with the flag off, since the order is already paid for. */
+  'shop.cancel': { who: 'driver', input: oneOrder, result: returns<null>() },
+
+  /** Every product, listed or not, by English name. */
+  'staff.product.list': { who: admin, input: paged, result: returns<Page<ShopProduct>>() },
+  /** Without `productId` it adds a product, with no stock. */
+  'staff.product.save': {
+    who: admin,
+    input: z.object({ productId: id.optional(), details: productDetails, reason }),
+    result: returns<ShopProduct>(),
+  },
+  /** Adds to the stock, or takes from it. A total would undo the sales made while it was typed. */
+  'staff.product.changeStock': {
+    who: admin,
+    input: z.object({ productId: id, change: z.int().min(-100_000).max(100_000), reason }),
+    result: returns<ShopProduct>(),
+  },
+  /** Orders that wait for staff come oldest first, and ended ones newest first. */
+  'staff.goods.list': {
+    who: admin,
+    input: paged.extend({ state: z.enum(goodsStates) }),
+    result: returns<Page<GoodsOrder & { purchase: Purchase }>>(),
+  },
+  /** On an order that is already shipped, it corrects the tracking. */
+  'staff.goods.dispatch': {
+    who: admin,
+    input: routine.extend({
+      tracking: z.object({
+        courier: text(60),
+        number: text(60),
+        url: z
+          .url({ protocol: /^https$/ })
+          .max(500)
+          .nullable()
+          .default(null),
+      }),
+    }),
+    result: returns<null>(),
+  },
+  'staff.goods.deliver': { who: admin, input: routine, result: returns<null>() },
+  /** Refunds in full. `restock` says whether the goods can be sold again. */
+  'staff.goods.cancel': {
+    who: admin,
+    input: oneOrder.extend({ restock: z.boolean(), reason }),
+    result: returns<null>(),
+  },
+} as const satisfies RequestTable;
+
+export const careRequests = {
+  'care.request': {
+    who: 'driver',
+    flag: 'batteryCare',
+    maxBytes: BYTES_WITH_PHOTOS,
+    input: typedCare.extend({ photos: attachedPhotos }),
+    result: returns<{ purchaseId: string }>(),
+  },
+  'care.cancel': { who: 'driver', input: oneOrder, result: returns<null>() },
+
+  /** In the same order as `staff.goods.list`. */
+  'staff.care.list': {
+    who: admin,
+    input: paged.extend({ state: z.enum(careStates) }),
+    result: returns<Page<CareRequest & { purchase: Purchase }>>(),
+  },
+  'staff.care.get': {
+    who: admin,
+    input: oneOrder,
+    result: returns<{ request: CareRequest; contact: Contact | null }>(),
+  },
+  /** The driver reads the note. Naming an open request's present state only changes its note. */
+  'staff.care.update': {
+    who: admin,
+    input: z.discriminatedUnion('state', [
+      routine.extend({ state: z.enum(['confirmed', 'cancelled']), note }),
+      routine.extend({ state: z.literal('in_review'), note: note.optional() }),
+      routine.extend({
+        state: z.literal('completed'),
+        note,
+        healthPercent: z.int().min(0).max(100).optional(),
+      }),
+    ]),
+    result: returns<null>(),
+  },
+} as const satisfies RequestTable;
+
+export const rewardRequests = {
+  /** Newest first. The balance is the profile's `rewardPoints`. */
+  'rewards.ledger': {
+    who: 'driver',
+    flag: 'rewards',
+    input: paged,
+    result: returns<Page<RewardEntry>>(),
+  },
+} as const satisfies RequestTable;
+
+export type ShopErrorCode =
+  | 'goods_unavailable'
+  | 'goods_short'
+  | 'goods_price_changed'
+  | 'goods_unpaid_limit'
+  | 'goods_dispatched'
+  | 'stock_below_zero'
+  | 'care_already_open'
+  | 'care_under_way';
+
+export type ShopAlertCode =
+  | 'goods_placed'
+  | 'goods_shipped'
+  | 'goods_completed'
+  | 'goods_cancelled'
+  | 'care_confirmed'
+  | 'care_in_review'
+  | 'care_completed'
+  | 'care_cancelled';

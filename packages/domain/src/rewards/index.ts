@@ -1,0 +1,28 @@
+import type { Paise } from '../money';
+import { rewardPolicy } from '../policy';
+import type { OrderKind, Purchase } from '../purchases';
+import type { Instant } from '../time';
+
+/** `users/{userId}/rewards/{id}`. Its id is the purchase's, or for points taken back the refund's. */
+export interface RewardEntry {
+  id: string;
+  userId: string;
+  points: number;
+  reason: 'completed' | 'refunded';
+  purchaseId: string;
+  kind: OrderKind;
+  title: string;
+  createdAt: Instant;
+}
+
+export function pointsFor(kept: Paise): number {
+  return Math.floor(kept / rewardPolicy.paisePerPoint);
+}
+
+/** What is kept of a cancelled or missed order is a penalty, and earns nothing. */
+export function pointsEarned({
+  status,
+  keptPaise,
+}: Pick<Purchase, 'status' | 'keptPaise'>): number {
+  return status === 'completed' ? pointsFor(keptPaise) : 0;
+}

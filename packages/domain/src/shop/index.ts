@@ -1,0 +1,3 @@
+export * from './cart';
+export * from './model';
+export * from './schemas';
