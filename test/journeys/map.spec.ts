@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { showcase } from '@urjapath/dev-server/sample/index';
 import { MINUTE } from '@urjapath/domain/time';
 import { checkpoint, expect, goOffline, goOnline, relaunch, test } from '../support/journeys';
+import { listedFacts } from '../support/stations';
 
 const plaza = showcase['2.2.1'];
 
@@ -143,6 +144,13 @@ test(
     await button(page, 'Show my location').click();
     await expect(page.getByRole('searchbox', { name: 'Search for your city' })).toBeVisible();
     await expect(shown(page, 'Location is off.')).toBeVisible();
+
+    await test.step('tapping the number over Delhi zooms in on it', async () => {
+      await expect(async () => {
+        await canvas(page).click({ position: { x: 141, y: 250 } });
+        await expect(shown(page, /\d{3} stations in view/)).toBeHidden({ timeout: 5000 });
+      }).toPass();
+    });
   },
 );
 
@@ -195,5 +203,38 @@ test(
     expect(await backend.list(`users/${driver.userId}/favourites`)).toMatchObject([
       { kind: 'swap' },
     ]);
+  },
+);
+
+test(
+  'Station Detail is honest about a missing price, a listed site and a site that is gone',
+  { tag: '@map' },
+  async ({ openApp, backend }) => {
+    const driver = await backend.driver();
+    const { station } = listedFacts({ id: 'listed', name: 'Town Hall Charger' });
+    const { id, name, kind, lat, lng } = station;
+    await backend.db.doc(`stations/${id}`).set(station);
+    await backend.db
+      .doc(`users/${driver.userId}/favourites/${id}`)
+      .set({ id, name, kind, lat, lng, createdAt: 1 });
+
+    const page = await openApp({ as: driver, position: { lat: 12.9772, lng: 77.6262 } });
+    await button(page, /Halasuru Office Court.*Price unavailable/).click();
+    await expect(page.getByRole('radio', { name: /CCS2/ })).toContainText('Price unavailable');
+    await expect(button(page, 'Charge now')).toBeDisabled();
+    await checkpoint(page, 'unpriced station');
+    await button(page, 'Back').click();
+
+    await button(page, 'Favourites').click();
+    await button(page, /Town Hall Charger/).click();
+    await expect(shown(page, 'Listed only')).toBeVisible();
+    await expect(button(page, 'Navigate')).toBeEnabled();
+    await expect(button(page, /Book|Charge now/)).toHaveCount(0);
+    await checkpoint(page, 'listed station');
+
+    await backend.db.doc(`stations/${id}`).delete();
+    await expect(shown(page, 'no longer on Urjapath')).toBeVisible();
+    await button(page, 'Remove from favourites').click();
+    await expect.poll(() => backend.list(`users/${driver.userId}/favourites`)).toEqual([]);
   },
 );

@@ -1,4 +1,4 @@
-import type { Favourite, Station } from '@urjapath/domain/stations';
+import type { Favourite } from '@urjapath/domain/stations';
 import { store } from '@/store';
 import { guestFavouriteAdded, guestFavouriteRemoved } from '@/store/map';
 import { serverNow } from './connection';
@@ -9,7 +9,10 @@ const LONGEST_NAME = 300;
 
 export const favouritesPath = (userId: string) => `users/${userId}/favourites`;
 
-export async function setFavourite(station: Station, wanted: boolean): Promise<void> {
+export async function setFavourite(
+  station: Omit<Favourite, 'createdAt'>,
+  wanted: boolean,
+): Promise<void> {
   const { user } = store.getState().auth;
   const { id, kind, lat, lng } = station;
   const name = station.name.slice(0, LONGEST_NAME);

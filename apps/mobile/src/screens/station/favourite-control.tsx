@@ -1,11 +1,11 @@
-import type { Station } from '@urjapath/domain/stations';
+import type { Favourite } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
 import { RoundControl } from '@/components/round-control';
 import { useToast } from '@/components/toast';
 import { useFavourites } from '@/hooks/use-favourites';
 import { describeFailure } from '@/i18n';
 
-export function FavouriteControl({ station }: { station: Station }) {
+export function FavouriteControl({ station }: { station: Omit<Favourite, 'createdAt'> }) {
   const { t } = useTranslation();
   const toast = useToast();
   const { favourites, setFavourite } = useFavourites();
@@ -24,4 +24,10 @@ export function FavouriteControl({ station }: { station: Station }) {
       onPress={toggle}
     />
   );
+}
+
+/** Lets a driver drop a favourite whose station is gone. */
+export function FormerFavouriteControl({ stationId }: { stationId: string }) {
+  const saved = useFavourites().favourites.data?.find(({ id }) => id === stationId);
+  return saved ? <FavouriteControl station={saved} /> : null;
 }

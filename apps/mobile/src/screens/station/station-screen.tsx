@@ -9,6 +9,7 @@ import { useSavedPins } from '@/hooks/use-saved-pins';
 import { useStation, type ConnectorChoice } from '@/hooks/use-station';
 import type { ScreenProps } from '@/navigation/types';
 import { StationCard } from '@/screens/map/station-card';
+import { FormerFavouriteControl } from './favourite-control';
 import { NavigateButton } from './navigate-button';
 import { sections } from './sections';
 import type { SectionProps } from './sections/props';
@@ -42,7 +43,10 @@ export function StationScreen({ route }: ScreenProps<'Station'>) {
 
   if (!details) {
     return (
-      <Page title={t('station.title')}>
+      <Page
+        title={t('station.title')}
+        action={details === null && <FormerFavouriteControl stationId={stationId} />}
+      >
         {query.error && <SavedCard stationId={stationId} />}
         <QueryView query={query} empty={{ drawing: 'map', message: t('station.gone') }} />
       </Page>
