@@ -1,4 +1,4 @@
-import { distanceKm, type Bounds, type Position } from '@urjapath/domain/geo';
+import { distanceKm, type Position } from '@urjapath/domain/geo';
 import type { Pin } from '@urjapath/domain/pins';
 import { mapPolicy } from '@urjapath/domain/policy';
 import type { Mode } from '@urjapath/domain/stations';
@@ -7,7 +7,6 @@ import {
   decodeTile,
   nearestLeaves,
   outlineId,
-  tileBounds,
   tileId,
   type TileKey,
 } from '@urjapath/domain/tiles';
@@ -24,20 +23,11 @@ async function readPins(db: Firestore, layer: Mode, keys: TileKey[]): Promise<Pi
   return docs.flatMap((doc) => (doc.exists ? decodeTile(doc.get('content') as string).pins : []));
 }
 
-/**
- * Every pin of a layer, or of the tiles that `wanted` picks, such as those along a route. It costs
- * a read for about every 25 stations, so a request should pick tiles or keep the answer.
- */
-export async function layerPins(
-  db: Firestore,
-  layer: Mode,
-  wanted: (tile: Bounds) => boolean = () => true,
-): Promise<Pin[]> {
+/** It costs a read for about every 25 stations, so it is for jobs rather than requests. */
+export async function layerPins(db: Firestore, layer: Mode): Promise<Pin[]> {
   const outline = await readOutline(db, layer);
-  const keys = [...outline.keys()].filter(
-    (key) => outline.get(key) === 'leaf' && wanted(tileBounds(key)),
-  );
-  return readPins(db, layer, keys);
+  const leaves = [...outline.keys()].filter((key) => outline.get(key) === 'leaf');
+  return readPins(db, layer, leaves);
 }
 
 /** Nearest first. It reads at most `maxTiles`, so in a dense city it stops short of the radius. */

@@ -1,9 +1,11 @@
 import type { Mode } from '@urjapath/domain/stations';
 import type { PinRow, TileDocument, TileKey } from '@urjapath/domain/tiles';
+import type { Instant } from '@urjapath/domain/time';
 import type { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { collection } from '../core/collection';
 
-export const tiles = collection<TileDocument>('tiles');
+/** `writtenAt` lets server code that keeps pins in memory ask for only the tiles that changed. */
+export const tiles = collection<TileDocument & { writtenAt: Instant }>('tiles');
 
 export interface Place {
   layer: Mode;

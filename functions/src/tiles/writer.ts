@@ -98,11 +98,12 @@ async function applyStep(work: Work, layer: Mode, edits: PinEdit[]): Promise<num
     return content;
   }
   for (const [key, content] of await patchTiles(outline, taken, read)) {
-    if (content) work.put(tiles, { id: tileId(layer, key), content });
+    if (content) work.put(tiles, { id: tileId(layer, key), content, writtenAt: work.now });
     else work.remove(tiles, tileId(layer, key));
   }
   const content = encodeOutline(outline);
-  if (content !== stored?.content) work.put(tiles, { id: outlineId(layer), content });
+  if (content !== stored?.content)
+    work.put(tiles, { id: outlineId(layer), content, writtenAt: work.now });
   await work.emit(sitesChanged, { layer, changes: siteChanges(before, taken) });
   return taken.length;
 }

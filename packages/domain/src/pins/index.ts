@@ -1,5 +1,5 @@
 export * from './build';
 export * from './filter';
 export type * from './model';
-export { tariffOf } from './price';
+export { priceAt, tariffOf } from './price';
 export * from './sort';

@@ -6,6 +6,7 @@ import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useLocation } from '@/hooks/use-location';
 import { formatDistance } from '@/i18n';
+import { canBook } from '@/screens/booking/station-actions';
 import { useTheme } from '@/theme';
 import { NavigateButton } from '../navigate-button';
 import { ReliabilityBadge } from '../reliability-badge';
