@@ -149,6 +149,19 @@ service cloud.firestore {
       allow read: if ownsIt();
     }
 
+    match /goodsOrders/{purchaseId} {
+      allow get: if ownsIt();
+    }
+
+    match /careRequests/{purchaseId} {
+      allow get: if ownsIt();
+    }
+
+    // Guests and support read tickets through requests. So does everyone for photos.
+    match /tickets/{ticketId} {
+      allow get: if ownsIt();
+    }
+
     match /swaps/{purchaseId} {
       allow read: if ownsIt();
       // Its driver listens for it before it exists.

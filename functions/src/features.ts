@@ -1,14 +1,19 @@
 import { accessControl } from './access';
 import { accounts } from './accounts';
 import { slotBooking } from './bookings';
+import { batteryCare } from './care';
 import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
 import { ingest } from './ingest';
 import { stationLists } from './lists';
 import { networking } from './networks';
+import { privatePhotos } from './photos';
 import { purchasing } from './purchases';
+import { rewards } from './rewards';
 import { stationSearch } from './search';
+import { marketplace } from './shop';
+import { supportDesk } from './support';
 import { mapTiles } from './tiles';
 
 export const features: Feature[] = [
@@ -19,6 +24,11 @@ export const features: Feature[] = [
   networking,
   charging,
   slotBooking,
+  marketplace,
+  batteryCare,
+  rewards,
+  supportDesk,
+  privatePhotos,
   mapTiles,
   stationSearch,
   stationLists,

@@ -8,7 +8,7 @@ import type { Caller } from '../core/caller';
 import { newId, newReadableCode } from '../core/ids';
 import type { Work } from '../core/work';
 import { openCheckout, openPayment } from './checkout';
-import { ownPurchase } from './owner';
+import { ownerOf, ownPurchase } from './owner';
 import { markPaid } from './payments';
 import { chosenProvider } from './providers';
 import { purchases } from './records';
@@ -24,8 +24,7 @@ function openPurchase(work: Work, caller: Caller, id: string, { vehicle, ...offe
   return work.create(purchases, {
     id,
     reference: newReadableCode(10),
-    userId: caller.userId,
-    guestKey: caller.userId ? null : caller.guestKey,
+    ...ownerOf(caller),
     vehicle: vehicle ? { id: vehicle.id, label: vehicle.label, plate: vehicle.plate } : null,
     serviceAt: work.now,
     ...offer,

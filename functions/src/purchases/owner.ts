@@ -5,13 +5,20 @@ import type { Work } from '../core/work';
 import { purchases } from './records';
 import { unpaidExpiry } from './unpaid';
 
-/** Someone else's purchase gets the same answer as one that does not exist. */
-export function ownedBy(caller: Caller, purchase: Purchase | null): Purchase {
-  const mine = purchase?.userId
-    ? purchase.userId === caller.userId
-    : caller.guestKey !== null && purchase?.guestKey === caller.guestKey;
-  if (!purchase || !mine) throw new Refusal('not_found');
-  return purchase;
+/** A record belongs to a driver, or else to a guest's secret. */
+export type Owner = Pick<Caller, 'userId' | 'guestKey'>;
+
+export function ownerOf({ userId, guestKey }: Caller): Owner {
+  return { userId, guestKey: userId ? null : guestKey };
+}
+
+/** Someone else's record gets the same answer as one that does not exist. */
+export function ownedBy<Doc extends Owner>(caller: Caller, record: Doc | null): Doc {
+  const mine = record?.userId
+    ? record.userId === caller.userId
+    : caller.guestKey !== null && record?.guestKey === caller.guestKey;
+  if (!record || !mine) throw new Refusal('not_found');
+  return record;
 }
 
 /** The caller's purchase, expired first if its time to pay has run out. */

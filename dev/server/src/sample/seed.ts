@@ -13,11 +13,13 @@ import {
 import { networks } from '@urjapath/functions/networks/records';
 import { writeSearchIndex } from '@urjapath/functions/search/writer';
 import { operators, settings } from '@urjapath/functions/settings/flags';
+import { products } from '@urjapath/functions/shop/records';
 import { stations } from '@urjapath/functions/stations/records';
 import { publishStations } from '@urjapath/functions/tiles/changes';
 import { writeTiles } from '@urjapath/functions/tiles/writer';
 import type { SimulatedNetwork } from '../network';
 import { sampleOperators } from './operators';
+import { sampleProducts } from './products';
 import { showcase } from './showcase';
 import type { WorldSize } from './sites';
 import { staffedStations } from './staffed';
@@ -115,6 +117,10 @@ const steps: SeedStep[] = [
       });
       await visitStaffedStations(server);
     },
+  },
+  {
+    doing: 'Stocking the marketplace',
+    run: (server) => Work.run(server, (work) => addMissing(work, products, sampleProducts)),
   },
   {
     doing: 'Connecting the charging networks',

@@ -1,0 +1,57 @@
+import { isOn, offers, PLATFORM } from '@urjapath/domain/flags';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { rewardRequests } from '@urjapath/domain/requests';
+import { pointsEarned, pointsFor, type RewardEntry } from '@urjapath/domain/rewards';
+import { FieldValue } from 'firebase-admin/firestore';
+import { users } from '../accounts/records';
+import type { Handlers } from '../core/call';
+import { collection } from '../core/collection';
+import type { Feature } from '../core/feature';
+import { readPage } from '../core/paging';
+import type { Server } from '../core/server';
+import type { Work } from '../core/work';
+import { purchaseCredited, purchaseSettled } from '../purchases/records';
+import { operators, settings } from '../settings/flags';
+
+const rewardsOf = (userId: string) => collection<RewardEntry>(`users/${userId}/rewards`);
+
+/** The only way that a balance changes, so it always equals the sum of its entries. */
+function enter(
+  work: Work,
+  { id: purchaseId, kind, title }: Purchase,
+  entry: Pick<RewardEntry, 'id' | 'userId' | 'points' | 'reason'>,
+): void {
+  work.create(rewardsOf(entry.userId), { ...entry, purchaseId, kind, title, createdAt: work.now });
+  work.merge(users, entry.userId, { rewardPoints: FieldValue.increment(entry.points) });
+}
+
+async function givesRewards({ db }: Server, operatorId: string): Promise<boolean> {
+  return (
+    isOn(await settings.read(db, PLATFORM), 'rewards') &&
+    offers(await operators.read(db, operatorId), 'rewards')
+  );
+}
+
+const earn = purchaseSettled.listen(async (work, purchase) => {
+  const { id, userId, operatorId } = purchase;
+  const points = pointsEarned(purchase);
+  if (userId && points > 0 && (await givesRewards(work.server, operatorId))) {
+    enter(work, purchase, { id, userId, points, reason: 'completed' });
+  }
+});
+
+/** Whether the purchase earned decides this, and not whether rewards are on today. */
+const takeBack = purchaseCredited.listen(async (work, { purchase, refund }) => {
+  const { userId, keptPaise } = purchase;
+  const points = pointsFor(keptPaise) - pointsFor(keptPaise + refund.amountPaise);
+  if (userId && points < 0 && (await work.get(rewardsOf(userId), purchase.id))) {
+    enter(work, purchase, { id: refund.id, userId, points, reason: 'refunded' });
+  }
+});
+
+const handlers: Handlers<keyof typeof rewardRequests> = {
+  'rewards.ledger': ({ server, caller }, { after }) =>
+    readPage(rewardsOf(caller.userId).in(server.db), 'createdAt', 'desc', after),
+};
+
+export const rewards: Feature = { handlers, listeners: [earn, takeBack] };

@@ -1,0 +1,93 @@
+import { Refusal } from '@urjapath/domain/errors';
+import type { shopRequests } from '@urjapath/domain/requests';
+import type { Call, Handlers } from '../core/call';
+import type { Feature } from '../core/feature';
+import { newId } from '../core/ids';
+import { readPage } from '../core/paging';
+import type { Work } from '../core/work';
+import { buy } from '../purchases/buy';
+import { ownPurchase } from '../purchases/owner';
+import { readQueue } from '../purchases/queue';
+import {
+  cancelOrder,
+  deliverOrder,
+  dispatchOrder,
+  followSettlement,
+  goods,
+  stuckOrders,
+} from './orders';
+import { goodsOrders, products } from './records';
+import { offerGoods } from './sell';
+
+function changeOrder(call: Call, purchaseId: string, change: (work: Work) => Promise<void>) {
+  return call.commit((work) => change(work).then(() => null), purchaseId);
+}
+
+const handlers: Handlers<keyof typeof shopRequests> = {
+  'shop.products'({ server }, { category, after }) {
+    const listed = products.in(server.db).where('listed', '==', true);
+    return readPage(
+      category ? listed.where('category', '==', category) : listed,
+      'pricePaise',
+      'asc',
+      after,
+    );
+  },
+
+  async 'shop.lookUp'({ server }, { productIds }) {
+    const found = await Promise.all(productIds.map((id) => products.read(server.db, id)));
+    return found.flatMap((product) => (product?.listed ? [product] : []));
+  },
+
+  'shop.buy': (call, wanted) =>
+    buy(
+      call,
+      wanted.pay,
+      (work, id) => offerGoods(work, id, call.caller.userId, wanted),
+      wanted.items[0]?.productId,
+    ),
+
+  'shop.cancel': (call, { purchaseId }) =>
+    changeOrder(call, purchaseId, async (work) => {
+      const { status } = await ownPurchase(work, call.caller, purchaseId);
+      if (status === 'shipped' || status === 'completed') throw new Refusal('goods_dispatched');
+      if (status !== 'cancelled') await cancelOrder(work, purchaseId, 'driver');
+    }),
+
+  'staff.product.list': ({ server }, { after }) =>
+    readPage(products.in(server.db), 'name.en', 'asc', after),
+
+  'staff.product.save': (call, { productId, details }) =>
+    call.commit(
+      async (work) =>
+        productId
+          ? work.patch(products, productId, details)
+          : work.create(products, { ...details, id: newId(), stock: 0 }),
+      productId,
+    ),
+
+  'staff.product.changeStock': (call, { productId, change }) =>
+    call.commit(async (work) => {
+      const { stock } = await work.need(products, productId);
+      if (stock + change < 0) throw new Refusal('stock_below_zero', { stock });
+      return work.patch(products, productId, { stock: stock + change });
+    }, productId),
+
+  'staff.goods.list': ({ server }, input) => readQueue(server, goodsOrders, input),
+
+  'staff.goods.dispatch': (call, { purchaseId, tracking }) =>
+    changeOrder(call, purchaseId, (work) => dispatchOrder(work, purchaseId, tracking)),
+
+  'staff.goods.deliver': (call, { purchaseId }) =>
+    changeOrder(call, purchaseId, (work) => deliverOrder(work, purchaseId)),
+
+  'staff.goods.cancel': (call, { purchaseId, restock }) =>
+    changeOrder(call, purchaseId, (work) => cancelOrder(work, purchaseId, 'staff', restock)),
+};
+
+export const marketplace: Feature = {
+  handlers,
+  products: { goods },
+  deadlines: [stuckOrders],
+  listeners: [followSettlement],
+};

@@ -1,0 +1,96 @@
+import { emptyBill } from '@urjapath/domain/money';
+import { shopPolicy } from '@urjapath/domain/policy';
+import type { Purchase, RefundReason } from '@urjapath/domain/purchases';
+import type { ShopAlertCode } from '@urjapath/domain/requests';
+import {
+  goodsTransitions,
+  type GoodsOrder,
+  type GoodsState,
+  type Tracking,
+} from '@urjapath/domain/shop';
+import { isFinal, move } from '@urjapath/domain/states';
+import { sendAlert } from '../alerts/send';
+import { clearAttention, raiseAttention } from '../core/attention';
+import { deadline } from '../core/deadlines';
+import type { Work } from '../core/work';
+import type { Product } from '../purchases/product';
+import { purchases, purchaseSettled } from '../purchases/records';
+import { settle } from '../purchases/settle';
+import { setOrderStatus } from '../purchases/status';
+import { goodsOrders, products } from './records';
+
+const waitsForStaff = (state: GoodsState) => state === 'placed' || state === 'shipped';
+
+async function moveTo(work: Work, id: string, state: GoodsState): Promise<GoodsOrder> {
+  const order = await work.need(goodsOrders, id);
+  if (waitsForStaff(order.state) && order.dueAt === null) clearAttention(work, 'order_stuck', id);
+  return work.put(goodsOrders, {
+    ...order,
+    state: move(goodsTransitions, order.state, state),
+    dueAt: waitsForStaff(state) ? work.now + shopPolicy.stuckAfter[state] : null,
+  });
+}
+
+async function returnToStock(work: Work, { items }: GoodsOrder): Promise<void> {
+  for (const { productId, quantity } of items) {
+    const product = await work.need(products, productId);
+    work.put(products, { ...product, stock: product.stock + quantity });
+  }
+}
+
+function tellDriver(work: Work, { id, userId, title }: Purchase, code: ShopAlertCode) {
+  return sendAlert(work, userId, { type: 'booking', code, values: { title }, purchaseId: id });
+}
+
+export async function dispatchOrder(work: Work, id: string, tracking: Tracking): Promise<void> {
+  const { state } = await work.patch(goodsOrders, id, { tracking });
+  if (state === 'shipped') return;
+  await moveTo(work, id, 'shipped');
+  await tellDriver(work, await setOrderStatus(work, id, 'shipped'), 'goods_shipped');
+}
+
+export async function deliverOrder(work: Work, id: string): Promise<void> {
+  await moveTo(work, id, 'completed');
+  const { quote } = await work.need(purchases, id);
+  const purchase = await settle(work, id, { bill: quote, status: 'completed', reason: 'unused' });
+  await tellDriver(work, purchase, 'goods_completed');
+}
+
+export async function cancelOrder(
+  work: Work,
+  id: string,
+  by: 'driver' | 'staff',
+  restock = true,
+): Promise<void> {
+  const order = await moveTo(work, id, 'cancelled');
+  if (restock) await returnToStock(work, order);
+  const reason: RefundReason = by === 'driver' ? 'cancelled' : 'not_delivered';
+  const purchase = await settle(work, id, { bill: emptyBill, status: 'cancelled', reason });
+  if (by === 'staff') await tellDriver(work, purchase, 'goods_cancelled');
+}
+
+export const stuckOrders = deadline(goodsOrders, async (work, order) => {
+  raiseAttention(work, 'order_stuck', order.id, { purchaseId: order.id, detail: order.state });
+  work.put(goodsOrders, { ...order, dueAt: null });
+});
+
+/** Support can settle any purchase, and an order that has been refunded must not then be sent. */
+export const followSettlement = purchaseSettled.listen(async (work, { id, product, status }) => {
+  const order = product === 'goods' ? await work.get(goodsOrders, id) : null;
+  if (!order || isFinal(goodsTransitions, order.state)) return;
+  const sent = order.state === 'shipped';
+  await moveTo(work, id, sent && status === 'completed' ? 'completed' : 'cancelled');
+  if (!sent) await returnToStock(work, order);
+});
+
+export const goods: Product = {
+  method: 'card',
+  deadlines: [stuckOrders],
+  async deliver(work, { id }) {
+    await moveTo(work, id, 'placed');
+    await tellDriver(work, await setOrderStatus(work, id, 'placed'), 'goods_placed');
+  },
+  async release(work, { id, status }) {
+    await returnToStock(work, await moveTo(work, id, status === 'expired' ? status : 'cancelled'));
+  },
+};
