@@ -126,6 +126,31 @@ service cloud.firestore {
           && request.resource.data.read == true;
       }
 
+      match /trips/{tripId} {
+        function isPlace(place) {
+          return place is map && place.size() == 3
+            && place.name is string && place.name.size() <= 100
+            && place.lat is number && place.lng is number;
+        }
+
+        function isPercent(value) {
+          return value is int && value >= 0 && value <= 100;
+        }
+
+        function isTrip(data) {
+          return data.size() == 8
+            && data.id == tripId
+            && isPlace(data.origin) && isPlace(data.destination)
+            && data.vehicleId is string && data.vehicleId.size() <= 300
+            && isPercent(data.startPercent) && isPercent(data.minPercent)
+            && isPercent(data.marginPercent)
+            && data.savedAt is number;
+        }
+
+        allow read, delete: if isUser(userId);
+        allow create, update: if isLivingUser(userId) && isTrip(request.resource.data);
+      }
+
       match /favourites/{stationId} {
         function isFavourite(data) {
           return data.keys().hasOnly(['id', 'name', 'kind', 'lat', 'lng', 'createdAt'])

@@ -15,6 +15,7 @@ import { stationSearch } from './search';
 import { marketplace } from './shop';
 import { supportDesk } from './support';
 import { mapTiles } from './tiles';
+import { tripPlanning } from './trips';
 
 export const features: Feature[] = [
   { deadlines: [outboxRetries] },
@@ -33,4 +34,5 @@ export const features: Feature[] = [
   stationSearch,
   stationLists,
   ingest,
+  tripPlanning,
 ];

@@ -7,6 +7,7 @@ import { scanRoutes } from '@/screens/scan/routes';
 import { sessionRoutes } from '@/screens/session/routes';
 import { signInRoutes } from '@/screens/sign-in/routes';
 import { stationRoutes } from '@/screens/station/routes';
+import { tripRoutes } from '@/screens/trips/routes';
 import { vehicleRoutes } from '@/screens/vehicles/routes';
 import type { Route } from './types';
 
@@ -21,6 +22,7 @@ const flows: Route[][] = [
   scanRoutes,
   sessionRoutes,
   stationRoutes,
+  tripRoutes,
 ];
 
 /** Every screen that opens over the tabs. */

@@ -7,6 +7,7 @@ import { mapSlice } from './map';
 import { persisted } from './persisted';
 import { preferencesSlice } from './preferences';
 import { purchasesSlice } from './purchases';
+import { tripsSlice } from './trips';
 
 /** These load before the first screen, so they import only types from services and the domain. */
 export const slices = {
@@ -18,4 +19,5 @@ export const slices = {
   map: persisted(mapSlice),
   preferences: persisted(preferencesSlice),
   purchases: persisted(purchasesSlice),
+  trips: persisted(tripsSlice),
 };

@@ -11,6 +11,8 @@ import {
   networkIdOf,
 } from '@urjapath/functions/networks/connection';
 import { networks } from '@urjapath/functions/networks/records';
+import { roadsFrom } from '@urjapath/functions/roads/file';
+import { currentEdition, storeRoads } from '@urjapath/functions/roads/store';
 import { writeSearchIndex } from '@urjapath/functions/search/writer';
 import { operators, settings } from '@urjapath/functions/settings/flags';
 import { products } from '@urjapath/functions/shop/records';
@@ -21,6 +23,7 @@ import type { SimulatedNetwork } from '../network';
 import { sampleOperators } from './operators';
 import { sampleProducts } from './products';
 import { showcase } from './showcase';
+import { sampleRoads } from './roads';
 import type { WorldSize } from './sites';
 import { staffedStations } from './staffed';
 
@@ -136,6 +139,13 @@ const steps: SeedStep[] = [
         const parking = { feePaise: 40_00, capacity: 4 };
         if (station && !station.parking) work.put(stations, { ...station, parking });
       }),
+  },
+  {
+    doing: 'Laying the roads',
+    async run(server, { size }) {
+      if (size === 'showcase' || (await currentEdition(server.db))) return;
+      await storeRoads(server, roadsFrom(sampleRoads));
+    },
   },
   { doing: 'Drawing the map', run: (server) => writeTiles(server) },
   { doing: 'Indexing the stations', run: (server) => writeSearchIndex(server) },

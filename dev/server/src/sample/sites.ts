@@ -3,6 +3,7 @@ import { cities, type NamedPoint } from './cities';
 import { highways } from './highways';
 
 const HIGHWAY_GAP_KM = 50;
+const SWAP_GAP_KM = 18;
 
 /** The whole sample, or only what stands in central Bengaluru, which loads in a moment. */
 export type WorldSize = 'full' | 'showcase';
@@ -22,13 +23,13 @@ export const citySites: Site[][] = Object.entries(cities).map(([city, localities
 );
 
 /** Evenly spaced stops between a road's two ends. */
-function stopsAlong(highway: string, towns: NamedPoint[]): Site[] {
+function stopsAlong(highway: string, towns: NamedPoint[], gapKm = HIGHWAY_GAP_KM): Site[] {
   const legs = towns.flatMap((from, index) => {
     const to = towns[index + 1];
     return to ? { from, to, km: distanceKm(positionOf(from), positionOf(to)) } : [];
   });
   const length = legs.reduce((sum, { km }) => sum + km, 0);
-  const gaps = Math.round(length / HIGHWAY_GAP_KM);
+  const gaps = Math.round(length / gapKm);
   const stops: Site[] = [];
   let ahead = length / gaps;
   for (const { from, to, km } of legs) {
@@ -44,6 +45,11 @@ function stopsAlong(highway: string, towns: NamedPoint[]): Site[] {
 }
 
 export const highwaySites: Site[][] = highways.map(([road, towns]) => stopsAlong(road, towns));
+
+/** Close enough together for a scooter to swap its way from Bengaluru to Mysuru. */
+export const swapCorridorSites: Site[][] = highways
+  .filter(([road]) => road === 'NH 275')
+  .map(([road, towns]) => stopsAlong(road, towns, SWAP_GAP_KM));
 
 export function addressAt({ area, highway }: Site, plot: number): string {
   return highway ? `${highway}, near ${area}` : `Plot ${plot}, ${area}`;

@@ -3,7 +3,14 @@ import type { Amenity, Fuel, FuelOffer, Station } from '@urjapath/domain/station
 import { IST_ZONE, type Instant } from '@urjapath/domain/time';
 import { diceFor, type Dice } from './dice';
 import { staffOperators } from './operators';
-import { addressAt, citySites, highwaySites, type Site, type WorldSize } from './sites';
+import {
+  addressAt,
+  citySites,
+  highwaySites,
+  swapCorridorSites,
+  type Site,
+  type WorldSize,
+} from './sites';
 
 const pumpPrices: Record<Fuel, { paise: number; unit: FuelOffer['unit'] }> = {
   petrol: { paise: 100_00, unit: 'litre' },
@@ -85,7 +92,7 @@ function swapStation(plot: Plot): Station {
     packs: Object.entries(packPrices).map(([packType, pricePaise]) => ({
       packType,
       pricePaise,
-      ready: plot.dice?.between(0, 9) ?? 12,
+      ready: plot.dice?.between(plot.site.highway ? 4 : 0, 9) ?? 12,
       held: 0,
     })),
   };
@@ -131,6 +138,7 @@ export function staffedStations(size: WorldSize, now: Instant): Station[] {
       fuelStation(plot, kadamba, ['cng', index % 2 ? 'biodiesel' : 'h2']),
     ),
     ...plots('swap', citySites, 3).map(swapStation),
+    ...plots('swap', swapCorridorSites, 1).map(swapStation),
     ...plots('hub', citySites, 5, 2).map(hub),
   ];
 }

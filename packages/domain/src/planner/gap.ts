@@ -1,11 +1,9 @@
 import { distanceKm } from '../geo';
 import { measureWay, shapeOfWay, type Spot } from '../roads';
-import type { TripGap, TripPlace } from '../trips';
+import { placeOf, type TripGap, type TripPlace } from '../trips';
 import type { Candidate } from './candidates';
 import type { Course } from './course';
 import { leastBy, stationsBeside } from './nearby';
-
-const placeOf = ({ name, lat, lng }: TripPlace): TripPlace => ({ name, lat, lng });
 
 export function noRoad({ trip: { origin, destination }, startKm }: Course): TripGap {
   const km = distanceKm(origin, destination);

@@ -1,6 +1,7 @@
 import { currentOf } from '../locations';
 import type { Paise } from '../money';
-import { priceAt, type Pin, type PinGun } from '../pins';
+import type { Pin, PinGun } from '../pins';
+import { priceAt } from '../pins/price';
 import { tripPolicy } from '../policy';
 import type { Instant } from '../time';
 import type { StopWarning, TripStation, TripVehicle } from '../trips';

@@ -7,6 +7,11 @@ import { leastMinutesPerKm } from './offers';
 
 /** Each label already tried at a place widens what counts there as no better. */
 const SLACK = { minutes: 0.1, shareOfRange: 0.001 };
+/**
+ * At a closed gate, time and penalties cannot be traded for each other. So until a place has this
+ * many labels, a rival must be as good in each.
+ */
+const ROOMY = 8;
 const ROUNDING = 1e-6;
 /** This bounds a plan's time and memory. */
 const MOST_LABELS = 150_000;
@@ -84,7 +89,9 @@ function quickest(course: Course): (haste: number) => Strategy {
     isNeedless(label, tried) {
       const crowd = tried.length - 1 + ROUNDING;
       for (const rival of tried) {
-        if (covers(rival, label, crowd * SLACK.minutes, crowd * slackKm)) return true;
+        const spared = crowd < ROOMY ? label.visit.penalties - rival.visit.penalties : 0;
+        if (spared < 0) continue;
+        if (covers(rival, label, crowd * SLACK.minutes - spared, crowd * slackKm)) return true;
       }
       return false;
     },

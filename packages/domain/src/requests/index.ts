@@ -17,6 +17,7 @@ import {
   type ShopErrorCode,
 } from './shop';
 import { supportRequests, type SupportAlertCode, type SupportErrorCode } from './support';
+import { tripRequests, type TripErrorCode } from './trips';
 
 export * from './accounts';
 export * from './bookings';
@@ -46,6 +47,7 @@ export const requests = {
   ...rewardRequests,
   ...supportRequests,
   ...photoRequests,
+  ...tripRequests,
 };
 
 export type SubjectErrorCode =
@@ -59,7 +61,8 @@ export type SubjectErrorCode =
   | PurchaseErrorCode
   | ShopErrorCode
   | SupportErrorCode
-  | RideErrorCode;
+  | RideErrorCode
+  | TripErrorCode;
 
 export type SubjectAlertCode =
   | BookingAlertCode

@@ -1,9 +1,11 @@
+import { cellAt } from '../bookings';
 import { distanceKm } from '../geo';
 import type { Paise } from '../money';
-import { chargingPolicy, tripPolicy } from '../policy';
+import { bookingPolicy, chargingPolicy, tripPolicy } from '../policy';
 import type { Connector } from '../stations';
+import { MINUTE } from '../time';
 import type { Vehicle } from '../vehicles';
-import type { TripPlan, TripSettings, TripStation } from './model';
+import type { TripPlace, TripPlan, TripSettings, TripStation, TripStop } from './model';
 
 const PREPAY_STEP: Paise = 10_00;
 
@@ -25,10 +27,22 @@ export function totalsOf({ stops, end }: TripPlan) {
 }
 
 /** A charge stops when its money runs out, so a booking prepays more than the estimate. */
-export function prepayFor(costPaise: Paise): Paise {
+function prepayFor(costPaise: Paise): Paise {
   const padded = costPaise * (1 + tripPolicy.prepayExtraPercent / 100);
   const paise = Math.ceil(padded / PREPAY_STEP) * PREPAY_STEP;
   return Math.min(Math.max(paise, chargingPolicy.minPrepaidPaise), chargingPolicy.maxPrepaidPaise);
+}
+
+/** The first slot to start once the driver is there. An earlier one could lapse as they arrive. */
+export function bookingFor({ station, arriveAt, waitMinutes, minutes, costPaise }: TripStop) {
+  const readyAt = Math.round(arriveAt + waitMinutes * MINUTE);
+  return {
+    stationId: station.id,
+    type: station.gun ? ('charge' as const) : ('swap' as const),
+    startAt: cellAt(readyAt + (bookingPolicy.cellMinutes - 1) * MINUTE),
+    minutes: Math.ceil(minutes),
+    amountPaise: station.gun && costPaise ? prepayFor(costPaise) : undefined,
+  };
 }
 
 /** The working, priced connector that is most like the one that the plan counted on. */
@@ -46,4 +60,20 @@ const SAME_PLACE_KM = 0.1;
 export function tripProblem(trip: TripSettings) {
   if (distanceKm(trip.origin, trip.destination) < SAME_PLACE_KM) return 'trip_same_place';
   return trip.startPercent <= trip.minPercent ? 'trip_starts_too_low' : null;
+}
+
+export const placeOf = ({ name, lat, lng }: TripPlace): TripPlace => ({ name, lat, lng });
+
+/** Without any other fields, which the rules for a saved trip would refuse. */
+export function settingsOf(trip: TripSettings): TripSettings {
+  const { vehicleId, startPercent, minPercent, marginPercent } = trip;
+  const ends = { origin: placeOf(trip.origin), destination: placeOf(trip.destination) };
+  return { ...ends, vehicleId, startPercent, minPercent, marginPercent };
+}
+
+/** Saving a trip between the same two places replaces the earlier one. */
+export function savedTripId({ origin, destination }: TripSettings): string {
+  return [origin.lat, origin.lng, destination.lat, destination.lng]
+    .map((degrees) => Math.round(degrees * 100))
+    .join('_');
 }

@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MapMarker } from '@/adapters/map-view';
+import { Button } from '@/components/button';
+import { FigureGrid, FigureTile } from '@/components/figure-tile';
+import { Footer } from '@/components/footer';
+import { Note } from '@/components/note';
+import { Page } from '@/components/page';
+import { formatDistance } from '@/i18n';
+import type { ScreenProps } from '@/navigation/types';
+import { RouteMap } from './route-map';
+
+export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
+  const { t } = useTranslation();
+  const { cause, from, to, km, rangeKm } = route.params;
+  const markers = useMemo(
+    (): MapMarker[] => [
+      { ...from, id: 'from', look: 'origin', caption: from.name },
+      { ...to, id: 'to', look: 'destination', caption: to.name },
+    ],
+    [from, to],
+  );
+
+  return (
+    <Page
+      title={t('trips.gap.page')}
+      footer={
+        <Footer>
+          <Button label={t('trips.gap.change')} onPress={navigation.goBack} />
+        </Footer>
+      }
+    >
+      <Note
+        tone="red"
+        title={t('trips.gap.title')}
+        message={t(`trips.gap.${cause}`, { from: from.name, to: to.name })}
+      />
+      <RouteMap markers={markers} />
+      <FigureGrid>
+        <FigureTile
+          icon="cut-outline"
+          tone="red"
+          label={t('trips.gap.length')}
+          value={formatDistance(Math.ceil(km))}
+        />
+        <FigureTile
+          icon="battery-half-outline"
+          label={t('trips.gap.yourRange')}
+          value={formatDistance(Math.floor(rangeKm))}
+        />
+      </FigureGrid>
+      <Note icon="bulb-outline" message={t(`trips.gap.advice.${cause}`)} />
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { ItemRow } from '@/components/item-row';
+import { useLastPlan } from '@/hooks/use-trips';
+import { formatDistance } from '@/i18n';
+import { joinFacts } from '../station/words';
+import { tripWords } from './words';
+
+export function LastPlanCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plan = useLastPlan();
+  if (!plan) return null;
+  const stops = t('trips.plan.stopCount', { count: plan.stops.length });
+  return (
+    <Card tone="green" onPress={() => navigation.navigate('TripPlan')}>
+      <ItemRow
+        icon="map"
+        title={tripWords(plan.trip)}
+        detail={joinFacts([t('trips.lastPlan'), formatDistance(plan.end.atKm), stops])}
+      >
+        <Icon name="chevron-forward" size={18} color="green" />
+      </ItemRow>
+    </Card>
+  );
+}
