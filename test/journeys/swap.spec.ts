@@ -60,7 +60,9 @@ test(
     });
     expect(taps).toBe(2);
     await payAtCheckout(page);
-    await button(page, 'Scan cabinet').click();
+    await expect(button(page, 'Scan cabinet')).toBeEnabled();
+    await button(page, 'Back').click();
+    await page.getByRole('tab', { name: 'Scan' }).click();
     await button(page, 'Open the cabinet').click();
     await expect(shown(page, 'The cabinet kept your pack')).toBeVisible();
     await expect(shown(page, /^Refund(ed| started)$/).first()).toBeVisible();

@@ -8,12 +8,14 @@ import { useLocation } from '@/hooks/use-location';
 import type { CodeSource } from '@/hooks/use-scan-gate';
 import { describeFailure } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
+import { useCabinetHandover } from '../swap/use-cabinet-handover';
 import { canUse, MatchSheet } from './match-sheet';
 
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { position } = useLocation();
   const { run, error, reset } = useAction('charge.lookUp');
+  const tryAsCabinet = useCabinetHandover();
   const [match, setMatch] = useState<ChargerMatch | null>(null);
 
   function proceed({ connector, bookingId }: ChargerOffer) {
@@ -28,7 +30,10 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
 
   function lookUp(code: string, source: CodeSource | 'link') {
     return run({ code, near: position ?? undefined }).then((outcome) => {
-      if ('error' in outcome) return;
+      if ('error' in outcome) {
+        if (outcome.error.code === 'charger_not_registered') tryAsCabinet(code);
+        return;
+      }
       const [only, ...others] = outcome.result.offers;
       // A camera can catch the next charger's sticker, so what it finds is confirmed first.
       if (only && others.length === 0 && canUse(only) && source !== 'camera') proceed(only);
