@@ -48,7 +48,7 @@ export function Summary(props: SectionProps) {
         <Stack grow>
           <IconLine icon="location-outline" text={fullAddress(station) || t('station.noAddress')} />
         </Stack>
-        {!pin.listed && <NavigateButton kind="link" to={station} />}
+        {(selected || canBook(props, 'swap')) && <NavigateButton kind="link" to={station} />}
       </Row>
       <Amenities amenities={station.amenities} />
     </Stack>
