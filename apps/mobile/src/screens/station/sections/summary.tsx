@@ -21,6 +21,7 @@ export function Summary(props: SectionProps) {
   const { t } = useTranslation();
   const { compact } = useTheme();
   const { position } = useLocation();
+  const footerIsFull = selected !== null || canBook(props, 'swap');
   return (
     <Stack gap="sm">
       <Stack gap="xs">
@@ -48,7 +49,7 @@ export function Summary(props: SectionProps) {
         <Stack grow>
           <IconLine icon="location-outline" text={fullAddress(station) || t('station.noAddress')} />
         </Stack>
-        {(selected || canBook(props, 'swap')) && <NavigateButton kind="link" to={station} />}
+        {footerIsFull && <NavigateButton kind="link" to={station} />}
       </Row>
       <Amenities amenities={station.amenities} />
     </Stack>
