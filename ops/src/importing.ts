@@ -35,7 +35,7 @@ const asJson = (remark: RowRemark) => ({
   ...(remark.sheet && { sheet: remark.sheet }),
 });
 
-function summary({ rows, sites, merged, skipped, doubts, unreadSheets }: StationList): string[] {
+function warningsOf({ skipped, doubts, unreadSheets }: StationList): string[] {
   const kindsOfDoubt = [...groupBy(doubts, ({ code }) => code)].flatMap(
     ([code, [first, ...more]]) => {
       if (!first) return [];
@@ -44,9 +44,9 @@ function summary({ rows, sites, merged, skipped, doubts, unreadSheets }: Station
     },
   );
   return [
+    ...skipped.map((remark) => `Skipped ${placeOf(remark)}: ${explainRemark(remark)}`),
     ...kindsOfDoubt,
     ...unreadSheets.map((sheet) => `The sheet “${sheet}” has no positions, and was not read.`),
-    `Rows: ${figure(rows)}. Sites: ${figure(sites.length)}. Joined to an earlier row's site: ${figure(merged)}. Skipped: ${figure(skipped.length)}.`,
   ];
 }
 
@@ -73,12 +73,13 @@ export async function importFile(file: string, options: ImportOptions, context: 
   console.error('Reading the file…');
   const list = await readList(file, options);
   const skipped = list.skipped.map(asJson);
+  for (const warning of warningsOf(list)) console.error(`warning: ${warning}`);
+  const { rows, sites, merged, doubts, unreadSheets } = list;
   const lines = [
-    ...list.skipped.map((remark) => `Skipped ${placeOf(remark)}: ${explainRemark(remark)}`),
-    ...summary(list),
+    `Rows: ${figure(rows)}. Sites: ${figure(sites.length)}. Joined to an earlier row's site: ${figure(merged)}. Skipped: ${figure(skipped.length)}.`,
   ];
   if (options.dryRun) {
-    const stations = list.sites.map(({ name, kind, lat, lng }) => ({ name, kind, lat, lng }));
+    const stations = sites.map(({ name, kind, lat, lng }) => ({ name, kind, lat, lng }));
     return context.print({ stations, skipped }, [...lines, 'Nothing was stored.'].join('\n'));
   }
 
@@ -89,7 +90,6 @@ export async function importFile(file: string, options: ImportOptions, context: 
     `Added: ${figure(added)}. Changed: ${figure(changed)}. Unchanged: ${figure(unchanged)}. Shown as a partner's station: ${figure(servedByPartner)}.`,
     added + changed > 0 ? 'The map and search follow within a few minutes.' : '',
   );
-  const { rows, sites, merged, doubts, unreadSheets } = list;
   context.print(
     {
       rows,

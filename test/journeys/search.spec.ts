@@ -21,7 +21,7 @@ test('a driver finds towns and stations, also offline', { tag: '@map' }, async (
     await expect(places.first()).toContainText(/Chennai.*Tamil Nadu/);
     await type(page, 'Bombay');
     await expect(places.first()).toContainText(/Mumbai.*Bombay · Maharashtra/);
-    await expect(page.getByText('GeoNames')).toBeVisible();
+    await expect(page.getByText('Places from GeoNames')).toBeVisible();
     await expect(stations.first(), 'the server knows what the phone has not seen').toContainText(
       'Mumbai',
     );

@@ -22,6 +22,9 @@ const CONTACTS = [
   /\b(?:c ?\/ ?o|propr?(?![ .]*(?:no|pvt)\b)|propriet(?:or|ress)|contact person|owner ?[:-])(?![a-z])[^,]*/gi,
 ];
 
+/** In an address, the name may stand on either side of the word. */
+const AROUND_PROPRIETOR = /(?:^|,)[^,]*\bpropriet[^,]*/gi;
+
 /** Roads are named after people too, and MR 10 is one. */
 const TITLED_PERSON =
   /\b(?:mr|mrs|smt|miss)(?:\. ?| )(?![^,]*\b(?:road|rd|marg|salai)\b)[a-z][^,]*/gi;
@@ -45,7 +48,7 @@ export function withoutContacts(text: string): string {
 
 export function readAddress(text: string): string {
   return closeGaps(
-    withoutContacts(text)
+    withoutContacts(text.replace(AROUND_PROPRIETOR, ''))
       .replace(TITLED_PERSON, '')
       // Exports append the row's other columns, or which charger it is.
       .replace(/\bCity ?=.*|[ _,]*Charger[ -]*\d+$/i, '')

@@ -48,7 +48,8 @@ export type SkipReason =
   | 'bad_price'
   | 'unknown_kind'
   | 'extra_cells'
-  | 'repeated_header';
+  | 'repeated_header'
+  | 'totals';
 
 /** Something in a row that was imported all the same. */
 export type Doubt =

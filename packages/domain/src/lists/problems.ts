@@ -37,6 +37,7 @@ const REMARKS: Record<Remark['code'], string> = {
   unknown_kind: 'It is not a charging, swap or fuel station',
   extra_cells: 'It has more cells than there are columns',
   repeated_header: 'It repeats the column names',
+  totals: 'It is a row of totals',
   rough_position: 'The position is in whole degrees, so the pin may be far off',
   unknown_plug: 'The plug is not recognised, and shows as “Other”',
   bad_power: 'The power is not a believable number of kW, and was left out',

@@ -16,6 +16,8 @@ import { readRow } from './row';
 import { groupIntoSites } from './sites';
 
 const LONGEST_QUOTE = 200;
+/** An average of positions lies in India too, and would pass for a station. */
+const TOTALS = /^ *((grand |sub-? ?)?totals?|sum|average)[ :]*$/i;
 
 const hasText = (row: string[]) => row.some((cell) => cell.trim());
 
@@ -47,6 +49,7 @@ function readUnder(
   // An unquoted separator has pushed the later cells under the wrong titles.
   if (hasText(row.slice(titles.length))) return { code: 'extra_cells', value: '' };
   if (titles.every((title, at) => title === row[at])) return { code: 'repeated_header', value: '' };
+  if (TOTALS.test(row.find((cell) => cell.trim()) ?? '')) return { code: 'totals', value: '' };
   const cells: Cells = {};
   for (const [field, column] of columns) cells[field] = tidyCell(row[column] ?? '');
   return readRow(cells, options, doubt);

@@ -8,6 +8,8 @@ import type { Shard, StationEntry } from './entries';
 
 /** Stations are ordered by the sum of their words' costs, and only then by distance. */
 const COSTS: Record<Fit, number> = { same: 1, start: 2, slip: 4, slips: 7 };
+/** People type "Tata charging station near me", and mean Tata. */
+const TRUE_OF_ANY_STATION = /^(ev|charging|chargers?|stations?|petrol|pumps?|bunk|near|me|in)$/;
 const FURTHER_THAN_ANYWHERE_KM = 100_000;
 
 interface Loaded extends Omit<Shard, 'sounds'> {
@@ -51,13 +53,14 @@ export class StationIndex {
     const words = typedWords(text);
     const letters = words.join('');
     if (letters.length < searchPolicy.shortestText) return [];
-    const readings = words.map((word, at) => this.readingsOf(word, at === words.length - 1));
+    const telling = words.filter((word) => !TRUE_OF_ANY_STATION.test(word));
+    const readings = (telling.length > 0 ? telling : words).map((word) => this.readingsOf(word));
     const shards = [...this.shards.values()];
     // Whoever types "Indian Oil" wants the nearest one, not a far one that has no other name.
-    const brand = brandKey(text);
-    const isBrand = shards.some(({ operators }) => operators.includes(brand));
+    const brand = brandKey(telling.join(' '));
+    const isCommon = !brand || shards.some(({ operators }) => operators.includes(brand));
     const isExact = ({ name }: StationEntry) =>
-      !isBrand &&
+      !isCommon &&
       name.length <= letters.length + 2 * words.length &&
       wordsOf(name).join('') === letters;
 
@@ -73,18 +76,14 @@ export class StationIndex {
     return Array.from({ length: searchPolicy.mostStations }).flatMap(() => ranked.pop() ?? []);
   }
 
-  /** The last word may be unfinished, so what it begins is as good as what it spells. */
-  private readingsOf(word: string, isLast: boolean): Readings {
+  private readingsOf(word: string): Readings {
     const fits = this.vocabulary.near(word);
     const sound = soundOf(word);
     for (const other of this.townSounds.find((town) => town.includes(sound)) ?? []) {
       fits.set(other, 'same');
     }
     return [...fits]
-      .map(([known, fit]): Readings[number] => [
-        known,
-        COSTS[isLast && fit === 'start' ? 'same' : fit],
-      ])
+      .map(([known, fit]): Readings[number] => [known, COSTS[fit]])
       .sort(([, a], [, b]) => b - a);
   }
 }

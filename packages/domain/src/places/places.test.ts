@@ -1,0 +1,54 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { searchPlaces } from '.';
+import { liesInIndia } from '../lists/india';
+import { buildGazetteer } from './gazetteer';
+import { townNames } from './town-names';
+
+it.each([
+  ['  mumbai ', 'Mumbai, Maharashtra'],
+  ['Allahābād', 'Prayagraj, Uttar Pradesh'],
+  ['Banglore', 'Bengaluru, Karnataka'],
+  ['Dehli', 'Delhi, Delhi'],
+  ['Vishakapatnam', 'Visakhapatnam, Andhra Pradesh'],
+  ['navimumbai', 'Navi Mumbai, Maharashtra'],
+  ['hyd', 'Hyderabad, Telangana'],
+  ['Aurangabad, Bihar', 'Aurangabad, Bihar'],
+  ['Pune, Maharashtra, India', 'Pune, Maharashtra'],
+  ['Gorakhpur', 'Gorakhpur, Uttar Pradesh'],
+  ['Orissa', 'Odisha, Odisha'],
+  ['Leh', 'Leh, Ladakh'],
+  ['गाजियाबाद', 'Ghaziabad, Uttar Pradesh'],
+  // Exact, although a far larger city is one slip away.
+  ['Dehri', 'Dehri, Bihar'],
+])('finds "%s" as %s', (text, expected) => {
+  const [first] = searchPlaces(text);
+  expect(`${first?.name}, ${first?.state}`).toBe(expected);
+});
+
+it('finds each town first by every one of its names', () => {
+  const missed = townNames().flatMap(({ names }) =>
+    names.filter((name) => searchPlaces(name)[0]?.name !== names[0]),
+  );
+  expect(missed).toEqual([]);
+});
+
+it('has a state and a position in India for every place', () => {
+  const places = [...buildGazetteer().bySound.values()].flat().map(({ place }) => place);
+  expect(new Set(places).size).toBeGreaterThan(3400);
+  expect(places.filter((place) => !place.state || !liesInIndia(place))).toEqual([]);
+});
+
+it('finds nothing for nothing, and a short list without repeats for anything', () => {
+  expect(['', ' ', '?!', 'm', 'qxjqxj'].flatMap(searchPlaces)).toEqual([]);
+  fc.assert(
+    fc.property(
+      fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z ]{2,6}$/)),
+      (text) => {
+        const found = searchPlaces(text).map(({ name, lat, lng }) => [name, lat, lng].join());
+        expect(found).toEqual([...new Set(found)].slice(0, 10));
+      },
+    ),
+    { seed: 5 },
+  );
+});
