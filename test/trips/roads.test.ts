@@ -12,7 +12,7 @@ const text = JSON.stringify(geojson(highway([0, 0], [50, 0])));
 test('roads are split where they cross', () => {
   const cross = [highway([0, 0], [100, 0]), highway([50, -50], [50, 50])];
   expect(roadsFrom(geojson(...cross)).rows).toHaveLength(4);
-  expect(legTo([50, 50], ...cross).km).toBeCloseTo(102, 0);
+  expect(legTo([50, 50], ...cross).km).toBeCloseTo(100, 0);
 });
 
 test('the pieces and both sides of one road become one edge', () => {

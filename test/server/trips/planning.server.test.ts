@@ -66,7 +66,7 @@ test('plans are estimates until roads are imported, and follow each new import',
   expect(await plan()).toMatchObject({
     credit: expect.stringContaining('OpenStreetMap'),
     stops: [{ station: { id: 'half', bookable: true } }],
-    end: { atKm: expect.closeTo(255, 0) },
+    end: { atKm: expect.closeTo(250, 0) },
   });
 
   await importFile(
@@ -77,7 +77,7 @@ test('plans are estimates until roads are imported, and follow each new import',
   await world.advance(MINUTE);
   expect(await plan()).toMatchObject({
     credit: 'Surveyors',
-    end: { atKm: expect.closeTo(278, 0) },
+    end: { atKm: expect.closeTo(272.6, 0) },
   });
   expect(await world.list('roadParts')).toHaveLength(1);
 });

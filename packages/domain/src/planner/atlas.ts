@@ -13,6 +13,9 @@ import {
 } from '../roads';
 import { oneOfEachSort } from './offers';
 
+/** The nearest alone may be the far side of a divided road, or the old road beside a bypass. */
+const ROADS_PER_STATION = 2;
+
 export interface Roads {
   graph: RoadGraph;
   credit: string | null;
@@ -43,24 +46,28 @@ export class RoadMap {
     this.doors = groupBy(doors, ({ access }) => access.edge);
   }
 
-  /** A station joins its nearest road, and any bigger road close by. */
-  stationSpot({ id, lat, lng }: Pin): Spot {
-    const known = this.spots.get(id);
-    if (known?.lat === lat && known.lng === lng) return known;
-    let biggest = Infinity;
-    const near = this.nearest({ lat, lng }, [tripPolicy.nearRouteKm, tripPolicy.coveredKm]);
-    const accesses = near.filter(({ edge }) => {
-      const before = biggest;
-      biggest = Math.min(biggest, this.graph.kind[edge] ?? 0);
-      return biggest < before;
-    });
-    return { lat, lng, accesses };
+  /** A station joins its nearest roads, and the nearest of any bigger roads close by. */
+  stationSpot(pin: Pin): Spot {
+    const known = this.knownSpot(pin);
+    if (known) return known;
+    const kindOf = ({ edge }: Access) => this.graph.kind[edge] ?? 0;
+    const accesses: Access[] = [];
+    for (const access of this.nearest(pin, [tripPolicy.nearRouteKm, tripPolicy.coveredKm])) {
+      const asBig = accesses.filter((other) => kindOf(other) <= kindOf(access));
+      if (asBig.length < ROADS_PER_STATION) accesses.push(access);
+    }
+    return { lat: pin.lat, lng: pin.lng, accesses };
+  }
+
+  knownSpot({ id, lat, lng }: Pin): Spot | undefined {
+    const spot = this.spots.get(id);
+    return spot?.lat === lat && spot.lng === lng ? spot : undefined;
   }
 
   endSpot({ lat, lng }: Position): Spot {
     const { joinEndsKm, coveredKm } = tripPolicy;
     const near = this.nearest({ lat, lng }, [joinEndsKm, coveredKm, roadPolicy.longestEstimateKm]);
-    const longest = (near[0]?.streetKm ?? 0) + joinEndsKm * roadPolicy.bends.straight;
+    const longest = (near[0]?.streetKm ?? 0) + joinEndsKm * roadPolicy.winding;
     return { lat, lng, accesses: near.filter(({ streetKm }) => streetKm <= longest) };
   }
 
@@ -78,7 +85,7 @@ export class Atlas {
   readonly stations: PointIndex<Pin>;
   readonly sorts: Pin[];
   readonly onRoads: RoadMap | null;
-  private straight?: RoadMap;
+  private straight?: { map: RoadMap; pins: Pin[] };
 
   constructor(
     readonly roads: Roads | null,
@@ -88,11 +95,18 @@ export class Atlas {
     this.stations = new PointIndex(pins);
     this.sorts = oneOfEachSort(pins);
     this.onRoads = roads && new RoadMap(roads.graph, pins, earlier?.onRoads);
+    this.straight = earlier?.straight;
   }
 
-  /** For trips outside the road data. */
+  /** For trips outside the road data. Its lines are drawn again only for a new station. */
   get onStraightLines(): RoadMap {
-    this.straight ??= new RoadMap(new RoadGraph(straightRoads(this.pins).map(edgeRow)), this.pins);
-    return this.straight;
+    const { pins, straight } = this;
+    if (straight?.pins === pins) return straight.map;
+    const graph =
+      straight && pins.every((pin) => straight.map.knownSpot(pin))
+        ? straight.map.graph
+        : new RoadGraph(straightRoads(pins).map(edgeRow));
+    this.straight = { map: new RoadMap(graph, pins, straight?.map), pins };
+    return this.straight.map;
   }
 }

@@ -1,7 +1,6 @@
 import { currentOf } from '../locations';
 import type { Paise } from '../money';
-import type { Pin, PinGun } from '../pins';
-import { priceAt } from '../pins/price';
+import { priceAt, type Pin, type PinGun } from '../pins';
 import { tripPolicy } from '../policy';
 import type { Instant } from '../time';
 import type { StopWarning, TripStation, TripVehicle } from '../trips';
@@ -27,7 +26,11 @@ export interface Offer {
   penalty: number;
 }
 
-const isReliable = (pin: Pin) => (pin.reliability ?? 0) >= tripPolicy.reliableFrom;
+function doubtAbout({ reliability }: Pin) {
+  if (reliability === null) return 'unrated';
+  return reliability < tripPolicy.reliableFrom ? 'unreliable' : null;
+}
+
 const isWorking = (gun: PinGun) => gun.status !== 'offline';
 const isBookable = (pin: Pin, gun: PinGun | null) => pin.bookable && gun?.prices.length !== 0;
 
@@ -36,7 +39,7 @@ export function oneOfEachSort(pins: Pin[]): Pin[] {
   const sorts = new Map<string, Pin>();
   for (const pin of pins) {
     const add = (what: string, gun: PinGun | null) =>
-      sorts.set(`${what} ${isBookable(pin, gun)} ${isReliable(pin)}`, pin);
+      sorts.set(`${what} ${isBookable(pin, gun)} ${doubtAbout(pin)}`, pin);
     for (const { guns } of pin.chargers) {
       for (const gun of guns) if (isWorking(gun)) add(`${gun.plug} ${gun.powerKw}`, gun);
     }
@@ -58,6 +61,7 @@ export function offersFor(vehicle: TripVehicle, battery: Battery, penalties: Pen
     const curve = curves.get(kw) ?? battery.curveAt(kw);
     curves.set(kw, curve);
     const bookable = isBookable(pin, gun);
+    const doubt = doubtAbout(pin);
     return {
       pin,
       gun,
@@ -66,7 +70,7 @@ export function offersFor(vehicle: TripVehicle, battery: Battery, penalties: Pen
       fullKm: battery.rangeAt(gun ? 100 : tripPolicy.swapPercent),
       minutes: tripPolicy.stopMinutes[gun ? 'charge' : 'swap'],
       bookable,
-      penalty: (isReliable(pin) ? 0 : penalties.unreliable) + (bookable ? 0 : penalties.unbookable),
+      penalty: (doubt ? penalties[doubt] : 0) + (bookable ? 0 : penalties.unbookable),
     };
   }
 
@@ -110,8 +114,8 @@ export function costOf(
 }
 
 export function warningsOf({ pin, bookable }: Offer, detourKm: number): StopWarning[] {
-  const warnings: StopWarning[] = [];
-  if (!isReliable(pin)) warnings.push(pin.reliability === null ? 'unrated' : 'unreliable');
+  const doubt = doubtAbout(pin);
+  const warnings: StopWarning[] = doubt ? [doubt] : [];
   if (detourKm > tripPolicy.nearRouteKm) warnings.push('off_route');
   if (!bookable) warnings.push('unbookable');
   return warnings;

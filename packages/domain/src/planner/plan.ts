@@ -13,8 +13,8 @@ import { search } from './search';
 /** How far each end is from its nearest road, in a straight line. */
 function offRoadKm({ origin, destination }: Course): [number, number] {
   const [first, last] = [origin, destination].map(({ accesses }) => accesses[0]?.streetKm);
-  const { straight } = roadPolicy.bends;
-  return [(first ?? Infinity) / straight, (last ?? Infinity) / straight];
+  const { winding } = roadPolicy;
+  return [(first ?? Infinity) / winding, (last ?? Infinity) / winding];
 }
 
 function answer(course: Course): TripAnswer {

@@ -1,8 +1,8 @@
 export const roadPolicy = {
   /** Averages over a day's drive, with tolls and towns. */
-  speedKmh: { expressway: 80, national: 54, state: 40, district: 31, estimate: 40, street: 25 },
-  /** A drawn road is a little shorter than the real one, and a straight line much shorter. */
-  bends: { drawn: 1.02, straight: 1.3 },
+  speedKmh: { expressway: 78, national: 52, state: 39, district: 30, estimate: 40, street: 25 },
+  /** A road that is not in the data is taken to be this much longer than the straight line. */
+  winding: 1.3,
   /** Junctions this close are one. */
   mergeKm: 0.06,
   /** A line's end meets every road this close. */

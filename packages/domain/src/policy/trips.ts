@@ -24,8 +24,8 @@ export const tripPolicy = {
   stopMinutes: { charge: 5, swap: 5 },
   /** A cabinet may hand over a pack that is not quite full. */
   swapPercent: 95,
-  /** They steer the search, and are no part of the times shown. */
-  penaltyMinutes: { unreliable: 20, offRoute: 20, unbookable: 20 },
+  /** They steer the search, and are no part of the times shown. No score is better than a bad one. */
+  penaltyMinutes: { unreliable: 20, unrated: 5, offRoute: 20, unbookable: 20 },
   reliableFrom: 70,
   nearRouteKm: 5,
   /** The data has few streets, so a trip's end joins every road this close. */

@@ -79,7 +79,7 @@ export class RoadGraph {
     return this.shapes.near(position, withinKm).map(({ line, atKm, awayKm }) => ({
       edge: line,
       atKm,
-      streetKm: awayKm * roadPolicy.bends.straight,
+      streetKm: awayKm * roadPolicy.winding,
     }));
   }
 }

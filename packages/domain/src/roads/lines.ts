@@ -26,14 +26,14 @@ export class Lines {
   constructor(lines: Iterable<RoadLine>) {
     const [lat, lng, along]: [number[], number[], number[]] = [[], [], []];
     for (const { kind, points } of lines) {
-      const bends = roadPolicy.bends[isEstimated(kind) ? 'straight' : 'drawn'];
+      const winding = isEstimated(kind) ? roadPolicy.winding : 1;
       let km = 0;
       points.forEach((point, at) => {
         if (at % RUN === 0 && at < points.length - 1) {
           this.runLine.push(this.firstPoint.length - 1);
           this.runPoint.push(lat.length);
         }
-        km += distanceKm(points[Math.max(at - 1, 0)] ?? point, point) * bends;
+        km += distanceKm(points[Math.max(at - 1, 0)] ?? point, point) * winding;
         lat.push(point.lat);
         lng.push(point.lng);
         along.push(km);

@@ -23,7 +23,7 @@ export function wayThrough(graph: RoadGraph, leave: Access, steps: Step[], enter
 
 /** A way by streets alone. */
 export function straightWay(from: Position, to: Position): Way {
-  const firstStreetKm = distanceKm(from, to) * roadPolicy.bends.straight;
+  const firstStreetKm = distanceKm(from, to) * roadPolicy.winding;
   return { firstStreetKm, pieces: [], lastStreetKm: 0 };
 }
 
