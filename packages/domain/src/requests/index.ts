@@ -4,8 +4,10 @@ import { accountRequests, type AccountErrorCode } from './accounts';
 import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from './bookings';
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { hubRequests, type HubErrorCode } from './hubs';
+import { fleetRequests, invoiceRequests } from './invoices';
 import { mobilityRequests, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
 import { photoRequests, type PhotoErrorCode } from './photos';
+import { privacyRequests, type PrivacyAlertCode } from './privacy';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
 import { rideRequests, type RideAlertCode, type RideErrorCode } from './rides';
 import { searchRequests } from './search';
@@ -23,9 +25,11 @@ export * from './accounts';
 export * from './bookings';
 export * from './charging';
 export * from './hubs';
+export * from './invoices';
 export * from './mobility';
 export * from './paging';
 export * from './photos';
+export * from './privacy';
 export * from './purchases';
 export * from './shop';
 export * from './support';
@@ -38,6 +42,9 @@ export const requests = {
   ...bookingRequests,
   ...chargingRequests,
   ...hubRequests,
+  ...invoiceRequests,
+  ...fleetRequests,
+  ...privacyRequests,
   ...mobilityRequests,
   ...purchaseRequests,
   ...rideRequests,
@@ -68,6 +75,7 @@ export type SubjectAlertCode =
   | BookingAlertCode
   | ChargingAlertCode
   | MobilityAlertCode
+  | PrivacyAlertCode
   | PurchaseAlertCode
   | ShopAlertCode
   | SupportAlertCode

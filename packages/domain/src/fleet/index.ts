@@ -1,0 +1,62 @@
+import { isNote, taxesOf, type StoredInvoice } from '../invoices';
+import type { Paise } from '../money';
+import { istClock, istMidnight, type Instant } from '../time';
+
+export interface Spending {
+  spentPaise: Paise;
+  /** Only GST that a tax invoice shows, since no other can be claimed. */
+  gstPaise: Paise;
+  energyWh: number;
+  orders: number;
+}
+
+export interface VehicleSpending extends Spending {
+  /** As its latest order named it. Null gathers the orders that name none. */
+  vehicle: StoredInvoice['vehicle'];
+}
+
+/** `users/{userId}/months/{YYYY-MM}`: the sum of the invoices and notes dated in that month. */
+export interface MonthSpending {
+  id: string;
+  vehicles: Record<string, VehicleSpending>;
+}
+
+/** The month in India, as YYYY-MM. */
+export function monthOf(at: Instant): string {
+  return istClock(at).format('YYYY-MM');
+}
+
+export function monthStart(month: string): Instant {
+  return istMidnight(`${month}-01`);
+}
+
+export function addMonths(month: string, count: number): string {
+  return istClock(monthStart(month)).add(count, 'month').format('YYYY-MM');
+}
+
+/** Makes a note's amount negative. */
+export function signed(invoice: StoredInvoice, amount: number): number {
+  return isNote(invoice) ? 0 - amount : amount;
+}
+
+/** What one invoice or note adds to its month. */
+export function spendingOf(invoice: StoredInvoice): Spending {
+  const gstPaise = taxesOf(invoice).reduce((sum, tax) => sum + tax.amountPaise, 0);
+  return {
+    spentPaise: signed(invoice, invoice.bill.totalPaise),
+    gstPaise: signed(invoice, gstPaise),
+    energyWh: signed(invoice, invoice.energyWh),
+    orders: isNote(invoice) || invoice.bill.totalPaise === 0 ? 0 : 1,
+  };
+}
+
+export function monthTotal({ vehicles }: MonthSpending): Spending {
+  const sum = (field: keyof Spending) =>
+    Object.values(vehicles).reduce((total, spending) => total + spending[field], 0);
+  return {
+    spentPaise: sum('spentPaise'),
+    gstPaise: sum('gstPaise'),
+    energyWh: sum('energyWh'),
+    orders: sum('orders'),
+  };
+}

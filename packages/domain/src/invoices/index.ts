@@ -1,0 +1,5 @@
+export * from './billing';
+export * from './draft';
+export * from './model';
+export * from './numbers';
+export * from './tax';

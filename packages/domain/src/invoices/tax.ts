@@ -1,0 +1,39 @@
+import { gstinStateCode } from '../input';
+import type { Paise } from '../money';
+import type { StoredInvoice } from './model';
+
+/** Union territories with no legislature levy UTGST in place of SGST. */
+const UNION_TERRITORIES = ['04', '26', '31', '35', '38'];
+
+export type TaxName = 'CGST' | 'SGST' | 'UTGST' | 'IGST';
+
+export interface Tax {
+  name: TaxName;
+  percent: number;
+  amountPaise: Paise;
+}
+
+type Taxed = Pick<StoredInvoice, 'bill' | 'seller' | 'placeOfSupply'>;
+
+/**
+ * The bill's GST by rate: in halves within the seller's state, and as IGST beyond it. The parts
+ * add up to what was charged, so an odd paisa goes to the central half.
+ */
+export function taxesOf({ bill, seller, placeOfSupply }: Taxed): Tax[] {
+  if (!seller.gstin || !placeOfSupply) return [];
+  const withinState = gstinStateCode(seller.gstin) === placeOfSupply;
+  const local = UNION_TERRITORIES.includes(placeOfSupply) ? 'UTGST' : 'SGST';
+
+  const byRate = new Map<number, Paise>();
+  for (const { gstPercent, taxPaise } of bill.lines) {
+    if (gstPercent > 0) byRate.set(gstPercent, (byRate.get(gstPercent) ?? 0) + taxPaise);
+  }
+  return [...byRate].flatMap(([percent, amountPaise]): Tax[] => {
+    if (!withinState) return [{ name: 'IGST', percent, amountPaise }];
+    const half = Math.floor(amountPaise / 2);
+    return [
+      { name: 'CGST', percent: percent / 2, amountPaise: amountPaise - half },
+      { name: local, percent: percent / 2, amountPaise: half },
+    ];
+  });
+}

@@ -1,0 +1,16 @@
+import { DAY, HOUR, MINUTE } from '../time';
+
+export const privacyPolicy = {
+  /** From the request to the date shown. Until then it can be undone. */
+  undoWindow: 14 * DAY,
+  /** Any booking has ended by now, so an order that is still open is shown to staff. */
+  askStaffAfter: 22 * DAY,
+  /** Erasure stops waiting for orders and refunds, a day inside the promise. */
+  waitAtMost: 29 * DAY,
+  promisedWithin: 30 * DAY,
+  lookAgainAfter: HOUR,
+  /** Longer than any request runs. A last pass then removes what one wrote on its way out. */
+  lastPassAfter: 10 * MINUTE,
+  /** A page of the export ends once it is this long. */
+  exportPageBytes: 1024 * 1024,
+} as const;

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import type { MonthSpending } from '../fleet';
+import { typedBilling, type BillingDetails, type Invoice } from '../invoices';
+import { paged, type Page } from './paging';
+import { id, returns, type RequestTable } from './spec';
+
+const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
+
+export const invoiceRequests = {
+  'billing.get': {
+    who: 'driver',
+    input: z.object({}),
+    result: returns<{ details: BillingDetails | null }>(),
+  },
+  /** For invoices from now on. Null removes them. */
+  'billing.save': {
+    who: 'driver',
+    input: z.object({ details: typedBilling.nullable() }),
+    result: returns<null>(),
+  },
+  /** A purchase's invoice and then its notes. Empty until it is settled, and if it was free. */
+  'invoice.ofPurchase': {
+    who: 'buyer',
+    input: z.object({ purchaseId: id }),
+    result: returns<Invoice[]>(),
+  },
+  /** The invoices and notes dated in a month, oldest first. */
+  'invoice.ofMonth': {
+    who: 'driver',
+    input: paged.extend({ month }),
+    result: returns<Page<Invoice>>(),
+  },
+} as const satisfies RequestTable;
+
+export const fleetRequests = {
+  /** The months of one chart, oldest first. */
+  'fleet.months': {
+    who: 'driver',
+    input: z.object({ until: month }),
+    result: returns<MonthSpending[]>(),
+  },
+} as const satisfies RequestTable;
