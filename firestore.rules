@@ -193,6 +193,49 @@ service cloud.firestore {
       allow get: if request.auth != null && resource == null;
     }
 
+    match /hubs/{hubId} {
+      allow get: if true;
+    }
+
+    // A revoked role stays in its token for up to an hour, so the access document must agree.
+    function isCrew() {
+      return request.auth != null && 'crew' in request.auth.token.get('roles', [])
+        && 'crew' in get(stored('access', request.auth.uid)).data.roles;
+    }
+
+    match /mobilityRequests/{purchaseId} {
+      allow read: if ownsIt();
+      allow read: if isUser(resource.data.crewId) && isCrew();
+      allow read: if resource.data.status == 'requested' && isCrew()
+        && resource.data.hubId == get(stored('access', request.auth.uid)).data.hubId;
+    }
+
+    match /jobContacts/{purchaseId} {
+      allow get: if isCrew() && isUser(get(stored('mobilityRequests', purchaseId)).data.crewId);
+    }
+
+    // The server creates it when a job is accepted and deletes it when the job ends, so no
+    // position can be written or read outside a job.
+    match /crewPositions/{userId} {
+      function isFix(data) {
+        return data.diff(resource.data).affectedKeys().hasOnly(['lat', 'lng', 'at'])
+          && data.lat is number && data.lat >= -90 && data.lat <= 90
+          && data.lng is number && data.lng >= -180 && data.lng <= 180
+          && data.at is number;
+      }
+
+      allow get: if isUser(resource.data.customerId);
+      allow update: if isUser(userId) && isFix(request.resource.data) && isCrew();
+    }
+
+    match /rides/{purchaseId} {
+      allow read: if ownsIt();
+    }
+
+    match /rideDebts/{rideId} {
+      allow read: if ownsIt();
+    }
+
     match /sessions/{purchaseId} {
       allow read: if ownsIt();
       // A guest knows the unguessable id. This must stay `get`: `read` would let anyone list them.

@@ -5,12 +5,15 @@ import { batteryCare } from './care';
 import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
+import { hubFleets } from './hubs';
 import { ingest } from './ingest';
 import { stationLists } from './lists';
+import { mobility } from './mobility';
 import { networking } from './networks';
 import { privatePhotos } from './photos';
 import { purchasing } from './purchases';
 import { rewards } from './rewards';
+import { sharedRides } from './rides';
 import { stationSearch } from './search';
 import { marketplace } from './shop';
 import { supportDesk } from './support';
@@ -25,6 +28,9 @@ export const features: Feature[] = [
   networking,
   charging,
   slotBooking,
+  hubFleets,
+  mobility,
+  sharedRides,
   marketplace,
   batteryCare,
   rewards,

@@ -3,6 +3,8 @@ import { vehiclePresets } from '@urjapath/domain/vehicles';
 import type { Server } from '@urjapath/functions/core/server';
 import { furnishAccount } from './accounts';
 import { showcase } from './sample';
+import { staffOperators } from './sample/operators';
+import { staffedShowcase } from './sample/staffed';
 
 export const TEST_PASSWORD = 'urjapath-dev';
 
@@ -29,10 +31,14 @@ function login(name: string, serial: number, scope: Partial<Scope>) {
   };
 }
 
-/** The accounts that exist in development. Staff work for the showcase charger's operator. */
+/** The accounts that exist in development. Staff work at the showcase charger, and crew at the hub. */
 export const logins = {
   driver: login('driver', 1, {}),
-  crew: login('crew', 2, { roles: ['crew'], operatorId }),
+  crew: login('crew', 2, {
+    roles: ['crew'],
+    operatorId: staffOperators.myna.id,
+    hubId: staffedShowcase.hub,
+  }),
   attendant: login('attendant', 3, { roles: ['attendant'], operatorId, stationIds: [stationId] }),
   operator: login('operator', 4, { roles: ['operator'], operatorId }),
   admin: login('admin', 5, { roles: ['admin'] }),

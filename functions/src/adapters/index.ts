@@ -3,6 +3,7 @@ import type { PaymentProvider } from './payment-provider';
 import type { PushChannel } from './push-channel';
 import type { SmsChannel } from './sms-channel';
 import type { SwapCabinet } from './swap-cabinet';
+import type { VehicleLock } from './vehicle-lock';
 
 export interface Clock {
   now(): Instant;
@@ -15,4 +16,5 @@ export interface Adapters {
   sms?: SmsChannel;
   push?: PushChannel;
   cabinets?: SwapCabinet;
+  locks?: VehicleLock;
 }

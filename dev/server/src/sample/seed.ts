@@ -4,6 +4,7 @@ import { HOUR } from '@urjapath/domain/time';
 import type { Collection, Stored } from '@urjapath/functions/core/collection';
 import type { Server } from '@urjapath/functions/core/server';
 import { Work } from '@urjapath/functions/core/work';
+import { hubs } from '@urjapath/functions/hubs/records';
 import { syncNetwork } from '@urjapath/functions/ingest/sync';
 import {
   connectNetwork,
@@ -20,6 +21,7 @@ import { stations } from '@urjapath/functions/stations/records';
 import { publishStations } from '@urjapath/functions/tiles/changes';
 import { writeTiles } from '@urjapath/functions/tiles/writer';
 import type { SimulatedNetwork } from '../network';
+import { sampleHubs } from './hubs';
 import { sampleOperators } from './operators';
 import { sampleProducts } from './products';
 import { showcase } from './showcase';
@@ -117,6 +119,8 @@ const steps: SeedStep[] = [
       await Work.run(server, async (work) => {
         const added = await addMissing(work, stations, staffedStations(size, work.now));
         publishStations(work, added.map(pinChange));
+        const fleets = sampleHubs(size, work.now).map(({ hub }) => hub);
+        await addMissing(work, hubs, fleets);
       });
       await visitStaffedStations(server);
     },

@@ -98,7 +98,9 @@ function swapStation(plot: Plot): Station {
   };
 }
 
-const hub = (plot: Plot) => bare('hub', staffOperators.myna, plot);
+function hub(plot: Plot): Station {
+  return { ...bare('hub', staffOperators.myna, plot), fleet: 'available' };
+}
 
 /** The stations that a partner's staff keep up to date: fuel, swap and shared-vehicle hubs. */
 export function staffedStations(size: WorldSize, now: Instant): Station[] {

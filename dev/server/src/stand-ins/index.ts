@@ -1,6 +1,7 @@
 import type { Adapters, Clock } from '@urjapath/functions/adapters/index';
 import { remote } from '../hub/remote';
 import { swapCabinets } from './cabinets';
+import { vehicleLocks } from './locks';
 import { cardProvider, upiProvider } from './payments';
 import { smsInbox } from './sms';
 import type { StandIn } from './stand-in';
@@ -11,6 +12,7 @@ export const standIns = {
   cards: cardProvider,
   sms: smsInbox,
   cabinets: swapCabinets,
+  locks: vehicleLocks,
 };
 
 export type Services = {

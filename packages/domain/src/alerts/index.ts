@@ -18,6 +18,8 @@ export interface Alert {
   purchaseId?: string;
   stationId?: string;
   ticketId?: string;
+  /** A job, for its crew. */
+  jobId?: string;
   read: boolean;
   createdAt: Instant;
 }

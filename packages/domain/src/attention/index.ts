@@ -11,6 +11,7 @@ export type AttentionKind =
   | 'pack_kept'
   | 'job_stuck'
   | 'ride_stuck'
+  | 'lock_failed'
   | 'order_stuck'
   | 'network_failing'
   | 'task_failing'

@@ -18,6 +18,10 @@ export function isWorking({ status }: Pick<Stage, 'status'>): boolean {
   return workingStatuses.some((working) => working === status);
 }
 
+export function orderStatusOf({ status, help }: Pick<MobilityRequest, 'status' | 'help'>) {
+  return status === 'charging' && help.type === 'swap' ? 'swapping' : status;
+}
+
 export function freeSupportVehicle(hub: Hub, help: Help): SupportVehicle | undefined {
   const carries = ({ plugs, packTypes }: SupportVehicle) =>
     help.type === 'swap'

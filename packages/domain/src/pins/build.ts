@@ -101,6 +101,7 @@ export function pinOf(facts: StationFacts, now: Instant): Pin {
     reliability: station.reliabilityScore,
     statusAt: listed ? null : latestReport(facts),
     feedId: station.unseen ? null : station.networkId,
+    ...(station.fleet && { fleet: reported(station.fleet) }),
     chargers,
     fuels: station.fuels.map(({ fuel, unit, available, pricePerUnit }) => ({
       fuel,

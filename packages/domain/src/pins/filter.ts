@@ -110,10 +110,8 @@ export function standingOf(pin: Pin, filter: StationFilter, now: Instant): Stand
   const offers = [...guns, ...fuels, ...packs];
   const best = bestFirst.find((status) => offers.some((offer) => offer.status === status));
   const gunPrices = guns.map(({ prices }) => ({ pricePaise: priceAt(prices, now) }));
-  // A hub may have nothing but vehicles, which have a map of their own.
-  const bare = pin.kind === 'hub' && !pin.listed ? 'available' : 'unknown';
   return {
-    status: !pin.listed && !isOpen(pin, now) ? 'closed' : (best ?? bare),
+    status: !pin.listed && !isOpen(pin, now) ? 'closed' : (best ?? pin.fleet ?? 'unknown'),
     chargers,
     guns,
     fuels,

@@ -58,4 +58,6 @@ export interface Pin extends Position {
   chargers: PinChargers[];
   fuels: PinFuel[];
   packs: PinPack[];
+  /** A hub's vehicles, taken together. */
+  fleet?: OfferStatus;
 }

@@ -7,6 +7,8 @@ export const hubPolicy = {
   maxSupportVehicles: 20,
   maxSharedVehicles: 100,
   staffListSize: 100,
+  /** Each note rewrites the hub's pin, so a busy hub makes no more than this. */
+  noteHeardEvery: 10 * MINUTE,
 } as const;
 
 export const mobilityPolicy = {

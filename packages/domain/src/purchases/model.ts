@@ -34,6 +34,7 @@ export type OrderStatus =
   | 'arrived'
   | 'starting'
   | 'charging'
+  | 'swapping'
   | 'stopping'
   | 'unlocking'
   | 'riding'

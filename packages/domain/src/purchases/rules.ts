@@ -31,6 +31,7 @@ export const groupOfStatus: Record<OrderStatus, OrderGroup> = {
   arrived: 'on_delivery',
   starting: 'on_delivery',
   charging: 'on_delivery',
+  swapping: 'on_delivery',
   stopping: 'on_delivery',
   unlocking: 'on_delivery',
   riding: 'on_delivery',

@@ -42,8 +42,8 @@ export interface Ride extends RideTerms {
   status: RideStatus;
   /** When the lock was last told to open or close. */
   askedAt: Instant | null;
-  /** The last try to end the ride did not lock the vehicle. */
-  lockFailed: boolean;
+  /** When the lock first failed a rider who wanted to end the ride. Staff can bill up to then. */
+  lockFailedAt: Instant | null;
   /** When the lock confirmed that it was open. */
   startedAt: Instant | null;
   endedAt: Instant | null;
@@ -63,7 +63,7 @@ export interface RideDebt {
   hubName: string;
   amountPaise: Paise;
   owed: boolean;
-  /** The latest purchase that was opened to pay it. */
+  /** The purchase that paid it, or is open to pay it. */
   purchaseId: string | null;
   createdAt: Instant;
 }

@@ -3,7 +3,7 @@ import { isRentable, type SharedVehicle } from '../hubs';
 import { flatBill, makeBill, toRupees, type Bill, type Paise } from '../money';
 import { ridePolicy } from '../policy';
 import { MINUTE, type Instant } from '../time';
-import type { RideTerms } from './model';
+import type { Ride, RideTerms } from './model';
 
 const { gstPercent } = ridePolicy;
 
@@ -14,12 +14,16 @@ export function requireRentable(vehicle: SharedVehicle): void {
 }
 
 /** Each minute begun counts. */
-export function rideMinutes(startedAt: Instant, until: Instant): number {
-  return Math.max(1, Math.ceil((until - startedAt) / MINUTE));
+export function rideMinutes({ startedAt }: Pick<Ride, 'startedAt'>, until: Instant): number {
+  return startedAt === null ? 0 : Math.max(1, Math.ceil((until - startedAt) / MINUTE));
 }
 
 export function minutesCovered({ depositPaise, ratePaise }: RideTerms): number {
   return Math.floor(depositPaise / ratePaise);
+}
+
+export function depositRunsOutAt(ride: Ride): Instant {
+  return (ride.startedAt ?? ride.createdAt) + minutesCovered(ride) * MINUTE;
 }
 
 export function depositBill({ depositPaise }: RideTerms): Bill {

@@ -113,6 +113,8 @@ export interface Station extends Position {
   listedChargers: ListedCharger[];
   fuels: FuelOffer[];
   packs: PackStock[];
+  /** Only on a hub: whether any of its vehicles can be had. */
+  fleet?: 'available' | 'busy' | 'offline';
   /** Fuel or swap bookings per 15-minute cell. Zero takes none. */
   slotCapacity: number;
   /** No sync or staff update has covered it for 24 hours, so its status reads unknown. */

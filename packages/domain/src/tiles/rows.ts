@@ -59,6 +59,7 @@ export function pinRow(pin: Pin) {
     pin.fuels.map((offer) => [offer.fuel, offer.unit, offer.status, offer.pricePaise] as const),
     pin.packs.map((pack) => [pack.packType, pack.free, pack.status, pack.pricePaise] as const),
     pin.feedId,
+    ...(pin.fleet ? [pin.fleet] : []),
   ] as const;
 }
 
@@ -66,7 +67,7 @@ export type PinRow = ReturnType<typeof pinRow>;
 
 export function readPin(row: PinRow): Pin {
   const [id, lat, lng, kind, listed, bookable, name, operatorName, address, ...rest] = row;
-  const [timeZone, hours, reliability, statusAt, chargers, fuels, packs, feedId] = rest;
+  const [timeZone, hours, reliability, statusAt, chargers, fuels, packs, feedId, fleet] = rest;
   return {
     id,
     lat,
@@ -82,6 +83,7 @@ export function readPin(row: PinRow): Pin {
     reliability,
     statusAt,
     feedId,
+    ...(fleet && { fleet }),
     chargers: chargers.map(([count, guns]) => ({
       count,
       guns: guns.map(([plug, powerKw, status, prices]) => ({ plug, powerKw, status, prices })),

@@ -31,7 +31,8 @@ export function statusWords({ pin, standing: { status, chargers, packs, offers }
   if (status === 'available' && chargers.free > 0) return i18n.t('station.chargersFree', chargers);
   if (status === 'available' && freePacks > 0)
     return i18n.t('station.packs.ready', { count: freePacks });
-  if (status === 'available' && offers === 0) return i18n.t('station.open');
+  if (offers === 0 && status === pin.fleet && status !== 'unknown')
+    return i18n.t(`station.fleet.${status}`);
   if (status === 'busy' && chargers.total === 0) return i18n.t('station.packs.none');
   if (status === 'offline' && pin.kind === 'fuel') return i18n.t('station.fuels.out');
   return i18n.t(`station.status.${status}`);

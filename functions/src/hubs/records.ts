@@ -1,0 +1,101 @@
+import { mayManage } from '@urjapath/domain/access';
+import { Refusal } from '@urjapath/domain/errors';
+import {
+  emptyHub,
+  fleetStatus,
+  type Hub,
+  type HubSite,
+  type SharedVehicle,
+} from '@urjapath/domain/hubs';
+import { hubPolicy } from '@urjapath/domain/policy';
+import type { Caller } from '../core/caller';
+import { collection, type Collection, type Stored } from '../core/collection';
+import type { Server } from '../core/server';
+import type { Work } from '../core/work';
+import { stations } from '../stations/records';
+import { markStation } from '../tiles/changes';
+
+type Fleet = 'supportVehicles' | 'sharedVehicles';
+
+export const hubs = collection<Hub>('hubs');
+
+export async function hubOf(work: Work, hubId: string): Promise<Hub> {
+  return (await work.get(hubs, hubId)) ?? emptyHub(hubId);
+}
+
+export async function siteOf(work: Work, hubId: string): Promise<HubSite> {
+  const [station, hub] = await Promise.all([work.get(stations, hubId), hubOf(work, hubId)]);
+  if (station?.kind !== 'hub') throw new Refusal('not_found');
+  return { station, hub };
+}
+
+/** Refuses unless the caller manages the operator of a hub, a job or a ride. */
+export async function requireManaged<Doc extends Stored & { operatorId: string }>(
+  { server, caller }: { server: Server; caller: Caller },
+  records: Collection<Doc>,
+  id: string,
+): Promise<void> {
+  const record = await records.read(server.db, id);
+  if (!record) throw new Refusal('not_found');
+  if (!mayManage(caller, record.operatorId)) throw new Refusal('forbidden');
+}
+
+/** The one writer of hubs. The station and its pin are touched only when their status changes. */
+export async function saveHub(work: Work, hub: Hub): Promise<Hub> {
+  const station = await work.get(stations, hub.id);
+  const fleet = fleetStatus(hub);
+  if (station && station.fleet !== fleet) {
+    markStation(work, work.put(stations, { ...station, fleet }));
+  }
+  return work.put(hubs, { ...hub, sharedIds: hub.sharedVehicles.map(({ id }) => id) });
+}
+
+/** Word from a hub's staff, crew or locks keeps its status from turning unknown. */
+export async function hearFrom(work: Work, hubId: string): Promise<void> {
+  const station = await work.get(stations, hubId);
+  if (!station || work.now - station.updatedAt < hubPolicy.noteHeardEvery) return;
+  markStation(work, work.put(stations, { ...station, unseen: false, updatedAt: work.now }));
+}
+
+export async function changeVehicle<Kind extends Fleet>(
+  work: Work,
+  hubId: string,
+  fleet: Kind,
+  fields: Partial<Hub[Kind][number]> & Stored,
+): Promise<Hub> {
+  const hub = await hubOf(work, hubId);
+  const vehicles = hub[fleet].map((each) =>
+    each.id === fields.id ? { ...each, ...fields } : each,
+  );
+  return saveHub(work, { ...hub, [fleet]: vehicles });
+}
+
+/** Adds a vehicle, or replaces the one with its id. */
+export async function putVehicle<Kind extends Fleet>(
+  work: Work,
+  hubId: string,
+  fleet: Kind,
+  vehicle: Hub[Kind][number],
+): Promise<Hub> {
+  const hub = await hubOf(work, hubId);
+  const vehicles = [...hub[fleet].filter(({ id }) => id !== vehicle.id), vehicle];
+  return saveHub(work, { ...hub, [fleet]: vehicles.sort((a, b) => a.id.localeCompare(b.id)) });
+}
+
+export async function dropVehicle(work: Work, hubId: string, fleet: Fleet, vehicleId: string) {
+  const hub = await hubOf(work, hubId);
+  return saveHub(work, { ...hub, [fleet]: hub[fleet].filter(({ id }) => id !== vehicleId) });
+}
+
+/** The first shared vehicle that has one of these ids, wherever it is listed. */
+export async function findSharedVehicle(
+  work: Work,
+  ids: string[],
+): Promise<{ hubId: string; vehicle: SharedVehicle } | null> {
+  if (ids.length === 0) return null;
+  const [hub] = await work.find(hubs, (all) =>
+    all.where('sharedIds', 'array-contains-any', ids).limit(1),
+  );
+  const vehicle = hub?.sharedVehicles.find(({ id }) => ids.includes(id));
+  return hub && vehicle ? { hubId: hub.id, vehicle } : null;
+}

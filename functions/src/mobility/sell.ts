@@ -1,0 +1,102 @@
+import { Refusal } from '@urjapath/domain/errors';
+import { roundPosition } from '@urjapath/domain/geo';
+import { hubPlace } from '@urjapath/domain/hubs';
+import {
+  cancellationBill,
+  mobilityBill,
+  mobilityTransitions,
+  openJobStatuses,
+  quoteMobility,
+} from '@urjapath/domain/mobility';
+import { mobilityPolicy } from '@urjapath/domain/policy';
+import { canMove } from '@urjapath/domain/states';
+import { ownVehicle } from '../accounts/records';
+import type { Handlers } from '../core/call';
+import { spend } from '../core/limits';
+import type { Work } from '../core/work';
+import { ordersOf } from '../hubs/orders';
+import { siteOf } from '../hubs/records';
+import { buy } from '../purchases/buy';
+import { ownPurchase } from '../purchases/owner';
+import type { Product } from '../purchases/product';
+import { settle } from '../purchases/settle';
+import { voidPurchase } from '../purchases/unpaid';
+import { requireService } from '../settings/flags';
+import { jobDeadline } from './deadline';
+import { closeJob, offerJob, standDown } from './progress';
+import { jobContacts, mobilityRequests } from './records';
+
+/** A vehicle has one request at a time. A new one replaces any that is unpaid. */
+async function makeWay(work: Work, userId: string, vehicleId: string): Promise<void> {
+  await spend(work, `mobility ${userId}`, mobilityPolicy.requestsPerDriver);
+  for (const job of await ordersOf(work, userId, mobilityRequests, openJobStatuses)) {
+    if (job.vehicle.id !== vehicleId) continue;
+    if (job.status !== 'pending_payment') throw new Refusal('help_already_asked');
+    await voidPurchase(work, job.id, 'cancelled');
+  }
+}
+
+export const buyHelp: Handlers['mobility.buy'] = (call, order) =>
+  buy(call, order.pay, async (work, id) => {
+    const { userId } = call.caller;
+    const { hubId, pin, landmark, phone, shownPaise = Infinity } = order;
+    const [vehicle, site] = await Promise.all([
+      ownVehicle(work, userId, order.vehicleId),
+      siteOf(work, hubId),
+    ]);
+    const { operatorId, name: title } = site.station;
+    await requireService(call.server, operatorId, 'crew');
+    const terms = quoteMobility(site, vehicle, order, work.now);
+    const quote = mobilityBill(terms);
+    if (quote.totalPaise > shownPaise) throw new Refusal('help_price_changed');
+    await makeWay(work, userId, vehicle.id);
+
+    work.create(jobContacts, { id, userId, phone });
+    work.create(mobilityRequests, {
+      ...terms,
+      ...roundPosition(pin ?? site.station),
+      id,
+      userId,
+      operatorId,
+      hubId,
+      hub: hubPlace(site.station),
+      mode: pin ? 'on_call' : 'on_spot',
+      landmark,
+      vehicle: { id: vehicle.id, label: vehicle.label, plate: vehicle.plate },
+      status: 'pending_payment',
+      crewId: null,
+      supportVehicle: null,
+      overdue: false,
+      delivered: null,
+      failure: null,
+      handedBack: null,
+      createdAt: work.now,
+      dueAt: null,
+    });
+    const kind = `mobility_${terms.help.type}` as const;
+    return { product: 'mobility', kind, operatorId, stationId: hubId, title, quote, vehicle };
+  });
+
+export const cancelHelp: Handlers['mobility.cancel'] = (call, { purchaseId, feePaise }) =>
+  call.commit(async (work) => {
+    const { state } = await ownPurchase(work, call.caller, purchaseId);
+    if (state === 'unpaid') await voidPurchase(work, purchaseId, 'cancelled');
+    const job = await jobDeadline.current(work, purchaseId);
+    if (job.status === 'charging' || job.status === 'completed') throw new Refusal('job_started');
+    // It has ended unserved already, which is all that the driver wants.
+    if (!canMove(mobilityTransitions, job.status, 'cancelled')) return job;
+
+    const bill = cancellationBill(job);
+    if (bill.totalPaise > feePaise) {
+      throw new Refusal('call_out_fee_due', { feePaise: bill.totalPaise });
+    }
+    await standDown(work, job);
+    await settle(work, purchaseId, { bill, status: 'cancelled', reason: 'cancelled' });
+    return work.need(mobilityRequests, purchaseId);
+  }, purchaseId);
+
+export const roadsideHelp: Product = {
+  deliver: async (work, { id }) => offerJob(work, await work.need(mobilityRequests, id), null),
+  release: closeJob,
+  deadlines: [jobDeadline],
+};

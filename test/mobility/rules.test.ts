@@ -1,0 +1,77 @@
+import { sampleHubs } from '@urjapath/dev-server/sample/hubs';
+import { firstQuote, minutesToArrive, mobilityBill } from '@urjapath/domain/mobility';
+import { noFilter, pinOf, standingOf } from '@urjapath/domain/pins';
+import { rideCharges, rideMinutes } from '@urjapath/domain/rides';
+import type { Station } from '@urjapath/domain/stations';
+import { pinRow, readPin } from '@urjapath/domain/tiles';
+import { MINUTE } from '@urjapath/domain/time';
+import { vehiclePresets } from '@urjapath/domain/vehicles';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+const site = sampleHubs('showcase', 0)[0]!;
+const between = (min: number, max: number) => fc.integer({ min, max });
+const seeded = { seed: 7, numRuns: 300 };
+
+test('a job’s bill lies between its call-out fee and its quote', () => {
+  const figures = [
+    between(0, 500_00),
+    between(1_00, 500_00),
+    between(1000, 40_000),
+    between(1, 90_000),
+  ] as const;
+  const holds = fc.property(...figures, (callOutPaise, unitPaise, quantity, delivered) => {
+    const terms = {
+      callOutPaise,
+      unitPaise,
+      help: { type: 'charge' as const, plugs: [], quantity },
+    };
+    const { totalPaise } = mobilityBill(terms, delivered);
+    expect(totalPaise).toBeGreaterThanOrEqual(callOutPaise);
+    expect(totalPaise).toBeLessThanOrEqual(mobilityBill(terms).totalPaise);
+  });
+  fc.assert(holds, seeded);
+});
+
+test('a ride’s bill and debt add up to its minutes, and no debt is too small to pay', () => {
+  const figures = [between(1, 10_00), between(10_00, 600_00), between(0, 600)] as const;
+  const holds = fc.property(...figures, (ratePaise, depositPaise, minutes) => {
+    const { bill, debtPaise } = rideCharges({ ratePaise, depositPaise }, minutes);
+    expect(bill.totalPaise + debtPaise).toBe(ratePaise * minutes);
+    expect(bill.totalPaise).toBeLessThan(depositPaise + 1_00);
+    expect(debtPaise === 0 || debtPaise >= 1_00).toBe(true);
+  });
+  fc.assert(holds, seeded);
+  expect(rideCharges({ ratePaise: 1_50, depositPaise: 100_00 }, 67).debtPaise).toBe(0);
+});
+
+test('each minute begun counts', () => {
+  const minutes = [0, MINUTE, MINUTE + 1].map((until) => rideMinutes({ startedAt: 0 }, until));
+  expect(minutes).toEqual([1, 1, 2]);
+});
+
+test('a hub that cannot serve a vehicle gives way to the next', () => {
+  const preset = vehiclePresets.find(({ connectorTypes }) => connectorTypes.includes('ccs2'))!;
+  const car = { ...preset, id: 'car', plate: '' };
+  const order = { wanted: { type: 'charge', energyWh: 5000 }, pin: site.station } as const;
+  const vanless = { ...site, hub: { ...site.hub, supportVehicles: [] } };
+  expect(firstQuote([vanless, site], car, order, 0)).toMatchObject({ site });
+  expect(firstQuote([vanless], car, order, 0)).toMatchObject({ code: 'help_unsuited' });
+  expect(firstQuote([], car, order, 0)).toMatchObject({ code: 'out_of_reach' });
+});
+
+test('an old position promises no arrival', () => {
+  const crew = { id: 'c', userId: 'c', jobId: 'j', customerId: 'd', lat: 13, lng: 77, at: 0 };
+  expect(minutesToArrive(crew, { lat: 13.045, lng: 77 }, MINUTE)).toBe(20);
+  expect(minutesToArrive(crew, { lat: 13.045, lng: 77 }, 4 * MINUTE)).toBeNull();
+});
+
+test.each<[Partial<Station>, string]>([
+  [{ fleet: 'available' }, 'available'],
+  [{ fleet: 'busy' }, 'busy'],
+  [{ fleet: 'available', unseen: true }, 'unknown'],
+  [{}, 'unknown'],
+])('the pin of a hub with %o reads %s', (fields, status) => {
+  const pin = pinOf({ station: { ...site.station, ...fields }, connectors: [], tariffs: [] }, 0);
+  expect(standingOf(readPin(pinRow(pin)), noFilter, 0).status).toBe(status);
+});
