@@ -151,6 +151,10 @@ service cloud.firestore {
         allow create, update: if isLivingUser(userId) && isTrip(request.resource.data);
       }
 
+      match /rewards/{entryId} {
+        allow get: if isUser(userId);
+      }
+
       match /favourites/{stationId} {
         function isFavourite(data) {
           return data.keys().hasOnly(['id', 'name', 'kind', 'lat', 'lng', 'createdAt'])

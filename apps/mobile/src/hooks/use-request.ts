@@ -1,9 +1,38 @@
+import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import type { InputOf, RequestName, ResultOf } from '@urjapath/domain/requests';
+import type { Failure } from '@urjapath/domain/wire';
 import { api } from '@/services/api';
 import { failureOf } from '@/services/failures';
 import { remoteState, type Remote } from './remote';
 import { useUser } from './use-user';
+
+interface CachedQuery {
+  error?: Failure | SerializedError;
+  isFetching: boolean;
+  isUninitialized: boolean;
+  refetch(): unknown;
+}
+
+export function answerState<Data>(
+  query: CachedQuery,
+  data: Data | undefined,
+  wanted = true,
+): Remote<Data> {
+  const { error, isFetching, isUninitialized, refetch } = query;
+  const failure = error && ('values' in error ? error : failureOf(error));
+  return {
+    ...remoteState({
+      wanted,
+      data,
+      confirmed: !isFetching,
+      failure: isFetching ? undefined : failure,
+    }),
+    retry() {
+      if (!isUninitialized) void refetch();
+    },
+  };
+}
 
 /** Asks the server something that changes nothing. A null input asks nothing. */
 export function useRequest<Name extends RequestName>(
@@ -12,21 +41,8 @@ export function useRequest<Name extends RequestName>(
   { pollMs = 0 } = {},
 ): Remote<ResultOf<Name>> {
   const userId = useUser()?.id ?? null;
-  const { currentData, error, isFetching, isUninitialized, refetch } = api.useAnswerQuery(
-    input === null ? skipToken : { name, input, userId },
-    { pollingInterval: pollMs },
-  );
-  const failure = error && ('values' in error ? error : failureOf(error));
-
-  return {
-    ...remoteState({
-      wanted: input !== null,
-      data: currentData as ResultOf<Name> | undefined,
-      confirmed: !isFetching,
-      failure: isFetching ? undefined : failure,
-    }),
-    retry() {
-      if (!isUninitialized) void refetch();
-    },
-  };
+  const query = api.useAnswerQuery(input === null ? skipToken : { name, input, userId }, {
+    pollingInterval: pollMs,
+  });
+  return answerState(query, query.currentData as ResultOf<Name> | undefined, input !== null);
 }

@@ -33,6 +33,8 @@ export const purchaseKinds: Partial<Record<OrderKind, PurchaseKind>> = {
   fuel: booking,
   parking: booking,
   swap: booking,
+  goods: { screen: () => 'GoodsOrder', method: 'card' },
+  care: { screen: () => 'CareRequest' },
   charge: {
     screen: ({ state, status }) =>
       state === 'paid' || status === 'failed' ? 'Session' : 'Receipt',

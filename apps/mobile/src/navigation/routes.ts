@@ -1,12 +1,16 @@
 import { accountRoutes } from '@/screens/account/routes';
 import { bookingRoutes } from '@/screens/booking/routes';
+import { careRoutes } from '@/screens/care/routes';
 import { orderRoutes } from '@/screens/orders/routes';
 import { paymentRoutes } from '@/screens/payment/routes';
 import { receiptRoutes } from '@/screens/receipt/routes';
+import { rewardRoutes } from '@/screens/rewards/routes';
 import { scanRoutes } from '@/screens/scan/routes';
 import { sessionRoutes } from '@/screens/session/routes';
+import { shopRoutes } from '@/screens/shop/routes';
 import { signInRoutes } from '@/screens/sign-in/routes';
 import { stationRoutes } from '@/screens/station/routes';
+import { supportRoutes } from '@/screens/support/routes';
 import { tripRoutes } from '@/screens/trips/routes';
 import { vehicleRoutes } from '@/screens/vehicles/routes';
 import type { Route } from './types';
@@ -22,6 +26,10 @@ const flows: Route[][] = [
   scanRoutes,
   sessionRoutes,
   stationRoutes,
+  shopRoutes,
+  careRoutes,
+  rewardRoutes,
+  supportRoutes,
   tripRoutes,
 ];
 

@@ -1,5 +1,6 @@
 import { accountSlice } from './account';
 import { authSlice } from './auth';
+import { cartSlice } from './cart';
 import { connectionSlice } from './connection';
 import { keptSlice } from './kept';
 import { locationSlice } from './location';
@@ -13,6 +14,7 @@ import { tripsSlice } from './trips';
 export const slices = {
   account: persisted(accountSlice),
   auth: persisted(authSlice),
+  cart: persisted(cartSlice),
   connection: connectionSlice.reducer,
   kept: persisted(keptSlice),
   location: locationSlice.reducer,

@@ -15,4 +15,5 @@ export const photoRequests = {
   'staff.photo.get': { who: ['admin'], ...onePhoto },
 } as const satisfies RequestTable;
 
-export type PhotoErrorCode = 'photo_too_large' | 'photo_not_image' | 'photo_camera_denied';
+export type PhotoErrorCode =
+  'photo_too_large' | 'photo_not_image' | 'photo_count' | 'photo_camera_denied';

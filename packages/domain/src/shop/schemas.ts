@@ -21,7 +21,8 @@ export const typedAddress = z.object({
   pinCode: z.string().transform(parsePinCode).pipe(z.string()),
 }) satisfies z.ZodType<DeliveryAddress>;
 
-const localText = (max: number) =>
+/** Text that staff write: English, and any translations. */
+export const localText = (max: number) =>
   z
     .partialRecord(z.enum(languages), z.string().trim().max(max))
     .transform(({ en = '', ...others }) => ({ en, ...others }))

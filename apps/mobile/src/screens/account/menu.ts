@@ -43,7 +43,32 @@ export const menus: Record<MenuName, MenuEntry[]> = {
       detail: 'orders.sessions.menu',
     },
   ],
-  services: [],
+  services: [
+    {
+      route: 'Marketplace',
+      icon: 'storefront-outline',
+      tone: 'blue',
+      title: 'shop.title',
+      detail: 'shop.menu',
+      flag: 'marketplace',
+    },
+    {
+      route: 'BatteryCare',
+      icon: 'leaf-outline',
+      tone: 'green',
+      title: 'care.title',
+      detail: 'care.menu',
+      flag: 'batteryCare',
+    },
+    {
+      route: 'Rewards',
+      icon: 'gift-outline',
+      tone: 'amber',
+      title: 'rewards.title',
+      detail: 'rewards.menu',
+      flag: 'rewards',
+    },
+  ],
   money: [
     {
       route: 'PaymentHistory',
@@ -62,5 +87,22 @@ export const menus: Record<MenuName, MenuEntry[]> = {
       detail: 'account.notifications.menu',
     },
   ],
-  help: [],
+  help: [
+    {
+      route: 'Help',
+      icon: 'help-circle-outline',
+      tone: 'green',
+      title: 'help.title',
+      detail: 'help.menu',
+      guests: true,
+    },
+    {
+      route: 'Tickets',
+      icon: 'chatbubbles-outline',
+      tone: 'blue',
+      title: 'support.title',
+      detail: 'support.menu',
+      guests: true,
+    },
+  ],
 };

@@ -13,6 +13,7 @@ import { useResumePoint } from '@/hooks/use-resume-purchase';
 import { purchaseScreen } from '@/navigation/open-purchase';
 import type { ScreenProps } from '@/navigation/types';
 import { buzz } from '@/utils/haptics';
+import { GetHelp } from '../support/get-help';
 import { PaymentSummary } from './payment-summary';
 import { UnpaidPage } from './unpaid-page';
 
@@ -43,6 +44,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
   return (
     <Page
       title={t('payment.title')}
+      action={!paid && <GetHelp purchaseId={purchaseId} />}
       onBack={paid ? null : undefined}
       footer={
         data?.state === 'void' && (

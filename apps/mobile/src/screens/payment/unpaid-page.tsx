@@ -15,6 +15,7 @@ import { useOnline } from '@/hooks/use-online';
 import { usePayChoice } from '@/hooks/use-pay-choice';
 import { purchaseKinds } from '@/navigation/open-purchase';
 import { buzz } from '@/utils/haptics';
+import { GetHelp } from '../support/get-help';
 import { CancelPayment } from './cancel-payment';
 import { PaymentSummary } from './payment-summary';
 
@@ -89,7 +90,7 @@ export function UnpaidPage({
 
   const provider = payment?.providerName;
   return (
-    <Page title={t('payment.title')} footer={footer}>
+    <Page title={t('payment.title')} action={<GetHelp purchaseId={purchaseId} />} footer={footer}>
       <Centered>
         <Outcome
           {...marks[stage]}

@@ -1,6 +1,7 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { ComponentType } from 'react';
 import { BookingFacts } from '../booking/receipt-facts';
+import { PointsEarned } from '../rewards/points-earned';
 import { SessionFacts } from '../session/session-facts';
 
 /** Each is given every purchase, and draws nothing for one that is not its own. */
@@ -10,4 +11,4 @@ type Extra = ComponentType<{ purchase: Purchase }>;
 export const receiptFacts: Extra[] = [BookingFacts, SessionFacts];
 
 /** Offered under the receipt, and left out of its picture. */
-export const receiptActions: Extra[] = [];
+export const receiptActions: Extra[] = [PointsEarned];

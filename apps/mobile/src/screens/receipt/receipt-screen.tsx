@@ -14,6 +14,7 @@ import { useSharePicture } from '@/hooks/use-share-picture';
 import { sentence } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import { makeStyles } from '@/theme';
+import { GetHelp } from '../support/get-help';
 import { receiptActions } from './extras';
 import { ReceiptCard } from './receipt-card';
 
@@ -43,6 +44,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
     <Page
       title={t('receipt.title')}
       inset
+      action={<GetHelp purchaseId={route.params.purchaseId} />}
       stale={query.stale}
       footer={
         query.data && (

@@ -8,6 +8,7 @@ import { useCountdown } from '@/hooks/use-now';
 import { usePurchaseRequest } from '@/hooks/use-purchase';
 import { useSession } from '@/hooks/use-session';
 import type { ScreenProps } from '@/navigation/types';
+import { GetHelp } from '../support/get-help';
 import { FailedFooter, FailedStart } from './failed-start';
 import { LiveCharge } from './live-charge';
 import { Starting } from './starting';
@@ -29,7 +30,12 @@ export function SessionScreen({ navigation, route }: ScreenProps<'Session'>) {
     if (over && focused) navigation.replace('Receipt', { purchaseId });
   }, [navigation, over, focused, purchaseId]);
 
-  const page = { title: t('session.title'), subtitle: session?.stationName, stale: query.stale };
+  const page = {
+    title: t('session.title'),
+    subtitle: session?.stationName,
+    stale: query.stale,
+    action: <GetHelp purchaseId={purchaseId} />,
+  };
   switch (session?.status) {
     case 'starting':
       return (

@@ -1,0 +1,6 @@
+import { useCartClearing } from '@/hooks/use-cart';
+
+export function CartClearing() {
+  useCartClearing();
+  return null;
+}

@@ -1,0 +1,30 @@
+import type { Cursor, InputOf, Page, RequestName, ResultOf } from '@urjapath/domain/requests';
+import { api } from './api';
+import { outcomeOf } from './failures';
+import { send } from './requests';
+
+export type PagedRequest = {
+  [Name in RequestName]: ResultOf<Name> extends Page<unknown> ? Name : never;
+}[RequestName];
+
+interface ListQuestion {
+  name: PagedRequest;
+  input: InputOf<PagedRequest>;
+  userId: string | null;
+}
+
+export const pagedApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    pages: build.infiniteQuery<Page<unknown>, ListQuestion, { after?: Cursor }>({
+      infiniteQueryOptions: {
+        initialPageParam: {},
+        getNextPageParam: ({ next }) => next && { after: next },
+      },
+      async queryFn({ queryArg: { name, input }, pageParam }) {
+        const outcome = await outcomeOf(send(name, { ...input, ...pageParam }));
+        return 'result' in outcome ? { data: outcome.result } : outcome;
+      },
+      providesTags: (_pages, _error, { name }) => [{ type: 'request', id: name }],
+    }),
+  }),
+});
