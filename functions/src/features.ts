@@ -1,5 +1,6 @@
 import { accessControl } from './access';
 import { accounts } from './accounts';
+import { pushAlerts } from './alerts';
 import { slotBooking } from './bookings';
 import { batteryCare } from './care';
 import { charging } from './charging';
@@ -12,6 +13,7 @@ import { mobility } from './mobility';
 import { networking } from './networks';
 import { privatePhotos } from './photos';
 import { purchasing } from './purchases';
+import { reliability } from './reliability';
 import { rewards } from './rewards';
 import { sharedRides } from './rides';
 import { stationSearch } from './search';
@@ -28,6 +30,8 @@ export const features: Feature[] = [
   networking,
   charging,
   slotBooking,
+  reliability,
+  pushAlerts,
   hubFleets,
   mobility,
   sharedRides,

@@ -1,4 +1,5 @@
 import { accountRoutes } from '@/screens/account/routes';
+import { alertRoutes } from '@/screens/alerts/routes';
 import { bookingRoutes } from '@/screens/booking/routes';
 import { careRoutes } from '@/screens/care/routes';
 import { orderRoutes } from '@/screens/orders/routes';
@@ -17,6 +18,7 @@ import type { Route } from './types';
 
 const flows: Route[][] = [
   accountRoutes,
+  alertRoutes,
   bookingRoutes,
   orderRoutes,
   signInRoutes,

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import { AccountSync } from '@/screens/account/account-sync';
+import { AlertBanners } from '@/screens/alerts/alert-banners';
 import { BookingReminders } from '@/screens/booking/reminders';
 import { ResumePurchase } from '@/screens/payment/resume-purchase';
 import { ChargingNow } from '@/screens/session/charging-now';
@@ -11,6 +12,7 @@ export const aboveTabBar: ComponentType[] = [ChargingNow];
 /** Mounted over every screen once navigation is ready, for banners and work that never stops. */
 export const companions: ComponentType[] = [
   AccountSync,
+  AlertBanners,
   BookingReminders,
   ResumePurchase,
   CartClearing,

@@ -3,6 +3,7 @@ import { remote } from '../hub/remote';
 import { swapCabinets } from './cabinets';
 import { vehicleLocks } from './locks';
 import { cardProvider, upiProvider } from './payments';
+import { localPush } from './push';
 import { smsInbox } from './sms';
 import type { StandIn } from './stand-in';
 
@@ -11,6 +12,7 @@ export const standIns = {
   upi: upiProvider,
   cards: cardProvider,
   sms: smsInbox,
+  push: localPush,
   cabinets: swapCabinets,
   locks: vehicleLocks,
 };

@@ -6,6 +6,7 @@ export type AttentionKind =
   | 'payment_stuck'
   | 'session_silent'
   | 'charger_off_sale'
+  | 'fault_reported'
   | 'fuel_unsettled'
   | 'swap_unsettled'
   | 'pack_kept'

@@ -9,6 +9,7 @@ export { mapPolicy } from './map';
 export { networkPolicy } from './networks';
 export { paymentPolicy } from './payments';
 export { privacyPolicy } from './privacy';
+export { pushPolicy, reliabilityPolicy } from './reliability';
 export { requestPolicy, type Rate } from './requests';
 export { roadPolicy } from './roads';
 export { searchPolicy } from './search';

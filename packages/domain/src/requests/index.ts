@@ -9,6 +9,7 @@ import { mobilityRequests, type MobilityAlertCode, type MobilityErrorCode } from
 import { photoRequests, type PhotoErrorCode } from './photos';
 import { privacyRequests, type PrivacyAlertCode } from './privacy';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
+import { pushRequests, reliabilityRequests } from './reliability';
 import { rideRequests, type RideAlertCode, type RideErrorCode } from './rides';
 import { searchRequests } from './search';
 import {
@@ -31,6 +32,7 @@ export * from './paging';
 export * from './photos';
 export * from './privacy';
 export * from './purchases';
+export * from './reliability';
 export * from './shop';
 export * from './support';
 export * from './rides';
@@ -47,6 +49,8 @@ export const requests = {
   ...privacyRequests,
   ...mobilityRequests,
   ...purchaseRequests,
+  ...pushRequests,
+  ...reliabilityRequests,
   ...rideRequests,
   ...searchRequests,
   ...shopRequests,

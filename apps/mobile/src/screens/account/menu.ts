@@ -29,6 +29,13 @@ export type MenuName = 'driving' | 'services' | 'money' | 'settings' | 'help';
 export const menus: Record<MenuName, MenuEntry[]> = {
   driving: [
     {
+      route: 'Alerts',
+      icon: 'notifications-outline',
+      tone: 'red',
+      title: 'inbox.title',
+      detail: 'inbox.menu',
+    },
+    {
       route: 'Vehicles',
       icon: 'car-outline',
       tone: 'green',
@@ -81,7 +88,7 @@ export const menus: Record<MenuName, MenuEntry[]> = {
   settings: [
     {
       route: 'NotificationSettings',
-      icon: 'notifications-outline',
+      icon: 'options-outline',
       tone: 'amber',
       title: 'account.notifications.title',
       detail: 'account.notifications.menu',

@@ -17,6 +17,7 @@ import { useMapFilter } from '@/hooks/use-map-filter';
 import { useMapStations } from '@/hooks/use-map-stations';
 import { useNow } from '@/hooks/use-now';
 import { useSetting } from '@/hooks/use-setting';
+import { AlertsControl } from '@/screens/alerts/alerts-control';
 import { MapSearch } from '@/screens/search/map-search';
 import { makeStyles, useTheme } from '@/theme';
 import { FavouritesChip } from './favourites-chip';
@@ -153,6 +154,7 @@ export function MapScreen() {
         {!listed && (
           <View style={styles.end}>
             <LocateControl onMove={moveTo} />
+            <AlertsControl />
           </View>
         )}
       </View>

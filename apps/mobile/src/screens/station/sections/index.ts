@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import { BookParking, BookSwap } from '../../booking/station-actions';
 import { Connectors } from './connectors';
+import { FaultReport } from './fault-report';
 import { Fuels } from './fuels';
 import { Hours } from './hours';
 import { Listed } from './listed';
@@ -25,5 +26,6 @@ export const sections: ComponentType<SectionProps>[] = [
   Parking,
   BookParking,
   Reliability,
+  FaultReport,
   Hours,
 ];

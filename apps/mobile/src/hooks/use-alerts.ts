@@ -1,0 +1,42 @@
+import type { Alert } from '@urjapath/domain/alerts';
+import { useEffect } from 'react';
+import { alertsPath, followUserWithPush, markRead } from '@/services/alerts';
+import { useAdapters } from './use-adapters';
+import { useLivePages, useLiveQuery } from './use-live';
+import { useOnline } from './use-online';
+import { useTask } from './use-task';
+import { useUser } from './use-user';
+
+const PAGE_SIZE = 20;
+
+export function useAlerts() {
+  const user = useUser();
+  const list = useLivePages<Alert>(
+    user && { path: alertsPath(user.id), orderBy: [['createdAt', 'desc']], limit: PAGE_SIZE },
+    { keep: 'personal' },
+  );
+  const marking = useTask(async (alerts: Alert[]) => {
+    const unread = alerts.filter(({ read }) => !read).map(({ id }) => id);
+    if (user) await markRead(user.id, unread);
+  });
+  return { list, marking };
+}
+
+/** Whether the newest alert is unread. It costs one read, however many there are. */
+export function useHasNewAlert(): boolean {
+  const user = useUser();
+  const { data } = useLiveQuery<Alert>(
+    user && { path: alertsPath(user.id), orderBy: [['createdAt', 'desc']], limit: 1 },
+  );
+  return data?.[0]?.read === false;
+}
+
+export function usePushRegistration(): void {
+  const { push } = useAdapters();
+  const userId = useUser()?.id ?? null;
+  const online = useOnline();
+  useEffect(() => {
+    // Push is an extra: after a failure, the next launch or reconnection tries again.
+    if (push && online) followUserWithPush(push, userId).catch(() => undefined);
+  }, [online, push, userId]);
+}

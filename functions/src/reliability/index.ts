@@ -1,0 +1,68 @@
+import { reliabilityPolicy } from '@urjapath/domain/policy';
+import type { reliabilityRequests } from '@urjapath/domain/requests';
+import type { Instant } from '@urjapath/domain/time';
+import { readCharger } from '../charging/offers';
+import { sessionEnded } from '../charging/records';
+import { raiseAttention } from '../core/attention';
+import type { Handlers } from '../core/call';
+import { callerKey } from '../core/caller';
+import { collection } from '../core/collection';
+import type { Feature } from '../core/feature';
+import { digest } from '../core/ids';
+import { spend } from '../core/limits';
+import { evseChanged } from '../stations/events';
+import { stations } from '../stations/records';
+import { findAlternatives } from './alternatives';
+import { countHappening, rescoring, siteTallies } from './score';
+
+/** Who reported which charger, as a hash. `deleteAt` is for Firestore's time-to-live policy. */
+const faultReports = collection<{ id: string; until: Instant; deleteAt: Date }>('faultReports');
+
+const handlers: Handlers<keyof typeof reliabilityRequests> = {
+  async 'station.reportFault'(call, input) {
+    const { caller } = call;
+    const { station, connector } = await readCharger(call.server, input);
+    return call.commit(async (work) => {
+      const id = digest(callerKey(caller), connector.evseKey);
+      if (work.now < ((await work.get(faultReports, id))?.until ?? 0)) return null;
+      await spend(work, `reports ${callerKey(caller)}`, reliabilityPolicy.reportsPerCaller);
+      const until = work.now + reliabilityPolicy.sameReportGap;
+      work.put(faultReports, { id, until, deleteAt: new Date(until) });
+      raiseAttention(work, 'fault_reported', connector.evseKey, {
+        operatorId: station.operatorId,
+        detail: `${station.name}, ${connector.label}`,
+      });
+      // Guests cost nothing to invent, so their reports reach the operator but not the score.
+      if (caller.userId) {
+        countHappening.defer(work, { stationId: station.id, counts: 'reports', at: work.now });
+      }
+      return null;
+    });
+  },
+
+  'station.alternatives': findAlternatives,
+};
+
+export const reliability: Feature = {
+  handlers,
+  deadlines: [rescoring],
+  tasks: [countHappening],
+  listeners: [
+    sessionEnded.listen((work, { stationId, failure, energyWh }) => {
+      // Neither a charger that someone else had, nor a driver who took nothing, tells us anything.
+      if (failure === 'occupied' || (!failure && energyWh === 0)) return;
+      const counts = failure ? 'failedStarts' : 'starts';
+      countHappening.defer(work, { stationId, counts, at: work.now });
+    }),
+
+    evseChanged.listen(async (work, { stationId, from, to }) => {
+      const changesUptime = [from, to].some(
+        (status) => status === 'outoforder' || status === 'unknown',
+      );
+      const isNew = async () =>
+        (await work.get(stations, stationId))?.reliabilityScore === null &&
+        !(await siteTallies.read(work.server.db, stationId));
+      if (changesUptime || (await isNew())) work.merge(siteTallies, stationId, { dueAt: work.now });
+    }),
+  ],
+};

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import type { Match } from '../pins';
+import { id, returns, text, type RequestTable } from './spec';
+
+export const reliabilityRequests = {
+  'station.reportFault': {
+    who: 'buyer',
+    input: z.object({ stationId: id, connectorId: id }),
+    result: returns<null>(),
+  },
+  /** The nearest other stations that can give what a booking was for. */
+  'station.alternatives': {
+    who: 'driver',
+    input: z.object({ purchaseId: id }),
+    result: returns<Match[]>(),
+  },
+} as const satisfies RequestTable;
+
+const phone = z.object({ token: text(4096) });
+
+export const pushRequests = {
+  'push.register': { who: 'driver', input: phone, result: returns<null>() },
+  /** Sent after signing out, so knowing the token is all the proof there is. */
+  'push.forget': { who: 'anyone', input: phone, result: returns<null>() },
+} as const satisfies RequestTable;
