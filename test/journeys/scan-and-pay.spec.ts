@@ -23,6 +23,7 @@ import {
   factRow,
   openCodeField,
   shown,
+  stopAndExpectReceipt,
 } from '../support/journeys/charging';
 
 const charger = showcase['2.2.1'];
@@ -32,14 +33,6 @@ const group = (page: Page, name: string) => page.getByRole('group', { name, exac
 async function purchasesAt(backend: Backend, stationId: string) {
   const found = await backend.db.collection('purchases').where('stationId', '==', stationId).get();
   return found.docs.map((doc) => doc.data());
-}
-
-async function stopAndExpectReceipt(page: Page) {
-  await expect(group(page, 'Cost so far')).toContainText('₹118');
-  await button(page, 'Stop charging').click();
-  await expect(heading(page, 'Receipt')).toBeVisible();
-  await expect(factRow(page, 'Final charge')).toContainText('₹118');
-  await expect(group(page, 'Refund')).toContainText('₹82');
 }
 
 test(

@@ -42,7 +42,16 @@ test('a charger that stays broken costs the site its share of uptime', async () 
 test('a booked driver is alerted once when the score drops below 50, and offered alternatives', async () => {
   const driver = await world.driver({ vehicles: [{}] });
   const { stationId, connectorId } = freshCharger(world);
-  const booking = await world.pay(await driver.call('booking.buy', BOOK));
+  const booking = await world.pay(
+    await driver.call('booking.buy', {
+      stationId,
+      vehicleId: driver.vehicles[0]!.id,
+      wanted: { type: 'charge', connectorId },
+      slotStart: world.now() + 3 * HOUR,
+      slotMinutes: 30,
+      pay: { providerId: world.upi.id },
+    }),
+  );
   await failStarts(5);
   await failStarts(1);
   expect((await station()).reliabilityScore).toBe(25);

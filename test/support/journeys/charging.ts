@@ -28,3 +28,11 @@ export async function deliver(page: Page, network: Network, kwh: number): Promis
   await expect(button(page, 'Stop charging')).toBeEnabled();
   await network.deliver((await network.sessions()).at(-1)!.id, kwh);
 }
+
+export async function stopAndExpectReceipt(page: Page) {
+  await expect(group(page, 'Cost so far')).toContainText('₹118');
+  await button(page, 'Stop charging').click();
+  await expect(heading(page, 'Receipt')).toBeVisible();
+  await expect(factRow(page, 'Final charge')).toContainText('₹118');
+  await expect(group(page, 'Refund')).toContainText('₹82');
+}

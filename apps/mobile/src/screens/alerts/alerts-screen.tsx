@@ -38,8 +38,8 @@ export function AlertsScreen() {
   const { data: alerts = [], hasMore, loadingMore, loadMore } = list;
 
   async function markAll() {
-    const { error } = await marking.run(alerts);
-    if (error) toast({ tone: 'amber', message: describeFailure(error) });
+    const outcome = await marking.run(alerts);
+    if ('error' in outcome) toast({ tone: 'amber', message: describeFailure(outcome.error) });
   }
 
   function open(alert: Alert) {

@@ -18,7 +18,7 @@ export function FaultReport({ station, selected }: SectionProps) {
 
   async function report() {
     const outcome = await run({ stationId: station.id, connectorId });
-    if (!outcome.error) setReported([...reported, connectorId]);
+    if ('result' in outcome) setReported([...reported, connectorId]);
   }
 
   return (
