@@ -7,11 +7,14 @@ import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
 import { hubFleets } from './hubs';
+import { fleetSpending } from './fleet';
 import { ingest } from './ingest';
+import { invoicing } from './invoices';
 import { stationLists } from './lists';
 import { mobility } from './mobility';
 import { networking } from './networks';
 import { privatePhotos } from './photos';
+import { privacy } from './privacy';
 import { purchasing } from './purchases';
 import { reliability } from './reliability';
 import { rewards } from './rewards';
@@ -38,6 +41,9 @@ export const features: Feature[] = [
   marketplace,
   batteryCare,
   rewards,
+  invoicing,
+  fleetSpending,
+  privacy,
   supportDesk,
   privatePhotos,
   mapTiles,

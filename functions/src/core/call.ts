@@ -12,6 +12,8 @@ import { Work } from './work';
 interface FirstResult {
   id: string;
   userId: string | null;
+  /** The record that it is about. A staff member's result can quote a driver, who may be erased. */
+  subjectId: string | null;
   inputDigest: string;
   /** JSON, which keeps it out of the indexes and allows any shape. */
   result: string;
@@ -46,6 +48,12 @@ export type Handlers<Names extends RequestName = RequestName> = {
   ) => Promise<ResultOf<Name>>;
 };
 
+function subjectOf(input: unknown, result: unknown): string | null {
+  const named: Record<string, unknown> = Object.assign({}, result, input);
+  const id = named.purchaseId ?? named.ticketId ?? named.id ?? named.userId;
+  return typeof id === 'string' ? id : null;
+}
+
 export function openCall(
   server: Server,
   caller: Caller,
@@ -66,6 +74,7 @@ export function openCall(
         work.put(firstResults, {
           id,
           userId: caller.userId,
+          subjectId: subjectOf(input, result),
           inputDigest,
           result: JSON.stringify(result ?? null),
           deleteAt: new Date(work.now + requestPolicy.replayWindow),

@@ -9,14 +9,13 @@ export async function readPage<Doc>(
   field: string,
   direction: OrderByDirection,
   after?: Cursor,
+  size = PAGE_SIZE,
 ): Promise<Page<Doc>> {
   const ordered = query.orderBy(field, direction).orderBy(FieldPath.documentId(), direction);
-  const { docs } = await (after ? ordered.startAfter(...after) : ordered)
-    .limit(PAGE_SIZE + 1)
-    .get();
-  const last = docs.length > PAGE_SIZE ? docs[PAGE_SIZE - 1] : undefined;
+  const { docs } = await (after ? ordered.startAfter(...after) : ordered).limit(size + 1).get();
+  const last = docs.length > size ? docs[size - 1] : undefined;
   return {
-    items: docs.slice(0, PAGE_SIZE).map((doc) => doc.data()),
+    items: docs.slice(0, size).map((doc) => doc.data()),
     next: last ? [last.get(field) as Cursor[0], last.id] : null,
   };
 }

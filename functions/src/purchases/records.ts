@@ -12,8 +12,12 @@ export const ledger = collection<LedgerEntry>('ledger');
 export const purchaseSettled = topic<Purchase & { bill: Bill }>('purchase.settled');
 
 /** Money went back after settlement. `credit` is the part of the bill that was given up. */
-export const purchaseCredited = topic<{ purchase: Purchase; refund: Refund; credit: Bill }>(
-  'purchase.credited',
-);
+export const purchaseCredited = topic<{
+  purchase: Purchase;
+  refund: Refund;
+  credit: Bill;
+  /** The purchase's bill until now. */
+  before: Bill;
+}>('purchase.credited');
 
 export const refundArrived = topic<Refund>('refund.arrived');

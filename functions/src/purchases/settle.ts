@@ -50,12 +50,13 @@ export async function settle(
   return work.need(purchases, purchaseId);
 }
 
-/** Gives back part of what a settled purchase kept. */
+/** Gives back part of what a settled purchase kept. `corrected` replaces the lines of its bill. */
 export async function refundMore(
   work: Work,
   purchaseId: string,
   amountPaise: Paise,
   reason: RefundReason,
+  corrected?: Bill,
 ): Promise<Purchase> {
   const before = await work.need(purchases, purchaseId);
   const { bill, payment, keptPaise: maxPaise } = before;
@@ -72,10 +73,10 @@ export async function refundMore(
     reason,
   });
   const purchase = await work.patch(purchases, purchaseId, {
-    bill: capBill(bill, maxPaise - amountPaise),
+    bill: capBill(corrected ?? bill, maxPaise - amountPaise),
   });
   const credit = shareOfBill(bill, 'waived', amountPaise);
-  await work.emit(purchaseCredited, { purchase, refund, credit });
+  await work.emit(purchaseCredited, { purchase, refund, credit, before: bill });
   return work.need(purchases, purchaseId);
 }
 
@@ -85,8 +86,7 @@ export async function correctBill(work: Work, purchaseId: string, bill: Bill): P
   const smallest = minRefund(work, before);
   const kept = amountToKeep(before.keptPaise, bill.totalPaise, smallest);
   if (before.keptPaise - kept >= smallest) {
-    await refundMore(work, purchaseId, before.keptPaise - kept, 'meter_correction');
-    await work.patch(purchases, purchaseId, { bill: capBill(bill, kept) });
+    await refundMore(work, purchaseId, before.keptPaise - kept, 'meter_correction', bill);
   }
   const { keptPaise } = await work.need(purchases, purchaseId);
   await setLoss(work, purchaseId, bill.totalPaise - keptPaise);

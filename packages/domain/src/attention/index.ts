@@ -14,6 +14,7 @@ export type AttentionKind =
   | 'ride_stuck'
   | 'lock_failed'
   | 'order_stuck'
+  | 'deletion_waiting'
   | 'network_failing'
   | 'task_failing'
   | 'deadline_failing'

@@ -46,7 +46,7 @@ export function spendingOf(invoice: StoredInvoice): Spending {
     spentPaise: signed(invoice, invoice.bill.totalPaise),
     gstPaise: signed(invoice, gstPaise),
     energyWh: signed(invoice, invoice.energyWh),
-    orders: isNote(invoice) || invoice.bill.totalPaise === 0 ? 0 : 1,
+    orders: isNote(invoice) ? 0 : 1,
   };
 }
 

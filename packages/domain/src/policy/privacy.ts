@@ -5,8 +5,8 @@ export const privacyPolicy = {
   undoWindow: 14 * DAY,
   /** Any booking has ended by now, so an order that is still open is shown to staff. */
   askStaffAfter: 22 * DAY,
-  /** Erasure stops waiting for orders and refunds, a day inside the promise. */
-  waitAtMost: 29 * DAY,
+  /** Erasure stops waiting for orders and refunds, with time left for retries. */
+  waitAtMost: 28 * DAY,
   promisedWithin: 30 * DAY,
   lookAgainAfter: HOUR,
   /** Longer than any request runs. A last pass then removes what one wrote on its way out. */

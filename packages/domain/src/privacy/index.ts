@@ -1,5 +1,26 @@
 import { privacyPolicy } from '../policy';
+import type { Purchase } from '../purchases';
+import type { Transitions } from '../states';
 import type { Instant } from '../time';
+
+/** `checking` is a second pass, for whatever a request wrote while the first one ran. */
+type DeletionStage = 'waiting' | 'erasing' | 'checking';
+
+export const deletionTransitions: Transitions<DeletionStage> = {
+  waiting: ['erasing'],
+  erasing: ['checking'],
+  checking: [],
+};
+
+/** `deletions/{userId}`, from the request until the last pass. */
+export interface Deletion {
+  id: string;
+  requestedAt: Instant;
+  stage: DeletionStage;
+  /** The purchases that held it up at the last look. */
+  waitingFor: string[];
+  dueAt: Instant;
+}
 
 export interface DeletionDates {
   requestedAt: Instant;
@@ -20,6 +41,11 @@ export interface DeletionStatus {
 export interface ExportPart {
   section: string;
   records: object[];
+}
+
+export function isUnfinished({ state, refunds }: Pick<Purchase, 'state' | 'refunds'>): boolean {
+  const owed = refunds.some(({ status }) => status !== 'succeeded');
+  return state === 'unpaid' || state === 'paid' || owed;
 }
 
 export function deletionDates(requestedAt: Instant): DeletionDates {

@@ -1,0 +1,45 @@
+import { addMonths, monthStart } from '@urjapath/domain/fleet';
+import { invoicePolicy } from '@urjapath/domain/policy';
+import type { invoiceRequests } from '@urjapath/domain/requests';
+import type { Handlers } from '../core/call';
+import type { Feature } from '../core/feature';
+import { readPage } from '../core/paging';
+import { ownedBy } from '../purchases/owner';
+import { purchases } from '../purchases/records';
+import { adoptInvoices, issueInvoice, issueNote } from './issue';
+import { invoiceNumbering, invoicesOf, withNumbers } from './numbering';
+import { billingDetails, invoices } from './records';
+
+const handlers: Handlers<keyof typeof invoiceRequests> = {
+  'billing.get': async ({ server, caller }) => ({
+    details: (await billingDetails.read(server.db, caller.userId))?.details ?? null,
+  }),
+
+  'billing.save': ({ caller: { userId }, commit }, { details }) =>
+    commit(async (work) => {
+      if (details) work.put(billingDetails, { id: userId, userId, details });
+      else work.remove(billingDetails, userId);
+      return null;
+    }),
+
+  async 'invoice.ofPurchase'({ server, caller }, { purchaseId }) {
+    ownedBy(caller, await purchases.read(server.db, purchaseId));
+    return invoicesOf(server, purchaseId);
+  },
+
+  async 'invoice.ofMonth'({ server, caller }, { month, after }) {
+    const dated = invoices
+      .in(server.db)
+      .where('userId', '==', caller.userId)
+      .where('issuedAt', '>=', monthStart(month))
+      .where('issuedAt', '<', monthStart(addMonths(month, 1)));
+    const page = await readPage(dated, 'issuedAt', 'asc', after, invoicePolicy.rowsPerPage);
+    return { ...page, items: await withNumbers(server, page.items) };
+  },
+};
+
+export const invoicing: Feature = {
+  handlers,
+  deadlines: [invoiceNumbering],
+  listeners: [issueInvoice, issueNote, adoptInvoices],
+};

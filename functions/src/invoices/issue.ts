@@ -1,0 +1,57 @@
+import { PLATFORM, type LegalDetails } from '@urjapath/domain/flags';
+import { draftInvoice, draftNote, energyOf, type StoredInvoice } from '@urjapath/domain/invoices';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { Server } from '../core/server';
+import type { Work } from '../core/work';
+import { purchaseAdopted } from '../purchases/adopt';
+import { purchaseCredited, purchaseSettled } from '../purchases/records';
+import { operators } from '../settings/flags';
+import { goodsOrders } from '../shop/records';
+import { billingDetails, invoiceFiled, invoices } from './records';
+
+/** Read outside the transaction, so that a seller's many sales lock nothing in common. */
+async function sellerOf({ db }: Server, { operatorId, title }: Purchase): Promise<LegalDetails> {
+  const operator = await operators.read(db, operatorId);
+  const name = operator?.name ?? (operatorId === PLATFORM ? 'Urjapath' : title);
+  return operator?.legal ?? { name, address: '', gstin: null };
+}
+
+async function file(work: Work, invoice: StoredInvoice): Promise<void> {
+  const { userId } = invoice;
+  if (userId) await work.emit(invoiceFiled, { ...invoice, userId });
+}
+
+export const issueInvoice = purchaseSettled.listen(async (work, purchase) => {
+  const { id, userId, product, paidPaise } = purchase;
+  if (paidPaise === 0) return;
+  const [seller, billing, goods] = await Promise.all([
+    sellerOf(work.server, purchase),
+    userId ? billingDetails.read(work.server.db, userId) : null,
+    product === 'goods' ? work.get(goodsOrders, id) : null,
+  ]);
+  const sale = {
+    purchase,
+    seller,
+    billing: billing?.details ?? null,
+    delivery: goods?.address ?? null,
+  };
+  await file(work, work.create(invoices, draftInvoice(sale, work.now)));
+});
+
+export const issueNote = purchaseCredited.listen(
+  async (work, { purchase, refund, credit, before }) => {
+    const invoice = await work.get(invoices, purchase.id);
+    // Paperwork must never hold up a refund.
+    if (!invoice) return;
+    const energyWh = energyOf(before) - energyOf(purchase.bill ?? before);
+    const note = draftNote(invoice, { id: refund.id, bill: credit, energyWh }, work.now);
+    await file(work, work.create(invoices, note));
+  },
+);
+
+export const adoptInvoices = purchaseAdopted.listen(async (work, { id, userId, state }) => {
+  if (state !== 'settled') return;
+  for (const invoice of await work.find(invoices, (all) => all.where('purchaseId', '==', id))) {
+    await file(work, work.put(invoices, { ...invoice, userId }));
+  }
+});
