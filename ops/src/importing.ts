@@ -16,7 +16,7 @@ export interface ImportOptions extends Omit<FileOptions, 'columns'> {
   dryRun?: boolean;
 }
 
-const PROGRESS_STEPS = 10;
+const PROGRESS_EVERY = 5000;
 
 /** The option that answers a problem. */
 const HINTS: Record<string, string> = {
@@ -53,9 +53,9 @@ function warningsOf({ skipped, doubts, unreadSheets }: StationList): string[] {
 function progressReporter(): (stored: number, total: number) => void {
   let reported = 0;
   return (stored, total) => {
-    const step = Math.floor((stored / total) * PROGRESS_STEPS);
-    if (step > reported) console.error(`Stored ${figure(stored)} of ${figure(total)} sites`);
-    reported = step;
+    if (stored < total && stored < reported + PROGRESS_EVERY) return;
+    console.error(`Stored ${figure(stored)} of ${figure(total)} sites`);
+    reported = stored;
   };
 }
 

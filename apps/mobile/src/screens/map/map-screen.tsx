@@ -133,30 +133,30 @@ export function MapScreen() {
           citySearch={denied}
           onMove={moveTo}
           onOpenStation={open}
+          control={<FilterControl mode={mode} />}
         >
-          <FilterControl mode={mode} />
+          <ChipRow>
+            <ModeSwitch />
+            {mode === 'fuel' && <FuelChips />}
+            <AvailabilityChips mode={mode} />
+            <VehicleChips mode={mode} />
+            <FavouritesChip from={position} onOpen={open} />
+          </ChipRow>
+          {!stations.unreachable && <StaleBanner stale={stations.stale} />}
+          {!listed && needsPins(filter) && total > inView.length && (
+            <StatusPill
+              tone="blue"
+              icon="information-circle-outline"
+              label={t('map.filters.zoomToApply')}
+            />
+          )}
+          {!listed && (
+            <View style={styles.end}>
+              <LocateControl onMove={moveTo} />
+              <AlertsControl />
+            </View>
+          )}
         </MapSearch>
-        <ChipRow>
-          <ModeSwitch />
-          {mode === 'fuel' && <FuelChips />}
-          <AvailabilityChips mode={mode} />
-          <VehicleChips mode={mode} />
-          <FavouritesChip from={position} onOpen={open} />
-        </ChipRow>
-        {!stations.unreachable && <StaleBanner stale={stations.stale} />}
-        {!listed && needsPins(filter) && total > inView.length && (
-          <StatusPill
-            tone="blue"
-            icon="information-circle-outline"
-            label={t('map.filters.zoomToApply')}
-          />
-        )}
-        {!listed && (
-          <View style={styles.end}>
-            <LocateControl onMove={moveTo} />
-            <AlertsControl />
-          </View>
-        )}
       </View>
       {listed && (
         <StationList

@@ -7,6 +7,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, ScrollView, TextInput } from 'react-native';
 import type { Camera } from '@/adapters/map-view';
+import { Divider } from '@/components/divider';
 import { Icon } from '@/components/icon';
 import { RoundControl } from '@/components/round-control';
 import { Row, Stack } from '@/components/stack';
@@ -30,10 +31,20 @@ interface Props {
   onMove: (camera: Camera) => void;
   onOpenStation: (stationId: string) => void;
   /** A control at the end of the pill, shown while nothing is typed. */
+  control: ReactNode;
+  /** What lies under the pill. Results take its place. */
   children: ReactNode;
 }
 
-export function MapSearch({ mode, near, citySearch, onMove, onOpenStation, children }: Props) {
+export function MapSearch({
+  mode,
+  near,
+  citySearch,
+  onMove,
+  onOpenStation,
+  control,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useStyles();
@@ -63,47 +74,51 @@ export function MapSearch({ mode, near, citySearch, onMove, onOpenStation, child
   }
 
   return (
-    <Stack gap="none" style={styles.pill}>
-      <Row style={styles.field}>
-        {searching ? (
-          <ActivityIndicator aria-label={t('search.searching')} color={colors.quiet} />
-        ) : (
-          <Icon name="search-outline" color="quiet" />
-        )}
-        <TextInput
-          role="searchbox"
-          aria-label={label}
-          placeholder={label}
-          placeholderTextColor={colors.quiet}
-          keyboardAppearance={scheme}
-          enterKeyHint="search"
-          autoCorrect={false}
-          maxLength={searchPolicy.longestText}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={citySearch ? pickFirst : undefined}
-          style={styles.input}
-        />
-        {text ? (
-          <RoundControl icon="close" label={t('search.clear')} onPress={() => setText('')} />
-        ) : (
-          children
-        )}
-      </Row>
-      {!!query && (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.results}
-          contentContainerStyle={styles.rows}
-        >
-          <PlaceRows places={places ?? []} onPick={goToPlace} />
-          <StationRows search={search} onPick={openStation} />
-          {nothing && (searching || search.state === 'complete') && (
-            <Text role="status">{t(searching ? 'search.searching' : 'search.nothing')}</Text>
+    <>
+      <Stack gap="none" style={styles.pill}>
+        <Row style={styles.field}>
+          {searching ? (
+            <ActivityIndicator aria-label={t('search.searching')} color={colors.quiet} />
+          ) : (
+            <Icon name="search-outline" color="quiet" />
           )}
-        </ScrollView>
-      )}
-    </Stack>
+          <TextInput
+            role="searchbox"
+            aria-label={label}
+            placeholder={label}
+            placeholderTextColor={colors.quiet}
+            keyboardAppearance={scheme}
+            enterKeyHint="search"
+            autoCorrect={false}
+            maxLength={searchPolicy.longestText}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={citySearch ? pickFirst : undefined}
+            style={styles.input}
+          />
+          {text ? (
+            <RoundControl icon="close" label={t('search.clear')} onPress={() => setText('')} />
+          ) : (
+            control
+          )}
+        </Row>
+        {!!query && (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.results}
+            contentContainerStyle={styles.rows}
+          >
+            <PlaceRows places={places ?? []} onPick={goToPlace} />
+            {!!places?.length && search.stations.length > 0 && <Divider />}
+            <StationRows search={search} onPick={openStation} />
+            {nothing && (searching || search.state === 'complete') && (
+              <Text role="status">{t(searching ? 'search.searching' : 'search.nothing')}</Text>
+            )}
+          </ScrollView>
+        )}
+      </Stack>
+      {!query && children}
+    </>
   );
 }
 
@@ -114,6 +129,7 @@ const useStyles = makeStyles(({ colors, compact, font, shadows, space, touch }) 
     borderColor: colors.hairline,
     backgroundColor: colors.card,
     boxShadow: shadows.overMap,
+    overflow: 'hidden',
   },
   field: { paddingLeft: space.lg },
   input: {

@@ -1,11 +1,10 @@
-import { distanceKm } from '@urjapath/domain/geo';
+import { distanceKm, type Position } from '@urjapath/domain/geo';
 import type { StationEntry } from '@urjapath/domain/search';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { MenuRow } from '@/components/menu-row';
 import { Note } from '@/components/note';
 import { Stack } from '@/components/stack';
-import { Text } from '@/components/text';
 import { useLocation } from '@/hooks/use-location';
 import { formatDistance } from '@/i18n';
 import { kindIcons } from '@/screens/station/words';
@@ -16,8 +15,12 @@ interface Props {
   onPick: (station: StationEntry) => void;
 }
 
-function detailOf({ name, operatorName, address }: StationEntry): string {
-  return [operatorName, address].filter((part) => !name.includes(part)).join(' · ');
+function detailOf(station: StationEntry, from: Position | null): string {
+  const distance = from ? [formatDistance(distanceKm(from, station))] : [];
+  const beyondName = [station.operatorName, station.address].filter(
+    (part) => !station.name.includes(part),
+  );
+  return [...distance, ...beyondName].join(' · ');
 }
 
 export function StationRows({ search: { stations, state, retry }, onPick }: Props) {
@@ -32,16 +35,7 @@ export function StationRows({ search: { stations, state, retry }, onPick }: Prop
           icon={kindIcons[station.kind]}
           tone={station.listed ? 'grey' : 'green'}
           title={station.name}
-          detail={detailOf(station)}
-          trailing={
-            position && (
-              <Stack>
-                <Text variant="note" color="quiet">
-                  {formatDistance(distanceKm(position, station))}
-                </Text>
-              </Stack>
-            )
-          }
+          detail={detailOf(station, position)}
           onPress={() => onPick(station)}
         />
       ))}
