@@ -4,6 +4,7 @@ import type { rewardRequests } from '@urjapath/domain/requests';
 import { pointsEarned, pointsFor, type RewardEntry } from '@urjapath/domain/rewards';
 import { FieldValue } from 'firebase-admin/firestore';
 import { users } from '../accounts/records';
+import { sendAlert } from '../alerts/send';
 import type { Handlers } from '../core/call';
 import { collection } from '../core/collection';
 import type { Feature } from '../core/feature';
@@ -33,10 +34,16 @@ async function givesRewards({ db }: Server, operatorId: string): Promise<boolean
 }
 
 const earn = purchaseSettled.listen(async (work, purchase) => {
-  const { id, userId, operatorId } = purchase;
+  const { id, userId, operatorId, title } = purchase;
   const points = pointsEarned(purchase);
   if (userId && points > 0 && (await givesRewards(work.server, operatorId))) {
     enter(work, purchase, { id, userId, points, reason: 'completed' });
+    await sendAlert(work, userId, {
+      type: 'promo',
+      code: 'points_earned',
+      values: { points, title },
+      purchaseId: id,
+    });
   }
 });
 

@@ -167,4 +167,5 @@ export type ShopAlertCode =
   | 'care_confirmed'
   | 'care_in_review'
   | 'care_completed'
-  | 'care_cancelled';
+  | 'care_cancelled'
+  | 'points_earned';
