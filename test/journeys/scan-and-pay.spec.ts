@@ -21,14 +21,14 @@ import {
   deliver,
   enterCode,
   factRow,
+  heading,
+  group,
   openCodeField,
   shown,
   stopAndExpectReceipt,
 } from '../support/journeys/charging';
 
 const charger = showcase['2.2.1'];
-const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 async function purchasesAt(backend: Backend, stationId: string) {
   const found = await backend.db.collection('purchases').where('stationId', '==', stationId).get();

@@ -10,6 +10,11 @@ export const button = (page: Page, name: string | RegExp) =>
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
 
+export const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+
+export const heading = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+
 export const factRow = (page: Page, label: string) =>
   page.getByRole('listitem').filter({ has: page.getByText(label, { exact: true }) });
 
