@@ -1,0 +1,119 @@
+import { showcase } from '@urjapath/dev-server/sample/index';
+import { checkpoint, expect, goOffline, goOnline, payAtCheckout, test } from '../support/journeys';
+import { button, enterCode, openCodeField, shown } from '../support/journeys/charging';
+import { signInWithToken } from '../support/journeys/phone';
+import { attach, cameraPhoto, jpegFile, openMenuEntry, textbox } from '../support/journeys/shop';
+import { HOME, TINY_JPEG } from '../support/photos';
+
+const MESSAGE = 'The gun is stuck <b>fast';
+
+test(
+  'a guest reads help offline, writes about a charge, and keeps the thread on signing in',
+  { tag: '@support' },
+  async ({ openApp, backend }) => {
+    test.slow();
+    await backend.db.doc('settings/platform').update({ helpline: '1800 000 0000' });
+    const admin = await backend.staff('admin');
+    const page = await openApp();
+
+    await test.step('help is searched without a connection', async () => {
+      await openMenuEntry(page, 'Help');
+      await expect(button(page, /Call the helpline/)).toBeVisible();
+      await checkpoint(page, 'help');
+      await goOffline(page);
+      await page
+        .getByRole('button', { expanded: false })
+        .evaluateAll((questions) => questions.forEach((one) => (one as HTMLElement).click()));
+      await expect(shown(page, /After that we keep 50%/)).toBeVisible();
+      await expect(shown(page, /\{\{|undefined|NaN/)).toHaveCount(0);
+      await expect(shown(page, 'grievances@urjapath.example')).toBeVisible();
+      await textbox(page, 'Search help').fill('mony debited');
+      await expect(shown(page, /^Don't pay again\. We keep checking/)).toBeVisible();
+      await checkpoint(page, 'help search offline');
+      await goOnline(page);
+      await button(page, 'Back').click();
+    });
+
+    await test.step('Get help on a charge fills the form in', async () => {
+      await openCodeField(page);
+      await enterCode(page, showcase['2.2.1'].evseId);
+      await button(page, 'Pay ₹200').click();
+      await payAtCheckout(page);
+      await expect(button(page, 'Stop charging')).toBeEnabled();
+      await button(page, 'Get help').click();
+      await expect(button(page, new RegExp(showcase['2.2.1'].stationName))).toBeVisible();
+      await expect(page.getByRole('checkbox', { name: 'Charging' })).toBeChecked();
+    });
+
+    await test.step('a bad attachment is refused, and the message is kept', async () => {
+      await textbox(page, 'What happened?').fill(MESSAGE);
+      await attach(page, {
+        name: 'bill.pdf',
+        mimeType: 'application/pdf',
+        buffer: Buffer.from('%PDF'),
+      });
+      await expect(shown(page, /isn't a photo we can read/)).toBeVisible();
+      await attach(page, jpegFile(Buffer.concat([TINY_JPEG], 25 * 1024 * 1024 + 1)));
+      await expect(shown(page, /That photo is too large/)).toBeVisible();
+      await attach(page, await cameraPhoto(page), jpegFile(Buffer.from('Only named like a photo')));
+      await expect(shown(page, /isn't a photo we can read/)).toBeVisible();
+      await attach(page, ...[TINY_JPEG, TINY_JPEG, TINY_JPEG].map(jpegFile));
+      await expect(shown(page, /Only 3 photos fit/)).toBeVisible();
+      await expect(textbox(page, 'What happened?')).toHaveValue(MESSAGE);
+      await checkpoint(page, 'new ticket');
+    });
+
+    await test.step('sending again after a lost reply makes one ticket', async () => {
+      let sent: string[] = [];
+      await page.route(
+        '**/ticket.open',
+        async (route) => {
+          sent = route.request().postDataJSON().input.photos;
+          await route.fetch();
+          await route.abort();
+        },
+        { times: 1 },
+      );
+      await button(page, 'Send to support').click();
+      await expect(shown(page, /We didn't get a reply/)).toBeVisible();
+      expect(sent.map((photo) => Buffer.from(photo, 'base64').includes(HOME))).toEqual([
+        false,
+        false,
+        false,
+      ]);
+      await button(page, 'Send to support').click();
+      await expect(button(page, 'View photo 1').locator('img')).toHaveJSProperty(
+        'naturalWidth',
+        1280,
+      );
+      expect(await backend.list('tickets')).toHaveLength(1);
+      expect(await backend.list('photos')).toHaveLength(3);
+    });
+
+    const [{ id: ticketId }] = await backend.list('tickets');
+    await admin.call('staff.ticket.reply', {
+      ticketId,
+      text: 'Please unlock the car with its key.',
+    });
+    await expect(shown(page, 'Please unlock the car with its key.')).toBeVisible();
+    await textbox(page, 'Your reply').fill('That worked');
+    await button(page, 'Send reply').click();
+    await expect(textbox(page, 'Your reply')).toHaveValue('');
+    await expect(shown(page, 'That worked')).toBeVisible();
+    await checkpoint(page, 'ticket thread');
+    await button(page, 'Back').click();
+    await expect(button(page, 'Stop charging')).toBeVisible();
+    await button(page, 'Back').click();
+
+    const { userId } = await backend.driver();
+    await signInWithToken(page, await backend.auth.createCustomToken(userId));
+    await expect.poll(async () => (await backend.read(`tickets/${ticketId}`)).userId).toBe(userId);
+    await openMenuEntry(page, 'Support tickets');
+    await expect(button(page, /That worked/)).toBeVisible();
+    await checkpoint(page, 'tickets');
+    await button(page, /That worked/).click();
+    await expect(shown(page, MESSAGE)).toBeVisible();
+    await button(page, 'Mark as solved').click();
+    await expect(shown(page, /This ticket is closed/)).toBeVisible();
+  },
+);
