@@ -13,6 +13,7 @@ import { invoicing } from './invoices';
 import { stationLists } from './lists';
 import { mobility } from './mobility';
 import { networking } from './networks';
+import { backOffice } from './office';
 import { privatePhotos } from './photos';
 import { privacy } from './privacy';
 import { purchasing } from './purchases';
@@ -51,4 +52,5 @@ export const features: Feature[] = [
   stationLists,
   ingest,
   tripPlanning,
+  backOffice,
 ];

@@ -24,9 +24,12 @@ interface FirstResult {
 export const firstResults = collection<FirstResult>('firstResults');
 
 /** Heard in the transaction of every request that changes something. */
-export const requestCommitted = topic<{ name: RequestName; caller: Caller; input: unknown }>(
-  'request.committed',
-);
+export const requestCommitted = topic<{
+  name: RequestName;
+  caller: Caller;
+  input: unknown;
+  result: unknown;
+}>('request.committed');
 
 /** One request, from a caller who has been admitted, with input that has been validated. */
 export interface Call<Who extends Caller = Caller> {
@@ -70,7 +73,7 @@ export function openCall(
         if (first && first.inputDigest !== inputDigest) throw new Refusal('request_id_reused');
         if (first) return JSON.parse(first.result) as Result;
         const result = await steps(work);
-        await work.emit(requestCommitted, { name, caller, input });
+        await work.emit(requestCommitted, { name, caller, input, result });
         work.put(firstResults, {
           id,
           userId: caller.userId,

@@ -7,6 +7,7 @@ export { invoicePolicy } from './invoices';
 export { listPolicy } from './lists';
 export { mapPolicy } from './map';
 export { networkPolicy } from './networks';
+export { officePolicy } from './office';
 export { paymentPolicy } from './payments';
 export { privacyPolicy } from './privacy';
 export { pushPolicy, reliabilityPolicy } from './reliability';

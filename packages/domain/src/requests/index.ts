@@ -6,6 +6,7 @@ import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from
 import { hubRequests, type HubErrorCode } from './hubs';
 import { fleetRequests, invoiceRequests } from './invoices';
 import { mobilityRequests, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
+import { officeRequests, type OfficeErrorCode } from './office';
 import { photoRequests, type PhotoErrorCode } from './photos';
 import { privacyRequests, type PrivacyAlertCode } from './privacy';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
@@ -28,6 +29,7 @@ export * from './charging';
 export * from './hubs';
 export * from './invoices';
 export * from './mobility';
+export * from './office';
 export * from './paging';
 export * from './photos';
 export * from './privacy';
@@ -59,6 +61,7 @@ export const requests = {
   ...supportRequests,
   ...photoRequests,
   ...tripRequests,
+  ...officeRequests,
 };
 
 export type SubjectErrorCode =
@@ -68,6 +71,7 @@ export type SubjectErrorCode =
   | ListErrorCode
   | HubErrorCode
   | MobilityErrorCode
+  | OfficeErrorCode
   | PhotoErrorCode
   | PurchaseErrorCode
   | ShopErrorCode

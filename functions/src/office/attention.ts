@@ -1,0 +1,48 @@
+import type { Attention } from '@urjapath/domain/attention';
+import { Refusal } from '@urjapath/domain/errors';
+import { remedyByKind, type Remedy } from '@urjapath/domain/office';
+import { putBackOnSale } from '../charging/holds';
+import { attention, clearAttention } from '../core/attention';
+import type { Handlers } from '../core/call';
+import { outbox, outboxRetries } from '../core/outbox';
+import { readPage } from '../core/paging';
+import type { Work } from '../core/work';
+import { purchases } from '../purchases/records';
+import { retryRefund } from '../purchases/refunds';
+import { scopeQuery, requireManaged } from './scope';
+
+async function dismissItem(work: Work, { kind, subjectId }: Attention): Promise<void> {
+  clearAttention(work, kind, subjectId);
+}
+
+const remedyHandlers: Record<Remedy, (work: Work, item: Attention) => Promise<unknown>> = {
+  dismiss: dismissItem,
+  retry_refund: (work, { subjectId }) => retryRefund(work, subjectId),
+  resume_sales: (work, { subjectId }) => putBackOnSale(work, subjectId),
+
+  // The item stays until the task has succeeded.
+  async retry_task(work, item) {
+    const entry = await work.get(outbox, item.subjectId);
+    if (!entry) return dismissItem(work, item);
+    work.put(outbox, { ...entry, dueAt: work.now });
+    work.afterCommit(() => outboxRetries.advance(work.server, entry.id));
+  },
+
+  async settle_order(work, item) {
+    const purchase = item.purchaseId ? await work.get(purchases, item.purchaseId) : null;
+    if (purchase?.state === 'paid') throw new Refusal('order_still_open');
+    return dismissItem(work, item);
+  },
+};
+
+export const attentionHandlers: Handlers<'staff.attention.list' | 'staff.attention.resolve'> = {
+  'staff.attention.list': async ({ server, caller }, { operatorId, after }) =>
+    readPage(scopeQuery(attention.in(server.db), caller, operatorId), 'raisedAt', 'desc', after),
+
+  'staff.attention.resolve': ({ caller, commit }, { attentionId }) =>
+    commit(async (work) => {
+      const item = requireManaged(caller, await work.get(attention, attentionId));
+      await remedyHandlers[remedyByKind[item.kind]](work, item);
+      return null;
+    }),
+};

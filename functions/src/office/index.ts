@@ -1,0 +1,26 @@
+import type { Feature } from '../core/feature';
+import { attentionHandlers } from './attention';
+import { auditHandlers, logStaffRequests } from './audit';
+import { importHandlers } from './imports';
+import { memberHandlers } from './members';
+import { networkHandlers } from './networks';
+import { orderHandlers } from './orders';
+import { settingsHandlers } from './settings';
+import { stationHandlers } from './stations';
+import { aggregateTotals, totalsHandlers } from './totals';
+
+export const backOffice: Feature = {
+  handlers: {
+    ...attentionHandlers,
+    ...auditHandlers,
+    ...importHandlers,
+    ...memberHandlers,
+    ...networkHandlers,
+    ...orderHandlers,
+    ...settingsHandlers,
+    ...stationHandlers,
+    ...totalsHandlers,
+  },
+  listeners: [logStaffRequests],
+  jobs: [aggregateTotals],
+};

@@ -1,0 +1,45 @@
+import { mayAppoint, noScope, roles } from '@urjapath/domain/access';
+import { Refusal } from '@urjapath/domain/errors';
+import type { memberRequests } from '@urjapath/domain/requests';
+import { changeRole } from '../access/roles';
+import { findUser } from '../accounts/logins';
+import type { Handlers } from '../core/call';
+import { access } from '../core/caller';
+import { readPage } from '../core/paging';
+import { operators } from '../settings/flags';
+import { attachLogins } from './logins';
+import { resolveOperatorId } from './scope';
+
+export const memberHandlers: Handlers<keyof typeof memberRequests | 'staff.me'> = {
+  async 'staff.me'({ server, caller }) {
+    const employer = caller.operatorId ? await operators.read(server.db, caller.operatorId) : null;
+    return { roles: caller.roles, operator: employer && { id: employer.id, name: employer.name } };
+  },
+
+  async 'staff.member.list'({ server, caller }, input) {
+    const operatorId = resolveOperatorId(caller, input.operatorId);
+    const all = access.in(server.db);
+    const members = operatorId
+      ? all.where('operatorId', '==', operatorId)
+      : all.where('roles', 'array-contains-any', roles);
+    const { items, next } = await readPage(members, 'id', 'asc', input.after);
+    return { items: await attachLogins(server, items, ({ id }) => id), next };
+  },
+
+  async 'staff.member.grant'({ server, caller, commit }, { contact, appointment }) {
+    // Checked before the look-up, whose answer tells whether someone has an account.
+    if (!mayAppoint(caller, appointment, noScope)) throw new Refusal('forbidden');
+    const user = await findUser(server.auth, contact);
+    if (!user) throw new Refusal('member_unknown');
+    return commit(async (work) => {
+      const { id } = await changeRole(work, caller, user.uid, appointment);
+      return { id };
+    });
+  },
+
+  'staff.member.revoke': ({ caller, commit }, { userId, role }) =>
+    commit(async (work) => {
+      await changeRole(work, caller, userId, { revoke: role });
+      return null;
+    }),
+};

@@ -1,0 +1,36 @@
+import { mayManage, type Scope } from '@urjapath/domain/access';
+import { Refusal } from '@urjapath/domain/errors';
+import type { Query } from 'firebase-admin/firestore';
+
+export const isAdmin = ({ roles }: Scope) => roles.includes('admin');
+
+/** Null stands for every operator, which only an admin may see. */
+export function requireManager(caller: Scope, operatorId: string | null): void {
+  const allowed = operatorId === null ? isAdmin(caller) : mayManage(caller, operatorId);
+  if (!allowed) throw new Refusal('forbidden');
+}
+
+export function requireManaged<Doc extends { operatorId: string | null }>(
+  caller: Scope,
+  doc: Doc | null,
+): Doc {
+  if (!doc) throw new Refusal('not_found');
+  requireManager(caller, doc.operatorId);
+  return doc;
+}
+
+/** The operator whose records a list returns. Null means all operators. */
+export function resolveOperatorId(caller: Scope, requestedId: string | undefined): string | null {
+  const operatorId = requestedId ?? (isAdmin(caller) ? null : caller.operatorId);
+  requireManager(caller, operatorId);
+  return operatorId;
+}
+
+export function scopeQuery<Doc>(
+  query: Query<Doc>,
+  caller: Scope,
+  requestedId: string | undefined,
+): Query<Doc> {
+  const operatorId = resolveOperatorId(caller, requestedId);
+  return operatorId === null ? query : query.where('operatorId', '==', operatorId);
+}

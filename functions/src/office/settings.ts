@@ -1,0 +1,74 @@
+import { Refusal } from '@urjapath/domain/errors';
+import {
+  newOperator,
+  PLATFORM,
+  type Operator,
+  type PlatformSettings,
+} from '@urjapath/domain/flags';
+import type { settingsRequests } from '@urjapath/domain/requests';
+import type { Call, Handlers } from '../core/call';
+import { newId } from '../core/ids';
+import { readPage } from '../core/paging';
+import { operators, settings } from '../settings/flags';
+import { requireManager } from './scope';
+
+// A new deployment has neither of the platform's documents until an admin first saves it.
+const DEFAULT_SETTINGS: PlatformSettings = {
+  id: PLATFORM,
+  flags: {},
+  helpline: null,
+  grievanceContact: null,
+};
+
+function requireOperator(operatorId: string, stored: Operator | null): Operator {
+  if (!stored && operatorId !== PLATFORM) throw new Refusal('not_found');
+  return stored ?? newOperator(PLATFORM, 'Urjapath');
+}
+
+function updatePlatformSettings(
+  call: Call,
+  change: (current: PlatformSettings) => Partial<PlatformSettings>,
+) {
+  return call.commit(async (work) => {
+    const before = (await work.get(settings, PLATFORM)) ?? DEFAULT_SETTINGS;
+    work.put(settings, { ...before, ...change(before) });
+    return null;
+  });
+}
+
+export const settingsHandlers: Handlers<keyof typeof settingsRequests> = {
+  'staff.platform.get': async ({ server }) =>
+    (await settings.read(server.db, PLATFORM)) ?? DEFAULT_SETTINGS,
+
+  'staff.platform.setFlag': (call, { flag, on }) =>
+    updatePlatformSettings(call, ({ flags }) => ({ flags: { ...flags, [flag]: on } })),
+
+  'staff.platform.setContacts': (call, { helpline, grievanceContact }) =>
+    updatePlatformSettings(call, () => ({ helpline, grievanceContact })),
+
+  'staff.operator.list': ({ server }, { after }) =>
+    readPage(operators.in(server.db), 'name', 'asc', after),
+
+  async 'staff.operator.get'({ server, caller }, { operatorId }) {
+    requireManager(caller, operatorId);
+    return requireOperator(operatorId, await operators.read(server.db, operatorId));
+  },
+
+  'staff.operator.create': ({ commit }, { name }) =>
+    commit(async (work) => {
+      const [duplicate] = await work.find(operators, (all) =>
+        all.where('name', '==', name).limit(1),
+      );
+      if (duplicate) throw new Refusal('operator_name_taken');
+      return work.create(operators, newOperator(newId(), name));
+    }),
+
+  'staff.operator.update': ({ caller, commit }, { operatorId, changes: { service, ...rest } }) =>
+    commit(async (work) => {
+      requireManager(caller, operatorId);
+      const before = requireOperator(operatorId, await work.get(operators, operatorId));
+      const others = before.servicesOff.filter((off) => off !== service?.service);
+      const servicesOff = service && !service.on ? [...others, service.service] : others;
+      return work.put(operators, { ...before, ...rest, servicesOff });
+    }),
+};

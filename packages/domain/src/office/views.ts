@@ -1,0 +1,68 @@
+import type { Access } from '../access';
+import type { CounterBooking } from '../bookings';
+import type { Session } from '../charging';
+import type { ListedSite, RowRemark } from '../lists';
+import type { SyncReport } from '../locations';
+import type { LedgerEntry, Payment, Purchase } from '../purchases';
+import type { Instant } from '../time';
+
+// Staff projections of records that clients cannot read directly.
+
+/** A purchase without its owner or checkout URL. */
+export type StaffOrder = Omit<Purchase, 'userId' | 'guestKey' | 'payment' | 'paymentIds'>;
+
+export function toStaffOrder({
+  userId,
+  guestKey,
+  payment,
+  paymentIds,
+  ...order
+}: Purchase): StaffOrder {
+  return order;
+}
+
+export interface OrderDetail {
+  order: StaffOrder;
+  payments: Omit<Payment, 'checkoutUrl' | 'checkoutForm'>[];
+  ledger: LedgerEntry[];
+  session: Pick<Session, 'status' | 'energyWh' | 'costPaise' | 'readingAt'> | null;
+  booking: CounterBooking | null;
+}
+
+export interface NetworkSummary {
+  id: string;
+  name: string;
+  versionsUrl: string;
+  version: string;
+  status: 'invited' | 'connecting' | 'connected' | 'disconnected';
+  plainToken: boolean;
+  parties: { countryCode: string; partyId: string; name: string }[];
+  health: { module: string; okAt: Instant | null; error: string | null }[];
+  connectedAt: Instant | null;
+}
+
+export interface NetworkDetail {
+  network: NetworkSummary;
+  /** The last full pull and the last pull of changes, of each module. */
+  pulls: (SyncReport & { module: string })[];
+}
+
+export interface Member extends Access {
+  /** The account's phone number and e-mail address, where it has them. */
+  logins: string[];
+}
+
+export interface ListImportCounts {
+  added: number;
+  changed: number;
+  unchanged: number;
+  servedByPartner: number;
+}
+
+export interface ListPreview extends ListImportCounts {
+  rows: number;
+  sites: Pick<ListedSite, 'name' | 'kind' | 'operatorName' | 'city' | 'lat' | 'lng'>[];
+  skipped: { count: number; first: RowRemark[] };
+  doubts: { count: number; first: RowRemark[] };
+  unreadSheets: string[];
+}

@@ -1,0 +1,12 @@
+import { MINUTE } from '../time';
+
+export const officePolicy = {
+  /** A transaction may commit up to 270 seconds after the time that it stamps on its records. */
+  aggregationLag: 5 * MINUTE,
+  aggregationInterval: 5 * MINUTE,
+  overviewDays: [7, 30, 90],
+  maxMessageLength: 300,
+  maxStationsPerAttendant: 20,
+  /** Of an import's sites, skipped rows and doubts, a preview shows this many each. */
+  previewRows: 50,
+} as const;

@@ -1,0 +1,284 @@
+import { z } from 'zod';
+import { roles, type Access, type Role } from '../access';
+import type { Attention } from '../attention';
+import { flagNames, type Operator, type PlatformSettings } from '../flags';
+import { listedKinds, listFields } from '../lists';
+import {
+  appointmentSchema,
+  operatorChangesSchema,
+  staffedStationKinds,
+  stationChangesSchema,
+  stationLocationSchema,
+  contactSchema,
+  helplineSchema,
+  type AuditEntry,
+  type DayTotals,
+  type ListImportCounts,
+  type ListPreview,
+  type Member,
+  type NetworkDetail,
+  type NetworkSummary,
+  type OrderDetail,
+  type QrLabel,
+  type StaffOrder,
+} from '../office';
+import { listPolicy, officePolicy, requestPolicy, searchPolicy } from '../policy';
+import { fuels, stationKinds, type Connector, type Station } from '../stations';
+import type { Instant } from '../time';
+import { paged, type Page } from './paging';
+import { id, paise, returns, text, type RequestTable } from './spec';
+import type { Contact } from './support';
+
+const admin = ['admin'] as const;
+const managers = ['operator', 'admin'] as const;
+const allStaff = ['attendant', 'operator', 'admin'] as const;
+
+const reason = text(500);
+const emptyInput = z.object({});
+/** An admin who names no operator gets them all. Anyone else gets their own. */
+const operatorFilter = { operatorId: id.optional() };
+const orderInput = z.object({ purchaseId: id });
+const stationInput = z.object({ stationId: id });
+const networkInput = z.object({ networkId: id });
+const noResult = returns<null>();
+
+export const overviewRequests = {
+  'staff.me': {
+    who: allStaff,
+    input: emptyInput,
+    result: returns<{ roles: Role[]; operator: Pick<Operator, 'id' | 'name'> | null }>(),
+  },
+  /** Oldest day first. What happened after `aggregatedUntil` is not in them yet. */
+  'staff.totals': {
+    who: managers,
+    input: z.object({ ...operatorFilter, days: z.literal(officePolicy.overviewDays) }),
+    result: returns<{ days: DayTotals[]; aggregatedUntil: Instant | null }>(),
+  },
+  'staff.attention.list': {
+    who: managers,
+    input: paged.extend(operatorFilter),
+    result: returns<Page<Attention>>(),
+  },
+  /** Applies the remedy of the item's kind. */
+  'staff.attention.resolve': {
+    who: managers,
+    input: z.object({ attentionId: id, reason }),
+    result: noResult,
+  },
+  /** An operator sees what its own staff did. */
+  'staff.audit.list': {
+    who: managers,
+    input: paged.extend({ ...operatorFilter, subjectId: id.optional() }),
+    result: returns<Page<AuditEntry & { logins: string[] }>>(),
+  },
+} as const satisfies RequestTable;
+
+export const staffOrderRequests = {
+  /** Newest first. `search` is a reference or, for an admin, a driver's phone number. */
+  'staff.order.list': {
+    who: managers,
+    input: paged.extend({ ...operatorFilter, search: text(searchPolicy.longestText).optional() }),
+    result: returns<Page<StaffOrder>>(),
+  },
+  /** Only an admin gets the driver's `contact`. */
+  'staff.order.get': {
+    who: managers,
+    input: orderInput,
+    result: returns<OrderDetail & { contact: Contact | null }>(),
+  },
+  'staff.order.recheck': {
+    who: managers,
+    input: orderInput.extend({ reason: reason.optional() }),
+    result: noResult,
+  },
+  'staff.order.refund': {
+    who: managers,
+    input: orderInput.extend({ amountPaise: paise, reason }),
+    result: noResult,
+  },
+  'staff.session.stop': { who: managers, input: orderInput.extend({ reason }), result: noResult },
+  /** Settles a session whose Stop has gone unanswered, at the driver's frozen tariff. */
+  'staff.session.close': {
+    who: managers,
+    input: orderInput.extend({ energyWh: z.int().min(0).max(1_000_000), reason }),
+    result: noResult,
+  },
+} as const satisfies RequestTable;
+
+export const staffStationRequests = {
+  /** Partners' stations by name, or the best matches for `search`. */
+  'staff.station.list': {
+    who: allStaff,
+    input: paged.extend({
+      ...operatorFilter,
+      kind: z.enum(stationKinds).optional(),
+      search: text(searchPolicy.longestText).optional(),
+    }),
+    result: returns<Page<Station>>(),
+  },
+  'staff.station.get': {
+    who: allStaff,
+    input: stationInput,
+    result: returns<{ station: Station; connectors: Connector[] }>(),
+  },
+  /** For its chargers, or a hub's shared vehicles. */
+  'staff.station.labels': {
+    who: managers,
+    input: stationInput,
+    result: returns<{ stationName: string; labels: QrLabel[] }>(),
+  },
+  'staff.station.create': {
+    who: managers,
+    input: z.object({
+      operatorId: id,
+      kind: z.enum(staffedStationKinds),
+      location: stationLocationSchema,
+      reason,
+    }),
+    result: returns<{ id: string }>(),
+  },
+  'staff.station.update': {
+    who: managers,
+    input: stationInput.extend({ changes: stationChangesSchema, reason }),
+    result: noResult,
+  },
+  /** Keeps a station that has not changed from lapsing to unseen. */
+  'staff.station.confirm': {
+    who: allStaff,
+    input: stationInput.extend({ reason: reason.optional() }),
+    result: noResult,
+  },
+  'staff.station.remove': {
+    who: managers,
+    input: stationInput.extend({ reason }),
+    result: noResult,
+  },
+} as const satisfies RequestTable;
+
+const listFileInput = z.object({
+  fileBase64: z.string(),
+  kind: z.enum(listedKinds).optional(),
+  fuel: z.enum(fuels).optional(),
+  encoding: z.enum(['utf-8', 'utf-16', 'windows-1252']).optional(),
+  columns: z.partialRecord(z.enum(listFields), text(200)).optional(),
+});
+const MAX_LIST_REQUEST_BYTES =
+  requestPolicy.maxBytes + Math.ceil((listPolicy.maxFileMb * 1024 * 1024 * 4) / 3);
+
+export const importRequests = {
+  'staff.list.preview': {
+    who: admin,
+    maxBytes: MAX_LIST_REQUEST_BYTES,
+    input: listFileInput,
+    result: returns<ListPreview>(),
+  },
+  'staff.list.import': {
+    who: admin,
+    maxBytes: MAX_LIST_REQUEST_BYTES,
+    input: listFileInput.extend({ fileName: text(300), reason }),
+    result: returns<ListImportCounts>(),
+  },
+} as const satisfies RequestTable;
+
+export const staffNetworkRequests = {
+  'staff.network.list': { who: admin, input: paged, result: returns<Page<NetworkSummary>>() },
+  'staff.network.get': { who: admin, input: networkInput, result: returns<NetworkDetail>() },
+  'staff.network.connect': {
+    who: admin,
+    input: z.object({
+      name: text(100),
+      versionsUrl: text(500).pipe(z.url({ protocol: /^https?$/ })),
+      token: text(500),
+      plainToken: z.boolean().default(false),
+      reason,
+    }),
+    result: returns<{ id: string }>(),
+  },
+  /** A full pull. The scheduled job finishes one that takes long. */
+  'staff.network.sync': {
+    who: admin,
+    input: networkInput.extend({ reason: reason.optional() }),
+    result: returns<{ outcome: 'done' | 'paused' | 'failed' }>(),
+  },
+  'staff.network.rotate': { who: admin, input: networkInput.extend({ reason }), result: noResult },
+  'staff.network.disconnect': {
+    who: admin,
+    input: networkInput.extend({ reason }),
+    result: noResult,
+  },
+} as const satisfies RequestTable;
+
+export const settingsRequests = {
+  'staff.platform.get': { who: managers, input: emptyInput, result: returns<PlatformSettings>() },
+  'staff.platform.setFlag': {
+    who: admin,
+    input: z.object({ flag: z.enum(flagNames), on: z.boolean(), reason }),
+    result: noResult,
+  },
+  'staff.platform.setContacts': {
+    who: admin,
+    input: z.object({
+      helpline: helplineSchema.nullable(),
+      grievanceContact: text(200).nullable(),
+      reason,
+    }),
+    result: noResult,
+  },
+  'staff.operator.list': { who: admin, input: paged, result: returns<Page<Operator>>() },
+  'staff.operator.get': {
+    who: managers,
+    input: z.object({ operatorId: id }),
+    result: returns<Operator>(),
+  },
+  /** For a partner with no OCPI feed. A network's parties become operators by themselves. */
+  'staff.operator.create': {
+    who: admin,
+    input: z.object({ name: text(100), reason }),
+    result: returns<Operator>(),
+  },
+  'staff.operator.update': {
+    who: managers,
+    input: z.object({ operatorId: id, changes: operatorChangesSchema, reason }),
+    result: returns<Operator>(),
+  },
+} as const satisfies RequestTable;
+
+export const memberRequests = {
+  'staff.member.list': {
+    who: managers,
+    input: paged.extend(operatorFilter),
+    result: returns<Page<Member>>(),
+  },
+  'staff.member.grant': {
+    who: managers,
+    input: z.object({ contact: contactSchema, appointment: appointmentSchema, reason }),
+    result: returns<Pick<Access, 'id'>>(),
+  },
+  'staff.member.revoke': {
+    who: managers,
+    input: z.object({ userId: id, role: z.enum(roles), reason }),
+    result: noResult,
+  },
+} as const satisfies RequestTable;
+
+export const officeRequests = {
+  ...overviewRequests,
+  ...staffOrderRequests,
+  ...staffStationRequests,
+  ...importRequests,
+  ...staffNetworkRequests,
+  ...settingsRequests,
+  ...memberRequests,
+};
+
+export type OfficeErrorCode =
+  | 'station_not_editable'
+  | 'packs_held'
+  | 'hub_has_vehicles'
+  | 'order_still_open'
+  | 'search_invalid'
+  | 'search_by_phone_forbidden'
+  | 'member_unknown'
+  | 'operator_name_taken'
+  /** With the `problem`, and the `detail` that the network's client gave. */
+  | 'network_error';
