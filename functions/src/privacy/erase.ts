@@ -43,7 +43,9 @@ async function clearMentions({ db }: Server, userId: string): Promise<void> {
     await clear(firstResults.in(db).where('subjectId', 'in', subjects.splice(0, IDS_PER_QUERY)));
   }
   await clear(mobilityRequests.in(db).where('crewId', '==', userId), { crewId: null });
-  await clear(outbox.in(db).where('payload.userId', '==', userId));
+  for (const field of ['payload.userId', 'payload.alert.userId']) {
+    await clear(outbox.in(db).where(field, '==', userId));
+  }
 }
 
 /** Each step finds only what is still there, so a run that is cut short is simply run again. */

@@ -1,9 +1,11 @@
 import { accountRoutes } from '@/screens/account/routes';
 import { alertRoutes } from '@/screens/alerts/routes';
+import { billingRoutes } from '@/screens/billing/routes';
 import { bookingRoutes } from '@/screens/booking/routes';
 import { careRoutes } from '@/screens/care/routes';
 import { orderRoutes } from '@/screens/orders/routes';
 import { paymentRoutes } from '@/screens/payment/routes';
+import { privacyRoutes } from '@/screens/privacy/routes';
 import { receiptRoutes } from '@/screens/receipt/routes';
 import { rewardRoutes } from '@/screens/rewards/routes';
 import { scanRoutes } from '@/screens/scan/routes';
@@ -19,11 +21,13 @@ import type { Route } from './types';
 const flows: Route[][] = [
   accountRoutes,
   alertRoutes,
+  billingRoutes,
   bookingRoutes,
   orderRoutes,
   signInRoutes,
   vehicleRoutes,
   paymentRoutes,
+  privacyRoutes,
   receiptRoutes,
   scanRoutes,
   sessionRoutes,

@@ -1,5 +1,6 @@
 import { isNote, taxesOf, type StoredInvoice } from '../invoices';
 import type { Paise } from '../money';
+import { invoicePolicy } from '../policy';
 import { istClock, istMidnight, type Instant } from '../time';
 
 export interface Spending {
@@ -34,8 +35,17 @@ export function addMonths(month: string, count: number): string {
   return istClock(monthStart(month)).add(count, 'month').format('YYYY-MM');
 }
 
-/** Makes a note's amount negative. */
-export function signed(invoice: StoredInvoice, amount: number): number {
+/** Returns the last month of the chart page that contains `month`. Page 1 ends at `currentMonth`. */
+export function getChartEndMonth(month: string, currentMonth: string): string {
+  let endMonth = currentMonth;
+  while (month <= addMonths(endMonth, -invoicePolicy.monthsInChart)) {
+    endMonth = addMonths(endMonth, -invoicePolicy.monthsInChart);
+  }
+  return endMonth;
+}
+
+/** Returns `amount`, negated if `invoice` is a credit or refund note. */
+export function getSignedAmount(invoice: StoredInvoice, amount: number): number {
   return isNote(invoice) ? 0 - amount : amount;
 }
 
@@ -43,9 +53,9 @@ export function signed(invoice: StoredInvoice, amount: number): number {
 export function spendingOf(invoice: StoredInvoice): Spending {
   const gstPaise = taxesOf(invoice).reduce((sum, tax) => sum + tax.amountPaise, 0);
   return {
-    spentPaise: signed(invoice, invoice.bill.totalPaise),
-    gstPaise: signed(invoice, gstPaise),
-    energyWh: signed(invoice, invoice.energyWh),
+    spentPaise: getSignedAmount(invoice, invoice.bill.totalPaise),
+    gstPaise: getSignedAmount(invoice, gstPaise),
+    energyWh: getSignedAmount(invoice, invoice.energyWh),
     orders: isNote(invoice) ? 0 : 1,
   };
 }

@@ -1,5 +1,5 @@
 import { gstinStateCode } from '../input';
-import type { Paise } from '../money';
+import { sumTaxByRate, type Paise } from '../money';
 import type { StoredInvoice } from './model';
 
 /** Union territories with no legislature levy UTGST in place of SGST. */
@@ -23,12 +23,7 @@ export function taxesOf({ bill, seller, placeOfSupply }: Taxed): Tax[] {
   if (!seller.gstin || !placeOfSupply) return [];
   const withinState = gstinStateCode(seller.gstin) === placeOfSupply;
   const local = UNION_TERRITORIES.includes(placeOfSupply) ? 'UTGST' : 'SGST';
-
-  const byRate = new Map<number, Paise>();
-  for (const { gstPercent, taxPaise } of bill.lines) {
-    if (gstPercent > 0) byRate.set(gstPercent, (byRate.get(gstPercent) ?? 0) + taxPaise);
-  }
-  return [...byRate].flatMap(([percent, amountPaise]): Tax[] => {
+  return sumTaxByRate(bill).flatMap(([percent, amountPaise]): Tax[] => {
     if (!withinState) return [{ name: 'IGST', percent, amountPaise }];
     const half = Math.floor(amountPaise / 2);
     return [

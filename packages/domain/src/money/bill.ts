@@ -111,6 +111,15 @@ export function joinBills(...bills: Bill[]): Bill {
   return sumLines(bills.flatMap((bill) => bill.lines));
 }
 
+/** The GST charged at each rate. */
+export function sumTaxByRate({ lines }: Bill): [percent: number, tax: Paise][] {
+  const rates = new Map<number, Paise>();
+  for (const { gstPercent, taxPaise } of lines) {
+    if (gstPercent > 0) rates.set(gstPercent, (rates.get(gstPercent) ?? 0) + taxPaise);
+  }
+  return [...rates];
+}
+
 /** Splits a tax-inclusive part of a bill over its GST rates, in proportion: one line per rate. */
 export function shareOfBill(bill: Bill, code: LineCode, amount: Paise): Bill {
   const byRate = new Map<number, Paise>();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/page';
 import { Text } from '@/components/text';
 import { useUser } from '@/hooks/use-user';
+import { DeletionNotice } from '../privacy/deletion-notice';
 import { AccountMenu } from './account-menu';
 import { GuestCard, IdentityCard } from './identity-card';
 import { LanguageRow, ModeRow, ThemeRow } from './preference-rows';
@@ -15,6 +16,7 @@ export function AccountScreen() {
   return (
     <Page tab inset title={t('tabs.Account')} subtitle={t('account.subtitle')}>
       {user ? <IdentityCard user={user} /> : <GuestCard />}
+      <DeletionNotice />
       <AccountMenu name="driving" />
       <AccountMenu name="services" />
       <AccountMenu name="money" />

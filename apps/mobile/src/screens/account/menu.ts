@@ -84,6 +84,20 @@ export const menus: Record<MenuName, MenuEntry[]> = {
       title: 'orders.payments.title',
       detail: 'orders.payments.menu',
     },
+    {
+      route: 'Spending',
+      icon: 'bar-chart-outline',
+      tone: 'green',
+      title: 'spending.title',
+      detail: 'spending.menu',
+    },
+    {
+      route: 'BillingDetails',
+      icon: 'briefcase-outline',
+      tone: 'amber',
+      title: 'billing.title',
+      detail: 'billing.menu',
+    },
   ],
   settings: [
     {
@@ -110,6 +124,13 @@ export const menus: Record<MenuName, MenuEntry[]> = {
       title: 'support.title',
       detail: 'support.menu',
       guests: true,
+    },
+    {
+      route: 'DeleteData',
+      icon: 'trash-outline',
+      tone: 'red',
+      title: 'deletion.title',
+      detail: 'deletion.menu',
     },
   ],
 };

@@ -21,7 +21,7 @@ const looks: Record<AlertType, Pick<ItemProps, 'icon' | 'tone'>> = {
   reliability: { icon: 'warning-outline', tone: 'amber' },
   booking: { icon: 'calendar-outline', tone: 'green' },
   session: { icon: 'flash-outline', tone: 'blue' },
-  promo: { icon: 'pricetag-outline', tone: 'grey' },
+  promo: { icon: 'gift-outline', tone: 'amber' },
 };
 
 function AlertSwitches({ saved }: { saved: Switches }) {

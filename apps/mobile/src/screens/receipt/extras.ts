@@ -1,5 +1,6 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { ComponentType } from 'react';
+import { InvoiceLinks } from '../billing/invoice-links';
 import { BookingFacts } from '../booking/receipt-facts';
 import { PointsEarned } from '../rewards/points-earned';
 import { SessionFacts } from '../session/session-facts';
@@ -11,4 +12,4 @@ type Extra = ComponentType<{ purchase: Purchase }>;
 export const receiptFacts: Extra[] = [BookingFacts, SessionFacts];
 
 /** Offered under the receipt, and left out of its picture. */
-export const receiptActions: Extra[] = [PointsEarned];
+export const receiptActions: Extra[] = [InvoiceLinks, PointsEarned];

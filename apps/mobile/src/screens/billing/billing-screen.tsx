@@ -1,0 +1,106 @@
+import type { BillingDetails } from '@urjapath/domain/invoices';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { ConfirmSheet } from '@/components/confirm-sheet';
+import { DiscardGuard } from '@/components/discard-guard';
+import { FormField } from '@/components/form-field';
+import { Note } from '@/components/note';
+import { Page } from '@/components/page';
+import { QueryView } from '@/components/query-view';
+import { StateField } from '@/components/state-field';
+import { TaskFooter } from '@/components/task-footer';
+import { useToast } from '@/components/toast';
+import { useBillingForm } from '@/hooks/use-billing-form';
+import { useRequest } from '@/hooks/use-request';
+import { describeFailure } from '@/i18n';
+import { AccountGate } from '../sign-in/account-gate';
+
+function BillingForm({ storedDetails }: { storedDetails: BillingDetails | null }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [isConfirmOpen, setConfirmOpen] = useState(false);
+  const { control, saveTask, isDirty, submitForm, removeDetails } = useBillingForm(
+    storedDetails,
+    (details) => {
+      setConfirmOpen(false);
+      toast({ message: t(details ? 'billing.saved' : 'billing.remove.done') });
+    },
+  );
+
+  return (
+    <Page
+      title={t('billing.title')}
+      footer={<TaskFooter label={t('billing.save')} task={saveTask} onPress={submitForm} />}
+    >
+      <Note icon="document-text-outline" message={t('billing.intro')} />
+      <FormField
+        control={control}
+        name="gstin"
+        label={t('billing.gstin.label')}
+        invalid={t('billing.gstin.invalid')}
+        hint={t('billing.gstin.hint')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormField
+        control={control}
+        name="name"
+        label={t('billing.name.label')}
+        invalid={t('billing.name.invalid')}
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="address"
+        label={t('billing.address.label')}
+        invalid={t('billing.address.invalid')}
+        autoCapitalize="words"
+        autoComplete="street-address"
+        multiline
+      />
+      <StateField control={control} name="stateCode" invalid={t('billing.stateInvalid')} />
+      {storedDetails && (
+        <Button
+          kind="dangerOutline"
+          icon="trash-outline"
+          label={t('billing.remove.action')}
+          onPress={() => setConfirmOpen(true)}
+        />
+      )}
+      <ConfirmSheet
+        open={isConfirmOpen}
+        title={t('billing.remove.title')}
+        message={t('billing.remove.message')}
+        confirm={{
+          kind: 'danger',
+          label: t('billing.remove.confirm'),
+          busy: saveTask.busy,
+          onPress: removeDetails,
+        }}
+        error={saveTask.error && describeFailure(saveTask.error)}
+        onClose={() => setConfirmOpen(false)}
+      />
+      <DiscardGuard unsaved={isDirty} />
+    </Page>
+  );
+}
+
+function BillingFormLoader() {
+  const { t } = useTranslation();
+  const query = useRequest('billing.get', {});
+  if (query.data) return <BillingForm storedDetails={query.data.details} />;
+  return (
+    <Page title={t('billing.title')}>
+      <QueryView query={query} />
+    </Page>
+  );
+}
+
+export function BillingScreen() {
+  return (
+    <AccountGate>
+      <BillingFormLoader />
+    </AccountGate>
+  );
+}

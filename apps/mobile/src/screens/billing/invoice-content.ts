@@ -1,0 +1,142 @@
+import type { LegalDetails } from '@urjapath/domain/flags';
+import { gstStates } from '@urjapath/domain/input';
+import { isNote, taxesOf, type Invoice } from '@urjapath/domain/invoices';
+import { formatRupees, type BillLine, type Paise } from '@urjapath/domain/money';
+import type { ParseKeys } from 'i18next';
+import { formatFullDate } from '@/i18n';
+import { formatQuantity } from '@/i18n/bill-lines';
+import { joinFacts } from '../station/words';
+
+type Translate = (key: ParseKeys) => string;
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+export interface InvoiceParty {
+  role: string;
+  name: string;
+  details: string[];
+}
+
+export interface LineItem {
+  description: string;
+  /** The HSN or SAC code. */
+  code?: string;
+  quantity?: string;
+  rate?: string;
+  amount: string;
+}
+
+/** The text of an invoice or note, shared by the screen and the PDF. */
+export interface InvoiceContent {
+  title: string;
+  parties: InvoiceParty[];
+  metadata: LabelledValue[];
+  lineItems: LineItem[];
+  taxes: LabelledValue[];
+  total: LabelledValue;
+  prepayment: LabelledValue[];
+  remarks: string[];
+}
+
+/** Always prints two decimals, so that a column of amounts aligns. */
+function formatAmount(amount: Paise): string {
+  return amount % 100 === 0 ? `${formatRupees(amount)}.00` : formatRupees(amount);
+}
+
+/** Translates each label, and omits the entries that have no value. */
+function buildRows(
+  translate: Translate,
+  entries: [label: ParseKeys, value: string | false | null][],
+): LabelledValue[] {
+  return entries.flatMap(([key, value]) => (value ? [{ label: translate(key), value }] : []));
+}
+
+function buildParty(translate: Translate, roleKey: ParseKeys, party: LegalDetails): InvoiceParty {
+  const details: string[] = [];
+  if (party.address) details.push(party.address);
+  if (party.gstin) details.push(`${translate('invoice.gstin')} ${party.gstin}`);
+  return { role: translate(roleKey), name: party.name, details };
+}
+
+function buildMetadata(translate: Translate, invoice: Invoice, original: Invoice) {
+  const { vehicle, placeOfSupply } = invoice;
+  const originalReference = joinFacts([original.number, formatFullDate(original.issuedAt)]);
+  return buildRows(translate, [
+    ['invoice.number', invoice.number],
+    ['invoice.date', formatFullDate(invoice.issuedAt)],
+    ['invoice.against', isNote(invoice) && originalReference],
+    ['invoice.order', joinFacts([translate(`purchase.kinds.${invoice.kind}`), invoice.title])],
+    ['invoice.reference', invoice.reference],
+    ['invoice.vehicle', vehicle && joinFacts([vehicle.label, vehicle.plate])],
+    ['invoice.placeOfSupply', placeOfSupply && `${gstStates[placeOfSupply]} (${placeOfSupply})`],
+    ['invoice.reverseCharge', placeOfSupply && translate('invoice.no')],
+  ]);
+}
+
+function buildLineItem(translate: Translate, invoice: Invoice, line: BillLine): LineItem {
+  const description =
+    line.label ??
+    translate(isNote(invoice) ? 'invoice.credited' : `components.bill.lines.${line.code}`);
+  if (invoice.placeOfSupply) {
+    return {
+      description,
+      code: line.hsn,
+      quantity: formatQuantity(line),
+      rate: line.gstPercent > 0 ? `${line.gstPercent}%` : undefined,
+      amount: formatAmount(line.netPaise),
+    };
+  }
+  // A receipt must not itemise GST. Its amounts include tax, so a pre-tax unit price is omitted.
+  const unitPrice = line.taxPaise === 0 ? line.unitPrice : undefined;
+  return {
+    description,
+    quantity: formatQuantity({ ...line, unitPrice }),
+    amount: formatAmount(line.netPaise + line.taxPaise),
+  };
+}
+
+function buildTaxRows(translate: Translate, invoice: Invoice): LabelledValue[] {
+  if (!invoice.placeOfSupply) return [];
+  const untaxedPaise = invoice.bill.lines
+    .filter((line) => line.gstPercent === 0)
+    .reduce((sum, line) => sum + line.netPaise, 0);
+  const subtotals = buildRows(translate, [
+    ['invoice.outsideGst', untaxedPaise !== 0 && formatAmount(untaxedPaise)],
+    ['invoice.taxable', formatAmount(invoice.bill.netPaise - untaxedPaise)],
+  ]);
+  const taxes = taxesOf(invoice).map(({ name, percent, amountPaise }) => ({
+    label: `${name} ${percent}%`,
+    value: formatAmount(amountPaise),
+  }));
+  return [...subtotals, ...taxes];
+}
+
+/** `original` is the purchase's first invoice, which a credit or refund note must cite. */
+export function buildInvoiceContent(
+  translate: Translate,
+  invoice: Invoice,
+  original: Invoice,
+): InvoiceContent {
+  const { bill, prepaidPaise, seller, buyer, placeOfSupply } = invoice;
+  const refundedPaise = prepaidPaise - bill.totalPaise;
+  const parties = [buildParty(translate, 'invoice.seller', seller)];
+  if (buyer) parties.push(buildParty(translate, 'invoice.buyer', buyer));
+  const remarks = [translate('invoice.electronic')];
+  if (!placeOfSupply) remarks.unshift(translate('invoice.notForCredit'));
+  return {
+    title: translate(`invoice.forms.${invoice.form}`),
+    parties,
+    metadata: buildMetadata(translate, invoice, original),
+    lineItems: bill.lines.map((line) => buildLineItem(translate, invoice, line)),
+    taxes: buildTaxRows(translate, invoice),
+    total: { label: translate('invoice.total'), value: formatAmount(bill.totalPaise) },
+    prepayment: buildRows(translate, [
+      ['invoice.prepaid', prepaidPaise > 0 && formatAmount(prepaidPaise)],
+      ['invoice.refunded', refundedPaise > 0 && formatAmount(refundedPaise)],
+    ]),
+    remarks,
+  };
+}

@@ -1,0 +1,80 @@
+import { monthStart, monthTotal, type MonthSpending } from '@urjapath/domain/fleet';
+import { formatRupees } from '@urjapath/domain/money';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/card';
+import { EmptyState } from '@/components/empty-state';
+import { FigureGrid, FigureTile } from '@/components/figure-tile';
+import { ItemRow } from '@/components/item-row';
+import { SectionHeading } from '@/components/section-heading';
+import { Stack } from '@/components/stack';
+import { Text } from '@/components/text';
+import { formatEnergy, formatMonth, sentence } from '@/i18n';
+import { makeStyles } from '@/theme';
+import { joinFacts } from '../station/words';
+import { metricFormatters, getBarLength, type Metric } from './month-chart';
+
+export function MonthFigures({ month, metric }: { month: MonthSpending; metric: Metric }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const vehicles = Object.entries(month.vehicles).sort(([, a], [, b]) => b[metric] - a[metric]);
+  const maxValue = vehicles[0]?.[1][metric];
+  if (maxValue === undefined) {
+    const title = t('spending.none', { month: formatMonth(monthStart(month.id)) });
+    return <EmptyState drawing="pay" title={title} message={t('spending.empty')} />;
+  }
+
+  const { spentPaise, energyWh, gstPaise } = monthTotal(month);
+  const otherMetric = metric === 'spentPaise' ? 'energyWh' : 'spentPaise';
+  return (
+    <>
+      <FigureGrid>
+        <FigureTile
+          icon="card-outline"
+          label={t('spending.spentPaise')}
+          value={formatRupees(spentPaise)}
+        />
+        <FigureTile
+          icon="flash-outline"
+          tone="blue"
+          label={t('spending.energyWh')}
+          value={formatEnergy(energyWh)}
+        />
+      </FigureGrid>
+      <Card>
+        <SectionHeading icon="car-outline" title={t('spending.byVehicle')} />
+        <Stack role="list">
+          {vehicles.map(([key, { vehicle, ...spending }]) => (
+            <Stack key={key} gap="sm" role="listitem">
+              <ItemRow
+                title={vehicle?.label ?? t('spending.noVehicle')}
+                detail={joinFacts([
+                  vehicle?.plate,
+                  t('spending.orders', { count: spending.orders }),
+                  spending[otherMetric] !== 0 &&
+                    metricFormatters[otherMetric](spending[otherMetric]),
+                ])}
+              >
+                <Text variant="lead" bold style={styles.figure}>
+                  {metricFormatters[metric](spending[metric])}
+                </Text>
+              </ItemRow>
+              <View style={styles.track}>
+                <View style={[styles.fill, { width: getBarLength(spending[metric], maxValue) }]} />
+              </View>
+            </Stack>
+          ))}
+        </Stack>
+      </Card>
+      <Text variant="note" color="quiet">
+        {sentence('spending.gst', { gstPaise })}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ tones, radius }) => ({
+  figure: { flexShrink: 0 },
+  track: { borderRadius: radius.pill, backgroundColor: tones.grey.wash },
+  fill: { height: 6, borderRadius: radius.pill, backgroundColor: tones.green.fill },
+}));
