@@ -1,7 +1,7 @@
-const production = require('@urjapath/mobile/app.json');
+const production = require('@urjapath/mobile/app.config');
 
 // The production app's permissions, plugins and artwork, under an id that installs beside it.
-const { expo } = JSON.parse(
+const expo = JSON.parse(
   JSON.stringify(production).replaceAll('"./assets/', '"../../apps/mobile/assets/'),
 );
 

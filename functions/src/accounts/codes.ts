@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
 import { accountPolicy, type Rate } from '@urjapath/domain/policy';
 import type { CodeAnswer, ParsedInputOf } from '@urjapath/domain/requests';
-import { MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
+import { SECOND, type Instant } from '@urjapath/domain/time';
 import type { SmsChannel } from '../adapters/sms-channel';
 import type { Call } from '../core/call';
 import { collection } from '../core/collection';
@@ -10,6 +10,7 @@ import { digest } from '../core/ids';
 import { spend } from '../core/limits';
 import { describeError, type Server } from '../core/server';
 import { Work } from '../core/work';
+import { buildSignInSms } from './sign-in-sms';
 
 /** A number's one live code. */
 interface SignInCode {
@@ -52,9 +53,8 @@ async function countSend(work: Work, phone: string, address: string): Promise<vo
 /** Not an outbox task, which would have to store the code. The driver asks again instead. */
 async function deliver(server: Server, sms: SmsChannel, request: CodeRequest, code: string) {
   const { phone, language, attempt } = request;
-  const variables = { code, minutes: String(accountPolicy.codeLifetime / MINUTE) };
   const { status } = await sms
-    .send({ to: phone, template: 'sign_in_code', language, variables })
+    .send(buildSignInSms(phone, language, code))
     .catch((error: unknown) => {
       // A channel's error may quote the number or the code.
       const detail = describeError(error).replace(/\d{6,}/g, '…');

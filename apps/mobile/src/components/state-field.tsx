@@ -2,6 +2,7 @@ import { gstStates } from '@urjapath/domain/input';
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatStateName } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { ChoiceRow } from './choice-row';
 import { FieldFrame } from './field-frame';
@@ -11,7 +12,11 @@ import { Row, Stack } from './stack';
 import { Tappable } from './tappable';
 import { Text } from './text';
 
-const states = Object.entries(gstStates).sort(([, a], [, b]) => a.localeCompare(b));
+function listStateOptions() {
+  return Object.entries(gstStates)
+    .map(([code, englishName]) => ({ code, title: formatStateName(englishName) }))
+    .sort((a, b) => (a.title < b.title ? -1 : 1));
+}
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -33,7 +38,8 @@ export function StateField<Values extends FieldValues, Output>({
     fieldState: { error },
   } = useController({ control, name });
   const label = t('stateField.label');
-  const chosen = gstStates[value];
+  const options = listStateOptions();
+  const chosen = options.find(({ code }) => code === value)?.title;
 
   function choose(code: string) {
     onChange(code);
@@ -52,10 +58,10 @@ export function StateField<Values extends FieldValues, Output>({
       </Tappable>
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
         <Stack gap="sm" role="radiogroup" aria-label={label}>
-          {states.map(([code, state]) => (
+          {options.map(({ code, title }) => (
             <ChoiceRow
               key={code}
-              title={state}
+              title={title}
               selected={code === value}
               onPress={() => choose(code)}
             />

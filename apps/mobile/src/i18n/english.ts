@@ -1,3 +1,4 @@
+import en from './locales/en.json';
 import account from './parts/account.json';
 import alerts from './parts/alerts.json';
 import billing from './parts/billing.json';
@@ -16,6 +17,7 @@ import swap from './parts/swap.json';
 import trips from './parts/trips.json';
 
 export const englishParts = [
+  en,
   account,
   alerts,
   billing,
@@ -34,7 +36,8 @@ export const englishParts = [
   trips,
 ];
 
-export type English = typeof account &
+export type English = typeof en &
+  typeof account &
   typeof alerts &
   typeof billing &
   typeof booking &

@@ -111,3 +111,8 @@ export function formatEnergy(wh: number): string {
 export function formatPower(kw: number): string {
   return i18n.t('format.power', { kw: rounded(kw, 1) });
 }
+
+/** Translates a state or union territory, given its English name. */
+export function formatStateName(englishName: string): string {
+  return i18n.t(`indianStates.${englishName}`, { defaultValue: englishName });
+}

@@ -1,3 +1,4 @@
+import { groupDigits } from '@urjapath/domain/languages';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { englishParts, type English } from './english';
@@ -18,5 +19,8 @@ void i18n.use(initReactI18next).init({
   // React shows values as text. Whatever builds HTML escapes the whole sentence itself.
   interpolation: { escapeValue: false },
 });
+
+// The built-in `number` format uses Intl, which changes digits and grouping with the language.
+i18n.services.formatter?.add('grouped', groupDigits);
 
 for (const part of englishParts) i18n.addResourceBundle('en', 'translation', part, true);

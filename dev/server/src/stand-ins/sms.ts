@@ -1,13 +1,12 @@
 import { formatPhone } from '@urjapath/domain/input';
 import { istClock, type Instant } from '@urjapath/domain/time';
 import type { Clock } from '@urjapath/functions/adapters/index';
-import type { SmsChannel } from '@urjapath/functions/adapters/sms-channel';
+import type { SmsChannel, SmsMessage } from '@urjapath/functions/adapters/sms-channel';
 import { html } from 'hono/html';
 import { nothing, type Panel } from '../control/panel';
 import { allOff, type Hosted, type StandIn } from './stand-in';
 
-type Message = Parameters<SmsChannel['send']>[0];
-type Received = Message & { at: Instant };
+type Received = SmsMessage & { at: Instant };
 
 const MOST_KEPT = 200;
 const MOST_SHOWN = 4;
@@ -42,7 +41,7 @@ class SmsInbox implements Hosted, SmsChannel {
 
   constructor(private readonly clock: Clock) {}
 
-  async send(message: Message): ReturnType<SmsChannel['send']> {
+  async send(message: SmsMessage): ReturnType<SmsChannel['send']> {
     if (this.faults.down) return { status: 'retryable' };
     if (this.faults.rejects) return { status: 'rejected' };
     this.received = [{ ...message, at: this.clock.now() }, ...this.received].slice(0, MOST_KEPT);

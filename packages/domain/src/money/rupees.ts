@@ -1,3 +1,5 @@
+import { groupDigits } from '../languages';
+
 /** A whole number of paise. */
 export type Paise = number;
 
@@ -7,7 +9,7 @@ export type Decimal = string;
 /** ₹1,23,456 or ₹23.60. Written here because Intl drops lakh grouping for Kannada and Marathi. */
 export function formatRupees(amount: Paise): string {
   const size = Math.abs(Math.round(amount));
-  const rupees = String(Math.floor(size / 100)).replace(/(\d)(?=(\d\d)*\d{3}$)/g, '$1,');
+  const rupees = groupDigits(Math.floor(size / 100));
   const paise = size % 100 === 0 ? '' : `.${String(size % 100).padStart(2, '0')}`;
   return `${amount < 0 ? '−' : ''}₹${rupees}${paise}`;
 }

@@ -1,9 +1,10 @@
+import { languages } from '@urjapath/domain/languages';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/choice-row';
 import { Sheet } from '@/components/sheet';
 import { Stack } from '@/components/stack';
 import { useLanguage } from '@/hooks/use-language';
-import { deviceLanguage, languageNames, offeredLanguages } from '@/i18n/languages';
+import { deviceLanguage, languageNames } from '@/i18n/languages';
 
 export function LanguageSheet({ open, onClose }: { open: boolean; onClose: () => void }) {
   const { t } = useTranslation();
@@ -12,7 +13,7 @@ export function LanguageSheet({ open, onClose }: { open: boolean; onClose: () =>
   return (
     <Sheet open={open} title={t('language.title')} onClose={onClose}>
       <Stack gap="sm" role="radiogroup" aria-label={t('language.title')}>
-        {offeredLanguages.map((language) => (
+        {languages.map((language) => (
           <ChoiceRow
             key={language}
             language={language}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/menu-row';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
+import { formatStateName } from '@/i18n';
 
 interface Props {
   places: FoundPlace[];
@@ -16,13 +17,13 @@ export function PlaceRows({ places, onPick }: Props) {
     <Stack gap="xs" role="group" aria-label={t('search.places')}>
       {places.map((place) => {
         const { name, kind, lat, foundAs } = place;
-        const region = kind === 'state' ? t('search.wholeState') : place.state;
+        const region = kind === 'state' ? t('search.wholeState') : formatStateName(place.state);
         return (
           <MenuRow
             key={`${name} ${lat}`}
             icon={kind === 'state' ? 'map-outline' : 'location-outline'}
             tone="blue"
-            title={name}
+            title={kind === 'state' ? formatStateName(name) : name}
             detail={foundAs ? `${foundAs} · ${region}` : region}
             onPress={() => onPick(place)}
           />

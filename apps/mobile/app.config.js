@@ -1,0 +1,105 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+const { version } = require('./package.json');
+
+const APP_ID = 'com.urjapath.app';
+const BRAND_GREEN = '#047857';
+
+const localesDirectory = path.dirname(require.resolve('./src/i18n/locales/en.json'));
+const languages = readdirSync(localesDirectory)
+  .filter((file) => file.endsWith('.json'))
+  .map((file) => path.basename(file, '.json'));
+
+function readPermissionPrompts(language) {
+  return require(path.join(localesDirectory, `${language}.json`)).device.permissions;
+}
+
+/** Builds a language's InfoPlist.strings. Android takes no prompt text from the app. */
+function buildNativeLocale(language) {
+  const { camera, photos, location, nfc } = readPermissionPrompts(language);
+  return {
+    ios: {
+      NSCameraUsageDescription: camera,
+      NSPhotoLibraryUsageDescription: photos,
+      NSLocationWhenInUseUsageDescription: location,
+      NFCReaderUsageDescription: nfc,
+    },
+  };
+}
+
+const defaultPrompts = readPermissionPrompts('en');
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Urjapath',
+  slug: 'urjapath',
+  scheme: 'urjapath',
+  version,
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: BRAND_GREEN,
+  locales: Object.fromEntries(languages.map((language) => [language, buildNativeLocale(language)])),
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: BRAND_GREEN,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    '@rnmapbox/maps',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-camera',
+      {
+        cameraPermission: defaultPrompts.camera,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-image-picker', { photosPermission: defaultPrompts.photos, microphonePermission: false }],
+    ['expo-localization', { supportedLocales: languages, supportsRTL: false }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: defaultPrompts.location,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        // Crew start tracking in the foreground, so the "always" permission is never needed.
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: './assets/notification-icon.png',
+        isIosBackgroundLocationEnabled: true,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_GREEN }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0B0F0E' },
+      },
+    ],
+    [
+      'react-native-nfc-manager',
+      { nfcPermission: defaultPrompts.nfc, includeNdefEntitlement: false },
+    ],
+  ],
+};
