@@ -1,0 +1,23 @@
+import { requests, type RequestName } from '@urjapath/domain/requests';
+import { accountExamples } from './accounts';
+import { bookingExamples } from './bookings';
+import { chargingExamples } from './charging';
+import type { Example, ExampleTable } from './example';
+import { hubExamples } from './hubs';
+import { shopExamples } from './shop';
+
+const examples: ExampleTable = {
+  ...accountExamples,
+  ...bookingExamples,
+  ...chargingExamples,
+  ...hubExamples,
+  ...shopExamples,
+};
+
+export const requestNames = Object.keys(requests) as RequestName[];
+
+export function getExample(name: RequestName): Example {
+  const example = examples[name];
+  if (!example) throw new Error(`Request ${name} has no entry in test/support/examples`);
+  return example as Example;
+}
