@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { Stack } from './stack';
 import { Text } from './text';
 
@@ -10,6 +11,7 @@ export interface FieldWords {
 
 /** A label above any input, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldWords & { children: ReactNode }) {
+  useAnnouncement(error);
   return (
     <Stack gap="xs">
       <Text bold>{label}</Text>

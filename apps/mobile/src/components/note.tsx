@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Tone } from '@urjapath/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { ThemeScope, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './stack';
@@ -25,6 +26,7 @@ interface Props {
 /** A tinted box. A red one is announced as soon as it appears. */
 export function Note({ tone = 'blue', icon, title, message, children }: Props) {
   const { tones, space, radius } = useTheme();
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
     <Row
       top

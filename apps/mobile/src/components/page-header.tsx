@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { makeStyles } from '@/theme';
 import { Logo } from './logo';
 import { RoundControl } from './round-control';
@@ -15,7 +16,7 @@ export interface HeaderProps {
   tab?: boolean;
   /** One round control, at the right. */
   action?: ReactNode;
-  /** Replaces going back one screen. Null hides the control. */
+  /** Replaces going back one screen, for Android's back button too. Null hides the control. */
   onBack?: (() => void) | null;
 }
 
@@ -25,6 +26,7 @@ export function PageHeader({ title, subtitle, tab, action, onBack }: HeaderProps
   const navigation = use(NavigationContext);
   const goBack = navigation?.canGoBack() ? navigation.goBack : null;
   const back = onBack === undefined ? goBack : onBack;
+  useAndroidBack(onBack);
   return (
     <Row style={styles.header}>
       <View style={styles.end}>

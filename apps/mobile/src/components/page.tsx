@@ -26,6 +26,8 @@ export function Page({ title, footer, stale, scroll = true, inset, children, ...
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the tab bar and the home indicator, so it may cover their clearance too.
+      keyboardVerticalOffset={Math.min(0, space.md - clearance)}
       style={[
         styles.page,
         inset && styles.inset,

@@ -16,8 +16,10 @@ export function useMapCamera(position: Position | null) {
   // Offline, the saved stations are those of the last view.
   const atDriver =
     position && (online || !lastView) ? { centre: position, zoom: NEIGHBOURHOOD_ZOOM } : null;
-  const [camera, moveTo] = useState<Camera>(atDriver ?? lastView ?? INDIA);
-  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const lastCamera = lastView && { centre: lastView.centre, zoom: lastView.zoom };
+  const [camera, moveTo] = useState<Camera>(atDriver ?? lastCamera ?? INDIA);
+  // Starting from the stored viewport shows cached stations before the map view has loaded.
+  const [viewport, setViewport] = useState<Viewport | null>(atDriver ? null : lastView);
   /** A late position must not pull the map away from where the driver has taken it. */
   const placed = useRef(atDriver !== null);
 
@@ -31,7 +33,7 @@ export function useMapCamera(position: Position | null) {
   function onViewport(next: Viewport): void {
     if (viewport && distanceKm(viewport.centre, next.centre) > 0.1) placed.current = true;
     setViewport(next);
-    dispatch(mapMoved({ centre: next.centre, zoom: next.zoom }));
+    dispatch(mapMoved(next));
   }
 
   return { camera, moveTo, viewport, onViewport };

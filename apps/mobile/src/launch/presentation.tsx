@@ -1,7 +1,7 @@
 import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import type { Language } from '@urjapath/domain/languages';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
@@ -37,6 +37,12 @@ export function Presentation({ children }: { children: ReactNode }) {
   const [theme] = useSetting('theme');
   const deviceScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = theme === 'system' ? deviceScheme : theme;
+
+  // Native dialogs, such as the date picker, follow this override. A browser has none.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
 
   if (!language) return null;
   return (

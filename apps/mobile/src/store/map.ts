@@ -1,14 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Position } from '@urjapath/domain/geo';
 import type { StationFilter } from '@urjapath/domain/pins';
 import type { Favourite, Mode } from '@urjapath/domain/stations';
+import type { Viewport } from '@/adapters/map-view';
 import { signedOut } from './auth';
 
 /** A filter as the driver sets it: it names a vehicle, whose plugs may change later. */
 export type FilterChoices = Partial<Omit<StationFilter, 'fit'> & { vehicleId: string | null }>;
 
 interface MapState {
-  lastView: { centre: Position; zoom: number } | null;
+  lastView: Viewport | null;
   filters: Record<Mode, FilterChoices>;
   guestFavourites: Favourite[];
 }

@@ -96,6 +96,10 @@ function MapboxView(props: MapViewProps) {
       style={StyleSheet.absoluteFill}
       styleURL={baseMaps[scheme]}
       projection="mercator"
+      // Android's default SurfaceView ignores its parent's opacity and rounded corners.
+      surfaceView={false}
+      // On Android, an enclosing ScrollView would otherwise intercept vertical pans.
+      requestDisallowInterceptTouchEvent
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}

@@ -11,6 +11,7 @@ import { StaleBanner } from '@/components/stale-banner';
 import { StatusPill } from '@/components/status-pill';
 import { useTabBarClearance } from '@/components/tab-bar';
 import { useAdapters } from '@/hooks/use-adapters';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { useLocation } from '@/hooks/use-location';
 import { useMapCamera } from '@/hooks/use-map-camera';
 import { useMapFilter } from '@/hooks/use-map-filter';
@@ -63,6 +64,7 @@ export function MapScreen() {
   const empty = useEmptyNotice(mode, stations, moveTo);
   const [listed, setListed] = useState(false);
   const [chosenId, choose] = useState<string | null>(null);
+  useAndroidBack(listed ? () => setListed(false) : null);
 
   const { single, clusters, inView, total } = stations;
   const middle = viewport?.centre ?? null;

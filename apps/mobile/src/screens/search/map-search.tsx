@@ -12,6 +12,7 @@ import { Icon } from '@/components/icon';
 import { RoundControl } from '@/components/round-control';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useAndroidBack } from '@/hooks/use-android-back';
 import { usePlaces } from '@/hooks/use-finder';
 import { makeStyles, useTheme } from '@/theme';
 import { PlaceRows } from './place-rows';
@@ -55,6 +56,7 @@ export function MapSearch({
   const searching = !!query && (search.state === 'searching' || !places);
   const nothing = !places?.length && search.stations.length === 0;
   const label = t(citySearch ? 'search.cityField' : 'search.field');
+  useAndroidBack(text ? () => setText('') : null);
 
   function goTo({ lat, lng }: Position, zoom: number) {
     Keyboard.dismiss();
@@ -90,6 +92,7 @@ export function MapSearch({
             keyboardAppearance={scheme}
             enterKeyHint="search"
             autoCorrect={false}
+            maxFontSizeMultiplier={2}
             maxLength={searchPolicy.longestText}
             value={text}
             onChangeText={setText}
