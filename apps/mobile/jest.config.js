@@ -15,7 +15,7 @@ const compiled = [
 const projectFor = (platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
-  testMatch: ['<rootDir>/src/**/*.native.test.tsx'],
+  testMatch: ['<rootDir>/**/*.native.test.tsx'],
   transformIgnorePatterns: [
     `/node_modules/(?!${compiled.join('|')})`,
     '/node_modules/@react-native/babel-preset/',

@@ -9,3 +9,30 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// jest-expo presents itself as Expo Go, where expo-notifications refuses to load on Android.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+
+require('react-native-gesture-handler/jestSetup');
+require('@rnmapbox/maps/setup-jest');
+const { NativeModules } = require('react-native');
+
+// The library's mock lacks the two camera events that its native module has.
+Object.assign(NativeModules.RNMBXModule.EventTypes, {
+  CameraChanged: 'camerachanged',
+  MapIdle: 'mapidle',
+});
+
+// Each native NFC method answers through a trailing (error, result) callback.
+const nfcMethods = [
+  'start',
+  'isSupported',
+  'isEnabled',
+  'hasTagEventRegistration',
+  'requestTechnology',
+  'getTag',
+  'cancelTechnologyRequest',
+];
+NativeModules.NfcManager = { addListener: jest.fn(), removeListeners: jest.fn() };
+for (const method of nfcMethods) {
+  NativeModules.NfcManager[method] = jest.fn((...args) => args.at(-1)(null, true));
+}

@@ -18,7 +18,7 @@ export type Offer = Pick<
   Purchase,
   'product' | 'kind' | 'operatorId' | 'stationId' | 'title' | 'quote'
 > &
-  Partial<Pick<Purchase, 'vehicle' | 'serviceAt'>>;
+  Partial<Pick<Purchase, 'vehicle' | 'serviceAt' | 'localTitle'>>;
 
 function openPurchase(work: Work, caller: Caller, id: string, { vehicle, ...offer }: Offer) {
   return work.create(purchases, {

@@ -1,5 +1,6 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { PLATFORM } from '@urjapath/domain/flags';
+import type { LocalText } from '@urjapath/domain/languages';
 import { shopPolicy } from '@urjapath/domain/policy';
 import type { ParsedInputOf } from '@urjapath/domain/requests';
 import { goodsBill, orderItem, type OrderItem } from '@urjapath/domain/shop';
@@ -35,8 +36,13 @@ async function takeFromStock(
   return orderItem(product, quantity);
 }
 
-function titleOf([first, ...others]: OrderItem[]): string {
-  return `${first?.name.en}${others.length > 0 ? ` +${others.length}` : ''}`;
+function buildTitles([first, ...others]: OrderItem[]): Pick<Offer, 'title' | 'localTitle'> {
+  const suffix = others.length > 0 ? ` +${others.length}` : '';
+  const names = Object.entries(first?.name ?? {}).filter(([, name]) => name !== '');
+  const localTitle = Object.fromEntries(
+    names.map(([language, name]) => [language, name + suffix]),
+  ) as LocalText;
+  return { title: localTitle.en, localTitle };
 }
 
 /** Holds the goods and prices them. */
@@ -70,7 +76,7 @@ export async function offerGoods(
     kind: 'goods',
     operatorId: PLATFORM,
     stationId: null,
-    title: titleOf(items),
+    ...buildTitles(items),
     quote,
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatRupees, sumTaxByRate, type Bill } from '@urjapath/domain/money';
+import { formatLocalText } from '@/i18n';
 import { formatQuantity } from '@/i18n/bill-lines';
 import { Divider } from './divider';
 import { FactRows } from './fact-rows';
@@ -11,7 +12,7 @@ export function BillView({ bill, totalLabel }: { bill: Bill; totalLabel?: string
   const { t } = useTranslation();
 
   const lines = bill.lines.map((line) => ({
-    label: line.label ?? t(`components.bill.lines.${line.code}`),
+    label: line.label ? formatLocalText(line.label) : t(`components.bill.lines.${line.code}`),
     detail: formatQuantity(line),
     value: formatRupees(line.netPaise),
   }));

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
-import { expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import {
   describeFailure,
   formatAge,
@@ -7,6 +7,8 @@ import {
   formatDistance,
   formatDuration,
   formatFullDateTime,
+  formatPurchaseTitle,
+  formatStateName,
   formatTimer,
   i18n,
   sentence,
@@ -76,4 +78,22 @@ test('a failure with an unknown code still reads as a sentence', () => {
   expect(describeFailure({ code: 'from_a_newer_server' as any, values: {} })).toBe(
     i18n.t('errors.server_error'),
   );
+});
+
+test('a grouped count uses Indian grouping', () => {
+  expect(i18n.t('map.wide.title', { count: 123_456 })).toBe('1,23,456 stations in view');
+});
+
+describe('in Marathi', () => {
+  beforeAll(() => void i18n.changeLanguage('mr'));
+  afterAll(() => void i18n.changeLanguage('en'));
+
+  test('a purchase shows its translated title', () => {
+    const purchase: any = { title: 'Cable', localTitle: { en: 'Cable', mr: 'केबल' } };
+    expect(formatPurchaseTitle(purchase)).toBe('केबल');
+  });
+
+  test('a state without a translation keeps its name', () => {
+    expect(formatStateName('New State')).toBe('New State');
+  });
 });

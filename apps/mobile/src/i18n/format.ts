@@ -1,3 +1,5 @@
+import { textIn, type Language, type LocalText } from '@urjapath/domain/languages';
+import type { Purchase } from '@urjapath/domain/purchases';
 import { DAY, HOUR, istClock, istDate, MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
 import { i18n } from './instance';
 
@@ -115,4 +117,13 @@ export function formatPower(kw: number): string {
 /** Translates a state or union territory, given its English name. */
 export function formatStateName(englishName: string): string {
   return i18n.t(`indianStates.${englishName}`, { defaultValue: englishName });
+}
+
+/** Picks the current language's version of text that staff wrote. */
+export function formatLocalText(text: LocalText): string {
+  return textIn(i18n.language as Language, text);
+}
+
+export function formatPurchaseTitle({ title, localTitle }: Purchase): string {
+  return localTitle ? formatLocalText(localTitle) : title;
 }

@@ -1,4 +1,4 @@
-import { formatPhone } from '@urjapath/domain/input';
+import { formatPhone, parsePhone } from '@urjapath/domain/input';
 import { istClock, type Instant } from '@urjapath/domain/time';
 import type { Clock } from '@urjapath/functions/adapters/index';
 import type { SmsChannel, SmsMessage } from '@urjapath/functions/adapters/sms-channel';
@@ -43,9 +43,13 @@ class SmsInbox implements Hosted, SmsChannel {
 
   async send(message: SmsMessage): ReturnType<SmsChannel['send']> {
     if (this.faults.down) return { status: 'retryable' };
-    if (this.faults.rejects) return { status: 'rejected' };
+    if (this.faults.rejects || !parsePhone(message.to)) return { status: 'rejected' };
     this.received = [{ ...message, at: this.clock.now() }, ...this.received].slice(0, MOST_KEPT);
     return { status: 'sent' };
+  }
+
+  getLastText(phone: string): string | undefined {
+    return this.received.find(({ to }) => to === phone)?.text;
   }
 
   /** The codes that a number has been sent, newest first. */

@@ -1,4 +1,5 @@
 import Big, { type BigSource } from 'big.js';
+import type { LocalText } from '../languages';
 import type { Decimal, Paise } from './rupees';
 
 export type LineCode =
@@ -23,8 +24,8 @@ export type LineCode =
 
 interface LineFacts {
   code: LineCode;
-  /** A name that the code cannot give, such as a product's or a fuel's. */
-  label?: string;
+  /** A name that the code cannot give, such as a product's. */
+  label?: LocalText;
   quantity?: number;
   unit?: 'kWh' | 'minute' | 'litre' | 'kg' | 'pack' | 'item';
   /** Rupees per unit, as the seller quotes it. */

@@ -1,3 +1,4 @@
+import type { LocalText } from '../languages';
 import type { Bill, Paise } from '../money';
 import type { Instant } from '../time';
 
@@ -138,6 +139,8 @@ export interface Purchase {
   stationId: string | null;
   /** The station, hub or goods. */
   title: string;
+  /** `title` with its translations, where staff gave any. */
+  localTitle?: LocalText;
   vehicle: { id: string; label: string; plate: string } | null;
   /** The slot's start for a booking, otherwise when it was ordered. Orders sort by it. */
   serviceAt: Instant;

@@ -21,7 +21,7 @@ export function shortOfFreeDelivery(items: OrderItem[]): Paise {
 export function goodsBill(items: OrderItem[]): Bill {
   const lines = items.map(({ name, pricePaise, gstPercent, hsn, quantity }): ExactLine => ({
     code: 'goods',
-    label: name.en,
+    label: name,
     quantity,
     unit: 'item',
     unitPrice: toRupees(pricePaise).toString(),

@@ -1,15 +1,7 @@
-import '@rnmapbox/maps/setup-jest';
 import { LineLayer, MapView, ShapeSource } from '@rnmapbox/maps';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { NativeModules } from 'react-native';
 import type { MapViewProps } from '../map-view';
 import { createMapboxView } from './mapbox-view';
-
-// The library's mock lacks the two camera events that its native module has.
-Object.assign(NativeModules.RNMBXModule.EventTypes, {
-  CameraChanged: 'camerachanged',
-  MapIdle: 'mapidle',
-});
 
 const MapboxView = createMapboxView('pk.test');
 const delhi = { lat: 28.6, lng: 77.2 };

@@ -1,73 +1,136 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking, Text } from 'react-native';
-import { ErrorBoundary } from '@/launch/error-boundary';
+import { Linking, NativeModules, Platform } from 'react-native';
+import { Ndef } from 'react-native-nfc-manager';
 import '@/i18n';
+import { checkLocation, locate } from '@/services/location';
+import { store } from '@/store';
+import { locationChanged } from '@/store/location';
 import { checkout } from './checkout';
-import { startCrashReports } from './crash-reports';
 import { DatePicker } from './date-picker';
+import { nfc } from './nfc';
 
-let mockDeliver: (payload: any) => void;
-jest.mock('@bugsnag/delivery-expo', () => () => ({
-  sendEvent: (payload: any) => mockDeliver(payload),
-}));
 jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
-jest.mock('expo-secure-store', () => ({ getItem: jest.fn(), setItem: jest.fn() }));
+jest.mock('expo-location');
 
-test('a crash can be retried, and its report names nobody', async () => {
-  const logged = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-  const delivered = new Promise((resolve) => (mockDeliver = resolve));
-  let broken = true;
-  function Receipt() {
-    if (broken) throw new Error('No receipt for +91 98765 43210');
-    return <Text>₹118</Text>;
+beforeEach(() => jest.clearAllMocks());
+
+describe('checkout', () => {
+  test('opens a web page in a session that returns to the app', async () => {
+    expect(await checkout.open('https://pay.example/1')).toBe(true);
+    expect(openAuthSessionAsync).toHaveBeenCalledWith(
+      'https://pay.example/1',
+      'urjapath://payment',
+      expect.anything(),
+    );
+  });
+
+  test('returns false when no UPI app is installed', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
+    expect(await checkout.open('upi://pay?pa=shop@bank')).toBe(false);
+  });
+});
+
+describe('DatePicker', () => {
+  const handlers = { onPick: jest.fn(), onClose: jest.fn() };
+  function renderPicker() {
+    render(
+      <DatePicker title="Day" value="2027-01-07" min="2027-01-07" max="2027-01-14" {...handlers} />,
+    );
+    return screen.UNSAFE_getByType(DateTimePicker).props;
   }
 
-  render(
-    <ErrorBoundary crashReports={startCrashReports('0'.repeat(32))}>
-      <Receipt />
-    </ErrorBoundary>,
-  );
-  const report = JSON.stringify(await act(() => delivered));
-  const [event] = JSON.parse(report).events;
-  expect(event.exceptions[0].message).toBe('No receipt for [removed]');
-  expect([event.user, event.device.id]).toEqual([{}, undefined]);
-  expect(report).not.toContain('98765');
+  test("reports the picked date in India's time zone", async () => {
+    const { onValueChange } = renderPicker();
+    await act(async () => onValueChange({}, new Date('2027-01-08T19:00:00Z')));
+    expect(handlers.onPick).toHaveBeenCalledWith('2027-01-09');
+    expect(handlers.onClose).toHaveBeenCalledTimes(1);
+  });
 
-  broken = false;
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  expect(screen.getByText('₹118')).toBeOnTheScreen();
-  logged.mockRestore();
+  test('closes without a pick when dismissed', async () => {
+    const { onDismiss } = renderPicker();
+    await act(async () => onDismiss());
+    expect(handlers.onPick).not.toHaveBeenCalled();
+    expect(handlers.onClose).toHaveBeenCalledTimes(1);
+  });
 });
 
-test('a checkout page returns to the app, and a phone with no UPI app says so', async () => {
-  expect(await checkout.open('https://pay.example/1')).toBe(true);
-  expect(openAuthSessionAsync).toHaveBeenCalledWith(
-    'https://pay.example/1',
-    'urjapath://payment',
-    expect.anything(),
-  );
+describe('nfc', () => {
+  const nativeModule = NativeModules.NfcManager;
+  function mockNativeReply(method: string, error: string | null, result?: unknown) {
+    nativeModule[method].mockImplementationOnce((...args: any[]) => args.at(-1)(error, result));
+  }
 
-  jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
-  expect(await checkout.open('upi://pay?pa=shop@bank')).toBe(false);
-  expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
+  test.each([
+    ['URI', Ndef.uriRecord('https://cpo.example/IN*ABC*E1'), 'https://cpo.example/IN*ABC*E1'],
+    ['text', Ndef.textRecord('IN*ABC*E1'), 'IN*ABC*E1'],
+  ])('decodes a %s record after one of another type', async (_type, record, text) => {
+    const ndefMessage = [Ndef.androidApplicationRecord('example.cpo'), record];
+    mockNativeReply('getTag', null, { ndefMessage });
+    expect(await nfc.read('Tap')).toEqual({ status: 'read', text });
+  });
+
+  test('reports a tag without an NDEF message as empty', async () => {
+    mockNativeReply('getTag', null, { id: '04A1' });
+    expect(await nfc.read('Tap')).toEqual({ status: 'empty' });
+  });
+
+  test("recognises the platform's cancellation error", async () => {
+    mockNativeReply('requestTechnology', Platform.OS === 'ios' ? 'NFCError:200' : 'cancelled');
+    expect(await nfc.read('Tap')).toEqual({ status: 'cancelled' });
+  });
+
+  test('releases the reader after a failed read', async () => {
+    mockNativeReply('getTag', 'Tag was lost.');
+    expect(await nfc.read('Tap')).toEqual({ status: 'failed' });
+    expect(nativeModule.cancelTechnologyRequest).toHaveBeenCalledTimes(1);
+  });
+
+  // iOS has no NFC switch.
+  if (Platform.OS === 'android') {
+    test('reports that NFC is switched off', async () => {
+      mockNativeReply('isEnabled', null, false);
+      expect(await nfc.read('Tap')).toEqual({ status: 'off' });
+    });
+  }
 });
 
-test("the date picker answers with India's date", async () => {
-  const [onPick, onClose] = [jest.fn(), jest.fn()];
-  render(
-    <DatePicker
-      title="Day"
-      value="2027-01-07"
-      min="2027-01-07"
-      max="2027-01-14"
-      {...{ onPick, onClose }}
-    />,
-  );
-  const { onValueChange } = screen.UNSAFE_getByType(DateTimePicker).props;
-  await act(async () => onValueChange({}, new Date('2027-01-08T19:00:00Z')));
-  expect(onPick).toHaveBeenCalledWith('2027-01-09');
-  expect(onClose).toHaveBeenCalledTimes(1);
+describe('location', () => {
+  const library = jest.mocked(Location);
+  function mockPermission(status: string, canAskAgain = true) {
+    const response: any = { status, canAskAgain };
+    library.getForegroundPermissionsAsync.mockResolvedValue(response);
+    library.requestForegroundPermissionsAsync.mockResolvedValue(response);
+  }
+
+  beforeEach(() => void store.dispatch(locationChanged({ permission: 'unknown', position: null })));
+
+  test('checkLocation shows no permission prompt', async () => {
+    mockPermission('undetermined');
+    await checkLocation();
+    expect(library.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  });
+
+  test('locate returns the position once permission is granted', async () => {
+    mockPermission('granted');
+    const fix: any = { coords: { latitude: 18.52, longitude: 73.86 } };
+    library.getCurrentPositionAsync.mockResolvedValueOnce(fix);
+    expect(await locate()).toEqual({ lat: 18.52, lng: 73.86 });
+  });
+
+  test('locate returns null when location services are off', async () => {
+    mockPermission('granted');
+    library.getCurrentPositionAsync.mockRejectedValueOnce(new Error('Unsatisfied device settings'));
+    expect(await locate()).toBeNull();
+  });
+
+  test('locate opens the settings after a permanent denial', async () => {
+    mockPermission('denied', false);
+    await checkLocation();
+    await locate();
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+  });
 });

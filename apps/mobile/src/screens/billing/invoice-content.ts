@@ -78,7 +78,7 @@ function buildMetadata(translate: Translate, invoice: Invoice, original: Invoice
 
 function buildLineItem(translate: Translate, invoice: Invoice, line: BillLine): LineItem {
   const description =
-    line.label ??
+    line.label?.en ??
     translate(isNote(invoice) ? 'invoice.credited' : `components.bill.lines.${line.code}`);
   if (invoice.placeOfSupply) {
     return {

@@ -11,7 +11,7 @@ import { RefundPill } from '@/components/refund-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { vehicleName } from '@/components/vehicle-words';
-import { formatDateTime, sentence } from '@/i18n';
+import { formatDateTime, formatPurchaseTitle, sentence } from '@/i18n';
 import { useOpenPurchase } from '@/navigation/open-purchase';
 import { joinFacts } from '../station/words';
 
@@ -47,7 +47,7 @@ export function OrderCard({ purchase }: { purchase: Purchase }) {
     <Card onPress={() => open(purchase)}>
       <ItemRow
         icon={orderIcons[kind]}
-        title={purchase.title}
+        title={formatPurchaseTitle(purchase)}
         detail={joinFacts([t(`purchase.kinds.${kind}`), purchase.reference])}
       />
       <Stack gap="xs">

@@ -10,7 +10,7 @@ import { RefundPill } from '@/components/refund-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useOrderList } from '@/hooks/use-orders';
-import { formatDateTime, sentence } from '@/i18n';
+import { formatDateTime, formatPurchaseTitle, sentence } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import { joinFacts } from '../station/words';
 import { orderIcons } from './order-card';
@@ -43,12 +43,12 @@ function RefundLine({ refund }: { refund: RefundProgress }) {
 }
 
 function PaymentCard({ purchase, onPress }: { purchase: Purchase; onPress: () => void }) {
-  const { kind, title, payment, paidPaise, refunds } = purchase;
+  const { kind, payment, paidPaise, refunds } = purchase;
   return (
     <Card onPress={onPress}>
       <ItemRow
         icon={orderIcons[kind]}
-        title={title}
+        title={formatPurchaseTitle(purchase)}
         detail={joinFacts([formatDateTime(paidAtOf(purchase)), payment?.providerName])}
       >
         <Text variant="section">{formatRupees(paidPaise)}</Text>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { FactRows } from '@/components/fact-rows';
 import { useCountdown } from '@/hooks/use-now';
-import { formatTimer } from '@/i18n';
+import { formatPurchaseTitle, formatTimer } from '@/i18n';
 
 export function PaymentSummary({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function PaymentSummary({ purchase }: { purchase: Purchase }) {
     <Card>
       <FactRows
         facts={[
-          { label: t(`purchase.kinds.${purchase.kind}`), value: purchase.title },
+          { label: t(`purchase.kinds.${purchase.kind}`), value: formatPurchaseTitle(purchase) },
           { label: t('payment.amount'), value: formatRupees(purchase.quote.totalPaise) },
           { label: t('payment.provider'), value: purchase.payment?.providerName },
           { label: t('purchase.reference'), value: purchase.reference },

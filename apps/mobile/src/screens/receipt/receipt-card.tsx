@@ -9,7 +9,7 @@ import { Logo } from '@/components/logo';
 import { OrderStatusPill } from '@/components/order-status-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { formatFullDateTime } from '@/i18n';
+import { formatFullDateTime, formatPurchaseTitle } from '@/i18n';
 import { receiptFacts } from './extras';
 
 export function ReceiptCard({ purchase }: { purchase: Purchase }) {
@@ -21,7 +21,7 @@ export function ReceiptCard({ purchase }: { purchase: Purchase }) {
         <Logo size={40} />
         <Stack gap="none" grow>
           <Text variant="lead" bold>
-            {purchase.title}
+            {formatPurchaseTitle(purchase)}
           </Text>
           <Text variant="note" color="quiet">
             {formatFullDateTime(purchase.serviceAt)}

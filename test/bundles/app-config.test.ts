@@ -1,0 +1,57 @@
+import { languages } from '@urjapath/domain/languages';
+import { expect, test } from 'vitest';
+import { runExpo } from './expo-cli';
+
+const { stdout } = await runExpo('apps/mobile', ['config', '--type', 'introspect', '--json']);
+const config = JSON.parse(stdout);
+const { manifest } = config._internal.modResults.android.manifest;
+const { infoPlist } = config._internal.modResults.ios;
+
+const IOS_PROMPT_KEYS = [
+  'NFCReaderUsageDescription',
+  'NSCameraUsageDescription',
+  'NSLocationWhenInUseUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
+
+test('an export fails and names each setting that is empty or secret', async () => {
+  const invalidEnv = { EXPO_PUBLIC_FIREBASE_API_KEY: '', EXPO_PUBLIC_MAPBOX_TOKEN: 'sk.secret' };
+  await expect(
+    runExpo('apps/mobile', ['export', '--output-dir', 'dist/invalid'], invalidEnv),
+  ).rejects.toThrow(/EXPO_PUBLIC_FIREBASE_API_KEY[^]*EXPO_PUBLIC_MAPBOX_TOKEN/);
+});
+
+test('the Android manifest requests only the expected permissions', () => {
+  const permissions = manifest['uses-permission']
+    .filter(({ $ }: any) => $['tools:node'] !== 'remove')
+    .map(({ $ }: any) => $['android:name'].replace('android.permission.', ''));
+  expect(permissions.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'FOREGROUND_SERVICE',
+    'FOREGROUND_SERVICE_LOCATION',
+    'INTERNET',
+    'NFC',
+    'VIBRATE',
+  ]);
+});
+
+test('Info.plist has only the expected permission prompts', () => {
+  // Expo adds this key for dev/phone's launcher, and strips it from release builds.
+  const { NSLocalNetworkUsageDescription, ...releasePlist } = infoPlist;
+  const promptKeys = Object.keys(releasePlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(promptKeys.sort()).toEqual(IOS_PROMPT_KEYS);
+});
+
+test.each(languages)('every iOS permission prompt has a valid text in %s', (language) => {
+  // Expo writes each value into InfoPlist.strings without escaping it.
+  const validText = expect.stringMatching(/^[^"\\]+$/);
+  const expected = Object.fromEntries(IOS_PROMPT_KEYS.map((key) => [key, validText]));
+  expect(config.locales[language].ios).toEqual(expected);
+});
+
+test('both platforms open urjapath:// links', () => {
+  expect(JSON.stringify(manifest.application[0].activity)).toContain('"android:scheme":"urjapath"');
+  expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('urjapath');
+});
