@@ -1,10 +1,16 @@
 import { sampleHubs } from '@urjapath/dev-server/sample/hubs';
-import { firstQuote, minutesToArrive, mobilityBill } from '@urjapath/domain/mobility';
+import {
+  firstQuote,
+  isPositionUpdateDue,
+  minutesToArrive,
+  mobilityBill,
+  parseDeliveredWh,
+} from '@urjapath/domain/mobility';
 import { noFilter, pinOf, standingOf } from '@urjapath/domain/pins';
-import { rideCharges, rideMinutes } from '@urjapath/domain/rides';
+import { getRideMeter, rideCharges, rideMinutes } from '@urjapath/domain/rides';
 import type { Station } from '@urjapath/domain/stations';
 import { pinRow, readPin } from '@urjapath/domain/tiles';
-import { MINUTE } from '@urjapath/domain/time';
+import { MINUTE, SECOND } from '@urjapath/domain/time';
 import { vehiclePresets } from '@urjapath/domain/vehicles';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -70,8 +76,40 @@ test.each<[Partial<Station>, string]>([
   [{ fleet: 'available' }, 'available'],
   [{ fleet: 'busy' }, 'busy'],
   [{ fleet: 'available', unseen: true }, 'unknown'],
-  [{}, 'unknown'],
+  [{ fleet: undefined }, 'unknown'],
 ])('the pin of a hub with %o reads %s', (fields, status) => {
   const pin = pinOf({ station: { ...site.station, ...fields }, connectors: [], tariffs: [] }, 0);
   expect(standingOf(readPin(pinRow(pin)), noFilter, 0).status).toBe(status);
+});
+
+test.each([
+  { movedMetres: 100, elapsedSeconds: 9, expected: false },
+  { movedMetres: 100, elapsedSeconds: 10, expected: true },
+  { movedMetres: 5, elapsedSeconds: 59, expected: false },
+  { movedMetres: 5, elapsedSeconds: 60, expected: true },
+])(
+  'a position update after $movedMetres m and $elapsedSeconds s is due: $expected',
+  ({ movedMetres, elapsedSeconds, expected }) => {
+    const previous = { lat: 13, lng: 77, at: 0 };
+    const next = { lat: 13 + movedMetres / 111_195, lng: 77, at: elapsedSeconds * SECOND };
+    expect(isPositionUpdateDue(previous, next)).toBe(expected);
+  },
+);
+
+test.each([
+  [' 4.5 ', 4500],
+  ['४.५', 4500],
+  ['1.001', 1001],
+  ['0', null],
+  ['-2', null],
+  ['1001', null],
+  ['', null],
+])('a meter reading of "%s" kWh parses to %s Wh', (text, expected) => {
+  expect(parseDeliveredWh(text)).toBe(expected);
+});
+
+test('the ride meter stops when the lock is asked to close', () => {
+  const terms = { ratePaise: 2_00, depositPaise: 100_00 };
+  const ride = { ...terms, status: 'locking', startedAt: 0, askedAt: 10 * MINUTE } as const;
+  expect(getRideMeter(ride, 11 * MINUTE)).toEqual({ elapsedMs: 10 * MINUTE, costPaise: 20_00 });
 });

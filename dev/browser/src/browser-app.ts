@@ -6,6 +6,7 @@ import { alertsAsPush } from './alerts-as-push';
 import { DatePicker } from './date-picker';
 import { checkout, files, nfc, secrets } from './device';
 import { emulatorsAt } from './emulators';
+import { locationTracker } from './location-tracker';
 import { BrowserMap } from './map/browser-map';
 import { notifications } from './notifications';
 import { serveQrDecoderLocally } from './qr-decoder';
@@ -23,6 +24,7 @@ export const App = createApp({
     MapView: BrowserMap,
     DatePicker,
     nfc,
+    locationTracker,
     checkout,
     files,
     secrets,

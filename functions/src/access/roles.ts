@@ -9,6 +9,7 @@ import {
 import { Refusal } from '@urjapath/domain/errors';
 import { findUser } from '../accounts/logins';
 import { access } from '../core/caller';
+import { topic } from '../core/feature';
 import { task } from '../core/outbox';
 import type { Work } from '../core/work';
 import { operators } from '../settings/flags';
@@ -29,11 +30,16 @@ export const updateClaims = task<{ userId: string }>({
   },
 });
 
+/** Published in the transaction that changes a user's roles or workplace. */
+export const accessChanged = topic<Access>('access.changed');
+
 /** The one writer of roles. A role counts only in both places, so removing one works at once. */
 export async function setScope(work: Work, userId: string, scope: Scope): Promise<Access> {
   if ((await work.get(access, userId))?.erased) throw new Refusal('not_found');
   updateClaims.enqueue(work, { userId });
-  return work.put(access, { ...scope, id: userId, erased: false });
+  const updated = work.put(access, { ...scope, id: userId, erased: false });
+  await work.emit(accessChanged, updated);
+  return updated;
 }
 
 async function checkWorkplace(work: Work, change: RoleChange): Promise<void> {

@@ -1,11 +1,12 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { freeSupportVehicle, isWorking, type MobilityRequest } from '@urjapath/domain/mobility';
 import type { RequestName } from '@urjapath/domain/requests';
+import { accessChanged } from '../access/roles';
 import type { Handlers, SignedInCall } from '../core/call';
 import type { Work } from '../core/work';
 import { changeVehicle, hearFrom, hubOf } from '../hubs/records';
 import { jobDeadline } from './deadline';
-import { completeJob, failJob, moveJob, offerJob, tellDriver } from './progress';
+import { completeJob, failJob, moveJob, offerJob, standDown, tellDriver } from './progress';
 import { crewPositions, mobilityRequests } from './records';
 
 type Change = (work: Work, job: MobilityRequest) => Promise<MobilityRequest>;
@@ -90,3 +91,14 @@ export const crewHandlers: Handlers<RequestName & `crew.${string}`> = {
       (work, job) => failJob(work, job, failure),
     ),
 };
+
+/** A job whose crew member has lost the role or the hub is offered again, or refunded if started. */
+export const releaseJobOnAccessChange = accessChanged.listen(async (work, member) => {
+  const position = await work.get(crewPositions, member.id);
+  if (!position) return;
+  const job = await work.need(mobilityRequests, position.jobId);
+  if (member.roles.includes('crew') && member.hubId === job.hubId) return;
+  await standDown(work, job);
+  if (job.status === 'charging') await failJob(work, job, 'unfinished');
+  else await offerJob(work, job, 'unfinished');
+});

@@ -6,7 +6,7 @@ import type { Feature } from '../core/feature';
 import { hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
 import { hubs, requireManaged } from '../hubs/records';
-import { crewHandlers } from './crew';
+import { crewHandlers, releaseJobOnAccessChange } from './crew';
 import { jobDeadline } from './deadline';
 import { completeJob, failJob, followSettlement, standDown } from './progress';
 import { mobilityRequests } from './records';
@@ -44,5 +44,5 @@ export const mobility: Feature = {
   handlers,
   products: { mobility: roadsideHelp },
   deadlines: [jobDeadline],
-  listeners: [followSettlement],
+  listeners: [followSettlement, releaseJobOnAccessChange],
 };

@@ -48,7 +48,7 @@ export const rideOverrun: Product = {
     for (const debt of await debtsPaidBy(work, id)) work.put(rideDebts, { ...debt, owed: false });
     await settle(work, id, { bill, status: 'completed', reason: 'unused' });
     await sendAlert(work, userId, {
-      type: 'session',
+      type: 'booking',
       code: 'ride_debt_cleared',
       values: { debtPaise: bill.totalPaise },
       purchaseId: id,

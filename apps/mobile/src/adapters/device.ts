@@ -1,3 +1,4 @@
+import type { Position } from '@urjapath/domain/geo';
 import type { ComponentType } from 'react';
 
 export type NfcReading =
@@ -11,6 +12,15 @@ export interface Nfc {
   read(prompt: string): Promise<NfcReading>;
   cancel(): Promise<void>;
   openSettings(): Promise<void>;
+}
+
+export type PositionListener = (position: Position) => Promise<void>;
+
+/** Reports the device's position, also while another app is in the foreground. It never rejects. */
+export interface LocationTracker {
+  /** Replaces any earlier listener. `intervalMs` is a hint. False if tracking could not start. */
+  start(intervalMs: number, onPosition: PositionListener): Promise<boolean>;
+  stop(): Promise<void>;
 }
 
 /** Dates are YYYY-MM-DD in India. */

@@ -1,5 +1,5 @@
 import type { OpenFirebase } from '@/services/clients';
-import type { Checkout, DatePicker, Files, Nfc, Secrets } from './device';
+import type { Checkout, DatePicker, Files, LocationTracker, Nfc, Secrets } from './device';
 import type { MapView } from './map-view';
 import type { Notifications, PushChannel } from './messages';
 
@@ -12,6 +12,7 @@ export interface Adapters {
   MapView: MapView;
   DatePicker: DatePicker;
   nfc: Nfc;
+  locationTracker: LocationTracker;
   checkout: Checkout;
   files: Files;
   secrets: Secrets;

@@ -27,6 +27,14 @@ const booking: PurchaseKind = {
   },
 };
 
+/** Opens `liveScreen` while the order is in progress or has failed, and its receipt otherwise. */
+function createLiveKind(liveScreen: PurchaseRoute): PurchaseKind {
+  return {
+    screen: ({ state, status }) =>
+      state === 'paid' || status === 'failed' ? liveScreen : 'Receipt',
+  };
+}
+
 /** A kind with no line here opens its receipt. */
 export const purchaseKinds: Partial<Record<OrderKind, PurchaseKind>> = {
   charge_booking: booking,
@@ -35,10 +43,10 @@ export const purchaseKinds: Partial<Record<OrderKind, PurchaseKind>> = {
   swap: booking,
   goods: { screen: () => 'GoodsOrder', method: 'card' },
   care: { screen: () => 'CareRequest' },
-  charge: {
-    screen: ({ state, status }) =>
-      state === 'paid' || status === 'failed' ? 'Session' : 'Receipt',
-  },
+  charge: createLiveKind('Session'),
+  mobility_charge: createLiveKind('MobilityTracking'),
+  mobility_swap: createLiveKind('MobilityTracking'),
+  ride: createLiveKind('Ride'),
 };
 
 export function purchaseScreen(purchase: Purchase, justPaid = false): PurchaseRoute {

@@ -2,12 +2,16 @@ import type { ComponentType } from 'react';
 import { AccountSync } from '@/screens/account/account-sync';
 import { AlertBanners } from '@/screens/alerts/alert-banners';
 import { BookingReminders } from '@/screens/booking/reminders';
+import { CrewSync } from '@/screens/crew/crew-sync';
+import { CrewJobBar } from '@/screens/crew/job-bar';
+import { MobilityRequestBar } from '@/screens/mobility/request-bar';
 import { ResumePurchase } from '@/screens/payment/resume-purchase';
+import { RideBar } from '@/screens/rides/ride-bar';
 import { ChargingNow } from '@/screens/session/charging-now';
 import { CartClearing } from '@/screens/shop/cart-clearing';
 
 /** Bars that sit above the tab bar on every tab. Each draws nothing when it has nothing to say. */
-export const aboveTabBar: ComponentType[] = [ChargingNow];
+export const aboveTabBar: ComponentType[] = [ChargingNow, MobilityRequestBar, RideBar, CrewJobBar];
 
 /** Mounted over every screen once navigation is ready, for banners and work that never stops. */
 export const companions: ComponentType[] = [
@@ -16,4 +20,5 @@ export const companions: ComponentType[] = [
   BookingReminders,
   ResumePurchase,
   CartClearing,
+  CrewSync,
 ];

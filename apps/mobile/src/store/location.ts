@@ -8,9 +8,16 @@ interface DeviceLocation {
   permission: LocationPermission;
   position: Position | null;
   locating: boolean;
+  /** The last attempt to start the `LocationTracker` failed. */
+  trackingFailed: boolean;
 }
 
-const initialState: DeviceLocation = { permission: 'unknown', position: null, locating: false };
+const initialState: DeviceLocation = {
+  permission: 'unknown',
+  position: null,
+  locating: false,
+  trackingFailed: false,
+};
 
 export const locationSlice = createSlice({
   name: 'location',

@@ -88,6 +88,8 @@ export interface MobilityRequest extends MobilityTerms, Position {
   dueAt: Instant | null;
 }
 
+export type OpenMobilityRequest = MobilityRequest & { status: (typeof openJobStatuses)[number] };
+
 /** `jobContacts/{purchaseId}`. Apart from the job, so that an offer shows no phone number. */
 export interface JobContact {
   id: string;
@@ -95,12 +97,15 @@ export interface JobContact {
   phone: string;
 }
 
+export interface TimedPosition extends Position {
+  at: Instant;
+}
+
 /** `crewPositions/{userId}`. It exists only during a job, and its crew member keeps it current. */
-export interface CrewPosition extends Position {
+export interface CrewPosition extends TimedPosition {
   id: string;
   userId: string;
   jobId: string;
   /** The only person who may read it. */
   customerId: string;
-  at: Instant;
 }

@@ -1,14 +1,20 @@
 import { distanceKm, type Position } from '../geo';
 import type { Hub, SupportVehicle } from '../hubs';
+import { parseDecimal } from '../input';
 import { emptyBill, type Bill } from '../money';
 import { mobilityPolicy } from '../policy';
 import type { Instant } from '../time';
 import {
+  openJobStatuses,
   workingStatuses,
   type CrewPosition,
   type CrewStep,
   type Help,
+  type MobilityMode,
   type MobilityRequest,
+  type MobilityStatus,
+  type OpenMobilityRequest,
+  type TimedPosition,
 } from './model';
 import { callOutBill } from './quote';
 
@@ -18,8 +24,19 @@ export function isWorking({ status }: Pick<Stage, 'status'>): boolean {
   return workingStatuses.some((working) => working === status);
 }
 
-export function orderStatusOf({ status, help }: Pick<MobilityRequest, 'status' | 'help'>) {
-  return status === 'charging' && help.type === 'swap' ? 'swapping' : status;
+export function isOpenRequest(request: MobilityRequest): request is OpenMobilityRequest {
+  return openJobStatuses.some((status) => status === request.status);
+}
+
+/** The statuses of a successful job, in order. */
+export function listJobSteps(mode: MobilityMode): MobilityStatus[] {
+  const steps = [...openJobStatuses, 'completed'] as const;
+  return steps.filter((status) => mode === 'on_call' || status !== 'en_route');
+}
+
+export function orderStatusOf<Status extends MobilityStatus>(job: { status: Status; help: Help }) {
+  const { status, help } = job;
+  return status === 'charging' && help.type === 'swap' ? ('swapping' as const) : status;
 }
 
 export function freeSupportVehicle(hub: Hub, help: Help): SupportVehicle | undefined {
@@ -61,4 +78,18 @@ export function travelMinutes(from: Position, to: Position): number {
 /** Null when the position is too old to promise anything. */
 export function minutesToArrive(crew: CrewPosition, to: Position, now: Instant): number | null {
   return now - crew.at > mobilityPolicy.positionStaleAfter ? null : travelMinutes(crew, to);
+}
+
+/** Limits position writes to one per `shareEvery`, or per `positionHeartbeat` when stationary. */
+export function isPositionUpdateDue(previous: TimedPosition | null, next: TimedPosition): boolean {
+  if (!previous) return true;
+  const { shareEvery, positionHeartbeat, minMovementKm } = mobilityPolicy;
+  const hasMoved = distanceKm(previous, next) >= minMovementKm;
+  return next.at - previous.at >= (hasMoved ? shareEvery : positionHeartbeat);
+}
+
+/** Watt-hours from a typed kWh reading. Null unless it is from 1 Wh to `maxDeliveredWh`. */
+export function parseDeliveredWh(text: string): number | null {
+  const energyWh = Math.round((parseDecimal(text) ?? 0) * 1000);
+  return energyWh >= 1 && energyWh <= mobilityPolicy.maxDeliveredWh ? energyWh : null;
 }

@@ -17,6 +17,7 @@ export const mobilityPolicy = {
   maxWh: 40_000,
   /** Enough to reach a charger. */
   defaultWh: 5000,
+  maxDeliveredWh: 1_000_000,
   maxLandmarkLength: 200,
   requestsPerDriver: { count: 10, per: HOUR },
   /** A request that nobody has accepted by then is refunded. */
@@ -30,7 +31,11 @@ export const mobilityPolicy = {
   /** For the arrival estimate: city traffic, on roads that are longer than the straight line. */
   speedKmh: 20,
   roadFactor: 1.3,
+  positionSampleInterval: 4 * SECOND,
   shareEvery: 10 * SECOND,
+  /** A crew member who has moved less than `minMovementKm` writes a position only this often. */
+  positionHeartbeat: MINUTE,
+  minMovementKm: 0.025,
   /** An older position gives no arrival estimate. */
   positionStaleAfter: 3 * MINUTE,
   crewListSize: 20,

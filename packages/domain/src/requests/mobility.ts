@@ -10,7 +10,7 @@ import { id, paise, position, returns, text, type RequestTable } from './spec';
 
 const oneJob = z.object({ purchaseId: id });
 /** Watt-hours for a charge, and packs for a swap. */
-const delivered = z.int().min(1).max(1_000_000);
+const delivered = z.int().min(1).max(mobilityPolicy.maxDeliveredWh);
 
 /** How the crew finds and reaches the driver. */
 export const meetingSchema = z.object({

@@ -53,6 +53,8 @@ export interface Ride extends RideTerms {
   dueAt: Instant | null;
 }
 
+export type OpenRide = Ride & { status: (typeof openRideStatuses)[number] };
+
 /** `rideDebts/{rideId}`: what a ride cost beyond its deposit. It is a financial record. */
 export interface RideDebt {
   id: string;

@@ -46,3 +46,15 @@ export function rideCharges({ ratePaise, depositPaise }: RideTerms, minutes: num
   const bill = makeBill([{ ...line, rupees: toRupees(costPaise), taxIncluded: true }]);
   return { costPaise, bill, debtPaise: 0 };
 }
+
+/** An open ride's running time and cost. Billing stops when the lock is asked to close. */
+export function getRideMeter(
+  ride: RideTerms & Pick<Ride, 'status' | 'startedAt' | 'askedAt'>,
+  now: Instant,
+) {
+  const until = ride.status === 'locking' ? (ride.askedAt ?? now) : now;
+  return {
+    elapsedMs: Math.max(0, until - (ride.startedAt ?? until)),
+    costPaise: rideCharges(ride, rideMinutes(ride, until)).costPaise,
+  };
+}

@@ -5,6 +5,7 @@ import { createMapboxView } from '../map/mapbox-view';
 import { checkout } from './checkout';
 import { DatePicker } from './date-picker';
 import { files } from './files';
+import { locationTracker } from './location-tracker';
 import { nfc } from './nfc';
 import { notifications } from './notifications';
 
@@ -13,6 +14,7 @@ export const phoneAdapters: Omit<Adapters, 'push'> = {
   MapView: createMapboxView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? ''),
   DatePicker,
   nfc,
+  locationTracker,
   checkout,
   files,
   secrets: { get: getItemAsync, set: setItemAsync },

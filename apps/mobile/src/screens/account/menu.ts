@@ -52,6 +52,31 @@ export const menus: Record<MenuName, MenuEntry[]> = {
   ],
   services: [
     {
+      route: 'CrewJobs',
+      icon: 'construct-outline',
+      tone: 'amber',
+      title: 'crew.title',
+      detail: 'crew.menu',
+      flag: 'crew',
+      role: 'crew',
+    },
+    {
+      route: 'MobilityLocation',
+      icon: 'battery-dead-outline',
+      tone: 'red',
+      title: 'mobility.title',
+      detail: 'mobility.menu',
+      flag: 'crew',
+    },
+    {
+      route: 'SharedVehicles',
+      icon: 'bicycle-outline',
+      tone: 'green',
+      title: 'rides.title',
+      detail: 'rides.menu',
+      flag: 'sharedMobility',
+    },
+    {
       route: 'Marketplace',
       icon: 'storefront-outline',
       tone: 'blue',

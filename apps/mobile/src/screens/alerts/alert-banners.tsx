@@ -20,15 +20,20 @@ export function AlertBanners() {
 
   const onAlert = useEffectEvent((alert: Alert) => {
     if (wanted?.[alert.type] === false) return;
-    const { id, purchaseId, stationId, ticketId } = alert;
+    const { id, purchaseId, stationId, ticketId, jobId } = alert;
     const { title, body } = alertWords(alert);
     if (AppState.currentState !== 'active') {
-      void notifications.show({ id, title, body, target: { purchaseId, stationId, ticketId } });
+      void notifications.show({
+        id,
+        title,
+        body,
+        target: { purchaseId, stationId, ticketId, jobId },
+      });
       return;
     }
     // The screen of that very order or ticket already shows the news.
     const shown: unknown[] = Object.values(container?.getCurrentRoute()?.params ?? {});
-    const subject = ticketId ?? purchaseId;
+    const subject = ticketId ?? jobId ?? purchaseId;
     if (subject && shown.includes(subject)) return;
     toast({ title, message: body, tone: alertLooks[alert.type].tone, onPress: () => open(alert) });
   });

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NoticeTarget } from '@/adapters';
+import { useUser } from '@/hooks/use-user';
 
 /** Returns a function that opens what an alert or a reminder is about. */
 export function useOpenTarget() {
   const navigation = useNavigation();
-  return ({ ticketId, purchaseId, stationId }: NoticeTarget) => {
+  const isCrew = useUser()?.roles.includes('crew');
+  return ({ ticketId, jobId, purchaseId, stationId }: NoticeTarget) => {
     if (ticketId) navigation.navigate('Ticket', { ticketId });
+    else if (jobId && isCrew) navigation.navigate('CrewJob', { jobId });
     else if (purchaseId) navigation.navigate('Purchase', { purchaseId });
     else if (stationId) navigation.navigate('Station', { stationId });
     else navigation.navigate('Alerts');

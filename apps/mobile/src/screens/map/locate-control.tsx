@@ -1,11 +1,15 @@
+import type { Position } from '@urjapath/domain/geo';
 import { useTranslation } from 'react-i18next';
-import type { Camera } from '@/adapters/map-view';
 import { RoundControl } from '@/components/round-control';
 import { useToast } from '@/components/toast';
 import { useLocation } from '@/hooks/use-location';
 import { NEIGHBOURHOOD_ZOOM } from '@/hooks/use-map-camera';
 
-export function LocateControl({ onMove }: { onMove: (camera: Camera) => void }) {
+interface Props {
+  onMove: (camera: { centre: Position; zoom: number }) => void;
+}
+
+export function LocateControl({ onMove }: Props) {
   const { t } = useTranslation();
   const toast = useToast();
   const { locate, locating } = useLocation();

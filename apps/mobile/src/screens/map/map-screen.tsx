@@ -24,6 +24,7 @@ import { makeStyles, useTheme } from '@/theme';
 import { FavouritesChip } from './favourites-chip';
 import { AvailabilityChips, FuelChips, VehicleChips } from './filter-chips';
 import { FilterControl } from './filter-control';
+import { HubServiceControls } from './hub-service-controls';
 import { LocateControl } from './locate-control';
 import { MapNotice } from './map-notice';
 import { ModeSwitch } from './mode-switch';
@@ -156,6 +157,7 @@ export function MapScreen() {
             <View style={styles.end}>
               <LocateControl onMove={moveTo} />
               <AlertsControl />
+              {mode === 'electric' && <HubServiceControls />}
             </View>
           )}
         </MapSearch>

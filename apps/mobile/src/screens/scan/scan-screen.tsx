@@ -4,17 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { CodeScanner } from '@/components/scanner/code-scanner';
 import { ScanProblemSheet } from '@/components/scanner/scan-problem-sheet';
 import { useAction } from '@/hooks/use-action';
+import { useFlags } from '@/hooks/use-flags';
 import { useLocation } from '@/hooks/use-location';
 import type { CodeSource } from '@/hooks/use-scan-gate';
 import { describeFailure } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
+import { isUnmatchedCode, useVehicleLookup } from '../rides/use-vehicle-lookup';
 import { useCabinetHandover } from '../swap/use-cabinet-handover';
 import { canUse, MatchSheet } from './match-sheet';
 
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { position } = useLocation();
-  const { run, error, reset } = useAction('charge.lookUp');
+  const { isOn } = useFlags();
+  const chargerLookup = useAction('charge.lookUp');
+  const vehicleLookup = useVehicleLookup();
   const tryAsCabinet = useCabinetHandover();
   const [match, setMatch] = useState<ChargerMatch | null>(null);
 
@@ -28,10 +32,16 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
       });
   }
 
+  async function lookUpNonCharger(code: string) {
+    const isVehicle = isOn('sharedMobility') && (await vehicleLookup.lookUpVehicle(code));
+    if (isVehicle) chargerLookup.reset();
+    else tryAsCabinet(code);
+  }
+
   function lookUp(code: string, source: CodeSource | 'link') {
-    return run({ code, near: position ?? undefined }).then((outcome) => {
+    return chargerLookup.run({ code, near: position ?? undefined }).then(async (outcome) => {
       if ('error' in outcome) {
-        if (outcome.error.code === 'charger_not_registered') tryAsCabinet(code);
+        if (outcome.error.code === 'charger_not_registered') await lookUpNonCharger(code);
         return;
       }
       const [only, ...others] = outcome.result.offers;
@@ -46,6 +56,14 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   useEffect(() => {
     if (linked) followLink(linked);
   }, [linked]);
+
+  const vehicleError = isUnmatchedCode(vehicleLookup.error) ? null : vehicleLookup.error;
+  const error = vehicleLookup.busy ? null : (vehicleError ?? chargerLookup.error);
+
+  function clearErrors() {
+    chargerLookup.reset();
+    vehicleLookup.reset();
+  }
 
   return (
     <>
@@ -62,7 +80,7 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         advice={
           error?.code === 'charger_not_registered' ? t('scan.notRegisteredAdvice') : undefined
         }
-        onClose={reset}
+        onClose={clearErrors}
       />
     </>
   );

@@ -4,11 +4,11 @@ import type { MapMarker } from '@/adapters/map-view';
 import { Button } from '@/components/button';
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
 import { Footer } from '@/components/footer';
+import { InlineMap } from '@/components/inline-map';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { formatDistance } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
-import { RouteMap } from './route-map';
 
 export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
         title={t('trips.gap.title')}
         message={t(`trips.gap.${cause}`, { from: from.name, to: to.name })}
       />
-      <RouteMap markers={markers} />
+      <InlineMap label={t('trips.map')} markers={markers} />
       <FigureGrid>
         <FigureTile
           icon="cut-outline"

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Position } from '@urjapath/domain/geo';
 import type { TripPlan } from '@urjapath/domain/trips';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { MapMarker, MarkerLook } from '@/adapters/map-view';
-import { RouteMap } from './route-map';
+import { InlineMap } from '@/components/inline-map';
 
 const ENDS = ['origin', 'destination'] as const;
 
@@ -16,6 +17,7 @@ const marker = (
 
 /** `browsing` adds the stations that the plan passes by. */
 export function PlanMap({ plan, browsing }: { plan: TripPlan; browsing?: boolean }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const markers = useMemo(() => {
     const { trip, alongRoute } = plan;
@@ -32,5 +34,7 @@ export function PlanMap({ plan, browsing }: { plan: TripPlan; browsing?: boolean
     if (ENDS.every((end) => end !== stationId)) navigation.navigate('Station', { stationId });
   }
 
-  return <RouteMap route={plan.route} markers={markers} onMarkerPress={open} />;
+  return (
+    <InlineMap label={t('trips.map')} route={plan.route} markers={markers} onMarkerPress={open} />
+  );
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import { BookParking, BookSwap } from '../../booking/station-actions';
+import { MobilitySection } from '../../mobility/station-section';
+import { SharedVehiclesSection } from '../../rides/station-section';
 import { Connectors } from './connectors';
 import { FaultReport } from './fault-report';
 import { Fuels } from './fuels';
@@ -22,6 +24,8 @@ export const sections: ComponentType<SectionProps>[] = [
   TariffDetails,
   Packs,
   BookSwap,
+  SharedVehiclesSection,
+  MobilitySection,
   Fuels,
   Parking,
   BookParking,

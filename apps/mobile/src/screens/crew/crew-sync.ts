@@ -1,0 +1,8 @@
+import { useCrewRevocation, usePositionSharing } from '@/hooks/use-crew';
+
+/** Always mounted, so that position sharing does not depend on which screen is open. */
+export function CrewSync() {
+  useCrewRevocation();
+  usePositionSharing();
+  return null;
+}

@@ -1,0 +1,57 @@
+import { isWorking } from '@urjapath/domain/mobility';
+import { useTranslation } from 'react-i18next';
+import { Page } from '@/components/page';
+import { QueryView } from '@/components/query-view';
+import { SectionHeading } from '@/components/section-heading';
+import { useActiveJob, useJobOffers, useRecentJobs } from '@/hooks/use-crew';
+import { useLocation } from '@/hooks/use-location';
+import { JobCard } from './job-card';
+import { LocationGate } from './location-gate';
+
+export function CrewJobsScreen() {
+  return (
+    <LocationGate>
+      <JobsPage />
+    </LocationGate>
+  );
+}
+
+function JobsPage() {
+  const { t } = useTranslation();
+  const { position } = useLocation();
+  const activeJob = useActiveJob();
+  const offers = useJobOffers();
+  const endedJobs = useRecentJobs().filter((job) => !isWorking(job));
+  return (
+    <Page title={t('crew.title')} stale={offers.stale} inset>
+      {activeJob && (
+        <>
+          <SectionHeading icon="navigate-outline" title={t('crew.list.current')} />
+          <JobCard job={activeJob} crewPosition={position} />
+        </>
+      )}
+      <QueryView
+        query={offers}
+        skeletons={2}
+        empty={{
+          drawing: 'route',
+          title: t('crew.list.noOffers'),
+          message: t('crew.list.noOffersMessage'),
+        }}
+      >
+        {(jobs) => (
+          <>
+            <SectionHeading icon="hourglass-outline" title={t('crew.list.offers')} />
+            {jobs.map((job) => (
+              <JobCard key={job.id} job={job} crewPosition={position} />
+            ))}
+          </>
+        )}
+      </QueryView>
+      {endedJobs.length > 0 && <SectionHeading icon="time-outline" title={t('crew.list.recent')} />}
+      {endedJobs.map((job) => (
+        <JobCard key={job.id} job={job} />
+      ))}
+    </Page>
+  );
+}

@@ -1,0 +1,47 @@
+import { nextCrewStep, type CrewStep, type MobilityRequest } from '@urjapath/domain/mobility';
+import { useTranslation } from 'react-i18next';
+import { TaskFooter } from '@/components/task-footer';
+import { useToast } from '@/components/toast';
+import { useAction } from '@/hooks/use-action';
+import { useLocation } from '@/hooks/use-location';
+
+/** The job's next step, from Accept to Start. */
+export function StepFooter({ job }: { job: MobilityRequest }) {
+  const step = nextCrewStep(job);
+  return step ? <AdvanceFooter jobId={job.id} step={step} /> : <AcceptFooter jobId={job.id} />;
+}
+
+function AcceptFooter({ jobId }: { jobId: string }) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const location = useLocation();
+  const { run, busy, error } = useAction('crew.accept');
+
+  async function acceptJob() {
+    const position = location.position ?? (await location.locate());
+    if (position) await run({ purchaseId: jobId, position });
+    else toast({ tone: 'amber', message: t('crew.location.notFound') });
+  }
+
+  return (
+    <TaskFooter
+      label={t('crew.job.accept')}
+      hint={t('crew.location.willShare')}
+      task={{ busy: busy || (location.locating && !location.position), error }}
+      onPress={() => void acceptJob()}
+    />
+  );
+}
+
+function AdvanceFooter({ jobId, step }: { jobId: string; step: CrewStep }) {
+  const { t } = useTranslation();
+  const advance = useAction('crew.advance');
+  return (
+    <TaskFooter
+      label={t(`crew.job.steps.${step}`)}
+      hint={t('crew.location.sharing')}
+      task={advance}
+      onPress={() => void advance.run({ purchaseId: jobId, to: step })}
+    />
+  );
+}

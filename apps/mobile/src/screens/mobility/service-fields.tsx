@@ -1,0 +1,47 @@
+import { mobilityPolicy } from '@urjapath/domain/policy';
+import { useTranslation } from 'react-i18next';
+import { ChoiceRow } from '@/components/choice-row';
+import { FieldFrame } from '@/components/field-frame';
+import { SectionHeading } from '@/components/section-heading';
+import { Stack } from '@/components/stack';
+import { Stepper } from '@/components/stepper';
+import { formatEnergy } from '@/i18n';
+import { serviceIcons } from './format';
+import type { ServiceFieldsProps } from './use-mobility-quote';
+
+const ENERGY_STEP_WH = 1000;
+
+export function ServiceFields(props: ServiceFieldsProps) {
+  const { t } = useTranslation();
+  const { services, service, energyWh, maxWh, selectService, selectEnergy } = props;
+  if (!service) return null;
+  return (
+    <>
+      <SectionHeading icon="flash-outline" title={t('mobility.order.service')} />
+      <Stack gap="sm" role="radiogroup" aria-label={t('mobility.order.service')}>
+        {services.map((type) => (
+          <ChoiceRow
+            key={type}
+            icon={serviceIcons[type]}
+            title={t(`mobility.order.services.${type}`)}
+            selected={type === service}
+            onPress={() => selectService(type)}
+          />
+        ))}
+      </Stack>
+      {service === 'charge' && (
+        <FieldFrame label={t('mobility.order.target')} hint={t('mobility.order.targetHint')}>
+          <Stepper
+            label={t('mobility.order.target')}
+            value={energyWh}
+            min={mobilityPolicy.minWh}
+            max={maxWh}
+            step={ENERGY_STEP_WH}
+            format={formatEnergy}
+            onChange={selectEnergy}
+          />
+        </FieldFrame>
+      )}
+    </>
+  );
+}
