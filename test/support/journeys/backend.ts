@@ -51,11 +51,13 @@ export function openBackend() {
       '2.3.0': network(showcase['2.3.0'].hostedAs),
     },
 
-    /** Jumps to when India's clocks next show HH:mm, for a journey that needs a time of day. */
-    async advanceTo(time: string, options?: { jobs?: boolean }): Promise<void> {
+    /** Advances the clock to the next occurrence of `time` (HH:mm, IST) and returns that instant. */
+    async advanceTo(time: string, options?: { jobs?: boolean }): Promise<number> {
       const from = await now();
       const today = Date.parse(`${istDate(from)}T${time}+05:30`);
-      await advance((today - from + DAY) % DAY, options);
+      const duration = (today - from + DAY) % DAY;
+      await advance(duration, options);
+      return from + duration;
     },
 
     async expectBooksToBalance(): Promise<void> {

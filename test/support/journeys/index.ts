@@ -7,7 +7,7 @@ import { chromiumOptions } from './settings';
 
 export { expect, showToCamera };
 export { checkpoint } from './checkpoint';
-export { checkoutOf, goOffline, goOnline, payAtCheckout, relaunch } from './phone';
+export { checkoutOf, goOffline, goOnline, payAtCheckout, readStorage, relaunch } from './phone';
 export type { Backend };
 
 /** Firestore's SDK tries this image when its stream drops. The page's content policy refuses it. */

@@ -43,6 +43,11 @@ export async function relaunch(page: Page, meanwhile?: () => Promise<unknown>): 
   await page.goto(appUrl);
 }
 
+/** Returns everything that the app has persisted, serialised as one string. */
+export function readStorage(page: Page): Promise<string> {
+  return page.evaluate(() => JSON.stringify(localStorage));
+}
+
 /** Cuts the phone's connection. The app's own files still load, as they would from its disk. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(`${appUrl}/**`, async (route) => {

@@ -34,9 +34,9 @@ export function usePhoneCode(purpose: 'signIn' | 'addPhone') {
     sending,
     checking,
     send: () => void (sent ? sendTo(sent) : handleSubmit(sendTo)()),
-    check(code: string) {
+    async check(code: string) {
       sending.reset();
-      if (sent) void checking.run({ phone: sent.phone, attempt, code });
+      return sent && checking.run({ phone: sent.phone, attempt, code });
     },
     changeNumber: () => setSent(null),
   };

@@ -16,6 +16,7 @@ import { Row } from '@/components/stack';
 import { useBooking } from '@/hooks/use-booking';
 import { usePurchase } from '@/hooks/use-purchase';
 import type { ScreenProps } from '@/navigation/types';
+import { Alternatives } from '../alerts/alternatives';
 import { NavigateButton } from '../station/navigate-button';
 import { SwapProgress } from '../swap/swap-progress';
 import { BookingFooter } from './booking-footer';
@@ -47,6 +48,7 @@ function Details({ booking, purchase, onMove }: Props) {
   return (
     <>
       {unserved && booking.excused && <TroubleNote booking={booking} onCancel={cancel} />}
+      {unserved && booking.trouble && <Alternatives booking={booking} />}
       {open && <CountdownCard booking={booking} />}
       <Ending booking={booking} purchase={purchase} />
       {type === 'swap' && booking.servedFrom !== null && <SwapProgress booking={booking} />}

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Chip, ChipRow } from '@/components/chips';
-import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
-import { Stack } from '@/components/stack';
+import { Row, Stack } from '@/components/stack';
+import { Text } from '@/components/text';
 import { useOrders } from '@/hooks/use-orders';
 import { useUser } from '@/hooks/use-user';
 import { NextSlotCard } from './next-slot-card';
@@ -20,14 +20,17 @@ function Shortcuts() {
   const navigation = useNavigation();
   if (!useUser()) {
     return (
-      <Note icon="phone-portrait-outline" message={t('orders.guest')}>
+      <Row gap="md">
+        <Text variant="note" color="quiet" grow>
+          {t('orders.guest')}
+        </Text>
         <Button
           kind="outline"
           small
           label={t('signIn.title')}
           onPress={() => navigation.navigate('SignIn')}
         />
-      </Note>
+      </Row>
     );
   }
   return (
@@ -54,7 +57,9 @@ export function OrdersScreen() {
   // A list that is still loading counts as filled, so the tab does not open on Past and jump back.
   const firstFilled = orderGroups.find((name) => lists[name].data?.length !== 0);
   const group = chosen ?? firstFilled ?? 'upcoming';
-  const nextSlot = lists.upcoming.data?.find(({ status }) => status === 'confirmed');
+  const list = lists[group];
+  const nextSlot = list.data?.find(({ status }) => status === 'confirmed');
+  const others = list.data?.filter((purchase) => purchase !== nextSlot) ?? [];
 
   const segments = orderGroups.map((value) => ({
     value,
@@ -68,10 +73,10 @@ export function OrdersScreen() {
       scroll={false}
       title={t('tabs.Orders')}
       subtitle={t('orders.subtitle')}
-      stale={lists[group].stale}
+      stale={list.stale}
     >
       <PurchaseList
-        list={lists[group]}
+        list={nextSlot ? { ...list, data: [nextSlot, ...others] } : list}
         header={
           <Stack gap="sm">
             <Segments label={t('orders.show')} options={segments} value={group} onChange={choose} />

@@ -31,6 +31,12 @@ export function CodePage({ title, flow, phone, resendAt }: Props) {
   const failure = sending.error ?? checking.error;
   const mistake = failure && aboutTheCode.includes(failure.code) ? failure : null;
 
+  async function verifyCode(enteredCode: string) {
+    const outcome = await flow.check(enteredCode);
+    // A full field accepts no input, so clear it. After other errors the code may still be valid.
+    if (outcome && 'error' in outcome && outcome.error.code === 'code_wrong') setCode('');
+  }
+
   return (
     <Page
       title={title}
@@ -40,7 +46,7 @@ export function CodePage({ title, flow, phone, resendAt }: Props) {
           label={t('signIn.code.verify')}
           task={{ busy: checking.busy, error: mistake ? null : failure }}
           blocker={parseOneTimeCode(code) ? null : t('signIn.code.incomplete')}
-          onPress={() => flow.check(code)}
+          onPress={() => void verifyCode(code)}
         />
       }
     >
@@ -55,7 +61,7 @@ export function CodePage({ title, flow, phone, resendAt }: Props) {
         error={mistake ? describeFailure(mistake) : undefined}
         value={code}
         onChange={setCode}
-        onComplete={flow.check}
+        onComplete={(enteredCode) => void verifyCode(enteredCode)}
       />
       <Row spread wrap>
         <Button

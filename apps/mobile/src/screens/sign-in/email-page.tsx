@@ -13,6 +13,7 @@ import { Headline } from './headline';
 export function EmailPage({ form, methodSwitch }: { form: EmailForm; methodSwitch?: ReactNode }) {
   const { t } = useTranslation();
   const { control, step, task, linkSentTo, submit, goTo } = form;
+  const isSignUp = step === 'signUp';
   const passwordRule = t('signIn.email.passwordRule', { count: accountPolicy.shortestPassword });
   const backToSignIn = () => goTo('signIn');
 
@@ -49,9 +50,9 @@ export function EmailPage({ form, methodSwitch }: { form: EmailForm; methodSwitc
           autoCapitalize="none"
           autoCorrect={false}
           onSubmitEditing={submit}
-          {...(step === 'signUp'
-            ? { autoComplete: 'new-password', hint: passwordRule, invalid: passwordRule }
-            : { autoComplete: 'current-password', invalid: t('signIn.email.passwordMissing') })}
+          autoComplete={isSignUp ? 'new-password' : 'current-password'}
+          hint={isSignUp ? passwordRule : undefined}
+          invalid={isSignUp ? passwordRule : t('signIn.email.passwordMissing')}
         />
       )}
       {linkSentTo !== null && (

@@ -27,7 +27,8 @@ function feeWords(price: PriceSummary): string {
   ]);
 }
 
-export function Connectors({ station, pin, choices, selected, onSelect, now }: SectionProps) {
+export function Connectors(props: SectionProps) {
+  const { station, pin, standing, choices, selected, onSelect, now } = props;
   const { t } = useTranslation();
   const [expanded, setExpanded] = useState(false);
   const heardAt = useHeardAt(pin);
@@ -51,13 +52,14 @@ export function Connectors({ station, pin, choices, selected, onSelect, now }: S
             <ChoiceRow
               key={connector.id}
               icon="flash"
-              tone={status === 'available' ? 'green' : 'grey'}
+              tone={status === 'available' && standing.status !== 'closed' ? 'green' : 'grey'}
               title={connectorWords(connector)}
               detail={connector.label}
               selected={choice === selected}
               onPress={() => onSelect(connector.id)}
               trailing={
                 <OfferTag
+                  stationStatus={standing.status}
                   status={offerStatus[status]}
                   label={t(`station.status.${status}`)}
                   price={priceWords(price && { paise: price.allInPerKwhPaise, per: 'kwh' })}

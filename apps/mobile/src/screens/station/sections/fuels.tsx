@@ -6,7 +6,7 @@ import { OfferTag } from './offer-tag';
 import type { SectionProps } from './props';
 import { Section } from './section';
 
-export function Fuels({ station, pin, now }: SectionProps) {
+export function Fuels({ station, pin, standing, now }: SectionProps) {
   const { t } = useTranslation();
   if (pin.fuels.length === 0) return null;
   return (
@@ -21,11 +21,12 @@ export function Fuels({ station, pin, now }: SectionProps) {
           <ItemRow
             key={fuel}
             icon={unit === 'kg' ? 'flame' : 'water'}
-            tone={status === 'available' ? 'green' : 'grey'}
+            tone={status === 'available' && standing.status !== 'closed' ? 'green' : 'grey'}
             title={t(`fuels.${fuel}`)}
             detail={t('station.updated', { age: formatAge(updatedAt, now) })}
           >
             <OfferTag
+              stationStatus={standing.status}
               status={status}
               label={status === 'offline' ? t('station.fuels.out') : t(`station.status.${status}`)}
               price={priceWords(pricePaise === null ? null : { paise: pricePaise, per: unit })}

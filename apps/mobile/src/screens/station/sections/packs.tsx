@@ -7,7 +7,7 @@ import { OfferTag } from './offer-tag';
 import type { SectionProps } from './props';
 import { Section } from './section';
 
-export function Packs({ station, pin, now }: SectionProps) {
+export function Packs({ station, pin, standing, now }: SectionProps) {
   const { t } = useTranslation();
   if (pin.packs.length === 0) return null;
   const updated = t('station.updated', { age: formatAge(station.updatedAt, now) });
@@ -23,6 +23,7 @@ export function Packs({ station, pin, now }: SectionProps) {
         return (
           <ItemRow key={packType} icon="battery-full" title={packName(packType)} detail={updated}>
             <OfferTag
+              stationStatus={standing.status}
               status={status}
               label={status === 'unknown' ? t('station.status.unknown') : stock}
               price={priceWords({ paise: pricePaise, per: 'pack' })}
