@@ -17,6 +17,7 @@ import { backOffice } from './office';
 import { privatePhotos } from './photos';
 import { privacy } from './privacy';
 import { purchasing } from './purchases';
+import { reconciliation } from './reconcile';
 import { reliability } from './reliability';
 import { rewards } from './rewards';
 import { sharedRides } from './rides';
@@ -43,6 +44,7 @@ export const features: Feature[] = [
   batteryCare,
   rewards,
   invoicing,
+  reconciliation,
   fleetSpending,
   privacy,
   supportDesk,

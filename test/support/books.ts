@@ -1,43 +1,18 @@
-import assert from 'node:assert/strict';
-import type { Gateway } from '@urjapath/dev-server/stand-ins/payments/gateway';
-import type { LedgerEntry, Purchase } from '@urjapath/domain/purchases';
-import { collection, readAll } from '@urjapath/functions/core/collection';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Server } from '@urjapath/functions/core/server';
+import { formatDiscrepancy, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
+import { reconcilePages } from '@urjapath/functions/reconcile/run';
 
-function total(entries: LedgerEntry[], kind: LedgerEntry['kind']): number {
-  return entries.reduce((sum, entry) => sum + (entry.kind === kind ? entry.amountPaise : 0), 0);
+/** Runs the product's reconciliation over the whole history. */
+export async function findDiscrepancies(server: Server): Promise<Discrepancy[]> {
+  const discrepancies: Discrepancy[] = [];
+  for await (const page of reconcilePages(server, { since: null, until: server.clock.now() })) {
+    discrepancies.push(...page.discrepancies);
+  }
+  return discrepancies;
 }
 
-/** Fails unless the purchases, the ledger and the providers' own books tell the same story. */
-export async function assertBooksBalance(
-  db: Firestore,
-  books: ReturnType<Gateway['books']>[],
-): Promise<void> {
-  const [purchases, ledger] = await Promise.all([
-    readAll(collection<Purchase>('purchases').in(db)),
-    readAll(collection<LedgerEntry>('ledger').in(db)),
-  ]);
-
-  for (const { id, state, paidPaise, keptPaise, refundedPaise } of purchases) {
-    const own = ledger.filter((entry) => entry.purchaseId === id);
-    const figures = `paid ${paidPaise}, kept ${keptPaise}, refunded ${refundedPaise}`;
-    const entered = `paid ${total(own, 'paid')}, kept ${total(own, 'kept')}, refunded ${total(own, 'refunded')}`;
-    assert.equal(entered, figures, `Purchase ${id} says ${figures}; its ledger says ${entered}`);
-    if (state === 'settled' || state === 'void') {
-      assert.equal(keptPaise + refundedPaise, paidPaise, `Closed purchase ${id} has ${figures}`);
-    }
-  }
-
-  for (const [kind, column] of [
-    ['paid', 'receivedPaise'],
-    ['returned', 'returnedPaise'],
-  ] as const) {
-    const ours = total(ledger, kind);
-    const theirs = books.reduce((sum, book) => sum + book[column], 0);
-    assert.equal(
-      ours,
-      theirs,
-      `The ledger has ${ours} paise ${kind}; the providers have ${theirs}`,
-    );
-  }
+/** Overdue deadlines are ignored, because tests advance the clock without sweeping. */
+export async function assertBooksBalance(server: Server): Promise<void> {
+  const failures = (await findDiscrepancies(server)).filter(({ kind }) => kind !== 'overdue');
+  if (failures.length > 0) throw new Error(failures.map(formatDiscrepancy).join('\n'));
 }

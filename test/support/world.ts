@@ -119,10 +119,7 @@ export async function startWorld(options: WorldOptions = {}) {
 
     async expectBooksToBalance(): Promise<void> {
       await time.settle();
-      await assertBooksBalance(
-        db,
-        hub.providers.map((provider) => provider.books()),
-      );
+      await assertBooksBalance({ ...server, paymentProviders: standard.paymentProviders });
     },
 
     /** The errors that the server has logged. Any that no test takes make `close` fail. */

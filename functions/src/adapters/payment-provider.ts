@@ -28,6 +28,13 @@ export interface RefundOrder {
   amountPaise: Paise;
 }
 
+export interface ListedRefund {
+  /** Our idempotency key, or the provider's own id for a refund that we did not request. */
+  refundId: string;
+  amountPaise: Paise;
+  status: ProviderRefund['status'];
+}
+
 /** A webhook only says what to look at. Status and amount always come from asking the provider. */
 export type ProviderEvent =
   { kind: 'payment'; reference: string } | { kind: 'refund'; refundId: string };
@@ -52,4 +59,8 @@ export interface PaymentProvider extends ProviderOption {
   /** Repeating a `refundId` must not refund twice. */
   refund(order: RefundOrder): Promise<ProviderRefund>;
   getRefund(order: RefundOrder): Promise<ProviderRefund>;
+  /** Every refund of a captured payment, whoever requested it. Reconciliation uses it. */
+  listRefunds(
+    payment: Pick<RefundOrder, 'reference' | 'providerPaymentId'>,
+  ): Promise<ListedRefund[]>;
 }

@@ -1,17 +1,15 @@
 import { invoiceNumber, isNote, type Invoice, type StoredInvoice } from '@urjapath/domain/invoices';
 import { invoicePolicy } from '@urjapath/domain/policy';
-import { collection, readAll } from '../core/collection';
+import { readAll } from '../core/collection';
 import type { Deadline } from '../core/deadlines';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
-import { invoices } from './records';
-
-const counters = collection<{ id: string; last: number }>('invoiceSeries');
+import { invoices, invoiceSeries } from './records';
 
 const hasNumber = (invoice: StoredInvoice | null): invoice is Invoice => Boolean(invoice?.number);
 
 async function numberOldest(work: Work, series: string): Promise<number> {
-  const last = (await work.get(counters, series))?.last ?? 0;
+  const last = (await work.get(invoiceSeries, series))?.last ?? 0;
   // Only a transaction that holds the counter gives numbers. So this query can stay outside it,
   // where it blocks no settlement that is adding to the series.
   const waiting = await readAll(
@@ -26,7 +24,7 @@ async function numberOldest(work: Work, series: string): Promise<number> {
     const number = invoiceNumber(invoice, last + index + 1);
     work.merge(invoices, invoice.id, { number, dueAt: null });
   }
-  if (waiting.length > 0) work.put(counters, { id: series, last: last + waiting.length });
+  if (waiting.length > 0) work.put(invoiceSeries, { id: series, last: last + waiting.length });
   return waiting.length;
 }
 

@@ -4,6 +4,9 @@ import { topic } from '../core/feature';
 
 export const invoices = collection<StoredInvoice>('invoices');
 
+/** The last number issued in each series. */
+export const invoiceSeries = collection<{ id: string; last: number }>('invoiceSeries');
+
 /** Under the driver's id. */
 export const billingDetails = collection<{ id: string; userId: string; details: BillingDetails }>(
   'billingDetails',

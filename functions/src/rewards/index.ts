@@ -14,7 +14,7 @@ import type { Work } from '../core/work';
 import { purchaseCredited, purchaseSettled } from '../purchases/records';
 import { operators, settings } from '../settings/flags';
 
-const rewardsOf = (userId: string) => collection<RewardEntry>(`users/${userId}/rewards`);
+export const rewardsOf = (userId: string) => collection<RewardEntry>(`users/${userId}/rewards`);
 
 /** The only way that a balance changes, so it always equals the sum of its entries. */
 function enter(

@@ -3,6 +3,7 @@ import { checkFeed } from './check-feed';
 import { importStations } from './import-stations';
 import { importRoads } from './import-roads';
 import { price } from './price';
+import { reconcile } from './reconcile';
 import { grantAndRevoke } from './roles';
 
 export const commands: OpsCommand[] = [
@@ -11,4 +12,5 @@ export const commands: OpsCommand[] = [
   price,
   grantAndRevoke,
   importRoads,
+  reconcile,
 ];

@@ -8,6 +8,7 @@ import { addressesOf, devServerParts } from '@urjapath/dev-server/server-parts';
 import { standIns, type Services } from '@urjapath/dev-server/stand-ins/index';
 import { DAY, istDate } from '@urjapath/domain/time';
 import { combine } from '@urjapath/functions/core/feature';
+import { features } from '@urjapath/functions/features';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -24,7 +25,7 @@ export function openBackend() {
   const app = initializeApp({ projectId: PROJECT_ID });
   const [auth, db] = [getAuth(app), getFirestore(app)];
   const parts = devServerParts(addressesOf(base), { now: Date.now });
-  const server = { ...parts, auth, db, log: console, registry: combine([]) };
+  const server = { ...parts, auth, db, log: console, registry: combine(features) };
   const url = addressesOf(base).publicUrl;
   const { now, advance, settle, setFaults, addNetwork, takeErrors } = controls;
   const network = (planId: string) => remote<SimulatedNetwork>(hubUrl, planId);
@@ -62,7 +63,8 @@ export function openBackend() {
 
     async expectBooksToBalance(): Promise<void> {
       await settle();
-      await assertBooksBalance(db, [await services.upi.books(), await services.cards.books()]);
+      const backendTime = await now();
+      await assertBooksBalance({ ...server, clock: { now: () => backendTime } });
     },
   };
 }

@@ -58,7 +58,7 @@ export function withoutParking(resources: string[]): string[] {
 
 type Capacities = Pick<Station, 'parking' | 'slotCapacity'>;
 
-function capacityOf(station: Capacities, resource: string): number {
+export function capacityOf(station: Capacities, resource: string): number {
   if (resource === PARKING) return station.parking?.capacity ?? 0;
   return resource === 'fuel' || resource === 'swap' ? station.slotCapacity : 1;
 }

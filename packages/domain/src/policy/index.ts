@@ -10,6 +10,7 @@ export { networkPolicy } from './networks';
 export { officePolicy } from './office';
 export { paymentPolicy } from './payments';
 export { privacyPolicy } from './privacy';
+export { reconcilePolicy } from './reconcile';
 export { pushPolicy, reliabilityPolicy } from './reliability';
 export { requestPolicy, type Rate } from './requests';
 export { roadPolicy } from './roads';

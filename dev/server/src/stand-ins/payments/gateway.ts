@@ -3,6 +3,7 @@ import type { Paise } from '@urjapath/domain/money';
 import { SECOND, type Instant } from '@urjapath/domain/time';
 import type {
   CheckoutAction,
+  ListedRefund,
   PaymentProvider,
   ProviderEvent,
   ProviderPayment,
@@ -111,6 +112,13 @@ export class Gateway implements Hosted {
     const refund = this.refunds.get(refundId);
     if (!refund) throw new Error(`${this.name} has no refund ${refundId}`);
     return { status: refund.status, bankReference: refund.bankReference };
+  }
+
+  listRefunds({ reference }: Pick<RefundOrder, 'reference'>): ListedRefund[] {
+    this.requireUp();
+    return [...this.refunds.values()]
+      .filter((refund) => refund.reference === reference)
+      .map(({ refundId, amountPaise, status }) => ({ refundId, amountPaise, status }));
   }
 
   find(reference: string): BookedPayment | undefined {

@@ -6,7 +6,7 @@ import { Gateway } from './gateway';
 function provider(brand: Brand): StandIn<Gateway> {
   return {
     create: (surroundings) => new Gateway(brand, surroundings),
-    adapters: ({ createPayment, getPayment, refund, getRefund }) => ({
+    adapters: ({ createPayment, getPayment, refund, getRefund, listRefunds }) => ({
       paymentProviders: [
         {
           ...brand.option,
@@ -15,6 +15,7 @@ function provider(brand: Brand): StandIn<Gateway> {
           getPayment,
           refund,
           getRefund,
+          listRefunds,
           parseWebhook: ({ rawBody, headers }) =>
             isSigned(brand, rawBody, headers[SIGNATURE_HEADER])
               ? [JSON.parse(rawBody.toString()) as ProviderEvent]
