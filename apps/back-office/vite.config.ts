@@ -1,5 +1,9 @@
-import tailwindcss from '@tailwindcss/vite';
-import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { defineConfig, loadEnv } from 'vite';
+import { parseSettings } from './settings';
+import { sharedConfig } from './vite.shared';
 
-export default defineConfig({ plugins: [react(), tailwindcss()] });
+export default defineConfig(({ mode }) => {
+  // Invalid settings fail the build instead of the deployed page.
+  parseSettings(loadEnv(mode, import.meta.dirname));
+  return sharedConfig;
+});

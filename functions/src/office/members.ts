@@ -1,4 +1,4 @@
-import { mayAppoint, noScope, roles } from '@urjapath/domain/access';
+import { mayAppoint, noScope, roles, type Access } from '@urjapath/domain/access';
 import { Refusal } from '@urjapath/domain/errors';
 import type { memberRequests } from '@urjapath/domain/requests';
 import { changeRole } from '../access/roles';
@@ -6,9 +6,21 @@ import { findUser } from '../accounts/logins';
 import type { Handlers } from '../core/call';
 import { access } from '../core/caller';
 import { readPage } from '../core/paging';
+import type { Server } from '../core/server';
 import { operators } from '../settings/flags';
+import { stations } from '../stations/records';
 import { attachLogins } from './logins';
 import { resolveOperatorId } from './scope';
+
+async function attachWorkplaceNames({ db }: Server, member: Access) {
+  const stationIds = member.hubId ? [...member.stationIds, member.hubId] : member.stationIds;
+  const [operator, workplaces] = await Promise.all([
+    member.operatorId ? operators.read(db, member.operatorId) : null,
+    Promise.all(stationIds.map((stationId) => stations.read(db, stationId))),
+  ]);
+  const stationNames = workplaces.flatMap((station) => station?.name ?? []);
+  return { ...member, operatorName: operator?.name ?? null, stationNames };
+}
 
 export const memberHandlers: Handlers<keyof typeof memberRequests | 'staff.me'> = {
   async 'staff.me'({ server, caller }) {
@@ -23,7 +35,8 @@ export const memberHandlers: Handlers<keyof typeof memberRequests | 'staff.me'> 
       ? all.where('operatorId', '==', operatorId)
       : all.where('roles', 'array-contains-any', roles);
     const { items, next } = await readPage(members, 'id', 'asc', input.after);
-    return { items: await attachLogins(server, items, ({ id }) => id), next };
+    const rows = await Promise.all(items.map((member) => attachWorkplaceNames(server, member)));
+    return { items: await attachLogins(server, rows, ({ id }) => id), next };
   },
 
   async 'staff.member.grant'({ server, caller, commit }, { contact, appointment }) {

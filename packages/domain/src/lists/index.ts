@@ -1,6 +1,7 @@
 export { findHeader, likeliestHeader, listFields, type ListField } from './columns';
 export * from './model';
 export { partnerFinder } from './partners';
+export { readPosition } from './position';
 export * from './problems';
 export { readTables } from './read';
 export { listedStation } from './station';

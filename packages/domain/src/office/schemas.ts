@@ -20,7 +20,7 @@ const price = paise.min(1_00).max(10_000_00);
 
 export const stationLocationSchema = position
   .extend({ name: text(100), address: text(200), city: text(60) })
-  .refine(liesInIndia, { path: ['position'] });
+  .refine(liesInIndia, { path: ['lat'] });
 
 /** A partial update, so concurrent edits of different fields both apply. A null price removes the offer. */
 export const stationChangesSchema = z

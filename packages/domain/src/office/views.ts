@@ -50,6 +50,9 @@ export interface NetworkDetail {
 export interface Member extends Access {
   /** The account's phone number and e-mail address, where it has them. */
   logins: string[];
+  operatorName: string | null;
+  /** An attendant's stations and a crew member's hub. */
+  stationNames: string[];
 }
 
 export interface ListImportCounts {

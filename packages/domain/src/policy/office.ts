@@ -1,9 +1,11 @@
-import { MINUTE } from '../time';
+import { MINUTE, SECOND } from '../time';
 
 export const officePolicy = {
   /** A transaction may commit up to 270 seconds after the time that it stamps on its records. */
   aggregationLag: 5 * MINUTE,
   aggregationInterval: 5 * MINUTE,
+  /** How long the console reuses a result before it asks again. */
+  cacheStaleTime: 15 * SECOND,
   overviewDays: [7, 30, 90],
   maxMessageLength: 300,
   maxStationsPerAttendant: 20,

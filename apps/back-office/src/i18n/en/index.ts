@@ -1,0 +1,43 @@
+import audit from './audit.json';
+import care from './care.json';
+import common from './common.json';
+import counter from './counter.json';
+import deletion from './deletion.json';
+import dispatch from './dispatch.json';
+import errors from './errors.json';
+import hubs from './hubs.json';
+import members from './members.json';
+import networks from './networks.json';
+import orders from './orders.json';
+import overview from './overview.json';
+import products from './products.json';
+import settings from './settings.json';
+import shell from './shell.json';
+import signIn from './sign-in.json';
+import stationImport from './station-import.json';
+import stations from './stations.json';
+import terms from './terms.json';
+import tickets from './tickets.json';
+
+export const en = {
+  audit,
+  care,
+  common,
+  counter,
+  deletion,
+  dispatch,
+  errors,
+  hubs,
+  members,
+  networks,
+  orders,
+  overview,
+  products,
+  settings,
+  shell,
+  signIn,
+  stationImport,
+  stations,
+  terms,
+  tickets,
+};

@@ -1,0 +1,89 @@
+import type { Member } from '@urjapath/domain/office';
+import { peopleOutline } from 'ionicons/icons';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/badge';
+import { Page, Toolbar } from '../../components/layout';
+import { ItemText } from '../../components/lists';
+import { PagedTable, type Column } from '../../components/table';
+import { ActionButton } from '../../forms/action';
+import { SelectField } from '../../forms/choice-fields';
+import { useStaff } from '../../hooks/staff';
+import { joinParts } from '../../i18n/format';
+import { AppointButton, getGrantableRoles } from './appoint-button';
+
+function RevokeButton({ member }: { member: Member }) {
+  const { t } = useTranslation();
+  const revocableRoles = getGrantableRoles(useStaff().role).filter((role) =>
+    member.roles.includes(role),
+  );
+  if (revocableRoles.length === 0) return null;
+  return (
+    <ActionButton
+      request="staff.member.revoke"
+      isDestructive
+      label={t('common.remove')}
+      title={t('members.revoke', { login: member.logins[0] })}
+      description={t('members.revokeDescription')}
+      submitLabel={t('members.revokeSubmit')}
+      successMessage={t('common.removed')}
+      defaultValues={{ userId: member.id, role: revocableRoles[0] }}
+    >
+      <SelectField
+        name="role"
+        label={t('members.role')}
+        options={revocableRoles}
+        getLabel={(role) => t(`terms.roles.${role}`)}
+      />
+    </ActionButton>
+  );
+}
+
+export default function MembersPage() {
+  const { t } = useTranslation();
+  const { operator } = useStaff();
+  const columns: Column<Member>[] = [
+    {
+      header: t('members.account'),
+      render: ({ id, logins }) => <ItemText title={logins[0] ?? id} subtitle={logins[1]} />,
+    },
+    {
+      header: t('members.role'),
+      render: ({ roles }) => (
+        <Toolbar>
+          {roles.map((role) => (
+            <Badge key={role} tone="grey">
+              {t(`terms.roles.${role}`)}
+            </Badge>
+          ))}
+        </Toolbar>
+      ),
+    },
+    {
+      header: t('members.workplace'),
+      isSecondary: true,
+      render: ({ operatorName, stationNames }) => (
+        <ItemText
+          title={operatorName ?? t('shell.allOperators')}
+          subtitle={joinParts(...stationNames)}
+        />
+      ),
+    },
+    {
+      header: t('common.actions'),
+      isNumeric: true,
+      render: (member) => <RevokeButton key={member.id} member={member} />,
+    },
+  ];
+  return (
+    <Page title={t('members.title')} subtitle={t('members.subtitle')} actions={<AppointButton />}>
+      <PagedTable
+        request="staff.member.list"
+        input={{ operatorId: operator?.id }}
+        label={t('members.title')}
+        emptyIcon={peopleOutline}
+        emptyMessage={t('members.empty')}
+        columns={columns}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,110 @@
+import { staffedStationKinds } from '@urjapath/domain/office';
+import { stationKinds, type Station, type StationKind } from '@urjapath/domain/stations';
+import { addOutline, cloudUploadOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/badge';
+import { LinkButton } from '../../components/button';
+import { FilterChips, SearchBox } from '../../components/controls';
+import { Page, Toolbar } from '../../components/layout';
+import { ItemText } from '../../components/lists';
+import { PagedTable, type Column } from '../../components/table';
+import { ActionButton } from '../../forms/action';
+import { SelectField } from '../../forms/choice-fields';
+import { OperatorField } from '../../forms/picker-field';
+import { useSearchParam } from '../../hooks/search-param';
+import { useStaff } from '../../hooks/staff';
+import { joinParts } from '../../i18n/format';
+import { LocationFields } from './location-fields';
+import { StationDrawer } from './station-drawer';
+
+function AddStationButton({ onCreated }: { onCreated(stationId: string): void }) {
+  const { t } = useTranslation();
+  const { operator } = useStaff();
+  return (
+    <ActionButton
+      request="staff.station.create"
+      variant="primary"
+      icon={addOutline}
+      title={t('stations.add')}
+      description={t('stations.addDescription')}
+      defaultValues={{ operatorId: operator?.id }}
+      onSuccess={({ id }) => onCreated(id)}
+    >
+      <OperatorField name="operatorId" />
+      <SelectField
+        name="kind"
+        label={t('common.kind')}
+        options={staffedStationKinds}
+        getLabel={(kind) => t(`terms.stationKinds.${kind}`)}
+      />
+      <LocationFields name="location" />
+    </ActionButton>
+  );
+}
+
+export default function StationsPage() {
+  const { t } = useTranslation();
+  const { role, operator } = useStaff();
+  const [stationId, selectId] = useSearchParam('id');
+  const [search, setSearch] = useSearchParam('search');
+  const [kind, setKind] = useState<StationKind>();
+  const columns: Column<Station>[] = [
+    {
+      header: t('common.station'),
+      render: ({ name, address, city }) => (
+        <ItemText title={name} subtitle={joinParts(address, city)} />
+      ),
+    },
+    {
+      header: t('common.kind'),
+      isSecondary: true,
+      render: (station) => t(`terms.stationKinds.${station.kind}`),
+    },
+    { header: t('common.operator'), isSecondary: true, render: (station) => station.operatorName },
+    {
+      header: t('common.status'),
+      render: ({ unseen }) => (
+        <Badge tone={unseen ? 'amber' : 'green'}>
+          {unseen ? t('stations.stale') : t('stations.current')}
+        </Badge>
+      ),
+    },
+  ];
+  return (
+    <Page
+      title={t('stations.title')}
+      subtitle={t('stations.subtitle')}
+      actions={
+        <>
+          {role === 'admin' && (
+            <LinkButton icon={cloudUploadOutline} to="/stations/import">
+              {t('stationImport.title')}
+            </LinkButton>
+          )}
+          <AddStationButton onCreated={selectId} />
+        </>
+      }
+    >
+      <Toolbar>
+        <SearchBox label={t('stations.search')} defaultValue={search} onSearch={setSearch} />
+        <FilterChips
+          label={t('common.kind')}
+          options={[undefined, ...stationKinds]}
+          value={kind}
+          getLabel={(option) => (option ? t(`terms.stationKinds.${option}`) : t('common.all'))}
+          onChange={setKind}
+        />
+      </Toolbar>
+      <PagedTable
+        request="staff.station.list"
+        input={{ operatorId: operator?.id, kind, search }}
+        label={t('stations.title')}
+        emptyMessage={t('stations.empty')}
+        columns={columns}
+        onSelect={({ id }) => selectId(id)}
+      />
+      {stationId && <StationDrawer stationId={stationId} onClose={() => selectId(null)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,141 @@
+import {
+  amenities,
+  type Connector,
+  type ConnectorStatus,
+  type Station,
+} from '@urjapath/domain/stations';
+import type { Tone } from '@urjapath/tokens';
+import { qrCodeOutline, timeOutline } from 'ionicons/icons';
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../../components/badge';
+import { LinkButton } from '../../components/button';
+import { Section, Toolbar } from '../../components/layout';
+import { List, ListItem, Property, PropertyList } from '../../components/lists';
+import { Drawer } from '../../components/modal';
+import { QueryState } from '../../components/query-state';
+import { ActionButton, EditButton } from '../../forms/action';
+import { CheckboxGroupField } from '../../forms/choice-fields';
+import { useRequestQuery } from '../../hooks/requests';
+import { joinParts } from '../../i18n/format';
+import { getAuditLink, getLabelsLink } from '../../shell/links';
+import { HoursSection } from './hours-section';
+import { HubSections } from './hub-sections';
+import { LocationFields } from './location-fields';
+import { CapacitySection, FuelSection, PackSection } from './offer-sections';
+
+const CONNECTOR_TONES: Record<ConnectorStatus, Tone> = {
+  available: 'green',
+  charging: 'blue',
+  reserved: 'amber',
+  outoforder: 'red',
+  unknown: 'grey',
+};
+
+function DetailsSection({ station }: { station: Station }) {
+  const { t } = useTranslation();
+  const { id: stationId, name, address, city, lat, lng } = station;
+  const isStaffManaged = station.source === 'staff';
+  return (
+    <Section
+      title={t('common.details')}
+      subtitle={isStaffManaged ? undefined : t('stations.fromNetwork')}
+      actions={
+        isStaffManaged && (
+          <EditButton
+            request="staff.station.update"
+            title={t('stations.editDetails')}
+            defaultValues={{
+              stationId,
+              changes: {
+                location: { name, address, city, lat, lng },
+                amenities: station.amenities,
+              },
+            }}
+          >
+            <LocationFields name="changes.location" />
+            <CheckboxGroupField
+              name="changes.amenities"
+              label={t('stations.amenities')}
+              options={amenities}
+              getLabel={(amenity) => t(`terms.amenities.${amenity}`)}
+            />
+          </EditButton>
+        )
+      }
+    >
+      <PropertyList>
+        <Property label={t('common.kind')}>{t(`terms.stationKinds.${station.kind}`)}</Property>
+        <Property label={t('common.operator')}>{station.operatorName}</Property>
+        <Property label={t('common.address')}>{joinParts(address, city)}</Property>
+        <Property label={t('stations.amenities')}>
+          {station.amenities.map((amenity) => t(`terms.amenities.${amenity}`)).join(', ')}
+        </Property>
+      </PropertyList>
+    </Section>
+  );
+}
+
+function ConnectorSection({ connectors }: { connectors: Connector[] }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('stations.chargers')}>
+      <List>
+        {connectors.map(({ id, label, standard, powerKw, status }) => (
+          <ListItem
+            key={id}
+            title={label}
+            subtitle={joinParts(
+              t(`terms.plugs.${standard}`),
+              t('common.units.kw', { value: powerKw }),
+            )}
+          >
+            <Badge tone={CONNECTOR_TONES[status]}>{t(`terms.connectorStatuses.${status}`)}</Badge>
+          </ListItem>
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+export function StationDrawer({ stationId, onClose }: { stationId: string; onClose(): void }) {
+  const { t } = useTranslation();
+  const query = useRequestQuery('staff.station.get', { stationId });
+  return (
+    <Drawer title={query.data?.station.name ?? t('common.station')} onClose={onClose}>
+      <QueryState query={query}>
+        {({ station, connectors }) => (
+          <>
+            <Toolbar>
+              {(connectors.length > 0 || station.kind === 'hub') && (
+                <LinkButton icon={qrCodeOutline} to={getLabelsLink(stationId)}>
+                  {t('stations.labels.title')}
+                </LinkButton>
+              )}
+              <LinkButton icon={timeOutline} to={getAuditLink(stationId)}>
+                {t('audit.title')}
+              </LinkButton>
+              {station.source === 'staff' && (
+                <ActionButton
+                  request="staff.station.remove"
+                  isDestructive
+                  title={t('stations.remove')}
+                  description={t('stations.removeDescription')}
+                  successMessage={t('common.removed')}
+                  defaultValues={{ stationId }}
+                  onSuccess={onClose}
+                />
+              )}
+            </Toolbar>
+            <DetailsSection station={station} />
+            <FuelSection station={station} />
+            <PackSection station={station} />
+            {station.kind === 'hub' && <HubSections hubId={stationId} />}
+            <HoursSection station={station} />
+            <CapacitySection station={station} />
+            {connectors.length > 0 && <ConnectorSection connectors={connectors} />}
+          </>
+        )}
+      </QueryState>
+    </Drawer>
+  );
+}

@@ -1,0 +1,11 @@
+import { createSearchParams } from 'react-router-dom';
+
+/** The location of a page with the record `id` open. */
+function createRecordLink(pathname: string) {
+  return (id: string) => `${pathname}?${createSearchParams({ id })}`;
+}
+
+export const getOrderLink = createRecordLink('/orders');
+export const getStationLink = createRecordLink('/stations');
+export const getLabelsLink = createRecordLink('/stations/labels');
+export const getAuditLink = createRecordLink('/change-log');
