@@ -9,7 +9,11 @@ import { chargingMinutes } from './replay';
 const PERCENT_STEP = 0.5;
 const pace = minutesPerKm(80);
 
-export const penaltyOf = (pin: Pin) => (pin.bookable ? 0 : 20) + (pin.reliability! >= 70 ? 0 : 20);
+export function getPenaltyMinutes({ bookable, reliability }: Pin): number {
+  const bookingPenalty = bookable ? 0 : 20;
+  if (reliability === null) return bookingPenalty + 5;
+  return bookingPenalty + (reliability >= 70 ? 0 : 20);
+}
 
 /** Every path between two doors that no other beats in both distance and time. */
 function allDrives(graph: RoadGraph, from: Access, to: Access) {
@@ -49,7 +53,7 @@ export function exhaustiveMinutes(atlas: Atlas, trip: Trip, vehicle: TripVehicle
       open: openSpans(pin.hours, month, pin.timeZone).map((span) =>
         [span.from, span.until].map((at) => (at - trip.departAt) / MINUTE),
       ),
-      costs: new Map<number, number>(),
+      costsByLevel: new Map<number, { clock: number; penalties: number }[]>(),
     })),
   );
   const between = (froms: Access[], tos: Access[]) =>
@@ -70,9 +74,9 @@ export function exhaustiveMinutes(atlas: Atlas, trip: Trip, vehicle: TripVehicle
     const inRange = ({ km }: { km: number }) => percent - km * percentPerKm >= trip.minPercent;
     for (const { minutes } of ways.toEnd.filter(inRange))
       best = Math.min(best, clock + minutes + penalties);
-    stops.forEach(({ pin, open, costs }, index) => {
+    stops.forEach(({ pin, open, costsByLevel }, index) => {
       const kw = pin.chargers[0]?.guns[0]?.powerKw;
-      const after = penalties + penaltyOf(pin);
+      const after = penalties + getPenaltyMinutes(pin);
       for (const drive of ways.toStops[index]!.filter(inRange)) {
         const left = percent - drive.km * percentPerKm;
         for (let level = kw ? 100 : 95; level > left; level -= kw ? PERCENT_STEP : 100) {
@@ -80,10 +84,17 @@ export function exhaustiveMinutes(atlas: Atlas, trip: Trip, vehicle: TripVehicle
           const doneIn = ([opens]: number[]) => Math.max(clock + drive.minutes, opens!) + stay;
           const window = open.find((span) => doneIn(span) <= span[1]!);
           const done = window ? doneIn(window) : Infinity;
-          if (done + after >= Math.min(best, costs.get(level) ?? Infinity)) continue;
-          costs.set(level, done + after);
-          states.delete(`${index} ${level}`);
-          states.set(`${index} ${level}`, {
+          if (done + after >= best) continue;
+          // Opening hours depend on the clock alone, so time and penalties are compared separately.
+          const costs = costsByLevel.get(level) ?? [];
+          if (costs.some((cost) => cost.clock <= done && cost.penalties <= after)) continue;
+          costsByLevel.set(level, [
+            { clock: done, penalties: after },
+            ...costs.filter((cost) => cost.penalties !== after),
+          ]);
+          const stateKey = `${index} ${level} ${after}`;
+          states.delete(stateKey);
+          states.set(stateKey, {
             ways: onward[index]!,
             percent: level,
             clock: done,
