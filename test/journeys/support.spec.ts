@@ -36,7 +36,7 @@ test(
 
     await test.step('Get help on a charge fills the form in', async () => {
       await openCodeField(page);
-      await enterCode(page, showcase['2.2.1'].evseId);
+      await enterCode(page, showcase['2.2.1'].code);
       await button(page, 'Pay ₹200').click();
       await payAtCheckout(page);
       await expect(button(page, 'Stop charging')).toBeEnabled();

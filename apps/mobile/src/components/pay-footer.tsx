@@ -14,6 +14,8 @@ interface Props extends Partial<Omit<FooterProps, 'reason'>> {
   amountPaise: Paise | null;
   /** What the driver must do first. It disables the button. */
   blocker?: string | null;
+  /** A validation error in the screen's form. The button stays enabled. */
+  formError?: string | null;
   /** Replaces "Pay ₹200". */
   action?: string;
   choice: PayChoiceForm;
@@ -25,6 +27,7 @@ interface Props extends Partial<Omit<FooterProps, 'reason'>> {
 export function PayFooter({
   amountPaise,
   blocker,
+  formError,
   action,
   choice,
   buying,
@@ -46,6 +49,7 @@ export function PayFooter({
         <Note tone="amber" icon="time-outline" message={t('payment.checking.title')} />
       )}
       {buying.error && !reason && <Note tone="red" message={describeFailure(buying.error)} />}
+      {!!formError && <Note tone="red" message={formError} />}
       <Button
         label={action ?? label}
         busy={buying.busy || buying.checking}

@@ -9,8 +9,14 @@ function formatUnitPrice(price: Decimal): string {
 }
 
 /** Returns text such as "5 kWh × ₹20", or undefined for a line with no quantity. */
-export function formatQuantity({ quantity, unit, unitPrice }: BillLine): string | undefined {
+export function formatQuantity(line: BillLine): string | undefined {
+  const { quantity, unit, unitPrice, taxIncluded, gstPercent } = line;
   if (quantity === undefined || !unit) return undefined;
   const amount = i18n.t(`components.bill.units.${unit}`, { count: Number(quantity.toFixed(3)) });
-  return unitPrice ? `${amount} × ${formatUnitPrice(unitPrice)}` : amount;
+  if (!unitPrice) return amount;
+  const price = formatUnitPrice(unitPrice);
+  // The line's amount excludes GST, so a tax-inclusive price must be marked as such.
+  if (taxIncluded && gstPercent > 0)
+    return i18n.t('components.bill.quantityWithGst', { amount, price });
+  return `${amount} × ${price}`;
 }

@@ -30,6 +30,8 @@ interface LineFacts {
   unit?: 'kWh' | 'minute' | 'litre' | 'kg' | 'pack' | 'item';
   /** Rupees per unit, as the seller quotes it. */
   unitPrice?: Decimal;
+  /** True if the seller's price includes GST. */
+  taxIncluded?: boolean;
   gstPercent: number;
   /** Goods carry their own HSN code, for the invoice. */
   hsn?: string;
@@ -38,7 +40,6 @@ interface LineFacts {
 /** A line before rounding. `rupees` is before tax unless `taxIncluded` is set. */
 export interface ExactLine extends LineFacts {
   rupees: BigSource;
-  taxIncluded?: boolean;
 }
 
 export interface BillLine extends LineFacts {
@@ -90,7 +91,8 @@ export function makeBill(lines: ExactLine[]): Bill {
   const roundNet = runningRounder();
   const roundGross = runningRounder();
   return sumLines(
-    lines.map(({ rupees, taxIncluded, ...facts }) => {
+    lines.map(({ rupees, ...facts }) => {
+      const { taxIncluded } = facts;
       const factor = taxFactor(facts.gstPercent);
       const amount = new Big(rupees);
       const grossPaise = roundGross(taxIncluded ? amount : amount.times(factor));

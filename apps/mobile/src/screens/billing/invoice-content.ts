@@ -3,7 +3,7 @@ import { gstStates } from '@urjapath/domain/input';
 import { isNote, taxesOf, type Invoice } from '@urjapath/domain/invoices';
 import { formatRupees, type BillLine, type Paise } from '@urjapath/domain/money';
 import type { ParseKeys } from 'i18next';
-import { formatFullDate } from '@/i18n';
+import { formatFullDate, formatStateName } from '@/i18n';
 import { formatQuantity } from '@/i18n/bill-lines';
 import { joinFacts } from '../station/words';
 
@@ -46,6 +46,11 @@ function formatAmount(amount: Paise): string {
   return amount % 100 === 0 ? `${formatRupees(amount)}.00` : formatRupees(amount);
 }
 
+function formatPlaceOfSupply(stateCode: string): string {
+  const stateName = gstStates[stateCode];
+  return stateName ? `${formatStateName(stateName)} (${stateCode})` : stateCode;
+}
+
 /** Translates each label, and omits the entries that have no value. */
 function buildRows(
   translate: Translate,
@@ -71,7 +76,7 @@ function buildMetadata(translate: Translate, invoice: Invoice, original: Invoice
     ['invoice.order', joinFacts([translate(`purchase.kinds.${invoice.kind}`), invoice.title])],
     ['invoice.reference', invoice.reference],
     ['invoice.vehicle', vehicle && joinFacts([vehicle.label, vehicle.plate])],
-    ['invoice.placeOfSupply', placeOfSupply && `${gstStates[placeOfSupply]} (${placeOfSupply})`],
+    ['invoice.placeOfSupply', placeOfSupply && formatPlaceOfSupply(placeOfSupply)],
     ['invoice.reverseCharge', placeOfSupply && translate('invoice.no')],
   ]);
 }
@@ -90,10 +95,10 @@ function buildLineItem(translate: Translate, invoice: Invoice, line: BillLine): 
     };
   }
   // A receipt must not itemise GST. Its amounts include tax, so a pre-tax unit price is omitted.
-  const unitPrice = line.taxPaise === 0 ? line.unitPrice : undefined;
+  const unitPrice = line.taxIncluded || line.taxPaise === 0 ? line.unitPrice : undefined;
   return {
     description,
-    quantity: formatQuantity({ ...line, unitPrice }),
+    quantity: formatQuantity({ ...line, unitPrice, gstPercent: 0 }),
     amount: formatAmount(line.netPaise + line.taxPaise),
   };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { groupDigits } from '@urjapath/domain/languages';
 import { rewardPolicy } from '@urjapath/domain/policy';
 import type { RewardEntry } from '@urjapath/domain/rewards';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,10 @@ function Entry({ entry }: { entry: RewardEntry }) {
         title={title}
         detail={joinFacts([t(`rewards.reasons.${reason}`), formatFullDate(createdAt)])}
       >
-        <Text variant="section" color={tone}>{`${points > 0 ? '+' : '−'}${Math.abs(points)}`}</Text>
+        <Text
+          variant="section"
+          color={tone}
+        >{`${points > 0 ? '+' : '−'}${groupDigits(Math.abs(points))}`}</Text>
       </ItemRow>
     </Card>
   );

@@ -43,6 +43,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
         <PayFooter
           amountPaise={items.length > 0 ? bill.totalPaise : null}
           blocker={short ? t('shop.checkout.short') : null}
+          formError={Object.keys(errors).length > 0 ? t('shop.checkout.fixAddress') : null}
           choice={choice}
           buying={buying}
           onPay={order}
@@ -53,9 +54,6 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
               label={t('shop.checkout.backToCart')}
               onPress={navigation.goBack}
             />
-          )}
-          {Object.keys(errors).length > 0 && (
-            <Note tone="red" message={t('shop.checkout.fixAddress')} />
           )}
         </PayFooter>
       }

@@ -14,7 +14,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
-import { sentence } from '@/i18n';
+import { formatStateName, sentence } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
 import { CancelOrder } from './cancel-order';
 import { ProductRow } from './product-row';
@@ -60,7 +60,7 @@ function AddressCard({ address }: { address: DeliveryAddress }) {
   const lines = [
     street,
     landmark,
-    `${city}, ${gstStates[stateCode]} ${pinCode}`,
+    `${city}, ${formatStateName(gstStates[stateCode] ?? stateCode)} ${pinCode}`,
     formatPhone(phone),
   ];
   return (
