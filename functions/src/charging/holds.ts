@@ -5,8 +5,11 @@ import {
   type Session,
 } from '@urjapath/domain/charging';
 import { chargingPolicy } from '@urjapath/domain/policy';
+import type { Station } from '@urjapath/domain/stations';
 import { clearAttention, raiseAttention } from '../core/attention';
 import type { Work } from '../core/work';
+import { stations } from '../stations/records';
+import { markStation } from '../tiles/changes';
 import { chargerHolds } from './records';
 
 export async function holdOf(work: Work, evseKey: string): Promise<ChargerHold> {
@@ -51,6 +54,11 @@ export async function unreserveCharger(work: Work, evseKey: string, bookingId: s
   return work.put(chargerHolds, { ...hold, reservations });
 }
 
+/** Publishes `ChargerHold.offSale` on the station, because clients cannot read holds. */
+function setOffSaleEvseKeys(work: Work, station: Station, offSaleEvseKeys: string[]): void {
+  markStation(work, work.put(stations, { ...station, offSaleEvseKeys }));
+}
+
 /** A charger that keeps starting after we have refunded gives energy away, so we stop selling it. */
 export async function noteLateStart(work: Work, session: Session): Promise<void> {
   const { count, per } = chargingPolicy.lateStarts;
@@ -59,6 +67,10 @@ export async function noteLateStart(work: Work, session: Session): Promise<void>
   const offSale = hold.offSale || lateStarts.length >= count;
   work.put(chargerHolds, { ...hold, lateStarts, offSale });
   if (!offSale) return;
+  const station = await work.get(stations, session.stationId);
+  if (station && !hold.offSale) {
+    setOffSaleEvseKeys(work, station, [...(station.offSaleEvseKeys ?? []), hold.id]);
+  }
   raiseAttention(work, 'charger_off_sale', hold.id, {
     purchaseId: session.id,
     operatorId: session.operatorId,
@@ -69,4 +81,13 @@ export async function noteLateStart(work: Work, session: Session): Promise<void>
 export async function putBackOnSale(work: Work, evseKey: string): Promise<void> {
   work.put(chargerHolds, { ...(await holdOf(work, evseKey)), lateStarts: [], offSale: false });
   clearAttention(work, 'charger_off_sale', evseKey);
+  const [station] = await work.find(stations, (query) =>
+    query.where('offSaleEvseKeys', 'array-contains', evseKey).limit(1),
+  );
+  if (!station?.offSaleEvseKeys) return;
+  setOffSaleEvseKeys(
+    work,
+    station,
+    station.offSaleEvseKeys.filter((key) => key !== evseKey),
+  );
 }

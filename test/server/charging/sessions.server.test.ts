@@ -1,4 +1,7 @@
 import { DAY, MINUTE, SECOND } from '@urjapath/domain/time';
+import { putBackOnSale } from '@urjapath/functions/charging/holds';
+import { Work } from '@urjapath/functions/core/work';
+import { layerPins } from '@urjapath/functions/tiles/pins';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { freshCharger } from '../../support/charges';
 import { startWorld, type World } from '../../support/world';
@@ -72,6 +75,30 @@ describe('starting', () => {
     }
     await expect(charger.buy(world.guest())).rejects.toThrow('charger_broken');
     expect(await attentionKinds()).toEqual(['charger_off_sale']);
+  });
+
+  test('the map shows an off-sale charger as offline until sales resume', async () => {
+    async function countOfflineGuns() {
+      await world.advance(MINUTE, { jobs: true });
+      const pins = await layerPins(world.db, 'electric');
+      const { chargers } = pins.find(({ id }) => id === charger.stationId)!;
+      return chargers.flatMap(({ guns }) => guns).filter(({ status }) => status === 'offline')
+        .length;
+    }
+    const initialCount = await countOfflineGuns();
+
+    charger.network.setFaults({ startLate: true });
+    for (let round = 0; round < 3; round += 1) {
+      await charger.start();
+      await world.advance(60 * SECOND);
+      await world.advance(30 * SECOND);
+    }
+    expect(await countOfflineGuns()).toBeGreaterThan(initialCount);
+
+    const connectorPath = `stations/${charger.stationId}/connectors/${charger.connectorId}`;
+    const { evseKey } = await world.read(connectorPath);
+    await Work.run(world.server, (work) => putBackOnSale(work, evseKey));
+    expect(await countOfflineGuns()).toBe(initialCount);
   });
 });
 

@@ -115,6 +115,8 @@ export interface Station extends Position {
   packs: PackStock[];
   /** Only on a hub: whether any of its vehicles can be had. */
   fleet?: 'available' | 'busy' | 'offline';
+  /** EVSEs that we have stopped selling. They show as out of order, whatever the network reports. */
+  offSaleEvseKeys?: string[];
   /** Fuel or swap bookings per 15-minute cell. Zero takes none. */
   slotCapacity: number;
   /** No sync or staff update has covered it for 24 hours, so its status reads unknown. */

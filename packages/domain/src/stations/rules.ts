@@ -7,11 +7,12 @@ export function modeOf(kind: StationKind): Mode {
 
 /** What a driver is told. A gun is not free while another gun of its EVSE is taken. */
 export function shownStatus(
-  station: Pick<Station, 'unseen'>,
+  station: Pick<Station, 'unseen' | 'offSaleEvseKeys'>,
   connector: Connector,
   all: Connector[],
 ): ConnectorStatus {
   if (station.unseen) return 'unknown';
+  if (station.offSaleEvseKeys?.includes(connector.evseKey)) return 'outoforder';
   if (connector.status !== 'available') return connector.status;
   const taken = all.find(
     ({ evseKey, status }) =>
