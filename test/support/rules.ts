@@ -3,6 +3,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { inRepository } from '@urjapath/dev-server/launch/paths';
 import type { Access, Role } from '@urjapath/domain/access';
 import { setLogLevel } from 'firebase/firestore';
+import { findUncoveredRuleLines } from './emulator-reports';
 import { newProjectId } from './project';
 
 /** Clients of firestore.rules, on a project of their own or on a test world's. */
@@ -35,6 +36,7 @@ export async function startRules(projectId = newProjectId()) {
       await seed({ [`access/${userId}`]: access });
       return user(userId, { roles: [role] });
     },
+    findUncoveredLines: () => findUncoveredRuleLines(projectId),
     async close(): Promise<void> {
       await environment.clearFirestore();
       await environment.cleanup();
@@ -43,3 +45,14 @@ export async function startRules(projectId = newProjectId()) {
 }
 
 export type Rules = Awaited<ReturnType<typeof startRules>>;
+
+/** Resolves to false if the rules deny `request`. Any other error is rethrown. */
+export async function isAllowed(request: Promise<unknown>): Promise<boolean> {
+  try {
+    await request;
+    return true;
+  } catch (error) {
+    if ((error as { code?: string }).code === 'permission-denied') return false;
+    throw error;
+  }
+}

@@ -22,6 +22,7 @@ import { assertBooksBalance } from './books';
 import { callersOf } from './callers';
 import { documentsIn } from './documents';
 import { mountEndpoints } from './endpoints';
+import { assertIndexesDeclared } from './indexes';
 import { newProjectId } from './project';
 
 /** A Monday morning in India, so that no test depends on when it runs. */
@@ -131,6 +132,7 @@ export async function startWorld(options: WorldOptions = {}) {
       await db.terminate();
       await Promise.all([deleteApp(app), clearProject(projectId)]);
       if (errors.length > 0) throw new Error(`The server logged errors: ${inspect(errors)}`);
+      await assertIndexesDeclared(projectId);
     },
   };
 }

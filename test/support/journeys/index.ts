@@ -1,5 +1,6 @@
 import { test as plain, expect, type BrowserContext, type Page } from '@playwright/test';
-import { HOST } from '@urjapath/dev-server/ports';
+import { HOST, PROJECT_ID } from '@urjapath/dev-server/ports';
+import { assertIndexesDeclared } from '../indexes';
 import { controls, openBackend, type Backend } from './backend';
 import { cameraArguments, showToCamera } from './camera';
 import { phoneContext, signInWithToken, type PhoneOptions } from './phone';
@@ -37,6 +38,7 @@ export const test = plain.extend<Fixtures, { backend: Backend }>({
       await controls.reset();
       await use(undefined);
       expect(await controls.takeErrors(), 'Errors that the functions logged').toEqual([]);
+      await assertIndexesDeclared(PROJECT_ID);
     },
     { auto: true },
   ],

@@ -1,0 +1,14 @@
+import { settingsOf } from '@urjapath/domain/trips';
+import { vehiclePresets } from '@urjapath/domain/vehicles';
+import { tripTo } from '../trips/builders';
+
+/** Valid content, without `id`, for each kind of document that a driver writes. */
+export const validDocuments = {
+  profile: {
+    name: 'Driver',
+    notifications: { reliability: true, booking: true, session: true, promo: false },
+  },
+  vehicle: { ...vehiclePresets[0]!, plate: 'KA01AB1234' },
+  favourite: { name: 'Site', kind: 'fuel', lat: 12, lng: 77, createdAt: 1 },
+  trip: { ...settingsOf(tripTo([300, 0])), savedAt: 1 },
+};
