@@ -2,13 +2,12 @@ import type { Scope } from '@urjapath/domain/access';
 import { vehiclePresets } from '@urjapath/domain/vehicles';
 import type { Server } from '@urjapath/functions/core/server';
 import { furnishAccount } from './accounts';
-import { showcase } from './sample';
 import { staffOperators } from './sample/operators';
 import { staffedShowcase } from './sample/staffed';
 
 export const TEST_PASSWORD = 'urjapath-dev';
 
-const { operatorId, stationId } = showcase['2.2.1'];
+const operatorId = staffOperators.palash.id;
 
 const plates: Record<string, string> = {
   'Tata Nexon EV': 'KA01EV0001',
@@ -31,7 +30,7 @@ function login(name: string, serial: number, scope: Partial<Scope>) {
   };
 }
 
-/** The accounts that exist in development. Staff work at the showcase charger, and crew at the hub. */
+/** The accounts that exist in development. Staff work at the showcase fuel station, and crew at the hub. */
 export const logins = {
   driver: login('driver', 1, {}),
   crew: login('crew', 2, {
@@ -39,7 +38,11 @@ export const logins = {
     operatorId: staffOperators.myna.id,
     hubId: staffedShowcase.hub,
   }),
-  attendant: login('attendant', 3, { roles: ['attendant'], operatorId, stationIds: [stationId] }),
+  attendant: login('attendant', 3, {
+    roles: ['attendant'],
+    operatorId,
+    stationIds: [staffedShowcase.fuel],
+  }),
   operator: login('operator', 4, { roles: ['operator'], operatorId }),
   admin: login('admin', 5, { roles: ['admin'] }),
 };

@@ -19,11 +19,11 @@ test('only its operator or an admin reads and changes a hub', async () => {
   const prices = { callOutPaise: 99_00, perKwhPaise: 25_00, packs: [] };
   for (const outsider of [await (await newHub()).manager(), await hub.crew()]) {
     expect(await refusalOf(outsider.call('staff.hub.get', { hubId }))).toBe('forbidden');
-    expect(await refusalOf(outsider.call('staff.hub.setPrices', { hubId, prices }))).toBe(
-      'forbidden',
-    );
+    expect(
+      await refusalOf(outsider.call('staff.hub.setPrices', { hubId, prices, reason: 'Test' })),
+    ).toBe('forbidden');
   }
-  await (await hub.manager()).call('staff.hub.setPrices', { hubId, prices });
+  await (await hub.manager()).call('staff.hub.setPrices', { hubId, prices, reason: 'Test' });
   expect(await (await world().staff('admin')).call('staff.hub.get', { hubId })).toMatchObject({
     prices,
   });
@@ -33,16 +33,24 @@ test('a plate or a code names one vehicle, however it is typed', async () => {
   const { hubId, ...hub } = await newHub();
   const manager = await hub.manager();
   for (const plate of ['ka 05 mv-1234', 'KA05MV1234']) {
-    await manager.call('staff.hub.saveSupportVehicle', { hubId, vehicle: { ...van, plate } });
+    await manager.call('staff.hub.saveSupportVehicle', {
+      hubId,
+      vehicle: { ...van, plate },
+      reason: 'Test',
+    });
   }
   expect((await hub.read()).supportVehicles).toHaveLength(3);
 
   const vehicle = { ...bike, code: hub.bikes[0].toLowerCase() };
   const [ours, rivals] = [await newHub({ operatorId: hub.operatorId }), await newHub()];
   const rival = await rivals.manager();
-  const claim = rival.call('staff.hub.saveSharedVehicle', { hubId: rivals.hubId, vehicle });
+  const claim = rival.call('staff.hub.saveSharedVehicle', {
+    hubId: rivals.hubId,
+    vehicle,
+    reason: 'Test',
+  });
   expect(await refusalOf(claim)).toBe('hub_code_taken');
-  await manager.call('staff.hub.saveSharedVehicle', { hubId: ours.hubId, vehicle });
+  await manager.call('staff.hub.saveSharedVehicle', { hubId: ours.hubId, vehicle, reason: 'Test' });
   expect((await hub.read()).sharedIds).toEqual([hub.bikes[1]]);
   expect((await ours.read()).sharedIds).toContain(hub.bikes[0]);
 });
@@ -51,9 +59,14 @@ test('a hub’s status follows its vehicles, and one that is out cannot be remov
   const { hubId, ...hub } = await newHub({ unseen: true, updatedAt: world().now() - 2 * DAY });
   const [manager, rider] = [await hub.manager(), await world().driver()];
   const remove = (vehicleId: string) =>
-    manager.call('staff.hub.removeVehicle', { hubId, fleet: 'sharedVehicles', vehicleId });
+    manager.call('staff.hub.removeVehicle', {
+      hubId,
+      fleet: 'sharedVehicles',
+      vehicleId,
+      reason: 'Test',
+    });
   const prices = { callOutPaise: 0, perKwhPaise: null, packs: [] };
-  await manager.call('staff.hub.setPrices', { hubId, prices });
+  await manager.call('staff.hub.setPrices', { hubId, prices, reason: 'Test' });
   await remove(hub.bikes[1]);
   expect(await hub.station()).toMatchObject({ fleet: 'available', unseen: false });
 

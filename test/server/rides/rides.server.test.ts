@@ -126,7 +126,9 @@ test.each([
   expect(await attentionTo(ride.id)).toEqual(['lock_failed']);
 
   const vehicle = { ...(await hub.read()).sharedVehicles[0]!, inService: true };
-  await (await hub.manager()).call('staff.hub.saveSharedVehicle', { hubId: hub.hubId, vehicle });
+  await (
+    await hub.manager()
+  ).call('staff.hub.saveSharedVehicle', { hubId: hub.hubId, vehicle, reason: 'Test' });
   expect(await attentionTo(ride.id)).toEqual([]);
 });
 

@@ -5,6 +5,8 @@ import { chargingExamples } from './charging';
 import type { Example, ExampleTable } from './example';
 import { hubExamples } from './hubs';
 import { shopExamples } from './shop';
+import { staffOrderExamples } from './staff-orders';
+import { staffSetupExamples } from './staff-setup';
 
 const examples: ExampleTable = {
   ...accountExamples,
@@ -12,6 +14,8 @@ const examples: ExampleTable = {
   ...chargingExamples,
   ...hubExamples,
   ...shopExamples,
+  ...staffOrderExamples,
+  ...staffSetupExamples,
 };
 
 export const requestNames = Object.keys(requests) as RequestName[];

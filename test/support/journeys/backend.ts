@@ -27,7 +27,7 @@ export function openBackend() {
   const parts = devServerParts(addressesOf(base), { now: Date.now });
   const server = { ...parts, auth, db, log: console, registry: combine(features) };
   const url = addressesOf(base).publicUrl;
-  const { now, advance, settle, setFaults, addNetwork, takeErrors } = controls;
+  const { now, advance, settle, setFaults, addNetwork, serveNetwork, takeErrors } = controls;
   const network = (planId: string) => remote<SimulatedNetwork>(hubUrl, planId);
   const services = Object.fromEntries(
     Object.keys(standIns).map((name) => [name, remote(hubUrl, name)]),
@@ -46,6 +46,7 @@ export function openBackend() {
     setFaults,
     takeErrors,
     addNetwork,
+    serveNetwork,
     network,
     networks: {
       '2.2.1': network(showcase['2.2.1'].hostedAs),

@@ -1,3 +1,4 @@
+import { buildBackOffice } from '@urjapath/dev-server/launch/back-office';
 import { exportApp } from '@urjapath/dev-server/launch/browser-app';
 import { startChild } from '@urjapath/dev-server/launch/child';
 import { inRepository } from '@urjapath/dev-server/launch/paths';
@@ -33,7 +34,7 @@ export default async function globalSetup() {
   chromiumOptions();
   const backend = (await reuseBackend()) ? null : startBackend();
   try {
-    await Promise.all([exportApp(), backend?.ready]);
+    await Promise.all([exportApp(), buildBackOffice(), backend?.ready]);
   } catch (error) {
     await backend?.stop();
     throw error;

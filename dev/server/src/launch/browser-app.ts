@@ -59,14 +59,14 @@ export async function exportApp(): Promise<void> {
   writeFileSync(stampFile, stamp);
 }
 
-export function serveExport(port: number) {
-  mkdirSync(EXPORT, { recursive: true });
+export function serveExport(port: number, outputDirectory = EXPORT) {
+  mkdirSync(outputDirectory, { recursive: true });
   const site = new Hono()
     .use((context, next) => {
       context.header('content-security-policy', "img-src 'self' data: blob:");
       return next();
     })
-    .use(serveStatic({ root: EXPORT }))
-    .use(serveStatic({ root: EXPORT, path: 'index.html' }));
+    .use(serveStatic({ root: outputDirectory }))
+    .use(serveStatic({ root: outputDirectory, path: 'index.html' }));
   return listen(site, port);
 }

@@ -47,6 +47,12 @@ export async function journeyControls({ hub, clock, server, functions, time }: B
       Object.assign(switches, faults);
     },
 
+    /** Serves a network without connecting it, until the next reset. Returns its versions URL and token. */
+    serveNetwork(plan: NetworkPlan) {
+      addedNetworks.push(plan.id);
+      return hostNetwork(hub, plan).invitation();
+    },
+
     /** Serves, connects and pulls one more network, until the next reset. */
     addNetwork(plan: NetworkPlan) {
       addedNetworks.push(plan.id);

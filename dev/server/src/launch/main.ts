@@ -5,6 +5,7 @@ import { controlPage } from '../control';
 import { logins, TEST_PASSWORD } from '../logins';
 import { basePort, JOURNEYS_OFFSET, origin, portsFrom, PROJECT_ID } from '../ports';
 import { showcase } from '../sample';
+import { BACK_OFFICE_BUILD, startBackOfficeServer } from './back-office';
 import { startBackend } from './backend';
 import { serveExport, startMetro, warmUpMetro } from './browser-app';
 import { loadRules } from './emulator-admin';
@@ -33,6 +34,7 @@ async function develop(base: number, fresh: boolean): Promise<void> {
       await life.keep(startMetro(ports.app));
       await warmUpMetro(ports.app);
     }),
+    life.step('Serving the back office', () => life.keep(startBackOfficeServer(ports.backOffice))),
   ]);
 
   const { hub, networks, functions, schedule, time } = backend;
@@ -57,6 +59,7 @@ async function develop(base: number, fresh: boolean): Promise<void> {
 Urjapath is running. Ctrl-C stops it and saves its data.
 
   App           ${origin(ports.app)}
+  Back office   ${origin(ports.backOffice)}
   Control page  ${hub.url}/control
   Functions     ${backend.server.config.publicUrl}
   Charger code  ${showcase['2.2.1'].code}
@@ -77,6 +80,7 @@ async function serveJourneys(base: number): Promise<void> {
   const backend = await startBackend(life, { base, fresh: true, keep: false });
   const controls = await journeyControls(backend);
   await serveExport(ports.app);
+  await serveExport(ports.backOffice, BACK_OFFICE_BUILD);
   backend.hub.host('journeys', () => controls);
   void life.repeat(SECOND, backend.hub.tick);
   console.log(`The journeys' backend is ready at ${origin(ports.app)} (process ${process.pid}).`);

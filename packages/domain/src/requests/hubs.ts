@@ -6,7 +6,7 @@ import { id, paise, returns, text, type RequestTable } from './spec';
 
 export const hubManagers = ['operator', 'admin'] as const;
 
-const hubChange = z.object({ hubId: id, reason: text(500).optional() });
+const hubChange = z.object({ hubId: id, reason: text(500) });
 const price = paise.min(1_00).max(10_000_00);
 const packType = text(40);
 
