@@ -7,6 +7,7 @@ const compiled = [
   '@react-navigation',
   '@reduxjs',
   '@rnmapbox',
+  'flat(bush|queue)',
   'immer',
   'react-redux',
   'standard-navigation',

@@ -17,7 +17,9 @@ jest.mock('@/services/live', () => {
   const watch = () => () => undefined;
   return { watchDoc: watch, watchDocs: watch, watchQuery: watch };
 });
-jest.mock('@/services/documents');
+jest.mock('@/services/documents', () => ({}));
+// Jest cannot run the dynamic import() that loads the town list.
+jest.mock('@/hooks/use-finder', () => ({ useFinder: () => null, usePlaces: () => null }));
 jest.useFakeTimers();
 
 Object.assign(process.env, {
@@ -62,7 +64,11 @@ function pressAndroidBack() {
   return act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
-beforeAll(seedMapCache);
+// The app reads the cache when its modules load, and their first transform is slow.
+beforeAll(async () => {
+  await seedMapCache();
+  require('./production-app');
+}, 600_000);
 
 test('Onboarding leads to the Mapbox map', async () => {
   await launchApp({ onboarded: false });

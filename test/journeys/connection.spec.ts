@@ -53,8 +53,6 @@ test(
     });
 
     await checkpoint(page, 'onboarding without location');
-    await page.getByRole('button', { name: 'English' }).click();
-    await checkpoint(page, 'language picker');
     await page.getByRole('radio', { name: 'English', checked: true }).click();
     await page.getByRole('radio', { name: 'Fuel' }).click();
     await page

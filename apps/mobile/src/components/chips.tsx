@@ -10,12 +10,14 @@ interface ChipProps {
   label: string;
   /** Leave out for a chip that acts rather than toggles. */
   selected?: boolean;
+  /** One of a radio group. */
+  exclusive?: boolean;
   /** Leave out for a chip that only states a fact. */
   onPress?: () => void;
   icon?: IconName;
 }
 
-export function Chip({ label, selected, onPress, icon }: ChipProps) {
+export function Chip({ label, selected, exclusive, onPress, icon }: ChipProps) {
   const styles = useStyles();
   const ink = selected ? 'green' : 'text';
   const face = (
@@ -27,9 +29,10 @@ export function Chip({ label, selected, onPress, icon }: ChipProps) {
     </Row>
   );
   if (!onPress) return face;
+  const toggleRole = exclusive ? 'radio' : 'checkbox';
   return (
     <Tappable
-      role={selected === undefined ? 'button' : 'checkbox'}
+      role={selected === undefined ? 'button' : toggleRole}
       aria-checked={selected}
       aria-label={label}
       onPress={() => onPress()}

@@ -12,7 +12,6 @@ import { checkout } from './checkout';
 import { DatePicker } from './date-picker';
 import { nfc } from './nfc';
 
-jest.mock('@react-native-community/datetimepicker', () => jest.fn(() => null));
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-location');
 

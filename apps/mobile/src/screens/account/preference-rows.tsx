@@ -10,7 +10,7 @@ import { Stack } from '@/components/stack';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
 import { languageNames } from '@/i18n/languages';
-import { LanguageSheet } from '../onboarding/language-sheet';
+import { LanguageSheet } from './language-sheet';
 
 const icons = {
   electric: 'flash-outline',

@@ -1,17 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
-import { Chip } from '@/components/chips';
 import { ChoiceRow } from '@/components/choice-row';
 import { Footer } from '@/components/footer';
-import { Row, Stack } from '@/components/stack';
+import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
-import { languageNames } from '@/i18n/languages';
 import { BarePage } from '@/launch/bare-page';
 import type { RouteName } from '@/navigation/types';
-import { LanguageSheet } from './language-sheet';
+import { LanguageChips } from './language-chips';
 import { LocationRequest } from './location-request';
 import { Welcome } from './welcome';
 
@@ -23,9 +19,7 @@ const modeChoices = [
 /** `onDone` leads to the map, or to the named screen over it. */
 export function OnboardingScreen({ onDone }: { onDone: (opening?: RouteName) => void }) {
   const { t } = useTranslation();
-  const [language] = useLanguage();
   const [mode, setMode] = useSetting('mode');
-  const [choosingLanguage, setChoosingLanguage] = useState(false);
 
   return (
     <BarePage
@@ -36,14 +30,8 @@ export function OnboardingScreen({ onDone }: { onDone: (opening?: RouteName) => 
         </Footer>
       }
     >
-      <Stack gap="none" style={{ flexGrow: 1 }}>
-        <Row style={{ justifyContent: 'flex-end' }}>
-          <Chip
-            icon="language-outline"
-            label={languageNames[language]}
-            onPress={() => setChoosingLanguage(true)}
-          />
-        </Row>
+      <Stack gap="sm" style={{ flexGrow: 1 }}>
+        <LanguageChips />
         <Welcome />
       </Stack>
       <Stack gap="sm" role="radiogroup" aria-label={t('onboarding.modeQuestion')}>
@@ -60,7 +48,6 @@ export function OnboardingScreen({ onDone }: { onDone: (opening?: RouteName) => 
         ))}
       </Stack>
       <LocationRequest />
-      <LanguageSheet open={choosingLanguage} onClose={() => setChoosingLanguage(false)} />
     </BarePage>
   );
 }
