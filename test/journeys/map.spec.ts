@@ -76,7 +76,7 @@ test(
   'a driver filters, sorts, pans and zooms, and sees a status change',
   { tag: '@map' },
   async ({ openApp, backend }) => {
-    const page = await openApp({ position: plaza.position });
+    const page = await openApp({ position: plaza.position, webGl: true });
     await expect(cards(page).first()).toContainText('4 of 4 free');
     await checkpoint(page, 'map');
 
@@ -138,7 +138,7 @@ test(
   'with location denied, the map shows India and offers a city search',
   { tag: '@map' },
   async ({ openApp }) => {
-    const page = await openApp({ position: null });
+    const page = await openApp({ position: null, webGl: true });
     await expect(shown(page, /\d{3} stations in view/)).toBeVisible();
     await checkpoint(page, 'map of India');
     await button(page, 'Show my location').click();
@@ -158,7 +158,7 @@ test(
   'after an offline restart, the last stations and their details are there',
   { tag: '@map' },
   async ({ openApp }) => {
-    const page = await openApp();
+    const page = await openApp({ webGl: true });
     const openPlaza = () =>
       cards(page)
         .filter({ hasText: plaza.stationName })

@@ -8,6 +8,7 @@ import { checkout, files, nfc, secrets } from './device';
 import { emulatorsAt } from './emulators';
 import { locationTracker } from './location-tracker';
 import { BrowserMap } from './map/browser-map';
+import { FallbackMap } from './map/fallback-map';
 import { notifications } from './notifications';
 import { serveQrDecoderLocally } from './qr-decoder';
 
@@ -21,7 +22,7 @@ export const App = createApp({
   adapters: {
     openFirebase: (options) =>
       emulators.connect(createFirebaseClients(options, browserLocalPersistence)),
-    MapView: BrowserMap,
+    MapView: 'WebGLRenderingContext' in globalThis ? BrowserMap : FallbackMap,
     DatePicker,
     nfc,
     locationTracker,

@@ -1,14 +1,17 @@
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
-import { PHONE, SMALL_PHONE } from './settings';
+import { PHONE, screenshotDirectory, SMALL_PHONE } from './settings';
 
 /** Long enough for a fade or a slide to end, on a busy machine too. */
 const PATIENCE = 5000;
 const REDRAW_TIME = 400;
 
 async function seriousFindings(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page })
+  // AxeBuilder evaluates `axeSource` (1.3 MB by default) twice per run. Skip it once axe is loaded.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in globalThis);
+  const axeSource = isAxeLoaded ? 'void 0' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
@@ -84,8 +87,7 @@ export function checkpoint(page: Page, name: string): Promise<void> {
       ...(await sidewaysOverflow(page)),
     ]);
     expect.soft(findings, `Findings on "${name}"`).toEqual([]);
-    const folder = process.env.URJAPATH_SCREENSHOTS;
-    if (folder) await savePictures(page, folder, name);
+    if (screenshotDirectory) await savePictures(page, screenshotDirectory, name);
   }
 
   return test.step(`Checkpoint: ${name}`, check, { box: true });

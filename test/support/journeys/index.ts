@@ -4,7 +4,7 @@ import { assertIndexesDeclared } from '../indexes';
 import { controls, openBackend, type Backend } from './backend';
 import { cameraArguments, showToCamera } from './camera';
 import { phoneContext, signInWithToken, type PhoneOptions } from './phone';
-import { chromiumOptions } from './settings';
+import { chromiumOptions, screenshotDirectory } from './settings';
 
 export { expect, showToCamera };
 export { checkpoint } from './checkpoint';
@@ -18,6 +18,8 @@ interface AppOptions extends PhoneOptions {
   /** Who is signed in: one from `backend.driver()` or `backend.staff()`. Otherwise a guest. */
   as?: { userId: string };
   path?: string;
+  /** Draws the map and its pins. Off by default: software WebGL doubles the cost of a launch. */
+  webGl?: boolean;
 }
 
 interface Fixtures {
@@ -65,10 +67,11 @@ export const test = plain.extend<Fixtures, { backend: Backend }>({
 
   async openApp({ browser, backend, guard }, use) {
     const phones: BrowserContext[] = [];
-    await use(async ({ as, path = '/', ...options } = {}) => {
+    await use(async ({ as, path = '/', webGl = Boolean(screenshotDirectory), ...options } = {}) => {
       const phone = await browser.newContext(phoneContext(options));
       phones.push(phone);
       guard(phone);
+      if (!webGl) await phone.addInitScript('delete globalThis.WebGLRenderingContext');
       const page = await phone.newPage();
       await page.goto(path);
       if (as) await signInWithToken(page, await backend.auth.createCustomToken(as.userId));

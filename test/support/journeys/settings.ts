@@ -10,6 +10,29 @@ export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
 export const BENGALURU = { lat: 12.9716, lng: 77.5946 };
 
+export const screenshotDirectory = process.env.URJAPATH_SCREENSHOTS;
+
+const DISABLED_FEATURES = [
+  // Each window would preload the address bar's popups, at about 1 s of CPU.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  // Chromium reads only the last --disable-features, so Playwright's defaults are repeated.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 /** Launch options for the installed Chromium, in which no address but loopback resolves. */
 export function chromiumOptions(...args: string[]) {
   const executablePath =
@@ -23,6 +46,7 @@ export function chromiumOptions(...args: string[]) {
       `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
       '--no-proxy-server',
       '--disable-quic',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       // Only WebGL needs the emulated GPU.
       '--disable-gpu-rasterization',
       '--disable-gpu-compositing',

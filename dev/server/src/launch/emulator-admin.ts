@@ -65,22 +65,23 @@ export async function snapshotDocuments(projectId: string): Promise<() => Promis
     return new Map(rows.flatMap(({ document }) => (document ? [[document.name, document]] : [])));
   }
 
-  const versions = () => list({ fields: [{ fieldPath: '__name__' }] });
   const saved = await list();
-  let restored = saved;
 
   return async () => {
-    const present = await versions();
-    const writes = [
+    const present = await list({ fields: [{ fieldPath: '__name__' }] });
+    const writes: { delete?: string; update?: { name: string } }[] = [
       ...[...present.keys()].filter((name) => !saved.has(name)).map((name) => ({ delete: name })),
       ...[...saved.values()]
-        .filter(({ name }) => present.get(name)?.updateTime !== restored.get(name)?.updateTime)
+        .filter(({ name, updateTime }) => present.get(name)?.updateTime !== updateTime)
         .map(({ name, fields }) => ({ update: { name, fields } })),
     ];
-    if (writes.length === 0) return;
     while (writes.length > 0) {
-      await ask('post', `${root}:commit`, { writes: writes.splice(0, WRITES_PER_COMMIT) });
+      const batch = writes.splice(0, WRITES_PER_COMMIT);
+      const { writeResults } = await ask('post', `${root}:commit`, { writes: batch });
+      batch.forEach(({ update }, index) => {
+        const document = update && saved.get(update.name);
+        if (document) document.updateTime = writeResults[index].updateTime;
+      });
     }
-    restored = await versions();
   };
 }
