@@ -39,10 +39,13 @@ export const attentionHandlers: Handlers<'staff.attention.list' | 'staff.attenti
   'staff.attention.list': async ({ server, caller }, { operatorId, after }) =>
     readPage(scopeQuery(attention.in(server.db), caller, operatorId), 'raisedAt', 'desc', after),
 
-  'staff.attention.resolve': ({ caller, commit }, { attentionId }) =>
-    commit(async (work) => {
+  async 'staff.attention.resolve'({ caller, commit }, { attentionId }) {
+    await commit(async (work) => {
       const item = requireManaged(caller, await work.get(attention, attentionId));
       await remedyHandlers[remedyByKind[item.kind]](work, item);
-      return null;
-    }),
+      // `id` becomes the audit entry's `subjectId`, by which account erasure finds the entry.
+      return { id: item.purchaseId ?? attentionId };
+    });
+    return null;
+  },
 };

@@ -7,7 +7,7 @@ import { readPage } from '../core/paging';
 import { attachLogins } from './logins';
 import { scopeQuery, isAdmin } from './scope';
 
-const audit = collection<AuditEntry>('audit');
+export const audit = collection<AuditEntry>('audit');
 
 export const logStaffRequests = requestCommitted.listen((work, { name, caller, input, result }) => {
   if (routerOf(name) !== 'staff' || !caller.userId) return;

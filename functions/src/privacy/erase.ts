@@ -1,10 +1,11 @@
-import type { Query } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 import { findUser } from '../accounts/logins';
 import { users } from '../accounts/records';
 import { firstResults } from '../core/call';
 import { outbox } from '../core/outbox';
 import type { Server } from '../core/server';
 import { mobilityRequests } from '../mobility/records';
+import { audit } from '../office/audit';
 import { purchases } from '../purchases/records';
 import { tickets } from '../support/tickets';
 import { keptRecords } from './kept';
@@ -15,7 +16,7 @@ const PAGE_SIZE = 200;
 const IDS_PER_QUERY = 30;
 
 /** Deletes what a query finds, or overwrites it with `blanks`, which must make it stop matching. */
-async function clear(records: Query, blanks?: object): Promise<void> {
+async function clearRecords(records: Query, blanks?: object): Promise<void> {
   const { docs } = await records.select().limit(PAGE_SIZE).get();
   if (docs.length === 0) return;
   const batch = records.firestore.batch();
@@ -24,27 +25,35 @@ async function clear(records: Query, blanks?: object): Promise<void> {
     else batch.delete(ref);
   }
   await batch.commit();
-  if (docs.length === PAGE_SIZE) await clear(records, blanks);
+  if (docs.length === PAGE_SIZE) await clearRecords(records, blanks);
 }
 
-async function idsOf(records: Query, userId: string): Promise<string[]> {
+async function listOwnedIds(records: Query, userId: string): Promise<string[]> {
   return (await records.where('userId', '==', userId).select().get()).docs.map(({ id }) => id);
 }
 
-/** What staff's work left about the user. It is found through their records, so it goes first. */
-async function clearMentions({ db }: Server, userId: string): Promise<void> {
-  const personal = [userId, ...(await idsOf(tickets.in(db), userId))];
-  for (const id of personal) {
-    const entries = db.collection('audit').where('subjectId', '==', id);
-    await clear(entries, { subjectId: null, reason: null, details: '{}' });
+/** Staff can type personal data into an entry. Its actor, request name and time are retained. */
+async function redactAuditEntries(db: Firestore, subjectIds: string[]): Promise<void> {
+  const { docs } = await audit.in(db).where('subjectId', 'in', subjectIds).select().get();
+  await Promise.all(docs.map(({ ref }) => ref.update({ reason: null, details: '{}' })));
+}
+
+/** Clears records that only refer to the user. Must run while the user's records have `userId`. */
+async function clearReferences({ db }: Server, userId: string): Promise<void> {
+  const subjectIds = [
+    userId,
+    ...(await listOwnedIds(tickets.in(db), userId)),
+    ...(await listOwnedIds(purchases.in(db), userId)),
+  ];
+  for (let offset = 0; offset < subjectIds.length; offset += IDS_PER_QUERY) {
+    const chunk = subjectIds.slice(offset, offset + IDS_PER_QUERY);
+    await redactAuditEntries(db, chunk);
+    await clearRecords(firstResults.in(db).where('subjectId', 'in', chunk));
   }
-  const subjects = [...personal, ...(await idsOf(purchases.in(db), userId))];
-  while (subjects.length > 0) {
-    await clear(firstResults.in(db).where('subjectId', 'in', subjects.splice(0, IDS_PER_QUERY)));
-  }
-  await clear(mobilityRequests.in(db).where('crewId', '==', userId), { crewId: null });
+  await clearRecords(audit.in(db).where('subjectId', '==', userId), { subjectId: null });
+  await clearRecords(mobilityRequests.in(db).where('crewId', '==', userId), { crewId: null });
   for (const field of ['payload.userId', 'payload.alert.userId']) {
-    await clear(outbox.in(db).where(field, '==', userId));
+    await clearRecords(outbox.in(db).where(field, '==', userId));
   }
 }
 
@@ -52,13 +61,13 @@ async function clearMentions({ db }: Server, userId: string): Promise<void> {
 export async function erase(server: Server, userId: string): Promise<void> {
   const { auth, db } = server;
   if (await findUser(auth, { uid: userId })) await auth.deleteUser(userId);
-  await clearMentions(server, userId);
+  await clearReferences(server, userId);
   // A battery care order is titled with the id of the driver's own pack.
   const care = purchases.in(db).where('userId', '==', userId).where('product', '==', 'care');
-  await clear(care, { title: '', userId: null });
+  await clearRecords(care, { title: '', userId: null });
   for (const { name, records } of await filedUnder(db, userId)) {
     const blanks = keptRecords[name];
-    await clear(records, blanks && { ...blanks, userId: null });
+    await clearRecords(records, blanks && { ...blanks, userId: null });
   }
   await db.recursiveDelete(users.in(db).doc(userId));
 }

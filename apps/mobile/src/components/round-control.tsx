@@ -12,14 +12,20 @@ interface Props {
   solid?: boolean;
   /** Marks something new behind the control. Say so in the label too. */
   dot?: boolean;
+  disabled?: boolean;
 }
 
-export function RoundControl({ icon, label, onPress, solid, dot }: Props) {
+export function RoundControl({ icon, label, onPress, solid, dot, disabled }: Props) {
   const styles = useStyles();
   const { scheme } = useTheme();
   const glyph = <Icon name={icon} size={22} color="heading" />;
   return (
-    <Tappable aria-label={label} onPress={() => onPress()} style={styles.target}>
+    <Tappable
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={disabled}
+      style={[styles.target, disabled && styles.disabled]}
+    >
       {isLiquidGlassAvailable() && !solid ? (
         <GlassView isInteractive colorScheme={scheme} style={styles.disc}>
           {glyph}
@@ -34,6 +40,7 @@ export function RoundControl({ icon, label, onPress, solid, dot }: Props) {
 
 const useStyles = makeStyles(({ colors, tones, radius, shadows, touch }) => ({
   target: { width: touch, alignItems: 'center' },
+  disabled: { opacity: 0.35 },
   disc: { width: 42, height: 42, borderRadius: 21, alignItems: 'center', justifyContent: 'center' },
   tinted: { backgroundColor: tones.grey.wash },
   solid: {

@@ -1,5 +1,5 @@
 import { roles, type Role } from '@urjapath/domain/access';
-import { onIdTokenChanged, type User } from 'firebase/auth';
+import { onIdTokenChanged, signOut, type AuthError, type User } from 'firebase/auth';
 import { store } from '@/store';
 import { signedOut, userSeen } from '@/store/auth';
 import { api } from './api';
@@ -50,5 +50,11 @@ export function followUser(): () => void {
 export async function refreshRoles(): Promise<void> {
   const { auth } = backend();
   await auth.authStateReady();
-  await auth.currentUser?.getIdToken(true);
+  try {
+    await auth.currentUser?.getIdToken(true);
+  } catch (error) {
+    // The SDK signs out on `auth/user-token-expired`, but not on this equally permanent error.
+    if ((error as AuthError).code !== 'auth/invalid-refresh-token') throw error;
+    await signOut(auth);
+  }
 }

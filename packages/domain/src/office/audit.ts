@@ -28,7 +28,6 @@ const SUBJECT_FIELDS = [
   'productId',
   'networkId',
   'userId',
-  'attentionId',
 ];
 
 function redactField(field: string, value: unknown): unknown {
@@ -44,8 +43,9 @@ export function extractAuditFields(
   result: unknown,
 ): Pick<AuditEntry, 'subjectId' | 'reason' | 'details'> {
   const { reason, code, ...rest } = input as Record<string, unknown>;
-  const createdId = (result as { id?: unknown } | null | undefined)?.id;
-  const subjects = [...SUBJECT_FIELDS.map((field) => rest[field]), createdId];
+  const resultId = (result as { id?: unknown } | null | undefined)?.id;
+  // `resultId` is the most specific: redeeming a code takes a station and returns the booking.
+  const subjects = [resultId, ...SUBJECT_FIELDS.map((field) => rest[field])];
   return {
     subjectId: subjects.find((id) => typeof id === 'string') ?? null,
     reason: typeof reason === 'string' ? reason : null,

@@ -21,7 +21,7 @@ export function MonthFigures({ month, metric }: { month: MonthSpending; metric: 
   const maxValue = vehicles[0]?.[1][metric];
   if (maxValue === undefined) {
     const title = t('spending.none', { month: formatMonth(monthStart(month.id)) });
-    return <EmptyState drawing="pay" title={title} message={t('spending.empty')} />;
+    return <EmptyState drawing="orders" title={title} message={t('spending.empty')} />;
   }
 
   const { spentPaise, energyWh, gstPaise } = monthTotal(month);

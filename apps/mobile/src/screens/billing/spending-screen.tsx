@@ -7,7 +7,6 @@ import {
 } from '@urjapath/domain/fleet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { RoundControl } from '@/components/round-control';
@@ -19,7 +18,6 @@ import { useMonthExport } from '@/hooks/use-exports';
 import { useNow } from '@/hooks/use-now';
 import { useRequest } from '@/hooks/use-request';
 import { formatMonth } from '@/i18n';
-import { useTheme } from '@/theme';
 import { AccountGate } from '../sign-in/account-gate';
 import { MonthChart, type Metric } from './month-chart';
 import { MonthFigures } from './month-figures';
@@ -31,7 +29,6 @@ function hasSpending({ vehicles }: MonthSpending): boolean {
 
 function SpendingPage() {
   const { t } = useTranslation();
-  const { touch } = useTheme();
   const currentMonth = monthOf(useNow());
   const [month, setMonth] = useState(currentMonth);
   const [metric, setMetric] = useState<Metric>('spentPaise');
@@ -50,24 +47,21 @@ function SpendingPage() {
 
   return (
     <Page title={t('spending.title')} stale={query.stale} footer={footer}>
-      <Row>
+      <Row gap="xs">
+        <Text variant="title" grow aria-live="polite">
+          {monthName}
+        </Text>
         <RoundControl
           icon="chevron-back"
           label={t('spending.earlier')}
           onPress={() => setMonth(addMonths(month, -1))}
         />
-        <Text variant="section" center grow aria-live="polite">
-          {monthName}
-        </Text>
-        {month < currentMonth ? (
-          <RoundControl
-            icon="chevron-forward"
-            label={t('spending.later')}
-            onPress={() => setMonth(addMonths(month, 1))}
-          />
-        ) : (
-          <View style={{ width: touch }} />
-        )}
+        <RoundControl
+          icon="chevron-forward"
+          label={t('spending.later')}
+          disabled={month >= currentMonth}
+          onPress={() => setMonth(addMonths(month, 1))}
+        />
       </Row>
       <QueryView query={query} skeletons={3}>
         {(months) =>

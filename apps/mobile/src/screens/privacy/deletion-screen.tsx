@@ -86,8 +86,9 @@ export function DeletionScreen() {
               <Outcome
                 tone="amber"
                 icon="hourglass-outline"
-                title={t('deletion.pending.title', { date: formatFullDate(deletion.eraseAt) })}
+                title={t('deletion.pending.heading')}
                 message={t('deletion.pending.message', {
+                  date: formatFullDate(deletion.eraseAt),
                   latest: formatFullDate(deletion.latestAt),
                 })}
               />
