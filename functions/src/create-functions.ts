@@ -3,11 +3,26 @@ import { initializeApp } from 'firebase-admin/app';
 import { onRequest, type HttpsOptions, type Request } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
+import { getClientAddress } from './core/client-address';
 import { sweep } from './core/deadlines';
 import type { HttpRequest } from './core/http';
 import { runJobs } from './core/jobs';
 import { createServer, type ServerParts } from './create-server';
 import { endpoints, type EndpointName } from './endpoints';
+
+/**
+ * Each timeout covers the longest chain of outside calls that time out one after another, such as
+ * a check of every payment attempt. `maxInstances` bounds the bill and the per-instance limits.
+ */
+const endpointOptions: Record<EndpointName, HttpsOptions> = {
+  driver: { cors: true, timeoutSeconds: 180, maxInstances: 50 },
+  // A station list is parsed in memory.
+  staff: { cors: true, memory: '2GiB', concurrency: 20, timeoutSeconds: 540, maxInstances: 5 },
+  // Trip planning is CPU-bound, so more concurrent requests would only queue.
+  atlas: { cors: true, memory: '1GiB', concurrency: 20, timeoutSeconds: 60, maxInstances: 20 },
+  payments: { timeoutSeconds: 120, maxInstances: 20 },
+  ocpi: { timeoutSeconds: 120, maxInstances: 50 },
+};
 
 function lazily<Value>(make: () => Value): () => Value {
   let value: Value | undefined;
@@ -23,8 +38,7 @@ function toHttpRequest(request: Request): HttpRequest {
       Object.entries(request.headers).map(([name, value]) => [name, value?.toString()]),
     ),
     rawBody: request.rawBody ?? Buffer.alloc(0),
-    // Google's front end appends the real address. Anything before it is the caller's own claim.
-    address: request.get('x-forwarded-for')?.split(',').at(-1)?.trim() ?? '',
+    address: getClientAddress(request.get('x-forwarded-for')),
   };
 }
 
@@ -40,9 +54,10 @@ export function createFunctions(
   const shared = { region: FUNCTIONS_REGION, memory: '512MiB', secrets } as const;
   const everyMinute = { ...shared, schedule: 'every 1 minutes' };
 
-  function serve(name: EndpointName, options: HttpsOptions = {}) {
+  function serve(name: EndpointName) {
     const endpoint = lazily(() => endpoints[name](server()));
-    return onRequest({ ...shared, invoker: 'public', ...options }, async (request, response) => {
+    const options: HttpsOptions = { ...shared, invoker: 'public', ...endpointOptions[name] };
+    return onRequest(options, async (request, response) => {
       const reply = await endpoint()(toHttpRequest(request));
       response
         .status(reply.status)
@@ -54,12 +69,12 @@ export function createFunctions(
   return {
     server,
     functions: {
-      driver: serve('driver', { cors: true }),
-      staff: serve('staff', { cors: true, memory: '1GiB', timeoutSeconds: 540 }),
-      atlas: serve('atlas', { cors: true }),
+      driver: serve('driver'),
+      staff: serve('staff'),
+      atlas: serve('atlas'),
       payments: serve('payments'),
       ocpi: serve('ocpi'),
-      sweep: onSchedule({ ...everyMinute, timeoutSeconds: 120 }, async () => {
+      sweep: onSchedule({ ...everyMinute, timeoutSeconds: 300 }, async () => {
         logger.info('Swept', await sweep(server()));
       }),
       jobs: onSchedule({ ...everyMinute, memory: '1GiB', timeoutSeconds: 540 }, () =>

@@ -1,3 +1,4 @@
+import { getClientAddress } from '@urjapath/functions/core/client-address';
 import type { Endpoint } from '@urjapath/functions/core/http';
 import type { Server } from '@urjapath/functions/core/server';
 import { endpoints } from '@urjapath/functions/endpoints';
@@ -15,7 +16,7 @@ export function mountEndpoints(app: Hono, server: Server): void {
         query: searchParams,
         headers: req.header(),
         rawBody: Buffer.from(await req.arrayBuffer()),
-        address: req.header('x-forwarded-for') ?? '',
+        address: getClientAddress(req.header('x-forwarded-for')),
       });
       return new Response(body || null, reply);
     });

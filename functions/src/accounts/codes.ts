@@ -9,6 +9,7 @@ import { collection } from '../core/collection';
 import { digest } from '../core/ids';
 import { spend } from '../core/limits';
 import { describeError, type Server } from '../core/server';
+import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
 import { buildSignInSms } from './sign-in-sms';
 
@@ -53,14 +54,15 @@ async function countSend(work: Work, phone: string, address: string): Promise<vo
 /** Not an outbox task, which would have to store the code. The driver asks again instead. */
 async function deliver(server: Server, sms: SmsChannel, request: CodeRequest, code: string) {
   const { phone, language, attempt } = request;
-  const { status } = await sms
-    .send(buildSignInSms(phone, language, code))
-    .catch((error: unknown) => {
+  const sending = sms.send(buildSignInSms(phone, language, code));
+  const { status } = await answerWithin(accountPolicy.smsTimeout, 'The SMS channel', sending).catch(
+    (error: unknown) => {
       // A channel's error may quote the number or the code.
       const detail = describeError(error).replace(/\d{6,}/g, '…');
       server.log.warn('An SMS was not sent', { detail });
       return { status: 'retryable' };
-    });
+    },
+  );
   if (status === 'sent') return;
   await Work.run(server, async (work) => {
     const stored = await work.get(signInCodes, idOf(phone));

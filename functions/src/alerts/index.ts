@@ -8,6 +8,7 @@ import type { Feature } from '../core/feature';
 import { digest } from '../core/ids';
 import { spend } from '../core/limits';
 import { task } from '../core/outbox';
+import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
 import { alertStored } from './send';
 
@@ -19,7 +20,11 @@ const push = task<{ tokens: string[]; alert: Alert }>({
   retry: true,
   async run(server, { tokens, alert }): Promise<'done'> {
     if (!server.push || server.clock.now() > alert.createdAt + pushPolicy.staleAfter) return 'done';
-    const reports = await server.push.send(tokens, alert);
+    const reports = await answerWithin(
+      pushPolicy.sendTimeout,
+      'The push channel',
+      server.push.send(tokens, alert),
+    );
     const those = (wanted: string) =>
       reports.filter(({ status }) => status === wanted).map(({ token }) => token);
     const [dead, left] = [those('dead'), those('retryable')];

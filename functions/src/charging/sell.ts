@@ -4,7 +4,7 @@ import { flatBill } from '@urjapath/domain/money';
 import { chargingPolicy } from '@urjapath/domain/policy';
 import type { Handlers } from '../core/call';
 import { callerKey } from '../core/caller';
-import { spend } from '../core/limits';
+import { limitGuestAddress, spend } from '../core/limits';
 import { buy } from '../purchases/buy';
 import type { Product } from '../purchases/product';
 import { sessionDeadline } from './deadline';
@@ -27,6 +27,7 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
       const [hold] = await Promise.all([
         holdOf(work, connector.evseKey),
         spend(work, `charges ${buyer}`, chargingPolicy.purchasesPerCaller),
+        limitGuestAddress(work, 'charges', caller, chargingPolicy.guestPurchasesPerAddress),
       ]);
       const problem =
         siteProblem(station, connector, work.now) ?? holdProblem(hold, buyer, work.now);

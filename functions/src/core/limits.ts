@@ -1,6 +1,7 @@
 import { Refusal } from '@urjapath/domain/errors';
 import type { Rate } from '@urjapath/domain/policy';
 import { SECOND, type Instant } from '@urjapath/domain/time';
+import type { Caller } from './caller';
 import { collection } from './collection';
 import { digest } from './ids';
 import type { Work } from './work';
@@ -20,6 +21,11 @@ export async function spend(work: Work, key: string, rate: Rate): Promise<void> 
     last && last.until > work.now ? last : { used: 0, until: work.now + rate.per };
   if (used >= rate.count) throw tooMany(until, work.now);
   work.put(limits, { id, used: used + 1, until, deleteAt: new Date(until) });
+}
+
+/** A guest can generate any number of secrets, so `action` is also limited by their address. */
+export async function limitGuestAddress(work: Work, action: string, caller: Caller, rate: Rate) {
+  if (!caller.userId && caller.address) await spend(work, `${action} ${caller.address}`, rate);
 }
 
 /** A limit kept in one instance's memory. It costs nothing, so it can guard every request. */

@@ -9,7 +9,7 @@ import { openCall, type Call } from './call';
 import { admit, callerKey, identify } from './caller';
 import { json, jsonBody, type Endpoint, type HttpRequest } from './http';
 import { throttle } from './limits';
-import { describeError, type Server } from './server';
+import { describeError, getStackFrames, type Server } from './server';
 
 const envelope = z.object({ id: z.string().regex(/^[A-Za-z0-9-]{16,64}$/), input: z.unknown() });
 
@@ -79,7 +79,7 @@ export function requestRouter(server: Server, router: RouterName): Endpoint {
     server.log.error('A request failed', {
       request: request.path,
       detail: describeError(error),
-      stack: error instanceof Error ? error.stack : undefined,
+      stack: getStackFrames(error),
     });
     const { code } = error as { code?: unknown };
     return new Refusal(passingFaults.includes(code) ? 'server_busy' : 'server_error');

@@ -3,6 +3,9 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Adapters } from '../adapters';
 import type { Config } from './config';
 import type { Registry } from './feature';
+import { redactSecrets } from './redact';
+
+const MAX_DETAIL_LENGTH = 300;
 
 type LogLine = (message: string, fields?: Record<string, unknown>) => void;
 
@@ -24,5 +27,13 @@ export interface Server extends Adapters {
 
 /** Only the message is kept: HTTP clients hang whole requests, tokens included, on their errors. */
 export function describeError(error: unknown): string {
-  return (error instanceof Error ? error.message : String(error)).slice(0, 300);
+  const message = error instanceof Error ? error.message : String(error);
+  // Redaction sees past the limit, so that truncation cannot hide a secret from its pattern.
+  return redactSecrets(message.slice(0, 2 * MAX_DETAIL_LENGTH)).slice(0, MAX_DETAIL_LENGTH);
+}
+
+/** The stack without its first lines, which repeat the unredacted message. */
+export function getStackFrames(error: unknown): string[] {
+  const stack = error instanceof Error ? error.stack : undefined;
+  return stack?.match(/(?<=^ {4})at .*/gm) ?? [];
 }

@@ -105,7 +105,9 @@ export function ocpiEndpoint(server: Server): Endpoint {
         return turnedAway(429, 'Too many requests');
       }
       const detail = describeError(error);
-      server.log.error('An OCPI call failed', { path: request.path.slice(0, 200), detail });
+      // Later segments hold token uids and authorization references.
+      const path = segmentsOf(request.path).slice(0, 2).join('/').slice(0, 200);
+      server.log.error('An OCPI call failed', { path, detail });
       return { httpStatus: 500, statusCode: 3000, message: 'Server error' };
     }
   }

@@ -1,7 +1,9 @@
+import { Refusal } from '@urjapath/domain/errors';
 import { requestPolicy } from '@urjapath/domain/policy';
 import type { PaymentProvider, ProviderEvent } from '../adapters/payment-provider';
 import { readAll } from '../core/collection';
 import { json, type Endpoint, type HttpReply, type HttpRequest } from '../core/http';
+import { throttle } from '../core/limits';
 import { describeError, type Server } from '../core/server';
 import { formPage } from './form-page';
 import { checkPayment } from './payments';
@@ -34,7 +36,10 @@ async function webhook(server: Server, providerId: string, request: HttpRequest)
   const provider = findProvider(server, providerId);
   if (!provider) return json(404, { error: 'not_found' });
   const events = verifiedEvents(provider, request);
-  if (!events) return json(401, { error: 'bad_signature' });
+  if (!events) {
+    server.log.warn('A webhook signature is invalid', { providerId });
+    return json(401, { error: 'bad_signature' });
+  }
   const followed = await Promise.all(events.map((event) => follow(server, event)));
   return followed.every(Boolean) ? json(200, {}) : json(503, { error: 'server_busy' });
 }
@@ -43,11 +48,13 @@ async function webhook(server: Server, providerId: string, request: HttpRequest)
 export function paymentsEndpoint(server: Server): Endpoint {
   // Providers return only to web addresses. What they append is ignored: it proves nothing.
   const backToApp: HttpReply = { status: 303, headers: { location: server.config.appReturnUrl } };
+  const limitAddress = throttle(requestPolicy.paymentCallsPerAddress);
 
   async function answer(request: HttpRequest): Promise<HttpReply> {
     if (request.rawBody.length > requestPolicy.maxWebhookBytes) {
       return json(413, { error: 'too_large' });
     }
+    if (request.address) limitAddress(request.address, server.clock.now());
     const [, page, id = ''] = request.path.split('/');
     if (page === 'webhook' && request.method === 'POST') return webhook(server, id, request);
     if (page === 'return') return backToApp;
@@ -58,6 +65,9 @@ export function paymentsEndpoint(server: Server): Endpoint {
 
   return (request) =>
     answer(request).catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === 'too_many_requests') {
+        return json(429, { error: error.code });
+      }
       server.log.error('A payment callback failed', { detail: describeError(error) });
       return json(503, { error: 'server_busy' });
     });

@@ -9,7 +9,7 @@ import { callerKey } from '../core/caller';
 import { collection } from '../core/collection';
 import type { Feature } from '../core/feature';
 import { digest } from '../core/ids';
-import { spend } from '../core/limits';
+import { limitGuestAddress, spend } from '../core/limits';
 import { evseChanged } from '../stations/events';
 import { stations } from '../stations/records';
 import { findAlternatives } from './alternatives';
@@ -26,6 +26,7 @@ const handlers: Handlers<keyof typeof reliabilityRequests> = {
       const id = digest(callerKey(caller), connector.evseKey);
       if (work.now < ((await work.get(faultReports, id))?.until ?? 0)) return null;
       await spend(work, `reports ${callerKey(caller)}`, reliabilityPolicy.reportsPerCaller);
+      await limitGuestAddress(work, 'reports', caller, reliabilityPolicy.guestReportsPerAddress);
       const until = work.now + reliabilityPolicy.sameReportGap;
       work.put(faultReports, { id, until, deleteAt: new Date(until) });
       raiseAttention(work, 'fault_reported', connector.evseKey, {

@@ -12,7 +12,7 @@ import { sendAlert } from '../alerts/send';
 import { callerKey, type Caller } from '../core/caller';
 import { collection } from '../core/collection';
 import { newId, newReadableCode } from '../core/ids';
-import { spend } from '../core/limits';
+import { limitGuestAddress, spend } from '../core/limits';
 import type { Work } from '../core/work';
 import { photos, storePhotos } from '../photos/store';
 import { guestAdopted } from '../purchases/adopt';
@@ -54,9 +54,7 @@ export async function openTicket(
   { category, purchaseId, ...message }: ParsedInputOf<'ticket.open'>,
 ): Promise<Ticket> {
   await spend(work, `tickets ${callerKey(caller)}`, supportPolicy.ticketsPerCaller);
-  if (!caller.userId && caller.address) {
-    await spend(work, `tickets ${caller.address}`, supportPolicy.guestTicketsPerAddress);
-  }
+  await limitGuestAddress(work, 'tickets', caller, supportPolicy.guestTicketsPerAddress);
   const ticket: Ticket = {
     id: newId(),
     reference: newReadableCode(8),

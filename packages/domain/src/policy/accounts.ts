@@ -3,6 +3,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '../time';
 export const accountPolicy = {
   codeLifetime: 10 * MINUTE,
   resendWait: 30 * SECOND,
+  smsTimeout: 10 * SECOND,
   guessesPerCode: 5,
   guessesPerNumber: { count: 25, per: DAY },
   sendsPerNumber: [

@@ -10,6 +10,8 @@ export const chargingPolicy = {
   /** After this many holds lapse unpaid, a charger goes to whoever pays first. */
   unpaidHolds: { count: 2, per: HOUR },
   purchasesPerCaller: { count: 20, per: HOUR },
+  /** High, because carriers put many phones behind one address. */
+  guestPurchasesPerAddress: { count: 200, per: HOUR },
   startTimeout: 60 * SECOND,
   /** This many starts after the time-out take a charger off sale. */
   lateStarts: { count: 3, per: 7 * DAY },

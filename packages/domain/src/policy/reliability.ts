@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '../time';
+import { DAY, HOUR, SECOND } from '../time';
 
 export const reliabilityPolicy = {
   /** What happened this long ago counts half. */
@@ -13,6 +13,7 @@ export const reliabilityPolicy = {
   /** Low enough that reports alone cannot make a site poor, which would make cancelling free. */
   mostReportWeight: 1.5,
   reportsPerCaller: { count: 10, per: DAY },
+  guestReportsPerAddress: { count: 30, per: HOUR },
   /** One driver's reports on one charger count once in this time. */
   sameReportGap: DAY,
   rescoreHealthy: DAY,
@@ -25,4 +26,5 @@ export const pushPolicy = {
   registrationsPerUser: { count: 50, per: DAY },
   /** Older news is left to the inbox. */
   staleAfter: HOUR,
+  sendTimeout: 10 * SECOND,
 } as const;
