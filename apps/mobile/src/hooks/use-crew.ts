@@ -2,9 +2,9 @@ import type { Access } from '@urjapath/domain/access';
 import { workingStatuses, type MobilityRequest } from '@urjapath/domain/mobility';
 import { mobilityPolicy } from '@urjapath/domain/policy';
 import { useEffect } from 'react';
-import { refreshRoles } from '@/services/auth-state';
 import { startPositionSharing } from '@/services/crew-position';
-import { useAppSelector } from '@/store/hooks';
+import { roleRevoked } from '@/store/auth';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useLiveDoc, useLiveQuery } from './use-live';
 import { useUser } from './use-user';
 
@@ -69,14 +69,14 @@ export function useRecentJobs(): MobilityRequest[] {
   return data ?? [];
 }
 
-/** Renews the ID token as soon as the access document loses the role, which removes its routes. */
+/** Removes the role's routes as soon as the access document loses it. The token's claim lags. */
 export function useCrewRevocation(): void {
+  const dispatch = useAppDispatch();
   const access = useCrewAccess();
   const isRevoked = access.fresh && !access.data?.roles.includes('crew');
   useEffect(() => {
-    // A failed refresh is repeated at the next reconnection or return to the foreground.
-    if (isRevoked) refreshRoles().catch(() => undefined);
-  }, [isRevoked]);
+    if (isRevoked) dispatch(roleRevoked('crew'));
+  }, [dispatch, isRevoked]);
 }
 
 /** Shares the device's position while the crew member has an active job. */

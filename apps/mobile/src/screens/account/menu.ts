@@ -62,7 +62,7 @@ export const menus: Record<MenuName, MenuEntry[]> = {
     },
     {
       route: 'MobilityLocation',
-      icon: 'battery-dead-outline',
+      icon: 'help-buoy-outline',
       tone: 'red',
       title: 'mobility.title',
       detail: 'mobility.menu',

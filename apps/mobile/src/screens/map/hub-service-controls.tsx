@@ -15,7 +15,7 @@ export function HubServiceControls() {
       {hasRoadsideHelp && (
         <RoundControl
           solid
-          icon="battery-dead-outline"
+          icon="help-buoy-outline"
           label={t('mobility.title')}
           onPress={() => navigation.navigate('MobilityLocation')}
         />

@@ -19,7 +19,6 @@ import { usePayChoice } from '@/hooks/use-pay-choice';
 import { useUser } from '@/hooks/use-user';
 import { describeFailure, formatDuration } from '@/i18n';
 import type { ScreenProps } from '@/navigation/types';
-import { joinFacts } from '../station/words';
 import { ServiceFields } from './service-fields';
 import { useMobilityQuote } from './use-mobility-quote';
 
@@ -54,9 +53,10 @@ export function MobilityOrderScreen({ route: { params } }: ScreenProps<'Mobility
   return (
     <Page
       title={t('mobility.order.title')}
-      subtitle={joinFacts([t(`mobility.modes.${params.mode}`), quote?.hub.name])}
+      subtitle={t(`mobility.modes.${params.mode}`)}
       footer={
         <PayFooter
+          label={quote?.hub.name}
           amountPaise={quote?.bill.totalPaise ?? null}
           blocker={quote ? null : noQuoteReason}
           choice={payChoice}

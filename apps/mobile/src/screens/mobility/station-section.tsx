@@ -23,7 +23,7 @@ export function MobilitySection(details: SectionProps) {
   const { perKwhPaise, callOutPaise } = hub.prices;
   const sellsCharging = perKwhPaise !== null && offered.plugs.length > 0;
   return (
-    <Section icon="bus-outline" title={t('mobility.title')}>
+    <Section icon="help-buoy-outline" title={t('mobility.title')}>
       <FactRows
         facts={[
           {
