@@ -1,18 +1,24 @@
-import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
+import {
+  AggregateQuery,
+  Firestore,
+  Query,
+  Transaction,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 
 /**
  * Counts the document reads and writes that this process makes during `work`, as Firestore bills
  * them: a query that finds nothing is still one read.
  */
 export async function metered<Result>(work: () => Promise<Result>) {
-  const bill = { reads: 0, writes: 0 };
+  const bill = { reads: 0, writes: 0, writtenPaths: new Set<string>() };
   const restores: (() => void)[] = [];
 
-  function watch(prototype: any, methods: string[], count: (outcome: any) => unknown) {
+  function watch(prototype: any, methods: string[], count: (outcome: any, target: any) => unknown) {
     for (const method of methods) {
       const original = prototype[method];
       prototype[method] = function (...args: unknown[]) {
-        return count(original.apply(this, args));
+        return count(original.apply(this, args), args[0]);
       };
       restores.push(() => (prototype[method] = original));
     }
@@ -27,9 +33,11 @@ export async function metered<Result>(work: () => Promise<Result>) {
   // A document's own `get` goes through `getAll`, and every kind of write through a batch.
   watch(Firestore.prototype, ['getAll'], countReads);
   watch(Query.prototype, ['get'], countReads);
+  watch(AggregateQuery.prototype, ['get'], countReads);
   watch(Transaction.prototype, ['get', 'getAll'], countReads);
-  watch(WriteBatch.prototype, ['create', 'set', 'update', 'delete'], (batch) => {
+  watch(WriteBatch.prototype, ['create', 'set', 'update', 'delete'], (batch, reference) => {
     bill.writes += 1;
+    bill.writtenPaths.add(reference.path);
     return batch;
   });
   try {

@@ -34,6 +34,8 @@ export interface WorldOptions {
   /** The sample networks to connect and sync, each with only its `showcase` chargers. */
   networks?: Version[];
   now?: Instant;
+  /** By default, a new random project. */
+  projectId?: string;
   /** Replaces or wraps the stand-ins' adapters. */
   adapters?: Partial<Adapters> | ((standard: Adapters) => Partial<Adapters>);
   /** Added to the product's own: a listener that records events, say, or a made-up product. */
@@ -48,8 +50,7 @@ interface LogLine {
 
 /** The whole backend in this process, on a project of its own, with a clock that stands still. */
 export async function startWorld(options: WorldOptions = {}) {
-  const { now = START, adapters, features = [] } = options;
-  const projectId = newProjectId();
+  const { now = START, adapters, features = [], projectId = newProjectId() } = options;
   const clock = new DevClock(() => now);
   const routes = new Hono();
   const front = await listen(routes);
