@@ -84,7 +84,7 @@ describe('photos', () => {
 
 describe('searching help', () => {
   const { help } = JSON.parse(
-    readFileSync(inRepository('apps/mobile/src/i18n/parts/support.json'), 'utf8'),
+    readFileSync(inRepository('apps/mobile/src/i18n/locales/en.json'), 'utf8'),
   );
   const search = helpSearch(
     Object.entries<HelpArticle>(help.articles).map(([id, article]) => ({ ...article, id })),

@@ -1,7 +1,9 @@
 import { groupDigits } from '@urjapath/domain/languages';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { englishParts, type English } from './english';
+import english from './locales/en.json';
+
+export type English = typeof english;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +16,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: {},
+  resources: { en: { translation: english } },
   initAsync: false,
   // React shows values as text. Whatever builds HTML escapes the whole sentence itself.
   interpolation: { escapeValue: false },
@@ -22,5 +24,3 @@ void i18n.use(initReactI18next).init({
 
 // The built-in `number` format uses Intl, which changes digits and grouping with the language.
 i18n.services.formatter?.add('grouped', groupDigits);
-
-for (const part of englishParts) i18n.addResourceBundle('en', 'translation', part, true);
