@@ -20,6 +20,7 @@ jest.mock('@/services/live', () => {
 jest.mock('@/services/documents', () => ({}));
 // Jest cannot run the dynamic import() that loads the town list.
 jest.mock('@/hooks/use-finder', () => ({ useFinder: () => null, usePlaces: () => null }));
+jest.mock('expo-crypto', () => require('node:crypto'));
 jest.useFakeTimers();
 
 Object.assign(process.env, {
@@ -88,8 +89,12 @@ test.each(['Trips', 'Orders', 'Account'])('the %s tab renders', async (name) => 
   expect(screen.getByRole('tab', { name })).toBeSelected();
 });
 
-test('a charger link looks up its code', async () => {
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('urjapath://charger/IN*ABC*E1');
+test('a charger link looks up its code, even when a slow phone reports it late', async () => {
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockReturnValueOnce(
+      new Promise((resolve) => setTimeout(resolve, 400, 'urjapath://charger/IN*ABC*E1')),
+    );
   await launchApp();
   const input = expect.objectContaining({ code: 'IN*ABC*E1' });
   expect(mockSend).toHaveBeenCalledWith('charge.lookUp', input, expect.anything());
