@@ -19,12 +19,10 @@ const IDS_PER_QUERY = 30;
 async function clearRecords(records: Query, blanks?: object): Promise<void> {
   const { docs } = await records.select().limit(PAGE_SIZE).get();
   if (docs.length === 0) return;
-  const batch = records.firestore.batch();
-  for (const { ref } of docs) {
-    if (blanks) batch.update(ref, blanks);
-    else batch.delete(ref);
-  }
-  await batch.commit();
+  // Not one batch: deleted documents count towards its limit of 10 MiB, which 26 photos exceed.
+  const writer = records.firestore.bulkWriter();
+  const writes = docs.map(({ ref }) => (blanks ? writer.update(ref, blanks) : writer.delete(ref)));
+  await Promise.all([...writes, writer.close()]);
   if (docs.length === PAGE_SIZE) await clearRecords(records, blanks);
 }
 

@@ -41,11 +41,13 @@ export async function storeRoads(server: Server, { rows, credit }: BuiltRoads) {
     await roadParts.in(server.db).doc(part.id).set(part);
     partIds.push(part.id);
   }
-  await Work.run(server, async (work) => {
+  const oldPartIds = await Work.run(server, async (work) => {
     const old = await work.get(roads, CURRENT);
-    for (const id of old?.partIds ?? []) work.remove(roadParts, id);
     work.put(roads, { id: CURRENT, partIds, credit, importedAt: work.now });
+    return old?.partIds ?? [];
   });
+  // One commit each, because deleted documents count towards a commit's limit of 10 MiB.
+  for (const id of oldPartIds) await roadParts.in(server.db).doc(id).delete();
   return { storedBytes: packed.length };
 }
 

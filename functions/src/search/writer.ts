@@ -4,6 +4,7 @@ import { applyChanges, buildShard, type EntryChange } from '@urjapath/domain/sea
 import type { Mode } from '@urjapath/domain/stations';
 import { FieldValue } from 'firebase-admin/firestore';
 import { readAll } from '../core/collection';
+import { deleteInOrder } from '../core/delete-in-order';
 import { newId, shardOf } from '../core/ids';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
@@ -52,9 +53,7 @@ export async function writeSearchIndex(
         await Work.run(server, (work) => rebuild(work, mode, step));
       }
     }
-    await Work.run(server, async (work) =>
-      queued.forEach(({ id }) => work.remove(searchChanges, id)),
-    );
+    await deleteInOrder(server.db, searchChanges, queued);
   }
   return 'later';
 }

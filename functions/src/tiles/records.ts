@@ -20,7 +20,7 @@ export interface QueuedChange {
   pin: PinRow | null | 'stored';
 }
 
-interface QueueEntry {
+export interface QueueEntry {
   id: string;
   queuedAt: Timestamp | FieldValue;
   /** A list of `QueuedChange` as JSON, exempt from indexing. */

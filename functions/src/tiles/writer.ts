@@ -14,11 +14,12 @@ import {
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { readAll } from '../core/collection';
+import { deleteInOrder } from '../core/delete-in-order';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { connectorsOf, stations, tariffs } from '../stations/records';
 import { placeOf } from './changes';
-import { tileChanges, tiles, type Place, type QueuedChange } from './records';
+import { tileChanges, tiles, type Place, type QueuedChange, type QueueEntry } from './records';
 import { siteChanges, sitesChanged } from './sites';
 
 const ENTRIES_PER_PAGE = 50;
@@ -31,18 +32,19 @@ const READS_AT_ONCE = 16;
 /** The oldest changes, in the order in which they were made. */
 async function takeRound({ db }: Server) {
   const oldest = tileChanges.in(db).orderBy('queuedAt').limit(ENTRIES_PER_PAGE);
-  const entryIds: string[] = [];
+  const entries: QueueEntry[] = [];
   const changes: QueuedChange[] = [];
   let last: QueryDocumentSnapshot | undefined;
   do {
     const { docs } = await (last ? oldest.startAfter(last) : oldest).get();
     for (const doc of docs) {
-      entryIds.push(doc.id);
-      changes.push(...(JSON.parse(doc.data().changes) as QueuedChange[]));
+      const entry = doc.data();
+      entries.push(entry);
+      changes.push(...(JSON.parse(entry.changes) as QueuedChange[]));
     }
     last = docs[ENTRIES_PER_PAGE - 1];
-  } while (last && entryIds.length < ROUND.entries && changes.length < ROUND.changes);
-  return { entryIds, changes, more: last !== undefined };
+  } while (last && entries.length < ROUND.entries && changes.length < ROUND.changes);
+  return { entries, changes, more: last !== undefined };
 }
 
 /** Stations share tariffs, so one reader fetches each only once. */
@@ -114,8 +116,8 @@ async function applyStep(work: Work, layer: Mode, edits: PinEdit[]): Promise<num
  */
 export async function writeTiles(server: Server, hasTime = () => true): Promise<'done' | 'later'> {
   while (hasTime()) {
-    const { entryIds, changes, more } = await takeRound(server);
-    if (entryIds.length === 0) return 'done';
+    const { entries, changes, more } = await takeRound(server);
+    if (entries.length === 0) return 'done';
     const edits = await editsFor(server, changes);
     for (const layer of modes) {
       const own = edits.filter((edit) => edit.layer === layer);
@@ -124,7 +126,7 @@ export async function writeTiles(server: Server, hasTime = () => true): Promise<
         done += await Work.run(server, (work) => applyStep(work, layer, next));
       }
     }
-    await Work.run(server, async (work) => entryIds.forEach((id) => work.remove(tileChanges, id)));
+    await deleteInOrder(server.db, tileChanges, entries);
     if (!more) return 'done';
   }
   return 'later';
