@@ -154,10 +154,12 @@ export function MapScreen() {
             />
           )}
           {!listed && (
-            <View style={styles.end}>
-              <LocateControl onMove={moveTo} />
-              <AlertsControl />
-              {mode === 'electric' && <HubServiceControls />}
+            <View style={styles.shortcuts}>
+              <View>{mode === 'electric' && <HubServiceControls />}</View>
+              <View>
+                <LocateControl onMove={moveTo} />
+                <AlertsControl />
+              </View>
             </View>
           )}
         </MapSearch>
@@ -194,5 +196,10 @@ const useStyles = makeStyles(({ colors, space }) => ({
     pointerEvents: 'box-none',
   },
   foot: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  end: { alignSelf: 'flex-end' },
+  shortcuts: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
 }));
