@@ -2,6 +2,7 @@ import { holdProblem, prepaidFor, siteProblem } from '@urjapath/domain/charging'
 import { Refusal } from '@urjapath/domain/errors';
 import { flatBill } from '@urjapath/domain/money';
 import { chargingPolicy } from '@urjapath/domain/policy';
+import { ownVehicle } from '../accounts/records';
 import type { Handlers } from '../core/call';
 import { callerKey } from '../core/caller';
 import { limitGuestAddress, spend } from '../core/limits';
@@ -37,6 +38,8 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
       const plan = { startAt: work.now, powerKw: connector.powerKw };
       const prepaidPaise = prepaidFor(tariff, input.amount, plan, station.timeZone);
       const { userId } = caller;
+      const { vehicleId } = input;
+      const vehicle = userId && vehicleId ? await ownVehicle(work, userId, vehicleId) : null;
       const { perKwhPaise } = openSession(work, {
         id,
         userId,
@@ -55,6 +58,7 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
         operatorId: station.operatorId,
         stationId: station.id,
         title: station.name,
+        vehicle,
         quote: flatBill('prepaid_charging', prepaidPaise, chargingPolicy.gstPercent),
       };
     },

@@ -139,6 +139,19 @@ describe('monthly spending', () => {
     });
   });
 
+  test('attributes a Scan and Pay charge to its vehicle', async () => {
+    const driver = await world().driver({ vehicles: [{}] });
+    const charger = freshCharger(world());
+    const purchase = await world().pay(await charger.buy(driver, { vehicleId: 'vehicle-1' }));
+    await charger.network.deliver(charger.atNetwork().id, 5);
+    await driver.call('charge.stop', { purchaseId: purchase.id });
+    await world().settle();
+
+    expect((await getCurrentMonth(driver)).vehicles).toMatchObject({
+      'vehicle-1': { spentPaise: 118_00, energyWh: 5000 },
+    });
+  });
+
   test('counts a guest’s charge once after sign-in', async () => {
     const guest = world().guest();
     await completeCharge(guest);

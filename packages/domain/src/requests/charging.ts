@@ -18,6 +18,8 @@ export const chargingRequests = {
   'charge.buy': {
     who: 'buyer',
     input: connector.extend({
+      /** Attributes the charge to one of the driver's vehicles. Ignored for a guest. */
+      vehicleId: id.optional(),
       amount: z.union([
         z.strictObject({ paise }),
         z.strictObject({ energyWh: z.int().min(1).max(10_000_000) }),

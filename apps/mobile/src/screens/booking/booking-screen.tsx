@@ -18,6 +18,7 @@ import { usePurchase } from '@/hooks/use-purchase';
 import type { ScreenProps } from '@/navigation/types';
 import { Alternatives } from '../alerts/alternatives';
 import { NavigateButton } from '../station/navigate-button';
+import { GetHelp } from '../support/get-help';
 import { SwapProgress } from '../swap/swap-progress';
 import { BookingFooter } from './booking-footer';
 import { CancelSheet } from './cancel-sheet';
@@ -110,6 +111,7 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
   return (
     <Page
       title={t('booking.title')}
+      action={<GetHelp purchaseId={purchaseId} />}
       stale={query.stale}
       footer={
         query.data && <BookingFooter booking={query.data} purchase={purchase} scanned={scanned} />

@@ -4,6 +4,7 @@ import { chargingPolicy } from '@urjapath/domain/policy';
 import type { PayChoice } from '@urjapath/domain/requests';
 import type { Station } from '@urjapath/domain/stations';
 import { priceSummary, type Tariff } from '@urjapath/domain/tariffs';
+import { takesPlug } from '@urjapath/domain/vehicles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';
@@ -18,9 +19,11 @@ import { PayFooter } from '@/components/pay-footer';
 import { ProviderChoice } from '@/components/provider-choice';
 import { Segments } from '@/components/segments';
 import { Stack } from '@/components/stack';
+import { VehicleChooser } from '@/components/vehicle-chooser';
 import { useBuy } from '@/hooks/use-buy';
 import { useNow } from '@/hooks/use-now';
 import { usePayChoice } from '@/hooks/use-pay-choice';
+import { useVehicles } from '@/hooks/use-vehicles';
 import { describeFailure, formatEnergy } from '@/i18n';
 import { ChargerCard } from './charger-card';
 import { readAmount, type AmountUnit } from './read-amount';
@@ -54,6 +57,7 @@ export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
   const type = (text: string) => setTyped({ ...typed, [unit]: text });
 
   const { connector, problem } = offer;
+  const vehicles = useVehicles((vehicle) => takesPlug(vehicle, connector.standard));
   const plan = { startAt: useNow(), powerKw: connector.powerKw };
   const { order, refusal } = readAmount(unit, typed[unit], tariff, plan, station.timeZone);
   const mistake = refusal ? describeFailure(refusal) : t(`charge.units.${unit}.invalid`);
@@ -64,6 +68,7 @@ export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
     const outcome = await buying.buy({
       stationId: station.id,
       connectorId: connector.id,
+      vehicleId: vehicles.chosen?.id,
       amount: order.amount,
       shownPerKwhPaise: priceSummary(tariff, plan, station.timeZone).perKwhPaise,
       pay: how,
@@ -122,6 +127,7 @@ export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
         </ChipRow>
         <IconLine icon="shield-checkmark-outline" text={t('charge.promise')} />
       </Stack>
+      {vehicles.chosen && <VehicleChooser vehicles={vehicles} />}
       <ProviderChoice choice={choice} />
       {order && (
         <Card>
