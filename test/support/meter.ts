@@ -1,10 +1,4 @@
-import {
-  AggregateQuery,
-  Firestore,
-  Query,
-  Transaction,
-  WriteBatch,
-} from 'firebase-admin/firestore';
+import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firestore';
 
 /**
  * Counts the document reads and writes that this process makes during `work`, as Firestore bills
@@ -33,7 +27,10 @@ export async function metered<Result>(work: () => Promise<Result>) {
   // A document's own `get` goes through `getAll`, and every kind of write through a batch.
   watch(Firestore.prototype, ['getAll'], countReads);
   watch(Query.prototype, ['get'], countReads);
-  watch(AggregateQuery.prototype, ['get'], countReads);
+  watch(Query.prototype, ['aggregate'], (aggregation) => {
+    bill.reads += 1;
+    return aggregation;
+  });
   watch(Transaction.prototype, ['get', 'getAll'], countReads);
   watch(WriteBatch.prototype, ['create', 'set', 'update', 'delete'], (batch, reference) => {
     bill.writes += 1;
