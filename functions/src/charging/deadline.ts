@@ -11,10 +11,15 @@ import { askStop, completeSession, failSession } from './end';
 import { freeCharger } from './holds';
 import { sessions } from './records';
 
+/** Any listing fetched since the deadline is as fresh as a punctual sweep's own would have been. */
+function pullSession(work: Work, { id, dueAt }: Session): Promise<void> {
+  return requestSessionPull(work, { purchaseId: id, freshSince: dueAt });
+}
+
 async function startTimedOut(work: Work, session: Session): Promise<void> {
   await failSession(work, session, 'timeout');
   // If only the network's push was lost, the charger is running and must be found and stopped.
-  await requestSessionPull(work, { purchaseId: session.id });
+  await pullSession(work, session);
 }
 
 async function noFreshReading(work: Work, session: Session): Promise<unknown> {
@@ -25,7 +30,7 @@ async function noFreshReading(work: Work, session: Session): Promise<unknown> {
       isMeterSilent(session, work.now) ? 'meter_silent' : 'prepaid_used',
     );
   }
-  await requestSessionPull(work, { purchaseId: session.id });
+  await pullSession(work, session);
   return work.put(sessions, { ...session, dueAt: nextMeterCheck(session, work.now) });
 }
 
@@ -37,7 +42,7 @@ async function awaitRecord(work: Work, session: Session): Promise<void> {
     await freeCharger(work, session);
     await alertDriver(work, session, 'session_awaiting_record');
   }
-  await requestSessionPull(work, { purchaseId: id });
+  await pullSession(work, session);
   const dueAt = work.now + chargingPolicy.heldPollGap;
   work.put(sessions, { ...session, awaitingRecord: true, dueAt });
 }
@@ -49,7 +54,7 @@ async function stopUnanswered(work: Work, session: Session): Promise<unknown> {
     return session.energyWh > 0 ? completeSession(work, session) : awaitRecord(work, session);
   }
   await requestStop(work, { purchaseId: session.id });
-  await requestSessionPull(work, { purchaseId: session.id });
+  await pullSession(work, session);
   const wait = Math.max(work.now - askedAt, chargingPolicy.resendStopAfter);
   return work.put(sessions, { ...session, dueAt: Math.min(work.now + wait, giveUpAt) });
 }

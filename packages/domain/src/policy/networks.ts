@@ -17,6 +17,8 @@ export const networkPolicy = {
   maxPages: 10_000,
   /** How far to page for one session, CDR or booking location. */
   maxSearchPages: 25,
+  /** How long sessions that fall due together may share one fetch of a network's list. */
+  sharedListingMaxAge: 30 * SECOND,
   catchUpEvery: 5 * MINUTE,
   /** What one network gets of each catch-up, before it must wait for the next. */
   catchUpTurn: 45 * SECOND,
