@@ -20,8 +20,16 @@ async function follow(server: Server, event: ProviderEvent): Promise<boolean> {
     return payment ? checkPayment(server, payment) : true;
   }
   const byKey = refunds.in(server.db).where('key', '==', event.refundId).limit(1);
-  for (const refund of await readAll(byKey)) await checkRefund(server, refund);
-  return true;
+  const [refund] = await readAll(byKey);
+  if (!refund) return true;
+  try {
+    await checkRefund(server, refund);
+    return true;
+  } catch (error) {
+    // The outbox retries every refund, and raises attention if it keeps failing.
+    server.log.warn('A refund was not checked', { id: refund.id, detail: describeError(error) });
+    return false;
+  }
 }
 
 function verifiedEvents(provider: PaymentProvider, request: HttpRequest): ProviderEvent[] | null {

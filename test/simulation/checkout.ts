@@ -1,0 +1,102 @@
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { InputOf, PayChoice, RequestName } from '@urjapath/domain/requests';
+import type { TestCaller } from '../support/callers';
+import { sendRequest, waitMinutes } from './client';
+import type { SimulationContext } from './context';
+
+type BuyRequest = Extract<RequestName, `${string}.buy` | 'ride.payDebt'>;
+
+const UNUSUAL_PAYMENT_RATE = 0.25;
+const MAX_STATUS_CHECKS = 3;
+
+export function choosePayment(
+  { random, world }: SimulationContext,
+  providerId?: string,
+): PayChoice {
+  return {
+    providerId: providerId ?? random.pick(world.hub.providers).id,
+    customer: { phone: '+919876543210' },
+  };
+}
+
+/** A customer's actions at the checkout of a purchase's latest attempt. Null if none was opened. */
+function findCheckout({ world }: SimulationContext, purchase: Purchase | null) {
+  if (!purchase?.payment?.checkoutUrl) return null;
+  const { id: reference, providerId } = purchase.payment;
+  const provider = world.hub.providers.find(({ id }) => id === providerId)!;
+  return {
+    pay: (amountPaise?: number) => provider.pay(reference, amountPaise),
+    fail: () => provider.fail(reference),
+    leavePending: () => provider.leavePending(reference),
+  };
+}
+
+async function payForPurchase(context: SimulationContext, buyer: TestCaller, purchase: Purchase) {
+  const { random } = context;
+  const purchaseId = purchase.id;
+  async function openAnotherCheckout() {
+    const input = { purchaseId, pay: choosePayment(context) };
+    return findCheckout(context, await sendRequest(context, buyer, 'purchase.pay', input));
+  }
+
+  const checkout = findCheckout(context, purchase) ?? (await openAnotherCheckout());
+  if (!checkout) return;
+  if (!random.chance(UNUSUAL_PAYMENT_RATE)) return checkout.pay();
+
+  const behaviors = {
+    async neverPay() {},
+    async payWrongAmount() {
+      checkout.pay(purchase.quote.totalPaise + 1_00);
+    },
+    async retryAfterFailure() {
+      checkout.fail();
+      (await openAnotherCheckout())?.pay();
+    },
+    async payTwice() {
+      checkout.leavePending();
+      (await openAnotherCheckout())?.pay();
+      checkout.pay();
+    },
+    async payWhileAbandoning() {
+      checkout.pay();
+      await sendRequest(context, buyer, 'purchase.abandon', { purchaseId });
+    },
+    async payAroundExpiry() {
+      await waitMinutes(context, 8, 12);
+      checkout.pay();
+    },
+    async stayPending() {
+      checkout.leavePending();
+    },
+  };
+  await random.pick(Object.values(behaviors))();
+}
+
+/** Buys and pays. Resolves to the purchase's id if it is now paid and open, and otherwise to null. */
+export async function buyAndPay<Name extends BuyRequest>(
+  context: SimulationContext,
+  buyer: TestCaller,
+  name: Name,
+  input: Omit<InputOf<Name>, 'pay'>,
+  pay = choosePayment(context),
+): Promise<string | null> {
+  if (context.remainingPurchases === 0) return null;
+  context.remainingPurchases -= 1;
+  const order = { ...input, pay } as InputOf<Name>;
+  const created = (await sendRequest(context, buyer, name, order)) as Purchase | null;
+  if (!created) {
+    context.remainingPurchases += 1;
+    return null;
+  }
+  await payForPurchase(context, buyer, created);
+
+  for (let attempt = 0; attempt < MAX_STATUS_CHECKS; attempt += 1) {
+    // The wait leaves the webhook and the sweep to find the payment first.
+    await waitMinutes(context, 0, 1);
+    const purchase = await sendRequest(context, buyer, 'purchase.check', {
+      purchaseId: created.id,
+    });
+    if (purchase?.state !== 'unpaid') return purchase?.state === 'paid' ? created.id : null;
+  }
+  return null;
+}

@@ -1,0 +1,42 @@
+import type { Purchase } from '@urjapath/domain/purchases';
+import { digest } from '@urjapath/functions/core/ids';
+import { formatDiscrepancy, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
+
+export interface SimulationOptions {
+  seed: number;
+  purchases: number;
+}
+
+export interface SimulationReport {
+  options: SimulationOptions;
+  purchaseCount: number;
+  /** Counts by `kind:status`. */
+  outcomes: Record<string, number>;
+  faultCounts: Record<string, number>;
+  discrepancies: Discrepancy[];
+  /** Errors that the server logged, other than injected crashes. */
+  serverErrors: string[];
+  /** A hash of every purchase's history. A replay has the same one. */
+  checksum: string;
+}
+
+export function summarizePurchases(purchases: Purchase[]) {
+  const outcomes: Record<string, number> = {};
+  for (const key of purchases.map(({ kind, status }) => `${kind}:${status}`).sort()) {
+    outcomes[key] = (outcomes[key] ?? 0) + 1;
+  }
+  const checksum = digest(purchases.map(({ id, timeline, refunds }) => [id, timeline, refunds]));
+  return { purchaseCount: purchases.length, outcomes, checksum };
+}
+
+export function formatReplayCommand({ seed, purchases }: SimulationOptions): string {
+  return `Replay with: npm run bench -- faults --seed ${seed} --purchases ${purchases}`;
+}
+
+/** Null if the run passed. */
+export function formatFailure(report: SimulationReport): string | null {
+  const failures = [...report.discrepancies.map(formatDiscrepancy), ...report.serverErrors];
+  return failures.length === 0
+    ? null
+    : [...failures, formatReplayCommand(report.options)].join('\n');
+}

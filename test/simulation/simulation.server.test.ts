@@ -1,0 +1,85 @@
+import type { Purchase } from '@urjapath/domain/purchases';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { plantDoubleRefund, plantLostWebhook } from '../support/planted-faults';
+import { startWorld, type World } from '../support/world';
+import { faultPeriods } from './fault-injector';
+import { formatFailure, type SimulationReport } from './report';
+import { Simulation } from './simulation';
+
+describe('a short simulation', () => {
+  const options = { seed: 1, purchases: 40 };
+  let world: World;
+  let simulation: Simulation;
+  let report: SimulationReport;
+  let purchases: Purchase[];
+
+  beforeAll(async () => {
+    world = await startWorld();
+    simulation = await Simulation.create(world, options);
+    await simulation.run();
+    report = await simulation.createReport();
+    purchases = await world.list('purchases');
+  }, 300_000);
+  afterAll(() => world.close());
+
+  function restoreProvidersAfterTest(): void {
+    const { upi, cards } = world.hub.save();
+    onTestFinished(() => world.hub.restore({ upi, cards }));
+  }
+
+  test('ends with no discrepancy and no server error', () => {
+    expect(formatFailure(report)).toBeNull();
+  });
+
+  test('injects every fault', () => {
+    expect(Object.keys(report.faultCounts).sort()).toEqual(Object.keys(faultPeriods).sort());
+  });
+
+  test('sells every product', () => {
+    const products = purchases.map(({ product }) => product);
+    expect(products).toEqual(
+      expect.arrayContaining(['charge', 'booking', 'mobility', 'ride', 'goods']),
+    );
+  });
+
+  test('catches a planted double refund', async () => {
+    restoreProvidersAfterTest();
+    // A provider refuses refunds that exceed the payment.
+    const purchase = purchases.find(
+      ({ refunds, keptPaise, refundedPaise, paymentIds }) =>
+        paymentIds.length === 1 && refunds.length === 1 && refundedPaise <= keptPaise,
+    )!;
+    plantDoubleRefund(world, purchase);
+    expect((await simulation.createReport()).discrepancies).toMatchObject([
+      { kind: 'provider_mismatch', purchaseId: purchase.id, amountPaise: purchase.refundedPaise },
+    ]);
+  });
+
+  test('catches a planted lost webhook', async () => {
+    restoreProvidersAfterTest();
+    const purchase = purchases.find(
+      ({ payment }) => payment?.status === 'created' && payment.checkoutUrl,
+    )!;
+    plantLostWebhook(world, purchase);
+    const amountPaise = purchase.quote.totalPaise;
+    expect((await simulation.createReport()).discrepancies).toMatchObject([
+      { kind: 'provider_mismatch', purchaseId: purchase.id, amountPaise },
+    ]);
+  });
+
+  test('prints the command that replays a failure', () => {
+    const failure = formatFailure({ ...report, serverErrors: ['A request failed'] });
+    expect(failure).toContain('npm run bench -- faults --seed 1 --purchases 40');
+  });
+});
+
+test('the same seed replays the same run', async () => {
+  async function runSimulation(): Promise<SimulationReport> {
+    const world = await startWorld();
+    onTestFinished(world.close);
+    const simulation = await Simulation.create(world, { seed: 2, purchases: 4 });
+    await simulation.run();
+    return simulation.createReport();
+  }
+  expect(await runSimulation()).toEqual(await runSimulation());
+});
