@@ -2,7 +2,6 @@ import type { Page } from '@playwright/test';
 import { showcase, staffedShowcase } from '@urjapath/dev-server/sample/index';
 import { cellAt } from '@urjapath/domain/bookings';
 import { MINUTE } from '@urjapath/domain/time';
-import type { TestUser } from '../support/callers';
 import {
   checkpoint,
   expect,
@@ -12,10 +11,10 @@ import {
   relaunch,
   showToCamera,
   test,
-  type Backend,
 } from '../support/journeys';
+import { verifyPhone } from '../support/journeys/account';
 import { stationCard, tapsToCheckout } from '../support/journeys/booking';
-import { button, deliver, factRow, shown } from '../support/journeys/charging';
+import { button, deliver, factRow, group, shown } from '../support/journeys/charging';
 
 const plaza = showcase['2.2.1'];
 
@@ -23,13 +22,6 @@ const field = (page: Page, name: string) => page.getByRole('textbox', { name, ex
 const time = (page: Page, start: string) =>
   page.getByRole('radio', { name: new RegExp(`^${start}`) });
 const visible = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true });
-
-async function signIn(page: Page, backend: Backend, { phone }: TestUser) {
-  await field(page, 'Mobile number').fill(phone!);
-  await button(page, 'Send code').click();
-  await expect(field(page, 'One-time code')).toBeVisible();
-  await field(page, 'One-time code').fill((await backend.sms.codesFor(phone!))[0]!);
-}
 
 async function openFromOrders(page: Page, station: string) {
   await page.getByRole('tab', { name: 'Orders' }).click();
@@ -49,7 +41,7 @@ test(
     await checkpoint(page, 'bookable station');
     await page.getByRole('radio', { name: /Bay 2/ }).click();
     await button(page, 'Book slot').click();
-    await signIn(page, backend, me);
+    await verifyPhone(page, backend, me.phone!);
     await button(page, /Bay 2.*Change/).click();
     await page.getByRole('radio', { name: /Bay 1/ }).click();
 
@@ -129,7 +121,7 @@ test(
     const page = await openApp({ preferences: { mode: 'fuel' } });
     await page.getByRole('tab', { name: 'Account' }).click();
     await button(page, 'Sign in').click();
-    await signIn(page, backend, await backend.driver());
+    await verifyPhone(page, backend, (await backend.driver()).phone!);
     await page.getByRole('tab', { name: 'Map' }).click();
     await stationCard(page, 'Palash Fuels Residency Road').click();
     await button(page, 'Book slot').click();
@@ -273,5 +265,30 @@ test(
       await expect(shown(page, 'Booking cancelled')).toBeVisible();
     });
     await backend.expectBooksToBalance();
+  },
+);
+
+test(
+  'a parking booking with no check-in becomes a no-show that keeps 20%',
+  { tag: '@booking' },
+  async ({ openApp, backend }) => {
+    await backend.advanceTo('09:50');
+    const driver = await backend.driver({ vehicles: [{}] });
+    const page = await openApp({ as: driver });
+    await page.getByRole('radio', { name: 'Fuel' }).click();
+    await stationCard(page, 'Palash Fuels Residency Road').click();
+    await button(page, 'Book parking only').click();
+    await time(page, '10:00 am').click();
+    await checkpoint(page, 'parking picker');
+    await button(page, 'Continue').click();
+    await button(page, 'Pay ₹30').click();
+    await payAtCheckout(page);
+    await button(page, 'View booking').click();
+
+    await backend.advanceTo('10:16');
+
+    await expect(group(page, 'Refund')).toContainText('₹24');
+    expect(await backend.list('bookings')).toMatchObject([{ type: 'parking', state: 'no_show' }]);
+    await checkpoint(page, 'no-show');
   },
 );

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { showcase } from '@urjapath/dev-server/sample/index';
-import { MINUTE } from '@urjapath/domain/time';
+import { HOUR, MINUTE } from '@urjapath/domain/time';
 import { checkpoint, expect, goOffline, goOnline, relaunch, test } from '../support/journeys';
+import { stationCard } from '../support/journeys/booking';
 import { listedFacts } from '../support/stations';
 
 const plaza = showcase['2.2.1'];
@@ -236,5 +237,23 @@ test(
     await expect(shown(page, 'no longer on Urjapath')).toBeVisible();
     await button(page, 'Remove from favourites').click();
     await expect.poll(() => backend.list(`users/${driver.userId}/favourites`)).toEqual([]);
+  },
+);
+
+test(
+  "a closed station's free connectors read Closed",
+  { tag: '@map' },
+  async ({ openApp, backend }) => {
+    const now = await backend.now();
+    const closings = [{ from: now - HOUR, until: now + HOUR }];
+    await backend.db
+      .doc(`stations/${plaza.stationId}`)
+      .update({ hours: { weekly: null, openings: [], closings } });
+    const page = await openApp();
+    await stationCard(page, plaza.stationName).click();
+
+    await expect(page.getByRole('radio', { name: /Bay 1/ })).toContainText('Closed');
+    await expect(button(page, 'Charge now')).toBeDisabled();
+    await checkpoint(page, 'closed station');
   },
 );

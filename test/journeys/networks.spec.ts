@@ -68,6 +68,7 @@ test(
       .toMatchObject({ refundedPaise: 300_00 });
     await button(page, 'Back').click();
     await expect(button(page, /Station problem.*out of order/)).toBeVisible();
+    await expect(shown(page, /^New$/), 'opening the banner marked it read').toHaveCount(0);
     await checkpoint(page, 'alerts');
   },
 );
@@ -77,5 +78,6 @@ test('a fault is reported with one tap', { tag: '@ocpi' }, async ({ openApp, bac
   await stationCard(page, showcase['2.2.1'].stationName).click();
   await button(page, /^Report a fault/).click();
   await expect(shown(page, /The operator can now see your report/)).toBeVisible();
+  await checkpoint(page, 'fault reported');
   expect(await backend.list('attention')).toMatchObject([{ kind: 'fault_reported' }]);
 });

@@ -67,7 +67,9 @@ test.describe('Orders', { tag: '@orders' }, () => {
     await relaunch(page, () => goOffline(page));
     await openTab(page, 'Orders');
     await expect(page.getByRole('timer')).toHaveText(/^5\d:\d\d$/);
-    await expect(shown(page, 'This is a saved copy')).toBeVisible();
+    await expect(
+      page.getByRole('status').filter({ hasText: 'This is a saved copy' }),
+    ).toBeVisible();
     await checkpoint(page, 'orders offline');
   });
 

@@ -110,7 +110,9 @@ test(
   { tag: '@trip' },
   async ({ openApp, backend }) => {
     test.slow();
-    const page = await openApp({ as: await backend.driver({ vehicles: [scooter] }) });
+    // Some swap stations close overnight.
+    await backend.advanceTo('09:00');
+    const page = await openApp({ as: await backend.driver({ vehicles: [scooter] }), webGl: true });
     await openTrips(page);
     await button(page, 'Start from here').click();
 

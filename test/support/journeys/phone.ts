@@ -51,8 +51,9 @@ export function readStorage(page: Page): Promise<string> {
 /** Cuts the phone's connection. The app's own files still load, as they would from its disk. */
 export async function goOffline(page: Page): Promise<void> {
   await page.route(`${appUrl}/**`, async (route) => {
-    // This fails when the journey ends while a file is on its way.
-    const response = await route.fetch().catch(() => null);
+    // `maxRetries` covers a keep-alive socket that the server has just closed (ECONNRESET).
+    // The fetch still rejects if the journey ends while it is in flight.
+    const response = await route.fetch({ maxRetries: 2 }).catch(() => null);
     if (response) await route.fulfill({ response }).catch(() => {});
   });
   await page.context().setOffline(true);

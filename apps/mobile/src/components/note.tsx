@@ -34,13 +34,15 @@ export function Note({ tone = 'blue', icon, title, message, children }: Props) {
       style={{ padding: space.md, borderRadius: radius.control, backgroundColor: tones[tone].wash }}
     >
       <Icon name={icon ?? toneIcons[tone]} color={tone} />
-      <Stack gap="xs" grow>
-        {!!title && (
-          <Text bold color={tone}>
-            {title}
-          </Text>
-        )}
-        <Text>{message}</Text>
+      <Stack gap="sm" grow>
+        <Stack gap="xs">
+          {!!title && (
+            <Text bold color={tone}>
+              {title}
+            </Text>
+          )}
+          <Text>{message}</Text>
+        </Stack>
         <ThemeScope washed>{children}</ThemeScope>
       </Stack>
     </Row>

@@ -9,7 +9,8 @@ import { toneIcons } from './note';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
-const SHOWN_MS = 5000;
+const MIN_DURATION_MS = 5000;
+const READING_MS_PER_CHARACTER = 80;
 
 interface Toast {
   title?: string;
@@ -32,7 +33,8 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    const duration = Math.max(MIN_DURATION_MS, toast.message.length * READING_MS_PER_CHARACTER);
+    const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
 

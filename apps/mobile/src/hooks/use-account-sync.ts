@@ -39,7 +39,7 @@ function useRoleSync(user: SignedInUser | null): void {
 export function useAccountSync(): void {
   const user = useUser();
   const adopted = useAppSelector((state) => state.account.adopted);
-  useTryWhile(user !== null && !adopted, adoptGuestPurchases);
+  useTryWhile(user !== null && !adopted, adoptGuestPurchases, 5 * SECOND);
   usePreferenceSync(user);
   useRoleSync(user);
 }

@@ -11,15 +11,18 @@ const PAGE_SIZE = 20;
 
 export function useAlerts() {
   const user = useUser();
-  const list = useLivePages<Alert>(
+  return useLivePages<Alert>(
     user && { path: alertsPath(user.id), orderBy: [['createdAt', 'desc']], limit: PAGE_SIZE },
     { keep: 'personal' },
   );
-  const marking = useTask(async (alerts: Alert[]) => {
+}
+
+export function useMarkAlertsRead() {
+  const user = useUser();
+  return useTask(async (alerts: Alert[]) => {
     const unread = alerts.filter(({ read }) => !read).map(({ id }) => id);
     if (user) await markRead(user.id, unread);
   });
-  return { list, marking };
 }
 
 /** Whether the newest alert is unread. It costs one read, however many there are. */

@@ -4,7 +4,7 @@ import { use, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useToast } from '@/components/toast';
 import { useAdapters } from '@/hooks/use-adapters';
-import { usePushRegistration } from '@/hooks/use-alerts';
+import { useMarkAlertsRead, usePushRegistration } from '@/hooks/use-alerts';
 import { useProfile } from '@/hooks/use-profile';
 import { useOpenTarget } from './use-open-target';
 import { alertLooks, alertWords } from './words';
@@ -16,7 +16,13 @@ export function AlertBanners() {
   const wanted = useProfile().data?.notifications;
   const toast = useToast();
   const open = useOpenTarget();
+  const { run: markRead } = useMarkAlertsRead();
   usePushRegistration();
+
+  function openAlert(alert: Alert) {
+    void markRead([alert]);
+    open(alert);
+  }
 
   const onAlert = useEffectEvent((alert: Alert) => {
     if (wanted?.[alert.type] === false) return;
@@ -35,7 +41,12 @@ export function AlertBanners() {
     const shown: unknown[] = Object.values(container?.getCurrentRoute()?.params ?? {});
     const subject = ticketId ?? jobId ?? purchaseId;
     if (subject && shown.includes(subject)) return;
-    toast({ title, message: body, tone: alertLooks[alert.type].tone, onPress: () => open(alert) });
+    toast({
+      title,
+      message: body,
+      tone: alertLooks[alert.type].tone,
+      onPress: () => openAlert(alert),
+    });
   });
   const onTap = useEffectEvent(open);
 

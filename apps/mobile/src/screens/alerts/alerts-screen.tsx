@@ -10,7 +10,7 @@ import { RoundControl } from '@/components/round-control';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
 import { useToast } from '@/components/toast';
-import { useAlerts } from '@/hooks/use-alerts';
+import { useAlerts, useMarkAlertsRead } from '@/hooks/use-alerts';
 import { useNow } from '@/hooks/use-now';
 import { describeFailure, formatAge } from '@/i18n';
 import { useOpenTarget } from './use-open-target';
@@ -32,18 +32,19 @@ function AlertCard({ alert, onPress }: { alert: Alert; onPress: () => void }) {
 
 export function AlertsScreen() {
   const { t } = useTranslation();
-  const { list, marking } = useAlerts();
+  const list = useAlerts();
+  const { run: markRead } = useMarkAlertsRead();
   const openTarget = useOpenTarget();
   const toast = useToast();
   const { data: alerts = [], hasMore, loadingMore, loadMore } = list;
 
   async function markAll() {
-    const outcome = await marking.run(alerts);
+    const outcome = await markRead(alerts);
     if ('error' in outcome) toast({ tone: 'amber', message: describeFailure(outcome.error) });
   }
 
   function open(alert: Alert) {
-    void marking.run([alert]);
+    void markRead([alert]);
     openTarget(alert);
   }
 

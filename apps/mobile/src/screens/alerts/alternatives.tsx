@@ -32,7 +32,7 @@ export function Alternatives({ booking }: { booking: Booking }) {
                 now={now}
                 onOpen={(stationId) => navigation.navigate('Station', { stationId })}
               >
-                <NavigateButton to={match.pin} />
+                <NavigateButton kind="link" to={match.pin} />
               </StationCard>
             ))
           }

@@ -49,8 +49,8 @@ function Details({ booking, purchase, onMove }: Props) {
   return (
     <>
       {unserved && booking.excused && <TroubleNote booking={booking} onCancel={cancel} />}
-      {unserved && booking.trouble && <Alternatives booking={booking} />}
       {open && <CountdownCard booking={booking} />}
+      {unserved && booking.trouble && <Alternatives booking={booking} />}
       <Ending booking={booking} purchase={purchase} />
       {type === 'swap' && booking.servedFrom !== null && <SwapProgress booking={booking} />}
       {unserved && type === 'charge' && !booking.trouble && (

@@ -7,7 +7,7 @@ import { useNow } from '@/hooks/use-now';
 import { formatDuration, sentence } from '@/i18n';
 
 /** The refund rules, as they stand for this slot. */
-export function PolicyNote({ slot }: { slot: Slot & Partial<Pick<Booking, 'moved'>> }) {
+export function PolicyNote({ slot }: { slot: Slot & Partial<Pick<Booking, 'moved' | 'state'>> }) {
   const { t } = useTranslation();
   const freeUntilAt = lateFrom(slot);
   const stillFree = useNow() < freeUntilAt && slot.moved !== 'late';
@@ -22,12 +22,14 @@ export function PolicyNote({ slot }: { slot: Slot & Partial<Pick<Booking, 'moved
         percent: 100 - lateCancelFeePercent,
       })}
     >
-      <Text>
-        {t('booking.policy.noShow', {
-          grace: formatDuration(checkInClosesAfter),
-          percent: noShowFeePercent,
-        })}
-      </Text>
+      {slot.state !== 'checked_in' && (
+        <Text>
+          {t('booking.policy.noShow', {
+            grace: formatDuration(checkInClosesAfter),
+            percent: noShowFeePercent,
+          })}
+        </Text>
+      )}
       <Text>{t('booking.policy.stationFails')}</Text>
     </Note>
   );
