@@ -1,14 +1,19 @@
 import type { StoredProfile } from '@urjapath/domain/accounts';
+import type { Attention } from '@urjapath/domain/attention';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { pointsEarned } from '@urjapath/domain/rewards';
 import type { RideDebt } from '@urjapath/domain/rides';
 import type { GoodsOrder } from '@urjapath/domain/shop';
 import type { Station } from '@urjapath/domain/stations';
+import { referenceOf } from '@urjapath/functions/networks/tokens';
 import { sumAmounts, sumBy, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
 import type { SimulationContext } from './context';
 
 // Checks that need what only the simulation knows: the initial stock, the flags' history and the
 // stand-ins' internal state.
+
+/** The chargers' ₹20 plus GST. */
+const PAISE_PER_KWH = 23_60;
 
 type Subject = Pick<Discrepancy, 'kind' | 'path'>;
 
@@ -83,12 +88,53 @@ function checkChargersStopped({ fixtures }: SimulationContext) {
   });
 }
 
+/** The energy that a network stands by: its latest CDR's, or else its session's. */
+function getBillableKwh({ fixtures }: SimulationContext, purchaseId: string): number {
+  const reference = referenceOf(purchaseId);
+  const states = fixtures.networks.map(({ state }) => state);
+  const cdr = states
+    .flatMap(({ cdrs }) => cdrs)
+    .filter((candidate) => candidate.authorization_reference === reference)
+    .at(-1);
+  if (cdr) return cdr.credit ? 0 : Number(cdr.total_energy);
+  const charge = states
+    .flatMap(({ charges }) => Object.values(charges))
+    .find(({ session }) => session.authorization_reference === reference);
+  return charge?.session.kwh ?? 0;
+}
+
+function checkNoOvercharge(context: SimulationContext, purchases: Purchase[]) {
+  return purchases
+    .filter(({ hasSession }) => hasSession)
+    .flatMap(({ id, keptPaise }) => {
+      const maxPaise = Math.ceil(getBillableKwh(context, id) * PAISE_PER_KWH);
+      const subject: Subject = { kind: 'ledger_mismatch', path: `purchases/${id}` };
+      return compareValues(subject, 'the overcharge', Math.max(0, keptPaise - maxPaise), 0);
+    });
+}
+
+/** A swap is charged if and only if its cabinet completed it, unless staff were asked to look. */
+async function checkCabinetSwaps({ world }: SimulationContext, purchases: Purchase[]) {
+  const attentionItems = await world.list<Attention>('attention');
+  const cabinetSwaps = world.cabinets.save();
+  return purchases.flatMap(({ id, status, quote }) => {
+    const progress = cabinetSwaps[id]?.progress;
+    if (!progress || attentionItems.some(({ subjectId }) => subjectId === id)) return [];
+    const chargedPaise = status === 'completed' ? quote.totalPaise : 0;
+    const expectedPaise = progress.status === 'done' ? quote.totalPaise : 0;
+    const subject: Subject = { kind: 'ledger_mismatch', path: `swaps/${id}` };
+    return compareValues(subject, 'the charge', chargedPaise, expectedPaise);
+  });
+}
+
 export async function runOracles(context: SimulationContext, purchases: Purchase[]) {
   return [
     ...(await checkGoodsStock(context)),
     ...(await checkPackStock(context, purchases)),
     ...(await checkPointBalances(context, purchases)),
     ...(await checkDebts(context, purchases)),
+    ...(await checkCabinetSwaps(context, purchases)),
+    ...checkNoOvercharge(context, purchases),
     ...checkUnknownPayments(context, purchases),
     ...checkChargersStopped(context),
   ];
