@@ -1,9 +1,11 @@
-import { defineConfig, loadEnv } from 'vite';
+import { mergeConfig, type Plugin } from 'vite';
 import { parseSettings } from './settings';
 import { sharedConfig } from './vite.shared';
 
-export default defineConfig(({ mode }) => {
-  // Invalid settings fail the build instead of the deployed page.
-  parseSettings(loadEnv(mode, import.meta.dirname));
-  return sharedConfig;
-});
+/** Invalid settings fail the build instead of the deployed page. */
+const validateSettings: Plugin = {
+  name: 'validate-settings',
+  configResolved: ({ env }) => void parseSettings(env),
+};
+
+export default mergeConfig(sharedConfig, { plugins: [validateSettings] });

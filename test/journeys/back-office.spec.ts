@@ -124,6 +124,11 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     await button(page, /The gun is stuck/).click();
     await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
     await page.getByLabel('Your reply').fill('Unlock the car with its key.');
+    await test.step('Back asks before discarding the draft', async () => {
+      const confirmation = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+      await page.evaluate(() => history.back());
+      await confirmation;
+    });
     await button(page, 'Send reply').click();
     await expect(page.getByLabel('Your reply')).toHaveValue('');
     await checkpoint(page, 'office ticket');
@@ -175,12 +180,12 @@ test.describe('the back office', { tag: '@back-office' }, () => {
   }) => {
     const coordinates = { latitude: '12.972000', longitude: '77.595000' };
     const { versionsUrl, token } = await backend.serveNetwork({
-      id: 'bulbul',
-      name: 'Bulbul Charge',
+      id: 'shikra',
+      name: 'Shikra Charge',
       version: '2.2.1',
       partyId: 'ABC',
       locations: [
-        aLocation('1', { name: 'Bulbul Forecourt', coordinates }),
+        aLocation('1', { name: 'Shikra Forecourt', coordinates }),
         aLocation('UNPLACED', { coordinates: null }),
       ],
     });
@@ -188,7 +193,7 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     const page = await openConsole({ as: 'admin', path: '/networks' });
     await button(page, 'Connect network').click();
     await submitDialog(page, {
-      Name: 'Bulbul Charge',
+      Name: 'Shikra Charge',
       'Versions URL': versionsUrl,
       'Token A': token,
     });
@@ -198,7 +203,7 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     await checkpoint(page, 'office network');
 
     await backend.advance(MINUTE, { jobs: true });
-    await expect(stationCard(await openApp(), 'Bulbul Forecourt')).toBeVisible();
+    await expect(stationCard(await openApp(), 'Shikra Forecourt')).toBeVisible();
   });
 
   test('a refund whose reply is lost is paid once, and reaches the overview', async ({

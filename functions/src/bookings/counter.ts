@@ -13,12 +13,12 @@ import { Refusal } from '@urjapath/domain/errors';
 import { joinBills } from '@urjapath/domain/money';
 import { bookingPolicy } from '@urjapath/domain/policy';
 import type { bookingRequests } from '@urjapath/domain/requests';
-import type { Station } from '@urjapath/domain/stations';
 import { DAY, istDate, istMidnight } from '@urjapath/domain/time';
 import type { Call, Handlers } from '../core/call';
 import type { Caller } from '../core/caller';
 import { readAll } from '../core/collection';
 import { Work } from '../core/work';
+import { requireServed } from '../office/scope';
 import { purchases } from '../purchases/records';
 import { refundMore } from '../purchases/settle';
 import { stations } from '../stations/records';
@@ -30,14 +30,8 @@ import { bookings } from './records';
 import { completeSwap } from './swaps';
 import { reviewBookings } from './trouble';
 
-function servedBy(caller: Caller, station: Station | null): Station {
-  if (!station) throw new Refusal('not_found');
-  if (!mayServe(caller, station)) throw new Refusal('forbidden');
-  return station;
-}
-
 async function bookingsAt({ server: { db }, caller }: Call, stationId: string) {
-  servedBy(caller, await stations.read(db, stationId));
+  requireServed(caller, await stations.read(db, stationId));
   return bookings.in(db).where('stationId', '==', stationId);
 }
 
@@ -152,7 +146,7 @@ export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${s
 
   'staff.fuel.setAvailable': ({ caller, commit }, { stationId, fuel, available }) =>
     commit(async (work) => {
-      const station = servedBy(caller, await work.get(stations, stationId));
+      const station = requireServed(caller, await work.get(stations, stationId));
       if (station.source !== 'staff' || !station.fuels.some((offer) => offer.fuel === fuel)) {
         throw new Refusal('invalid_input', { field: 'fuel' });
       }

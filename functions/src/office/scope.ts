@@ -1,5 +1,6 @@
-import { mayManage, type Scope } from '@urjapath/domain/access';
+import { mayManage, mayServe, type Scope } from '@urjapath/domain/access';
 import { Refusal } from '@urjapath/domain/errors';
+import type { Station } from '@urjapath/domain/stations';
 import type { Query } from 'firebase-admin/firestore';
 
 export const isAdmin = ({ roles }: Scope) => roles.includes('admin');
@@ -17,6 +18,12 @@ export function requireManaged<Doc extends { operatorId: string | null }>(
   if (!doc) throw new Refusal('not_found');
   requireManager(caller, doc.operatorId);
   return doc;
+}
+
+export function requireServed(caller: Scope, station: Station | null): Station {
+  if (!station) throw new Refusal('not_found');
+  if (!mayServe(caller, station)) throw new Refusal('forbidden');
+  return station;
 }
 
 /** The operator whose records a list returns. Null means all operators. */

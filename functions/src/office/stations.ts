@@ -1,4 +1,3 @@
-import { mayServe } from '@urjapath/domain/access';
 import type { CodeClaim } from '@urjapath/domain/codes';
 import { Refusal } from '@urjapath/domain/errors';
 import {
@@ -12,7 +11,6 @@ import type { staffStationRequests } from '@urjapath/domain/requests';
 import type { Station } from '@urjapath/domain/stations';
 import { reviewBookings } from '../bookings/trouble';
 import type { Handlers } from '../core/call';
-import type { Caller } from '../core/caller';
 import { readAll } from '../core/collection';
 import { newId } from '../core/ids';
 import type { Server } from '../core/server';
@@ -21,14 +19,8 @@ import { locationSources } from '../ingest/records';
 import { operators } from '../settings/flags';
 import { connectorsOf, stations } from '../stations/records';
 import { markStation, publishStations } from '../tiles/changes';
-import { requireManaged, requireManager } from './scope';
+import { requireManaged, requireManager, requireServed } from './scope';
 import { listStations } from './station-list';
-
-function requireServed(caller: Caller, station: Station | null): Station {
-  if (!station) throw new Refusal('not_found');
-  if (!mayServe(caller, station)) throw new Refusal('forbidden');
-  return station;
-}
 
 async function readLabels({ db }: Server, { id, kind }: Station): Promise<QrLabel[]> {
   if (kind === 'hub') {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { bookingPolicy } from '@urjapath/domain/policy';
 import { afterAll, expect, test } from 'vitest';
 import { bookFuel, completeCharge, startCharge } from '../../support/examples/fixtures';
 import { reason } from '../../support/examples/staff-example';
 import { reportFault, stallCharge } from '../../support/examples/staff-orders';
 import { startExampleWorld } from '../../support/examples/world';
-import { bookingPolicy } from '@urjapath/domain/policy';
 
 const world = await startExampleWorld();
 afterAll(async () => {
@@ -89,6 +89,22 @@ test('a session cannot be closed before it has been told to stop', async () => {
     admin.call('staff.session.close', { purchaseId, energyWh: 0, reason }),
   ).rejects.toThrow('wrong_state');
   await admin.call('staff.session.stop', { purchaseId, reason });
+});
+
+test('a failed refund is paid when it is retried', async () => {
+  world.upi.faults.failRefunds = true;
+  const { purchaseId } = await completeCharge(world);
+  world.upi.faults.failRefunds = false;
+  const [refund] = (await readOrder(purchaseId)).refunds;
+
+  await admin.call('staff.attention.resolve', {
+    attentionId: `refund_failed~${refund!.id}`,
+    reason,
+  });
+  await world.settle();
+  expect((await readOrder(purchaseId)).refunds).toMatchObject([
+    { amountPaise: 82_00, status: 'succeeded' },
+  ]);
 });
 
 test('a reported fault can be dismissed', async () => {

@@ -43,7 +43,7 @@ export function List({ emptyMessage, children }: { emptyMessage?: string; childr
 export function ListItem({ children, ...text }: ItemTextProps & { children?: ReactNode }) {
   return (
     <li className="flex flex-wrap items-center justify-between gap-x-3 gap-y-1 py-2">
-      <div className="grow basis-32">
+      <div className="grow basis-24">
         <ItemText {...text} />
       </div>
       <div className="flex flex-wrap items-center gap-2 tabular-nums">{children}</div>

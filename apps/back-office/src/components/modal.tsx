@@ -2,6 +2,7 @@ import { closeOutline } from 'ionicons/icons';
 import { useId, useLayoutEffect, useRef, type ReactNode, type SyntheticEvent } from 'react';
 import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
+import { confirmDiscard, hasUnsavedChanges } from '../hooks/unsaved-changes';
 import { IconButton } from './button';
 import { ToastRegion } from './toast';
 
@@ -32,8 +33,7 @@ export function Modal({ title, placement = 'center', onClose, children }: ModalP
   }, []);
 
   function requestClose(): void {
-    const isDirty = dialogRef.current?.querySelector('form[data-dirty=true]');
-    if (!isDirty || window.confirm(t('common.discard'))) onClose();
+    if (!hasUnsavedChanges(dialogRef.current) || confirmDiscard()) onClose();
   }
 
   function handleDismiss(event: SyntheticEvent): void {

@@ -34,6 +34,7 @@ export function TextField({
   className = '',
   ...inputProps
 }: TextFieldProps & { codec?: NumberCodec }) {
+  const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -55,6 +56,11 @@ export function TextField({
     onChange(parseText(target.value));
   }
 
+  function getDefaultError(): string | undefined {
+    if (text.trim() === '') return t('common.required');
+    return fieldState.error?.type === 'too_big' ? t('common.tooLong') : undefined;
+  }
+
   const sharedProps = {
     ref,
     name,
@@ -67,7 +73,7 @@ export function TextField({
     <FieldLayout
       label={label}
       hint={hint}
-      error={error}
+      error={error ?? getDefaultError()}
       isOptional={isOptional}
       isInvalid={fieldState.invalid}
     >

@@ -16,5 +16,7 @@ export function useRequestMutation<Name extends RequestName>(name: Name) {
   return useMutation({
     mutationFn: (input: InputOf<Name>) => sendMutation(name, input),
     onSuccess: () => queryClient.invalidateQueries(),
+    // The change may have been applied despite the error, or refused because the data is stale.
+    onError: () => void queryClient.invalidateQueries(),
   });
 }

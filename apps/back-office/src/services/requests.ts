@@ -13,8 +13,8 @@ const LONG_REQUEST = /^staff\.(list\.|network\.(connect|sync|rotate|disconnect))
 
 /** Identifies this page to the rate limiter of sign-in codes. */
 const guestSecret = crypto.randomUUID();
-/** Request ids by serialised request, for mutations that have no definite result yet. */
-const unresolvedIds = new Map<string, string>();
+/** The latest mutation, if it ended without a definite result. */
+let retryableMutation: { key: string; id: string } | null = null;
 let clockOffset = 0;
 
 export function getServerTime(): Instant {
@@ -61,15 +61,14 @@ export async function sendMutation<Name extends RequestName>(
   name: Name,
   input: InputOf<Name>,
 ): Promise<ResultOf<Name>> {
-  const key = JSON.stringify([name, input]);
-  const id = unresolvedIds.get(key) ?? crypto.randomUUID();
-  unresolvedIds.set(key, id);
+  // A retry with a reworded `reason` is still the same change.
+  const key = JSON.stringify([name, { ...input, reason: undefined }]);
+  const id = retryableMutation?.key === key ? retryableMutation.id : crypto.randomUUID();
+  retryableMutation = null;
   try {
-    const result = await sendRequest(name, input, id);
-    unresolvedIds.delete(key);
-    return result;
+    return await sendRequest(name, input, id);
   } catch (error) {
-    if (!isTransient(error)) unresolvedIds.delete(key);
+    if (isTransient(error)) retryableMutation = { key, id };
     throw error;
   }
 }

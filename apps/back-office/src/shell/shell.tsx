@@ -10,6 +10,7 @@ import { Modal } from '../components/modal';
 import { OperatorPicker } from '../components/pickers';
 import { LoadingState } from '../components/query-state';
 import { hasPrivilege, useStaff, type OperatorRef } from '../hooks/staff';
+import { useUnsavedChangesGuard } from '../hooks/unsaved-changes';
 import { signOutUser } from '../services/auth';
 import { navigationGroups } from './navigation';
 
@@ -84,6 +85,7 @@ export function Shell({ login }: { login: string }) {
   const { role } = useStaff();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const closeMenu = () => setIsMenuOpen(false);
+  useUnsavedChangesGuard();
   return (
     <>
       <header className="sticky top-0 z-20 flex h-14 items-center border-b bg-card px-1 lg:px-5 print:hidden">

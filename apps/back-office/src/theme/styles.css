@@ -30,6 +30,10 @@
   --color-grey-ink: var(--token-grey-ink);
 }
 
+@page {
+  margin: 12mm;
+}
+
 @layer base {
   * {
     @apply border-hairline;

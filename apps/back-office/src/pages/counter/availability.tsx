@@ -31,7 +31,9 @@ export function Availability({ station }: { station: Station }) {
             title={t(`terms.fuels.${offer.fuel}`)}
             subtitle={formatFuelPrice(offer)}
           >
-            {!offer.available && <Badge tone="red">{t('counter.out')}</Badge>}
+            <Badge tone={offer.available ? 'green' : 'red'}>
+              {offer.available ? t('counter.available') : t('counter.out')}
+            </Badge>
             <Switch
               label={t('counter.fuelAvailable', { fuel: t(`terms.fuels.${offer.fuel}`) })}
               isOn={offer.available}

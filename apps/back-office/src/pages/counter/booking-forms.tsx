@@ -1,5 +1,7 @@
 import type { CounterBooking } from '@urjapath/domain/bookings';
+import { formatRupees, type Paise } from '@urjapath/domain/money';
 import { requests } from '@urjapath/domain/requests';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../forms/action';
 import { SelectField } from '../../forms/choice-fields';
@@ -13,13 +15,23 @@ export function isBookingOpen({ state }: CounterBooking): boolean {
   return state === 'confirmed' || state === 'checked_in';
 }
 
-export function FillField() {
+/** Previews the refund, so that a mistyped amount is noticed before it is settled. */
+export function FillField({ limitPaise }: { limitPaise: Paise }) {
   const { t } = useTranslation();
+  const finalPaise: unknown = useWatch({ name: 'finalPaise' });
+
+  function formatPreview(): string | undefined {
+    if (typeof finalPaise !== 'number' || finalPaise === limitPaise) return undefined;
+    const amount = formatRupees(Math.abs(limitPaise - finalPaise));
+    return t(finalPaise < limitPaise ? 'counter.refundPreview' : 'counter.duePreview', { amount });
+  }
+
   return (
     <RupeesField
       name="finalPaise"
       className="text-xl! font-bold"
       label={t('counter.pumpAmount')}
+      hint={formatPreview()}
       error={t('counter.pumpAmountError')}
     />
   );

@@ -58,7 +58,7 @@ export function BookingPanel({ stationId, code, initialBooking, onClose }: Booki
           submitLabel={t('counter.recordFill')}
           onSuccess={handleFillRecorded}
         >
-          <FillField />
+          <FillField limitPaise={fill.limitPaise} />
         </RequestForm>
       );
     }

@@ -65,7 +65,7 @@ function BookingActions({ order, booking }: OrderDetail) {
           title={t('counter.recordFill')}
           defaultValues={defaultValues}
         >
-          <FillField />
+          <FillField limitPaise={booking.fill.limitPaise} />
         </ActionButton>
       )}
       {booking.redeemed && booking.packs && (
