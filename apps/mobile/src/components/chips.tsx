@@ -1,3 +1,4 @@
+import type { Language } from '@urjapath/domain/languages';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { makeStyles } from '@/theme';
@@ -8,6 +9,8 @@ import { Text } from './text';
 
 interface ChipProps {
   label: string;
+  /** The label's language, where it differs from the interface's. */
+  language?: Language;
   /** Leave out for a chip that acts rather than toggles. */
   selected?: boolean;
   /** One of a radio group. */
@@ -17,13 +20,13 @@ interface ChipProps {
   icon?: IconName;
 }
 
-export function Chip({ label, selected, exclusive, onPress, icon }: ChipProps) {
+export function Chip({ label, language, selected, exclusive, onPress, icon }: ChipProps) {
   const styles = useStyles();
   const ink = selected ? 'green' : 'text';
   const face = (
     <Row gap="xs" style={[styles.chip, selected && styles.selected]}>
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text bold={selected} color={ink}>
+      <Text bold={selected} color={ink} language={language}>
         {label}
       </Text>
     </Row>

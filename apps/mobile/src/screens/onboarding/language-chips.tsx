@@ -15,6 +15,7 @@ export function LanguageChips() {
         <Chip
           key={language}
           exclusive
+          language={language}
           label={languageNames[language]}
           selected={language === currentLanguage}
           onPress={() => setLanguage(language)}

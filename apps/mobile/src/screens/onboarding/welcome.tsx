@@ -14,7 +14,7 @@ export function Welcome() {
   return (
     <Stack gap="xl" style={{ flexGrow: 1, justifyContent: 'center' }}>
       <Stack gap="sm" center>
-        <Logo size={compact ? 48 : 64} />
+        {!compact && <Logo size={64} />}
         <Text role="heading" variant={compact ? 'title' : 'hero'} center>
           {t('onboarding.title')}
         </Text>
