@@ -189,6 +189,24 @@ test(
   },
 );
 
+test(
+  'the driver stops seeing a crew that hands the job back',
+  { tag: '@mobility' },
+  async ({ openApp, backend }) => {
+    const crewMember = await createCrewMember(backend);
+    const driver = await backend.driver({ vehicles: [{}] });
+    const purchaseId = await createPaidRequest(backend, driver);
+    await crewMember.call('crew.accept', { purchaseId, position: hubPosition });
+    const page = await openApp({ as: driver });
+    await button(page, /^A crew has your request/).click();
+    await expect(shown(page, 'The crew is 1.1 km away')).toBeVisible();
+
+    await crewMember.call('crew.handBack', { purchaseId, failure: 'equipment_fault' });
+    await expect(shown(page, "The first crew couldn't come")).toBeVisible();
+    await expect(shown(page, 'The crew is 1.1 km away')).toBeHidden();
+  },
+);
+
 test('denied location blocks crew mode', { tag: '@mobility' }, async ({ openApp, backend }) => {
   const page = await openApp({ as: await createCrewMember(backend), position: null });
   await openMenuEntry(page, 'Crew jobs');

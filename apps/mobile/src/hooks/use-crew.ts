@@ -3,8 +3,7 @@ import { workingStatuses, type MobilityRequest } from '@urjapath/domain/mobility
 import { mobilityPolicy } from '@urjapath/domain/policy';
 import { useEffect } from 'react';
 import { startPositionSharing } from '@/services/crew-position';
-import { roleRevoked } from '@/store/auth';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { useLiveDoc, useLiveQuery } from './use-live';
 import { useUser } from './use-user';
 
@@ -14,11 +13,6 @@ const KEEP_OFFLINE = { keep: 'personal' } as const;
 function useCrewId(): string | null {
   const user = useUser();
   return user?.roles.includes('crew') ? user.id : null;
-}
-
-function useCrewAccess() {
-  const crewId = useCrewId();
-  return useLiveDoc<Access>(crewId && `access/${crewId}`, KEEP_OFFLINE);
 }
 
 export function useActiveJob(): MobilityRequest | undefined {
@@ -34,7 +28,7 @@ export function useActiveJob(): MobilityRequest | undefined {
 /** The unassigned jobs of the crew member's hub, oldest first, without their own requests. */
 export function useJobOffers() {
   const crewId = useCrewId();
-  const access = useCrewAccess();
+  const access = useLiveDoc<Access>(crewId && `access/${crewId}`);
   const hubId = access.data?.hubId;
   const offers = useLiveQuery<MobilityRequest>(
     hubId
@@ -67,16 +61,6 @@ export function useRecentJobs(): MobilityRequest[] {
       : null,
   );
   return data ?? [];
-}
-
-/** Removes the role's routes as soon as the access document loses it. The token's claim lags. */
-export function useCrewRevocation(): void {
-  const dispatch = useAppDispatch();
-  const access = useCrewAccess();
-  const isRevoked = access.fresh && !access.data?.roles.includes('crew');
-  useEffect(() => {
-    if (isRevoked) dispatch(roleRevoked('crew'));
-  }, [dispatch, isRevoked]);
 }
 
 /** Shares the device's position while the crew member has an active job. */

@@ -16,12 +16,9 @@ export const authSlice = createSlice({
   initialState,
   reducers: {
     userSeen: (_state, { payload }: PayloadAction<SignedInUser>) => ({ user: payload }),
-    roleRevoked({ user }, { payload: revokedRole }: PayloadAction<Role>) {
-      if (user) user.roles = user.roles.filter((role) => role !== revokedRole);
-    },
     /** Every slice that holds personal data clears it on this action. */
     signedOut: () => initialState,
   },
 });
 
-export const { userSeen, roleRevoked, signedOut } = authSlice.actions;
+export const { userSeen, signedOut } = authSlice.actions;

@@ -1,8 +1,7 @@
-import { useCrewRevocation, usePositionSharing } from '@/hooks/use-crew';
+import { usePositionSharing } from '@/hooks/use-crew';
 
 /** Always mounted, so that position sharing does not depend on which screen is open. */
 export function CrewSync() {
-  useCrewRevocation();
   usePositionSharing();
   return null;
 }

@@ -16,6 +16,8 @@ import { createMarker } from './format';
 /** Below this zoom a tap is too coarse to locate a vehicle, so each tap also zooms in. */
 const STREET_ZOOM = 15;
 const ZOOM_STEP = 3;
+/** A selected marker is taller than the map's default padding. */
+const CAMERA_INSETS = { top: 40, bottom: 0 };
 
 type Town = Position & { name: string };
 
@@ -44,7 +46,10 @@ export function PinMap({ pin, hubs, selectedHub, onMovePin, onSelectHub, childre
 
   if (selectedHub && selectedHub.id !== shownHubId) {
     setShownHubId(selectedHub.id);
-    moveTo({ bounds: boundsOf([selectedHub, pin ?? selectedHub]) });
+    const { lat, lng } = selectedHub;
+    moveTo(
+      pin ? { bounds: boundsOf([selectedHub, pin]) } : { centre: { lat, lng }, zoom: STREET_ZOOM },
+    );
   }
 
   function placePin(centre: Position) {
@@ -85,6 +90,7 @@ export function PinMap({ pin, hubs, selectedHub, onMovePin, onSelectHub, childre
           label={t('mobility.location.map')}
           scheme={scheme}
           camera={camera}
+          covered={CAMERA_INSETS}
           markers={markers}
           onViewport={setViewport}
           onPress={placePin}
