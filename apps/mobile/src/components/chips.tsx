@@ -80,7 +80,8 @@ const useStyles = makeStyles(({ colors, tones, radius, space }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: tones.green.ink, backgroundColor: tones.green.wash },
-  wrapped: { rowGap: space.xs },
+  // Each 48 dp touch target already pads its 34 dp chip.
+  wrapped: { rowGap: 0 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   stripContent: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
 }));

@@ -15,8 +15,8 @@ export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
   const { cause, from, to, km, rangeKm } = route.params;
   const markers = useMemo(
     (): MapMarker[] => [
-      { ...from, id: 'from', look: 'origin', caption: from.name },
-      { ...to, id: 'to', look: 'destination', caption: to.name },
+      { ...from, id: 'from', look: 'origin' },
+      { ...to, id: 'to', look: 'destination' },
     ],
     [from, to],
   );

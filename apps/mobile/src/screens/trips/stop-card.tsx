@@ -54,7 +54,7 @@ export function StopCard({ stop, number, vehicleId, now }: Props) {
     // Rounded up, so that a driver who goes by it has at least the planned charge.
     { label: t('trips.stop.leaveWith'), value: percentWords(Math.ceil(stop.leavePercent - 1e-6)) },
     { label: t('trips.stop.wait'), value: waitMinutes >= 1 ? minutesWords(waitMinutes) : null },
-    { label: t('trips.stop.time'), value: minutesWords(Math.ceil(stop.minutes)) },
+    { label: t('trips.stop.time'), value: minutesWords(stop.minutes) },
     {
       label: t('trips.plan.cost'),
       value: costPaise === null ? t('trips.plan.costUnknown') : costWords(costPaise),
