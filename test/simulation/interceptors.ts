@@ -9,7 +9,8 @@ import { Firestore, Query, WriteBatch } from 'firebase-admin/firestore';
 import type { World } from '../support/world';
 import type { FunctionRuntime, Operation } from './runtime';
 
-type Restore = () => void;
+/** Undoes an interception. */
+export type Restore = () => void;
 
 /** Makes the server's ids reproducible. Firestore sorts by them, so they affect the interleaving. */
 export function seedIds(random: Dice): Restore {
@@ -25,7 +26,7 @@ export function seedIds(random: Dice): Restore {
 }
 
 /** Routes the Firestore, Auth and OCPI calls of invocations through `runtime`. */
-export function interceptSdkCalls(world: World, runtime: FunctionRuntime): Restore {
+export function interceptSdkCalls(world: World, runtime: FunctionRuntime): Restore[] {
   function interceptMethod(
     target: any,
     method: string,
@@ -54,7 +55,7 @@ export function interceptSdkCalls(world: World, runtime: FunctionRuntime): Resto
   }
 
   // A document's `get` goes through `getAll`, and its writes through a batch.
-  const restores = [
+  return [
     interceptMethod(Firestore.prototype, 'runTransaction', (transaction, [, options]) =>
       options?.readOnly ? runtime.runRead(transaction) : runtime.runTransaction(transaction),
     ),
@@ -64,7 +65,6 @@ export function interceptSdkCalls(world: World, runtime: FunctionRuntime): Resto
     interceptMethod(world.server.auth, 'verifyIdToken', runtime.runRead),
     interceptOcpiCalls(),
   ];
-  return () => restores.forEach((restore) => restore());
 }
 
 /** The stand-ins' own adapters, calling their services through `runtime` instead of over HTTP. */

@@ -1,6 +1,7 @@
 import { authorization } from '@urjapath/dev-server/network/transport';
 import { MINUTE } from '@urjapath/domain/time';
 import type { Message, SimulationContext } from './context';
+import type { Restore } from './interceptors';
 
 const DELAYS = [1, 2, 5, 15, 40].map((minutes) => minutes * MINUTE);
 
@@ -23,17 +24,29 @@ function createChannel(context: SimulationContext, type: 'webhook' | 'push') {
   };
 }
 
+function replaceCourier<Sender extends { courier: unknown }>(
+  sender: Sender,
+  courier: Sender['courier'],
+): Restore {
+  const original = sender.courier;
+  sender.courier = courier;
+  return () => (sender.courier = original);
+}
+
 /** Takes over the delivery of providers' webhooks and networks' OCPI pushes. */
-export function interceptMessages(context: SimulationContext): void {
-  for (const provider of context.world.hub.providers) {
+export function interceptMessages(context: SimulationContext): Restore[] {
+  const webhookRestores = context.world.hub.providers.map(({ webhooks }) => {
     const sendWebhook = createChannel(context, 'webhook');
-    provider.webhooks.courier = ({ url, headers, body }) =>
-      sendWebhook({ method: 'POST', url, headers, body });
-  }
-  for (const network of context.fixtures.networks) {
+    return replaceCourier(webhooks, ({ url, headers, body }) =>
+      sendWebhook({ method: 'POST', url, headers, body }),
+    );
+  });
+  const pushRestores = context.fixtures.networks.map((network) => {
     const sendPush = createChannel(context, 'push');
     const headers = { authorization: authorization(network.plan, network.state.link?.sends ?? '') };
-    network.courier = ({ method, url, body }) =>
-      sendPush({ method, url, headers, body: JSON.stringify(body) });
-  }
+    return replaceCourier(network, ({ method, url, body }) =>
+      sendPush({ method, url, headers, body: JSON.stringify(body) }),
+    );
+  });
+  return [...webhookRestores, ...pushRestores];
 }

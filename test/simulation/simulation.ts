@@ -76,17 +76,18 @@ export class Simulation {
 
   /** Makes the purchases under faults, then runs without faults until everything has settled. */
   async run(): Promise<void> {
-    interceptMessages(this.context);
-    const restoreIds = seedIds(diceFor(`ids ${this.options.seed}`));
-    const restoreSdks = interceptSdkCalls(this.world, this.runtime);
+    const restores = [
+      seedIds(diceFor(`ids ${this.options.seed}`)),
+      ...interceptMessages(this.context),
+      ...interceptSdkCalls(this.world, this.runtime),
+    ];
     try {
       await this.runWorkload();
       await this.runUntilSettled();
     } catch (cause) {
       throw new Error(`The simulation threw. ${formatReplayCommand(this.options)}`, { cause });
     } finally {
-      restoreSdks();
-      restoreIds();
+      for (const restore of restores) restore();
     }
   }
 

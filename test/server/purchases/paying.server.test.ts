@@ -195,3 +195,15 @@ describe('refunds', () => {
     expect(await world.list('outbox')).toEqual([]);
   });
 });
+
+test('a provider outage during a refund webhook asks for a retry and logs no error', async () => {
+  const charge = await charger.start();
+  await charge.stop();
+  const { refundId } = world.upi.books().refunds[0]!;
+  const { url, headers, body } = world.upi.webhooks.signed({ kind: 'refund', refundId });
+  world.upi.faults.down = true;
+  const response = await fetch(url, { method: 'POST', headers, body });
+  world.upi.faults.down = false;
+  expect(response.status).toBe(503);
+  expect(world.takeErrors()).toEqual([]);
+});
