@@ -33,7 +33,7 @@ const idOf = (phone: string) => digest('sign-in', phone);
 
 async function spendAll(work: Work, key: string, rates: readonly Rate[], refusal: ErrorCode) {
   try {
-    for (const rate of rates) await spend(work, key, rate);
+    await Promise.all(rates.map((rate) => spend(work, key, rate)));
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     throw new Refusal(refusal, { retryAt: work.now + Number(error.values.seconds) * SECOND });

@@ -68,7 +68,9 @@ export const pushAlerts: Feature = {
       const { db, push: channel } = work.server;
       if (!channel) return;
       const theirs = pushTokens.in(db).where('userId', '==', alert.userId);
-      const phones = await readAll(theirs.limit(pushPolicy.phonesPerUser));
+      const phones = await work.cacheRead(`pushTokens of ${alert.userId}`, () =>
+        readAll(theirs.limit(pushPolicy.phonesPerUser)),
+      );
       if (phones.length === 0) return;
       const { notifications } = await profileOf(work, alert.userId);
       const tokens = phones.map(({ token }) => token);

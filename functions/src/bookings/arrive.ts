@@ -55,7 +55,7 @@ export async function startCharge(work: Work, before: Booking): Promise<Booking>
   const arrived = await checkIn(work, before);
   if (arrived.type !== 'charge') throw new Refusal('not_found');
   requireAwaitingService(arrived);
-  const site = await readSite(work.server, arrived);
+  const site = await readSite(work, arrived);
   const booking = reviewed(arrived, site, work.now);
   work.put(bookings, booking);
   // This is evidence in the driver's favour, and a refusal would undo the record of it.

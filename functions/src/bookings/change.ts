@@ -17,11 +17,10 @@ import type { Work } from '../core/work';
 import { releaseHold } from '../networks/reservations';
 import { purchases } from '../purchases/records';
 import { settle } from '../purchases/settle';
-import { stations } from '../stations/records';
 import { freeSlot, takeSlot } from './capacity';
 import { claimCharger } from './charger';
 import { bookings } from './records';
-import { inspect, review } from './trouble';
+import { inspect, readSite, review } from './trouble';
 
 export async function termsNow(work: Work, booking: Booking): Promise<CancelTerms> {
   requireAwaitingService(booking);
@@ -37,12 +36,12 @@ export async function cancelBooking(work: Work, booking: Booking, agreedRefund: 
 
 /** The length, the charger and the prices stay as they were bought. */
 export async function moveBooking(work: Work, before: Booking, slotStart: Instant) {
-  const { id, state, stationId } = before;
+  const { id, state } = before;
   requireAwaitingService(before);
   if (before.moved !== 'no') throw new Refusal('already_moved');
   if (!mayMove(before)) throw new Refusal('wrong_state', { state });
   if (slotStart === before.slotStart) throw new Refusal('same_slot');
-  const station = await stations.read(work.server.db, stationId);
+  const { station } = await readSite(work, before);
   if (!station) throw new Refusal('not_bookable');
 
   const booking: Booking = {

@@ -54,8 +54,7 @@ export async function claimCharger(work: Work, booking: Charge): Promise<void> {
 }
 
 export async function releaseCharger(work: Work, { id, connector }: Charge): Promise<void> {
-  await unreserveCharger(work, connector.evseKey, id);
-  await releaseHold(work, id);
+  await Promise.all([unreserveCharger(work, connector.evseKey, id), releaseHold(work, id)]);
 }
 
 export const followNetworkHold = holdChanged.listen(async (work, { purchaseId, status }) => {

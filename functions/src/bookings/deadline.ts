@@ -28,6 +28,6 @@ export const bookingDeadline = deadline<Booking>(bookings, async (work, booking)
 
 /** The caller's booking, as time has left it. */
 export async function ownBooking(work: Work, caller: Caller, id: string): Promise<Booking> {
-  await ownPurchase(work, caller, id);
+  await Promise.all([ownPurchase(work, caller, id), work.get(bookings, id)]);
   return bookingDeadline.current(work, id);
 }

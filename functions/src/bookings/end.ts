@@ -37,11 +37,12 @@ export async function closeBooking(work: Work, purchase: Purchase): Promise<Book
   });
   const served = booking.state === 'completed';
   const resources = resourcesOf(booking);
-  await freeSlot(work, booking, served ? withoutParking(resources) : resources);
-  if (booking.type === 'charge' && before.state !== 'pending_payment') {
-    await releaseCharger(work, booking);
-  }
-  if (booking.type === 'swap') await countPacks(work, booking, served ? 'handOver' : 'release');
+  const wasPaid = before.state !== 'pending_payment';
+  await Promise.all([
+    freeSlot(work, booking, served ? withoutParking(resources) : resources),
+    booking.type === 'charge' && wasPaid && releaseCharger(work, booking),
+    booking.type === 'swap' && countPacks(work, booking, served ? 'handOver' : 'release'),
+  ]);
   if ((booking.type === 'fuel' || booking.type === 'swap') && booking.servedFrom !== null) {
     clearAttention(work, `${booking.type}_unsettled`, booking.id);
   }

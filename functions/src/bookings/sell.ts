@@ -57,10 +57,12 @@ async function readOffer(server: Server, order: Order): Promise<Omit<QuoteFacts,
 
 async function limitHolds(work: Work, userId: string): Promise<void> {
   const { maxUnpaid, bookingsPerDriver } = bookingPolicy;
-  await spend(work, `bookings ${userId}`, bookingsPerDriver);
-  const unpaid = await work.find(bookings, (all) =>
-    all.where('userId', '==', userId).where('state', '==', 'pending_payment'),
-  );
+  const [unpaid] = await Promise.all([
+    work.find(bookings, (all) =>
+      all.where('userId', '==', userId).where('state', '==', 'pending_payment'),
+    ),
+    spend(work, `bookings ${userId}`, bookingsPerDriver),
+  ]);
   const holding = unpaid.filter((held) => held.createdAt + paymentPolicy.unpaidWindow > work.now);
   if (holding.length >= maxUnpaid) throw new Refusal('too_many_unpaid', { count: maxUnpaid });
 }
@@ -106,6 +108,7 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
       ownVehicle(work, userId, order.vehicleId),
       // Packs are counted on the station itself.
       wanted.type === 'swap' ? work.need(stations, stationId) : offer.station,
+      offer.connector && holdOf(work, offer.connector.evseKey),
     ]);
     const immediate = order.slotStart === 'now';
     const slotStart = order.slotStart === 'now' ? cellAt(work.now) : order.slotStart;

@@ -17,7 +17,7 @@ import { task } from '../core/outbox';
 import { describeError, type Server } from '../core/server';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
-import { purchaseSettled } from '../purchases/records';
+import { purchases, purchaseSettled } from '../purchases/records';
 import { beginService, checkIn } from './arrive';
 import { ownBooking } from './deadline';
 import { completeBooking, failBooking } from './end';
@@ -70,9 +70,12 @@ export const closeSwapRecord = purchaseSettled.listen(async (work, purchase) => 
 });
 
 async function takeOutcome(work: Work, id: string, progress: SwapProgress): Promise<void> {
-  const record = await work.get(swaps, id);
+  const [record, booking] = await Promise.all([
+    work.get(swaps, id),
+    work.need(bookings, id),
+    work.get(purchases, id),
+  ]);
   if (record?.status !== 'swapping') return;
-  const booking = await work.need(bookings, id);
   if (progress.status === 'done') {
     return completeSwap(work, booking, { oldPacks: progress.taken, newPacks: progress.given });
   }
@@ -145,8 +148,10 @@ export const swapHandlers: Handlers<'swap.lookUp' | 'swap.start'> = {
   async 'swap.start'({ server, caller, commit }, { purchaseId, code }) {
     const cabinet = await identify(server, code);
     const opened = await commit(async (work) => {
-      const booking = await ownBooking(work, caller, purchaseId);
-      const earlier = await work.get(swaps, purchaseId);
+      const [booking, earlier] = await Promise.all([
+        ownBooking(work, caller, purchaseId),
+        work.get(swaps, purchaseId),
+      ]);
       if (earlier) return earlier;
       requireCabinetOf(booking, cabinet);
       requireAwaitingService(booking);

@@ -18,19 +18,19 @@ import { warnDriver } from './alerts';
 import { bookings } from './records';
 
 /** Reads outside the transaction, so that bookings never lock a network's feed. */
-export async function readSite({ db }: Server, booking: Booking): Promise<SiteReport> {
+export async function readSite(work: Work, booking: Booking): Promise<SiteReport> {
   const booked = booking.type === 'charge' ? booking.connector : null;
   const [station, connector, hold] = await Promise.all([
-    stations.read(db, booking.stationId),
-    booked && connectorsOf(booking.stationId).read(db, booked.id),
-    booked && chargerHolds.read(db, booked.evseKey),
+    work.getUnlocked(stations, booking.stationId),
+    booked && work.getUnlocked(connectorsOf(booking.stationId), booked.id),
+    booked && work.getUnlocked(chargerHolds, booked.evseKey),
   ]);
   return { station, charger: connector && { connector, hold: hold ?? noHold(connector.evseKey) } };
 }
 
 /** The booking as its station now leaves it. Nothing is stored. */
 export async function inspect(work: Work, booking: Booking): Promise<Booking> {
-  return reviewed(booking, await readSite(work.server, booking), work.now);
+  return reviewed(booking, await readSite(work, booking), work.now);
 }
 
 /** Stores what `inspect` finds, and alerts the driver to trouble that is new. */

@@ -37,7 +37,7 @@ export interface Call<Who extends Caller = Caller> {
   caller: Who;
   /**
    * The request's one change. Its result is stored in the same transaction, and a repeat of the
-   * request gets that result without running `steps`. Return no secret from it.
+   * request gets that result and writes nothing. Return no secret from it.
    */
   commit<Result>(steps: (work: Work) => Promise<Result>, turn?: string): Promise<Result>;
 }
@@ -57,35 +57,53 @@ function subjectOf(input: unknown, result: unknown): string | null {
   return typeof id === 'string' ? id : null;
 }
 
+/** Rolls back the transaction of a request that has already committed. */
+class RepeatedRequest extends Error {
+  constructor(readonly first: FirstResult) {
+    super(`Request ${first.id} has already committed`);
+  }
+}
+
 export function openCall(
   server: Server,
   caller: Caller,
   name: RequestName,
   { id: requestId, input }: RequestBody,
 ): Call {
-  function commit<Result>(steps: (work: Work) => Promise<Result>, turn?: string): Promise<Result> {
+  async function commit<Result>(steps: (work: Work) => Promise<Result>, turn?: string) {
     const id = digest(callerKey(caller), name, requestId);
     const inputDigest = digest(requestId, input);
-    return Work.run(
-      server,
-      async (work) => {
-        const first = await work.get(firstResults, id);
-        if (first && first.inputDigest !== inputDigest) throw new Refusal('request_id_reused');
-        if (first) return JSON.parse(first.result) as Result;
-        const result = await steps(work);
-        await work.emit(requestCommitted, { name, caller, input, result });
-        work.put(firstResults, {
-          id,
-          userId: caller.userId,
-          subjectId: subjectOf(input, result),
-          inputDigest,
-          result: JSON.stringify(result ?? null),
-          deleteAt: new Date(work.now + requestPolicy.replayWindow),
-        });
-        return result;
-      },
-      turn ?? id,
-    );
+
+    async function runAndRecord(work: Work): Promise<Result> {
+      const result = await steps(work);
+      await work.emit(requestCommitted, { name, caller, input, result });
+      work.put(firstResults, {
+        id,
+        userId: caller.userId,
+        subjectId: subjectOf(input, result),
+        inputDigest,
+        result: JSON.stringify(result ?? null),
+        deleteAt: new Date(work.now + requestPolicy.replayWindow),
+      });
+      return result;
+    }
+
+    // Repeats are rare, so the lookup shares a round trip with the first reads of `steps`.
+    async function runUnlessRepeated(work: Work): Promise<Result> {
+      const [first, result] = [work.get(firstResults, id), runAndRecord(work)];
+      await Promise.allSettled([first, result]);
+      const stored = await first;
+      if (stored) throw new RepeatedRequest(stored);
+      return result;
+    }
+
+    try {
+      return await Work.run(server, runUnlessRepeated, turn ?? id);
+    } catch (error) {
+      if (!(error instanceof RepeatedRequest)) throw error;
+      if (error.first.inputDigest !== inputDigest) throw new Refusal('request_id_reused');
+      return JSON.parse(error.first.result) as Result;
+    }
   }
 
   return { server, caller, commit };

@@ -49,6 +49,8 @@ export function task<Payload>(runner: TaskRunner<Payload>) {
   return {
     ...runner,
     enqueue(work: Work, payload: Payload, about: AttentionFacts = {}): void {
+      // The sweep would never run it, so an entry would only cost two writes.
+      if (!runner.retry) return work.afterCommit(() => runOnce(work.server, runner, payload));
       const entry = store(work, payload, about, 1);
       // The decision stands whatever happens here, so its caller must not see an error.
       work.afterCommit(() =>
@@ -64,6 +66,14 @@ export function task<Payload>(runner: TaskRunner<Payload>) {
   };
 }
 
+async function runOnce<Payload>(server: Server, runner: TaskRunner<Payload>, payload: Payload) {
+  try {
+    await runner.run(server, payload);
+  } catch (error) {
+    server.log.warn('A task failed', { detail: `${runner.name}: ${describeError(error)}` });
+  }
+}
+
 async function attempt(server: Server, runner: TaskRunner, entry: OutboxEntry): Promise<void> {
   let outcome: Outcome;
   try {
@@ -71,7 +81,7 @@ async function attempt(server: Server, runner: TaskRunner, entry: OutboxEntry): 
   } catch (error) {
     const detail = `${entry.task}: ${describeError(error)}`;
     server.log.warn('A task failed', { id: entry.id, detail });
-    return runner.retry ? noteFailure(server, entry, detail) : finish(server, entry);
+    return noteFailure(server, entry, detail);
   }
   if (outcome === 'done') await finish(server, entry);
 }
@@ -111,7 +121,8 @@ export const outboxRetries: Deadline = {
     if (!entry) return;
     const runner = server.registry.tasks.find(({ name }) => name === entry.task);
     if (!runner) throw new Error(`No task is called ${entry.task}`);
-    if (runner.retry || entry.attempts === 1) await attempt(server, runner, entry);
-    else await finish(server, entry);
+    if (runner.retry) return attempt(server, runner, entry);
+    if (entry.attempts === 1) await runOnce(server, runner, entry.payload as never);
+    await finish(server, entry);
   },
 };

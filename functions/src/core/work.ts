@@ -2,6 +2,7 @@ import { Refusal } from '@urjapath/domain/errors';
 import type { Instant } from '@urjapath/domain/time';
 import type { PartialWithFieldValue, Query, Transaction } from 'firebase-admin/firestore';
 import type { Collection, Stored } from './collection';
+import { createDocumentLoader } from './document-loader';
 import type { Topic } from './feature';
 import type { Server } from './server';
 import { inTurn } from './turns';
@@ -18,6 +19,15 @@ export class Work {
   private readonly created = new Set<string>();
   private readonly merges: [path: string, fields: object][] = [];
   private readonly followUps: (() => Promise<void>)[] = [];
+  private readonly cachedReads = new Map<string, Promise<unknown>>();
+  private isClosed = false;
+
+  private readonly loadLocked = createDocumentLoader((paths) =>
+    this.getOpenTransaction().getAll(...paths.map((path) => this.server.db.doc(path))),
+  );
+  private readonly loadUnlocked = createDocumentLoader((paths) =>
+    this.server.db.getAll(...paths.map((path) => this.server.db.doc(path))),
+  );
 
   private constructor(
     readonly server: Server,
@@ -35,26 +45,36 @@ export class Work {
     const transact = () =>
       server.db.runTransaction(async (transaction) => {
         const work = new Work(server, transaction);
-        const result = await steps(work);
-        work.flush();
-        return { result, followUps: work.followUps };
+        try {
+          const result = await steps(work);
+          work.flush();
+          return { result, followUps: work.followUps };
+        } finally {
+          work.isClosed = true;
+        }
       });
     const { result, followUps } = await (turn ? inTurn(turn, transact) : transact());
     await Promise.all(followUps.map((followUp) => followUp()));
     return result;
   }
 
-  /** A document is read once per transaction, however often it is asked for. */
+  /** A document is read once per transaction, and concurrent reads share a round trip. */
   get<Doc extends Stored>(from: Collection<Doc>, id: string): Promise<Doc | null> {
     const path = `${from.path}/${id}`;
-    if (!this.known.has(path)) {
-      const reading = this.transaction.get(from.in(this.server.db).doc(id));
-      this.known.set(
-        path,
-        reading.then((snapshot) => snapshot.data() ?? null),
-      );
-    }
+    if (!this.known.has(path)) this.known.set(path, this.loadLocked(path));
     return this.known.get(path) as Promise<Doc | null>;
+  }
+
+  /** For documents that many transactions share. It takes no lock, and ignores pending writes. */
+  getUnlocked<Doc extends Stored>(from: Collection<Doc>, id: string): Promise<Doc | null> {
+    const path = `${from.path}/${id}`;
+    return this.cacheRead(path, () => this.loadUnlocked(path) as Promise<Doc | null>);
+  }
+
+  /** Calls `read` at most once per transaction for each `key`. */
+  cacheRead<Result>(key: string, read: () => Promise<Result>): Promise<Result> {
+    if (!this.cachedReads.has(key)) this.cachedReads.set(key, read());
+    return this.cachedReads.get(key) as Promise<Result>;
   }
 
   async need<Doc extends Stored>(from: Collection<Doc>, id: string): Promise<Doc> {
@@ -68,7 +88,7 @@ export class Work {
     from: Collection<Doc>,
     narrow: (all: Query<Doc, Doc>) => Query<Doc, Doc>,
   ): Promise<Doc[]> {
-    const { docs } = await this.transaction.get(narrow(from.in(this.server.db)));
+    const { docs } = await this.getOpenTransaction().get(narrow(from.in(this.server.db)));
     for (const doc of docs) {
       if (!this.known.has(doc.ref.path)) this.known.set(doc.ref.path, Promise.resolve(doc.data()));
     }
@@ -119,6 +139,12 @@ export class Work {
   /** Runs once the transaction has committed. Anything that must happen belongs in the outbox. */
   afterCommit(followUp: () => Promise<void>): void {
     this.followUps.push(followUp);
+  }
+
+  /** After a rollback, the SDK would begin a new transaction whose locks nothing releases. */
+  private getOpenTransaction(): Transaction {
+    if (this.isClosed) throw new Error('Cannot read: the transaction has ended');
+    return this.transaction;
   }
 
   private change(path: string, doc: Stored | null): void {

@@ -63,7 +63,7 @@ export async function changeVehicle<Kind extends Fleet>(
   fleet: Kind,
   fields: Partial<Hub[Kind][number]> & Stored,
 ): Promise<Hub> {
-  const hub = await hubOf(work, hubId);
+  const [hub] = await Promise.all([hubOf(work, hubId), work.get(stations, hubId)]);
   const vehicles = hub[fleet].map((each) =>
     each.id === fields.id ? { ...each, ...fields } : each,
   );

@@ -1,7 +1,6 @@
 import { PLATFORM, type LegalDetails } from '@urjapath/domain/flags';
 import { draftInvoice, draftNote, energyOf, type StoredInvoice } from '@urjapath/domain/invoices';
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { purchaseAdopted } from '../purchases/adopt';
 import { purchaseCredited, purchaseSettled } from '../purchases/records';
@@ -10,8 +9,8 @@ import { goodsOrders } from '../shop/records';
 import { billingDetails, invoiceFiled, invoices } from './records';
 
 /** Read outside the transaction, so that a seller's many sales lock nothing in common. */
-async function sellerOf({ db }: Server, { operatorId, title }: Purchase): Promise<LegalDetails> {
-  const operator = await operators.read(db, operatorId);
+async function sellerOf(work: Work, { operatorId, title }: Purchase): Promise<LegalDetails> {
+  const operator = await work.getUnlocked(operators, operatorId);
   const name = operator?.name ?? (operatorId === PLATFORM ? 'Urjapath' : title);
   return operator?.legal ?? { name, address: '', gstin: null };
 }
@@ -25,8 +24,8 @@ export const issueInvoice = purchaseSettled.listen(async (work, purchase) => {
   const { id, userId, product, paidPaise } = purchase;
   if (paidPaise === 0) return;
   const [seller, billing, goods] = await Promise.all([
-    sellerOf(work.server, purchase),
-    userId ? billingDetails.read(work.server.db, userId) : null,
+    sellerOf(work, purchase),
+    userId ? work.getUnlocked(billingDetails, userId) : null,
     product === 'goods' ? work.get(goodsOrders, id) : null,
   ]);
   const sale = {

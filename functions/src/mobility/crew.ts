@@ -5,6 +5,7 @@ import { accessChanged } from '../access/roles';
 import type { Handlers, SignedInCall } from '../core/call';
 import type { Work } from '../core/work';
 import { changeVehicle, hearFrom, hubOf } from '../hubs/records';
+import { purchases } from '../purchases/records';
 import { jobDeadline } from './deadline';
 import { completeJob, failJob, moveJob, offerJob, standDown, tellDriver } from './progress';
 import { crewPositions, mobilityRequests } from './records';
@@ -14,7 +15,7 @@ type Change = (work: Work, job: MobilityRequest) => Promise<MobilityRequest>;
 /** Another hub's job gets the same answer as one that does not exist. */
 function atOwnHub({ caller, commit }: SignedInCall, id: string, change: Change) {
   return commit(async (work) => {
-    const job = await jobDeadline.current(work, id);
+    const [job] = await Promise.all([jobDeadline.current(work, id), work.get(purchases, id)]);
     if (job.hubId !== caller.hubId) throw new Refusal('not_found');
     return change(work, job);
   }, id);

@@ -28,8 +28,11 @@ import { jobContacts, mobilityRequests } from './records';
 
 /** A vehicle has one request at a time. A new one replaces any that is unpaid. */
 async function makeWay(work: Work, userId: string, vehicleId: string): Promise<void> {
-  await spend(work, `mobility ${userId}`, mobilityPolicy.requestsPerDriver);
-  for (const job of await ordersOf(work, userId, mobilityRequests, openJobStatuses)) {
+  const [openJobs] = await Promise.all([
+    ordersOf(work, userId, mobilityRequests, openJobStatuses),
+    spend(work, `mobility ${userId}`, mobilityPolicy.requestsPerDriver),
+  ]);
+  for (const job of openJobs) {
     if (job.vehicle.id !== vehicleId) continue;
     if (job.status !== 'pending_payment') throw new Refusal('help_already_asked');
     await voidPurchase(work, job.id, 'cancelled');

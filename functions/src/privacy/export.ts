@@ -1,15 +1,19 @@
 import { privacyPolicy } from '@urjapath/domain/policy';
 import type { ExportPart } from '@urjapath/domain/privacy';
 import type { ExportCursor, ResultOf } from '@urjapath/domain/requests';
-import { FieldPath } from 'firebase-admin/firestore';
+import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { users } from '../accounts/records';
 import { access } from '../core/caller';
 import { firstResults } from '../core/call';
 import type { Server } from '../core/server';
+import { photos } from '../photos/store';
+import { tickets } from '../support/tickets';
 import { filedUnder, underProfile } from './traces';
 
-/** Few enough that even photos keep a reply far below a function's 32 MB. */
-const READ_AT_ONCE = 20;
+const SECTIONS_PER_PAGE = 8;
+/** Keeps a reply with the largest photos and tickets below a function's limit of 32 MB. */
+const LARGE_RECORD_LIMIT = 20;
+const LARGE_RECORD_SECTIONS = [photos.path, tickets.path];
 
 async function profilePart({ auth, db }: Server, userId: string): Promise<ExportPart> {
   const [login, profile, granted] = await Promise.all([
@@ -23,35 +27,41 @@ async function profilePart({ auth, db }: Server, userId: string): Promise<Export
   return { section: 'profile', records: [record] };
 }
 
+async function findSections({ db }: Server, userId: string): Promise<Map<string, Query>> {
+  const traces = await Promise.all([underProfile(db, userId), filedUnder(db, userId)]);
+  const sections = new Map(traces.flat().map(({ name, records }) => [name, records]));
+  // Those are copies of replies, and a staff member's are about other people.
+  sections.delete(firstResults.path);
+  return sections;
+}
+
+/** Reads the first unfinished sections concurrently. They share the page's record limit. */
 export async function exportPage(
   server: Server,
   userId: string,
   after?: ExportCursor,
 ): Promise<ResultOf<'privacy.export'>> {
-  const [fromSection = '', fromId] = after ?? [];
-  const traces = [
-    ...(await underProfile(server.db, userId)),
-    ...(await filedUnder(server.db, userId)),
-  ]
-    // Those are copies of replies, and a staff member's are about other people.
-    .filter(({ name }) => name !== firstResults.path && name >= fromSection)
-    .sort((a, b) => (a.name < b.name ? -1 : 1));
-  const items = after ? [] : [await profilePart(server, userId)];
-  let bytes = 0;
+  const [sections, profile] = await Promise.all([
+    findSections(server, userId),
+    after ? null : profilePart(server, userId),
+  ]);
+  const pending: ExportCursor =
+    after ?? [...sections.keys()].sort().map((section) => ({ section }));
+  const current = pending.slice(0, SECTIONS_PER_PAGE);
+  const sharedLimit = Math.floor(privacyPolicy.exportPageRecords / current.length);
 
-  for (const { name: section, records: all } of traces) {
-    const ordered = all.orderBy(FieldPath.documentId()).limit(READ_AT_ONCE);
-    let lastId = section === fromSection ? fromId : undefined;
-    do {
-      const { docs } = await (lastId ? ordered.startAfter(lastId) : ordered).get();
-      const last = docs.at(-1);
-      if (!last) break;
-      const records = docs.map((doc) => doc.data());
-      items.push({ section, records });
-      bytes += JSON.stringify(records).length;
-      if (bytes >= privacyPolicy.exportPageBytes) return { items, next: [section, last.id] };
-      lastId = docs[READ_AT_ONCE - 1]?.id;
-    } while (lastId);
+  async function readSection({ section, lastId }: ExportCursor[number]) {
+    const limit = LARGE_RECORD_SECTIONS.includes(section) ? LARGE_RECORD_LIMIT : sharedLimit;
+    const query = sections.get(section)?.orderBy(FieldPath.documentId()).limit(limit);
+    const docs = query ? (await (lastId ? query.startAfter(lastId) : query).get()).docs : [];
+    return { section, records: docs.map((doc) => doc.data()), lastId: docs[limit - 1]?.id };
   }
-  return { items, next: null };
+
+  const results = await Promise.all(current.map(readSection));
+  const parts = results.flatMap(({ section, records }) =>
+    records.length > 0 ? { section, records } : [],
+  );
+  const unfinished = results.flatMap(({ section, lastId }) => (lastId ? { section, lastId } : []));
+  const next = [...unfinished, ...pending.slice(SECTIONS_PER_PAGE)];
+  return { items: profile ? [profile, ...parts] : parts, next: next.length > 0 ? next : null };
 }

@@ -67,8 +67,12 @@ export async function openCheckout(
 
   const { providerRef, action } = created;
   return Work.run(server, async (work) => {
+    const [stored] = await Promise.all([
+      work.need(payments, payment.id),
+      work.get(purchases, purchaseId),
+    ]);
     await savePayment(work, {
-      ...(await work.need(payments, payment.id)),
+      ...stored,
       providerRef,
       checkoutUrl: action.kind === 'url' ? action.url : `${ownPages}/checkout/${payment.id}`,
       checkoutForm: action.kind === 'form' ? { url: action.url, fields: action.fields } : null,

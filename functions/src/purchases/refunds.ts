@@ -1,6 +1,6 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { paymentPolicy } from '@urjapath/domain/policy';
-import type { Refund } from '@urjapath/domain/purchases';
+import type { Payment, Refund } from '@urjapath/domain/purchases';
 import type { ProviderRefund } from '../adapters/payment-provider';
 import { sendAlert } from '../alerts/send';
 import { clearAttention, raiseAttention } from '../core/attention';
@@ -24,9 +24,9 @@ async function saveRefund(work: Work, refund: Refund): Promise<Refund> {
 }
 
 async function send(work: Work, refund: Omit<Refund, 'key' | 'accepted' | 'status'>) {
-  const { id, purchaseId, operatorId } = refund;
+  const { id, purchaseId, paymentId, operatorId } = refund;
   const key = newId();
-  followRefund.enqueue(work, { id, key }, { purchaseId, operatorId });
+  followRefund.enqueue(work, { id, key, paymentId }, { purchaseId, operatorId });
   return saveRefund(work, { ...refund, key, accepted: false, status: 'started' });
 }
 
@@ -102,7 +102,10 @@ async function applyRefund(work: Work, asked: Refund, seen: ProviderRefund): Pro
 /** Sends a refund, or asks after one that was sent. True once its present key needs no more looks. */
 export async function checkRefund(server: Server, refund: Refund): Promise<boolean> {
   if (refund.status !== 'started') return true;
-  const payment = await payments.read(server.db, refund.paymentId);
+  return syncRefund(server, refund, await payments.read(server.db, refund.paymentId));
+}
+
+async function syncRefund(server: Server, refund: Refund, payment: Payment | null) {
   if (!payment) throw new Error(`Refund ${refund.id} has no payment`);
   const order = {
     refundId: refund.key,
@@ -120,11 +123,15 @@ export async function checkRefund(server: Server, refund: Refund): Promise<boole
   return !pending;
 }
 
-export const followRefund = task<{ id: string; key: string }>({
+export const followRefund = task<{ id: string; key: string; paymentId: string }>({
   name: 'refund',
   retry: true,
-  async run(server, { id, key }): Promise<'done' | 'later'> {
-    const refund = await refunds.read(server.db, id);
-    return refund?.key !== key || (await checkRefund(server, refund)) ? 'done' : 'later';
+  async run(server, { id, key, paymentId }): Promise<'done' | 'later'> {
+    const [refund, payment] = await Promise.all([
+      refunds.read(server.db, id),
+      payments.read(server.db, paymentId),
+    ]);
+    if (refund?.key !== key || refund.status !== 'started') return 'done';
+    return (await syncRefund(server, refund, payment)) ? 'done' : 'later';
   },
 });

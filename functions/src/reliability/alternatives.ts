@@ -27,10 +27,18 @@ export const findAlternatives: Handlers['station.alternatives'] = async (
 ) => {
   const booking = await bookings.read(server.db, purchaseId);
   if (booking?.userId !== caller.userId) throw new Refusal('not_found');
-  const { count, withinKm } = reliabilityPolicy.alternatives;
+  const { count, withinKm, initialTileCount } = reliabilityPolicy.alternatives;
   const layer = booking.type === 'fuel' ? 'fuel' : 'electric';
-  const pins = await pinsNear(server.db, layer, booking.place, withinKm);
-  return matchPins(pins, { ...noFilter, fit: fitOf(booking) }, server.clock.now())
-    .filter((match) => match.pin.id !== booking.stationId && isSound(match))
-    .slice(0, count);
+  const { place, stationId } = booking;
+  const filter = { ...noFilter, fit: fitOf(booking) };
+
+  async function searchTiles(maxTiles?: number): Promise<Match[]> {
+    const pins = await pinsNear(server.db, layer, place, withinKm, maxTiles);
+    return matchPins(pins, filter, server.clock.now())
+      .filter((match) => match.pin.id !== stationId && isSound(match))
+      .slice(0, count);
+  }
+
+  const nearest = await searchTiles(initialTileCount);
+  return nearest.length === count ? nearest : searchTiles();
 };

@@ -9,7 +9,6 @@ import type { Handlers } from '../core/call';
 import { collection } from '../core/collection';
 import type { Feature } from '../core/feature';
 import { readPage } from '../core/paging';
-import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { purchaseCredited, purchaseSettled } from '../purchases/records';
 import { operators, settings } from '../settings/flags';
@@ -26,17 +25,18 @@ function enter(
   work.merge(users, entry.userId, { rewardPoints: FieldValue.increment(entry.points) });
 }
 
-async function givesRewards({ db }: Server, operatorId: string): Promise<boolean> {
-  return (
-    isOn(await settings.read(db, PLATFORM), 'rewards') &&
-    offers(await operators.read(db, operatorId), 'rewards')
-  );
+async function givesRewards(work: Work, operatorId: string): Promise<boolean> {
+  const [platform, operator] = await Promise.all([
+    work.getUnlocked(settings, PLATFORM),
+    work.getUnlocked(operators, operatorId),
+  ]);
+  return isOn(platform, 'rewards') && offers(operator, 'rewards');
 }
 
 const earn = purchaseSettled.listen(async (work, purchase) => {
   const { id, userId, operatorId, title } = purchase;
   const points = pointsEarned(purchase);
-  if (userId && points > 0 && (await givesRewards(work.server, operatorId))) {
+  if (userId && points > 0 && (await givesRewards(work, operatorId))) {
     enter(work, purchase, { id, userId, points, reason: 'completed' });
     await sendAlert(work, userId, {
       type: 'promo',

@@ -8,6 +8,7 @@ import { task } from '../core/outbox';
 import { Work } from '../core/work';
 import { askLock, parkedAs } from '../hubs/locks';
 import { hearFrom } from '../hubs/records';
+import { purchases } from '../purchases/records';
 import {
   callStaff,
   failUnlock,
@@ -45,7 +46,7 @@ async function takeLocking(work: Work, ride: Ride, askedAt: Instant, report: Loc
 
 async function takeOutcome(work: Work, question: LockQuestion, report: LockReport | null) {
   const { rideId, awaited, askedAt } = question;
-  const ride = await work.need(rides, rideId);
+  const [ride] = await Promise.all([work.need(rides, rideId), work.get(purchases, rideId)]);
   if (ride.status !== awaited || ride.askedAt !== askedAt) return;
   if (awaited === 'locking') return takeLocking(work, ride, askedAt, report);
   return report && !report.locked ? startRide(work, ride) : failUnlock(work, ride);

@@ -10,7 +10,7 @@ import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { askLock, parkedAs } from '../hubs/locks';
 import { ordersOf } from '../hubs/orders';
-import { changeVehicle, findSharedVehicle, hubOf, siteOf } from '../hubs/records';
+import { changeVehicle, findSharedVehicle, siteOf } from '../hubs/records';
 import { buy } from '../purchases/buy';
 import type { Product } from '../purchases/product';
 import { setOrderStatus } from '../purchases/status';
@@ -29,7 +29,7 @@ interface Sighting {
 
 /** So that the next rider does not walk to a vehicle whose battery has run down. */
 async function noteBattery(work: Work, { hubId, vehicleId: id }: Sighting, report: LockReport) {
-  const { sharedVehicles } = await hubOf(work, hubId);
+  const { sharedVehicles } = (await siteOf(work, hubId)).hub;
   if (!sharedVehicles.some((vehicle) => vehicle.id === id && !vehicle.taken)) return;
   await changeVehicle(work, hubId, 'sharedVehicles', { id, ...parkedAs(report, work.now) });
 }
@@ -53,9 +53,11 @@ async function sight(server: Server, code: string): Promise<Sighting> {
 
 /** A rider has one ride at a time, and no debt. Returns the rides that they left unpaid. */
 async function admitRider(work: Work, userId: string): Promise<Ride[]> {
-  const open = await ordersOf(work, userId, rides, openRideStatuses);
+  const [open] = await Promise.all([
+    ordersOf(work, userId, rides, openRideStatuses),
+    requireNoDebt(work, userId),
+  ]);
   if (open.some(({ status }) => status !== 'pending_payment')) throw new Refusal('ride_under_way');
-  await requireNoDebt(work, userId);
   return open;
 }
 
@@ -90,7 +92,10 @@ export const buyRide: Handlers['ride.buy'] = async (call, { code, shown, pay }) 
   const { hubId } = sighting;
 
   async function holdAndQuote(work: Work, id: string) {
-    await spend(work, `rides ${userId}`, ridePolicy.ridesPerDriver);
+    await Promise.all([
+      spend(work, `rides ${userId}`, ridePolicy.ridesPerDriver),
+      siteOf(work, hubId),
+    ]);
     const unpaid = await admitRider(work, userId);
     const { station, vehicle } = await offerOf(work, sighting, unpaid);
     const { ratePaise, depositPaise } = vehicle;

@@ -8,6 +8,7 @@ import type { TestUser } from '../../support/callers';
 import { startRules, type Rules } from '../../support/rules';
 import { startWorld, type World } from '../../support/world';
 import { createActiveUser, PERSONAL_DATA } from './active-user';
+import { fetchExportParts } from './export-pages';
 
 /** The start of a base64-encoded JPEG in a JSON string. */
 const JPEG_PREFIX = '"/9j/';
@@ -55,7 +56,7 @@ beforeAll(async () => {
   rules = await startRules(world.projectId);
   await seedWorld(world.server, { networks: [], size: 'showcase' });
   user = await createActiveUser(world);
-  exportedJson = JSON.stringify(await user.call('privacy.export', {}));
+  exportedJson = JSON.stringify(await fetchExportParts(user));
   await user.call('privacy.requestDeletion', {});
   beforeErasure = await readAllDocuments(world.db);
 

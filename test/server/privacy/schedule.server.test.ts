@@ -5,6 +5,7 @@ import type { TestUser } from '../../support/callers';
 import { PHOTO } from '../../support/photos';
 import { deliverGoods, stockProduct } from '../../support/shop';
 import { admin, openShop, world } from '../shop/world';
+import { fetchExportParts } from './export-pages';
 
 const { undoWindow, lookAgainAfter, askStaffAfter, waitAtMost, lastPassAfter } = privacyPolicy;
 
@@ -115,19 +116,13 @@ test('a ticket opened as a guest is erased with the account that adopted it', as
 
 test('an export that spans pages returns each record once', async () => {
   const driver = await world.driver();
-  const expectedIds = Array.from({ length: 30 }, (_, index) => `trip-${index}`).sort();
-  // 20 records, which the server reads in one query, exceed the size of a page.
-  const padding = 'x'.repeat(privacyPolicy.exportPageBytes / 16);
+  const length = privacyPolicy.exportPageRecords + 1;
+  const expectedIds = Array.from({ length }, (_, index) => `trip-${index}`).sort();
   await Promise.all(
-    expectedIds.map((id) =>
-      world.db.doc(`users/${driver.userId}/trips/${id}`).set({ id, padding }),
-    ),
+    expectedIds.map((id) => world.db.doc(`users/${driver.userId}/trips/${id}`).set({ id })),
   );
 
-  const firstPage = await driver.call('privacy.export', {});
-  const secondPage = await driver.call('privacy.export', { after: firstPage.next! });
-
-  const trips = [...firstPage.items, ...secondPage.items]
+  const trips = (await fetchExportParts(driver))
     .filter(({ section }) => section === 'profile.trips')
     .flatMap(({ records }) => records as { id: string }[]);
   expect(trips.map(({ id }) => id)).toEqual(expectedIds);

@@ -11,6 +11,5 @@ export const privacyPolicy = {
   lookAgainAfter: HOUR,
   /** Longer than any request runs. A last pass then removes what one wrote on its way out. */
   lastPassAfter: 10 * MINUTE,
-  /** A page of the export ends once it is this long. */
-  exportPageBytes: 1024 * 1024,
+  exportPageRecords: 160,
 } as const;

@@ -18,7 +18,7 @@ export const reliabilityPolicy = {
   sameReportGap: DAY,
   rescoreHealthy: DAY,
   rescoreFaulty: HOUR,
-  alternatives: { count: 3, withinKm: 25 },
+  alternatives: { count: 3, withinKm: 25, initialTileCount: 4 },
 } as const;
 
 export const pushPolicy = {

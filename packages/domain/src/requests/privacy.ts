@@ -2,11 +2,20 @@ import { z } from 'zod';
 import type { DeletionStatus, ExportPart } from '../privacy';
 import { returns, type RequestTable } from './spec';
 
-/** A section, and the id of its last record so far. Drivers choose some ids themselves. */
-const exportCursor = z.tuple([
-  z.string().max(100),
-  z.string().regex(/^(?!\.\.?$|__.*__$)[^/]{1,1500}$/),
-]);
+/** Each unfinished section, with its last record so far. Drivers choose some ids themselves. */
+const exportCursor = z
+  .array(
+    z.object({
+      section: z.string().max(100),
+      lastId: z
+        .string()
+        .regex(/^(?!\.\.?$|__.*__$)[^/]{1,1500}$/)
+        .optional(),
+    }),
+  )
+  .min(1)
+  .max(200)
+  .refine((entries) => new Set(entries.map(({ section }) => section)).size === entries.length);
 export type ExportCursor = z.infer<typeof exportCursor>;
 
 const aboutDeletion = {
