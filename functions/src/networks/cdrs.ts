@@ -35,6 +35,13 @@ function concernsDriver({ start, session }: ChargeToken, cdr: Cdr): boolean {
   return start !== null && !cdr.holdOnly && !otherSession;
 }
 
+/** A null `cdrKey` means that every CDR of the charge is credited. */
+async function emitChargeRecorded(work: Work, purchaseId: string, cdrKey: string | null) {
+  const stored = cdrKey === null ? null : await work.need(networkCdrs, cdrKey);
+  const usage = stored && readCdr(JSON.parse(stored.json))?.usage;
+  await work.emit(chargeRecorded, { purchaseId, usage: usage ?? null });
+}
+
 async function reconcile(work: Work, token: ChargeToken, entry: ChargeToken['cdrs'][number]) {
   const { cdrs, purchaseId } = work.put(chargeTokens, {
     ...token,
@@ -42,10 +49,13 @@ async function reconcile(work: Work, token: ChargeToken, entry: ChargeToken['cdr
     cdrs: [...token.cdrs, entry],
   });
   const standing = standingCdr(cdrs);
-  if (standing?.key === standingCdr(token.cdrs)?.key) return;
-  const stored = standing && (await work.need(networkCdrs, standing.key));
-  const usage = stored && readCdr(JSON.parse(stored.json))?.usage;
-  await work.emit(chargeRecorded, { purchaseId, usage: usage ?? null });
+  if (standing?.key !== standingCdr(token.cdrs)?.key) {
+    await emitChargeRecorded(work, purchaseId, standing?.key ?? null);
+  } else if (!standing && !entry.credits) {
+    // The credit overtook this CDR. Applying both in their true order gives the same outcome.
+    await emitChargeRecorded(work, purchaseId, entry.key);
+    await emitChargeRecorded(work, purchaseId, null);
+  }
 }
 
 /** Takes a pushed or pulled CDR, once. */

@@ -211,6 +211,22 @@ describe('a late CDR', () => {
     });
   });
 
+  test('whose credit arrives first still refunds the charge after a week', async () => {
+    const { network } = charger;
+    const charge = await settledAt5Kwh({ holdCdrs: true });
+    const sessionId = charger.atNetwork().id;
+    const { courier } = network;
+    let deliverOriginal!: () => Promise<unknown>;
+    network.courier = (_push, send) => void (deliverOriginal = send);
+    await network.sendCdr(sessionId);
+    network.courier = courier;
+
+    await network.creditCdr(sessionId);
+    await deliverOriginal();
+    await world.advance(7 * DAY);
+    expect((await charge.purchase()).keptPaise).toBe(0);
+  });
+
   test('that is credited and never replaced refunds the charge after a week', async () => {
     const charge = await settledAt5Kwh({ holdCdrs: false });
     await charger.network.creditCdr(charger.atNetwork().id);
