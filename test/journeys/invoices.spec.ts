@@ -3,35 +3,35 @@ import { showcase } from '@urjapath/dev-server/sample/index';
 import Papa from 'papaparse';
 import type { TestUser } from '../support/callers';
 import { MAHARASHTRA_BUSINESS } from '../support/invoices';
-import { checkpoint, expect, test, type Backend } from '../support/journeys';
-import { button, factRow, group, shown } from '../support/journeys/charging';
+import { checkpoint, expect, payAtCheckout, test, type Backend } from '../support/journeys';
+import {
+  button,
+  enterCode,
+  factRow,
+  group,
+  openCodeField,
+  shown,
+} from '../support/journeys/charging';
 import { downloadText } from '../support/journeys/downloads';
 import { openMenuEntry, textbox } from '../support/journeys/shop';
-import { cellAt } from '@urjapath/domain/bookings';
-import { MINUTE } from '@urjapath/domain/time';
 
-/** Books a slot for ₹200, delivers `energyKwh` at ₹20 plus GST, and returns the purchase id. */
-async function completeBookedCharge(
+/** Prepays ₹200, delivers `energyKwh` at ₹20 plus GST, and returns the purchase id. */
+async function completeCharge(
   backend: Backend,
   driver: TestUser,
-  vehicleIndex: number,
   energyKwh: number,
+  vehicleId = 'vehicle-1',
 ) {
-  const { stationId, connectorId } = showcase['2.2.1'].spares[vehicleIndex]!;
+  const { stationId, connectorId } = showcase['2.2.1'].spares[0]!;
   const network = backend.networks['2.2.1'];
-  const slotStart = cellAt(await backend.now()) + 30 * MINUTE;
-  const { id: purchaseId, payment } = await driver.call('booking.buy', {
+  const { id: purchaseId, payment } = await driver.call('charge.buy', {
     stationId,
-    vehicleId: driver.vehicles[vehicleIndex]!.id,
-    wanted: { type: 'charge', connectorId, amountPaise: 200_00 },
-    slotStart,
-    slotMinutes: 30,
+    connectorId,
+    vehicleId,
+    amount: { paise: 200_00 },
     pay: { providerId: 'koyal' },
   });
   await backend.upi.pay(payment!.id);
-  await backend.settle();
-  await backend.advance(slotStart - (await backend.now()));
-  await driver.call('booking.startCharge', { purchaseId });
   await backend.settle();
   const session = (await network.sessions()).at(-1)!;
   await network.deliver(session.id, energyKwh);
@@ -43,7 +43,6 @@ async function completeBookedCharge(
 async function openLatestReceipt(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'Orders' }).click();
   await button(page, /Richmond Town Depot/).click();
-  await button(page, 'View receipt').click();
 }
 
 test(
@@ -76,7 +75,7 @@ test(
   async ({ openApp, backend }) => {
     const driver = await backend.driver({ vehicles: [{ label: '<b>x' }] });
     await driver.call('billing.save', { details: MAHARASHTRA_BUSINESS });
-    await completeBookedCharge(backend, driver, 0, 5);
+    await completeCharge(backend, driver, 5);
     const page = await openApp({ as: driver });
     await openLatestReceipt(page);
     await button(page, /^Tax invoice/).click();
@@ -101,7 +100,7 @@ test(
   async ({ openApp, backend }) => {
     const driver = await backend.driver({ vehicles: [{}] });
     const admin = await backend.staff('admin');
-    const purchaseId = await completeBookedCharge(backend, driver, 0, 5);
+    const purchaseId = await completeCharge(backend, driver, 5);
     const page = await openApp({ as: driver });
     await openLatestReceipt(page);
     await expect(button(page, /^Tax invoice/)).toBeVisible();
@@ -131,8 +130,8 @@ test(
     const driver = await backend.driver({
       vehicles: [{ label: '=1+1' }, { label: 'Airport taxi' }],
     });
-    await completeBookedCharge(backend, driver, 0, 5);
-    await completeBookedCharge(backend, driver, 1, 7.5);
+    await completeCharge(backend, driver, 5);
+    await completeCharge(backend, driver, 7.5, 'vehicle-2');
     const page = await openApp({ as: driver });
 
     await openMenuEntry(page, 'Spending');
@@ -160,5 +159,27 @@ test(
     await expect(shown(page, /^Nothing spent in/)).toBeVisible();
     await expect(button(page, /^Export/)).toBeHidden();
     await checkpoint(page, 'spending empty');
+  },
+);
+
+test(
+  'Scan and Pay records the vehicle that the driver selects',
+  { tag: '@invoice' },
+  async ({ openApp, backend }) => {
+    const driver = await backend.driver({
+      vehicles: [{ label: 'Airport taxi' }, { label: 'City taxi' }],
+    });
+    const page = await openApp({ as: driver });
+    await openCodeField(page);
+    await enterCode(page, showcase['2.2.1'].code);
+    await expect(button(page, /Airport taxi/)).toBeVisible();
+    await checkpoint(page, 'amount with vehicle');
+
+    await button(page, /Airport taxi/).click();
+    await page.getByRole('radio', { name: /City taxi/ }).click();
+    await button(page, 'Pay ₹200').click();
+    await payAtCheckout(page);
+
+    expect(await backend.list('purchases')).toMatchObject([{ vehicle: { label: 'City taxi' } }]);
   },
 );

@@ -1,4 +1,6 @@
 import { showcase } from '@urjapath/dev-server/sample/index';
+import { cellAt } from '@urjapath/domain/bookings';
+import { HOUR } from '@urjapath/domain/time';
 import { checkpoint, expect, goOffline, goOnline, payAtCheckout, test } from '../support/journeys';
 import { button, enterCode, openCodeField, shown } from '../support/journeys/charging';
 import { signInWithToken } from '../support/journeys/phone';
@@ -115,5 +117,32 @@ test(
     await expect(shown(page, MESSAGE)).toBeVisible();
     await button(page, 'Mark as solved').click();
     await expect(shown(page, /This ticket is closed/)).toBeVisible();
+  },
+);
+
+test(
+  'Get help on a booking fills in its order and category',
+  { tag: '@support' },
+  async ({ openApp, backend }) => {
+    const { stationId, connectorId, stationName } = showcase['2.2.1'];
+    const driver = await backend.driver({ vehicles: [{}] });
+    const { payment } = await driver.call('booking.buy', {
+      stationId,
+      vehicleId: 'vehicle-1',
+      wanted: { type: 'charge', connectorId },
+      slotStart: cellAt(await backend.now()) + 3 * HOUR,
+      slotMinutes: 30,
+      pay: { providerId: 'koyal' },
+    });
+    await backend.upi.pay(payment!.id);
+    await backend.settle();
+    const page = await openApp({ as: driver });
+    await page.getByRole('tab', { name: 'Orders' }).click();
+    await button(page, new RegExp(stationName)).click();
+
+    await button(page, 'Get help').click();
+
+    await expect(page.getByRole('checkbox', { name: 'Bookings' })).toBeChecked();
+    await expect(button(page, new RegExp(stationName))).toBeVisible();
   },
 );
