@@ -58,7 +58,12 @@ async function lasting(find: () => Promise<string[]>): Promise<string[]> {
   return found;
 }
 
-async function savePictures(page: Page, folder: string, name: string): Promise<void> {
+/** Saves the screen light and dark, at its own size and, for a standard phone, at the small size. */
+export async function saveScreenshots(
+  page: Page,
+  outputDirectory: string,
+  name: string,
+): Promise<void> {
   const own = page.viewportSize()!;
   const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   const stem = name.toLowerCase().replace(/[^\p{L}\p{N}]+/gu, '-');
@@ -67,7 +72,9 @@ async function savePictures(page: Page, folder: string, name: string): Promise<v
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(REDRAW_TIME);
-      await page.screenshot({ path: join(folder, `${stem}-${size.width}-${colorScheme}.png`) });
+      await page.screenshot({
+        path: join(outputDirectory, `${stem}-${size.width}-${colorScheme}.png`),
+      });
     }
   }
   await page.setViewportSize(own);
@@ -87,7 +94,7 @@ export function checkpoint(page: Page, name: string): Promise<void> {
       ...(await sidewaysOverflow(page)),
     ]);
     expect.soft(findings, `Findings on "${name}"`).toEqual([]);
-    if (screenshotDirectory) await savePictures(page, screenshotDirectory, name);
+    if (screenshotDirectory) await saveScreenshots(page, screenshotDirectory, name);
   }
 
   return test.step(`Checkpoint: ${name}`, check, { box: true });

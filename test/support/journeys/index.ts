@@ -14,7 +14,7 @@ export type { Backend };
 /** Firestore's SDK tries this image when its stream drops. The page's content policy refuses it. */
 const FIRESTORE_PROBE = 'https://www.google.com/images/cleardot.gif?';
 
-interface AppOptions extends PhoneOptions {
+export interface AppOptions extends PhoneOptions {
   /** Who is signed in: one from `backend.driver()` or `backend.staff()`. Otherwise a guest. */
   as?: { userId: string };
   path?: string;

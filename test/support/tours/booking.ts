@@ -1,0 +1,102 @@
+import { showcase } from '@urjapath/dev-server/sample/index';
+import { sampleCabinets } from '@urjapath/dev-server/stand-ins/cabinets';
+import { vehiclePresets } from '@urjapath/domain/vehicles';
+import { payAtCheckout } from '../journeys';
+import type { Tour, TourApp } from './tour';
+
+const plaza = showcase['2.2.1'];
+const cabinet = sampleCabinets[0]!;
+const scooter = vehiclePresets.find(({ label }) => label === '48 V swap scooter')!;
+const FUEL_STATION_NAME = 'Palash Fuels Residency Road';
+
+export const tourBooking: Tour = async ({ backend, launchApp }) => {
+  await backend.advanceTo('08:00', { jobs: true });
+  const app = await launchApp({ as: await backend.driver({ vehicles: [{}] }) });
+  await app.getCard(plaza.stationName).click();
+  await app.inspectScreen('Station', app.getButton('booking.actions.book'));
+  await app.pressButton('booking.actions.book');
+  await app.inspectScreen('SlotPicker', app.getText('booking.policy.title'));
+  await app.getCard('Bay 1').click();
+  await app.inspectSheet('booking/service-choice');
+  await app.closeSheet();
+  await app.pressButton('booking.picker.continue');
+  await app.inspectScreen('ConfirmBooking', app.getPayButton('₹590'));
+  await app.getPayButton('₹590').click();
+  await payAtCheckout(app.page);
+  await app.inspectScreen('Booked', app.getText('booking.steps.title'));
+
+  await app.pressButton('booking.booked.home');
+  await app.openTab('Orders');
+  await app.inspectScreen('Orders', app.getText('orders.next.title'));
+  await app.getCard(plaza.stationName).click();
+  await app.inspectScreen('Booking', app.getButton('booking.move.action'));
+  await app.pressButton('booking.move.action');
+  await app.inspectScreen('MoveBooking', app.getButton('booking.picker.moreTimes'));
+  await app.goBack();
+  await app.pressButton('booking.cancel.action');
+  await app.inspectSheet('booking/cancel-sheet');
+  await app.closeSheet();
+
+  await backend.networks['2.2.1'].setEvse(plaza.locationId, plaza.evseUid, 'OUTOFORDER');
+  await app.getText('booking.troubles.broken').scrollIntoViewIfNeeded();
+  await app.inspectScreen('Booking, broken charger', app.getText('alternatives.title'));
+};
+
+export const tourSwapAndFuel: Tour = async ({ backend, launchApp }) => {
+  await backend.advanceTo('09:50', { jobs: true });
+  const driver = await backend.driver({
+    vehicles: [scooter, { label: 'Taxi', kind: 'cng', connectorTypes: [] }],
+  });
+  const app = await launchApp({ as: driver });
+  await app.getCard(cabinet.name).click();
+  await app.inspectScreen('Station, swap', app.getButton('swap.now'));
+  await app.pressButton('swap.now');
+  await app.getPayButton('₹90').click();
+  await payAtCheckout(app.page);
+  await app.pressButton('swap.scan.action');
+  await app.inspectScreen('CabinetScan', app.getText('swap.scan.hint'));
+  await app.pressButton('scanner.type');
+  await app.fillField('swap.scan.codeLabel', cabinet.code);
+  await app.pressButton('scanner.submit');
+  await app.inspectSheet('swap/cabinet-scan-screen');
+  await app.pressButton('swap.scan.open');
+  await app.inspectScreen('Booking, swapped', app.getByRole('group', 'swap.newPack'));
+  await app.goBack();
+
+  await app.getByRole('radio', 'modes.fuel').click();
+  await app.inspectScreen('Map, fuel', app.getCard(FUEL_STATION_NAME));
+  await app.getCard(FUEL_STATION_NAME).click();
+  await app.inspectScreen('Station, fuel', app.getButton('booking.actions.book'));
+  await app.pressButton('booking.actions.book');
+  await app.inspectScreen('SlotPicker, fuel', app.getText('booking.policy.title'));
+};
+
+async function selectTown(app: TourApp, fieldKey: string, town: string): Promise<void> {
+  await app.fillField(fieldKey, town);
+  await app.getByRole('group', 'search.places').getByRole('button').first().click();
+}
+
+export const tourTrips: Tour = async ({ backend, launchApp }) => {
+  const app = await launchApp({ as: await backend.driver({ vehicles: [{}] }) });
+  await app.openTab('Trips');
+  await selectTown(app, 'trips.form.from', 'Hosur');
+  await selectTown(app, 'trips.form.to', 'Chennai');
+  await app.inspectScreen('Trips', app.getButton('trips.form.plan'));
+  await app.pressButton('trips.departure.change');
+  await app.inspectSheet('trips/departure-field');
+  await app.closeSheet();
+
+  await app.pressButton('trips.form.plan');
+  await app.inspectScreen('TripPlan', app.getText('trips.plan.itinerary'));
+  await app.pressButton('trips.saved.save');
+  await app.getRow('trips.along.title').click();
+  await app.inspectScreen('RouteStations', app.getRow('trips.along.at'));
+  await app.goBack(2);
+  await app.pressButton('trips.saved.title');
+  await app.inspectSheet('trips/saved-trips');
+  await app.closeSheet();
+
+  await selectTown(app, 'trips.form.to', 'Port Blair');
+  await app.pressButton('trips.form.plan');
+  await app.inspectScreen('TripGap', app.getText('trips.gap.title'));
+};

@@ -1,0 +1,43 @@
+import type { Language } from '@urjapath/domain/languages';
+import { test, type AppOptions } from '../journeys';
+import { tourAccount, tourFirstLaunch } from './account';
+import { tourBooking, tourSwapAndFuel, tourTrips } from './booking';
+import { tourCharging } from './charging';
+import { tourCrew, tourMobility } from './mobility';
+import { tourShop } from './shop';
+import { TourApp, type Inspector, type Tour } from './tour';
+
+/** Together these open every route and sheet, which a11y.spec.ts enforces. */
+const tours: Record<string, Tour> = {
+  'first launch': tourFirstLaunch,
+  account: tourAccount,
+  charging: tourCharging,
+  booking: tourBooking,
+  'swap and fuel': tourSwapAndFuel,
+  trips: tourTrips,
+  shop: tourShop,
+  mobility: tourMobility,
+  crew: tourCrew,
+};
+
+interface TourOptions extends Pick<AppOptions, 'viewport' | 'webGl'> {
+  language: Language;
+  /** Called on every screen and sheet. */
+  inspector: Inspector;
+}
+
+/** Declares one test for each tour. */
+export function defineTourTests({ language, inspector, ...deviceOptions }: TourOptions): void {
+  for (const [title, tour] of Object.entries(tours)) {
+    test(title, async ({ backend, openApp }) => {
+      async function launchApp(options: AppOptions): Promise<TourApp> {
+        const preferences = { ...options.preferences, language };
+        const page = await openApp({ ...options, ...deviceOptions, preferences });
+        return new TourApp(page, language, inspector);
+      }
+
+      test.slow();
+      await tour({ backend, launchApp });
+    });
+  }
+}
