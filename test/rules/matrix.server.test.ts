@@ -158,12 +158,18 @@ async function probePermissions({ collection, id, data = record, changes }: Case
 }
 
 const actualPermissions = new Map<Case, Permissions>();
+let canGetMissingSwap: boolean;
 beforeAll(async () => {
+  canGetMissingSwap = await isAllowed(clients.owner.doc('swaps/missing').get());
   for (const testCase of cases) actualPermissions.set(testCase, await probePermissions(testCase));
 });
 
 test.each(cases)('$collection, document $id, allows only the listed operations', (testCase) => {
   expect(actualPermissions.get(testCase)).toEqual(testCase.allowed);
+});
+
+test('a driver can listen for a swap record that does not exist yet', () => {
+  expect(canGetMissingSwap).toBe(true);
 });
 
 test('collection discovery finds server-only collections and subcollections', () => {
@@ -172,6 +178,6 @@ test('collection discovery finds server-only collections and subcollections', ()
   );
 });
 
-test('the matrix evaluates every expression in firestore.rules', async () => {
+test('the matrix covers every rule and expression in firestore.rules', async () => {
   expect(await rules.findUncoveredLines()).toEqual([]);
 });

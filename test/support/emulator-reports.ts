@@ -9,8 +9,8 @@ export interface Index {
 
 interface RuleExpression {
   sourcePosition: { line: number };
-  /** Absent if the expression was never evaluated. */
-  values?: unknown[];
+  /** `value` is empty where evaluation short-circuited, and has the key `undefined` on an error. */
+  values?: { value: { boolValue?: boolean } }[];
   children?: RuleExpression[];
 }
 
@@ -38,9 +38,20 @@ function flattenExpression(expression: RuleExpression): RuleExpression[] {
   return [expression, ...(expression.children ?? []).flatMap(flattenExpression)];
 }
 
-/** The lines of firestore.rules with an expression that no request has evaluated. */
+function getResults({ values = [] }: RuleExpression) {
+  return values
+    .map(({ value }) => value)
+    .filter((value) => Object.keys(value).some((key) => key !== 'undefined'));
+}
+
+/** The lines of firestore.rules with an unevaluated expression, or a rule that was always false. */
 export async function findUncoveredRuleLines(projectId: string): Promise<number[]> {
   const { report } = await getReport<{ report: RuleExpression[] }>(projectId, 'ruleCoverage');
-  const uncovered = report.flatMap(flattenExpression).filter(({ values }) => !values);
+  const uncovered = [
+    ...report
+      .flatMap(flattenExpression)
+      .filter((expression) => getResults(expression).length === 0),
+    ...report.filter((rule) => getResults(rule).every(({ boolValue }) => boolValue === false)),
+  ];
   return [...new Set(uncovered.map(({ sourcePosition }) => sourcePosition.line))];
 }
