@@ -29,6 +29,12 @@ export function summarizePurchases(purchases: Purchase[]) {
   return { purchaseCount: purchases.length, outcomes, checksum };
 }
 
+/** A lasting discrepancy is found by every check after it arose. */
+export function removeDuplicates(discrepancies: Discrepancy[]): Discrepancy[] {
+  const byText = new Map(discrepancies.map((item) => [formatDiscrepancy(item), item]));
+  return [...byText.values()];
+}
+
 export function formatReplayCommand({ seed, purchases }: SimulationOptions): string {
   return `Replay with: npm run bench -- faults --seed ${seed} --purchases ${purchases}`;
 }

@@ -19,6 +19,7 @@ import { interceptMessages } from './messages';
 import { runOracles } from './oracles';
 import {
   formatReplayCommand,
+  removeDuplicates,
   summarizePurchases,
   type SimulationOptions,
   type SimulationReport,
@@ -97,11 +98,11 @@ export class Simulation {
       options: this.options,
       ...summarizePurchases(purchases),
       faultCounts: this.context.faults.counts,
-      discrepancies: [
+      discrepancies: removeDuplicates([
         ...this.liveDiscrepancies,
         ...(await findDiscrepancies(this.world.server)),
         ...(await runOracles(this.context, purchases)),
-      ],
+      ]),
       serverErrors: this.serverErrors,
     };
   }

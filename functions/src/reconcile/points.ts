@@ -5,15 +5,20 @@ import { rewardsOf } from '../rewards';
 import { sumBy, type Discrepancy } from './discrepancy';
 import type { Snapshot } from './snapshot';
 
-async function checkBalance(snapshot: Snapshot, userId: string): Promise<Discrepancy[]> {
+/** It is reported at the purchase's `path`, so that no attention item keeps a user id after erasure. */
+async function checkBalance(
+  snapshot: Snapshot,
+  userId: string,
+  path: string,
+): Promise<Discrepancy[]> {
   const [profile, expected] = await Promise.all([
     snapshot.getDocument(users, userId),
     snapshot.sumField(rewardsOf(userId).in(snapshot.db), 'points'),
   ]);
   const balance = profile?.rewardPoints ?? 0;
   if (balance === expected) return [];
-  const detail = `rewardPoints is ${balance}, and the entries add up to ${expected}`;
-  return [{ kind: 'points_mismatch', path: `users/${userId}`, detail }];
+  const detail = `its driver's rewardPoints is ${balance}, and the entries add up to ${expected}`;
+  return [{ kind: 'points_mismatch', path, detail }];
 }
 
 /** A purchase with no entries passes, because rewards may have been disabled when it settled. */
@@ -26,7 +31,8 @@ export async function checkPoints(snapshot: Snapshot, purchase: Purchase): Promi
   if (entries.length === 0) return [];
   const issued = sumBy(entries, ({ points }) => points);
   const expected = pointsEarned(purchase);
-  if (issued === expected) return checkBalance(snapshot, userId);
+  const path = `purchases/${id}`;
+  if (issued === expected) return checkBalance(snapshot, userId, path);
   const detail = `${issued} points were issued, expected ${expected}`;
-  return [{ kind: 'points_mismatch', path: `purchases/${id}`, detail }];
+  return [{ kind: 'points_mismatch', path, detail }];
 }

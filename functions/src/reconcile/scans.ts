@@ -3,7 +3,12 @@ import { financialYear } from '@urjapath/domain/invoices';
 import { reconcilePolicy } from '@urjapath/domain/policy';
 import type { Purchase, Refund } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
-import type { Firestore, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type {
+  CollectionGroup,
+  Firestore,
+  Query,
+  QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
 import { chargerHolds, sessions } from '../charging/records';
 import type { Stored } from '../core/collection';
 import { hubs } from '../hubs/records';
@@ -119,7 +124,7 @@ function listInventoryScans(db: Firestore): Scan[] {
     createDocumentScan({ name: 'runningSessions', query: runningSessions }, checkRunningSession),
     createDocumentScan({ name: 'chargerHolds', query: chargerHolds.in(db) }, checkChargerHold),
     createDocumentScan(
-      { name: 'slots', query: db.collectionGroup('slots') as Query<SlotDay> },
+      { name: 'slots', query: db.collectionGroup('slots') as CollectionGroup<SlotDay> },
       (snapshot, day, stationId) => checkSlots(snapshot, stationId, day),
     ),
     createDocumentScan(
