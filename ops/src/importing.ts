@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import { Refusal } from '@urjapath/domain/errors';
 import { groupBy } from '@urjapath/domain/groups';
 import {
@@ -14,6 +15,7 @@ import { readUserFile } from './files';
 export interface ImportOptions extends Omit<FileOptions, 'columns'> {
   column?: Cells;
   dryRun?: boolean;
+  reason?: string;
 }
 
 const PROGRESS_EVERY = 5000;
@@ -84,7 +86,11 @@ export async function importFile(file: string, options: ImportOptions, context: 
   }
 
   const { importList } = await import('@urjapath/functions/lists/import');
-  const counts = await context.withServer((server) => importList(server, list, progressReporter()));
+  const { logCommandAttempt } = await import('./audit');
+  const counts = await context.withServer(async (server) => {
+    await logCommandAttempt(server, 'import-stations', { fileName: basename(file), ...options });
+    return importList(server, list, progressReporter());
+  });
   const { added, changed, unchanged, servedByPartner } = counts;
   lines.push(
     `Added: ${figure(added)}. Changed: ${figure(changed)}. Unchanged: ${figure(unchanged)}. Shown as a partner's station: ${figure(servedByPartner)}.`,

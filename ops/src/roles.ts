@@ -6,6 +6,7 @@ import { changeRole } from '@urjapath/functions/access/roles';
 import { findUser } from '@urjapath/functions/accounts/logins';
 import type { Server } from '@urjapath/functions/core/server';
 import { Work } from '@urjapath/functions/core/work';
+import { logCommand } from './audit';
 
 export interface Workplace {
   operator?: string;
@@ -14,7 +15,7 @@ export interface Workplace {
 }
 
 /** By the refused field, or else the refusal's code. */
-const reasons: Record<string, string> = {
+const refusalMessages: Record<string, string> = {
   operatorId: 'No operator has that id.',
   stationIds: 'Each of --stations must be a station of that operator.',
   hubId: '--hub must be a hub of that operator.',
@@ -50,6 +51,7 @@ export async function changeRoleOf(
   server: Server,
   user: string,
   change: RoleChange,
+  reason?: string,
 ): Promise<Access> {
   if (!process.env.FIRESTORE_EMULATOR_HOST !== !process.env.FIREBASE_AUTH_EMULATOR_HOST) {
     throw new Error(
@@ -60,12 +62,20 @@ export async function changeRoleOf(
   if (!found) throw new Error(`No account matches ${user}. Sign up in the app first.`);
   // Whoever holds the project's credentials can do all that an admin can.
   const by = { ...noScope, roles: ['admin' as const], userId: null };
-  return Work.run(server, (work) => changeRole(work, by, found.uid, change)).catch(
-    (error: unknown) => {
-      if (!(error instanceof Refusal)) throw error;
-      throw new Error(reasons[error.values.field ?? error.code] ?? error.code, { cause: error });
-    },
-  );
+  return Work.run(server, async (work) => {
+    const access = await changeRole(work, by, found.uid, change);
+    logCommand(work, 'grant' in change ? 'grant' : 'revoke', {
+      userId: found.uid,
+      ...change,
+      reason,
+    });
+    return access;
+  }).catch((error: unknown) => {
+    if (!(error instanceof Refusal)) throw error;
+    throw new Error(refusalMessages[error.values.field ?? error.code] ?? error.code, {
+      cause: error,
+    });
+  });
 }
 
 export function describeAccess(user: string, { id, roles, operatorId, stationIds, hubId }: Access) {

@@ -4,12 +4,12 @@ import { readStationList } from '@urjapath/functions/lists/read';
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 import { spawnSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { realData } from '../support/data';
+import { writeTemporaryFile } from '../support/ops';
 import { readLines, workbook } from './files';
 
 const MEGABYTE = 1024 * 1024;
@@ -117,10 +117,10 @@ it(
   'ops import-stations --dry-run --json prints stations and skipped rows',
   { timeout: 60_000 },
   () => {
-    const folder = mkdtempSync(join(tmpdir(), 'ops-import-'));
-    onTestFinished(() => rmSync(folder, { recursive: true }));
-    const file = join(folder, 'cabinets.csv');
-    writeFileSync(file, 'Cabinet,N,E\nMarket,28.5,77.1\nLondon,51.5,-0.1');
+    const file = writeTemporaryFile(
+      'cabinets.csv',
+      'Cabinet,N,E\nMarket,28.5,77.1\nLondon,51.5,-0.1',
+    );
     const options =
       '--kind swap --column name=Cabinet --column lat=N --column lng=E --dry-run --json';
     const command = [

@@ -1,6 +1,8 @@
+import { basename } from 'node:path';
 import type { RoadSkip } from '@urjapath/domain/roads';
 import type { OpsCommand } from '../context';
 import { readUserFile } from '../files';
+import { createReasonOption } from './reason-option';
 
 const skipWords: [RoadSkip, string][] = [
   ['not_a_line', 'not a line'],
@@ -15,15 +17,18 @@ export const importRoads: OpsCommand = (program, { print, withServer }) => {
     .description('replace the roads that trips are planned on')
     .argument('<file>', 'GeoJSON lines with `highway` or `class` properties, gzipped or not')
     .option('--credit <text>', 'whom plans credit for the roads, in place of the file’s own credit')
-    .action(async (file: string, options: { credit?: string }) => {
+    .addOption(createReasonOption())
+    .action(async (file: string, options: { credit?: string; reason?: string }) => {
       const { parseRoadFile, roadsFrom } = await import('@urjapath/functions/roads/file');
       const { storeRoads } = await import('@urjapath/functions/roads/store');
+      const { logCommandAttempt } = await import('../audit');
       const built = roadsFrom(parseRoadFile(await readUserFile(file)));
       const { roads, rows, skipped } = built;
       const credit = options.credit?.trim() || built.credit;
-      const { storedBytes } = await withServer((server) =>
-        storeRoads(server, { ...built, credit }),
-      );
+      const { storedBytes } = await withServer(async (server) => {
+        await logCommandAttempt(server, 'import-roads', { fileName: basename(file), ...options });
+        return storeRoads(server, { ...built, credit });
+      });
       const nodes = new Set(rows.flatMap(([from, to]) => [from, to])).size;
       const lines = [
         `Roads: ${roads}`,

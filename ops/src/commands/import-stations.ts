@@ -3,6 +3,7 @@ import { fuels } from '@urjapath/domain/stations';
 import { InvalidArgumentError, Option } from 'commander';
 import type { OpsCommand } from '../context';
 import type { ImportOptions } from '../importing';
+import { createReasonOption } from './reason-option';
 
 function addColumn(pair: string, named: Cells = {}): Cells {
   const [, name, title] = /^(\w+)=(.+)$/.exec(pair) ?? [];
@@ -26,6 +27,7 @@ export const importStations: OpsCommand = (program, context) => {
     )
     .option('--encoding <name>', 'for a CSV file that is not UTF-8, such as windows-1252 or utf-16')
     .option('--dry-run', 'only read the file; needs no project')
+    .addOption(createReasonOption())
     .action(async (file: string, options: ImportOptions) => {
       const { importFile } = await import('../importing');
       await importFile(file, options, context);

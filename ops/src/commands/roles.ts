@@ -2,6 +2,7 @@ import { roles, type Role } from '@urjapath/domain/access';
 import { Argument } from 'commander';
 import type { OpsCommand } from '../context';
 import type { Workplace } from '../roles';
+import { createReasonOption } from './reason-option';
 
 export const grantAndRevoke: OpsCommand = (program, { print, withServer }) => {
   const add = (verb: 'grant' | 'revoke') =>
@@ -9,10 +10,13 @@ export const grantAndRevoke: OpsCommand = (program, { print, withServer }) => {
       .command(verb)
       .argument('<user>', 'the e-mail address, mobile number or id of an account')
       .addArgument(new Argument('<role>', 'the role').choices(roles))
-      .action(async (user: string, role: Role, workplace: Workplace) => {
+      .addOption(createReasonOption())
+      .action(async (user: string, role: Role, options: Workplace & { reason?: string }) => {
         const { appointment, changeRoleOf, describeAccess } = await import('../roles');
-        const change = verb === 'grant' ? appointment(role, workplace) : { revoke: role };
-        const access = await withServer((server) => changeRoleOf(server, user, change));
+        const change = verb === 'grant' ? appointment(role, options) : { revoke: role };
+        const access = await withServer((server) =>
+          changeRoleOf(server, user, change, options.reason),
+        );
         print(access, describeAccess(user, access));
       });
 

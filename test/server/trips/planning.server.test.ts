@@ -5,14 +5,10 @@ import { Work } from '@urjapath/functions/core/work';
 import { currentEdition, loadRoads, storeRoads } from '@urjapath/functions/roads/store';
 import { publishStations } from '@urjapath/functions/tiles/changes';
 import { writeTiles } from '@urjapath/functions/tiles/writer';
-import { Command } from 'commander';
 import { randomInt } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { importRoads } from '../../../ops/src/commands/import-roads';
 import { metered } from '../../support/meter';
+import { runOpsCommand, writeTemporaryFile } from '../../support/ops';
 import { listedSpiral, stationFacts } from '../../support/stations';
 import { startWorld } from '../../support/world';
 import { at, geojson, highway, planOf, tripTo } from '../../trips/builders';
@@ -33,19 +29,9 @@ async function setUp() {
     await writeTiles(server);
   }
 
-  async function importFile(content: object, ...options: string[]) {
-    const folder = await mkdtemp(join(tmpdir(), 'roads-'));
-    onTestFinished(() => rm(folder, { recursive: true }));
-    const file = join(folder, 'roads.geojson');
-    await writeFile(file, JSON.stringify(content));
-    const printed: object[] = [];
-    const program = new Command();
-    importRoads(program, {
-      print: (json) => printed.push(json),
-      withServer: (work) => work(server),
-    });
-    await program.parseAsync(['import-roads', file, ...options], { from: 'user' });
-    return printed[0];
+  function importFile(content: object, ...options: string[]) {
+    const file = writeTemporaryFile('roads.geojson', JSON.stringify(content));
+    return runOpsCommand(server, 'import-roads', file, ...options);
   }
 
   await publish(half, slow);

@@ -1,14 +1,16 @@
 import type { Role } from '../access';
 import type { Instant } from '../time';
 
-/** `audit/{id}`, append-only. It names people only by their account's id. */
+/** `audit/{id}`, append-only. It names account holders only by their user id. */
 export interface AuditEntry {
   id: string;
   at: Instant;
+  /** A `staff.*` request, or `ops.COMMAND`. */
   request: string;
+  /** A user id, or `ops:USERNAME` for the operating-system user who ran a command. */
   actorId: string;
   roles: Role[];
-  /** The operator that the actor works for. Null for an admin. */
+  /** The operator that the actor works for. Null for an admin and for `ops`. */
   operatorId: string | null;
   /** The record that was changed. */
   subjectId: string | null;

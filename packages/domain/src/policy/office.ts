@@ -11,4 +11,6 @@ export const officePolicy = {
   maxStationsPerAttendant: 20,
   /** Of an import's sites, skipped rows and doubts, a preview shows this many each. */
   previewRows: 50,
+  /** Characters in the reason that is logged with a change. */
+  maxReasonLength: 500,
 } as const;

@@ -33,7 +33,7 @@ const admin = ['admin'] as const;
 const managers = ['operator', 'admin'] as const;
 const allStaff = ['attendant', 'operator', 'admin'] as const;
 
-const reason = text(500);
+const reason = text(officePolicy.maxReasonLength);
 const emptyInput = z.object({});
 /** An admin who names no operator gets them all. Anyone else gets their own. */
 const operatorFilter = { operatorId: id.optional() };
