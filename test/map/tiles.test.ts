@@ -1,4 +1,5 @@
 import { contains } from '@urjapath/domain/geo';
+import { sumBy } from '@urjapath/domain/groups';
 import { matchPins, noFilter, pinOf, type Pin } from '@urjapath/domain/pins';
 import { mapPolicy } from '@urjapath/domain/policy';
 import { fuels, plugs } from '@urjapath/domain/stations';
@@ -8,7 +9,6 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { listedFacts, listedSpiral, stationFacts } from '../support/stations';
 import { Layer, put, remove } from './layer';
 
-const sum = (numbers: number[]) => numbers.reduce((total, each) => total + each, 0);
 const between = (min: number, max: number) =>
   fc.integer({ min: min * 1e4, max: max * 1e4 }).map((n) => n / 1e4);
 const byId = (pins: Iterable<Pin>) => [...pins].sort((a, b) => a.id.localeCompare(b.id));
@@ -60,7 +60,7 @@ it('holds each station once, and counts it in clusters as the filter would, thro
       const filter = { ...noFilter, ...wanted };
       for (const key of keys.filter((each) => layer.outline.get(each) === 'branch')) {
         const beneath = [...expected.values()].filter((pin) => pathOf(pin).startsWith(key));
-        expect(sum(layer.tile(key).cells.map((cell) => countIn(cell, filter)))).toBe(
+        expect(sumBy(layer.tile(key).cells, (cell) => countIn(cell, filter))).toBe(
           matchPins(beneath, filter, 0).length,
         );
       }
@@ -85,7 +85,7 @@ it('counts clusters by fuel', async () => {
   });
   await layer.apply(pins.map(put));
   expect(
-    sum(layer.tile('').cells.map((cell) => countIn(cell, { ...noFilter, fuels: ['cng', 'h2'] }))),
+    sumBy(layer.tile('').cells, (cell) => countIn(cell, { ...noFilter, fuels: ['cng', 'h2'] })),
   ).toBe(100);
 });
 
@@ -138,7 +138,7 @@ describe('a layer of 5,000 stations', () => {
     );
     for (const zoom of [3, 7, 11]) {
       const { single, clusters } = arrange(matches, [], noFilter, zoom);
-      expect(single.length + sum(clusters.map(({ count }) => count))).toBe(matches.length);
+      expect(single.length + sumBy(clusters, ({ count }) => count)).toBe(matches.length);
     }
     expect(arrange(matches, [], noFilter, 15).clusters).toEqual([]);
   });

@@ -1,12 +1,13 @@
 import type { StoredProfile } from '@urjapath/domain/accounts';
 import type { Attention } from '@urjapath/domain/attention';
+import { sumBy } from '@urjapath/domain/groups';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { pointsEarned } from '@urjapath/domain/rewards';
 import type { RideDebt } from '@urjapath/domain/rides';
 import type { GoodsOrder } from '@urjapath/domain/shop';
 import type { Station } from '@urjapath/domain/stations';
 import { referenceOf } from '@urjapath/functions/networks/tokens';
-import { sumAmounts, sumBy, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
+import { sumAmounts, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
 import type { SimulationContext } from './context';
 
 // Checks that need what only the simulation knows: the initial stock, the flags' history and the

@@ -1,5 +1,5 @@
 import type { StationFacts } from '@urjapath/domain/pins';
-import type { Connector, Station } from '@urjapath/domain/stations';
+import { createStationDefaults, type Connector, type Station } from '@urjapath/domain/stations';
 import { simpleTariff } from '@urjapath/domain/tariffs';
 
 /** A partner's station in Bengaluru. Each connector is a free 60 kW CCS2 at ₹20 unless it says otherwise. */
@@ -21,15 +21,7 @@ export function stationFacts(
     lng: 77.59,
     timeZone: 'Asia/Kolkata',
     hours: null,
-    amenities: [],
-    reliabilityScore: null,
-    lastChargeAt: null,
-    parking: null,
-    listedChargers: [],
-    fuels: [],
-    packs: [],
-    slotCapacity: 0,
-    unseen: false,
+    ...createStationDefaults(),
     updatedAt: 0,
     ...fields,
   };

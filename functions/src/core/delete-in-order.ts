@@ -1,5 +1,5 @@
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import type { Firestore } from 'firebase-admin/firestore';
-import { inGroupsOf } from '../ingest/groups';
 import type { Collection, Stored } from './collection';
 
 /** A commit is limited to 10 MiB, including the documents that it deletes and their index entries. */
@@ -13,7 +13,7 @@ export async function deleteInOrder<Doc extends Stored>(
   from: Collection<Doc>,
   documents: Doc[],
 ): Promise<void> {
-  for (const group of inGroupsOf(MAX_COMMIT_BYTES, documents, getByteLength)) {
+  for (const group of splitIntoChunks(MAX_COMMIT_BYTES, documents, getByteLength)) {
     const batch = db.batch();
     for (const { id } of group) batch.delete(from.in(db).doc(id));
     await batch.commit();

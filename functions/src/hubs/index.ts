@@ -8,17 +8,10 @@ import type { Call, Handlers } from '../core/call';
 import type { Stored } from '../core/collection';
 import type { Feature } from '../core/feature';
 import { Work } from '../core/work';
+import { readManagedRecord } from '../office/scope';
 import { stations } from '../stations/records';
 import { askLock, parkedAs } from './locks';
-import {
-  dropVehicle,
-  findSharedVehicle,
-  hearFrom,
-  putVehicle,
-  requireManaged,
-  saveHub,
-  siteOf,
-} from './records';
+import { dropVehicle, findSharedVehicle, hearFrom, putVehicle, saveHub, siteOf } from './records';
 
 function edit(call: Call, hubId: string, change: (work: Work, site: HubSite) => Promise<Hub>) {
   return call.commit(async (work) => {
@@ -35,17 +28,17 @@ function requireRoom(fleet: Stored[], vehicleId: string, count: number): void {
 
 const handlers: Handlers<keyof typeof hubRequests> = {
   async 'staff.hub.get'(call, { hubId }) {
-    await requireManaged(call, stations, hubId);
+    await readManagedRecord(call, stations, hubId);
     return (await Work.run(call.server, (work) => siteOf(work, hubId))).hub;
   },
 
   async 'staff.hub.setPrices'(call, { hubId, prices }) {
-    await requireManaged(call, stations, hubId);
+    await readManagedRecord(call, stations, hubId);
     return edit(call, hubId, (work, { hub }) => saveHub(work, { ...hub, prices }));
   },
 
   async 'staff.hub.saveSupportVehicle'(call, { hubId, vehicle: { plate: id, ...facts } }) {
-    await requireManaged(call, stations, hubId);
+    await readManagedRecord(call, stations, hubId);
     return edit(call, hubId, (work, { hub: { supportVehicles } }) => {
       requireRoom(supportVehicles, id, hubPolicy.maxSupportVehicles);
       const taken = supportVehicles.some((van) => van.id === id && van.taken);
@@ -54,7 +47,7 @@ const handlers: Handlers<keyof typeof hubRequests> = {
   },
 
   async 'staff.hub.saveSharedVehicle'(call, { hubId, vehicle: facts }) {
-    await requireManaged(call, stations, hubId);
+    await readManagedRecord(call, stations, hubId);
     const id = codeKey(facts.code);
     const report = await askLock(call.server, (locks) => locks.report(id));
     return edit(call, hubId, async (work, { station, hub }) => {
@@ -76,7 +69,7 @@ const handlers: Handlers<keyof typeof hubRequests> = {
   },
 
   async 'staff.hub.removeVehicle'(call, { hubId, fleet, vehicleId }) {
-    await requireManaged(call, stations, hubId);
+    await readManagedRecord(call, stations, hubId);
     return edit(call, hubId, (work, { hub }) => {
       const vehicle = hub[fleet].find(({ id }) => id === vehicleId);
       if (!vehicle) throw new Refusal('not_found');

@@ -4,8 +4,8 @@ import type { Instant } from '@urjapath/domain/time';
 import type { Call } from '../core/call';
 import { readAll, type Collection, type Stored } from '../core/collection';
 import type { Work } from '../core/work';
+import { readManagedRecord } from '../office/scope';
 import { stations } from '../stations/records';
-import { requireManaged } from './records';
 
 // What jobs and rides, the two things that a hub sells, have in common.
 
@@ -20,7 +20,7 @@ export async function ordersAt<Order extends HubOrder>(
   orders: Collection<Order>,
   statuses: readonly string[],
 ): Promise<Order[]> {
-  await requireManaged(call, stations, hubId);
+  await readManagedRecord(call, stations, hubId);
   const atHub = orders.in(call.server.db).where('hubId', '==', hubId);
   return readAll(
     atHub.where('status', 'in', statuses).orderBy('createdAt').limit(hubPolicy.staffListSize),

@@ -1,4 +1,3 @@
-import { mayManage } from '@urjapath/domain/access';
 import { Refusal } from '@urjapath/domain/errors';
 import {
   emptyHub,
@@ -8,9 +7,7 @@ import {
   type SharedVehicle,
 } from '@urjapath/domain/hubs';
 import { hubPolicy } from '@urjapath/domain/policy';
-import type { Caller } from '../core/caller';
-import { collection, type Collection, type Stored } from '../core/collection';
-import type { Server } from '../core/server';
+import { collection, type Stored } from '../core/collection';
 import type { Work } from '../core/work';
 import { stations } from '../stations/records';
 import { markStation } from '../tiles/changes';
@@ -27,17 +24,6 @@ export async function siteOf(work: Work, hubId: string): Promise<HubSite> {
   const [station, hub] = await Promise.all([work.get(stations, hubId), hubOf(work, hubId)]);
   if (station?.kind !== 'hub') throw new Refusal('not_found');
   return { station, hub };
-}
-
-/** Refuses unless the caller manages the operator of a hub, a job or a ride. */
-export async function requireManaged<Doc extends Stored & { operatorId: string }>(
-  { server, caller }: { server: Server; caller: Caller },
-  records: Collection<Doc>,
-  id: string,
-): Promise<void> {
-  const record = await records.read(server.db, id);
-  if (!record) throw new Refusal('not_found');
-  if (!mayManage(caller, record.operatorId)) throw new Refusal('forbidden');
 }
 
 /** The one writer of hubs. The station and its pin are touched only when their status changes. */

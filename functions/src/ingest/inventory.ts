@@ -1,8 +1,8 @@
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import { MINUTE, type Instant } from '@urjapath/domain/time';
 import type { Query } from 'firebase-admin/firestore';
 import { collection, readAll } from '../core/collection';
 import type { Server } from '../core/server';
-import { inGroupsOf } from './groups';
 
 /** With the longest ids, a part is about half of the 1 MiB that a document may hold. */
 const ENTRIES_PER_PART = 2500;
@@ -43,7 +43,7 @@ export async function openInventory(
   }
 
   async function save(): Promise<void> {
-    const groups = inGroupsOf(ENTRIES_PER_PART, [...entries]);
+    const groups = splitIntoChunks(ENTRIES_PER_PART, [...entries]);
     for (const [at, group] of groups.entries()) {
       const part = { id: String(at).padStart(4, '0'), entries: JSON.stringify(group) };
       if (part.entries !== stored[at]?.entries) await parts.doc(part.id).set(part);

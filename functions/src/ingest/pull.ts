@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import type { Skip, SyncReport } from '@urjapath/domain/locations';
 import { readText } from '@urjapath/domain/ocpi';
 import { ingestPolicy } from '@urjapath/domain/policy';
@@ -5,7 +6,6 @@ import type { Server } from '../core/server';
 import type { Client } from '../networks/client';
 import { fetchPage, type PageCursor } from '../networks/paging';
 import { GONE, goneItem, readPage, sourceOf, type Catalogue } from './catalogue';
-import { inGroupsOf } from './groups';
 import type { Inventory } from './inventory';
 import type { SourceRecord } from './records';
 import { ITEMS_PER_COMMIT, pulledStore } from './store';
@@ -71,7 +71,7 @@ export async function advancePull<Content extends object, Doc extends SourceReco
   if (absent.length === held.length && held.length > ingestPolicy.mostRetiredByEmptyList) {
     throw new Error(`The network listed none of its ${held.length} ${catalogue.module}`);
   }
-  for (const [at, batch] of inGroupsOf(ITEMS_PER_COMMIT, absent).entries()) {
+  for (const [at, batch] of splitIntoChunks(ITEMS_PER_COMMIT, absent).entries()) {
     if (at > 0 && !turn.hasTime()) return false;
     report.retired += (await storeIn(inventory)(batch)).changed;
   }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import { keepNewer, type Sender } from '@urjapath/domain/locations';
 import { readDateTime } from '@urjapath/domain/ocpi';
 import { ingestPolicy } from '@urjapath/domain/policy';
@@ -5,7 +6,6 @@ import type { Instant } from '@urjapath/domain/time';
 import { describeError, type Server } from '../core/server';
 import { Work } from '../core/work';
 import { readItem, sourceOf, type Catalogue, type Change, type Item } from './catalogue';
-import { inGroupsOf } from './groups';
 import type { Inventory } from './inventory';
 import type { SourceRecord } from './records';
 
@@ -65,7 +65,7 @@ export function pulledStore<Content extends object, Doc extends SourceRecord>(
   /** A batch that fails is tried one by one, so that a bad object costs only itself. */
   return async function store(items: Item<Content>[]) {
     const outcome = { changed: 0, failed: [] as Item<Content>[] };
-    const batches = inGroupsOf(
+    const batches = splitIntoChunks(
       CHARACTERS_PER_COMMIT,
       items.filter(({ id, digest }) => entries.get(id)?.digest !== digest),
       ({ size }) => Math.max(size, CHARACTERS_PER_COMMIT / ITEMS_PER_COMMIT),

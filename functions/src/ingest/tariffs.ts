@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import { pickTariff, readTariff, type Tariff } from '@urjapath/domain/tariffs';
 import { istDate, type Instant } from '@urjapath/domain/time';
 import { FieldPath } from 'firebase-admin/firestore';
@@ -7,7 +8,6 @@ import { Work } from '../core/work';
 import { stations, tariffs } from '../stations/records';
 import { markStation } from '../tiles/changes';
 import type { Catalogue } from './catalogue';
-import { inGroupsOf } from './groups';
 import { locationSources, tariffSources, type SourceRecord } from './records';
 
 /** Firestore's limit for `array-contains-any`. */
@@ -31,7 +31,7 @@ async function reprice(server: Server, { tariffIds, after }: Repricing): Promise
     .select()
     .limit(limit);
   const { docs } = await (after === null ? users : users.startAfter(after)).get();
-  for (const group of inGroupsOf(STATIONS_PER_COMMIT, docs)) {
+  for (const group of splitIntoChunks(STATIONS_PER_COMMIT, docs)) {
     await Work.run(server, async (work) => {
       for (const station of await Promise.all(group.map(({ id }) => work.get(stations, id)))) {
         if (station) markStation(work, station);
@@ -78,7 +78,7 @@ export const tariffCatalogue: Catalogue<{ tariff: Tariff; season: string }, Sour
       else work.put(tariffs, { ...content.tariff, id: record.id });
       repriced.push(record.id);
     }
-    for (const tariffIds of inGroupsOf(TARIFFS_PER_QUERY, repriced)) {
+    for (const tariffIds of splitIntoChunks(TARIFFS_PER_QUERY, repriced)) {
       repricePins.enqueue(work, { tariffIds, after: null });
     }
   },

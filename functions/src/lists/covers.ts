@@ -1,9 +1,8 @@
-import { groupBy } from '@urjapath/domain/groups';
+import { groupBy, splitIntoChunks } from '@urjapath/domain/groups';
 import { modes, type Mode } from '@urjapath/domain/stations';
 import { collection, readAll } from '../core/collection';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
-import { inGroupsOf } from '../ingest/groups';
 import { allEntries } from '../search/reader';
 import { shardVersions } from '../search/records';
 import { stations } from '../stations/records';
@@ -54,7 +53,7 @@ async function settle(server: Server, mode: Mode): Promise<void> {
     [...doubled, ...deserted],
     (site) => site.inventoryId,
   )) {
-    for (const step of inGroupsOf(SITES_PER_STEP, sites)) {
+    for (const step of splitIntoChunks(SITES_PER_STEP, sites)) {
       await Work.run(server, (work) => reconsider(work, inventoryId, step));
     }
   }

@@ -1,10 +1,9 @@
-import { groupBy } from '@urjapath/domain/groups';
+import { groupBy, splitIntoChunks } from '@urjapath/domain/groups';
 import { listedStation, type ListedSite, type StationList } from '@urjapath/domain/lists';
 import { modeOf, type Mode } from '@urjapath/domain/stations';
 import pLimit from 'p-limit';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
-import { inGroupsOf } from '../ingest/groups';
 import { allEntries } from '../search/reader';
 import { stations } from '../stations/records';
 import { publishStations } from '../tiles/changes';
@@ -102,7 +101,7 @@ export async function importList(
   const { shards, counts } = await plan(server, list);
   let stored = 0;
   async function storeShard({ id, mode, own }: (typeof shards)[number]) {
-    for (const step of inGroupsOf(SITES_PER_STEP, own)) {
+    for (const step of splitIntoChunks(SITES_PER_STEP, own)) {
       await Work.run(server, (work) => store(work, id, mode, step));
       stored += step.length;
       onProgress?.(stored, counts.added + counts.changed);

@@ -5,7 +5,8 @@ import type { Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import { hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
-import { hubs, requireManaged } from '../hubs/records';
+import { hubs } from '../hubs/records';
+import { readManagedRecord } from '../office/scope';
 import { crewHandlers, releaseJobOnAccessChange } from './crew';
 import { jobDeadline } from './deadline';
 import { completeJob, failJob, followSettlement, standDown } from './progress';
@@ -31,7 +32,7 @@ const handlers: Handlers<keyof typeof requestTable> = {
   'staff.job.list': (call, { hubId }) => ordersAt(call, hubId, mobilityRequests, openJobStatuses),
 
   async 'staff.job.close'(call, { purchaseId, delivered }) {
-    await requireManaged(call, mobilityRequests, purchaseId);
+    await readManagedRecord(call, mobilityRequests, purchaseId);
     return call.commit(async (work) => {
       const job = await work.need(mobilityRequests, purchaseId);
       await standDown(work, job);

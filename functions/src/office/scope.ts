@@ -2,6 +2,8 @@ import { mayManage, mayServe, type Scope } from '@urjapath/domain/access';
 import { Refusal } from '@urjapath/domain/errors';
 import type { Station } from '@urjapath/domain/stations';
 import type { Query } from 'firebase-admin/firestore';
+import type { Call } from '../core/call';
+import type { Collection, Stored } from '../core/collection';
 
 export const isAdmin = ({ roles }: Scope) => roles.includes('admin');
 
@@ -18,6 +20,15 @@ export function requireManaged<Doc extends { operatorId: string | null }>(
   if (!doc) throw new Refusal('not_found');
   requireManager(caller, doc.operatorId);
   return doc;
+}
+
+/** Reads a record outside any transaction, and refuses unless the caller manages its operator. */
+export async function readManagedRecord<Doc extends Stored & { operatorId: string }>(
+  { server, caller }: Pick<Call, 'server' | 'caller'>,
+  records: Collection<Doc>,
+  id: string,
+): Promise<Doc> {
+  return requireManaged(caller, await records.read(server.db, id));
 }
 
 export function requireServed(caller: Scope, station: Station | null): Station {

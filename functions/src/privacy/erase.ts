@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { findUser } from '../accounts/logins';
 import { users } from '../accounts/records';
@@ -43,8 +44,7 @@ async function clearReferences({ db }: Server, userId: string): Promise<void> {
     ...(await listOwnedIds(tickets.in(db), userId)),
     ...(await listOwnedIds(purchases.in(db), userId)),
   ];
-  for (let offset = 0; offset < subjectIds.length; offset += IDS_PER_QUERY) {
-    const chunk = subjectIds.slice(offset, offset + IDS_PER_QUERY);
+  for (const chunk of splitIntoChunks(IDS_PER_QUERY, subjectIds)) {
     await redactAuditEntries(db, chunk);
     await clearRecords(firstResults.in(db).where('subjectId', 'in', chunk));
   }

@@ -1,3 +1,4 @@
+import { sumBy } from '@urjapath/domain/groups';
 import type { Paise } from '@urjapath/domain/money';
 
 export type DiscrepancyKind =
@@ -27,10 +28,6 @@ export interface Discrepancy {
   purchaseId?: string;
   /** The absolute difference, when it is an amount of money. */
   amountPaise?: Paise;
-}
-
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((total, item) => total + getValue(item), 0);
 }
 
 export function sumAmounts(items: { amountPaise?: Paise }[]): Paise {

@@ -9,6 +9,7 @@ import {
   type SlotDay,
 } from '@urjapath/domain/bookings';
 import type { ChargerHold, Session } from '@urjapath/domain/charging';
+import { sumBy } from '@urjapath/domain/groups';
 import type { Hub } from '@urjapath/domain/hubs';
 import { workingStatuses } from '@urjapath/domain/mobility';
 import { openRideStatuses } from '@urjapath/domain/rides';
@@ -21,7 +22,7 @@ import { mobilityRequests } from '../mobility/records';
 import { purchases } from '../purchases/records';
 import { rides } from '../rides/records';
 import { stations } from '../stations/records';
-import { sumBy, type Discrepancy } from './discrepancy';
+import { type Discrepancy } from './discrepancy';
 import type { Snapshot } from './snapshot';
 
 const holdingStates = ['pending_payment', ...openStates];

@@ -1,6 +1,7 @@
+import { sumBy } from '@urjapath/domain/groups';
 import { isNote } from '@urjapath/domain/invoices';
 import { invoices as invoiceCollection } from '../invoices/records';
-import { sumBy, type Discrepancy } from './discrepancy';
+import { type Discrepancy } from './discrepancy';
 import type { PurchaseRecords } from './purchase-records';
 import type { Snapshot } from './snapshot';
 

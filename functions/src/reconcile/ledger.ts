@@ -1,6 +1,7 @@
+import { sumBy } from '@urjapath/domain/groups';
 import type { Paise } from '@urjapath/domain/money';
 import type { LedgerEntry } from '@urjapath/domain/purchases';
-import { sumAmounts, sumBy, type Discrepancy } from './discrepancy';
+import { sumAmounts, type Discrepancy } from './discrepancy';
 import type { PurchaseRecords } from './purchase-records';
 
 type Comparison = [name: string, actual: Paise, expected: Paise];

@@ -1,8 +1,9 @@
+import { sumBy } from '@urjapath/domain/groups';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { pointsEarned } from '@urjapath/domain/rewards';
 import { users } from '../accounts/records';
 import { rewardsOf } from '../rewards';
-import { sumBy, type Discrepancy } from './discrepancy';
+import { type Discrepancy } from './discrepancy';
 import type { Snapshot } from './snapshot';
 
 /** It is reported at the purchase's `path`, so that no attention item keeps a user id after erasure. */

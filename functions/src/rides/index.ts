@@ -11,7 +11,7 @@ import type { Server } from '../core/server';
 import { askLock } from '../hubs/locks';
 import { hubsNear, hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
-import { requireManaged } from '../hubs/records';
+import { readManagedRecord } from '../office/scope';
 import { payDebt, rideOverrun } from './debts';
 import { commandLock, lockTask, rideDeadline } from './lock';
 import { failUnlock, finishRide, followSettlement, markVehicle, noteLockFailure } from './progress';
@@ -70,7 +70,7 @@ const handlers: Handlers<keyof typeof rideRequests> = {
   'staff.ride.list': (call, { hubId }) => ordersAt(call, hubId, rides, openRideStatuses),
 
   async 'staff.ride.close'(call, { purchaseId, minutes }) {
-    await requireManaged(call, rides, purchaseId);
+    await readManagedRecord(call, rides, purchaseId);
     return call.commit(async (work) => {
       const ride = await work.need(rides, purchaseId);
       await markVehicle(work, ride, { inService: false });

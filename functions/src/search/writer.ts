@@ -1,4 +1,4 @@
-import { groupBy } from '@urjapath/domain/groups';
+import { groupBy, splitIntoChunks } from '@urjapath/domain/groups';
 import { searchPolicy } from '@urjapath/domain/policy';
 import { applyChanges, buildShard, type EntryChange } from '@urjapath/domain/search';
 import type { Mode } from '@urjapath/domain/stations';
@@ -8,7 +8,6 @@ import { deleteInOrder } from '../core/delete-in-order';
 import { newId, shardOf } from '../core/ids';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
-import { inGroupsOf } from '../ingest/groups';
 import { packShard, searchChanges, searchIndexes, searchShards, unpackShard } from './records';
 
 const CHANGES_PER_ENTRY = 500;
@@ -16,7 +15,7 @@ const ENTRIES_PER_ROUND = 200;
 const SHARDS_PER_STEP = 8;
 
 export function queueChanges(work: Work, mode: Mode, changes: EntryChange[]): void {
-  for (const some of inGroupsOf(CHANGES_PER_ENTRY, changes)) {
+  for (const some of splitIntoChunks(CHANGES_PER_ENTRY, changes)) {
     const queuedAt = FieldValue.serverTimestamp();
     work.create(searchChanges, { id: newId(), mode, queuedAt, changes: JSON.stringify(some) });
   }
@@ -49,7 +48,7 @@ export async function writeSearchIndex(
         changes,
         ({ entry }) => `${mode}-${shardOf(entry.id, searchPolicy.shards)}`,
       );
-      for (const step of inGroupsOf(SHARDS_PER_STEP, [...shards])) {
+      for (const step of splitIntoChunks(SHARDS_PER_STEP, [...shards])) {
         await Work.run(server, (work) => rebuild(work, mode, step));
       }
     }

@@ -1,4 +1,5 @@
 import { roundPosition } from '@urjapath/domain/geo';
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import { pinOf, type StationFacts } from '@urjapath/domain/pins';
 import { modeOf, type Station } from '@urjapath/domain/stations';
 import { pathOf, pinRow } from '@urjapath/domain/tiles';
@@ -32,12 +33,6 @@ function enqueue(work: Work, changes: QueuedChange[]): void {
   });
 }
 
-function* inEntries(changes: StationChange[]): Generator<StationChange[]> {
-  for (let start = 0; start < changes.length; start += CHANGES_PER_ENTRY) {
-    yield changes.slice(start, start + CHANGES_PER_ENTRY);
-  }
-}
-
 /**
  * Says that a station, or one of its connectors or tariffs, was changed or removed. It costs one
  * write, and the tile writer reads the rest. Give `before` when the station may have moved.
@@ -48,8 +43,8 @@ export function markStation(work: Work, station: Sited, before: Sited = station)
 
 /** For a caller that holds the stations' connectors and tariffs: nothing is read, now or later. */
 export function publishStations(work: Work, changes: StationChange[]): void {
-  for (const some of inEntries(changes)) {
-    const queued = some.flatMap(({ before, after }) => {
+  for (const chunk of splitIntoChunks(CHANGES_PER_ENTRY, changes)) {
+    const queued = chunk.flatMap(({ before, after }) => {
       const id = after?.station.id ?? before?.id;
       const pin = after && pinRow(pinOf(after, work.now));
       return id ? { id, from: before && placeOf(before), pin } : [];
@@ -60,7 +55,7 @@ export function publishStations(work: Work, changes: StationChange[]): void {
 
 /** `publishStations` outside a transaction, for any number of changes. */
 export async function queueStations(server: Server, changes: StationChange[]): Promise<void> {
-  for (const some of inEntries(changes)) {
-    await Work.run(server, async (work) => publishStations(work, some));
+  for (const chunk of splitIntoChunks(CHANGES_PER_ENTRY, changes)) {
+    await Work.run(server, async (work) => publishStations(work, chunk));
   }
 }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@urjapath/domain/groups';
 import type { Pin } from '@urjapath/domain/pins';
 import { Atlas } from '@urjapath/domain/planner';
 import { tripPolicy } from '@urjapath/domain/policy';
@@ -6,7 +7,6 @@ import { MINUTE, type Instant } from '@urjapath/domain/time';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Server } from '../core/server';
 import { inTurn } from '../core/turns';
-import { inGroupsOf } from '../ingest/groups';
 import { currentEdition, loadRoads } from '../roads/store';
 import { tiles } from '../tiles/records';
 
@@ -42,7 +42,7 @@ function readLeaves(db: Firestore, held: Held | undefined): Promise<Held['leaves
         for (const doc of (await reader.get(changed)).docs) learn(doc.data());
       }
       const unread = ids.filter((id) => !known.has(id)).map((id) => tiles.in(db).doc(id));
-      for (const some of inGroupsOf(TILES_AT_ONCE, unread)) {
+      for (const some of splitIntoChunks(TILES_AT_ONCE, unread)) {
         for (const doc of await reader.getAll(...some)) learn(doc.data());
       }
       return new Map(ids.map((id) => [id, known.get(id) ?? []]));

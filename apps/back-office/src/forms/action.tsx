@@ -1,4 +1,5 @@
 import type { RequestName } from '@urjapath/domain/requests';
+import { addOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonStyle } from '../components/button';
@@ -80,6 +81,19 @@ export function ActionButton<Name extends RequestName>({
       {isOpen && <ActionDialog {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
+}
+
+/** A page's primary action, which creates a record. */
+export function CreateButton<Name extends RequestName>(
+  props: ActionProps<Name> & Pick<ButtonStyle, 'icon'>,
+) {
+  return <ActionButton variant="primary" icon={addOutline} {...props} />;
+}
+
+/** Adds an item to a section's list. */
+export function AddButton<Name extends RequestName>(props: ActionProps<Name>) {
+  const { t } = useTranslation();
+  return <ActionButton variant="text" icon={addOutline} label={t('common.add')} {...props} />;
 }
 
 export function EditButton<Name extends RequestName>(

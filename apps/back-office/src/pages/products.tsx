@@ -1,12 +1,12 @@
 import { formatRupees } from '@urjapath/domain/money';
 import { productCategories, type ShopProduct } from '@urjapath/domain/shop';
-import { addOutline, pricetagsOutline } from 'ionicons/icons';
+import { pricetagsOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../components/badge';
 import { Page } from '../components/layout';
 import { ItemText } from '../components/lists';
 import { PagedTable, type Column } from '../components/table';
-import { ActionButton, EditButton } from '../forms/action';
+import { CreateButton, EditButton } from '../forms/action';
 import { CheckboxField, SelectField } from '../forms/choice-fields';
 import { FieldRow } from '../forms/field';
 import { LocalTextField, NumberField, RupeesField, TextField } from '../forms/text-fields';
@@ -128,16 +128,14 @@ export default function ProductsPage() {
       title={t('products.title')}
       subtitle={t('products.subtitle')}
       actions={
-        <ActionButton
+        <CreateButton
           request="staff.product.save"
-          variant="primary"
-          icon={addOutline}
           title={t('products.add')}
           successMessage={t('products.added')}
           defaultValues={{ details: { listed: true } }}
         >
           <ProductFields />
-        </ActionButton>
+        </CreateButton>
       }
     >
       <PagedTable

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import type { SimulatedNetwork } from '../network';
 import { powerKwOf, type Spot } from '../network/catalogue';
 import { evseStatuses, fold, objectsIn } from '../network/wire';
+import { renderDeviceCard } from './device-card';
 import { networkField, type Networks } from './networks';
 import { action, form, nothing, pill, type Panel } from './panel';
-import { sticker } from './sticker';
 
 const MOST_SHOWN = 6;
 
@@ -35,10 +35,9 @@ function card(network: SimulatedNetwork, { location, evse, locationId, evseUid }
     (gun) => html`<p>${Number(powerKwOf(gun).toFixed(1))} kW · ${gun.standard}</p>`,
   );
   const choices = evseStatuses.map((status) => html`<option>${status}</option>`);
-  return html`<article class="charger">
-    ${sticker(String(evse.evse_id || evseUid || locationId))}
-    <div>
-      ${pill(tones[evse.status] ?? 'grey', evse.status)}
+  return renderDeviceCard(
+    String(evse.evse_id || evseUid || locationId),
+    html`${pill(tones[evse.status] ?? 'grey', evse.status)}
       <h3>${location.name ?? locationId}</h3>
       <p>${[evse.physical_reference, location.city].filter(Boolean).join(' · ')}</p>
       ${guns}
@@ -50,9 +49,8 @@ function card(network: SimulatedNetwork, { location, evse, locationId, evseUid }
           <option value="" hidden>Set status</option>
           ${choices}
         </select>`,
-      )}
-    </div>
-  </article>`;
+      )}`,
+  );
 }
 
 export function chargersPanel(networks: Networks): Panel {

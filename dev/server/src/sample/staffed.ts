@@ -1,5 +1,11 @@
 import type { Operator } from '@urjapath/domain/flags';
-import type { Amenity, Fuel, FuelOffer, Station } from '@urjapath/domain/stations';
+import {
+  createStationDefaults,
+  type Amenity,
+  type Fuel,
+  type FuelOffer,
+  type Station,
+} from '@urjapath/domain/stations';
 import { IST_ZONE, type Instant } from '@urjapath/domain/time';
 import { diceFor, type Dice } from './dice';
 import { staffOperators } from './operators';
@@ -55,15 +61,7 @@ function bare(kind: StaffedKind, operator: Operator, { site, dice, now }: Plot):
       openings: [],
       closings: [],
     },
-    amenities: [],
-    reliabilityScore: null,
-    lastChargeAt: null,
-    parking: null,
-    fuels: [],
-    packs: [],
-    listedChargers: [],
-    slotCapacity: 0,
-    unseen: false,
+    ...createStationDefaults(),
     updatedAt: now,
   };
 }

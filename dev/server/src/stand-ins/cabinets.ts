@@ -3,9 +3,10 @@ import type { Clock } from '@urjapath/functions/adapters/index';
 import type { Cabinet, SwapOrder, SwapProgress } from '@urjapath/functions/adapters/swap-cabinet';
 import { html } from 'hono/html';
 import { z } from 'zod';
+import { renderDeviceCard } from '../control/device-card';
 import { action, button, nothing, pill, type Panel } from '../control/panel';
-import { sticker } from '../control/sticker';
 import { staffedStations } from '../sample/staffed';
+import { runWithReplyFaults } from './reply-faults';
 import { allOff, type StandIn } from './stand-in';
 
 const MOST_SHOWN = 4;
@@ -42,15 +43,12 @@ function stickers(query: string) {
     .filter(({ code, name, city }) => `${code} ${name} ${city}`.toLowerCase().includes(wanted))
     .slice(0, query ? MOST_SHOWN : 1);
   if (found.length === 0) return nothing('No cabinet matches.');
-  const cards = found.map(
-    ({ code, name, city }) =>
-      html`<article class="charger">
-        ${sticker(code)}
-        <div>
-          <h3>${name}</h3>
-          <p>${city}</p>
-        </div>
-      </article>`,
+  const cards = found.map(({ code, name, city }) =>
+    renderDeviceCard(
+      code,
+      html`<h3>${name}</h3>
+        <p>${city}</p>`,
+    ),
   );
   return html`<div class="cards">${cards}</div>`;
 }
@@ -88,12 +86,12 @@ class Cabinets {
   }
 
   swap(order: SwapOrder): SwapProgress {
-    if (this.faults.noReply) throw new Error('The cabinet timed out');
-    const swap = (this.swaps[order.swapId] ??= { order, progress: { status: 'working' } });
-    const expired = this.clock.now() >= order.expiresAt;
-    if (expired || !this.faults.waitForDriver) this.insertPack(order.swapId);
-    if (this.faults.lostReply) throw new Error('The cabinet timed out');
-    return swap.progress;
+    return runWithReplyFaults('cabinet', this.faults, () => {
+      const swap = (this.swaps[order.swapId] ??= { order, progress: { status: 'working' } });
+      const expired = this.clock.now() >= order.expiresAt;
+      if (expired || !this.faults.waitForDriver) this.insertPack(order.swapId);
+      return swap.progress;
+    });
   }
 
   /** The driver's part of a swap. */

@@ -5,9 +5,10 @@ import type { Clock } from '@urjapath/functions/adapters/index';
 import type { LockCommand, LockReport } from '@urjapath/functions/adapters/vehicle-lock';
 import { html } from 'hono/html';
 import { z } from 'zod';
+import { renderDeviceCard } from '../control/device-card';
 import { action, button, nothing, pill, type Panel } from '../control/panel';
-import { sticker } from '../control/sticker';
 import { sampleHubs } from '../sample/hubs';
+import { runWithReplyFaults } from './reply-faults';
 import { allOff, type StandIn } from './stand-in';
 
 const MOST_SHOWN = 4;
@@ -37,14 +38,12 @@ function card([vehicleId, lock]: [string, Lock]) {
   const riding = html`${button('Ride away', 'rideAway', { vehicleId })}
   ${button('Stop here', 'stop', { vehicleId })}
   ${button('Park at the nearest hub', 'park', { vehicleId })}`;
-  return html`<article class="charger">
-    ${sticker(lock.code)}
-    <div>
-      <h3>${hub?.name ?? 'On the road'}</h3>
+  return renderDeviceCard(
+    lock.code,
+    html`<h3>${hub?.name ?? 'On the road'}</h3>
       <p>${lock.locked ? pill('grey', 'locked') : state} ${lock.batteryPercent}%</p>
-      ${!lock.locked && riding}
-    </div>
-  </article>`;
+      ${!lock.locked && riding}`,
+  );
 }
 
 class Locks {
@@ -126,11 +125,12 @@ class Locks {
   }
 
   private obey({ vehicleId, expiresAt }: LockCommand, endsLocked: (lock: Lock) => boolean) {
-    if (this.faults.outOfReach || this.faults.noReply) throw new Error('The lock timed out');
-    const lock = this.lockOf(vehicleId);
-    if (this.clock.now() < expiresAt) lock.locked = endsLocked(lock);
-    if (this.faults.lostReply) throw new Error('The lock timed out');
-    return lock;
+    if (this.faults.outOfReach) throw new Error('The lock timed out');
+    return runWithReplyFaults('lock', this.faults, () => {
+      const lock = this.lockOf(vehicleId);
+      if (this.clock.now() < expiresAt) lock.locked = endsLocked(lock);
+      return lock;
+    });
   }
 
   private cards(query: string) {

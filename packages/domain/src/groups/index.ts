@@ -9,3 +9,27 @@ export function groupBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): M
   }
   return groups;
 }
+
+export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Splits `items` in order into chunks of at most `maxSize`. A larger item gets its own chunk. */
+export function splitIntoChunks<Item>(
+  maxSize: number,
+  items: Item[],
+  getSize: (item: Item) => number = () => 1,
+): Item[][] {
+  const chunks: Item[][] = [];
+  let chunkSize = Infinity;
+  for (const item of items) {
+    const itemSize = getSize(item);
+    if (chunkSize + itemSize > maxSize) {
+      chunks.push([]);
+      chunkSize = 0;
+    }
+    chunks.at(-1)?.push(item);
+    chunkSize += itemSize;
+  }
+  return chunks;
+}

@@ -1,4 +1,4 @@
-import type { Station } from '../stations';
+import { createStationDefaults, type Station } from '../stations';
 import { IST_ZONE, type Instant } from '../time';
 import type { ListedSite } from './model';
 
@@ -11,16 +11,13 @@ export function listedStation(
   now: Instant,
 ): Station {
   return {
+    ...createStationDefaults(),
     ...site,
     id,
     source: 'listed',
     networkId: null,
     operatorId: NO_OPERATOR,
     timeZone: IST_ZONE,
-    amenities: [],
-    reliabilityScore: null,
-    lastChargeAt: null,
-    parking: null,
     fuels: fuels.map(({ fuel, pricePerUnit, notedAt }) => ({
       fuel,
       pricePerUnit,
@@ -28,9 +25,6 @@ export function listedStation(
       available: true,
       updatedAt: Math.min(notedAt ?? now, now),
     })),
-    packs: [],
-    slotCapacity: 0,
-    unseen: false,
     updatedAt: now,
   };
 }

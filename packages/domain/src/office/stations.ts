@@ -1,6 +1,6 @@
 import { Refusal } from '../errors';
 import type { Operator } from '../flags';
-import type { FuelOffer, PackStock, Station } from '../stations';
+import { createStationDefaults, type FuelOffer, type PackStock, type Station } from '../stations';
 import { IST_ZONE, type Instant } from '../time';
 import type { StationChanges } from './schemas';
 
@@ -20,15 +20,7 @@ export function createStaffedStation(
     operatorName: operator.name,
     timeZone: IST_ZONE,
     hours: { weekly: null, openings: [], closings: [] },
-    amenities: [],
-    reliabilityScore: null,
-    lastChargeAt: null,
-    parking: null,
-    fuels: [],
-    packs: [],
-    listedChargers: [],
-    slotCapacity: 0,
-    unseen: false,
+    ...createStationDefaults(),
     updatedAt: now,
   };
 }

@@ -1,5 +1,6 @@
 import { cellAt } from '../bookings';
 import { distanceKm } from '../geo';
+import { sumBy } from '../groups';
 import type { Paise } from '../money';
 import { bookingPolicy, chargingPolicy, tripPolicy } from '../policy';
 import type { Connector } from '../stations';
@@ -17,11 +18,10 @@ export function canPlanFor(vehicle: Vehicle): vehicle is TripVehicle {
 }
 
 export function totalsOf({ stops, end }: TripPlan) {
-  const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
   return {
-    estimatedKm: sum([...stops, end].map(({ leg }) => leg.estimatedKm)),
-    stoppedMinutes: sum(stops.map((stop) => stop.waitMinutes + stop.minutes)),
-    costPaise: sum(stops.map((stop) => stop.costPaise ?? 0)),
+    estimatedKm: sumBy([...stops, end], ({ leg }) => leg.estimatedKm),
+    stoppedMinutes: sumBy(stops, (stop) => stop.waitMinutes + stop.minutes),
+    costPaise: sumBy(stops, (stop) => stop.costPaise ?? 0),
     unpricedStops: stops.filter((stop) => stop.costPaise === null).length,
   };
 }

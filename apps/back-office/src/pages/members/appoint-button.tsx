@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/button';
 import { List, ListItem } from '../../components/lists';
 import { StationPicker } from '../../components/pickers';
-import { ActionButton } from '../../forms/action';
+import { CreateButton } from '../../forms/action';
 import { SelectField } from '../../forms/choice-fields';
 import { OperatorField, PickerField } from '../../forms/picker-field';
 import { TextField } from '../../forms/text-fields';
@@ -116,9 +116,8 @@ export function AppointButton() {
   const { t } = useTranslation();
   const { operator } = useStaff();
   return (
-    <ActionButton
+    <CreateButton
       request="staff.member.grant"
-      variant="primary"
       icon={personAddOutline}
       title={t('members.appoint')}
       description={t('members.appointDescription')}
@@ -132,6 +131,6 @@ export function AppointButton() {
         error={t('members.contactError')}
       />
       <AppointmentFields />
-    </ActionButton>
+    </CreateButton>
   );
 }

@@ -1,10 +1,10 @@
 import type { NetworkSummary } from '@urjapath/domain/office';
-import { addOutline, gitNetworkOutline } from 'ionicons/icons';
+import { gitNetworkOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/layout';
 import { ItemText } from '../../components/lists';
 import { PagedTable, type Column } from '../../components/table';
-import { ActionButton } from '../../forms/action';
+import { CreateButton } from '../../forms/action';
 import { CheckboxField } from '../../forms/choice-fields';
 import { TextField } from '../../forms/text-fields';
 import { useSearchParam } from '../../hooks/search-param';
@@ -34,10 +34,8 @@ export default function NetworksPage() {
       title={t('networks.title')}
       subtitle={t('networks.subtitle')}
       actions={
-        <ActionButton
+        <CreateButton
           request="staff.network.connect"
-          variant="primary"
-          icon={addOutline}
           title={t('networks.connect')}
           description={t('networks.connectDescription')}
           successMessage={t('networks.connected')}
@@ -53,7 +51,7 @@ export default function NetworksPage() {
           />
           <TextField name="token" autoCapitalize="none" label={t('networks.token')} />
           <CheckboxField name="plainToken" label={t('networks.plainToken')} />
-        </ActionButton>
+        </CreateButton>
       }
     >
       <PagedTable

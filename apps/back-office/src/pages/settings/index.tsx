@@ -1,12 +1,11 @@
 import { flagNames, isOn, PLATFORM, type PlatformSettings } from '@urjapath/domain/flags';
-import { addOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/button';
 import { Page, Section } from '../../components/layout';
 import { List, ListItem, Property, PropertyList } from '../../components/lists';
 import { OperatorPicker } from '../../components/pickers';
 import { QueryState } from '../../components/query-state';
-import { ActionButton, ActionSwitch, EditButton } from '../../forms/action';
+import { ActionSwitch, AddButton, EditButton } from '../../forms/action';
 import { TextField } from '../../forms/text-fields';
 import { useRequestQuery } from '../../hooks/requests';
 import { useStaff } from '../../hooks/staff';
@@ -86,17 +85,14 @@ function OperatorListSection() {
       title={t('common.operators')}
       subtitle={t('settings.operatorsSubtitle')}
       actions={
-        <ActionButton
+        <AddButton
           request="staff.operator.create"
-          variant="text"
-          icon={addOutline}
-          label={t('common.add')}
           title={t('settings.addOperator')}
           description={t('settings.addOperatorDescription')}
           onSuccess={(created) => selectOperator(created)}
         >
           <TextField name="name" label={t('common.name')} />
-        </ActionButton>
+        </AddButton>
       }
     >
       <OperatorPicker onSelect={selectOperator} />

@@ -3,12 +3,11 @@ import { formatRupees } from '@urjapath/domain/money';
 import type { InputOf } from '@urjapath/domain/requests';
 import { plugs } from '@urjapath/domain/stations';
 import { packTypes } from '@urjapath/domain/vehicles';
-import { addOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badge';
 import { Section } from '../../components/layout';
 import { List, ListItem } from '../../components/lists';
-import { ActionButton, EditButton } from '../../forms/action';
+import { ActionButton, AddButton, EditButton } from '../../forms/action';
 import { CheckboxField, CheckboxGroupField, SelectField } from '../../forms/choice-fields';
 import { FieldRow } from '../../forms/field';
 import { RupeesField, TextField } from '../../forms/text-fields';
@@ -66,11 +65,8 @@ export function SupportVehicleSection({ hub: { id: hubId, supportVehicles } }: {
     <Section
       title={t('hubs.supportVehicles')}
       actions={
-        <ActionButton
+        <AddButton
           request="staff.hub.saveSupportVehicle"
-          variant="text"
-          icon={addOutline}
-          label={t('common.add')}
           title={t('hubs.addSupportVehicle')}
           defaultValues={{ hubId, vehicle: { plugs: [], packTypes: [], inService: true } }}
         >
@@ -81,7 +77,7 @@ export function SupportVehicleSection({ hub: { id: hubId, supportVehicles } }: {
             error={t('hubs.plateError')}
           />
           <SupportVehicleFields />
-        </ActionButton>
+        </AddButton>
       }
     >
       <List emptyMessage={t('hubs.noSupportVehicles')}>
@@ -138,11 +134,8 @@ export function SharedVehicleSection({ hub: { id: hubId, sharedVehicles } }: { h
     <Section
       title={t('hubs.sharedVehicles')}
       actions={
-        <ActionButton
+        <AddButton
           request="staff.hub.saveSharedVehicle"
-          variant="text"
-          icon={addOutline}
-          label={t('common.add')}
           title={t('hubs.addSharedVehicle')}
           defaultValues={{ hubId, vehicle: { kind: 'bike', inService: true } }}
         >
@@ -153,7 +146,7 @@ export function SharedVehicleSection({ hub: { id: hubId, sharedVehicles } }: { h
             error={t('hubs.lockCodeError')}
           />
           <SharedVehicleFields />
-        </ActionButton>
+        </AddButton>
       }
     >
       <List emptyMessage={t('hubs.noSharedVehicles')}>

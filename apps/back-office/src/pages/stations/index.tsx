@@ -1,6 +1,6 @@
 import { staffedStationKinds } from '@urjapath/domain/office';
 import { stationKinds, type Station, type StationKind } from '@urjapath/domain/stations';
-import { addOutline, cloudUploadOutline } from 'ionicons/icons';
+import { cloudUploadOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badge';
@@ -9,7 +9,7 @@ import { FilterChips, SearchBox } from '../../components/controls';
 import { Page, Toolbar } from '../../components/layout';
 import { ItemText } from '../../components/lists';
 import { PagedTable, type Column } from '../../components/table';
-import { ActionButton } from '../../forms/action';
+import { CreateButton } from '../../forms/action';
 import { SelectField } from '../../forms/choice-fields';
 import { OperatorField } from '../../forms/picker-field';
 import { useSearchParam } from '../../hooks/search-param';
@@ -22,10 +22,8 @@ function AddStationButton({ onCreated }: { onCreated(stationId: string): void })
   const { t } = useTranslation();
   const { operator } = useStaff();
   return (
-    <ActionButton
+    <CreateButton
       request="staff.station.create"
-      variant="primary"
-      icon={addOutline}
       title={t('stations.add')}
       description={t('stations.addDescription')}
       defaultValues={{ operatorId: operator?.id }}
@@ -39,7 +37,7 @@ function AddStationButton({ onCreated }: { onCreated(stationId: string): void })
         getLabel={(kind) => t(`terms.stationKinds.${kind}`)}
       />
       <LocationFields name="location" />
-    </ActionButton>
+    </CreateButton>
   );
 }
 

@@ -1,4 +1,5 @@
 import { randomBytes, randomInt } from 'node:crypto';
+import { sumBy } from '@urjapath/domain/groups';
 import type { Paise } from '@urjapath/domain/money';
 import { SECOND, type Instant } from '@urjapath/domain/time';
 import type {
@@ -42,8 +43,8 @@ interface BookedRefund extends RefundOrder, ProviderRefund {
   dueAt: Instant;
 }
 
-const sum = (entries: { amountPaise: Paise }[]) =>
-  entries.reduce((total, entry) => total + entry.amountPaise, 0);
+const sumAmounts = (entries: { amountPaise: Paise }[]) =>
+  sumBy(entries, (entry) => entry.amountPaise);
 
 /** A made-up payment provider: its API, its customer's actions and its own books. */
 export class Gateway implements Hosted {
@@ -164,8 +165,8 @@ export class Gateway implements Hosted {
     return {
       payments,
       refunds,
-      receivedPaise: sum(payments.filter(({ status }) => status === 'succeeded')),
-      returnedPaise: sum(refunds.filter(({ status }) => status === 'succeeded')),
+      receivedPaise: sumAmounts(payments.filter(({ status }) => status === 'succeeded')),
+      returnedPaise: sumAmounts(refunds.filter(({ status }) => status === 'succeeded')),
     };
   }
 
@@ -202,7 +203,7 @@ export class Gateway implements Hosted {
     const earlier = [...this.refunds.values()].filter(
       ({ reference, status }) => reference === order.reference && status !== 'failed',
     );
-    if (sum([...earlier, order]) > payment.amountPaise) {
+    if (sumAmounts([...earlier, order]) > payment.amountPaise) {
       throw new Error('Refunds cannot exceed the payment');
     }
     const dueAt = this.surroundings.clock.now() + REFUND_TAKES;
