@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import type { Page } from '@playwright/test';
 import { MINUTE, SECOND } from '@urjapath/domain/time';
 import { planFromFeed } from '../../dev/server/src/network';
 import { locationFrom } from '../../dev/server/src/sample/locations';
