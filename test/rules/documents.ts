@@ -1,6 +1,6 @@
 import { settingsOf } from '@urjapath/domain/trips';
 import { vehiclePresets } from '@urjapath/domain/vehicles';
-import { tripTo } from '../trips/builders';
+import { tripTo } from '../support/trips/builders';
 
 /** Valid content, without `id`, for each kind of document that a driver writes. */
 export const validDocuments = {

@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { runOpsCommand, writeTemporaryFile } from '../../support/ops';
 import { startWorld, type World } from '../../support/world';
-import { geojson, highway } from '../../trips/builders';
+import { geojson, highway } from '../../support/trips/builders';
 
 const actorId = `ops:${userInfo().username}`;
 const STATION_LIST = 'name,lat,lng,petrol\nCafé Fuels,28.5,77.1,102.5';

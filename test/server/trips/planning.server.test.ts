@@ -11,7 +11,7 @@ import { metered } from '../../support/meter';
 import { runOpsCommand, writeTemporaryFile } from '../../support/ops';
 import { listedSpiral, stationFacts } from '../../support/stations';
 import { startWorld } from '../../support/world';
-import { at, geojson, highway, planOf, tripTo } from '../../trips/builders';
+import { at, geojson, highway, planOf, tripTo } from '../../support/trips/builders';
 
 const half = stationFacts({ id: 'half', ...at([120, 0]) });
 const slow = stationFacts({ id: 'slow', ...at([110, 0]) }, [{ powerKw: 25 }]);

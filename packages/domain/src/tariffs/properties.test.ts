@@ -10,7 +10,7 @@ import {
 import { IST_ZONE, MINUTE } from '@urjapath/domain/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { element, idling, monday, tariffOf, usageOf } from './builders';
+import { element, idling, monday, tariffOf, usageOf } from '../../../../test/support/tariffs';
 
 fc.configureGlobal({ seed: 4, numRuns: 300 });
 

@@ -3,9 +3,18 @@ import { tripPolicy } from '@urjapath/domain/policy';
 import { HOUR, MINUTE } from '@urjapath/domain/time';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { atlasOf, car, daily, road, station, swaps, tripTo, type Km } from './builders';
-import { exhaustiveMinutes, getPenaltyMinutes } from './exhaustive';
-import { replay } from './replay';
+import {
+  atlasOf,
+  car,
+  daily,
+  road,
+  station,
+  swaps,
+  tripTo,
+  type Km,
+} from '../../../../test/support/trips/builders';
+import { exhaustiveMinutes, getPenaltyMinutes } from '../../../../test/support/trips/exhaustive';
+import { replay } from '../../../../test/support/trips/replay';
 
 const between = (min: number, max: number) => fc.noBias(fc.integer({ min, max }));
 const several = <Item>(item: fc.Arbitrary<Item>, minLength: number, maxLength = minLength) =>

@@ -9,8 +9,16 @@ import {
 } from '@urjapath/domain/tariffs';
 import { DAY, IST_ZONE } from '@urjapath/domain/time';
 import { describe, expect, test } from 'vitest';
-import { realData } from '../support/data';
-import { cdrOf, charging, idling, monday, mustRead, tariffOf, usageOf } from './builders';
+import { realData } from '../../../../test/support/data';
+import {
+  cdrOf,
+  charging,
+  idling,
+  monday,
+  mustRead,
+  tariffOf,
+  usageOf,
+} from '../../../../test/support/tariffs';
 
 const examples = realData('ocpi/spec-examples');
 const dutchTariffs = realData('ocpi/tariffs/ndw.json');

@@ -6,8 +6,8 @@ import { fuels, plugs } from '@urjapath/domain/stations';
 import { arrange, countIn, pathOf, planView } from '@urjapath/domain/tiles';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { listedFacts, listedSpiral, stationFacts } from '../support/stations';
-import { Layer, put, remove } from './layer';
+import { listedFacts, listedSpiral, stationFacts } from '../../../../test/support/stations';
+import { Layer, put, remove } from '../../../../test/support/tile-layer';
 
 const between = (min: number, max: number) =>
   fc.integer({ min: min * 1e4, max: max * 1e4 }).map((n) => n / 1e4);

@@ -7,7 +7,14 @@ import {
 } from '@urjapath/domain/tariffs';
 import { IST_ZONE } from '@urjapath/domain/time';
 import { describe, expect, test } from 'vitest';
-import { charging, element, idling, monday, tariffOf, usageOf } from './builders';
+import {
+  charging,
+  element,
+  idling,
+  monday,
+  tariffOf,
+  usageOf,
+} from '../../../../test/support/tariffs';
 
 const noon = monday('12:00');
 const net = (tariff: Tariff, usage: Usage, zone = IST_ZONE) =>

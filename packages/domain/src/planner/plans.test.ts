@@ -3,7 +3,17 @@ import { planTrip } from '@urjapath/domain/planner';
 import { MINUTE } from '@urjapath/domain/time';
 import { bookingFor, totalsOf, type Trip, type TripPlan } from '@urjapath/domain/trips';
 import { describe, expect, test } from 'vitest';
-import { at, atlasOf, car, daily, highway, planOf, station, swaps, tripTo } from './builders';
+import {
+  at,
+  atlasOf,
+  car,
+  daily,
+  highway,
+  planOf,
+  station,
+  swaps,
+  tripTo,
+} from '../../../../test/support/trips/builders';
 
 const main = highway([0, 0], [300, 0]);
 const answer = (pins: Pin[], trip: Partial<Trip> = {}, roads = [main], vehicle = car) =>

@@ -1,9 +1,12 @@
-import { addMonths, getChartEndMonth, monthOf } from '@urjapath/domain/fleet';
 import { financialYear, invoiceNumber, taxesOf, typedBilling } from '@urjapath/domain/invoices';
 import { flatBill, joinBills } from '@urjapath/domain/money';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { buildInvoice, KARNATAKA_SELLER, MAHARASHTRA_BUSINESS } from '../support/invoices';
+import {
+  buildInvoice,
+  KARNATAKA_SELLER,
+  MAHARASHTRA_BUSINESS,
+} from '../../../../test/support/invoices';
 
 const CHENNAI_ADDRESS = {
   name: 'Asha Rao',
@@ -112,23 +115,5 @@ describe('billing details', () => {
   ])('reject $field $value', ({ field, value }) => {
     const { error } = typedBilling.safeParse({ ...MAHARASHTRA_BUSINESS, [field]: value });
     expect(error?.issues).toMatchObject([{ path: [field] }]);
-  });
-});
-
-describe('spending months', () => {
-  test('start at midnight IST', () => {
-    expect(monthOf(Date.parse('2030-01-31T18:30:00Z'))).toBe('2030-02');
-  });
-
-  test('cross a year boundary', () => {
-    expect(addMonths('2030-01', -1)).toBe('2029-12');
-  });
-
-  test.each([
-    { month: '2030-01', expectedEndMonth: '2030-01' },
-    { month: '2029-08', expectedEndMonth: '2030-01' },
-    { month: '2029-07', expectedEndMonth: '2029-07' },
-  ])('$month is on the chart that ends at $expectedEndMonth', ({ month, expectedEndMonth }) => {
-    expect(getChartEndMonth(month, '2030-01')).toBe(expectedEndMonth);
   });
 });

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
-import { cdrOf, charging, element, idling, monday, usageOf } from './builders';
+import { cdrOf, charging, element, idling, monday, usageOf } from '../../../test/support/tariffs';
 
 const folder = mkdtempSync(join(tmpdir(), 'ops-price-'));
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -2,11 +2,11 @@ import { searchPlaces } from '@urjapath/domain/places';
 import { planTrip } from '@urjapath/domain/planner';
 import { MINUTE } from '@urjapath/domain/time';
 import { expect, test } from 'vitest';
-import { readPairs } from '../../bench/support/city-pairs';
-import { loadAtlas, storedRealData } from '../../bench/support/real-atlas';
-import { realData } from '../support/data';
-import { car, planOf, tripTo } from './builders';
-import { replay } from './replay';
+import { readPairs } from '../../../../bench/support/city-pairs';
+import { loadAtlas, storedRealData } from '../../../../bench/support/real-atlas';
+import { realData } from '../../../../test/support/data';
+import { car, planOf, tripTo } from '../../../../test/support/trips/builders';
+import { replay } from '../../../../test/support/trips/replay';
 
 const pairs = realData('stations/bee-public-chargers.xlsx') && realData('roads/city-pairs.csv');
 

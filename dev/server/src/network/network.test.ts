@@ -4,9 +4,9 @@ import { planFromFeed } from '@urjapath/dev-server/network/index';
 import { sampleNetworks, showcase, syntheticNetwork } from '@urjapath/dev-server/sample/index';
 import { HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
 import { describe, expect, it } from 'vitest';
-import { realData } from '../support/data';
-import { officialSchemas } from '../support/ocpi-schemas';
-import { at, meetNetwork, party, tokenOf } from './emsp';
+import { realData } from '../../../../test/support/data';
+import { officialSchemas } from '../../../../test/support/ocpi-schemas';
+import { at, meetNetwork, party, tokenOf } from '../../../../test/support/emsp';
 
 const folder = realData('ocpi');
 const iso = (instant: number) => new Date(instant).toISOString();

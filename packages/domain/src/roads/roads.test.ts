@@ -2,7 +2,16 @@ import { planTrip } from '@urjapath/domain/planner';
 import { parseRoadFile, roadsFrom } from '@urjapath/functions/roads/file';
 import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
-import { atlasOf, car, geojson, highway, planOf, road, tripTo, type Km } from './builders';
+import {
+  atlasOf,
+  car,
+  geojson,
+  highway,
+  planOf,
+  road,
+  tripTo,
+  type Km,
+} from '../../../../test/support/trips/builders';
 
 const read = (file: string | Uint8Array) => roadsFrom(parseRoadFile(Buffer.from(file)));
 const legTo = (end: Km, ...roads: object[]) =>

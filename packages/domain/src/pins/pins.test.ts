@@ -10,7 +10,7 @@ import { simpleTariff } from '@urjapath/domain/tariffs';
 import { pinRow, readPin } from '@urjapath/domain/tiles';
 import { DAY, HOUR } from '@urjapath/domain/time';
 import { describe, expect, it } from 'vitest';
-import { listedFacts, stationFacts } from '../support/stations';
+import { listedFacts, stationFacts } from '../../../../test/support/stations';
 
 const TEN_AM = Date.parse('2030-01-07T10:00:00+05:30');
 

@@ -9,7 +9,7 @@ import {
 } from '@urjapath/domain/tariffs';
 import { IST_ZONE } from '@urjapath/domain/time';
 import { describe, expect, test } from 'vitest';
-import { charging, element, monday, tariffOf, usageOf } from './builders';
+import { charging, element, monday, tariffOf, usageOf } from '../../../../test/support/tariffs';
 
 const plan = { startAt: monday('12:00'), powerKw: 30 };
 const energy = [element('ENERGY', 20)];

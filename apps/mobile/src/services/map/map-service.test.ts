@@ -4,8 +4,8 @@ import { EMPTY_OUTLINE, outlineId, tileId } from '@urjapath/domain/tiles';
 import { afterEach, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { createMapService, type MapSources } from '@/services/map/map-service';
 import type { SavedTile } from '@/services/map/tile-cache';
-import { listedSpiral } from '../support/stations';
-import { Layer, put } from './layer';
+import { listedSpiral } from '../../../../../test/support/stations';
+import { Layer, put } from '../../../../../test/support/tile-layer';
 
 type Listener = Parameters<MapSources['watch']>[1];
 

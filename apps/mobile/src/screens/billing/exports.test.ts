@@ -2,7 +2,11 @@ import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import { renderInvoiceHtml } from '@/screens/billing/invoice-html';
 import { buildSpendingCsv } from '@/screens/billing/spending-csv';
-import { buildInvoice, KARNATAKA_SELLER, MAHARASHTRA_BUSINESS } from '../support/invoices';
+import {
+  buildInvoice,
+  KARNATAKA_SELLER,
+  MAHARASHTRA_BUSINESS,
+} from '../../../../../test/support/invoices';
 
 function buildVehicleInvoice(label: string) {
   return buildInvoice({ purchase: { vehicle: { id: 'vehicle-1', label, plate: 'KA01AB1234' } } });

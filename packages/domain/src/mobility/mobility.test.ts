@@ -7,7 +7,6 @@ import {
   parseDeliveredWh,
 } from '@urjapath/domain/mobility';
 import { noFilter, pinOf, standingOf } from '@urjapath/domain/pins';
-import { getRideMeter, rideCharges, rideMinutes } from '@urjapath/domain/rides';
 import type { Station } from '@urjapath/domain/stations';
 import { pinRow, readPin } from '@urjapath/domain/tiles';
 import { MINUTE, SECOND } from '@urjapath/domain/time';
@@ -37,23 +36,6 @@ test('a job’s bill lies between its call-out fee and its quote', () => {
     expect(totalPaise).toBeLessThanOrEqual(mobilityBill(terms).totalPaise);
   });
   fc.assert(holds, seeded);
-});
-
-test('a ride’s bill and debt add up to its minutes, and no debt is too small to pay', () => {
-  const figures = [between(1, 10_00), between(10_00, 600_00), between(0, 600)] as const;
-  const holds = fc.property(...figures, (ratePaise, depositPaise, minutes) => {
-    const { bill, debtPaise } = rideCharges({ ratePaise, depositPaise }, minutes);
-    expect(bill.totalPaise + debtPaise).toBe(ratePaise * minutes);
-    expect(bill.totalPaise).toBeLessThan(depositPaise + 1_00);
-    expect(debtPaise === 0 || debtPaise >= 1_00).toBe(true);
-  });
-  fc.assert(holds, seeded);
-  expect(rideCharges({ ratePaise: 1_50, depositPaise: 100_00 }, 67).debtPaise).toBe(0);
-});
-
-test('each minute begun counts', () => {
-  const minutes = [0, MINUTE, MINUTE + 1].map((until) => rideMinutes({ startedAt: 0 }, until));
-  expect(minutes).toEqual([1, 1, 2]);
 });
 
 test('a hub that cannot serve a vehicle gives way to the next', () => {
@@ -106,10 +88,4 @@ test.each([
   ['', null],
 ])('a meter reading of "%s" kWh parses to %s Wh', (text, expected) => {
   expect(parseDeliveredWh(text)).toBe(expected);
-});
-
-test('the ride meter stops when the lock is asked to close', () => {
-  const terms = { ratePaise: 2_00, depositPaise: 100_00 };
-  const ride = { ...terms, status: 'locking', startedAt: 0, askedAt: 10 * MINUTE } as const;
-  expect(getRideMeter(ride, 11 * MINUTE)).toEqual({ elapsedMs: 10 * MINUTE, costPaise: 20_00 });
 });

@@ -21,7 +21,7 @@ import { HOUR, istClock, MINUTE } from '@urjapath/domain/time';
 import { vehicleKinds, type Vehicle } from '@urjapath/domain/vehicles';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { stationFacts } from '../support/stations';
+import { stationFacts } from '../../../../test/support/stations';
 
 const MONDAY = '2030-01-07';
 const at = (time: string) => Date.parse(`${MONDAY}T${time}+05:30`);

@@ -1,7 +1,7 @@
 import { partnerFinder } from '@urjapath/domain/lists';
 import { stationOf } from '@urjapath/functions/lists/read';
 import { expect, it } from 'vitest';
-import { readLines } from './files';
+import { readLines } from '../../../test/support/list-files';
 
 /** Reads one row in Delhi, with these cells added or replaced. */
 async function read(cells: Record<string, string>) {

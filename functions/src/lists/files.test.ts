@@ -8,9 +8,9 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
-import { realData } from '../support/data';
-import { writeTemporaryFile } from '../support/ops';
-import { readLines, workbook } from './files';
+import { realData } from '../../../test/support/data';
+import { writeTemporaryFile } from '../../../test/support/ops';
+import { readLines, workbook } from '../../../test/support/list-files';
 
 const MEGABYTE = 1024 * 1024;
 const CLEAN = 'name,lat,lng,petrol\n"Café Fuels, NH 48",28.5,77.1,102.5\n';
