@@ -21,6 +21,14 @@ export const typeScale = {
 } as const;
 export type TextVariant = keyof typeof typeScale;
 
+/** Tamil words are long and cannot be hyphenated, so its buttons and headings are set smaller. */
+export const tamilFontSizes: Partial<Record<TextVariant, number>> = {
+  lead: 15,
+  section: 16,
+  title: 22,
+  hero: 24,
+};
+
 /** CSS box shadows, which React Native reads too. */
 export const shadows = {
   card: '0 1px 4px #0000000D',

@@ -10,7 +10,9 @@ export function findSmallTargets(page: Page, minSize: number): Promise<string[]>
       (controls, limit) =>
         controls.flatMap((control) => {
           if (control.closest('[aria-hidden=true]')) return [];
-          const { width, height } = control.getBoundingClientRect();
+          // `SwitchRow` wraps its switch in a pressable row.
+          const target = control.role === 'switch' ? control.closest('div[tabindex="-1"]') : null;
+          const { width, height } = (target ?? control).getBoundingClientRect();
           if (Math.round(Math.min(width, height)) >= limit) return [];
           return `Target of ${width}×${height}: ${control.ariaLabel ?? control.textContent}`;
         }),
@@ -37,12 +39,12 @@ export function findBrokenWords(page: Page): Promise<string[]> {
   });
 }
 
-/** Returns the visible text in `script` that `numberOfLines` cuts short. */
+/** Returns the visible text that ends in `script` and is cut short. Addresses may be shortened. */
 export function findTruncatedText(page: Page, script: string): Promise<string[]> {
   return page.evaluate((scriptName) => {
-    const letter = new RegExp(`\\p{Script=${scriptName}}`, 'u');
+    const endsInScript = new RegExp(`\\p{Script=${scriptName}}\\P{L}*$`, 'u');
     return [...document.querySelectorAll('[dir=auto]:not([aria-hidden=true] *)')]
-      .filter(({ textContent }) => letter.test(textContent))
+      .filter(({ textContent }) => endsInScript.test(textContent))
       .filter((element) => getComputedStyle(element).textOverflow === 'ellipsis')
       .filter((box) => box.scrollWidth > box.clientWidth || box.scrollHeight > box.clientHeight + 2)
       .map(({ textContent }) => `Truncated: ${textContent}`);

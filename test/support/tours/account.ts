@@ -147,7 +147,7 @@ export const tourAccount: Tour = async ({ backend, launchApp }) => {
 
   await app.getRow('help.menu').click();
   await app.page.getByRole('button', { expanded: false }).first().click();
-  await app.inspectScreen('Help', app.getText('help.quick'));
+  await app.inspectScreen('Help', app.getText('help.contact.title'));
   await app.goBack();
 
   await app.getRow('inbox.menu').click();

@@ -3,7 +3,7 @@ import { test, type AppOptions } from '../journeys';
 import { tourAccount, tourFirstLaunch } from './account';
 import { tourBooking, tourSwapAndFuel, tourTrips } from './booking';
 import { tourCharging } from './charging';
-import { tourCrew, tourMobility } from './mobility';
+import { tourCrew, tourMobility, tourRide } from './mobility';
 import { tourShop } from './shop';
 import { TourApp, type Inspector, type Tour } from './tour';
 
@@ -17,6 +17,7 @@ const tours: Record<string, Tour> = {
   trips: tourTrips,
   shop: tourShop,
   mobility: tourMobility,
+  ride: tourRide,
   crew: tourCrew,
 };
 

@@ -24,9 +24,10 @@ export const tourMobility: Tour = async ({ backend, launchApp }) => {
   );
   await app.pressButton('mobility.cancel.action');
   await app.inspectSheet('mobility/cancel-footer');
-  await app.pressButton('mobility.cancel.confirm');
-  await app.pressButton('receipt.done');
+};
 
+export const tourRide: Tour = async ({ backend, launchApp }) => {
+  const app = await launchApp({ as: await backend.driver() });
   await app.pressButton('rides.title');
   await app.inspectScreen('SharedVehicles', app.page.getByText(bike.code));
   await app.pressButton('rides.map.scan');

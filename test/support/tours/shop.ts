@@ -1,7 +1,7 @@
 import { payAtCheckout } from '../journeys';
 import type { Tour } from './tour';
 
-/** Identifies the 3.3 kW portable charger, whose name is translated. */
+/** Identifies the 3.3 kW portable charger in any language. */
 const PRODUCT_PRICE = '₹14,499';
 
 export const tourShop: Tour = async ({ backend, launchApp }) => {

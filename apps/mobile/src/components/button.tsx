@@ -80,7 +80,7 @@ const useStyles = makeStyles(({ colors, tones, radius, space, shadows }) => ({
     maxWidth: '100%',
   },
   small: { paddingHorizontal: space.md },
-  grow: { flexGrow: 1, flexShrink: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: 80 },
   main: { backgroundColor: colors.brand, boxShadow: shadows.mainButton },
   outline: { backgroundColor: colors.inset, borderWidth: 1, borderColor: colors.hairline },
   danger: { backgroundColor: colors.danger, boxShadow: shadows.dangerButton },

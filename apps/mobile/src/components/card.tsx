@@ -35,10 +35,10 @@ export function Card({ onPress, label, tone, flat, style, children }: CardProps)
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, space, shadows }) => ({
+const useStyles = makeStyles(({ colors, radius, space, shadows, compact }) => ({
   card: {
     gap: space.md,
-    padding: space.lg,
+    padding: compact ? space.md : space.lg,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.hairline,

@@ -1,6 +1,6 @@
 import type { Language } from '@urjapath/domain/languages';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { makeStyles } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './stack';
@@ -49,12 +49,7 @@ export function Chip({ label, language, selected, exclusive, onPress, icon }: Ch
 /** Scrolls sideways to the edges of the screen, so its parent is expected to have the gutter. */
 export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }) {
   const styles = useStyles();
-  if (wrap)
-    return (
-      <Row wrap style={styles.wrapped}>
-        {children}
-      </Row>
-    );
+  if (wrap) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -80,8 +75,8 @@ const useStyles = makeStyles(({ colors, tones, radius, space }) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: tones.green.ink, backgroundColor: tones.green.wash },
-  // Each 48 dp touch target already pads its 34 dp chip.
-  wrapped: { rowGap: 0 },
+  // There is no row gap: each 48 dp touch target already pads its 34 dp chip.
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg },
   stripContent: { alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
 }));

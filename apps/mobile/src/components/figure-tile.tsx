@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@urjapath/tokens';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './stack';
 import { Text } from './text';
+
+/** On a compact screen, a longer value would wrap at title size. */
+const MAX_TITLE_LENGTH = 9;
 
 interface Props {
   label: string;
@@ -17,16 +20,17 @@ interface Props {
 
 export function FigureTile({ label, value, unit, icon, tone = 'green' }: Props) {
   const styles = useStyles();
+  const { compact } = useTheme();
   return (
     <Card style={styles.tile}>
-      <Stack gap="xs" role="group" aria-label={label}>
+      <Stack gap="xs" role="group" aria-label={label} style={styles.content}>
         <Row gap="xs">
           {icon && <Icon name={icon} size={16} color={tone} />}
           <Text variant="note" bold color="quiet">
             {label}
           </Text>
         </Row>
-        <Text variant="title">
+        <Text variant={compact && value.length > MAX_TITLE_LENGTH ? 'section' : 'title'}>
           {value}
           {!!unit && <Text color="quiet"> {unit}</Text>}
         </Text>
@@ -40,7 +44,9 @@ export function FigureGrid({ children }: { children: ReactNode }) {
   return <View style={useStyles().grid}>{children}</View>;
 }
 
-const useStyles = makeStyles(({ space, compact }) => ({
-  tile: { flexGrow: 1, flexBasis: '40%', padding: compact ? space.md : space.lg },
+const useStyles = makeStyles(({ space }) => ({
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  // Neighbouring values line up even if only one of their labels wraps.
+  content: { flexGrow: 1, justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
 }));

@@ -9,15 +9,21 @@ interface Props {
   size?: number;
 }
 
-export function IconTile({ icon, tone = 'green', size = 40 }: Props) {
-  const { colors, tones, radius, washed } = useTheme();
+export function IconTile({ icon, tone = 'green', size }: Props) {
+  const { colors, tones, radius, washed, compact } = useTheme();
+  const side = size ?? (compact ? 32 : 40);
   const backgroundColor = washed ? colors.card : tones[tone].wash;
   return (
     <Stack
       center
-      style={{ width: size, height: size, borderRadius: radius.control, backgroundColor }}
+      style={{
+        width: side,
+        height: side,
+        borderRadius: compact ? radius.tile : radius.control,
+        backgroundColor,
+      }}
     >
-      <Icon name={icon} size={size / 2} color={tone} />
+      <Icon name={icon} size={side / 2} color={tone} />
     </Stack>
   );
 }

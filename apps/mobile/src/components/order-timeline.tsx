@@ -18,7 +18,12 @@ export function OrderTimeline({ purchase: { timeline } }: { purchase: Purchase }
       <SectionHeading icon="time-outline" title={t('orders.timeline')} />
       <Timeline
         steps={timeline.map((step, index) => ({
-          title: t(`purchase.statuses.${step.status}`),
+          // "Payment pending" beside a tick would read as money still owed.
+          title: t(
+            step.status === 'pending_payment'
+              ? 'orders.created'
+              : `purchase.statuses.${step.status}`,
+          ),
           detail: formatDateTime(step.at),
           state: stateOf(step, index === timeline.length - 1),
         }))}

@@ -3,7 +3,7 @@ import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { Logo } from './logo';
 import { RoundControl } from './round-control';
 import { Row, Stack } from './stack';
@@ -12,7 +12,7 @@ import { Text } from './text';
 export interface HeaderProps {
   title: string;
   subtitle?: string;
-  /** One of the tab bar's pages: it shows the logo in place of Back. */
+  /** One of the tab bar's pages: it shows the logo in place of Back, and no subtitle if compact. */
   tab?: boolean;
   /** One round control, at the right. */
   action?: ReactNode;
@@ -23,6 +23,7 @@ export interface HeaderProps {
 export function PageHeader({ title, subtitle, tab, action, onBack }: HeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { compact } = useTheme();
   const navigation = use(NavigationContext);
   const goBack = navigation?.canGoBack() ? navigation.goBack : null;
   const back = onBack === undefined ? goBack : onBack;
@@ -40,7 +41,7 @@ export function PageHeader({ title, subtitle, tab, action, onBack }: HeaderProps
         <Text role="heading" variant="section" center={!tab} numberOfLines={2}>
           {title}
         </Text>
-        {!!subtitle && (
+        {!!subtitle && !(tab && compact) && (
           <Text variant="note" color="quiet" center={!tab} numberOfLines={2}>
             {subtitle}
           </Text>

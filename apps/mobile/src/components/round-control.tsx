@@ -42,7 +42,7 @@ const useStyles = makeStyles(({ colors, tones, radius, shadows, touch }) => ({
   target: { width: touch, alignItems: 'center' },
   disabled: { opacity: 0.35 },
   disc: { width: 42, height: 42, borderRadius: 21, alignItems: 'center', justifyContent: 'center' },
-  tinted: { backgroundColor: tones.grey.wash },
+  tinted: { backgroundColor: tones.grey.wash, borderWidth: 1, borderColor: colors.hairline },
   solid: {
     backgroundColor: colors.card,
     borderWidth: 1,

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 import { Icon, type IconName } from './icon';
 import { Row } from './stack';
 import { Tappable } from './tappable';
@@ -22,6 +22,7 @@ export function Segments<Value extends string | number>({
   onChange,
 }: Props<Value>) {
   const styles = useStyles();
+  const isCrowded = useTheme().compact && options.length > 2;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -37,7 +38,7 @@ export function Segments<Value extends string | number>({
           >
             <Row gap="xs" center style={[styles.face, selected && styles.selected]}>
               {option.icon && <Icon name={option.icon} size={16} color={ink} />}
-              <Text bold center color={ink}>
+              <Text variant={isCrowded ? 'note' : 'body'} bold center color={ink}>
                 {option.count ? `${option.label} (${option.count})` : option.label}
               </Text>
             </Row>
@@ -48,12 +49,18 @@ export function Segments<Value extends string | number>({
   );
 }
 
-const useStyles = makeStyles(({ colors, tones, radius, space, shadows }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: tones.grey.wash },
+const useStyles = makeStyles(({ colors, tones, radius, space, shadows, compact }) => ({
+  // With large text, an option moves to a second line instead of breaking mid-word.
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.control,
+    backgroundColor: tones.grey.wash,
+  },
   target: { flexGrow: 1, flexShrink: 1, padding: space.xs },
   face: {
     flexGrow: 1,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: compact ? space.xs : space.sm,
     borderRadius: radius.tile,
     borderWidth: 1,
     borderColor: tones.grey.wash,

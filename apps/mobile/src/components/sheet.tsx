@@ -74,13 +74,17 @@ function Panel({ title, onClose, footer, children }: Omit<SheetProps, 'open'>) {
           ]}
         >
           <View style={styles.grip} />
-          <Row style={styles.header}>
-            <Text role="heading" aria-level={2} variant="section" grow>
+          <Row top style={styles.header}>
+            <Text role="heading" aria-level={2} variant="section" grow style={styles.title}>
               {title}
             </Text>
             <RoundControl icon="close" label={t('components.close')} onPress={onClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && (
@@ -113,6 +117,12 @@ const useStyles = makeStyles(({ colors, radius, space }) => ({
     backgroundColor: colors.hairline,
   },
   header: { paddingLeft: space.lg, paddingRight: space.md },
+  title: { alignSelf: 'center', paddingVertical: space.sm },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
-  footer: { padding: space.lg, paddingTop: space.sm },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
 }));

@@ -1,7 +1,7 @@
 import { Switch } from 'react-native';
 import { useTheme } from '@/theme';
 import { ItemRow, type ItemProps } from './item-row';
-import { Stack } from './stack';
+import { Tappable } from './tappable';
 
 interface Props extends ItemProps {
   value: boolean;
@@ -9,21 +9,28 @@ interface Props extends ItemProps {
   disabled?: boolean;
 }
 
+/** The platform's switch is under 48 dp high, so the row is its touch target. */
 export function SwitchRow({ value, onChange, disabled, ...item }: Props) {
-  const { colors, space, touch } = useTheme();
+  const { colors } = useTheme();
   return (
-    <ItemRow {...item}>
-      <Stack center style={{ minHeight: touch, minWidth: touch }}>
+    <Tappable
+      // Screen readers and keyboards operate the switch itself.
+      role={undefined}
+      accessible={false}
+      tabIndex={-1}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+    >
+      <ItemRow {...item}>
         <Switch
           aria-label={item.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          hitSlop={space.md}
           thumbColor={colors.white}
           trackColor={{ false: colors.edge, true: colors.brand }}
         />
-      </Stack>
-    </ItemRow>
+      </ItemRow>
+    </Tappable>
   );
 }

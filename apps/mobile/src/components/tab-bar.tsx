@@ -40,13 +40,17 @@ export function useTabBarClearance(): number {
 
 export function TabBar<Key extends string>({ tabs, current, onSelect, accessory }: Props<Key>) {
   const styles = useStyles();
-  const { space } = useTheme();
+  const { space, compact } = useTheme();
+  const margin = compact ? space.sm : space.lg;
   const { bottom } = useSafeAreaInsets();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.dock, { paddingBottom: Math.max(bottom, space.lg) }]}
+      style={[
+        styles.dock,
+        { left: margin, right: margin, paddingBottom: Math.max(bottom, margin) },
+      ]}
     >
       {accessory}
       <View role="tablist" style={styles.capsule}>
@@ -116,8 +120,6 @@ function TabButton({
 const useStyles = makeStyles(({ colors, tones, radius, space, shadows }) => ({
   dock: {
     position: 'absolute',
-    left: space.lg,
-    right: space.lg,
     bottom: 0,
     gap: space.xs,
     pointerEvents: 'box-none',

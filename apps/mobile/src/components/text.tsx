@@ -51,7 +51,7 @@ function ThemedText({ variant = 'body', bold, color, center, grow, style, ...pro
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
   center: { textAlign: 'center' },
   grow: { flex: 1 },
 });

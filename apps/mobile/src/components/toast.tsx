@@ -49,7 +49,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       <View role="status" style={[styles.place, { top }]}>
         {toast && (
-          <FeatureCard onPress={press}>
+          <FeatureCard onPress={press} style={styles.toast}>
             <Row gap="md">
               <Icon name={toneIcons[tone]} size={22} color={tone} />
               <Stack gap="none" grow>
@@ -64,7 +64,9 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({
+const useStyles = makeStyles(({ colors, shadows, space }) => ({
+  // The edge separates the toast from a feature card beneath it.
+  toast: { borderColor: colors.edge, boxShadow: shadows.floating },
   // Below the header, so that Back and the page's action stay within reach.
   place: {
     position: 'absolute',

@@ -6,6 +6,7 @@ import {
   radius,
   shadows,
   space,
+  tamilFontSizes,
   touch,
   typeScale,
   type Scheme,
@@ -43,7 +44,7 @@ function buildTheme(settings: ThemeSettings) {
           settings.language,
           size >= typeScale.section.size ? 'bold' : smallWeight,
         ),
-        fontSize: size,
+        fontSize: settings.language === 'ta' ? (tamilFontSizes[variant] ?? size) : size,
         lineHeight: settings.language === 'en' ? line : indicLine,
       };
     },

@@ -14,6 +14,7 @@ import {
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { useTheme } from '@/theme';
 import type { MapViewProps } from '../map-view';
 import { CAMERA_MOVE_MS, cameraPadding, handlePress, positionOf, ZOOM_LIMITS } from './gestures';
 import { IndiaWorldview } from './india-worldview';
@@ -65,6 +66,7 @@ function drawLayer(layer: OverlayLayer) {
 
 function MapboxView(props: MapViewProps) {
   const { label, scheme, camera, covered, onPress, onViewport } = props;
+  const { reducedMotion } = useTheme();
   const overlay = useOverlay(props);
   const layers = useMemo(() => overlayLayers(scheme, FONTS).map(drawLayer), [scheme]);
   const images = useMemo(() => markerImages(scheme), [scheme]);
@@ -74,7 +76,8 @@ function MapboxView(props: MapViewProps) {
 
   const move = useEffectEvent(() => {
     if (camera === start.camera) return;
-    cameraRef.current?.setCamera({ ...cameraStop(props), animationDuration: CAMERA_MOVE_MS });
+    const animationDuration = reducedMotion ? 0 : CAMERA_MOVE_MS;
+    cameraRef.current?.setCamera({ ...cameraStop(props), animationDuration });
   });
   useEffect(() => move(), [camera]);
   useEffect(() => () => clearTimeout(resting.current), []);

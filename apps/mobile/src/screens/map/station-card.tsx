@@ -4,7 +4,7 @@ import { reliabilityGrade } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '@/components/card';
 import { StationDrawing } from '@/components/drawings/station-drawing';
 import { Icon } from '@/components/icon';
@@ -61,31 +61,31 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
   const styles = useStyles();
   const { pin, standing } = match;
   const showsPrice = standing.price !== null || (!pin.listed && standing.offers > 0);
+  const offer = (
+    <View style={styles.offer}>
+      {showsPrice && <Text bold>{priceWords(standing.price)}</Text>}
+      <Text variant="note">{offerWords(match)}</Text>
+    </View>
+  );
   const face = (
-    <Row gap="md">
-      <StationDrawing thumbnail kind={pin.kind} height={compact ? 40 : 56} />
-      <Stack gap="none" grow>
-        <Row>
-          <Text bold grow numberOfLines={1}>
-            {pin.name}
-          </Text>
-          {pin.reliability !== null && <Score score={pin.reliability} />}
-        </Row>
-        <Text variant="note" color="quiet" numberOfLines={1}>
-          {joinFacts([from && formatDistance(distanceKm(from, pin)), pin.address])}
-        </Text>
-        <Row>
-          {showsPrice && (
-            <Text bold style={styles.price}>
-              {priceWords(standing.price)}
+    <Stack gap="xs">
+      <Row gap="md">
+        <StationDrawing thumbnail kind={pin.kind} height={compact ? 40 : 56} />
+        <Stack gap="none" grow>
+          <Row>
+            <Text bold grow numberOfLines={1}>
+              {pin.name}
             </Text>
-          )}
-          <Text variant="note" numberOfLines={1}>
-            {offerWords(match)}
+            {pin.reliability !== null && <Score score={pin.reliability} />}
+          </Row>
+          <Text variant="note" color="quiet" numberOfLines={1}>
+            {joinFacts([from && formatDistance(distanceKm(from, pin)), pin.address])}
           </Text>
-        </Row>
-      </Stack>
-    </Row>
+          {!compact && offer}
+        </Stack>
+      </Row>
+      {compact && offer}
+    </Stack>
   );
   return (
     <Card style={[styles.card, style]}>
@@ -103,5 +103,5 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: 0, padding: space.md, paddingBottom: 0 },
   status: { paddingVertical: space.sm },
-  price: { flexShrink: 0, maxWidth: '100%' },
+  offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 }));

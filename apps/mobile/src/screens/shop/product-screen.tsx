@@ -97,7 +97,7 @@ function AddFooter({ product }: { product: ShopProduct }) {
   }
   return (
     <Footer>
-      <Row wrap>
+      <Row>
         <Stepper
           label={t('shop.quantity')}
           value={quantity}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Ticket } from '@urjapath/domain/support';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { DiscardGuard } from '@/components/discard-guard';
@@ -65,22 +65,27 @@ function Thread({ ticket, draft }: { ticket: Ticket; draft: MessageDraft }) {
   const scroller = useRef<ScrollView>(null);
   const shownCount = useRef(0);
 
-  function showNewest() {
-    if (shownCount.current === ticket.messages.length) return;
-    shownCount.current = ticket.messages.length;
-    scroller.current?.scrollToEnd({ animated: false });
+  // Scrolling to the end would show only the reply form on a short screen.
+  function scrollToNewMessage(index: number, offset: number) {
+    if (index < shownCount.current) return;
+    shownCount.current = index + 1;
+    scroller.current?.scrollTo({ y: offset - space.lg, animated: false });
   }
 
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={showNewest}
       contentContainerStyle={{ gap: space.lg, padding: space.lg }}
     >
       <Summary ticket={ticket} />
       {ticket.messages.map((message, index) => (
-        <MessageBubble key={index} message={message} />
+        <View
+          key={index}
+          onLayout={({ nativeEvent }) => scrollToNewMessage(index, nativeEvent.layout.y)}
+        >
+          <MessageBubble message={message} />
+        </View>
       ))}
       <Text variant="note" color="quiet" center aria-live="polite">
         {t(`support.next.${ticket.status}`)}

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/components/icon';
 import { Row } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
+import { useTheme } from '@/theme';
+import type { SectionProps } from './props';
 
 const amenityIcons: Record<Amenity, IconName> = {
   restroom: 'man-outline',
@@ -32,4 +34,9 @@ export function Amenities({ amenities }: { amenities: Amenity[] }) {
       ))}
     </Row>
   );
+}
+
+/** A compact screen lists amenities after the offers, so that a price shows without scrolling. */
+export function CompactAmenities({ station }: SectionProps) {
+  return useTheme().compact && <Amenities amenities={station.amenities} />;
 }

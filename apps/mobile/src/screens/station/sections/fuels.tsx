@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ItemRow } from '@/components/item-row';
 import { formatAge } from '@/i18n';
 import { priceWords } from '../words';
-import { OfferTag } from './offer-tag';
+import { OfferRow } from './offer-row';
 import type { SectionProps } from './props';
 import { Section } from './section';
 
@@ -18,20 +17,16 @@ export function Fuels({ station, pin, standing, now }: SectionProps) {
       {pin.fuels.map(({ fuel, unit, status, pricePaise }) => {
         const { updatedAt } = station.fuels.find((offer) => offer.fuel === fuel) ?? station;
         return (
-          <ItemRow
+          <OfferRow
             key={fuel}
             icon={unit === 'kg' ? 'flame' : 'water'}
-            tone={status === 'available' && standing.status !== 'closed' ? 'green' : 'grey'}
             title={t(`fuels.${fuel}`)}
-            detail={t('station.updated', { age: formatAge(updatedAt, now) })}
-          >
-            <OfferTag
-              stationStatus={standing.status}
-              status={status}
-              label={status === 'offline' ? t('station.fuels.out') : t(`station.status.${status}`)}
-              price={priceWords(pricePaise === null ? null : { paise: pricePaise, per: unit })}
-            />
-          </ItemRow>
+            age={formatAge(updatedAt, now)}
+            stationStatus={standing.status}
+            status={status}
+            label={status === 'offline' ? t('station.fuels.out') : t(`station.status.${status}`)}
+            price={priceWords(pricePaise === null ? null : { paise: pricePaise, per: unit })}
+          />
         );
       })}
     </Section>

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { BookParking, BookSwap } from '../../booking/station-actions';
 import { MobilitySection } from '../../mobility/station-section';
 import { SharedVehiclesSection } from '../../rides/station-section';
+import { CompactAmenities } from './amenities';
 import { Connectors } from './connectors';
 import { FaultReport } from './fault-report';
 import { Fuels } from './fuels';
@@ -27,6 +28,7 @@ export const sections: ComponentType<SectionProps>[] = [
   SharedVehiclesSection,
   MobilitySection,
   Fuels,
+  CompactAmenities,
   Parking,
   BookParking,
   Reliability,

@@ -6,7 +6,7 @@ import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
 import { statusLooks } from '../words';
 
-interface Props {
+export interface OfferTagProps {
   status: OfferStatus;
   /** 'closed' overrides an available `status`, since the offer cannot be used. */
   stationStatus: SiteStatus;
@@ -14,14 +14,18 @@ interface Props {
   price: string;
 }
 
-/** The end of a connector's, pack's or fuel's row: its status over its price. */
-export function OfferTag({ status, stationStatus, label, price }: Props) {
+export function OfferPill({ status, stationStatus, label }: Omit<OfferTagProps, 'price'>) {
   const { t } = useTranslation();
   const isClosed = stationStatus === 'closed' && status === 'available';
   const appearance = statusLooks[isClosed ? 'closed' : status];
+  return <StatusPill {...appearance} label={isClosed ? t('station.status.closed') : label} />;
+}
+
+/** The end of a connector's row: its status over its price. */
+export function OfferTag({ price, ...offer }: OfferTagProps) {
   return (
-    <Stack gap="xs" style={{ alignItems: 'flex-end', maxWidth: '45%' }}>
-      <StatusPill {...appearance} label={isClosed ? t('station.status.closed') : label} />
+    <Stack gap="xs" style={{ alignItems: 'flex-end', maxWidth: '55%' }}>
+      <OfferPill {...offer} />
       <Text bold style={{ textAlign: 'right' }}>
         {price}
       </Text>

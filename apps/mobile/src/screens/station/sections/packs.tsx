@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ItemRow } from '@/components/item-row';
 import { packName } from '@/components/vehicle-words';
 import { formatAge } from '@/i18n';
 import { priceWords } from '../words';
-import { OfferTag } from './offer-tag';
+import { OfferRow } from './offer-row';
 import type { SectionProps } from './props';
 import { Section } from './section';
 
 export function Packs({ station, pin, standing, now }: SectionProps) {
   const { t } = useTranslation();
   if (pin.packs.length === 0) return null;
-  const updated = t('station.updated', { age: formatAge(station.updatedAt, now) });
   return (
     <Section
       icon="battery-charging-outline"
@@ -21,14 +19,16 @@ export function Packs({ station, pin, standing, now }: SectionProps) {
         const stock =
           free > 0 ? t('station.packs.ready', { count: free }) : t('station.packs.none');
         return (
-          <ItemRow key={packType} icon="battery-full" title={packName(packType)} detail={updated}>
-            <OfferTag
-              stationStatus={standing.status}
-              status={status}
-              label={status === 'unknown' ? t('station.status.unknown') : stock}
-              price={priceWords({ paise: pricePaise, per: 'pack' })}
-            />
-          </ItemRow>
+          <OfferRow
+            key={packType}
+            icon="battery-full"
+            title={packName(packType)}
+            age={formatAge(station.updatedAt, now)}
+            stationStatus={standing.status}
+            status={status}
+            label={status === 'unknown' ? t('station.status.unknown') : stock}
+            price={priceWords({ paise: pricePaise, per: 'pack' })}
+          />
         );
       })}
     </Section>

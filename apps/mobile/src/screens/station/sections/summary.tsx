@@ -51,7 +51,7 @@ export function Summary(props: SectionProps) {
         </Stack>
         {footerIsFull && <NavigateButton kind="link" to={station} />}
       </Row>
-      <Amenities amenities={station.amenities} />
+      {!compact && <Amenities amenities={station.amenities} />}
     </Stack>
   );
 }
