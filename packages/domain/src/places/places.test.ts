@@ -19,6 +19,12 @@ it.each([
   ['Orissa', 'Odisha, Odisha'],
   ['Leh', 'Leh, Ladakh'],
   ['गाजियाबाद', 'Ghaziabad, Uttar Pradesh'],
+  ['इन्दौर', 'Indore, Madhya Pradesh'],
+  ['बम्बई', 'Mumbai, Maharashtra'],
+  ['बंगलौर', 'Bengaluru, Karnataka'],
+  ['मद्रास', 'Chennai, Tamil Nadu'],
+  ['Delhi NCR', 'Delhi, Delhi'],
+  ['Manali HP', 'Manali, Himachal Pradesh'],
   // Exact, although a far larger city is one slip away.
   ['Dehri', 'Dehri, Bihar'],
 ])('finds "%s" as %s', (text, expected) => {
