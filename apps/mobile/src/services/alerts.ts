@@ -1,4 +1,6 @@
 import type { PushChannel } from '@/adapters';
+import { store } from '@/store';
+import { pushRegistrationChanged } from '@/store/push';
 import { updateOwnDoc } from './documents';
 import { send } from './requests';
 
@@ -10,15 +12,22 @@ export async function markRead(userId: string, alertIds: string[]): Promise<void
   );
 }
 
-let registered: { userId: string; token: string } | null = null;
+/** Tokens can rotate between launches, so a stored registration is renewed once per launch. */
+let userIdRegisteredSinceLaunch: string | null = null;
 
 /** Points this phone's pushes at whoever is signed in, or at nobody. Safe to repeat. */
 export async function followUserWithPush(push: PushChannel, userId: string | null): Promise<void> {
-  if (registered?.userId === userId) return;
-  if (registered) await send('push.forget', { token: registered.token });
-  registered = null;
-  const token = userId && (await push.register(userId));
+  const { registration } = store.getState().push;
+  if (registration && registration.userId !== userId) {
+    await send('push.forget', { token: registration.token });
+    store.dispatch(pushRegistrationChanged(null));
+    userIdRegisteredSinceLaunch = null;
+  }
+  if (!userId || userId === userIdRegisteredSinceLaunch) return;
+  const token = await push.register(userId);
   if (!token) return;
+  // Stored first, because the server may register the token even if its reply is lost.
+  store.dispatch(pushRegistrationChanged({ userId, token }));
   await send('push.register', { token });
-  registered = { userId, token };
+  userIdRegisteredSinceLaunch = userId;
 }

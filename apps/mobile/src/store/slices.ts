@@ -8,6 +8,7 @@ import { mapSlice } from './map';
 import { persisted } from './persisted';
 import { preferencesSlice } from './preferences';
 import { purchasesSlice } from './purchases';
+import { pushSlice } from './push';
 import { tripsSlice } from './trips';
 
 /** These load before the first screen, so they import only types from services and the domain. */
@@ -21,5 +22,6 @@ export const slices = {
   map: persisted(mapSlice),
   preferences: persisted(preferencesSlice),
   purchases: persisted(purchasesSlice),
+  push: persisted(pushSlice),
   trips: persisted(tripsSlice),
 };
