@@ -5,6 +5,7 @@ import {
   withUsage,
   type Session,
 } from '@urjapath/domain/charging';
+import { emptyBill } from '@urjapath/domain/money';
 import { chargingPolicy } from '@urjapath/domain/policy';
 import { isFinal, move } from '@urjapath/domain/states';
 import type { Work } from '../core/work';
@@ -74,6 +75,15 @@ async function takeReading(work: Work, before: Session, report: SessionReport): 
   return work.put(sessions, { ...session, dueAt: nextMeterCheck(session, work.now) });
 }
 
+/** An invalid session gets no CDR, so one that was settled on its last reading is refunded here. */
+async function invalidateSession(work: Work, session: Session): Promise<void> {
+  if (!hasEnded(session)) {
+    await failSession(work, session, 'invalid');
+  } else if (session.status === 'completed') {
+    await correctSession(work, { ...session, metered: emptyBill, energyWh: 0 });
+  }
+}
+
 export const reportListeners = [
   sessionReported.listen(async (work, report) => {
     const session = await reportedSession(work, report.purchaseId);
@@ -82,7 +92,7 @@ export const reportListeners = [
       // A reservation's token was used at the charger, and nothing meters that charge.
       if (report.status === 'active') await requestStop(work, report);
     } else if (report.status === 'invalid') {
-      if (!hasEnded(session)) await failSession(work, session, 'invalid');
+      await invalidateSession(work, session);
     } else if (hasEnded(session)) {
       await afterTheEnd(work, session, report);
     } else {

@@ -181,6 +181,18 @@ describe('stopping', () => {
     expect(await charge.purchase()).toMatchObject(refundedInFull);
   });
 
+  test('a session that turns invalid after it was settled is refunded', async () => {
+    const charge = await charger.start();
+    await charge.deliver(5);
+    charger.network.setFaults({ down: true });
+    await charge.stop();
+    await world.advance(30 * MINUTE);
+
+    charger.network.setFaults({});
+    await charger.network.end(charger.atNetwork().id, 'INVALID');
+    expect(await charge.purchase()).toMatchObject({ keptPaise: 0, refundedPaise: 200_00 });
+  });
+
   test('only the buyer can stop a charge or see its receipt', async () => {
     const { id: purchaseId } = await charger.start();
     for (const other of [world.guest(), await world.driver()]) {
