@@ -14,6 +14,7 @@ import type { Work } from '../core/work';
 import { stations } from '../stations/records';
 import { markStation } from '../tiles/changes';
 import { slotDaysOf } from './records';
+import { reviewBookings } from './trouble';
 
 function daysOf(work: Work, booking: Booking): Promise<SlotDay[]> {
   const days = slotDaysOf(booking.stationId);
@@ -62,4 +63,6 @@ export async function countPacks(
     return { ...stock, held: after('held'), ready: after('ready') };
   });
   markStation(work, work.put(stations, { ...station, packs }));
+  const isOverbooked = packs.some(({ ready, held }) => ready < held);
+  if (change === 'handOver' && isOverbooked) reviewBookings(work, stationId);
 }

@@ -11,7 +11,7 @@ import { bookingDeadline, ownBooking } from './deadline';
 import { followSettlement } from './end';
 import { bookedSlot, buyBooking } from './sell';
 import { cabinetTask, closeSwapRecord, swapDeadline, swapHandlers } from './swaps';
-import { followChargers, reviewTask } from './trouble';
+import { followAvailability, followChargers, reviewTask } from './trouble';
 
 function changeOwn(
   { caller, commit }: Call,
@@ -46,5 +46,11 @@ export const slotBooking: Feature = {
   products: { booking: bookedSlot },
   deadlines: [bookingDeadline, swapDeadline],
   tasks: [reviewTask, cabinetTask],
-  listeners: [followSettlement, closeSwapRecord, followNetworkHold, followChargers],
+  listeners: [
+    followSettlement,
+    closeSwapRecord,
+    followNetworkHold,
+    followChargers,
+    followAvailability,
+  ],
 };

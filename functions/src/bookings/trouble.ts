@@ -6,16 +6,24 @@ import {
   type SiteReport,
 } from '@urjapath/domain/bookings';
 import { noHold } from '@urjapath/domain/charging';
+import type { Station } from '@urjapath/domain/stations';
 import pLimit from 'p-limit';
 import { isDeepStrictEqual } from 'node:util';
 import { chargerHolds } from '../charging/records';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
-import { evseChanged } from '../stations/events';
+import { networks } from '../networks/records';
+import { availabilityChanged, evseChanged } from '../stations/events';
 import { connectorsOf, stations } from '../stations/records';
 import { warnDriver } from './alerts';
 import { bookings } from './records';
+
+/** A disconnected network's stations are all unseen, so other stations cost no read. */
+async function isNetworkDisconnected(work: Work, station: Station | null): Promise<boolean> {
+  if (!station?.unseen || !station.networkId) return false;
+  return (await work.getUnlocked(networks, station.networkId))?.status === 'disconnected';
+}
 
 /** Reads outside the transaction, so that bookings never lock a network's feed. */
 export async function readSite(work: Work, booking: Booking): Promise<SiteReport> {
@@ -25,6 +33,7 @@ export async function readSite(work: Work, booking: Booking): Promise<SiteReport
     booked && work.getUnlocked(connectorsOf(booking.stationId), booked.id),
     booked && work.getUnlocked(chargerHolds, booked.evseKey),
   ]);
+  if (await isNetworkDisconnected(work, station)) return { station, charger: null };
   return { station, charger: connector && { connector, hold: hold ?? noHold(connector.evseKey) } };
 }
 
@@ -73,9 +82,14 @@ export function reviewBookings(work: Work, stationId: string): void {
   reviewTask.enqueue(work, { stationId, only: null });
 }
 
+export const followAvailability = availabilityChanged.listen((work, { stationId }) =>
+  reviewBookings(work, stationId),
+);
+
 export const followChargers = evseChanged.listen(async (work, { stationId, evseKey, from, to }) => {
   const mayHaveMended = from === 'outoforder' || from === 'unknown';
-  const concernsAll = to === 'outoforder' || to === 'retired' || mayHaveMended;
+  const mayHaveFailed = to === 'outoforder' || to === 'retired' || to === 'unknown';
+  const concernsAll = mayHaveFailed || mayHaveMended;
   if (!concernsAll && to !== 'charging') return;
   const hold = await chargerHolds.read(work.server.db, evseKey);
   const only = (hold?.reservations ?? [])

@@ -8,6 +8,7 @@ import { chargingPolicy } from '@urjapath/domain/policy';
 import type { Station } from '@urjapath/domain/stations';
 import { clearAttention, raiseAttention } from '../core/attention';
 import type { Work } from '../core/work';
+import { availabilityChanged } from '../stations/events';
 import { stations } from '../stations/records';
 import { markStation } from '../tiles/changes';
 import { chargerHolds } from './records';
@@ -55,8 +56,9 @@ export async function unreserveCharger(work: Work, evseKey: string, bookingId: s
 }
 
 /** Publishes `ChargerHold.offSale` on the station, because clients cannot read holds. */
-function setOffSaleEvseKeys(work: Work, station: Station, offSaleEvseKeys: string[]): void {
+async function setOffSaleEvseKeys(work: Work, station: Station, offSaleEvseKeys: string[]) {
   markStation(work, work.put(stations, { ...station, offSaleEvseKeys }));
+  await work.emit(availabilityChanged, { stationId: station.id });
 }
 
 /** A charger that keeps starting after we have refunded gives energy away, so we stop selling it. */
@@ -69,7 +71,7 @@ export async function noteLateStart(work: Work, session: Session): Promise<void>
   if (!offSale) return;
   const station = await work.get(stations, session.stationId);
   if (station && !hold.offSale) {
-    setOffSaleEvseKeys(work, station, [...(station.offSaleEvseKeys ?? []), hold.id]);
+    await setOffSaleEvseKeys(work, station, [...(station.offSaleEvseKeys ?? []), hold.id]);
   }
   raiseAttention(work, 'charger_off_sale', hold.id, {
     purchaseId: session.id,
@@ -85,7 +87,7 @@ export async function putBackOnSale(work: Work, evseKey: string): Promise<void> 
     query.where('offSaleEvseKeys', 'array-contains', evseKey).limit(1),
   );
   if (!station?.offSaleEvseKeys) return;
-  setOffSaleEvseKeys(
+  await setOffSaleEvseKeys(
     work,
     station,
     station.offSaleEvseKeys.filter((key) => key !== evseKey),

@@ -1,10 +1,10 @@
 import type { Feature } from '../core/feature';
-import { pullAfterConnecting, scheduledSyncs } from './sync';
+import { pullAfterConnecting, scheduledSyncs, syncAfterDisconnecting } from './sync';
 import { repricePins } from './tariffs';
 import { unseenStaffStations } from './unseen';
 
 export const ingest: Feature = {
   jobs: [scheduledSyncs, unseenStaffStations],
   tasks: [repricePins],
-  listeners: [pullAfterConnecting],
+  listeners: [pullAfterConnecting, syncAfterDisconnecting],
 };

@@ -1,10 +1,10 @@
-import { newOperator } from '@urjapath/domain/flags';
+import { isBookingDisabled, newOperator } from '@urjapath/domain/flags';
 import type { Listing } from '@urjapath/domain/locations';
 import type { Connector, Station } from '@urjapath/domain/stations';
 import { isDeepStrictEqual } from 'node:util';
 import type { Work } from '../core/work';
 import { operators } from '../settings/flags';
-import { evseChanged } from '../stations/events';
+import { availabilityChanged, evseChanged } from '../stations/events';
 import { connectorsOf, stations, tariffs } from '../stations/records';
 import type { StationChange } from '../tiles/changes';
 
@@ -61,6 +61,10 @@ async function replace(work: Work, before: Shown | null, after: Shown): Promise<
   for (const connector of changed) work.put(own, connector);
   if (before) await announce(work, before, after.connectors);
   for (const id of old.keys()) work.remove(own, id);
+  const hoursChanged = before && !isDeepStrictEqual(before.station.hours, after.station.hours);
+  if (hoursChanged || old.size > 0) {
+    await work.emit(availabilityChanged, { stationId: after.station.id });
+  }
 
   // A listener may have changed the station, and the pin must show that too.
   const station = await work.need(stations, after.station.id);
@@ -78,12 +82,13 @@ export async function showListing(
   listing: Listing,
   retired: Station | null,
 ): Promise<StationChange[]> {
-  const { operatorId } = listing.station;
-  if (!before && !(await work.get(operators, operatorId))) {
-    work.put(operators, newOperator(operatorId, listing.partyName));
-  }
   const kept = before?.station ?? retired ?? { ...NETWORK_STATION, updatedAt: work.now };
   const station: Station = { ...kept, ...listing.station, unseen: false };
+  if (!before) {
+    const operator = await work.get(operators, station.operatorId);
+    if (!operator) work.put(operators, newOperator(station.operatorId, listing.partyName));
+    station.bookingDisabled = isBookingDisabled(operator, station.kind);
+  }
   if (!isDeepStrictEqual(station, before?.station)) station.updatedAt = work.now;
   const connectors = listing.connectors.map((connector) => {
     const old = before?.connectors.find(({ id }) => id === connector.id);
@@ -108,5 +113,6 @@ export async function retire(work: Work, before: Shown): Promise<StationChange[]
   await announce(work, before, []);
   for (const { id } of connectors) work.remove(connectorsOf(station.id), id);
   work.remove(stations, station.id);
+  await work.emit(availabilityChanged, { stationId: station.id });
   return [{ before: station, after: null }];
 }

@@ -6,7 +6,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { readAll } from '../core/collection';
 import type { Job } from '../core/jobs';
 import { describeError, type Server } from '../core/server';
-import { networkConnected, networks, type Network } from '../networks/records';
+import { networkConnected, networkDisconnected, networks, type Network } from '../networks/records';
 import { syncIdOf, syncs, withLease, type Sync } from './lease';
 import { locationCatalogue } from './locations';
 import { feeds } from './records';
@@ -123,4 +123,10 @@ export const pullAfterConnecting = networkConnected.listen(async (work, { networ
     const sync = await work.get(syncs, syncIdOf(networkId, module));
     if (sync) work.put(syncs, { ...sync, dueAt: work.now, needsFull: true, pull: null });
   }
+});
+
+/** The next run of the job then marks the network's stations unseen, which stops their sales. */
+export const syncAfterDisconnecting = networkDisconnected.listen(async (work, { networkId }) => {
+  const sync = await work.get(syncs, syncIdOf(networkId, 'locations'));
+  if (sync) work.put(syncs, { ...sync, dueAt: work.now });
 });

@@ -1,6 +1,7 @@
 import type { Feature } from '../core/feature';
 import { attentionHandlers } from './attention';
 import { auditHandlers, logStaffRequests } from './audit';
+import { syncBookingSwitch } from './booking-switch';
 import { importHandlers } from './imports';
 import { memberHandlers } from './members';
 import { networkHandlers } from './networks';
@@ -22,5 +23,6 @@ export const backOffice: Feature = {
     ...totalsHandlers,
   },
   listeners: [logStaffRequests],
+  tasks: [syncBookingSwitch],
   jobs: [aggregateTotals],
 };

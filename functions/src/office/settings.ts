@@ -10,6 +10,7 @@ import type { Call, Handlers } from '../core/call';
 import { newId } from '../core/ids';
 import { readPage } from '../core/paging';
 import { operators, settings } from '../settings/flags';
+import { syncBookingSwitch } from './booking-switch';
 import { requireManager } from './scope';
 
 // A new deployment has neither of the platform's documents until an admin first saves it.
@@ -69,6 +70,9 @@ export const settingsHandlers: Handlers<keyof typeof settingsRequests> = {
       const before = requireOperator(operatorId, await work.get(operators, operatorId));
       const others = before.servicesOff.filter((off) => off !== service?.service);
       const servicesOff = service && !service.on ? [...others, service.service] : others;
+      if (service?.service === 'booking' || service?.service === 'swap') {
+        syncBookingSwitch.enqueue(work, { operatorId }, { operatorId });
+      }
       return work.put(operators, { ...before, ...rest, servicesOff });
     }),
 };

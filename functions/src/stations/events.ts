@@ -13,3 +13,6 @@ export interface EvseChange {
  * are, and what is being retired can still be read.
  */
 export const evseChanged = topic<EvseChange>('station.evseChanged');
+
+/** A station's hours changed, it or a connector was removed, or an EVSE went off or on sale. */
+export const availabilityChanged = topic<{ stationId: string }>('station.availabilityChanged');

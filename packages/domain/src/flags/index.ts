@@ -1,4 +1,5 @@
 import type { LocalText } from '../languages';
+import type { StationKind } from '../stations';
 
 export const flagNames = [
   'marketplace',
@@ -53,4 +54,8 @@ export function isOn(settings: PlatformSettings | null | undefined, flag: FlagNa
 
 export function offers(operator: Operator | null | undefined, service: SiteService): boolean {
   return !operator?.servicesOff.includes(service);
+}
+
+export function isBookingDisabled(operator: Operator | null, stationKind: StationKind): boolean {
+  return !offers(operator, stationKind === 'swap' ? 'swap' : 'booking');
 }

@@ -1,5 +1,5 @@
 import { Refusal } from '../errors';
-import type { Operator } from '../flags';
+import { isBookingDisabled, type Operator } from '../flags';
 import { createStationDefaults, type FuelOffer, type PackStock, type Station } from '../stations';
 import { IST_ZONE, type Instant } from '../time';
 import type { StationChanges } from './schemas';
@@ -18,6 +18,7 @@ export function createStaffedStation(
     networkId: null,
     operatorId: operator.id,
     operatorName: operator.name,
+    bookingDisabled: isBookingDisabled(operator, site.kind),
     timeZone: IST_ZONE,
     hours: { weekly: null, openings: [], closings: [] },
     ...createStationDefaults(),

@@ -89,7 +89,11 @@ export function pinOf(facts: StationFacts, now: Instant): Pin {
     ...roundPosition(station),
     kind: station.kind,
     listed,
-    bookable: !listed && !station.unseen && (priced || station.slotCapacity > 0),
+    bookable:
+      !listed &&
+      !station.unseen &&
+      !station.bookingDisabled &&
+      (priced || station.slotCapacity > 0),
     name: shorten(station.name, LONGEST.name),
     operatorName: shorten(station.operatorName, LONGEST.operator),
     address: fullAddress({

@@ -117,6 +117,8 @@ export interface Station extends Position {
   fleet?: 'available' | 'busy' | 'offline';
   /** EVSEs that we have stopped selling. They show as out of order, whatever the network reports. */
   offSaleEvseKeys?: string[];
+  /** A copy of its operator's switch, so that building its pin needs no extra read. */
+  bookingDisabled?: boolean;
   /** Fuel or swap bookings per 15-minute cell. Zero takes none. */
   slotCapacity: number;
   /** No sync or staff update has covered it for 24 hours, so its status reads unknown. */
