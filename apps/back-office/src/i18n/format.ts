@@ -24,11 +24,11 @@ export function formatEnergy(energyWh: number): string {
 }
 
 export function formatDuration(durationMs: number): string {
-  const inUnit = (unitMs: number) => ({ value: formatNumber(durationMs / unitMs) });
-  if (durationMs < MINUTE) return i18n.t('common.units.seconds', inUnit(SECOND));
-  if (durationMs < HOUR) return i18n.t('common.units.minutes', inUnit(MINUTE));
-  if (durationMs < 2 * DAY) return i18n.t('common.units.hours', inUnit(HOUR));
-  return i18n.t('common.units.days', inUnit(DAY));
+  const convertToUnit = (unitMs: number) => ({ value: formatNumber(durationMs / unitMs) });
+  if (durationMs < MINUTE) return i18n.t('common.units.seconds', convertToUnit(SECOND));
+  if (durationMs < HOUR) return i18n.t('common.units.minutes', convertToUnit(MINUTE));
+  if (durationMs < 2 * DAY) return i18n.t('common.units.hours', convertToUnit(HOUR));
+  return i18n.t('common.units.days', convertToUnit(DAY));
 }
 
 /** HH:mm, as a time input reads it. */

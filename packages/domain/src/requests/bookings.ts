@@ -14,12 +14,12 @@ import type { Purchase } from '../purchases';
 import { fuels } from '../stations';
 import { MINUTE } from '../time';
 import { payChoice } from './purchases';
-import { id, instant, paise, returns, text, type RequestTable } from './spec';
+import { id, instant, paise, purchaseInput, returns, text, type RequestTable } from './spec';
+import { allStaff, managers, reason } from './staff';
 
 const { cellMinutes } = bookingPolicy;
 const slotStart = instant.refine((at) => at % (cellMinutes * MINUTE) === 0);
-const oneBooking = z.object({ purchaseId: id });
-const atCabinet = oneBooking.extend({ code: text(2000) });
+const atCabinet = purchaseInput.extend({ code: text(2000) });
 
 const wanted = z.discriminatedUnion('type', [
   z.object({ type: z.literal('charge'), connectorId: id, amountPaise: paise.optional() }),
@@ -35,8 +35,6 @@ const wanted = z.discriminatedUnion('type', [
   z.object({ type: z.literal('swap') }),
 ]);
 
-const counterStaff = ['attendant', 'operator', 'admin'] as const;
-const reason = text(500);
 const typedCode = z.object({ stationId: id, code: text(40) });
 const packs = z
   .array(z.object({ packId: text(60), chargePercent: z.int().min(0).max(100) }))
@@ -67,19 +65,19 @@ export const bookingRequests = {
       }),
     result: returns<Purchase>(),
   },
-  'booking.checkIn': { who: 'driver', input: oneBooking, result: returns<Booking>() },
+  'booking.checkIn': { who: 'driver', input: purchaseInput, result: returns<Booking>() },
   /** Checks in too. Where the charger is broken or in use, nothing starts and `trouble` says why. */
-  'booking.startCharge': { who: 'driver', input: oneBooking, result: returns<Booking>() },
-  'booking.cancelTerms': { who: 'driver', input: oneBooking, result: returns<CancelTerms>() },
+  'booking.startCharge': { who: 'driver', input: purchaseInput, result: returns<Booking>() },
+  'booking.cancelTerms': { who: 'driver', input: purchaseInput, result: returns<CancelTerms>() },
   /** Refused unless the refund is the one that the driver agreed to. */
   'booking.cancel': {
     who: 'driver',
-    input: oneBooking.extend({ refundPaise: paise }),
+    input: purchaseInput.extend({ refundPaise: paise }),
     result: returns<Booking>(),
   },
   'booking.move': {
     who: 'driver',
-    input: oneBooking.extend({ slotStart }),
+    input: purchaseInput.extend({ slotStart }),
     result: returns<Booking>(),
   },
   /** Names the cabinet that a code is on, for the driver to confirm. */
@@ -88,49 +86,49 @@ export const bookingRequests = {
   'swap.start': { who: 'driver', input: atCabinet, result: returns<SwapRecord>() },
 
   'staff.booking.lookUp': {
-    who: counterStaff,
+    who: allStaff,
     input: typedCode,
     result: returns<CounterBooking>(),
   },
   /** A station's paid bookings for today, earliest first. `after` is the last id already shown. */
   'staff.booking.today': {
-    who: counterStaff,
+    who: allStaff,
     input: z.object({ stationId: id, after: id.optional() }),
     result: returns<{ bookings: CounterBooking[]; more: boolean }>(),
   },
   /** Checks the driver in. A fill or a swap must then be recorded, or reported as failed. */
   'staff.booking.redeem': {
-    who: counterStaff,
+    who: allStaff,
     input: typedCode.extend({ reason: reason.optional() }),
     result: returns<CounterBooking>(),
   },
   /** The amount on the pump. `duePaise` is what the driver still has to pay there. */
   'staff.booking.recordFill': {
-    who: counterStaff,
-    input: oneBooking.extend({ finalPaise: paise.min(1), reason: reason.optional() }),
+    who: allStaff,
+    input: purchaseInput.extend({ finalPaise: paise.min(1), reason: reason.optional() }),
     result: returns<{ refundPaise: Paise; duePaise: Paise }>(),
   },
   'staff.booking.recordSwap': {
-    who: counterStaff,
-    input: oneBooking.extend({ oldPacks: packs, newPacks: packs, reason: reason.optional() }),
+    who: allStaff,
+    input: purchaseInput.extend({ oldPacks: packs, newPacks: packs, reason: reason.optional() }),
     result: returns<CounterBooking>(),
   },
   /** The station could not serve the driver. It refunds in full. */
   'staff.booking.fail': {
-    who: counterStaff,
-    input: oneBooking.extend({
+    who: allStaff,
+    input: purchaseInput.extend({
       failure: z.enum(['broken', 'occupied', 'closed', 'out_of_fuel', 'out_of_packs', 'other']),
       reason: reason.optional(),
     }),
     result: returns<CounterBooking>(),
   },
   'staff.booking.waiveNoShow': {
-    who: ['operator', 'admin'],
-    input: oneBooking.extend({ reason }),
+    who: managers,
+    input: purchaseInput.extend({ reason }),
     result: returns<{ refundPaise: Paise }>(),
   },
   'staff.fuel.setAvailable': {
-    who: counterStaff,
+    who: allStaff,
     input: z.object({
       stationId: id,
       fuel: z.enum(fuels),

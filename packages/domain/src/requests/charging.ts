@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ChargerMatch, ChargerProblem, Session } from '../charging';
 import type { Purchase } from '../purchases';
 import { payChoice } from './purchases';
-import { id, paise, position, returns, text, type RequestTable } from './spec';
+import { id, paise, position, purchaseInput, returns, text, type RequestTable } from './spec';
 
 const connector = z.object({ stationId: id, connectorId: id });
 
@@ -30,7 +30,7 @@ export const chargingRequests = {
     }),
     result: returns<Purchase>(),
   },
-  'charge.stop': { who: 'buyer', input: z.object({ purchaseId: id }), result: returns<Session>() },
+  'charge.stop': { who: 'buyer', input: purchaseInput, result: returns<Session>() },
 } as const satisfies RequestTable;
 
 export type ChargingErrorCode =

@@ -3,10 +3,9 @@ import { sharedVehicleKinds, type Hub } from '../hubs';
 import { parsePlate } from '../input';
 import { plugs } from '../stations';
 import { id, paise, returns, text, type RequestTable } from './spec';
+import { managers, reason } from './staff';
 
-export const hubManagers = ['operator', 'admin'] as const;
-
-const hubChange = z.object({ hubId: id, reason: text(500) });
+const hubChange = z.object({ hubId: id, reason });
 const price = paise.min(1_00).max(10_000_00);
 const packType = text(40);
 
@@ -40,27 +39,27 @@ export const sharedVehicleSchema = z
 
 export const hubRequests = {
   /** A hub's prices, support vehicles and shared vehicles. */
-  'staff.hub.get': { who: hubManagers, input: z.object({ hubId: id }), result: returns<Hub>() },
+  'staff.hub.get': { who: managers, input: z.object({ hubId: id }), result: returns<Hub>() },
   'staff.hub.setPrices': {
-    who: hubManagers,
+    who: managers,
     input: hubChange.extend({ prices: hubPricesSchema }),
     result: returns<Hub>(),
   },
   /** Adds one, or changes the one with this plate. */
   'staff.hub.saveSupportVehicle': {
-    who: hubManagers,
+    who: managers,
     input: hubChange.extend({ vehicle: supportVehicleSchema }),
     result: returns<Hub>(),
   },
   /** Adds one, changes the one with this code, or moves it from another of the operator's hubs. */
   'staff.hub.saveSharedVehicle': {
-    who: hubManagers,
+    who: managers,
     input: hubChange.extend({ vehicle: sharedVehicleSchema }),
     result: returns<Hub>(),
   },
   /** Refused while the vehicle is out. */
   'staff.hub.removeVehicle': {
-    who: hubManagers,
+    who: managers,
     input: hubChange.extend({
       fleet: z.enum(['supportVehicles', 'sharedVehicles']),
       vehicleId: text(60),

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { ListErrorCode } from '../lists';
 import { accountRequests, type AccountErrorCode } from './accounts';
 import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from './bookings';
+import { careRequests, type CareAlertCode, type CareErrorCode } from './care';
 import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { hubRequests, type HubErrorCode } from './hubs';
 import { fleetRequests, invoiceRequests } from './invoices';
@@ -11,20 +12,16 @@ import { photoRequests, type PhotoErrorCode } from './photos';
 import { privacyRequests, type PrivacyAlertCode } from './privacy';
 import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
 import { pushRequests, reliabilityRequests } from './reliability';
+import { rewardRequests, type RewardAlertCode } from './rewards';
 import { rideRequests, type RideAlertCode, type RideErrorCode } from './rides';
 import { searchRequests } from './search';
-import {
-  careRequests,
-  rewardRequests,
-  shopRequests,
-  type ShopAlertCode,
-  type ShopErrorCode,
-} from './shop';
+import { shopRequests, type ShopAlertCode, type ShopErrorCode } from './shop';
 import { supportRequests, type SupportAlertCode, type SupportErrorCode } from './support';
 import { tripRequests, type TripErrorCode } from './trips';
 
 export * from './accounts';
 export * from './bookings';
+export * from './care';
 export * from './charging';
 export * from './hubs';
 export * from './invoices';
@@ -35,6 +32,7 @@ export * from './photos';
 export * from './privacy';
 export * from './purchases';
 export * from './reliability';
+export * from './rewards';
 export * from './shop';
 export * from './support';
 export * from './rides';
@@ -67,6 +65,7 @@ export const requests = {
 export type SubjectErrorCode =
   | AccountErrorCode
   | BookingErrorCode
+  | CareErrorCode
   | ChargingErrorCode
   | ListErrorCode
   | HubErrorCode
@@ -81,10 +80,12 @@ export type SubjectErrorCode =
 
 export type SubjectAlertCode =
   | BookingAlertCode
+  | CareAlertCode
   | ChargingAlertCode
   | MobilityAlertCode
   | PrivacyAlertCode
   | PurchaseAlertCode
+  | RewardAlertCode
   | ShopAlertCode
   | SupportAlertCode
   | RideAlertCode;

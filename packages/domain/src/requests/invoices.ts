@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { MonthSpending } from '../fleet';
 import { typedBilling, type BillingDetails, type Invoice } from '../invoices';
 import { paged, type Page } from './paging';
-import { id, returns, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 
 const month = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
@@ -21,7 +21,7 @@ export const invoiceRequests = {
   /** A purchase's invoice and then its notes. Empty until it is settled, and if it was free. */
   'invoice.ofPurchase': {
     who: 'buyer',
-    input: z.object({ purchaseId: id }),
+    input: purchaseInput,
     result: returns<Invoice[]>(),
   },
   /** The invoices and notes dated in a month, oldest first. */

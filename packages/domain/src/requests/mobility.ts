@@ -4,11 +4,10 @@ import { parsePhone } from '../input';
 import { crewFailures, crewSteps, type MobilityRequest } from '../mobility';
 import { mobilityPolicy } from '../policy';
 import type { Purchase } from '../purchases';
-import { hubManagers } from './hubs';
 import { payChoice } from './purchases';
-import { id, paise, position, returns, text, type RequestTable } from './spec';
+import { id, paise, position, purchaseInput, returns, type RequestTable } from './spec';
+import { managers, reason } from './staff';
 
-const oneJob = z.object({ purchaseId: id });
 /** Watt-hours for a charge, and packs for a swap. */
 const delivered = z.int().min(1).max(mobilityPolicy.maxDeliveredWh);
 
@@ -51,29 +50,29 @@ export const mobilityRequests = {
   /** Refused if the fee is more than the driver agreed to. */
   'mobility.cancel': {
     who: 'driver',
-    input: oneJob.extend({ feePaise: paise }),
+    input: purchaseInput.extend({ feePaise: paise }),
     result: returns<MobilityRequest>(),
   },
 
-  'crew.accept': crewWork(oneJob.extend({ position })),
+  'crew.accept': crewWork(purchaseInput.extend({ position })),
   /** Repeating the step that the job is at changes nothing. */
-  'crew.advance': crewWork(oneJob.extend({ to: z.enum(crewSteps) })),
+  'crew.advance': crewWork(purchaseInput.extend({ to: z.enum(crewSteps) })),
   /** Bills up to the target. Repeating it with the same amount changes nothing. */
-  'crew.complete': crewWork(oneJob.extend({ delivered })),
-  'crew.handBack': crewWork(oneJob.extend({ failure: z.enum(crewFailures) })),
+  'crew.complete': crewWork(purchaseInput.extend({ delivered })),
+  'crew.handBack': crewWork(purchaseInput.extend({ failure: z.enum(crewFailures) })),
   /** Refunds in full. */
-  'crew.fail': crewWork(oneJob.extend({ failure: z.enum(crewFailures) })),
+  'crew.fail': crewWork(purchaseInput.extend({ failure: z.enum(crewFailures) })),
 
   /** A hub's paid jobs that are not over, oldest first. */
   'staff.job.list': {
-    who: hubManagers,
+    who: managers,
     input: z.object({ hubId: id }),
     result: returns<MobilityRequest[]>(),
   },
   /** Refunds in full, unless the work had started and `delivered` says how much was done. */
   'staff.job.close': {
-    who: hubManagers,
-    input: oneJob.extend({ delivered: delivered.optional(), reason: text(500) }),
+    who: managers,
+    input: purchaseInput.extend({ delivered: delivered.optional(), reason }),
     result: returns<MobilityRequest>(),
   },
 } as const satisfies RequestTable;

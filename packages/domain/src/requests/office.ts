@@ -26,18 +26,13 @@ import { listPolicy, officePolicy, requestPolicy, searchPolicy } from '../policy
 import { fuels, stationKinds, type Connector, type Station } from '../stations';
 import type { Instant } from '../time';
 import { paged, type Page } from './paging';
-import { id, paise, returns, text, type RequestTable } from './spec';
+import { id, paise, purchaseInput, returns, text, type RequestTable } from './spec';
+import { admin, allStaff, managers, reason } from './staff';
 import type { Contact } from './support';
 
-const admin = ['admin'] as const;
-const managers = ['operator', 'admin'] as const;
-const allStaff = ['attendant', 'operator', 'admin'] as const;
-
-const reason = text(officePolicy.maxReasonLength);
 const emptyInput = z.object({});
 /** An admin who names no operator gets them all. Anyone else gets their own. */
 const operatorFilter = { operatorId: id.optional() };
-const orderInput = z.object({ purchaseId: id });
 const stationInput = z.object({ stationId: id });
 const networkInput = z.object({ networkId: id });
 const noResult = returns<null>();
@@ -83,24 +78,28 @@ export const staffOrderRequests = {
   /** Only an admin gets the driver's `contact`. */
   'staff.order.get': {
     who: managers,
-    input: orderInput,
+    input: purchaseInput,
     result: returns<OrderDetail & { contact: Contact | null }>(),
   },
   'staff.order.recheck': {
     who: managers,
-    input: orderInput.extend({ reason: reason.optional() }),
+    input: purchaseInput.extend({ reason: reason.optional() }),
     result: noResult,
   },
   'staff.order.refund': {
     who: managers,
-    input: orderInput.extend({ amountPaise: paise, reason }),
+    input: purchaseInput.extend({ amountPaise: paise, reason }),
     result: noResult,
   },
-  'staff.session.stop': { who: managers, input: orderInput.extend({ reason }), result: noResult },
+  'staff.session.stop': {
+    who: managers,
+    input: purchaseInput.extend({ reason }),
+    result: noResult,
+  },
   /** Settles a session whose Stop has gone unanswered, at the driver's frozen tariff. */
   'staff.session.close': {
     who: managers,
-    input: orderInput.extend({ energyWh: z.int().min(0).max(1_000_000), reason }),
+    input: purchaseInput.extend({ energyWh: z.int().min(0).max(1_000_000), reason }),
     result: noResult,
   },
 } as const satisfies RequestTable;

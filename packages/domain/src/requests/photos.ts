@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { photoPolicy, requestPolicy } from '../policy';
 import { id, returns, type RequestTable } from './spec';
+import { admin } from './staff';
 
 /** JPEG files in base64. They travel with their message, so both are stored or neither is. */
 export const attachedPhotos = z.array(z.string()).max(photoPolicy.maxCount).default([]);
@@ -12,7 +13,7 @@ const onePhoto = { input: z.object({ photoId: id }), result: returns<{ jpegBase6
 
 export const photoRequests = {
   'photo.get': { who: 'buyer', ...onePhoto },
-  'staff.photo.get': { who: ['admin'], ...onePhoto },
+  'staff.photo.get': { who: admin, ...onePhoto },
 } as const satisfies RequestTable;
 
 export type PhotoErrorCode =

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ProviderOption, Purchase } from '../purchases';
-import { id, returns, text, type RequestTable } from './spec';
+import { id, purchaseInput, returns, text, type RequestTable } from './spec';
 
 /** How the driver wants to pay. Every request that buys something carries one as `pay`. */
 export const payChoice = z.object({
@@ -18,25 +18,23 @@ export const payChoice = z.object({
 });
 export type PayChoice = z.infer<typeof payChoice>;
 
-const onePurchase = z.object({ purchaseId: id });
-
 export const purchaseRequests = {
   'purchase.providers': {
     who: 'anyone',
     input: z.object({ method: z.enum(['upi', 'card', 'netbanking']).optional() }),
     result: returns<ProviderOption[]>(),
   },
-  'purchase.get': { who: 'buyer', input: onePurchase, result: returns<Purchase>() },
+  'purchase.get': { who: 'buyer', input: purchaseInput, result: returns<Purchase>() },
   /** Asks the provider about open payments, and applies any deadline that has passed. */
-  'purchase.check': { who: 'buyer', input: onePurchase, result: returns<Purchase>() },
+  'purchase.check': { who: 'buyer', input: purchaseInput, result: returns<Purchase>() },
   /** Another attempt to pay. It opens none if an earlier attempt turns out to have paid. */
   'purchase.pay': {
     who: 'buyer',
-    input: onePurchase.extend({ pay: payChoice }),
+    input: purchaseInput.extend({ pay: payChoice }),
     result: returns<Purchase>(),
   },
   /** Gives up an unpaid purchase and releases what it held. */
-  'purchase.abandon': { who: 'buyer', input: onePurchase, result: returns<Purchase>() },
+  'purchase.abandon': { who: 'buyer', input: purchaseInput, result: returns<Purchase>() },
   /** Moves the purchases made with this phone's guest secret to the signed-in driver. */
   'purchase.adopt': { who: 'driver', input: z.object({}), result: returns<{ adopted: number }>() },
 } as const satisfies RequestTable;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Match } from '../pins';
-import { id, returns, text, type RequestTable } from './spec';
+import { id, purchaseInput, returns, text, type RequestTable } from './spec';
 
 export const reliabilityRequests = {
   'station.reportFault': {
@@ -11,7 +11,7 @@ export const reliabilityRequests = {
   /** The nearest other stations that can give what a booking was for. */
   'station.alternatives': {
     who: 'driver',
-    input: z.object({ purchaseId: id }),
+    input: purchaseInput,
     result: returns<Match[]>(),
   },
 } as const satisfies RequestTable;

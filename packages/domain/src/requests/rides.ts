@@ -3,11 +3,10 @@ import type { HubPlace, SharedVehicle } from '../hubs';
 import type { Purchase } from '../purchases';
 import type { Ride } from '../rides';
 import type { Station } from '../stations';
-import { hubManagers } from './hubs';
 import { payChoice } from './purchases';
-import { id, paise, position, returns, text, type RequestTable } from './spec';
+import { id, paise, position, purchaseInput, returns, text, type RequestTable } from './spec';
+import { managers, reason } from './staff';
 
-const oneRide = z.object({ purchaseId: id });
 const scanned = z.object({ code: text(2000) });
 
 export const rideRequests = {
@@ -38,11 +37,11 @@ export const rideRequests = {
   /** Where a ride may end, nearest first. */
   'ride.returnHubs': {
     who: 'driver',
-    input: oneRide.extend({ near: position }),
+    input: purchaseInput.extend({ near: position }),
     result: returns<HubPlace[]>(),
   },
   /** The lock, not the phone, must say that the vehicle stands still at a hub. */
-  'ride.end': { who: 'driver', input: oneRide, result: returns<Ride>() },
+  'ride.end': { who: 'driver', input: purchaseInput, result: returns<Ride>() },
   'ride.payDebt': {
     who: 'driver',
     input: z.object({ rideId: id, pay: payChoice }),
@@ -51,7 +50,7 @@ export const rideRequests = {
 
   /** The paid rides from a hub that are not over, oldest first. */
   'staff.ride.list': {
-    who: hubManagers,
+    who: managers,
     input: z.object({ hubId: id }),
     result: returns<Ride[]>(),
   },
@@ -60,8 +59,8 @@ export const rideRequests = {
    * vehicle out of service until staff have found it.
    */
   'staff.ride.close': {
-    who: hubManagers,
-    input: oneRide.extend({ minutes: z.int().min(0), reason: text(500) }),
+    who: managers,
+    input: purchaseInput.extend({ minutes: z.int().min(0), reason }),
     result: returns<Ride>(),
   },
 } as const satisfies RequestTable;

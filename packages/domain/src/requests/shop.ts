@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { careStates, typedCare, type CareRequest } from '../care';
-import { carePolicy, shopPolicy } from '../policy';
+import { shopPolicy } from '../policy';
 import type { Purchase } from '../purchases';
-import type { RewardEntry } from '../rewards';
 import {
   goodsStates,
   productCategories,
@@ -12,16 +10,11 @@ import {
   type ShopProduct,
 } from '../shop';
 import { paged, type Page } from './paging';
-import { attachedPhotos, BYTES_WITH_PHOTOS } from './photos';
 import { payChoice } from './purchases';
-import { id, returns, text, type RequestTable } from './spec';
-import type { Contact } from './support';
+import { id, purchaseInput, returns, text, type RequestTable } from './spec';
+import { admin, reason } from './staff';
 
-const admin = ['admin'] as const;
-const reason = text(500);
-const oneOrder = z.object({ purchaseId: id });
-const routine = oneOrder.extend({ reason: reason.optional() });
-const note = text(carePolicy.maxNoteLength);
+const routine = purchaseInput.extend({ reason: reason.optional() });
 
 export const shopRequests = {
   /** What is on sale, cheapest first. */
@@ -55,7 +48,7 @@ export const shopRequests = {
     result: returns<Purchase>(),
   },
   /** Free until dispatch. It works with the flag off, since the order is already paid for. */
-  'shop.cancel': { who: 'driver', input: oneOrder, result: returns<null>() },
+  'shop.cancel': { who: 'driver', input: purchaseInput, result: returns<null>() },
 
   /** Every product, listed or not, by English name. */
   'staff.product.list': { who: admin, input: paged, result: returns<Page<ShopProduct>>() },
@@ -97,55 +90,8 @@ export const shopRequests = {
   /** Refunds in full. `restock` says whether the goods can be sold again. */
   'staff.goods.cancel': {
     who: admin,
-    input: oneOrder.extend({ restock: z.boolean(), reason }),
+    input: purchaseInput.extend({ restock: z.boolean(), reason }),
     result: returns<null>(),
-  },
-} as const satisfies RequestTable;
-
-export const careRequests = {
-  'care.request': {
-    who: 'driver',
-    flag: 'batteryCare',
-    maxBytes: BYTES_WITH_PHOTOS,
-    input: typedCare.extend({ photos: attachedPhotos }),
-    result: returns<{ purchaseId: string }>(),
-  },
-  'care.cancel': { who: 'driver', input: oneOrder, result: returns<null>() },
-
-  /** In the same order as `staff.goods.list`. */
-  'staff.care.list': {
-    who: admin,
-    input: paged.extend({ state: z.enum(careStates) }),
-    result: returns<Page<CareRequest & { purchase: Purchase }>>(),
-  },
-  'staff.care.get': {
-    who: admin,
-    input: oneOrder,
-    result: returns<{ request: CareRequest; contact: Contact | null }>(),
-  },
-  /** The driver reads the note. Naming an open request's present state only changes its note. */
-  'staff.care.update': {
-    who: admin,
-    input: z.discriminatedUnion('state', [
-      routine.extend({ state: z.enum(['confirmed', 'cancelled']), note }),
-      routine.extend({ state: z.literal('in_review'), note: note.optional() }),
-      routine.extend({
-        state: z.literal('completed'),
-        note,
-        healthPercent: z.int().min(0).max(100).optional(),
-      }),
-    ]),
-    result: returns<null>(),
-  },
-} as const satisfies RequestTable;
-
-export const rewardRequests = {
-  /** Newest first. The balance is the profile's `rewardPoints`. */
-  'rewards.ledger': {
-    who: 'driver',
-    flag: 'rewards',
-    input: paged,
-    result: returns<Page<RewardEntry>>(),
   },
 } as const satisfies RequestTable;
 
@@ -155,17 +101,7 @@ export type ShopErrorCode =
   | 'goods_price_changed'
   | 'goods_unpaid_limit'
   | 'goods_dispatched'
-  | 'stock_below_zero'
-  | 'care_already_open'
-  | 'care_under_way';
+  | 'stock_below_zero';
 
 export type ShopAlertCode =
-  | 'goods_placed'
-  | 'goods_shipped'
-  | 'goods_completed'
-  | 'goods_cancelled'
-  | 'care_confirmed'
-  | 'care_in_review'
-  | 'care_completed'
-  | 'care_cancelled'
-  | 'points_earned';
+  'goods_placed' | 'goods_shipped' | 'goods_completed' | 'goods_cancelled';

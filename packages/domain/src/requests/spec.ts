@@ -22,6 +22,8 @@ export function returns<Result>(): Result {
 /** A document id. It cannot name another path, nor one of Firestore's reserved ids. */
 export const id = z.string().regex(/^[A-Za-z0-9][\w~%.:*-]{0,299}$/);
 
+export const purchaseInput = z.object({ purchaseId: id });
+
 export const paise = z.int().min(0).max(10_00_000_00);
 
 export const instant = z.int().min(0).max(4_102_444_800_000);

@@ -8,7 +8,8 @@ import {
 } from '../support';
 import { paged, type Page } from './paging';
 import { attachedPhotos, BYTES_WITH_PHOTOS } from './photos';
-import { id, returns, text, type RequestTable } from './spec';
+import { id, returns, type RequestTable } from './spec';
+import { admin, reason } from './staff';
 
 /** How staff can reach a driver. It is looked up when needed, and stored on no ticket. */
 export interface Contact {
@@ -17,9 +18,8 @@ export interface Contact {
   email: string | null;
 }
 
-const admin = ['admin'] as const;
 const oneTicket = z.object({ ticketId: id });
-const routine = oneTicket.extend({ reason: text(500).optional() });
+const routine = oneTicket.extend({ reason: reason.optional() });
 const message = { text: typedMessage, photos: attachedPhotos };
 
 export const supportRequests = {
