@@ -4,7 +4,7 @@ import { topic } from '../core/feature';
 import { newId } from '../core/ids';
 import type { Work } from '../core/work';
 
-export const alertsOf = (userId: string) => collection<Alert>(`users/${userId}/alerts`);
+const alertsOf = (userId: string) => collection<Alert>(`users/${userId}/alerts`);
 
 export const alertStored = topic<Alert>('alert.stored');
 

@@ -16,7 +16,7 @@ export interface Job {
   run(server: Server, hasTime: () => boolean): Promise<'done' | 'later'>;
 }
 
-export const jobRuns = collection<Due & { failing: boolean }>('jobRuns');
+const jobRuns = collection<Due & { failing: boolean }>('jobRuns');
 
 /** Runs each job that is due, side by side, so that a slow one holds up no other. */
 export async function runJobs(server: Server, timeLimit = 7 * MINUTE): Promise<void> {

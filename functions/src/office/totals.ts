@@ -22,11 +22,11 @@ import { resolveOperatorId } from './scope';
 
 const BATCH_SIZE = 400;
 
-export const dailyTotals = collection<Totals & Stored>('dailyTotals');
+const dailyTotals = collection<Totals & Stored>('dailyTotals');
 /** The aggregation cursor of each source collection. */
 const cursors = collection<{ id: string; after: Cursor | null; until: Instant }>('totalsCursors');
 
-export const getDailyTotalsId = (operatorId: string | null, date: string) =>
+const getDailyTotalsId = (operatorId: string | null, date: string) =>
   `${operatorId ?? '~all'}~${date}`;
 
 /** Returns a function that adds the next batch of `records` to the daily totals, and resolves to whether more remain. */

@@ -3,7 +3,7 @@ export type Scheme = 'light' | 'dark';
 /** Green means act or available, blue under way, amber caution, red failure, grey unknown or over. */
 export type Tone = 'green' | 'blue' | 'amber' | 'red' | 'grey';
 
-export interface ToneShades {
+interface ToneShades {
   /** For shapes. Too light for text. */
   fill: string;
   /** An opaque background. */

@@ -1,7 +1,7 @@
 import type { Position } from '@urjapath/domain/geo';
 import type { ComponentType } from 'react';
 
-export type NfcReading =
+type NfcReading =
   | { status: 'read'; text: string }
   /** `off` is NFC switched off in the phone's settings, and `empty` a tag with no text or link. */
   | { status: 'off' | 'empty' | 'cancelled' | 'failed' };

@@ -15,7 +15,7 @@ export interface MapMarker extends Position {
   caption?: string;
 }
 
-export interface MapCluster extends Position {
+interface MapCluster extends Position {
   id: string;
   count: number;
 }

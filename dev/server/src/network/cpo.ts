@@ -46,7 +46,7 @@ export interface Reservation extends EvseRef {
 }
 
 /** The registered eMSP. */
-export interface Link {
+interface Link {
   /** Token C. */
   accepts: string;
   /** Token B. */

@@ -5,7 +5,7 @@ import type { Instant } from '../time';
 export const alertTypes = ['reliability', 'booking', 'session', 'promo'] as const;
 export type AlertType = (typeof alertTypes)[number];
 
-export type AlertCode = SubjectAlertCode;
+type AlertCode = SubjectAlertCode;
 
 /** `users/{userId}/alerts/{id}`. A code with values, which the app turns into a sentence. */
 export interface Alert {

@@ -9,7 +9,7 @@ export const flagNames = [
   'sharedMobility',
 ] as const;
 export type FlagName = (typeof flagNames)[number];
-export type Flags = Partial<Record<FlagName, boolean>>;
+type Flags = Partial<Record<FlagName, boolean>>;
 
 /** What an operator can switch off at its own sites. */
 export const siteServices = ['booking', 'swap', 'crew', 'sharedMobility', 'rewards'] as const;

@@ -11,7 +11,7 @@ export interface Spending {
   orders: number;
 }
 
-export interface VehicleSpending extends Spending {
+interface VehicleSpending extends Spending {
   /** As its latest order named it. Null gathers the orders that name none. */
   vehicle: StoredInvoice['vehicle'];
 }

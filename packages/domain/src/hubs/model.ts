@@ -24,7 +24,7 @@ export interface SupportVehicle {
 }
 
 export const sharedVehicleKinds = ['bike', 'car'] as const;
-export type SharedVehicleKind = (typeof sharedVehicleKinds)[number];
+type SharedVehicleKind = (typeof sharedVehicleKinds)[number];
 
 /** Its position is where it was last parked. A ride's path is never stored. */
 export interface SharedVehicle extends Position {

@@ -1,6 +1,6 @@
 import { MAX_TYPED_LENGTH } from './text';
 
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 
 /** Indian scripts spell with vowel marks and the two joiners, which are not letters. */
 const NAME = /^\p{L}(?:[\p{L}\p{M} .,'’/()॰-]|\u200C|\u200D)*$/u;

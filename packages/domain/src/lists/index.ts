@@ -1,4 +1,4 @@
-export { findHeader, likeliestHeader, listFields, type ListField } from './columns';
+export { findHeader, likeliestHeader, listFields } from './columns';
 export * from './model';
 export { partnerFinder } from './partners';
 export { readPosition } from './position';

@@ -52,7 +52,7 @@ export type SkipReason =
   | 'totals';
 
 /** Something in a row that was imported all the same. */
-export type Doubt =
+type Doubt =
   | 'rough_position'
   | 'unknown_plug'
   | 'bad_power'

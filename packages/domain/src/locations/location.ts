@@ -24,7 +24,7 @@ export interface Sender {
 }
 
 /** What a feed decides about a station. Its other fields belong to staff and to our own records. */
-export type FeedStation = Pick<
+type FeedStation = Pick<
   Station,
   | 'id'
   | 'networkId'

@@ -70,7 +70,7 @@ export function cancellationBill(job: MobilityRequest): Bill {
   return calledOut && !job.overdue ? callOutBill(job) : emptyBill;
 }
 
-export function travelMinutes(from: Position, to: Position): number {
+function travelMinutes(from: Position, to: Position): number {
   const { roadFactor, speedKmh } = mobilityPolicy;
   return Math.max(1, Math.round(((distanceKm(from, to) * roadFactor) / speedKmh) * 60));
 }

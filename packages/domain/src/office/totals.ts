@@ -1,7 +1,7 @@
 import type { Session } from '../charging';
 import type { LedgerEntry, Refund } from '../purchases';
 
-export const zeroTotals = {
+const zeroTotals = {
   /** What was kept, GST included, less what was given back later. */
   revenuePaise: 0,
   refundedPaise: 0,

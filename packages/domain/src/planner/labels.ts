@@ -16,7 +16,7 @@ export interface Visit {
 }
 
 /** A finished drive, and the range with which it began. */
-export interface Drive {
+interface Drive {
   label: Label;
   leftWithKm: number;
 }

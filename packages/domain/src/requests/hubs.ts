@@ -9,7 +9,7 @@ const hubChange = z.object({ hubId: id, reason });
 const price = paise.min(1_00).max(10_000_00);
 const packType = text(40);
 
-export const hubPricesSchema = z.object({
+const hubPricesSchema = z.object({
   callOutPaise: price.or(z.literal(0)),
   perKwhPaise: price.max(500_00).nullable(),
   packs: z
@@ -18,7 +18,7 @@ export const hubPricesSchema = z.object({
     .refine((packs) => new Set(packs.map((pack) => pack.packType)).size === packs.length),
 });
 
-export const supportVehicleSchema = z.object({
+const supportVehicleSchema = z.object({
   plate: z.string().transform(parsePlate).pipe(z.string()),
   label: text(60),
   plugs: z.array(z.enum(plugs)).max(plugs.length),
@@ -26,7 +26,7 @@ export const supportVehicleSchema = z.object({
   inService: z.boolean(),
 });
 
-export const sharedVehicleSchema = z
+const sharedVehicleSchema = z
   .object({
     code: text(30).regex(/^(?:[A-Za-z0-9][ -]?){4,}$/),
     kind: z.enum(sharedVehicleKinds),

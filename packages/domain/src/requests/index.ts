@@ -36,7 +36,7 @@ export * from './rewards';
 export * from './shop';
 export * from './support';
 export * from './rides';
-export type { RequestSpec, RequestTable } from './spec';
+export type { RequestSpec } from './spec';
 
 /** Every request that the server answers. It types the clients and validates on the server. */
 export const requests = {

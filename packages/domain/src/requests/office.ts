@@ -37,7 +37,7 @@ const stationInput = z.object({ stationId: id });
 const networkInput = z.object({ networkId: id });
 const noResult = returns<null>();
 
-export const overviewRequests = {
+const overviewRequests = {
   'staff.me': {
     who: allStaff,
     input: emptyInput,

@@ -43,7 +43,7 @@ export interface Spot extends Position {
 }
 
 /** Part of an edge. It is driven backwards where `toKm` is the smaller. */
-export interface Piece {
+interface Piece {
   edge: number;
   fromKm: number;
   toKm: number;

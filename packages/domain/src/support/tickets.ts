@@ -32,7 +32,7 @@ export interface TicketMessage {
   at: Instant;
 }
 
-export type LinkedOrder = Pick<Purchase, 'id' | 'reference' | 'kind' | 'title'>;
+type LinkedOrder = Pick<Purchase, 'id' | 'reference' | 'kind' | 'title'>;
 
 /** `tickets/{id}` */
 export interface Ticket {

@@ -12,7 +12,7 @@ interface Taxed {
   afterTax: Decimal;
 }
 
-export interface CostLine extends Taxed, Pick<Item, 'quantity' | 'unit'> {
+interface CostLine extends Taxed, Pick<Item, 'quantity' | 'unit'> {
   code: Dimension | 'minimum_price' | 'maximum_price';
   unitPrice: Decimal;
 }

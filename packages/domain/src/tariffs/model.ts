@@ -8,7 +8,7 @@ export const chargeDimensions = ['energy', 'charging_time', 'idle', 'start_fee']
 export type ChargeDimension = (typeof chargeDimensions)[number];
 
 /** What a network asks of us for reserving a charger, whether or not the driver came. */
-export type HoldDimension = 'hold_fee' | 'hold_time' | 'lapsed_hold_fee' | 'lapsed_hold_time';
+type HoldDimension = 'hold_fee' | 'hold_time' | 'lapsed_hold_fee' | 'lapsed_hold_time';
 
 export type Dimension = ChargeDimension | HoldDimension;
 

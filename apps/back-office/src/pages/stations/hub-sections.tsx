@@ -14,7 +14,8 @@ import { RupeesField } from '../../forms/text-fields';
 import { useRequestQuery } from '../../hooks/requests';
 import { formatDateTime, formatPackType } from '../../i18n/format';
 import { getOrderLink } from '../../shell/links';
-import { SharedVehicleSection, SupportVehicleSection } from './hub-vehicles';
+import { SharedVehicleSection } from './shared-vehicle-section';
+import { SupportVehicleSection } from './support-vehicle-section';
 
 function PackPriceFields() {
   const { t } = useTranslation();

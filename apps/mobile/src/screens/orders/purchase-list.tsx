@@ -1,11 +1,8 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/button';
-import { CardList } from '@/components/card-list';
 import type { EmptyStateProps } from '@/components/empty-state';
-import { QueryView } from '@/components/query-view';
+import { PagedList } from '@/components/paged-list';
 import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
 import type { OrderList } from '@/hooks/use-orders';
@@ -21,30 +18,24 @@ interface Props {
 }
 
 export function PurchaseList({ list, empty, cardOf, monthBy, header }: Props) {
-  const { t } = useTranslation();
-  const { data = [], hasMore, loadingMore, loadMore } = list;
   const monthOf = (purchase?: Purchase) => purchase && monthBy && formatMonth(monthBy(purchase));
 
   return (
-    <CardList
-      data={data}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => {
+    <PagedList
+      list={list}
+      empty={empty}
+      header={header}
+      cardOf={(item, index) => {
         const month = monthOf(item);
         return (
           <Stack gap="md">
-            {!!month && month !== monthOf(data[index - 1]) && <SectionHeading title={month} />}
+            {!!month && month !== monthOf(list.data?.[index - 1]) && (
+              <SectionHeading title={month} />
+            )}
             {cardOf(item)}
           </Stack>
         );
       }}
-      ListHeaderComponent={header}
-      ListEmptyComponent={<QueryView query={list} empty={empty} skeletons={3} />}
-      ListFooterComponent={
-        hasMore || loadingMore ? (
-          <Button kind="outline" label={t('orders.more')} busy={loadingMore} onPress={loadMore} />
-        ) : null
-      }
     />
   );
 }
