@@ -4,7 +4,7 @@ import { requests, type RequestName, type RequestSpec } from '@urjapath/domain/r
 import { routerOf, type ReplyBody, type RouterName } from '@urjapath/domain/wire';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { requireFlag } from '../settings/flags';
+import { isFlagOn } from '../settings/flags';
 import { openCall, type Call } from './call';
 import { admit, callerKey, identify } from './caller';
 import { json, jsonBody, type Endpoint, type HttpRequest } from './http';
@@ -62,11 +62,14 @@ export function requestRouter(server: Server, router: RouterName): Endpoint {
     }
     if (request.address) limitAddress(request.address, server.clock.now());
 
-    const caller = await identify(server, request);
+    const [caller, isEnabled] = await Promise.all([
+      identify(server, request),
+      spec.flag ? isFlagOn(server, spec.flag) : true,
+    ]);
     const key = callerKey(caller);
     if (key) limitCaller(key, server.clock.now());
     admit(caller, spec.who);
-    if (spec.flag) await requireFlag(server, spec.flag);
+    if (!isEnabled) throw new Refusal('feature_off');
 
     const body = parse(envelope, jsonBody(request));
     const input = parse(spec.input, body.input);

@@ -10,7 +10,7 @@ import { photos } from '../photos/store';
 import { tickets } from '../support/tickets';
 import { filedUnder, underProfile } from './traces';
 
-const SECTIONS_PER_PAGE = 8;
+const SECTIONS_PER_PAGE = 5;
 /** Keeps a reply with the largest photos and tickets below a function's limit of 32 MB. */
 const LARGE_RECORD_LIMIT = 20;
 const LARGE_RECORD_SECTIONS = [photos.path, tickets.path];

@@ -1,5 +1,5 @@
 import { Refusal } from '@urjapath/domain/errors';
-import type { Position } from '@urjapath/domain/geo';
+import { distanceKm, type Position } from '@urjapath/domain/geo';
 import { hubPlace, type HubPlace } from '@urjapath/domain/hubs';
 import { ridePolicy } from '@urjapath/domain/policy';
 import type { rideRequests } from '@urjapath/domain/requests';
@@ -32,6 +32,7 @@ async function returnHubs(server: Server, ride: Ride, near: Position, km?: numbe
 
 async function parkedAt(server: Server, ride: Ride, report: LockReport): Promise<HubPlace> {
   if (report.moving) throw new Refusal('ride_moving');
+  if (distanceKm(report, ride.from) <= ridePolicy.parkWithinKm) return ride.from;
   const [hub] = await returnHubs(server, ride, report, ridePolicy.parkWithinKm);
   if (!hub) throw new Refusal('ride_not_at_hub', { metres: ridePolicy.parkWithinKm * 1000 });
   return hub;

@@ -8,7 +8,9 @@ import { task } from '../core/outbox';
 import { Work } from '../core/work';
 import { askLock, parkedAs } from '../hubs/locks';
 import { hearFrom } from '../hubs/records';
+import { hubs } from '../hubs/records';
 import { purchases } from '../purchases/records';
+import { stations } from '../stations/records';
 import {
   callStaff,
   failUnlock,
@@ -21,6 +23,7 @@ import { rides, tellRider } from './records';
 
 interface LockQuestion {
   rideId: string;
+  hubId: string;
   vehicleId: string;
   awaited: 'unlocking' | 'locking';
   askedAt: Instant;
@@ -45,8 +48,13 @@ async function takeLocking(work: Work, ride: Ride, askedAt: Instant, report: Loc
 }
 
 async function takeOutcome(work: Work, question: LockQuestion, report: LockReport | null) {
-  const { rideId, awaited, askedAt } = question;
-  const [ride] = await Promise.all([work.need(rides, rideId), work.get(purchases, rideId)]);
+  const { rideId, hubId, awaited, askedAt } = question;
+  const [ride] = await Promise.all([
+    work.need(rides, rideId),
+    work.get(purchases, rideId),
+    work.get(hubs, hubId),
+    work.get(stations, hubId),
+  ]);
   if (ride.status !== awaited || ride.askedAt !== askedAt) return;
   if (awaited === 'locking') return takeLocking(work, ride, askedAt, report);
   return report && !report.locked ? startRide(work, ride) : failUnlock(work, ride);
@@ -77,7 +85,14 @@ function awaitLock(work: Work, ride: Ride, awaited: LockQuestion['awaited'], com
   const askedAt = command ? work.now : (ride.askedAt ?? work.now);
   work.put(rides, { ...ride, status: awaited, askedAt, dueAt: work.now + ridePolicy.lockPollGap });
   const vehicleId = ride.vehicle.id;
-  lockTask.enqueue(work, { rideId: ride.id, vehicleId, awaited, askedAt, command });
+  lockTask.enqueue(work, {
+    rideId: ride.id,
+    hubId: ride.hubId,
+    vehicleId,
+    awaited,
+    askedAt,
+    command,
+  });
 }
 
 export function commandLock(work: Work, ride: Ride, to: LockQuestion['awaited']): void {

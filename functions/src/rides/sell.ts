@@ -62,9 +62,12 @@ async function admitRider(work: Work, userId: string): Promise<Ride[]> {
 }
 
 /** The sighted vehicle, if it can be ridden. The rider's own unpaid hold is no obstacle. */
-async function offerOf(work: Work, { hubId, vehicleId, report }: Sighting, unpaid: Ride[]) {
+async function offerOf(work: Work, { hubId, vehicleId, report }: Sighting, userId: string | null) {
   const { station, hub } = await siteOf(work, hubId);
-  await requireService(work.server, station.operatorId, 'sharedMobility');
+  const [unpaid] = await Promise.all([
+    userId ? admitRider(work, userId) : [],
+    requireService(work.server, station.operatorId, 'sharedMobility'),
+  ]);
   requireHubOpen(station, work.now);
   const listed = hub.sharedVehicles.find(({ id }) => id === vehicleId);
   if (!listed) throw new Refusal('ride_code_unknown');
@@ -73,14 +76,13 @@ async function offerOf(work: Work, { hubId, vehicleId, report }: Sighting, unpai
   requireRentable(vehicle);
   if (!report) throw new Refusal('lock_unreachable');
   if (!report.locked) throw new Refusal('ride_vehicle_taken');
-  return { station, vehicle };
+  return { station, vehicle, unpaid };
 }
 
 export const lookUpVehicle: Handlers['ride.lookUp'] = async ({ server, caller }, { code }) => {
   const sighting = await sight(server, code);
   return Work.run(server, async (work) => {
-    const unpaid = caller.userId ? await admitRider(work, caller.userId) : [];
-    const { station, vehicle } = await offerOf(work, sighting, unpaid);
+    const { station, vehicle } = await offerOf(work, sighting, caller.userId);
     return { vehicle, hub: hubPlace(station) };
   });
 };
@@ -96,8 +98,7 @@ export const buyRide: Handlers['ride.buy'] = async (call, { code, shown, pay }) 
       spend(work, `rides ${userId}`, ridePolicy.ridesPerDriver),
       siteOf(work, hubId),
     ]);
-    const unpaid = await admitRider(work, userId);
-    const { station, vehicle } = await offerOf(work, sighting, unpaid);
+    const { station, vehicle, unpaid } = await offerOf(work, sighting, userId);
     const { ratePaise, depositPaise } = vehicle;
     if (shown && (ratePaise > shown.ratePaise || depositPaise > shown.depositPaise)) {
       throw new Refusal('ride_price_changed');

@@ -16,8 +16,8 @@ export const operators = collection<Operator>('operators');
 
 // Both read outside any transaction, so that purchases do not queue on one shared document.
 
-export async function requireFlag(server: Server, flag: FlagName): Promise<void> {
-  if (!isOn(await settings.read(server.db, PLATFORM), flag)) throw new Refusal('feature_off');
+export async function isFlagOn(server: Server, flag: FlagName): Promise<boolean> {
+  return isOn(await settings.read(server.db, PLATFORM), flag);
 }
 
 export async function requireService(server: Server, operatorId: string, service: SiteService) {

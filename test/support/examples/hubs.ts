@@ -53,7 +53,15 @@ export const hubExamples = {
 
   'ride.hubs': createHubExample((_world, hub) => ({ near: hub.position })),
   'ride.lookUp': createHubExample((_world, hub) => ({ code: hub.bikeCode })),
-  'ride.buy': createHubExample((world, hub) => ({ code: hub.bikeCode, pay: getPayChoice(world) })),
+  'ride.buy': {
+    isScoped: false,
+    async prepare(world) {
+      const [{ bikeCode: code }, driver] = await Promise.all([createHub(world), world.driver()]);
+      // As in the app, a lookup comes first. It stores the battery level.
+      await driver.call('ride.lookUp', { code });
+      return { caller: driver, input: { code, pay: getPayChoice(world) } };
+    },
+  },
   'ride.returnHubs': {
     isScoped: true,
     async prepare(world) {

@@ -11,5 +11,5 @@ export const privacyPolicy = {
   lookAgainAfter: HOUR,
   /** Longer than any request runs. A last pass then removes what one wrote on its way out. */
   lastPassAfter: 10 * MINUTE,
-  exportPageRecords: 160,
+  exportPageRecords: 100,
 } as const;
