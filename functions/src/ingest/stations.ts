@@ -1,6 +1,6 @@
 import { isBookingDisabled, newOperator } from '@urjapath/domain/flags';
 import type { Listing } from '@urjapath/domain/locations';
-import type { Connector, Station } from '@urjapath/domain/stations';
+import { createStationDefaults, type Connector, type Station } from '@urjapath/domain/stations';
 import { isDeepStrictEqual } from 'node:util';
 import type { Work } from '../core/work';
 import { operators } from '../settings/flags';
@@ -16,15 +16,9 @@ export interface Shown {
 }
 
 const NETWORK_STATION = {
+  ...createStationDefaults(),
   kind: 'charging',
   source: 'network',
-  reliabilityScore: null,
-  lastChargeAt: null,
-  parking: null,
-  listedChargers: [],
-  fuels: [],
-  packs: [],
-  slotCapacity: 0,
 } satisfies Partial<Station>;
 
 export async function readShown(work: Work, id: string): Promise<Shown | null> {

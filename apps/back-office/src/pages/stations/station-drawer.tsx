@@ -18,10 +18,12 @@ import { CheckboxGroupField } from '../../forms/choice-fields';
 import { useRequestQuery } from '../../hooks/requests';
 import { joinParts } from '../../i18n/format';
 import { getAuditLink, getLabelsLink } from '../../shell/links';
+import { CapacitySection } from './capacity-section';
+import { FuelSection } from './fuel-section';
 import { HoursSection } from './hours-section';
 import { HubSections } from './hub-sections';
 import { LocationFields } from './location-fields';
-import { CapacitySection, FuelSection, PackSection } from './offer-sections';
+import { PackSection } from './pack-section';
 
 const CONNECTOR_TONES: Record<ConnectorStatus, Tone> = {
   available: 'green',
