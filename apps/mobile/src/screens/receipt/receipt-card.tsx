@@ -9,6 +9,7 @@ import { Logo } from '@/components/logo';
 import { OrderStatusPill } from '@/components/order-status-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
+import { vehicleName } from '@/components/vehicle-words';
 import { formatFullDateTime, formatPurchaseTitle } from '@/i18n';
 import { receiptFacts } from './extras';
 
@@ -39,7 +40,7 @@ export function ReceiptCard({ purchase }: { purchase: Purchase }) {
             { label: t('purchase.reference'), value: purchase.reference },
             {
               label: t('receipt.vehicle'),
-              value: vehicle && `${vehicle.label} · ${vehicle.plate}`,
+              value: vehicle && vehicleName(vehicle),
             },
           ]}
         />
