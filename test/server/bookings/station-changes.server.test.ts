@@ -81,6 +81,15 @@ test('handing over the last pack alerts another driver who holds one', async () 
   expect(await second.alerts('reliability')).toEqual(['booking_out_of_packs']);
 });
 
+test('a station that closes after the slot has started keeps no no-show fee', async () => {
+  const site = await swapSite();
+  const booked = await site.book();
+  const closing = { from: site.slotStart + 5 * MINUTE, until: site.slotStart + HOUR };
+  await site.change({ hours: { weekly: null, openings: [], closings: [closing] } });
+  await reach(site.slotStart + 16 * MINUTE);
+  expect(await booked.purchase()).toMatchObject({ keptPaise: 0, refundedPaise: 90_00 });
+});
+
 describe('disconnecting a network', () => {
   let site: ChargerSite;
   let booked: Awaited<ReturnType<ChargerSite['book']>>;

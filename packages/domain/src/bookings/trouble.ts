@@ -1,8 +1,10 @@
 import { isCharging, type ChargerHold } from '../charging';
-import { isOpenAt } from '../hours';
+import { isOpenAt, isOpenThroughout } from '../hours';
+import { bookingPolicy } from '../policy';
 import { reliabilityGrade, type Connector, type Station } from '../stations';
 import type { Instant } from '../time';
 import type { Booking, Trouble } from './model';
+import { spanOf } from './slots';
 import { isOwedAt } from './terms';
 
 export interface Charger {
@@ -67,7 +69,12 @@ function serviceTrouble(booking: Booking, station: Station, charger: Charger | n
 function troubleOf(booking: Booking, report: SiteReport, now: Instant): Trouble | null {
   const { station, charger } = report;
   if (!station) return 'removed';
-  if (!isOpenAt(station.hours, booking.slotStart, station.timeZone)) return 'closed';
+  // The driver may arrive at any time in the slot's first cell.
+  const firstCell = spanOf({
+    slotStart: booking.slotStart,
+    slotMinutes: bookingPolicy.cellMinutes,
+  });
+  if (!isOpenThroughout(station.hours, firstCell, station.timeZone)) return 'closed';
   // A driver who booked a station that already scored poorly has not been let down by that.
   const declined = booking.wasReliable && !isReliable(station);
   return serviceTrouble(booking, station, charger, now) ?? (declined ? 'unreliable' : null);
