@@ -25,9 +25,21 @@ export type SwapProgress =
   /** `kept` are the driver's packs that it took and did not give back. */
   | { status: 'failed'; kept: Pack[] };
 
+/** The charged packs in all of a station's cabinets. A pack type that is absent counts as 0. */
+export interface StockReport {
+  stationId: string;
+  readyCountByPackType: Record<string, number>;
+  countedAt: Instant;
+}
+
 /** Battery swap cabinets. A call that throws or hangs counts as no answer. */
 export interface SwapCabinet {
   /** The cabinet that a scanned or typed code is on, or null. */
   identify(code: string): Promise<Cabinet | null>;
   swap(order: SwapOrder): Promise<SwapProgress>;
+  /**
+   * The latest report of each station with `countedAt >= since`. Count on every change and at
+   * least hourly: a station with no update for 24 hours shows as unknown.
+   */
+  listStockReports(since: Instant): Promise<StockReport[]>;
 }

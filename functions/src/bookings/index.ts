@@ -4,6 +4,7 @@ import type { Call, Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import { Work } from '../core/work';
 import { checkIn, startCharge } from './arrive';
+import { cabinetStockJob } from './cabinet-stock';
 import { cancelBooking, moveBooking, termsNow } from './change';
 import { followNetworkHold } from './charger';
 import { counterHandlers } from './counter';
@@ -46,6 +47,7 @@ export const slotBooking: Feature = {
   products: { booking: bookedSlot },
   deadlines: [bookingDeadline, swapDeadline],
   tasks: [reviewTask, cabinetTask],
+  jobs: [cabinetStockJob],
   listeners: [
     followSettlement,
     closeSwapRecord,

@@ -102,6 +102,17 @@ test('marking a fuel out stops its sale and excuses only its own bookings', asyn
   expect((await cng.purchase()).keptPaise).toBe(100_00);
 });
 
+test('removing parking excuses a booking with the parking add-on', async () => {
+  const { stationId, ...site } = await pump();
+  const booked = await site.book({ parking: true });
+  const admin = await world().staff('admin');
+  const changes = { parking: null };
+  await admin.call('staff.station.update', { stationId, changes, reason: 'Car park closed' });
+  expect(await booked.alerts('reliability')).toEqual(['booking_removed']);
+  await reach(site.slotStart + 16 * MINUTE);
+  expect(await booked.purchase()).toMatchObject({ status: 'failed', keptPaise: 0 });
+});
+
 test("today's list has the paid bookings in order, without their codes", async () => {
   await reach(istMidnight(istDate(world().now() + DAY)) + 8 * HOUR);
   const { stationId, slotStart, ...site } = await pump();

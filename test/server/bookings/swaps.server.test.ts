@@ -1,7 +1,8 @@
 import { sampleCabinets } from '@urjapath/dev-server/stand-ins/cabinets';
 import { cellAt } from '@urjapath/domain/bookings';
 import { newOperator } from '@urjapath/domain/flags';
-import { MINUTE, SECOND } from '@urjapath/domain/time';
+import { HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
+import { cabinetStockJob } from '@urjapath/functions/bookings/cabinet-stock';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { bookingWorld, outcomesOf, refusalOf } from '../../support/bookings';
 
@@ -104,6 +105,39 @@ describe('a cabinet', () => {
     await world().advance(5 * SECOND);
     expect(await swap.purchase()).toMatchObject({ status: 'failed', refundedPaise: 90_00 });
     expect(await swap.attention()).toMatchObject([{ kind: 'swap_unsettled' }]);
+  });
+});
+
+describe('a cabinet stock report', () => {
+  async function reportStock(stationId: string, readyCount: number) {
+    world().cabinets.reportStock(stationId, readyCount);
+    await cabinetStockJob.run(world().server, () => true);
+  }
+
+  test('sets the ready count and keeps the held count', async () => {
+    const swap = await atCabinet();
+    await reportStock(swap.site.stationId, 7);
+    expect(await swap.stock()).toMatchObject({ ready: 7, held: 1 });
+  });
+
+  test('of zero packs alerts a rider who has booked', async () => {
+    const swap = await atCabinet();
+    // The suite's final reconciliation fails on an overbooked station.
+    onTestFinished(() => reportStock(swap.site.stationId, 3));
+    await reportStock(swap.site.stationId, 0);
+    expect(await swap.alerts('reliability')).toEqual(['booking_out_of_packs']);
+  });
+
+  test('restores an unseen station even if the count is unchanged', async () => {
+    const site = await swapSite(3, { unseen: true, updatedAt: world().now() - 25 * HOUR });
+    await reportStock(site.stationId, 3);
+    expect(await site.station()).toMatchObject({ unseen: false, updatedAt: world().now() });
+  });
+
+  test('does not overwrite a later staff update', async () => {
+    const site = await swapSite(3, { updatedAt: world().now() + SECOND });
+    await reportStock(site.stationId, 7);
+    expect((await site.station()).packs[0].ready).toBe(3);
   });
 });
 

@@ -24,7 +24,7 @@ const pumpPrices: Record<Fuel, { paise: number; unit: FuelOffer['unit'] }> = {
   biodiesel: { paise: 85_00, unit: 'litre' },
   h2: { paise: 450_00, unit: 'kg' },
 };
-const packPrices = { 'lfp-48v-2kwh': 90_00, 'nmc-60v-3kwh': 140_00 };
+export const packPrices = { 'lfp-48v-2kwh': 90_00, 'nmc-60v-3kwh': 140_00 };
 const forecourt: Amenity[] = ['restroom', 'air', 'puc', 'car_wash', 'oil_change', 'atm', 'shop'];
 
 /** Well-known stations in central Bengaluru that offer everything, at round prices. */

@@ -1,15 +1,21 @@
 import type { Pack } from '@urjapath/domain/bookings';
 import type { Clock } from '@urjapath/functions/adapters/index';
-import type { Cabinet, SwapOrder, SwapProgress } from '@urjapath/functions/adapters/swap-cabinet';
+import type {
+  Cabinet,
+  StockReport,
+  SwapOrder,
+  SwapProgress,
+} from '@urjapath/functions/adapters/swap-cabinet';
 import { html } from 'hono/html';
 import { z } from 'zod';
 import { renderDeviceCard } from '../control/device-card';
 import { action, button, nothing, pill, type Panel } from '../control/panel';
-import { staffedStations } from '../sample/staffed';
+import { packPrices, staffedStations } from '../sample/staffed';
 import { runWithReplyFaults } from './reply-faults';
 import { allOff, type StandIn } from './stand-in';
 
 const MOST_SHOWN = 4;
+const FULL_STOCK_COUNT = 12;
 const EMPTY_PERCENT = 18;
 const FULL_PERCENT = 97;
 
@@ -43,11 +49,13 @@ function stickers(query: string) {
     .filter(({ code, name, city }) => `${code} ${name} ${city}`.toLowerCase().includes(wanted))
     .slice(0, query ? MOST_SHOWN : 1);
   if (found.length === 0) return nothing('No cabinet matches.');
-  const cards = found.map(({ code, name, city }) =>
+  const cards = found.map(({ code, stationId, name, city }) =>
     renderDeviceCard(
       code,
       html`<h3>${name}</h3>
-        <p>${city}</p>`,
+        <p>${city}</p>
+        ${button('Report full stock', 'reportStock', { stationId, readyCount: FULL_STOCK_COUNT })}
+        ${button('Report no stock', 'reportStock', { stationId, readyCount: 0 })}`,
     ),
   );
   return html`<div class="cards">${cards}</div>`;
@@ -58,6 +66,7 @@ class Cabinets {
   readonly faultNotes = faultNotes;
   readonly faults = allOff(faultNotes);
   private swaps: Swaps = {};
+  private readonly stockReports = new Map<string, StockReport>();
 
   readonly panel: Panel = {
     id: 'cabinets',
@@ -74,7 +83,13 @@ class Cabinets {
             html`<p>${pill(tones[status], status)} ${cabinetId} · ${packCount} × ${packType}</p>
               ${status === 'working' && button('Put the pack in', 'insert', { swapId })}`,
         )}`,
-    actions: { insert: action({ swapId: z.string() }, ({ swapId }) => this.insertPack(swapId)) },
+    actions: {
+      insert: action({ swapId: z.string() }, ({ swapId }) => this.insertPack(swapId)),
+      reportStock: action(
+        { stationId: z.string(), readyCount: z.coerce.number() },
+        ({ stationId, readyCount }) => this.reportStock(stationId, readyCount),
+      ),
+    },
   };
 
   constructor(private readonly clock: Clock) {}
@@ -94,6 +109,20 @@ class Cabinets {
     });
   }
 
+  listStockReports(since: number): StockReport[] {
+    return [...this.stockReports.values()].filter(({ countedAt }) => countedAt >= since);
+  }
+
+  /** Reports `readyCount` charged packs of each sample pack type. */
+  reportStock(stationId: string, readyCount: number): void {
+    const counts = Object.keys(packPrices).map((packType) => [packType, readyCount] as const);
+    this.stockReports.set(stationId, {
+      stationId,
+      readyCountByPackType: Object.fromEntries(counts),
+      countedAt: this.clock.now(),
+    });
+  }
+
   /** The driver's part of a swap. */
   insertPack(swapId: string): void {
     const swap = this.swaps[swapId];
@@ -106,6 +135,7 @@ class Cabinets {
 
   restore(saved: Swaps): void {
     this.swaps = saved;
+    this.stockReports.clear();
   }
 
   private outcomeOf(order: SwapOrder): SwapProgress {
@@ -119,5 +149,7 @@ class Cabinets {
 
 export const swapCabinets: StandIn<Cabinets> = {
   create: ({ clock }) => new Cabinets(clock),
-  adapters: ({ identify, swap }) => ({ cabinets: { identify, swap } }),
+  adapters: ({ identify, swap, listStockReports }) => ({
+    cabinets: { identify, swap, listStockReports },
+  }),
 };

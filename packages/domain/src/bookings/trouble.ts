@@ -62,13 +62,14 @@ function serviceTrouble(booking: Booking, station: Station, charger: Charger | n
       return (stock?.ready ?? 0) < booking.packCount ? 'out_of_packs' : null;
     }
     case 'parking':
-      return station.parking ? null : 'removed';
+      return null;
   }
 }
 
 function troubleOf(booking: Booking, report: SiteReport, now: Instant): Trouble | null {
   const { station, charger } = report;
   if (!station) return 'removed';
+  if (booking.parkingPaise !== null && !station.parking) return 'removed';
   // The driver may arrive at any time in the slot's first cell.
   const firstCell = spanOf({
     slotStart: booking.slotStart,

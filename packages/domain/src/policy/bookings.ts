@@ -31,5 +31,9 @@ export const bookingPolicy = {
   cabinetPollGap: 5 * SECOND,
   /** A swap that the cabinet has not finished by then is refunded. */
   cabinetWait: 5 * MINUTE,
+  /** Longer than the polling interval, so that a failed poll loses no report. */
+  stockReportMaxAge: 5 * MINUTE,
+  /** An unchanged stock count is written this often, to keep the station's status fresh. */
+  stockRefreshInterval: 30 * MINUTE,
   counterPageSize: 50,
 } as const;
