@@ -3,17 +3,14 @@ import { pushPolicy } from '@urjapath/domain/policy';
 import type { pushRequests } from '@urjapath/domain/requests';
 import { profileOf } from '../accounts/records';
 import type { Handlers } from '../core/call';
-import { collection, readAll } from '../core/collection';
 import type { Feature } from '../core/feature';
 import { digest } from '../core/ids';
 import { spend } from '../core/limits';
 import { task } from '../core/outbox';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
+import { pushTokens, readPushTokens } from './push-tokens';
 import { alertStored } from './send';
-
-/** Keyed by the token, so a phone that changes hands stops getting its last user's alerts. */
-const pushTokens = collection<{ id: string; userId: string; token: string }>('pushTokens');
 
 const push = task<{ tokens: string[]; alert: Alert }>({
   name: 'push',
@@ -65,15 +62,9 @@ export const pushAlerts: Feature = {
   tasks: [push],
   listeners: [
     alertStored.listen(async (work, alert) => {
-      const { db, push: channel } = work.server;
-      if (!channel) return;
-      const theirs = pushTokens.in(db).where('userId', '==', alert.userId);
-      const phones = await work.cacheRead(`pushTokens of ${alert.userId}`, () =>
-        readAll(theirs.limit(pushPolicy.phonesPerUser)),
-      );
-      if (phones.length === 0) return;
+      const tokens = await readPushTokens(work, alert.userId);
+      if (tokens.length === 0) return;
       const { notifications } = await profileOf(work, alert.userId);
-      const tokens = phones.map(({ token }) => token);
       if (notifications[alert.type]) push.enqueue(work, { tokens, alert });
     }),
   ],

@@ -5,6 +5,7 @@ import {
   shortageIn,
   slotEnd,
   type Booking,
+  type Slot,
   type SlotDay,
 } from '@urjapath/domain/bookings';
 import { Refusal } from '@urjapath/domain/errors';
@@ -16,7 +17,10 @@ import { markStation } from '../tiles/changes';
 import { slotDaysOf } from './records';
 import { reviewBookings } from './trouble';
 
-function daysOf(work: Work, booking: Booking): Promise<SlotDay[]> {
+export function readSlotDays(
+  work: Work,
+  booking: Slot & Pick<Booking, 'stationId'>,
+): Promise<SlotDay[]> {
   const days = slotDaysOf(booking.stationId);
   return Promise.all(
     datesOf(booking).map(async (id) => (await work.get(days, id)) ?? { id, taken: {} }),
@@ -24,7 +28,7 @@ function daysOf(work: Work, booking: Booking): Promise<SlotDay[]> {
 }
 
 async function count(work: Work, booking: Booking, resources: string[], change: 1 | -1) {
-  for (const day of await daysOf(work, booking)) {
+  for (const day of await readSlotDays(work, booking)) {
     work.put(slotDaysOf(booking.stationId), {
       ...countSlot(day, resources, booking, change),
       deleteAt: new Date(istMidnight(day.id) + 2 * DAY),
@@ -34,7 +38,7 @@ async function count(work: Work, booking: Booking, resources: string[], change: 
 
 export async function takeSlot(work: Work, booking: Booking, station: Station): Promise<void> {
   const resources = resourcesOf(booking);
-  const shortage = shortageIn(await daysOf(work, booking), station, resources, booking);
+  const shortage = shortageIn(await readSlotDays(work, booking), station, resources, booking);
   if (shortage) throw new Refusal(shortage);
   await count(work, booking, resources, 1);
 }

@@ -14,6 +14,7 @@ import type { Paise } from '@urjapath/domain/money';
 import { bookingPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import type { Work } from '../core/work';
+import { readInvoiceParties } from '../invoices/issue';
 import { releaseHold } from '../networks/reservations';
 import { purchases } from '../purchases/records';
 import { settle } from '../purchases/settle';
@@ -28,7 +29,11 @@ export async function termsNow(work: Work, booking: Booking): Promise<CancelTerm
 }
 
 export async function cancelBooking(work: Work, booking: Booking, agreedRefund: Paise) {
-  const { fee, refundPaise } = await termsNow(work, booking);
+  const [{ fee, refundPaise }] = await Promise.all([
+    termsNow(work, booking),
+    // Prefetched for `settle`.
+    readInvoiceParties(work, booking),
+  ]);
   if (refundPaise !== agreedRefund) throw new Refusal('refund_changed', { refundPaise });
   await settle(work, booking.id, { bill: fee, status: 'cancelled', reason: 'cancelled' });
   return work.need(bookings, booking.id);

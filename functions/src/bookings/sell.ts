@@ -33,7 +33,7 @@ import { setOrderStatus } from '../purchases/status';
 import { requireService } from '../settings/flags';
 import { stations } from '../stations/records';
 import { tellDriver } from './alerts';
-import { countPacks, takeSlot } from './capacity';
+import { countPacks, readSlotDays, takeSlot } from './capacity';
 import { claimCharger } from './charger';
 import { bookingDeadline } from './deadline';
 import { closeBooking } from './end';
@@ -45,13 +45,18 @@ type Order = ParsedInputOf<'booking.buy'>;
 
 async function readOffer(server: Server, order: Order): Promise<Omit<QuoteFacts, 'vehicle'>> {
   const { stationId, wanted, slotStart } = order;
+  const service = switchFor(wanted.type);
   if (wanted.type === 'charge' && slotStart !== 'now') {
     const { station, connector } = await readCharger(server, { stationId, ...wanted });
-    const tariff = await readTariffAt(server, connector, slotStart);
+    const [tariff] = await Promise.all([
+      readTariffAt(server, connector, slotStart),
+      requireService(server, station.operatorId, service),
+    ]);
     return { station, connector, tariffs: tariff ? [tariff] : [] };
   }
   const station = await stations.read(server.db, stationId);
   if (!station) throw new Refusal('not_found');
+  await requireService(server, station.operatorId, service);
   return { station, connector: null, tariffs: [] };
 }
 
@@ -101,18 +106,18 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
   const { userId } = call.caller;
   const { stationId, wanted, shown } = order;
   const offer = await readOffer(call.server, order);
-  await requireService(call.server, offer.station.operatorId, switchFor(wanted.type));
 
   async function holdAndQuote(work: Work, id: string) {
+    const immediate = order.slotStart === 'now';
+    const slotStart = order.slotStart === 'now' ? cellAt(work.now) : order.slotStart;
+    const slot = { slotStart, slotMinutes: order.slotMinutes };
     const [vehicle, station] = await Promise.all([
       ownVehicle(work, userId, order.vehicleId),
       // Packs are counted on the station itself.
       wanted.type === 'swap' ? work.need(stations, stationId) : offer.station,
       offer.connector && holdOf(work, offer.connector.evseKey),
+      readSlotDays(work, { stationId, ...slot }),
     ]);
-    const immediate = order.slotStart === 'now';
-    const slotStart = order.slotStart === 'now' ? cellAt(work.now) : order.slotStart;
-    const slot = { slotStart, slotMinutes: order.slotMinutes };
     const facts = { ...offer, station, vehicle };
     const quote = quoteBooking(facts, { ...order, ...slot });
     const problem = slotProblem(station, slot, immediate ? slotStart : work.now);

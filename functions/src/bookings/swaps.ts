@@ -10,6 +10,7 @@ import { Refusal } from '@urjapath/domain/errors';
 import { bookingPolicy } from '@urjapath/domain/policy';
 import { move } from '@urjapath/domain/states';
 import type { Cabinet, SwapCabinet, SwapOrder, SwapProgress } from '../adapters/swap-cabinet';
+import { readPushTokens } from '../alerts/push-tokens';
 import { raiseAttention } from '../core/attention';
 import type { Handlers } from '../core/call';
 import { deadline } from '../core/deadlines';
@@ -17,8 +18,12 @@ import { task } from '../core/outbox';
 import { describeError, type Server } from '../core/server';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
+import { readInvoiceParties } from '../invoices/issue';
 import { purchases, purchaseSettled } from '../purchases/records';
+import { areRewardsEnabled } from '../rewards';
+import { stations } from '../stations/records';
 import { beginService, checkIn } from './arrive';
+import { readSlotDays } from './capacity';
 import { ownBooking } from './deadline';
 import { completeBooking, failBooking } from './end';
 import { bookings, swaps } from './records';
@@ -54,9 +59,21 @@ function openSwap(work: Work, { id, userId, stationId }: Booking, cabinetId: str
   });
 }
 
+/** Reads concurrently what the settlement's listeners would read in sequence. */
+async function prefetchSettlement(work: Work, booking: Booking): Promise<void> {
+  await Promise.all([
+    readSlotDays(work, booking),
+    work.get(stations, booking.stationId),
+    readInvoiceParties(work, booking),
+    areRewardsEnabled(work, booking.operatorId),
+    readPushTokens(work, booking.userId),
+  ]);
+}
+
 export async function completeSwap(work: Work, booking: Booking, exchange: Exchange) {
   const record = (await work.get(swaps, booking.id)) ?? openSwap(work, booking, null);
   work.put(swaps, { ...record, ...exchange });
+  await prefetchSettlement(work, booking);
   await completeBooking(work, booking);
 }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Session } from '@urjapath/domain/charging';
 import { emptyBill, joinBills } from '@urjapath/domain/money';
 import type { Work } from '../core/work';
@@ -9,5 +10,7 @@ export async function correctSession(work: Work, session: Session): Promise<void
   const extras = session.status === 'completed' ? session.extras : emptyBill;
   const { keptPaise } = await correctBill(work, session.id, joinBills(session.metered, extras));
   const costPaise = Math.max(0, keptPaise - extras.totalPaise);
-  work.put(sessions, { ...session, costPaise, dueAt: null });
+  const corrected = { ...session, costPaise, dueAt: null };
+  const stored = await work.need(sessions, session.id);
+  if (!isDeepStrictEqual(corrected, stored)) work.put(sessions, corrected);
 }

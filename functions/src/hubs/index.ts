@@ -52,7 +52,7 @@ const handlers: Handlers<keyof typeof hubRequests> = {
     const report = await askLock(call.server, (locks) => locks.report(id));
     return edit(call, hubId, async (work, { station, hub }) => {
       requireRoom(hub.sharedVehicles, id, hubPolicy.maxSharedVehicles);
-      const known = await findSharedVehicle(work, [id]);
+      const known = await findSharedVehicle(work, id);
       if (known && known.hubId !== hubId) {
         const home = await work.get(stations, known.hubId);
         if (home && home.operatorId !== station.operatorId) throw new Refusal('hub_code_taken');

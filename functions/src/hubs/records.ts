@@ -7,7 +7,9 @@ import {
   type SharedVehicle,
 } from '@urjapath/domain/hubs';
 import { hubPolicy } from '@urjapath/domain/policy';
-import { collection, type Stored } from '../core/collection';
+import type { Query } from 'firebase-admin/firestore';
+import { collection, readAll, type Stored } from '../core/collection';
+import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { stations } from '../stations/records';
 import { markStation } from '../tiles/changes';
@@ -73,15 +75,32 @@ export async function dropVehicle(work: Work, hubId: string, fleet: Fleet, vehic
   return saveHub(work, { ...hub, [fleet]: hub[fleet].filter(({ id }) => id !== vehicleId) });
 }
 
-/** The first shared vehicle that has one of these ids, wherever it is listed. */
-export async function findSharedVehicle(
-  work: Work,
-  ids: string[],
-): Promise<{ hubId: string; vehicle: SharedVehicle } | null> {
-  if (ids.length === 0) return null;
-  const [hub] = await work.find(hubs, (all) =>
-    all.where('sharedIds', 'array-contains-any', ids).limit(1),
-  );
+interface ListedVehicle {
+  hubId: string;
+  vehicle: SharedVehicle;
+}
+
+function filterByVehicleIds(query: Query<Hub, Hub>, ids: string[]): Query<Hub, Hub> {
+  return query.where('sharedIds', 'array-contains-any', ids).limit(1);
+}
+
+function selectVehicle(hub: Hub | undefined, ids: string[]): ListedVehicle | null {
   const vehicle = hub?.sharedVehicles.find(({ id }) => ids.includes(id));
   return hub && vehicle ? { hubId: hub.id, vehicle } : null;
+}
+
+/** Finds the shared vehicle with this `id`, and locks the hub that lists it. */
+export async function findSharedVehicle(work: Work, id: string): Promise<ListedVehicle | null> {
+  const [hub] = await work.find(hubs, (query) => filterByVehicleIds(query, [id]));
+  return selectVehicle(hub, [id]);
+}
+
+/** Reads the first shared vehicle that has one of these `ids`, outside a transaction. */
+export async function readSharedVehicle(
+  { db }: Server,
+  ids: string[],
+): Promise<ListedVehicle | null> {
+  if (ids.length === 0) return null;
+  const [hub] = await readAll(filterByVehicleIds(hubs.in(db), ids));
+  return selectVehicle(hub, ids);
 }

@@ -1,4 +1,4 @@
-import { PLATFORM, type LegalDetails } from '@urjapath/domain/flags';
+import { PLATFORM, type LegalDetails, type Operator } from '@urjapath/domain/flags';
 import { draftInvoice, draftNote, energyOf, type StoredInvoice } from '@urjapath/domain/invoices';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Work } from '../core/work';
@@ -8,9 +8,19 @@ import { operators } from '../settings/flags';
 import { goodsOrders } from '../shop/records';
 import { billingDetails, invoiceFiled, invoices } from './records';
 
-/** Read outside the transaction, so that a seller's many sales lock nothing in common. */
-async function sellerOf(work: Work, { operatorId, title }: Purchase): Promise<LegalDetails> {
-  const operator = await work.getUnlocked(operators, operatorId);
+/** Takes no locks, so that a seller's sales do not contend. Calling it early prefetches. */
+export async function readInvoiceParties(
+  work: Work,
+  { operatorId, userId }: Pick<Purchase, 'operatorId' | 'userId'>,
+) {
+  const [operator, billing] = await Promise.all([
+    work.getUnlocked(operators, operatorId),
+    userId ? work.getUnlocked(billingDetails, userId) : null,
+  ]);
+  return { operator, billing };
+}
+
+function getSeller(operator: Operator | null, { operatorId, title }: Purchase): LegalDetails {
   const name = operator?.name ?? (operatorId === PLATFORM ? 'Urjapath' : title);
   return operator?.legal ?? { name, address: '', gstin: null };
 }
@@ -21,16 +31,15 @@ async function file(work: Work, invoice: StoredInvoice): Promise<void> {
 }
 
 export const issueInvoice = purchaseSettled.listen(async (work, purchase) => {
-  const { id, userId, product, paidPaise } = purchase;
+  const { id, product, paidPaise } = purchase;
   if (paidPaise === 0) return;
-  const [seller, billing, goods] = await Promise.all([
-    sellerOf(work, purchase),
-    userId ? work.getUnlocked(billingDetails, userId) : null,
+  const [{ operator, billing }, goods] = await Promise.all([
+    readInvoiceParties(work, purchase),
     product === 'goods' ? work.get(goodsOrders, id) : null,
   ]);
   const sale = {
     purchase,
-    seller,
+    seller: getSeller(operator, purchase),
     billing: billing?.details ?? null,
     delivery: goods?.address ?? null,
   };

@@ -9,7 +9,6 @@ import {
   type Fields,
   type NetworkSession,
 } from '@urjapath/domain/ocpi';
-import { collection } from '../core/collection';
 import { Work } from '../core/work';
 import type { Arrival } from './arrival';
 import { storable } from './json';
@@ -25,19 +24,9 @@ import {
   type Receiver,
 } from './receiver';
 import { sessionReported } from './reports';
+import { cachePurchaseId, findPurchaseId, networkSessions } from './session-records';
 import { stopSession } from './stop';
 import { chargeTokens, claimedToken, referenceOf, type ChargeToken } from './tokens';
-
-/** `networkSessions/{objectKey}` */
-interface StoredSession {
-  id: string;
-  purchaseId: string;
-  /** It is the session that its purchase pays for. */
-  paid: boolean;
-  json: string;
-}
-
-const networkSessions = collection<StoredSession>('networkSessions');
 
 /**
  * Decides whether this is the session that the token pays for. A token buys one charge, after our
@@ -87,14 +76,14 @@ async function report(
   });
 }
 
-/** Takes a pushed or pulled session. A meter update costs two reads and one write here. */
+/** Takes a pushed or pulled session. A meter update usually costs one read and one write here. */
 export async function takeSession(arrival: Arrival, partial = false): Promise<Answer> {
   const { server, networkId, party, id, fields } = arrival;
   const key = objectKey(networkId, party, id);
-  const known = await networkSessions.read(server.db, key);
-  if (!known && partial) return unknownObject('Unknown session: send it with PUT');
-  const { purchaseId } =
-    known ?? (await claimedToken(server, networkId, readTokenClaim(fields))) ?? {};
+  const storedPurchaseId = await findPurchaseId(server, key);
+  if (!storedPurchaseId && partial) return unknownObject('Unknown session: send it with PUT');
+  const purchaseId =
+    storedPurchaseId ?? (await claimedToken(server, networkId, readTokenClaim(fields)))?.purchaseId;
   if (!purchaseId) return notOurToken;
   const tokenId = referenceOf(purchaseId);
 
@@ -117,7 +106,8 @@ export async function takeSession(arrival: Arrival, partial = false): Promise<An
       const unwanted = !paid || (token.stopCommandId !== null && !token.session?.begun);
       if (status === 'active' && unwanted) await stopSession(work, tokenId, session.id);
     }
-    work.put(networkSessions, { id: key, purchaseId, paid, json });
+    const updated = work.put(networkSessions, { id: key, purchaseId, paid, json });
+    work.afterCommit(async () => cachePurchaseId(server, updated));
     // A pull may spell an old reading differently, and that must not make a silent meter look alive.
     if (paid && !isDeepStrictEqual(session, before))
       await report(work, purchaseId, session, before);

@@ -8,12 +8,13 @@ import { firstResults } from '../core/call';
 import type { Server } from '../core/server';
 import { photos } from '../photos/store';
 import { tickets } from '../support/tickets';
-import { filedUnder, underProfile } from './traces';
 
 const SECTIONS_PER_PAGE = 5;
 /** Keeps a reply with the largest photos and tickets below a function's limit of 32 MB. */
 const LARGE_RECORD_LIMIT = 20;
 const LARGE_RECORD_SECTIONS = [photos.path, tickets.path];
+/** Stands for the profile's subcollections until the cursor reaches it. */
+const PROFILE_WILDCARD = 'profile.*';
 
 async function profilePart({ auth, db }: Server, userId: string): Promise<ExportPart> {
   const [login, profile, granted] = await Promise.all([
@@ -27,41 +28,61 @@ async function profilePart({ auth, db }: Server, userId: string): Promise<Export
   return { section: 'profile', records: [record] };
 }
 
-async function findSections({ db }: Server, userId: string): Promise<Map<string, Query>> {
-  const traces = await Promise.all([underProfile(db, userId), filedUnder(db, userId)]);
-  const sections = new Map(traces.flat().map(({ name, records }) => [name, records]));
-  // Those are copies of replies, and a staff member's are about other people.
-  sections.delete(firstResults.path);
-  return sections;
+async function listTopLevelSections({ db }: Server): Promise<ExportCursor> {
+  const names = (await db.listCollections()).map(({ id }) => id).sort();
+  return [...names, PROFILE_WILDCARD].map((section) => ({ section }));
+}
+
+async function listProfileSections({ db }: Server, userId: string): Promise<ExportCursor> {
+  const collections = await users.in(db).doc(userId).listCollections();
+  return collections.map(({ id }) => ({ section: `profile.${id}` }));
+}
+
+/** `section` comes from the client, so every query is restricted to `userId`. */
+function getSectionQuery({ db }: Server, userId: string, section: string): Query | null {
+  const [, profilePrefix, name] = /^(profile\.)?([a-z][\w-]*)$/i.exec(section) ?? [];
+  // `firstResults` holds copies of replies, and a staff member's are about other people.
+  if (!name || name === firstResults.path) return null;
+  return profilePrefix
+    ? users.in(db).doc(userId).collection(name)
+    : db.collection(name).where('userId', '==', userId);
 }
 
 /** Reads the first unfinished sections concurrently. They share the page's record limit. */
-export async function exportPage(
-  server: Server,
-  userId: string,
-  after?: ExportCursor,
-): Promise<ResultOf<'privacy.export'>> {
-  const [sections, profile] = await Promise.all([
-    findSections(server, userId),
-    after ? null : profilePart(server, userId),
-  ]);
-  const pending: ExportCursor =
-    after ?? [...sections.keys()].sort().map((section) => ({ section }));
+async function readSections(server: Server, userId: string, after?: ExportCursor) {
+  const pending = after ?? (await listTopLevelSections(server));
   const current = pending.slice(0, SECTIONS_PER_PAGE);
   const sharedLimit = Math.floor(privacyPolicy.exportPageRecords / current.length);
 
   async function readSection({ section, lastId }: ExportCursor[number]) {
     const limit = LARGE_RECORD_SECTIONS.includes(section) ? LARGE_RECORD_LIMIT : sharedLimit;
-    const query = sections.get(section)?.orderBy(FieldPath.documentId()).limit(limit);
+    const query = getSectionQuery(server, userId, section)
+      ?.orderBy(FieldPath.documentId())
+      .limit(limit);
     const docs = query ? (await (lastId ? query.startAfter(lastId) : query).get()).docs : [];
     return { section, records: docs.map((doc) => doc.data()), lastId: docs[limit - 1]?.id };
   }
 
-  const results = await Promise.all(current.map(readSection));
+  const hasWildcard = current.some(({ section }) => section === PROFILE_WILDCARD);
+  const [results, profileSections] = await Promise.all([
+    Promise.all(current.map(readSection)),
+    hasWildcard ? listProfileSections(server, userId) : [],
+  ]);
   const parts = results.flatMap(({ section, records }) =>
     records.length > 0 ? { section, records } : [],
   );
   const unfinished = results.flatMap(({ section, lastId }) => (lastId ? { section, lastId } : []));
-  const next = [...unfinished, ...pending.slice(SECTIONS_PER_PAGE)];
+  return { parts, next: [...unfinished, ...pending.slice(SECTIONS_PER_PAGE), ...profileSections] };
+}
+
+export async function exportPage(
+  server: Server,
+  userId: string,
+  after?: ExportCursor,
+): Promise<ResultOf<'privacy.export'>> {
+  const [{ parts, next }, profile] = await Promise.all([
+    readSections(server, userId, after),
+    after ? null : profilePart(server, userId),
+  ]);
   return { items: profile ? [profile, ...parts] : parts, next: next.length > 0 ? next : null };
 }

@@ -6,6 +6,7 @@ import type { PayChoice } from '@urjapath/domain/requests';
 import type { Call } from '../core/call';
 import type { Caller } from '../core/caller';
 import { newId, newReadableCode } from '../core/ids';
+import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { openCheckout, openPayment } from './checkout';
 import { ownerOf, ownPurchase } from './owner';
@@ -48,6 +49,12 @@ function openPurchase(work: Work, caller: Caller, id: string, { vehicle, ...offe
   });
 }
 
+async function readPurchase({ db }: Server, id: string): Promise<Purchase> {
+  const purchase = await purchases.read(db, id);
+  if (!purchase) throw new Refusal('not_found');
+  return purchase;
+}
+
 /**
  * The way into the purchase path, and the whole of a buying request's handler. `quote` checks the
  * request, holds what is bought, stores the product's record under `purchaseId`, and names the
@@ -60,14 +67,17 @@ export async function buy(
   turn?: string,
 ): Promise<Purchase> {
   const provider = chosenProvider(call.server, pay);
+  let unpaid: Purchase | undefined;
   const purchaseId = await call.commit(async (work) => {
     const id = newId();
     const purchase = openPurchase(work, call.caller, id, await quote(work, id));
-    if (purchase.quote.totalPaise > 0) await openPayment(work, purchase, provider);
+    if (purchase.quote.totalPaise > 0) unpaid = await openPayment(work, purchase, provider);
     else await markPaid(work, purchase);
     return id;
   }, turn);
-  return openCheckout(call.server, purchaseId, pay);
+  // A repeated request rolls `unpaid` back, and returns the id of the first purchase.
+  const purchase = unpaid?.id === purchaseId ? unpaid : await readPurchase(call.server, purchaseId);
+  return openCheckout(call.server, purchase, pay);
 }
 
 /** Like `buy`, for something that is always free and so needs no provider. */
@@ -95,5 +105,5 @@ export async function payAgain(call: Call, purchaseId: string, pay: PayChoice): 
     if (paymentIds.length >= paymentPolicy.maxAttempts) throw new Refusal('too_many_attempts');
     await openPayment(work, purchase, provider);
   }, purchaseId);
-  return openCheckout(call.server, purchaseId, pay);
+  return openCheckout(call.server, await readPurchase(call.server, purchaseId), pay);
 }

@@ -31,7 +31,7 @@ export async function openPayment(work: Work, purchase: Purchase, provider: Paym
     createdAt: work.now,
     dueAt: nextPaymentPoll(work.now, work.now),
   });
-  await work.patch(purchases, purchase.id, {
+  return work.patch(purchases, purchase.id, {
     payment: progressOf(payment),
     paymentIds: [...purchase.paymentIds, payment.id],
   });
@@ -43,12 +43,10 @@ export async function openPayment(work: Work, purchase: Purchase, provider: Paym
  */
 export async function openCheckout(
   server: Server,
-  purchaseId: string,
+  purchase: Purchase,
   { customer = {} }: PayChoice,
 ): Promise<Purchase> {
-  const purchase = await purchases.read(server.db, purchaseId);
-  if (!purchase) throw new Refusal('not_found');
-  const { payment, dueAt } = purchase;
+  const { id: purchaseId, payment, dueAt } = purchase;
   if (!payment || payment.checkoutUrl || dueAt === null) return purchase;
 
   const ownPages = `${server.config.publicUrl}/payments`;

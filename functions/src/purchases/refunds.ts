@@ -1,12 +1,15 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Payment, Refund } from '@urjapath/domain/purchases';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ProviderRefund } from '../adapters/payment-provider';
 import { sendAlert } from '../alerts/send';
 import { clearAttention, raiseAttention } from '../core/attention';
+import { updateIfUnchanged } from '../core/conditional-update';
 import { newId } from '../core/ids';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
+import { inTurn } from '../core/turns';
 import { Work } from '../core/work';
 import { post } from './ledger';
 import { savePayment } from './payment-record';
@@ -105,7 +108,13 @@ export async function checkRefund(server: Server, refund: Refund): Promise<boole
   return syncRefund(server, refund, await payments.read(server.db, refund.paymentId));
 }
 
-async function syncRefund(server: Server, refund: Refund, payment: Payment | null) {
+/** Given the `snapshot` that `refund` came from, it records acceptance without a transaction. */
+async function syncRefund(
+  server: Server,
+  refund: Refund,
+  payment: Payment | null,
+  snapshot?: DocumentSnapshot<Refund>,
+) {
   if (!payment) throw new Error(`Refund ${refund.id} has no payment`);
   const order = {
     refundId: refund.key,
@@ -117,9 +126,14 @@ async function syncRefund(server: Server, refund: Refund, payment: Payment | nul
     refund.accepted ? provider.getRefund(order) : provider.refund(order),
   );
   const pending = seen.status === 'pending';
-  if (!pending || !refund.accepted || isSlow(refund, server.clock.now())) {
-    await Work.run(server, (work) => applyRefund(work, refund, seen), refund.purchaseId);
+  if (pending && !isSlow(refund, server.clock.now())) {
+    if (refund.accepted) return false;
+    const isRecorded =
+      snapshot &&
+      (await inTurn(refund.purchaseId, () => updateIfUnchanged(snapshot, { accepted: true })));
+    if (isRecorded) return false;
   }
+  await Work.run(server, (work) => applyRefund(work, refund, seen), refund.purchaseId);
   return !pending;
 }
 
@@ -127,11 +141,12 @@ export const followRefund = task<{ id: string; key: string; paymentId: string }>
   name: 'refund',
   retry: true,
   async run(server, { id, key, paymentId }): Promise<'done' | 'later'> {
-    const [refund, payment] = await Promise.all([
-      refunds.read(server.db, id),
+    const [snapshot, payment] = await Promise.all([
+      refunds.in(server.db).doc(id).get(),
       payments.read(server.db, paymentId),
     ]);
+    const refund = snapshot.data();
     if (refund?.key !== key || refund.status !== 'started') return 'done';
-    return (await syncRefund(server, refund, payment)) ? 'done' : 'later';
+    return (await syncRefund(server, refund, payment, snapshot)) ? 'done' : 'later';
   },
 });

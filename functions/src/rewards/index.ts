@@ -25,7 +25,7 @@ function enter(
   work.merge(users, entry.userId, { rewardPoints: FieldValue.increment(entry.points) });
 }
 
-async function givesRewards(work: Work, operatorId: string): Promise<boolean> {
+export async function areRewardsEnabled(work: Work, operatorId: string): Promise<boolean> {
   const [platform, operator] = await Promise.all([
     work.getUnlocked(settings, PLATFORM),
     work.getUnlocked(operators, operatorId),
@@ -36,7 +36,7 @@ async function givesRewards(work: Work, operatorId: string): Promise<boolean> {
 const earn = purchaseSettled.listen(async (work, purchase) => {
   const { id, userId, operatorId, title } = purchase;
   const points = pointsEarned(purchase);
-  if (userId && points > 0 && (await givesRewards(work, operatorId))) {
+  if (userId && points > 0 && (await areRewardsEnabled(work, operatorId))) {
     enter(work, purchase, { id, userId, points, reason: 'completed' });
     await sendAlert(work, userId, {
       type: 'promo',

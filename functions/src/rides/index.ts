@@ -7,13 +7,13 @@ import { openRideStatuses, rideMinutes, type Ride } from '@urjapath/domain/rides
 import type { LockReport } from '../adapters/vehicle-lock';
 import type { Call, Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
-import type { Server } from '../core/server';
+import { describeError, type Server } from '../core/server';
 import { askLock } from '../hubs/locks';
 import { hubsNear, hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
 import { readManagedRecord } from '../office/scope';
 import { payDebt, rideOverrun } from './debts';
-import { commandLock, lockTask, rideDeadline } from './lock';
+import { lockTask, prepareLockQuestion, rideDeadline, sendLockQuestion } from './lock';
 import { failUnlock, finishRide, followSettlement, markVehicle, noteLockFailure } from './progress';
 import { rides } from './records';
 import { buyRide, lookUpVehicle, sharedRide } from './sell';
@@ -38,6 +38,33 @@ async function parkedAt(server: Server, ride: Ride, report: LockReport): Promise
   return hub;
 }
 
+const endRide: Handlers['ride.end'] = async (call, { purchaseId }) => {
+  const { server } = call;
+  const before = await ownRide(call, purchaseId);
+  if (before.status === 'locking' || before.status === 'completed') return before;
+  if (before.status !== 'riding') throw new Refusal('wrong_state', { state: before.status });
+  const report = await askLock(server, (locks) => locks.report(before.vehicle.id));
+  const to = report && (await parkedAt(server, before, report));
+
+  let updated: Ride | null | undefined;
+  await call.commit(async (work) => {
+    const ride = await rideDeadline.current(work, purchaseId);
+    if (ride.status !== 'riding') return;
+    if (!to) return noteLockFailure(work, ride, work.now);
+    const command = { awaited: 'locking', command: true } as const;
+    const question = prepareLockQuestion(work, { ...ride, to }, command);
+    work.afterCommit(async () => {
+      try {
+        updated = await sendLockQuestion(server, question);
+      } catch (error) {
+        // The ride's deadline polls the lock, so the request has still succeeded.
+        server.log.warn('A lock report was not applied', { detail: describeError(error) });
+      }
+    });
+  }, purchaseId);
+  return updated ?? ownRide(call, purchaseId);
+};
+
 const handlers: Handlers<keyof typeof rideRequests> = {
   'ride.hubs': async ({ server }, { near }) => ({
     stations: await hubsOffering(server, near, 'sharedMobility'),
@@ -51,20 +78,7 @@ const handlers: Handlers<keyof typeof rideRequests> = {
   'ride.returnHubs': async (call, { purchaseId, near }) =>
     returnHubs(call.server, await ownRide(call, purchaseId), near),
 
-  async 'ride.end'(call, { purchaseId }) {
-    const before = await ownRide(call, purchaseId);
-    if (before.status === 'locking' || before.status === 'completed') return before;
-    if (before.status !== 'riding') throw new Refusal('wrong_state', { state: before.status });
-    const report = await askLock(call.server, (locks) => locks.report(before.vehicle.id));
-    const to = report && (await parkedAt(call.server, before, report));
-    await call.commit(async (work) => {
-      const ride = await rideDeadline.current(work, purchaseId);
-      if (ride.status !== 'riding') return;
-      if (to) commandLock(work, { ...ride, to }, 'locking');
-      else await noteLockFailure(work, ride, work.now);
-    }, purchaseId);
-    return ownRide(call, purchaseId);
-  },
+  'ride.end': endRide,
 
   'ride.payDebt': payDebt,
 

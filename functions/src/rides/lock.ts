@@ -3,12 +3,14 @@ import { depositRunsOutAt, rideMinutes, rideTransitions, type Ride } from '@urja
 import { move } from '@urjapath/domain/states';
 import type { Instant } from '@urjapath/domain/time';
 import type { LockReport } from '../adapters/vehicle-lock';
+import { readPushTokens } from '../alerts/push-tokens';
 import { deadline } from '../core/deadlines';
 import { task } from '../core/outbox';
+import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { askLock, parkedAs } from '../hubs/locks';
-import { hearFrom } from '../hubs/records';
-import { hubs } from '../hubs/records';
+import { hearFrom, hubs } from '../hubs/records';
+import { readInvoiceParties } from '../invoices/issue';
 import { purchases } from '../purchases/records';
 import { stations } from '../stations/records';
 import {
@@ -24,6 +26,8 @@ import { rides, tellRider } from './records';
 interface LockQuestion {
   rideId: string;
   hubId: string;
+  userId: string;
+  operatorId: string;
   vehicleId: string;
   awaited: 'unlocking' | 'locking';
   askedAt: Instant;
@@ -47,17 +51,43 @@ async function takeLocking(work: Work, ride: Ride, askedAt: Instant, report: Loc
   if (!report?.moving) await noteLockFailure(work, ride, askedAt);
 }
 
-async function takeOutcome(work: Work, question: LockQuestion, report: LockReport | null) {
+/** Returns the updated ride. */
+async function applyLockReport(work: Work, question: LockQuestion, report: LockReport | null) {
   const { rideId, hubId, awaited, askedAt } = question;
+  // All but the ride are prefetched for the steps below.
   const [ride] = await Promise.all([
     work.need(rides, rideId),
     work.get(purchases, rideId),
     work.get(hubs, hubId),
     work.get(stations, hubId),
+    readPushTokens(work, question.userId),
+    awaited === 'locking' && readInvoiceParties(work, question),
   ]);
-  if (ride.status !== awaited || ride.askedAt !== askedAt) return;
-  if (awaited === 'locking') return takeLocking(work, ride, askedAt, report);
-  return report && !report.locked ? startRide(work, ride) : failUnlock(work, ride);
+  if (ride.status !== awaited || ride.askedAt !== askedAt) return ride;
+  if (awaited === 'locking') await takeLocking(work, ride, askedAt, report);
+  else if (report && !report.locked) await startRide(work, ride);
+  else await failUnlock(work, ride);
+  return work.need(rides, rideId);
+}
+
+/** Returns the updated ride, or null while the lock's outcome is unknown. */
+export async function sendLockQuestion(
+  server: Server,
+  question: LockQuestion,
+): Promise<Ride | null> {
+  const { rideId, vehicleId, awaited, askedAt, command } = question;
+  const expiresAt = askedAt + ridePolicy.lockWait;
+  const isExpired = server.clock.now() >= expiresAt;
+  const isLocking = awaited === 'locking';
+  const report = await askLock(server, (locks) =>
+    command
+      ? locks[isLocking ? 'lock' : 'unlock']({ vehicleId, expiresAt })
+      : locks.report(vehicleId),
+  );
+  if (isExpired || (report && (command || report.locked === isLocking))) {
+    return Work.run(server, (work) => applyLockReport(work, question, report), rideId);
+  }
+  return null;
 }
 
 /** A command is sent once. If its answer is lost, the ride's deadline asks how the lock stands. */
@@ -65,45 +95,35 @@ export const lockTask = task<LockQuestion>({
   name: 'ride.lock',
   retry: false,
   async run(server, question) {
-    const { rideId, vehicleId, awaited, askedAt, command } = question;
-    const expiresAt = askedAt + ridePolicy.lockWait;
-    const lastChance = server.clock.now() >= expiresAt;
-    const closing = awaited === 'locking';
-    const report = await askLock(server, (locks) =>
-      command
-        ? locks[closing ? 'lock' : 'unlock']({ vehicleId, expiresAt })
-        : locks.report(vehicleId),
-    );
-    if (lastChance || (report && (command || report.locked === closing))) {
-      await Work.run(server, (work) => takeOutcome(work, question, report), rideId);
-    }
+    await sendLockQuestion(server, question);
     return 'done';
   },
 });
 
-function awaitLock(work: Work, ride: Ride, awaited: LockQuestion['awaited'], command: boolean) {
+/** Stores the ride's deadline. The caller sends the returned question after the commit. */
+export function prepareLockQuestion(
+  work: Work,
+  ride: Ride,
+  { awaited, command }: Pick<LockQuestion, 'awaited' | 'command'>,
+): LockQuestion {
+  const { id: rideId, hubId, userId, operatorId, vehicle } = ride;
   const askedAt = command ? work.now : (ride.askedAt ?? work.now);
   work.put(rides, { ...ride, status: awaited, askedAt, dueAt: work.now + ridePolicy.lockPollGap });
-  const vehicleId = ride.vehicle.id;
-  lockTask.enqueue(work, {
-    rideId: ride.id,
-    hubId: ride.hubId,
-    vehicleId,
-    awaited,
-    askedAt,
-    command,
-  });
+  return { rideId, hubId, userId, operatorId, vehicleId: vehicle.id, awaited, askedAt, command };
 }
 
-export function commandLock(work: Work, ride: Ride, to: LockQuestion['awaited']): void {
-  move(rideTransitions, ride.status, to);
-  awaitLock(work, ride, to, true);
+export function requestUnlock(work: Work, ride: Ride): void {
+  move(rideTransitions, ride.status, 'unlocking');
+  lockTask.enqueue(work, prepareLockQuestion(work, ride, { awaited: 'unlocking', command: true }));
 }
 
 /** Time never locks a vehicle: it may be moving. */
 export const rideDeadline = deadline<Ride>(rides, async (work, ride) => {
   const { status } = ride;
-  if (status === 'unlocking' || status === 'locking') return awaitLock(work, ride, status, false);
+  if (status === 'unlocking' || status === 'locking') {
+    const question = prepareLockQuestion(work, ride, { awaited: status, command: false });
+    return lockTask.enqueue(work, question);
+  }
   if (ride.dueAt === stuckAt(ride))
     return callStaff(work, work.put(rides, { ...ride, dueAt: null }));
   work.put(rides, { ...ride, dueAt: stuckAt(ride) });

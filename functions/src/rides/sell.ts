@@ -10,14 +10,14 @@ import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { askLock, parkedAs } from '../hubs/locks';
 import { ordersOf } from '../hubs/orders';
-import { changeVehicle, findSharedVehicle, siteOf } from '../hubs/records';
+import { changeVehicle, readSharedVehicle, siteOf } from '../hubs/records';
 import { buy } from '../purchases/buy';
 import type { Product } from '../purchases/product';
 import { setOrderStatus } from '../purchases/status';
 import { voidPurchase } from '../purchases/unpaid';
 import { requireService } from '../settings/flags';
 import { requireNoDebt } from './debts';
-import { commandLock, rideDeadline } from './lock';
+import { requestUnlock, rideDeadline } from './lock';
 import { closeRide, markVehicle } from './progress';
 import { rides } from './records';
 
@@ -39,7 +39,7 @@ async function sight(server: Server, code: string): Promise<Sighting> {
   if (!server.locks) throw new Refusal('locks_unavailable');
   const meaning = readCode(code);
   const ids = 'readings' in meaning ? meaning.readings.map(({ key }) => key) : [];
-  const found = await Work.run(server, (work) => findSharedVehicle(work, ids));
+  const found = await readSharedVehicle(server, ids);
   if (!found) throw new Refusal('ride_code_unknown');
 
   const { hubId, vehicle } = found;
@@ -142,7 +142,7 @@ export const buyRide: Handlers['ride.buy'] = async (call, { code, shown, pay }) 
 
 export const sharedRide: Product = {
   async deliver(work, { id }) {
-    commandLock(work, await work.need(rides, id), 'unlocking');
+    requestUnlock(work, await work.need(rides, id));
     await setOrderStatus(work, id, 'unlocking');
   },
   release: closeRide,

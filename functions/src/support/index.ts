@@ -8,8 +8,9 @@ import type { Feature } from '../core/feature';
 import { spend } from '../core/limits';
 import { readPage } from '../core/paging';
 import { ownedBy } from '../purchases/owner';
+import { adoptTickets, adoptTicketsTask } from './adopt';
 import { contactOf } from './contact';
-import { addMessage, adoptTickets, closeTicket, openTicket, tellDriver, tickets } from './tickets';
+import { addMessage, closeTicket, openTicket, tellDriver, tickets } from './tickets';
 
 const summarised = ({ items, next }: Page<Ticket>) => ({ items: items.map(summariseTicket), next });
 
@@ -66,4 +67,8 @@ const handlers: Handlers<keyof typeof supportRequests> = {
     }, ticketId),
 };
 
-export const supportDesk: Feature = { handlers, listeners: [adoptTickets] };
+export const supportDesk: Feature = {
+  handlers,
+  tasks: [adoptTicketsTask],
+  listeners: [adoptTickets],
+};

@@ -14,8 +14,7 @@ import { collection } from '../core/collection';
 import { newId, newReadableCode } from '../core/ids';
 import { limitGuestAddress, spend } from '../core/limits';
 import type { Work } from '../core/work';
-import { photos, storePhotos } from '../photos/store';
-import { guestAdopted } from '../purchases/adopt';
+import { storePhotos } from '../photos/store';
 import { ownedBy, ownerOf } from '../purchases/owner';
 import { purchases } from '../purchases/records';
 
@@ -77,11 +76,3 @@ export function closeTicket(work: Work, ticket: Ticket): Ticket {
 export function tellDriver(work: Work, { id, userId, reference }: Ticket, code: SupportAlertCode) {
   return sendAlert(work, userId, { type: 'booking', code, values: { reference }, ticketId: id });
 }
-
-export const adoptTickets = guestAdopted.listen(async (work, { guestKey, userId }) => {
-  const owner = { userId, guestKey: null };
-  for (const ticket of await work.find(tickets, (all) => all.where('guestKey', '==', guestKey))) {
-    work.put(tickets, { ...ticket, ...owner });
-    for (const photoId of photosOfTicket(ticket)) work.merge(photos, photoId, owner);
-  }
-});

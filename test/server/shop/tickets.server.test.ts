@@ -94,6 +94,24 @@ test("a guest's ticket names only their own order, and follows them into an acco
   expect(await refusalOf(guest.call('ticket.get', one))).toBe('not_found');
 });
 
+test('signing in adopts more tickets than fit in one transaction', async () => {
+  const ticketCount = 25;
+  const guest = world.guest();
+  const { ticketId } = await open(guest);
+  const ticket = (await world.db.doc(`tickets/${ticketId}`).get()).data();
+  const batch = world.db.batch();
+  for (let index = 1; index < ticketCount; index++) {
+    const id = `${ticketId}${index}`;
+    batch.create(world.db.doc(`tickets/${id}`), { ...ticket, id });
+  }
+  await batch.commit();
+
+  const driver = await world.driver({ guestSecret: guest.secret });
+  await driver.call('purchase.adopt', {});
+
+  expect(await countOf('tickets', driver.userId)).toBe(ticketCount);
+});
+
 test('tickets, photos and messages have limits, and support keeps the last word', async () => {
   const guest = world.guest();
   const one = await open(guest);
