@@ -5,7 +5,8 @@ import { PHONE, screenshotDirectory, SMALL_PHONE } from './settings';
 
 /** Long enough for a fade or a slide to end, on a busy machine too. */
 const PATIENCE = 5000;
-const REDRAW_TIME = 400;
+const LAYOUT_DELAY_MS = 100;
+const MAP_RENDER_DELAY_MS = 800;
 
 async function seriousFindings(page: Page): Promise<string[]> {
   // AxeBuilder evaluates `axeSource` (1.3 MB by default) twice per run. Skip it once axe is loaded.
@@ -58,6 +59,11 @@ async function lasting(find: () => Promise<string[]>): Promise<string[]> {
   return found;
 }
 
+async function waitForRender(page: Page): Promise<void> {
+  const mapCount = await page.locator('.maplibregl-map:visible').count();
+  await page.waitForTimeout(mapCount > 0 ? MAP_RENDER_DELAY_MS : LAYOUT_DELAY_MS);
+}
+
 /** Saves the screen light and dark, at its own size and, for a standard phone, at the small size. */
 export async function saveScreenshots(
   page: Page,
@@ -71,7 +77,7 @@ export async function saveScreenshots(
     await page.setViewportSize(size);
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(REDRAW_TIME);
+      await waitForRender(page);
       await page.screenshot({
         path: join(outputDirectory, `${stem}-${size.width}-${colorScheme}.png`),
       });
@@ -79,7 +85,7 @@ export async function saveScreenshots(
   }
   await page.setViewportSize(own);
   await page.emulateMedia({ colorScheme: dark ? 'dark' : 'light' });
-  await page.waitForTimeout(REDRAW_TIME);
+  await waitForRender(page);
 }
 
 /**

@@ -8,7 +8,6 @@ const PHONE_NUMBER = '+919876543210';
 const { stationName } = showcase['2.2.1'];
 
 async function tourMap(app: TourApp): Promise<void> {
-  await app.inspectScreen('Map', app.getCard(stationName));
   await app.pressButton('map.filters.title');
   await app.inspectSheet('map/filter-control');
   await app.closeSheet();
@@ -21,6 +20,7 @@ async function tourMap(app: TourApp): Promise<void> {
   await app.page.getByRole('searchbox').fill('Mumbai');
   await app.inspectScreen('Map, search', app.getByRole('group', 'search.stations'));
   await app.pressButton('search.clear');
+  await app.inspectScreen('Map', app.getCard(stationName));
 }
 
 export const tourFirstLaunch: Tour = async ({ backend, launchApp }) => {
@@ -158,5 +158,5 @@ export const tourAccount: Tour = async ({ backend, launchApp }) => {
   await app.inspectScreen('Rewards, offline', app.getText('components.connectToSee'));
   await app.goBack();
   await app.openTab('Map');
-  await app.inspectScreen('Map, offline', app.getCard(stationName));
+  await app.inspectScreen('Map, offline', app.getButton('map.showList'));
 };

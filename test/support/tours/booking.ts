@@ -45,7 +45,7 @@ export const tourBooking: Tour = async ({ backend, launchApp }) => {
 export const tourSwapAndFuel: Tour = async ({ backend, launchApp }) => {
   await backend.advanceTo('09:50', { jobs: true });
   const driver = await backend.driver({
-    vehicles: [scooter, { label: 'Taxi', kind: 'cng', connectorTypes: [] }],
+    vehicles: [scooter, { label: 'Taxi', kind: 'cng', connectorTypes: [], batteryKwh: null }],
   });
   const app = await launchApp({ as: driver });
   await app.getCard(cabinet.name).click();

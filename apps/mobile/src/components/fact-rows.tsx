@@ -1,6 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@urjapath/tokens';
 import type { Ink } from '@/theme/ink';
-import { Row, Stack } from './stack';
+import { Stack } from './stack';
 import { Text } from './text';
 
 export interface Fact {
@@ -12,32 +13,43 @@ export interface Fact {
   color?: Ink;
 }
 
+/** An amount stays beside its label. Any other value moves under it if both do not fit a line. */
+function FactRow({ label, detail, value, color }: Fact) {
+  const isAmount = /^−?₹\S+$/.test(value ?? '');
+  return (
+    <View role="listitem" style={[styles.row, !isAmount && styles.wrapping]}>
+      <Stack gap="none" style={styles.label}>
+        <Text>{label}</Text>
+        {!!detail && (
+          <Text variant="note" color="quiet">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      <Text bold selectable color={color} style={[styles.value, isAmount && styles.amount]}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
 /** Labels left, values right. */
 export function FactRows({ facts }: { facts: Fact[] }) {
   return (
     <Stack gap="sm" role="list">
       {facts
         .filter(({ value }) => value)
-        .map(({ label, detail, value, color }, index) => (
-          <Row key={index} role="listitem" gap="lg" top spread>
-            <Stack gap="none" style={styles.label}>
-              <Text>{label}</Text>
-              {!!detail && (
-                <Text variant="note" color="quiet">
-                  {detail}
-                </Text>
-              )}
-            </Stack>
-            <Text bold selectable color={color} style={styles.value}>
-              {value}
-            </Text>
-          </Row>
+        .map((fact, index) => (
+          <FactRow key={index} {...fact} />
         ))}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '62%' },
-  value: { flex: 1, textAlign: 'right' },
+  row: { flexDirection: 'row', alignItems: 'flex-start', columnGap: space.lg },
+  wrapping: { flexWrap: 'wrap' },
+  label: { flexShrink: 1 },
+  value: { flexGrow: 1, textAlign: 'right' },
+  amount: { flexShrink: 0 },
 });

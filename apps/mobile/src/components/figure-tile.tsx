@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '@urjapath/tokens';
 import { makeStyles, useTheme } from '@/theme';
 import { Card } from './card';
@@ -9,6 +9,8 @@ import { Text } from './text';
 
 /** On a compact screen, a longer value would wrap at title size. */
 const MAX_TITLE_LENGTH = 9;
+/** It grows with the text size, so that large text on a narrow screen gets one tile a row. */
+const MIN_TILE_WIDTH = 120;
 
 interface Props {
   label: string;
@@ -21,8 +23,10 @@ interface Props {
 export function FigureTile({ label, value, unit, icon, tone = 'green' }: Props) {
   const styles = useStyles();
   const { compact } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, 2);
   return (
-    <Card style={styles.tile}>
+    <Card style={[styles.tile, { minWidth }]}>
       <Stack gap="xs" role="group" aria-label={label} style={styles.content}>
         <Row gap="xs">
           {icon && <Icon name={icon} size={16} color={tone} />}

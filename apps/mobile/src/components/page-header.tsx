@@ -38,7 +38,7 @@ export function PageHeader({ title, subtitle, tab, action, onBack }: HeaderProps
         )}
       </View>
       <Stack gap="none" grow>
-        <Text role="heading" variant="section" center={!tab} numberOfLines={2}>
+        <Text role="heading" variant="section" center={!tab} numberOfLines={3}>
           {title}
         </Text>
         {!!subtitle && !(tab && compact) && (

@@ -108,7 +108,8 @@ function TabButton({
         bold={selected}
         center
         color={ink}
-        numberOfLines={2}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.15}
       >
         {tab.label}

@@ -48,14 +48,21 @@ function markersFor(single: Match[], chosen: Match | undefined): MapMarker[] {
 export function MapScreen() {
   const { t } = useTranslation();
   const { MapView } = useAdapters();
-  const { scheme } = useTheme();
+  const { scheme, touch } = useTheme();
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const clearance = useTabBarClearance();
   const covered = { top: insets.top + CONTROLS_HEIGHT, bottom: clearance + CARDS_HEIGHT };
-  const openHeight = useWindowDimensions().height - covered.top - covered.bottom;
+  const { height } = useWindowDimensions();
+  const openHeight = height - covered.top - covered.bottom;
 
+  // Wrapped or enlarged text makes the cards taller, and they must not hide the map's credits.
+  const [cardsHeight, setCardsHeight] = useState(CARDS_HEIGHT);
+  const [controlsHeight, setControlsHeight] = useState(CONTROLS_HEIGHT);
+  // On a short screen, a banner and an activity bar can leave room only for the list's toggle.
+  const hasRoomForCards = insets.top + controlsHeight + touch + cardsHeight + clearance <= height;
+  const coveredBottom = clearance + (hasRoomForCards ? Math.max(cardsHeight, CARDS_HEIGHT) : 0);
   const now = useNow();
   const [mode] = useSetting('mode');
   const { permission, position } = useLocation();
@@ -88,6 +95,7 @@ export function MapScreen() {
 
   function cardsOrNotice() {
     if (chosen) {
+      if (!hasRoomForCards) return null;
       return (
         <StationCarousel
           matches={inView}
@@ -95,6 +103,7 @@ export function MapScreen() {
           from={position}
           now={now}
           onChoose={choose}
+          onLayout={({ nativeEvent }) => setCardsHeight(nativeEvent.layout.height)}
           onOpen={open}
         />
       );
@@ -119,7 +128,7 @@ export function MapScreen() {
           label={t('map.label')}
           scheme={scheme}
           camera={camera}
-          covered={covered}
+          covered={{ ...covered, bottom: coveredBottom }}
           markers={markers}
           clusters={clusters}
           userPosition={position}
@@ -129,7 +138,10 @@ export function MapScreen() {
           onPress={Keyboard.dismiss}
         />
       </View>
-      <View style={[styles.controls, { marginTop: insets.top }]}>
+      <View
+        onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+        style={[styles.controls, { marginTop: insets.top }]}
+      >
         <MapSearch
           mode={mode}
           near={middle}
@@ -155,8 +167,10 @@ export function MapScreen() {
           )}
           {!listed && (
             <View style={styles.shortcuts}>
-              <View>{mode === 'electric' && <HubServiceControls />}</View>
-              <View>
+              <View style={styles.shortcutGroup}>
+                {mode === 'electric' && <HubServiceControls />}
+              </View>
+              <View style={styles.shortcutGroup}>
                 <LocateControl onMove={moveTo} />
                 <AlertsControl />
               </View>
@@ -183,7 +197,7 @@ export function MapScreen() {
   );
 }
 
-const useStyles = makeStyles(({ colors, space }) => ({
+const useStyles = makeStyles(({ colors, compact, space }) => ({
   page: { flex: 1, backgroundColor: colors.page },
   map: { position: 'absolute', inset: 0 },
   // The map keeps its size under the list, so that a search can still move it.
@@ -196,6 +210,7 @@ const useStyles = makeStyles(({ colors, space }) => ({
     pointerEvents: 'box-none',
   },
   foot: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  shortcutGroup: { flexDirection: compact ? 'row' : 'column' },
   shortcuts: {
     flexDirection: 'row',
     justifyContent: 'space-between',

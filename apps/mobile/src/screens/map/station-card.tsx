@@ -90,7 +90,7 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
   return (
     <Card style={[styles.card, style]}>
       {onOpen ? <Tappable onPress={() => onOpen(pin.id)}>{face}</Tappable> : face}
-      <Row spread>
+      <Row spread wrap>
         <Stack grow style={styles.status}>
           <StationStatus match={match} now={now} />
         </Stack>
@@ -102,6 +102,6 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
 
 const useStyles = makeStyles(({ space }) => ({
   card: { gap: 0, padding: space.md, paddingBottom: 0 },
-  status: { paddingVertical: space.sm },
+  status: { minWidth: '45%', paddingVertical: space.sm },
   offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
 }));

@@ -3,7 +3,7 @@ import type { Match } from '@urjapath/domain/pins';
 import type { Instant } from '@urjapath/domain/time';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/button';
 import { makeStyles } from '@/theme';
 import { StationCard } from './station-card';
@@ -19,9 +19,10 @@ interface Props {
   now: Instant;
   onChoose: (stationId: string) => void;
   onOpen: (stationId: string) => void;
+  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-export function StationCarousel({ matches, chosen, onChoose, ...card }: Props) {
+export function StationCarousel({ matches, chosen, onChoose, onLayout, ...card }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width } = useWindowDimensions();
@@ -61,6 +62,7 @@ export function StationCarousel({ matches, chosen, onChoose, ...card }: Props) {
       getItemLayout={(_, index) => ({ index, length: step, offset: index * step })}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent }) => scrolledTo(nativeEvent.contentOffset.x)}
+      onLayout={onLayout}
       style={styles.strip}
       contentContainerStyle={{ paddingRight: width - step }}
       renderItem={({ item }) => (

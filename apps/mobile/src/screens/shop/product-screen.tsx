@@ -97,14 +97,17 @@ function AddFooter({ product }: { product: ShopProduct }) {
   }
   return (
     <Footer>
-      <Row>
-        <Stepper
-          label={t('shop.quantity')}
-          value={quantity}
-          min={0}
-          max={Math.max(most, quantity)}
-          onChange={(next) => setQuantity(product, next)}
-        />
+      <Row wrap>
+        <Stack style={{ flexGrow: 1 }}>
+          {' '}
+          <Stepper
+            label={t('shop.quantity')}
+            value={quantity}
+            min={0}
+            max={Math.max(most, quantity)}
+            onChange={(next) => setQuantity(product, next)}
+          />
+        </Stack>
         <Button grow label={t('shop.cart.view')} onPress={() => navigation.navigate('Cart')} />
       </Row>
     </Footer>

@@ -45,8 +45,8 @@ export function Summary(props: SectionProps) {
           {t('station.narrowed')}
         </Text>
       )}
-      <Row>
-        <Stack grow>
+      <Row wrap>
+        <Stack grow style={{ minWidth: '50%' }}>
           <IconLine icon="location-outline" text={fullAddress(station) || t('station.noAddress')} />
         </Stack>
         {footerIsFull && <NavigateButton kind="link" to={station} />}
