@@ -18,6 +18,7 @@ import { bookingPolicy, paymentPolicy } from '@urjapath/domain/policy';
 import type { ParsedInputOf } from '@urjapath/domain/requests';
 import { move } from '@urjapath/domain/states';
 import { fullAddress } from '@urjapath/domain/stations';
+import type { Instant } from '@urjapath/domain/time';
 import { ownVehicle } from '../accounts/records';
 import { sessionDeadline } from '../charging/deadline';
 import { holdOf } from '../charging/holds';
@@ -60,15 +61,16 @@ async function readOffer(server: Server, order: Order): Promise<Omit<QuoteFacts,
   return { station, connector: null, tariffs: [] };
 }
 
-async function limitHolds(work: Work, userId: string): Promise<void> {
-  const { maxUnpaid, bookingsPerDriver } = bookingPolicy;
-  const [unpaid] = await Promise.all([
-    work.find(bookings, (all) =>
-      all.where('userId', '==', userId).where('state', '==', 'pending_payment'),
-    ),
-    spend(work, `bookings ${userId}`, bookingsPerDriver),
-  ]);
-  const holding = unpaid.filter((held) => held.createdAt + paymentPolicy.unpaidWindow > work.now);
+async function limitHolds(work: Work, userId: string, previousBookingAt: Instant | null) {
+  const { maxUnpaid } = bookingPolicy;
+  const isInUnpaidWindow = (createdAt: Instant) =>
+    createdAt + paymentPolicy.unpaidWindow > work.now;
+  // If even the latest booking is too old to be awaiting payment, no query is needed.
+  if (previousBookingAt === null || !isInUnpaidWindow(previousBookingAt)) return;
+  const unpaid = await work.find(bookings, (all) =>
+    all.where('userId', '==', userId).where('state', '==', 'pending_payment'),
+  );
+  const holding = unpaid.filter(({ createdAt }) => isInUnpaidWindow(createdAt));
   if (holding.length >= maxUnpaid) throw new Refusal('too_many_unpaid', { count: maxUnpaid });
 }
 
@@ -111,10 +113,11 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
     const immediate = order.slotStart === 'now';
     const slotStart = order.slotStart === 'now' ? cellAt(work.now) : order.slotStart;
     const slot = { slotStart, slotMinutes: order.slotMinutes };
-    const [vehicle, station] = await Promise.all([
+    const [vehicle, station, { previousUseAt }] = await Promise.all([
       ownVehicle(work, userId, order.vehicleId),
       // Packs are counted on the station itself.
       wanted.type === 'swap' ? work.need(stations, stationId) : offer.station,
+      spend(work, `bookings ${userId}`, bookingPolicy.bookingsPerDriver),
       offer.connector && holdOf(work, offer.connector.evseKey),
       readSlotDays(work, { stationId, ...slot }),
     ]);
@@ -134,7 +137,7 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
       const hold = await holdOf(work, connector.evseKey);
       if (isBroken(station, { connector, hold }, work.now)) throw new Refusal('charger_broken');
     }
-    await limitHolds(work, userId);
+    await limitHolds(work, userId, previousUseAt);
     work.create(bookings, booking);
     return {
       product: 'booking',

@@ -6,21 +6,34 @@ import { collection } from './collection';
 import { digest } from './ids';
 import type { Work } from './work';
 
-/** `deleteAt` is for Firestore's time-to-live policy. */
-const limits = collection<{ id: string; used: number; until: Instant; deleteAt: Date }>('limits');
+interface LimitCounter {
+  id: string;
+  used: number;
+  until: Instant;
+  lastUsedAt: Instant;
+  /** For Firestore's time-to-live policy. */
+  deleteAt: Date;
+}
+
+const limits = collection<LimitCounter>('limits');
 
 function tooMany(until: Instant, now: Instant): Refusal {
   return new Refusal('too_many_requests', { seconds: Math.ceil((until - now) / SECOND) });
 }
 
-/** Counts one use against a limit that all instances share. It costs a read and a write. */
-export async function spend(work: Work, key: string, rate: Rate): Promise<void> {
+/**
+ * Counts one use against a limit that all instances share. It costs a read and a write.
+ * `previousUseAt` is null only if there was no use within the last `rate.per`.
+ */
+export async function spend(work: Work, key: string, rate: Rate) {
   const id = digest(key, rate.per);
   const last = await work.get(limits, id);
   const { used, until } =
     last && last.until > work.now ? last : { used: 0, until: work.now + rate.per };
   if (used >= rate.count) throw tooMany(until, work.now);
-  work.put(limits, { id, used: used + 1, until, deleteAt: new Date(until) });
+  const deleteAt = new Date(work.now + rate.per);
+  work.put(limits, { id, used: used + 1, until, lastUsedAt: work.now, deleteAt });
+  return { previousUseAt: last?.lastUsedAt ?? null };
 }
 
 /** A guest can generate any number of secrets, so `action` is also limited by their address. */
