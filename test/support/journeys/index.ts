@@ -32,7 +32,8 @@ interface Fixtures {
 
 export const test = plain.extend<Fixtures, { backend: Backend }>({
   launchOptions: [({}, use) => use(chromiumOptions(...cameraArguments)), { scope: 'worker' }],
-  backend: [({}, use) => use(openBackend()), { scope: 'worker' }],
+  // Automatic because it sets FIRESTORE_EMULATOR_HOST, which `assertIndexesDeclared` reads.
+  backend: [({}, use) => use(openBackend()), { scope: 'worker', auto: true }],
 
   seededWorld: [
     async ({}, use) => {
