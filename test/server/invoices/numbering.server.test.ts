@@ -33,12 +33,18 @@ interface PaidOrder {
   purchaseId: string;
 }
 
+/** The orders are dispatched, because settling an undispatched order restocks its product. */
 async function createPaidOrders(orderCount: number): Promise<PaidOrder[]> {
-  const driver = await world.driver();
   const product = await stockProduct(world.db, { stock: orderCount });
+  const admin = await world.staff('admin');
   const orders = [];
   for (let index = 0; index < orderCount; index++) {
+    const driver = await world.driver();
     const purchase = await world.pay(await product.buy(driver));
+    await admin.call('staff.goods.dispatch', {
+      purchaseId: purchase.id,
+      tracking: { courier: 'India Post', number: `EK${index}IN`, url: null },
+    });
     orders.push({ driver, purchaseId: purchase.id });
   }
   return orders;
@@ -60,9 +66,7 @@ async function issueNextNumber(): Promise<string> {
 }
 
 test('100 concurrent settlements for one seller get 100 consecutive numbers', async () => {
-  // Ten drivers place the orders, because each driver's orders are rate-limited.
-  const orders: PaidOrder[] = [];
-  while (orders.length < 100) orders.push(...(await createPaidOrders(10)));
+  const orders = await createPaidOrders(100);
 
   const numbers = await Promise.all(orders.map(settleAndGetNumber));
 
