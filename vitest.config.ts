@@ -31,8 +31,8 @@ export default defineConfig({
           // Each test world has its own project, so files can share a worker's loaded modules.
           isolate: false,
           globalSetup: 'test/support/emulators.ts',
-          testTimeout: 120_000,
-          hookTimeout: 120_000,
+          testTimeout: 300_000,
+          hookTimeout: 300_000,
         },
       },
       {

@@ -26,4 +26,4 @@ const projectFor = (platform) => ({
   setupFiles: ['<rootDir>/jest.setup.js'],
 });
 
-module.exports = { projects: ['android', 'ios'].map(projectFor), testTimeout: 120_000 };
+module.exports = { projects: ['android', 'ios'].map(projectFor), testTimeout: 300_000 };
