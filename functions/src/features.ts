@@ -7,7 +7,6 @@ import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
 import { hubFleets } from './hubs';
-import { fleetSpending } from './fleet';
 import { ingest } from './ingest';
 import { invoicing } from './invoices';
 import { stationLists } from './lists';
@@ -16,6 +15,7 @@ import { networking } from './networks';
 import { backOffice } from './office';
 import { privatePhotos } from './photos';
 import { privacy } from './privacy';
+import { products } from './products';
 import { purchasing } from './purchases';
 import { reconciliation } from './reconcile';
 import { reliability } from './reliability';
@@ -23,12 +23,13 @@ import { rewards } from './rewards';
 import { sharedRides } from './rides';
 import { stationSearch } from './search';
 import { marketplace } from './shop';
+import { spending } from './spending';
 import { supportDesk } from './support';
 import { mapTiles } from './tiles';
 import { tripPlanning } from './trips';
 
 export const features: Feature[] = [
-  { deadlines: [outboxRetries] },
+  { deadlines: [outboxRetries], products },
   accounts,
   accessControl,
   purchasing,
@@ -45,7 +46,7 @@ export const features: Feature[] = [
   rewards,
   invoicing,
   reconciliation,
-  fleetSpending,
+  spending,
   privacy,
   supportDesk,
   privatePhotos,

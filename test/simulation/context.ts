@@ -21,6 +21,8 @@ export interface SimulationContext {
   faults: FaultInjector;
   /** The number of purchases that scenarios may still make. */
   remainingPurchases: number;
+  /** The purchases that belonged to a guest when they were settled. */
+  guestSettledIds: Set<string>;
   /** Invokes the HTTP function at `message.url`. Resolves to null if it crashed. */
   sendMessage(message: Message): Promise<HttpReply | null>;
 }

@@ -50,12 +50,10 @@ async function checkPackStock({ world, fixtures }: SimulationContext, purchases:
 }
 
 /** Rewards are enabled throughout, so every completed purchase must have earned its points. */
-async function checkPointBalances({ world }: SimulationContext, purchases: Purchase[]) {
-  const rewardedIds = (await world.db.collectionGroup('rewards').get()).docs.map(({ id }) => id);
+async function checkPointBalances(context: SimulationContext, purchases: Purchase[]) {
+  const { world, guestSettledIds } = context;
   // A guest's charge earns nothing if it settled before it was adopted.
-  const eligible = purchases.filter(
-    ({ id, kind }) => kind !== 'charge' || rewardedIds.includes(id),
-  );
+  const eligible = purchases.filter(({ id }) => !guestSettledIds.has(id));
   return (await world.list<StoredProfile>('users')).flatMap(({ id, rewardPoints = 0 }) => {
     const owned = eligible.filter(({ userId }) => userId === id);
     const subject: Subject = { kind: 'points_mismatch', path: `users/${id}` };

@@ -1,5 +1,7 @@
+import { sumBy } from '@urjapath/domain/groups';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
+import { products } from '@urjapath/functions/products';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { plantDoubleRefund, plantLostWebhook } from '../support/planted-faults';
 import { deliverGoods, stockProduct } from '../support/shop';
@@ -43,10 +45,29 @@ describe('a short simulation', () => {
   });
 
   test('sells every product', () => {
-    const products = purchases.map(({ product }) => product);
-    expect(products).toEqual(
-      expect.arrayContaining(['charge', 'booking', 'mobility', 'ride', 'goods']),
+    // Care is free, and a run this short need not overrun a ride's deposit.
+    const expected = Object.keys(products).filter(
+      (name) => name !== 'care' && name !== 'ride_debt',
     );
+    expect(purchases.map(({ product }) => product)).toEqual(expect.arrayContaining(expected));
+  });
+
+  test('catches a missing reward on a walk-up charge', async () => {
+    const { docs } = await world.db.collectionGroup('rewards').get();
+    const reward = docs.find((doc) => doc.get('kind') === 'charge')!;
+    const { userId, purchaseId } = reward.data();
+    const entries = docs.filter((doc) => doc.get('purchaseId') === purchaseId);
+    const profile = await world.db.doc(`users/${userId}`).get();
+    onTestFinished(async () => {
+      await Promise.all([profile, ...entries].map((doc) => doc.ref.set(doc.data()!)));
+    });
+
+    const points = sumBy(entries, (doc) => doc.get('points'));
+    await Promise.all(entries.map(({ ref }) => ref.delete()));
+    await profile.ref.update({ rewardPoints: profile.get('rewardPoints') - points });
+
+    const { discrepancies } = await simulation.createReport();
+    expect(discrepancies).toMatchObject([{ kind: 'points_mismatch', path: `users/${userId}` }]);
   });
 
   test('catches a planted double refund', async () => {

@@ -7,6 +7,7 @@ import type { Server } from '@urjapath/functions/core/server';
 import { endpoints, type EndpointName } from '@urjapath/functions/endpoints';
 import { scheduledSyncs } from '@urjapath/functions/ingest/sync';
 import { catchUpJob } from '@urjapath/functions/networks/catch-up';
+import { purchaseSettled } from '@urjapath/functions/purchases/records';
 import type { Discrepancy, DiscrepancyKind } from '@urjapath/functions/reconcile/discrepancy';
 import { reconcilePages } from '@urjapath/functions/reconcile/run';
 import { findDiscrepancies } from '../support/books';
@@ -71,6 +72,7 @@ export class Simulation {
       scheduler,
       faults,
       remainingPurchases: options.purchases,
+      guestSettledIds: new Set(),
       sendMessage: (message) => this.invokeEndpoint(message),
     };
   }
@@ -113,13 +115,22 @@ export class Simulation {
       if (!this.runtime.hasCrashed())
         this.serverErrors.push(`${message} ${JSON.stringify(fields)}`);
     };
+    // A transaction may be attempted several times. The last attempt to settle is the one committed.
+    const trackSettlement = purchaseSettled.listen((_work, { id, userId }) => {
+      if (userId) this.context.guestSettledIds.delete(id);
+      else this.context.guestSettledIds.add(id);
+    });
     return {
       ...server,
       ...createFaultyAdapters(this.world, this.runtime),
       push: undefined,
       log: { info() {}, warn() {}, error: recordError },
-      // The jobs that recover from lost pushes. The others move no money.
-      registry: { ...server.registry, jobs: [catchUpJob, scheduledSyncs] },
+      registry: {
+        ...server.registry,
+        // The jobs that recover from lost pushes. The others move no money.
+        jobs: [catchUpJob, scheduledSyncs],
+        listeners: [...server.registry.listeners, trackSettlement],
+      },
     };
   }
 

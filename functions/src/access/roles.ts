@@ -9,8 +9,8 @@ import {
 import { Refusal } from '@urjapath/domain/errors';
 import { findUser } from '../accounts/logins';
 import { access } from '../core/caller';
-import { topic } from '../core/feature';
 import { task } from '../core/outbox';
+import { topic } from '../core/topic';
 import type { Work } from '../core/work';
 import { operators } from '../settings/flags';
 import { stations } from '../stations/records';

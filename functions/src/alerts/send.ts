@@ -1,12 +1,10 @@
 import type { Alert } from '@urjapath/domain/alerts';
 import { collection } from '../core/collection';
-import { topic } from '../core/feature';
 import { newId } from '../core/ids';
 import type { Work } from '../core/work';
+import { enqueuePush } from './push';
 
 const alertsOf = (userId: string) => collection<Alert>(`users/${userId}/alerts`);
-
-export const alertStored = topic<Alert>('alert.stored');
 
 export type AlertDraft = Omit<Alert, 'id' | 'userId' | 'read' | 'createdAt'>;
 
@@ -14,5 +12,5 @@ export type AlertDraft = Omit<Alert, 'id' | 'userId' | 'read' | 'createdAt'>;
 export async function sendAlert(work: Work, userId: string | null, draft: AlertDraft) {
   if (!userId) return;
   const alert = { ...draft, id: newId(), userId, read: false, createdAt: work.now };
-  await work.emit(alertStored, work.create(alertsOf(userId), alert));
+  await enqueuePush(work, work.create(alertsOf(userId), alert));
 }

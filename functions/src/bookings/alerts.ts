@@ -1,7 +1,7 @@
 import type { AlertType } from '@urjapath/domain/alerts';
 import type { Booking } from '@urjapath/domain/bookings';
 import type { Values } from '@urjapath/domain/errors';
-import type { BookingAlertCode } from '@urjapath/domain/requests';
+import type { BookingAlertCode } from '@urjapath/domain/message-codes';
 import { sendAlert } from '../alerts/send';
 import type { Work } from '../core/work';
 

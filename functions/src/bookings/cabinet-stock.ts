@@ -3,7 +3,7 @@ import { bookingPolicy } from '@urjapath/domain/policy';
 import { MINUTE } from '@urjapath/domain/time';
 import pLimit from 'p-limit';
 import type { StockReport } from '../adapters/swap-cabinet';
-import type { Job } from '../core/jobs';
+import type { Job } from '../core/server';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
 import { stations } from '../stations/records';

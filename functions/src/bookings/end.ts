@@ -12,7 +12,6 @@ import type { Purchase } from '@urjapath/domain/purchases';
 import { move } from '@urjapath/domain/states';
 import { clearAttention } from '../core/attention';
 import type { Work } from '../core/work';
-import { purchaseSettled } from '../purchases/records';
 import { settle, type Settlement } from '../purchases/settle';
 import { tellDriver } from './alerts';
 import { countPacks, freeSlot } from './capacity';
@@ -48,11 +47,6 @@ export async function closeBooking(work: Work, purchase: Purchase): Promise<Book
   }
   return booking;
 }
-
-/** Whoever settles the purchase, be it a session or support, thereby ends its booking. */
-export const followSettlement = purchaseSettled.listen(async (work, purchase) => {
-  if (purchase.product === 'booking') await closeBooking(work, purchase);
-});
 
 async function settleAndTell(
   work: Work,

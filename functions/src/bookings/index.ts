@@ -9,9 +9,8 @@ import { cancelBooking, moveBooking, termsNow } from './change';
 import { followNetworkHold } from './charger';
 import { counterHandlers } from './counter';
 import { bookingDeadline, ownBooking } from './deadline';
-import { followSettlement } from './end';
-import { bookedSlot, buyBooking } from './sell';
-import { cabinetTask, closeSwapRecord, swapDeadline, swapHandlers } from './swaps';
+import { buyBooking } from './sell';
+import { cabinetTask, swapDeadline, swapHandlers } from './swaps';
 import { followAvailability, followChargers, reviewTask } from './trouble';
 
 function changeOwn(
@@ -44,15 +43,8 @@ const handlers: Handlers<keyof typeof bookingRequests> = {
 
 export const slotBooking: Feature = {
   handlers,
-  products: { booking: bookedSlot },
   deadlines: [bookingDeadline, swapDeadline],
   tasks: [reviewTask, cabinetTask],
   jobs: [cabinetStockJob],
-  listeners: [
-    followSettlement,
-    closeSwapRecord,
-    followNetworkHold,
-    followChargers,
-    followAvailability,
-  ],
+  listeners: [followNetworkHold, followChargers, followAvailability],
 };

@@ -39,7 +39,7 @@ import { claimCharger } from './charger';
 import { bookingDeadline } from './deadline';
 import { closeBooking } from './end';
 import { bookings } from './records';
-import { swapDeadline } from './swaps';
+import { closeSwapRecord, swapDeadline } from './swaps';
 import { review } from './trouble';
 
 type Order = ParsedInputOf<'booking.buy'>;
@@ -174,6 +174,11 @@ export const bookedSlot: Product = {
   async release(work, purchase) {
     const booking = await closeBooking(work, purchase);
     if (booking.state === 'expired') await tellDriver(work, booking, 'booking_expired');
+  },
+
+  async onSettled(work, purchase) {
+    await closeBooking(work, purchase);
+    await closeSwapRecord(work, purchase);
   },
 
   deadlines: [bookingDeadline, sessionDeadline, swapDeadline],

@@ -8,6 +8,7 @@ import {
 } from '@urjapath/domain/bookings';
 import { Refusal } from '@urjapath/domain/errors';
 import { bookingPolicy } from '@urjapath/domain/policy';
+import type { Purchase } from '@urjapath/domain/purchases';
 import { move } from '@urjapath/domain/states';
 import type { Cabinet, SwapCabinet, SwapOrder, SwapProgress } from '../adapters/swap-cabinet';
 import { readPushTokens } from '../alerts/push-tokens';
@@ -19,7 +20,7 @@ import { describeError, type Server } from '../core/server';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
 import { readInvoiceParties } from '../invoices/issue';
-import { purchases, purchaseSettled } from '../purchases/records';
+import { purchases } from '../purchases/records';
 import { areRewardsEnabled } from '../rewards';
 import { stations } from '../stations/records';
 import { beginService, checkIn } from './arrive';
@@ -59,7 +60,7 @@ function openSwap(work: Work, { id, userId, stationId }: Booking, cabinetId: str
   });
 }
 
-/** Reads concurrently what the settlement's listeners would read in sequence. */
+/** Reads concurrently what the settlement's steps would read in sequence. */
 async function prefetchSettlement(work: Work, booking: Booking): Promise<void> {
   await Promise.all([
     readSlotDays(work, booking),
@@ -78,13 +79,13 @@ export async function completeSwap(work: Work, booking: Booking, exchange: Excha
 }
 
 /** However its purchase is settled, a swap's record ends with it. */
-export const closeSwapRecord = purchaseSettled.listen(async (work, purchase) => {
+export async function closeSwapRecord(work: Work, purchase: Purchase): Promise<void> {
   const record = purchase.kind === 'swap' ? await work.get(swaps, purchase.id) : null;
   if (!record) return;
   const outcome = purchase.status === 'completed' ? 'completed' : 'failed';
   const status = move(swapTransitions, record.status, outcome);
   work.put(swaps, { ...record, status, costPaise: purchase.keptPaise, dueAt: null });
-});
+}
 
 async function takeOutcome(work: Work, id: string, progress: SwapProgress): Promise<void> {
   const [record, booking] = await Promise.all([

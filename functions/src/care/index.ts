@@ -21,7 +21,6 @@ import { orderFree } from '../purchases/buy';
 import { ownerOf, ownPurchase } from '../purchases/owner';
 import type { Product } from '../purchases/product';
 import { readQueue } from '../purchases/queue';
-import { purchaseSettled } from '../purchases/records';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
 import { contactOf } from '../support/contact';
@@ -108,19 +107,18 @@ const handlers: Handlers<keyof typeof careRequests> = {
     }, purchaseId),
 };
 
-/** A purchase can be settled from elsewhere, as when its driver's data is deleted. */
-const followSettlement = purchaseSettled.listen(async (work, { id, product }) => {
-  const request = product === 'care' ? await work.get(careRecords, id) : null;
-  if (request && !isFinal(careTransitions, request.state)) {
-    work.put(careRecords, { ...request, state: 'cancelled', note: null });
-  }
-});
-
-const care: Product = {
+export const care: Product = {
   deliver: (work, { id }) => setOrderStatus(work, id, 'requested'),
   // It is free, so it is never left unpaid.
   release: () => Promise.resolve(),
+  // A purchase can be settled from elsewhere, as when its driver's data is deleted.
+  async onSettled(work, { id }) {
+    const request = await work.get(careRecords, id);
+    if (request && !isFinal(careTransitions, request.state)) {
+      work.put(careRecords, { ...request, state: 'cancelled', note: null });
+    }
+  },
   deadlines: [],
 };
 
-export const batteryCare: Feature = { handlers, products: { care }, listeners: [followSettlement] };
+export const batteryCare: Feature = { handlers };

@@ -1,6 +1,6 @@
 import type { Session } from '@urjapath/domain/charging';
 import type { Values } from '@urjapath/domain/errors';
-import type { ChargingAlertCode } from '@urjapath/domain/requests';
+import type { ChargingAlertCode } from '@urjapath/domain/message-codes';
 import { sendAlert } from '../alerts/send';
 import type { Work } from '../core/work';
 

@@ -11,7 +11,7 @@ import { askStop } from './end';
 import { offerChargers, readCharger } from './offers';
 import { sessions } from './records';
 import { reportListeners } from './reports';
-import { buyCharge, walkUpCharge } from './sell';
+import { buyCharge } from './sell';
 
 const handlers: Handlers<keyof typeof chargingRequests> = {
   async 'charge.lookUp'(call, { code, near }) {
@@ -39,7 +39,6 @@ const handlers: Handlers<keyof typeof chargingRequests> = {
 
 export const charging: Feature = {
   handlers,
-  products: { charge: walkUpCharge },
   deadlines: [sessionDeadline],
   listeners: [
     ...reportListeners,

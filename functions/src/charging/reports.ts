@@ -23,7 +23,7 @@ import { correctSession } from './correct';
 import { sessionDeadline } from './deadline';
 import { askStop, completeSession, failSession } from './end';
 import { noteLateStart } from './holds';
-import { sessions, sessionStarted } from './records';
+import { sessions } from './records';
 
 const hasEnded = ({ status }: Session) => isFinal(sessionTransitions, status);
 
@@ -40,7 +40,6 @@ async function running(work: Work, session: Session): Promise<Session> {
   const active = work.put(sessions, { ...session, status, startedAt: work.now });
   await setOrderStatus(work, session.id, 'charging');
   await alertDriver(work, active, 'session_started');
-  await work.emit(sessionStarted, active);
   return active;
 }
 

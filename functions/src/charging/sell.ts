@@ -81,5 +81,7 @@ export const walkUpCharge: Product = {
     return failSession(work, session, problem === 'charger_broken' ? 'inoperative' : 'occupied');
   },
   release: (work, { id }) => dropUnpaidSession(work, id),
+  // A session is closed before it settles its purchase.
+  onSettled: () => Promise.resolve(),
   deadlines: [sessionDeadline],
 };

@@ -4,9 +4,9 @@ import type { ParsedInputOf, RequestName, Requests, ResultOf } from '@urjapath/d
 import type { RequestBody } from '@urjapath/domain/wire';
 import { callerKey, type Caller } from './caller';
 import { collection } from './collection';
-import { topic } from './feature';
 import { digest } from './ids';
 import type { Server } from './server';
+import { topic } from './topic';
 import { Work } from './work';
 
 interface FirstResult {

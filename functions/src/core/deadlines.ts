@@ -3,7 +3,7 @@ import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { attention, clearAttention, raiseAttention } from './attention';
 import { readAll, type Collection, type Stored } from './collection';
-import { describeError, type Server } from './server';
+import { describeError, type Deadline, type Server } from './server';
 import { Work } from './work';
 
 const PAGE_SIZE = 100;
@@ -11,13 +11,6 @@ const STEPS_AT_ONCE = 16;
 
 export interface Due extends Stored {
   dueAt: Instant | null;
-}
-
-/** A collection whose records carry `dueAt`, and the idempotent step that moves one on. */
-export interface Deadline {
-  path: string;
-  /** Does nothing unless the record is due. */
-  advance(server: Server, id: string): Promise<void>;
 }
 
 export function isDue(record: Due, now: Instant): boolean {

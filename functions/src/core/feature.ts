@@ -1,39 +1,12 @@
-import type { ProductName } from '@urjapath/domain/purchases';
-import type { Product } from '../purchases/product';
 import type { Handlers } from './call';
-import type { Deadline } from './deadlines';
-import type { Job } from './jobs';
-import type { TaskRunner } from './outbox';
-import type { Work } from './work';
-
-interface Listener {
-  topic: string;
-  hear(work: Work, event: never): Promise<void> | void;
-}
-
-/** Something that happens in one subject and matters to others, which it then need not import. */
-export interface Topic<Event> {
-  name: string;
-  listen(hear: (work: Work, event: Event) => Promise<void> | void): Listener;
-}
-
-export function topic<Event>(name: string): Topic<Event> {
-  return { name, listen: (hear) => ({ topic: name, hear }) };
-}
-
-export interface Registry {
-  handlers: Partial<Handlers>;
-  products: Partial<Record<ProductName, Product>>;
-  deadlines: Deadline[];
-  tasks: TaskRunner[];
-  jobs: Job[];
-  listeners: Listener[];
-}
+import type { Registry } from './server';
 
 /** What one subject adds to the server. */
-export type Feature = Partial<Registry>;
+export interface Feature extends Partial<Registry> {
+  handlers?: Partial<Handlers>;
+}
 
-export function combine(features: Feature[]): Registry {
+export function combine(features: Partial<Registry>[]): Registry {
   return {
     handlers: Object.assign({}, ...features.map((feature) => feature.handlers)),
     products: Object.assign({}, ...features.map((feature) => feature.products)),

@@ -2,19 +2,11 @@ import { MINUTE, SECOND } from '@urjapath/domain/time';
 import { clearAttention, raiseAttention } from './attention';
 import { collection } from './collection';
 import { isDue, type Due } from './deadlines';
-import { describeError, type Server } from './server';
+import { describeError, type Job, type Server } from './server';
 import { Work } from './work';
 
 /** Schedulers jitter, and a job that missed its minute by a second would wait another. */
 const SLACK = 10 * SECOND;
-
-/** Work that repeats on a period and belongs to no one record. */
-export interface Job {
-  name: string;
-  every: number;
-  /** Stops when `hasTime` turns false, and returns `later` to carry on at the next run. */
-  run(server: Server, hasTime: () => boolean): Promise<'done' | 'later'>;
-}
 
 const jobRuns = collection<Due & { failing: boolean }>('jobRuns');
 

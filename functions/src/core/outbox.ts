@@ -1,9 +1,15 @@
 import { HOUR, MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
 import { clearAttention, raiseAttention, type AttentionFacts } from './attention';
 import { collection } from './collection';
-import { isDue, type Deadline, type Due } from './deadlines';
+import { isDue, type Due } from './deadlines';
 import { newId } from './ids';
-import { describeError, type Server } from './server';
+import {
+  describeError,
+  type Deadline,
+  type Server,
+  type TaskOutcome,
+  type TaskRunner,
+} from './server';
 import { Work } from './work';
 
 const FIRST_RETRY = 45 * SECOND;
@@ -20,16 +26,6 @@ interface OutboxEntry extends Due {
 }
 
 export const outbox = collection<OutboxEntry>('outbox');
-
-/** `later` means not finished, though nothing went wrong. A thrown error counts as a failure. */
-type Outcome = 'done' | 'later';
-
-export interface TaskRunner<Payload = never> {
-  name: string;
-  /** A task that is unsafe to repeat is tried once, and its record's deadline covers a loss. */
-  retry: boolean;
-  run(server: Server, payload: Payload): Promise<Outcome>;
-}
 
 /** An effect on the outside: stored with the decision, tried at once, and retried by the sweep. */
 export function task<Payload>(runner: TaskRunner<Payload>) {
@@ -75,7 +71,7 @@ async function runOnce<Payload>(server: Server, runner: TaskRunner<Payload>, pay
 }
 
 async function attempt(server: Server, runner: TaskRunner, entry: OutboxEntry): Promise<void> {
-  let outcome: Outcome;
+  let outcome: TaskOutcome;
   try {
     outcome = await runner.run(server, entry.payload as never);
   } catch (error) {

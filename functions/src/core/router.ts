@@ -4,12 +4,12 @@ import { requests, type RequestName, type RequestSpec } from '@urjapath/domain/r
 import { routerOf, type ReplyBody, type RouterName } from '@urjapath/domain/wire';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { isFlagOn } from '../settings/flags';
 import { openCall, type Call } from './call';
 import { admit, callerKey, identify } from './caller';
 import { json, jsonBody, type Endpoint, type HttpRequest } from './http';
 import { throttle } from './limits';
 import { describeError, getStackFrames, type Server } from './server';
+import { isFlagOn } from './settings';
 
 const envelope = z.object({ id: z.string().regex(/^[A-Za-z0-9-]{16,64}$/), input: z.unknown() });
 

@@ -1,8 +1,9 @@
+import type { ProductName } from '@urjapath/domain/purchases';
+import type { RequestName } from '@urjapath/domain/requests';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Adapters } from '../adapters';
 import type { Config } from './config';
-import type { Registry } from './feature';
 import { redactSecrets } from './redact';
 
 const MAX_DETAIL_LENGTH = 300;
@@ -23,6 +24,49 @@ export interface Server extends Adapters {
   config: Config;
   log: Log;
   registry: Registry;
+}
+
+/** A collection whose records carry `dueAt`, and the idempotent step that moves one on. */
+export interface Deadline {
+  path: string;
+  /** Does nothing unless the record is due. */
+  advance(server: Server, id: string): Promise<void>;
+}
+
+/** `later` means not finished, though nothing went wrong. A thrown error counts as a failure. */
+export type TaskOutcome = 'done' | 'later';
+
+export interface TaskRunner<Payload = never> {
+  name: string;
+  /** A task that is unsafe to repeat is tried once, and its record's deadline covers a loss. */
+  retry: boolean;
+  run(server: Server, payload: Payload): Promise<TaskOutcome>;
+}
+
+/** Work that repeats on a period and belongs to no one record. */
+export interface Job {
+  name: string;
+  every: number;
+  /** Stops when `hasTime` turns false, and returns `later` to carry on at the next run. */
+  run(server: Server, hasTime: () => boolean): Promise<'done' | 'later'>;
+}
+
+export interface Listener {
+  topic: string;
+  hear(work: unknown, event: never): Promise<void> | void;
+}
+
+/**
+ * What the subjects add to the server. The types of handlers, listeners and products depend on
+ * `Server`, so they are erased here. `Handlers`, `Topic` and `Product` check them at registration.
+ */
+export interface Registry {
+  handlers: Partial<Record<RequestName, unknown>>;
+  products: Record<ProductName, unknown>;
+  deadlines: Deadline[];
+  tasks: TaskRunner[];
+  jobs: Job[];
+  listeners: Listener[];
 }
 
 /** Only the message is kept: HTTP clients hang whole requests, tokens included, on their errors. */

@@ -3,9 +3,14 @@ import type { Instant } from '@urjapath/domain/time';
 import type { PartialWithFieldValue, Query, Transaction } from 'firebase-admin/firestore';
 import type { Collection, Stored } from './collection';
 import { createDocumentLoader } from './document-loader';
-import type { Topic } from './feature';
-import type { Server } from './server';
+import type { Listener, Server } from './server';
 import { inTurn } from './turns';
+
+/** Something that happens in one subject and matters to others, which it then need not import. */
+export interface Topic<Event> {
+  name: string;
+  listen(hear: (work: Work, event: Event) => Promise<void> | void): Listener;
+}
 
 /**
  * One Firestore transaction. Firestore wants every read before the first write; this keeps writes

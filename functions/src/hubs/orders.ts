@@ -1,10 +1,10 @@
 import { hubPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
+import { readManagedRecord } from '../access/scope';
 import type { Call } from '../core/call';
 import { readAll, type Collection, type Stored } from '../core/collection';
 import type { Work } from '../core/work';
-import { readManagedRecord } from '../office/scope';
 import { stations } from '../stations/records';
 
 // What jobs and rides, the two things that a hub sells, have in common.

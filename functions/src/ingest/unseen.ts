@@ -1,8 +1,7 @@
 import { ingestPolicy } from '@urjapath/domain/policy';
 import type { Station } from '@urjapath/domain/stations';
 import { MINUTE, type Instant } from '@urjapath/domain/time';
-import type { Job } from '../core/jobs';
-import type { Server } from '../core/server';
+import type { Job, Server } from '../core/server';
 import { Work } from '../core/work';
 import { stations } from '../stations/records';
 import { markStation, publishStations } from '../tiles/changes';

@@ -1,4 +1,4 @@
-import { addMonths, monthStart } from '@urjapath/domain/fleet';
+import { addMonths, monthStart } from '@urjapath/domain/spending';
 import { invoicePolicy } from '@urjapath/domain/policy';
 import type { invoiceRequests } from '@urjapath/domain/requests';
 import type { Handlers } from '../core/call';

@@ -1,12 +1,13 @@
 import { PLATFORM, type LegalDetails, type Operator } from '@urjapath/domain/flags';
-import { draftInvoice, draftNote, energyOf, type StoredInvoice } from '@urjapath/domain/invoices';
+import { draftInvoice, draftNote, energyOf } from '@urjapath/domain/invoices';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Work } from '../core/work';
 import { purchaseAdopted } from '../purchases/adopt';
 import { purchaseCredited, purchaseSettled } from '../purchases/records';
 import { operators } from '../settings/flags';
 import { goodsOrders } from '../shop/records';
-import { billingDetails, invoiceFiled, invoices } from './records';
+import { recordSpending } from '../spending/months';
+import { billingDetails, invoices } from './records';
 
 /** Takes no locks, so that a seller's sales do not contend. Calling it early prefetches. */
 export async function readInvoiceParties(
@@ -25,11 +26,6 @@ function getSeller(operator: Operator | null, { operatorId, title }: Purchase): 
   return operator?.legal ?? { name, address: '', gstin: null };
 }
 
-async function file(work: Work, invoice: StoredInvoice): Promise<void> {
-  const { userId } = invoice;
-  if (userId) await work.emit(invoiceFiled, { ...invoice, userId });
-}
-
 export const issueInvoice = purchaseSettled.listen(async (work, purchase) => {
   const { id, product, paidPaise } = purchase;
   if (paidPaise === 0) return;
@@ -43,7 +39,7 @@ export const issueInvoice = purchaseSettled.listen(async (work, purchase) => {
     billing: billing?.details ?? null,
     delivery: goods?.address ?? null,
   };
-  await file(work, work.create(invoices, draftInvoice(sale, work.now)));
+  recordSpending(work, work.create(invoices, draftInvoice(sale, work.now)));
 });
 
 export const issueNote = purchaseCredited.listen(
@@ -53,13 +49,13 @@ export const issueNote = purchaseCredited.listen(
     if (!invoice) return;
     const energyWh = energyOf(before) - energyOf(purchase.bill ?? before);
     const note = draftNote(invoice, { id: refund.id, bill: credit, energyWh }, work.now);
-    await file(work, work.create(invoices, note));
+    recordSpending(work, work.create(invoices, note));
   },
 );
 
 export const adoptInvoices = purchaseAdopted.listen(async (work, { id, userId, state }) => {
   if (state !== 'settled') return;
   for (const invoice of await work.find(invoices, (all) => all.where('purchaseId', '==', id))) {
-    await file(work, work.put(invoices, { ...invoice, userId }));
+    recordSpending(work, work.put(invoices, { ...invoice, userId }));
   }
 });

@@ -1,8 +1,7 @@
 import { invoiceNumber, isNote, type Invoice, type StoredInvoice } from '@urjapath/domain/invoices';
 import { invoicePolicy } from '@urjapath/domain/policy';
 import { readAll } from '../core/collection';
-import type { Deadline } from '../core/deadlines';
-import type { Server } from '../core/server';
+import type { Deadline, Server } from '../core/server';
 import { Work } from '../core/work';
 import { invoices, invoiceSeries } from './records';
 

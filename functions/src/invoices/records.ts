@@ -1,6 +1,5 @@
 import type { BillingDetails, StoredInvoice } from '@urjapath/domain/invoices';
 import { collection } from '../core/collection';
-import { topic } from '../core/feature';
 
 export const invoices = collection<StoredInvoice>('invoices');
 
@@ -11,6 +10,3 @@ export const invoiceSeries = collection<{ id: string; last: number }>('invoiceSe
 export const billingDetails = collection<{ id: string; userId: string; details: BillingDetails }>(
   'billingDetails',
 );
-
-/** Heard once for each of a driver's invoices and notes: when it is issued, or adopted. */
-export const invoiceFiled = topic<StoredInvoice & { userId: string }>('invoice.filed');

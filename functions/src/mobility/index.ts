@@ -1,17 +1,17 @@
 import { helpOffered } from '@urjapath/domain/hubs';
 import { openJobStatuses } from '@urjapath/domain/mobility';
 import type { mobilityRequests as requestTable } from '@urjapath/domain/requests';
+import { readManagedRecord } from '../access/scope';
 import type { Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import { hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
 import { hubs } from '../hubs/records';
-import { readManagedRecord } from '../office/scope';
 import { crewHandlers, releaseJobOnAccessChange } from './crew';
 import { jobDeadline } from './deadline';
-import { completeJob, failJob, followSettlement, standDown } from './progress';
+import { completeJob, failJob, standDown } from './progress';
 import { mobilityRequests } from './records';
-import { buyHelp, cancelHelp, roadsideHelp } from './sell';
+import { buyHelp, cancelHelp } from './sell';
 
 const handlers: Handlers<keyof typeof requestTable> = {
   async 'mobility.hubs'({ server }, { near }) {
@@ -43,7 +43,6 @@ const handlers: Handlers<keyof typeof requestTable> = {
 
 export const mobility: Feature = {
   handlers,
-  products: { mobility: roadsideHelp },
   deadlines: [jobDeadline],
-  listeners: [followSettlement, releaseJobOnAccessChange],
+  listeners: [releaseJobOnAccessChange],
 };

@@ -1,4 +1,5 @@
 import type { Values } from '@urjapath/domain/errors';
+import type { MobilityAlertCode } from '@urjapath/domain/message-codes';
 import {
   mobilityBill,
   mobilityTransitions,
@@ -11,7 +12,6 @@ import {
 import { emptyBill } from '@urjapath/domain/money';
 import { hubPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { MobilityAlertCode } from '@urjapath/domain/requests';
 import { move } from '@urjapath/domain/states';
 import { sendAlert } from '../alerts/send';
 import { clearAttention } from '../core/attention';
@@ -19,7 +19,6 @@ import { access } from '../core/caller';
 import type { Work } from '../core/work';
 import { endingOf } from '../hubs/orders';
 import { changeVehicle } from '../hubs/records';
-import { purchaseSettled } from '../purchases/records';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
 import { crewPositions, jobContacts, mobilityRequests } from './records';
@@ -105,9 +104,8 @@ function lastWord({ status, failure }: MobilityRequest): MobilityAlertCode {
   return failure === 'no_crew' ? 'mobility_no_crew' : 'mobility_failed';
 }
 
-export const followSettlement = purchaseSettled.listen(async (work, purchase) => {
-  if (purchase.product !== 'mobility') return;
+export async function closeSettledJob(work: Work, purchase: Purchase): Promise<void> {
   const job = await closeJob(work, purchase);
   const { keptPaise, refundedPaise } = purchase;
   await tellDriver(work, job, lastWord(job), { keptPaise, refundedPaise });
-});
+}

@@ -23,7 +23,7 @@ import { settle } from '../purchases/settle';
 import { voidPurchase } from '../purchases/unpaid';
 import { requireService } from '../settings/flags';
 import { jobDeadline } from './deadline';
-import { closeJob, offerJob, standDown } from './progress';
+import { closeJob, closeSettledJob, offerJob, standDown } from './progress';
 import { jobContacts, mobilityRequests } from './records';
 
 /** A vehicle has one request at a time. A new one replaces any that is unpaid. */
@@ -101,5 +101,6 @@ export const cancelHelp: Handlers['mobility.cancel'] = (call, { purchaseId, feeP
 export const roadsideHelp: Product = {
   deliver: async (work, { id }) => offerJob(work, await work.need(mobilityRequests, id), null),
   release: closeJob,
+  onSettled: closeSettledJob,
   deadlines: [jobDeadline],
 };

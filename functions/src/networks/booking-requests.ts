@@ -5,20 +5,18 @@ import {
   readText,
   sameId,
   sameParty,
-  writeDateTime,
 } from '@urjapath/domain/ocpi';
 import { newId } from '../core/ids';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { below } from './addresses';
-import { saveBooking, takeBooking } from './bookings';
+import { isAlive, postBooking, saveBooking, type BookedToken } from './bookings';
 import { findClient, type Client } from './client';
-import { wasRefused } from './errors';
-import { ourParty } from './identity';
+import { falseIfRefused } from './errors';
 import { firstPageAt, searchPages } from './paging';
 import type { CommandRef } from './send-command';
-import { chargeTokens, tokenName, type AdvanceBooking, type ChargeToken } from './tokens';
+import { chargeTokens, type ChargeToken } from './tokens';
 import type { Span } from '@urjapath/domain/stations';
 
 /** The BookingLocation of this very EVSE, or else one for its whole location. */
@@ -34,35 +32,6 @@ async function findBookingLocation(client: Client, { charger }: ChargeToken) {
     else if (sameId(evseUid, charger.evseUid)) return readText(id);
   }
   return forWholeLocation;
-}
-
-type BookedToken = ChargeToken & { booking: AdvanceBooking };
-
-async function post(server: Server, client: Client, token: BookedToken, extra: object = {}) {
-  const { charger, booking } = token;
-  const body = {
-    ...ourParty(server),
-    request_id: booking.id,
-    location_id: charger.locationId,
-    booking_location_id: booking.bookingLocationId,
-    booking_option: { evse_uid: charger.evseUid, connector_id: charger.connectorId },
-    tokens: [tokenName(server, token)],
-    period: {
-      start_date_time: writeDateTime(booking.from),
-      end_date_time: writeDateTime(booking.until),
-    },
-    authorization_reference: token.id,
-    ...extra,
-  };
-  const url = client.urlOf('bookings');
-  const fields = readFields((await client.call({ method: 'POST', url, body }, charger)).data);
-  await takeBooking({
-    server,
-    networkId: charger.networkId,
-    party: charger,
-    id: booking.id,
-    fields,
-  });
 }
 
 /** The token, as long as this request for its booking is still the one that awaits an answer. */
@@ -86,13 +55,8 @@ async function ask(server: Server, command: CommandRef, token: BookedToken): Pro
     if (located) work.put(chargeTokens, located);
     return located;
   });
-  if (ready) await post(server, client, ready);
+  if (ready) await postBooking(server, client, ready);
   return true;
-}
-
-function falseIfRefused(error: unknown): false {
-  if (wasRefused(error)) return false;
-  throw error;
 }
 
 /** Safe to repeat: the same request id amends the booking. */
@@ -110,25 +74,6 @@ export const bookTask = task<CommandRef>({
   },
 });
 
-/** It carries the token as it was, since that may have moved to another charger. */
-export const cancelBookingTask = task<BookedToken>({
-  name: 'network.cancelBooking',
-  retry: true,
-  async run(server, token) {
-    const client = await findClient(server, token.charger.networkId);
-    if (!client || token.booking.until <= server.clock.now()) return 'done';
-    const canceled = { cancellation_reason: 'NO_CANCELED', who_canceled: 'EMSP' };
-    await post(server, client, token, { canceled }).catch(falseIfRefused);
-    return 'done';
-  },
-});
-
-/** Whether the network may have it. */
-function isAlive({ status, json }: AdvanceBooking): boolean {
-  if (status !== 'refused') return status === 'asked' || status === 'held';
-  return readFields(JSON.parse(json ?? '{}')).reservation_status === 'RESERVED';
-}
-
 export function book(work: Work, token: ChargeToken, { from, until }: Span): void {
   const { charger, booking: last, purchaseId } = token;
   const [id, commandId] = [newId(), newId()];
@@ -139,13 +84,4 @@ export function book(work: Work, token: ChargeToken, { from, until }: Span): voi
     booking: { ...base, commandId, status: 'asked', from, until },
   });
   bookTask.enqueue(work, { tokenId: token.id, commandId }, { purchaseId });
-}
-
-export async function cancelBooking(work: Work, token: ChargeToken): Promise<void> {
-  const { booking, purchaseId } = token;
-  if (!booking || !isAlive(booking)) return;
-  await work.patch(chargeTokens, token.id, { booking: { ...booking, status: 'released' } });
-  if (booking.bookingLocationId) {
-    cancelBookingTask.enqueue(work, { ...token, booking }, { purchaseId });
-  }
 }

@@ -3,14 +3,20 @@ import {
   isFields,
   objectKey,
   readDateTime,
+  readFields,
   readText,
+  writeDateTime,
   type Fields,
   type HoldStatus,
 } from '@urjapath/domain/ocpi';
 import { readAll } from '../core/collection';
-import { topic } from '../core/feature';
+import { task } from '../core/outbox';
+import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import type { Arrival } from './arrival';
+import { findClient, type Client } from './client';
+import { falseIfRefused } from './errors';
+import { ourParty } from './identity';
 import { storable } from './json';
 import {
   accepted,
@@ -22,11 +28,9 @@ import {
   type Receiver,
 } from './receiver';
 import { holdChanged } from './reports';
-import { chargeTokens, type AdvanceBooking, type ChargeToken } from './tokens';
+import { chargeTokens, tokenName, type AdvanceBooking, type ChargeToken } from './tokens';
 
-// What networks say about our advance bookings. The text lets a path name one by either side's id.
-
-export const bookingRefused = topic<ChargeToken>('network.bookingRefused');
+// The state of our advance bookings at networks. The text lets a path name one by either side's id.
 
 const unknownBooking = unknownObject('Unknown booking');
 
@@ -48,7 +52,8 @@ export async function saveBooking(
     booking: { ...booking, status: status ?? booking.status },
   });
   if (!status || status === booking.status || token.session?.begun) return;
-  if (status === 'refused') await work.emit(bookingRefused, saved);
+  // After a declined move the network still holds the old period, which nobody will use.
+  if (status === 'refused') await cancelBooking(work, saved);
   await work.emit(holdChanged, { purchaseId: token.purchaseId, status });
 }
 
@@ -77,6 +82,69 @@ export async function takeBooking(arrival: Arrival, partial = false): Promise<An
     return accepted();
   };
   return Work.run(server, take, found.purchaseId);
+}
+
+export type BookedToken = ChargeToken & { booking: AdvanceBooking };
+
+/** Sends a booking request, and stores the Booking that the network returns. */
+export async function postBooking(
+  server: Server,
+  client: Client,
+  token: BookedToken,
+  extra: object = {},
+) {
+  const { charger, booking } = token;
+  const body = {
+    ...ourParty(server),
+    request_id: booking.id,
+    location_id: charger.locationId,
+    booking_location_id: booking.bookingLocationId,
+    booking_option: { evse_uid: charger.evseUid, connector_id: charger.connectorId },
+    tokens: [tokenName(server, token)],
+    period: {
+      start_date_time: writeDateTime(booking.from),
+      end_date_time: writeDateTime(booking.until),
+    },
+    authorization_reference: token.id,
+    ...extra,
+  };
+  const url = client.urlOf('bookings');
+  const fields = readFields((await client.call({ method: 'POST', url, body }, charger)).data);
+  await takeBooking({
+    server,
+    networkId: charger.networkId,
+    party: charger,
+    id: booking.id,
+    fields,
+  });
+}
+
+/** It carries the token as it was, since that may have moved to another charger. */
+export const cancelBookingTask = task<BookedToken>({
+  name: 'network.cancelBooking',
+  retry: true,
+  async run(server, token) {
+    const client = await findClient(server, token.charger.networkId);
+    if (!client || token.booking.until <= server.clock.now()) return 'done';
+    const canceled = { cancellation_reason: 'NO_CANCELED', who_canceled: 'EMSP' };
+    await postBooking(server, client, token, { canceled }).catch(falseIfRefused);
+    return 'done';
+  },
+});
+
+/** Whether the network may have it. */
+export function isAlive({ status, json }: AdvanceBooking): boolean {
+  if (status !== 'refused') return status === 'asked' || status === 'held';
+  return readFields(JSON.parse(json ?? '{}')).reservation_status === 'RESERVED';
+}
+
+export async function cancelBooking(work: Work, token: ChargeToken): Promise<void> {
+  const { booking, purchaseId } = token;
+  if (!booking || !isAlive(booking)) return;
+  await work.patch(chargeTokens, token.id, { booking: { ...booking, status: 'released' } });
+  if (booking.bookingLocationId) {
+    cancelBookingTask.enqueue(work, { ...token, booking }, { purchaseId });
+  }
 }
 
 export const bookingsReceiver: Receiver = async (push) => {

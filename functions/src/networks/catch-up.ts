@@ -1,8 +1,7 @@
 import { networkPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import { collection } from '../core/collection';
-import type { Job } from '../core/jobs';
-import type { Server } from '../core/server';
+import type { Job, Server } from '../core/server';
 import { arrivalOf } from './arrival';
 import { takeBooking } from './bookings';
 import { takeCdr } from './cdrs';

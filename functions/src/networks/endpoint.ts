@@ -9,8 +9,14 @@ import { describeError, type Server } from '../core/server';
 import { answerCredentials } from './credentials';
 import { hashOfToken, ourUrl, ourVersionDetails } from './identity';
 import { nestsTooDeep } from './json';
-import { accepted, notAllowed, turnedAway, type Answer, type Push } from './receiver';
-import { receivers } from './receivers';
+import {
+  accepted,
+  notAllowed,
+  turnedAway,
+  type Answer,
+  type Push,
+  type Receivers,
+} from './receiver';
 import { modules, networks } from './records';
 
 const unknownToken = turnedAway(401, 'Unknown token');
@@ -51,7 +57,7 @@ function answerVersions({ server, network, method, ids: [asked] }: Push): Answer
   return version ? accepted(ourVersionDetails(server, version)) : unknownPath;
 }
 
-async function route(server: Server, request: HttpRequest): Promise<Answer> {
+async function route(server: Server, receivers: Receivers, request: HttpRequest): Promise<Answer> {
   if (request.rawBody.length > networkPolicy.maxPushBytes) {
     return turnedAway(413, `The body is over ${networkPolicy.maxPushBytes} bytes`);
   }
@@ -93,13 +99,13 @@ function replyHeaders({ path, headers }: HttpRequest): Record<string, string> {
 }
 
 /** Everything that networks call: versions, credentials and the receivers. */
-export function ocpiEndpoint(server: Server): Endpoint {
+export function ocpiEndpoint(server: Server, receivers: Receivers): Endpoint {
   const limitAddress = throttle(networkPolicy.pushesPerAddress);
 
   async function answer(request: HttpRequest): Promise<Answer> {
     try {
       if (request.address) limitAddress(request.address, server.clock.now());
-      return await route(server, request);
+      return await route(server, receivers, request);
     } catch (error) {
       if (error instanceof Refusal && error.code === 'too_many_requests') {
         return turnedAway(429, 'Too many requests');

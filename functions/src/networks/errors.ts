@@ -25,3 +25,8 @@ export class NetworkError extends Error {
 export function wasRefused(error: unknown): boolean {
   return error instanceof NetworkError && error.problem === 'refused';
 }
+
+export function falseIfRefused(error: unknown): false {
+  if (wasRefused(error)) return false;
+  throw error;
+}

@@ -1,6 +1,6 @@
 import type { Feature } from '../core/feature';
-import { bookTask, cancelBooking, cancelBookingTask } from './booking-requests';
-import { bookingRefused } from './bookings';
+import { bookTask } from './booking-requests';
+import { cancelBookingTask } from './bookings';
 import { catchUpJob } from './catch-up';
 import { cancelReservationTask, reserveTask } from './reserve-now';
 import { sessionPullTask } from './session-pull';
@@ -18,6 +18,4 @@ export const networking: Feature = {
     cancelBookingTask,
   ],
   jobs: [catchUpJob],
-  // After a declined move the network still holds the old period, which nobody will use.
-  listeners: [bookingRefused.listen(cancelBooking)],
 };

@@ -1,6 +1,6 @@
 import { readFields, readText, sameId, sameParty, type Party } from '@urjapath/domain/ocpi';
 import type { Server } from '../core/server';
-import type { Network } from './records';
+import type { Module, Network } from './records';
 
 /** A call from a network whose token has been checked. Its body is JSON, and nothing more is known. */
 export interface Push {
@@ -22,6 +22,8 @@ export interface Answer {
 }
 
 export type Receiver = (push: Push) => Promise<Answer>;
+
+export type Receivers = Record<Module, Receiver>;
 
 export function accepted(data?: unknown): Answer {
   return { httpStatus: 200, statusCode: 1000, message: 'Success', data };

@@ -1,8 +1,8 @@
 import type { OcpiVersion, Party } from '@urjapath/domain/ocpi';
 import type { Instant } from '@urjapath/domain/time';
 import { collection, readAll } from '../core/collection';
-import { topic } from '../core/feature';
 import type { Server } from '../core/server';
+import { topic } from '../core/topic';
 
 /** The role that a network plays in each module that we use. We play the other. */
 export const networkRoles = {

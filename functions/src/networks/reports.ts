@@ -1,7 +1,7 @@
 import type { SessionFailure } from '@urjapath/domain/charging';
 import type { HoldStatus } from '@urjapath/domain/ocpi';
 import type { Usage } from '@urjapath/domain/tariffs';
-import { topic } from '../core/feature';
+import { topic } from '../core/topic';
 
 // What networks tell us about a charge, in one shape for every OCPI version, pushed or pulled.
 // Each names the purchase whose token the network used.

@@ -1,6 +1,7 @@
 import type { Attention } from '@urjapath/domain/attention';
 import { Refusal } from '@urjapath/domain/errors';
 import { remedyByKind, type Remedy } from '@urjapath/domain/office';
+import { scopeQuery, requireManaged } from '../access/scope';
 import { putBackOnSale } from '../charging/holds';
 import { attention, clearAttention } from '../core/attention';
 import type { Handlers } from '../core/call';
@@ -9,7 +10,6 @@ import { readPage } from '../core/paging';
 import type { Work } from '../core/work';
 import { purchases } from '../purchases/records';
 import { retryRefund } from '../purchases/refunds';
-import { scopeQuery, requireManaged } from './scope';
 
 async function dismissItem(work: Work, { kind, subjectId }: Attention): Promise<void> {
   clearAttention(work, kind, subjectId);

@@ -1,11 +1,11 @@
 import { extractAuditFields, type AuditEntry } from '@urjapath/domain/office';
 import { routerOf } from '@urjapath/domain/wire';
+import { scopeQuery, isAdmin } from '../access/scope';
 import { requestCommitted, type Call, type Handlers } from '../core/call';
 import { collection } from '../core/collection';
 import { newId } from '../core/ids';
 import { readPage } from '../core/paging';
 import { attachLogins } from './logins';
-import { scopeQuery, isAdmin } from './scope';
 
 export const audit = collection<AuditEntry>('audit');
 

@@ -2,6 +2,7 @@ import { mayAppoint, noScope, roles, type Access } from '@urjapath/domain/access
 import { Refusal } from '@urjapath/domain/errors';
 import type { memberRequests } from '@urjapath/domain/requests';
 import { changeRole } from '../access/roles';
+import { resolveOperatorId } from '../access/scope';
 import { findUser } from '../accounts/logins';
 import type { Handlers } from '../core/call';
 import { access } from '../core/caller';
@@ -10,7 +11,6 @@ import type { Server } from '../core/server';
 import { operators } from '../settings/flags';
 import { stations } from '../stations/records';
 import { attachLogins } from './logins';
-import { resolveOperatorId } from './scope';
 
 async function attachWorkplaceNames({ db }: Server, member: Access) {
   const stationIds = member.hubId ? [...member.stationIds, member.hubId] : member.stationIds;

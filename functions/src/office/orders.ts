@@ -6,6 +6,7 @@ import { emptyBill } from '@urjapath/domain/money';
 import { toStaffOrder, parseReference } from '@urjapath/domain/office';
 import type { staffOrderRequests } from '@urjapath/domain/requests';
 import type { Instant } from '@urjapath/domain/time';
+import { scopeQuery, isAdmin, requireManaged } from '../access/scope';
 import { findUser } from '../accounts/logins';
 import { bookings } from '../bookings/records';
 import { sessionDeadline } from '../charging/deadline';
@@ -20,7 +21,6 @@ import { ledger, payments, purchases } from '../purchases/records';
 import { refundMore } from '../purchases/settle';
 import { contactOf } from '../support/contact';
 import { logAttempt } from './audit';
-import { scopeQuery, isAdmin, requireManaged } from './scope';
 
 /** Entries of one transaction share their time. This is the order in which money moves. */
 const LEDGER_ORDER = ['paid', 'kept', 'loss', 'refunded', 'returned'];

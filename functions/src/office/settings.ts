@@ -6,12 +6,13 @@ import {
   type PlatformSettings,
 } from '@urjapath/domain/flags';
 import type { settingsRequests } from '@urjapath/domain/requests';
+import { requireManager } from '../access/scope';
 import type { Call, Handlers } from '../core/call';
 import { newId } from '../core/ids';
 import { readPage } from '../core/paging';
-import { operators, settings } from '../settings/flags';
+import { settings } from '../core/settings';
+import { operators } from '../settings/flags';
 import { syncBookingSwitch } from './booking-switch';
-import { requireManager } from './scope';
 
 // A new deployment has neither of the platform's documents until an admin first saves it.
 const DEFAULT_SETTINGS: PlatformSettings = {

@@ -2,12 +2,12 @@ import { mayServe } from '@urjapath/domain/access';
 import { Refusal } from '@urjapath/domain/errors';
 import type { Page, ParsedInputOf } from '@urjapath/domain/requests';
 import { modeOf, modes, type Station } from '@urjapath/domain/stations';
+import { isAdmin, resolveOperatorId } from '../access/scope';
 import type { Call } from '../core/call';
 import { readPage } from '../core/paging';
 import { currentIndex } from '../search/reader';
 import { operators } from '../settings/flags';
 import { stations } from '../stations/records';
-import { isAdmin, resolveOperatorId } from './scope';
 
 type StationFilter = ParsedInputOf<'staff.station.list'>;
 

@@ -9,6 +9,7 @@ import {
 } from '@urjapath/domain/office';
 import type { staffStationRequests } from '@urjapath/domain/requests';
 import type { Station } from '@urjapath/domain/stations';
+import { requireManaged, requireManager, requireServed } from '../access/scope';
 import { reviewBookings } from '../bookings/trouble';
 import type { Handlers } from '../core/call';
 import { readAll } from '../core/collection';
@@ -19,7 +20,6 @@ import { locationSources } from '../ingest/records';
 import { operators } from '../settings/flags';
 import { connectorsOf, stations } from '../stations/records';
 import { markStation, publishStations } from '../tiles/changes';
-import { requireManaged, requireManager, requireServed } from './scope';
 import { listStations } from './station-list';
 
 async function readLabels({ db }: Server, { id, kind }: Station): Promise<QrLabel[]> {

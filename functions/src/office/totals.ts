@@ -11,14 +11,13 @@ import type { Cursor } from '@urjapath/domain/requests';
 import { DAY, istDate, type Instant } from '@urjapath/domain/time';
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
+import { resolveOperatorId } from '../access/scope';
 import { sessions } from '../charging/records';
 import type { Handlers } from '../core/call';
 import { collection, readAll, type Collection, type Stored } from '../core/collection';
-import type { Job } from '../core/jobs';
-import type { Server } from '../core/server';
+import type { Job, Server } from '../core/server';
 import { Work } from '../core/work';
 import { ledger, refunds } from '../purchases/records';
-import { resolveOperatorId } from './scope';
 
 const BATCH_SIZE = 400;
 

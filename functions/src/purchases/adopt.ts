@@ -1,7 +1,7 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { SignedInCall } from '../core/call';
 import { readAll } from '../core/collection';
-import { topic } from '../core/feature';
+import { topic } from '../core/topic';
 import { Work } from '../core/work';
 import { purchases } from './records';
 

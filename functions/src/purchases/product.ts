@@ -1,6 +1,5 @@
 import type { PaymentMethod, Purchase } from '@urjapath/domain/purchases';
-import type { Deadline } from '../core/deadlines';
-import type { Server } from '../core/server';
+import type { Deadline, Server } from '../core/server';
 import type { Work } from '../core/work';
 
 /** All that a kind of purchase adds to the shared path, besides the quote that it gives `buy`. */
@@ -12,6 +11,11 @@ export interface Product {
   deliver(work: Work, purchase: Purchase): Promise<unknown>;
   /** The purchase ended unpaid, as its status says. Give back whatever it held. */
   release(work: Work, purchase: Purchase): Promise<unknown>;
+  /**
+   * The purchase has been settled, by this product or by another subject. End the product's record
+   * and release what it held. Runs in the same transaction, before the invoice and the reward.
+   */
+  onSettled(work: Work, purchase: Purchase): Promise<unknown>;
   /** Of the records that share the purchase's id. `purchase.check` applies them. */
   deadlines: Deadline[];
   /** Set when only providers of one method may be used. */
@@ -19,7 +23,5 @@ export interface Product {
 }
 
 export function productOf(server: Server, { product }: Pick<Purchase, 'product'>): Product {
-  const found = server.registry.products[product];
-  if (!found) throw new Error(`No product is called ${product}`);
-  return found;
+  return server.registry.products[product] as Product;
 }

@@ -1,7 +1,7 @@
 import type { Bill } from '@urjapath/domain/money';
 import type { LedgerEntry, Payment, Purchase, Refund } from '@urjapath/domain/purchases';
 import { collection } from '../core/collection';
-import { topic } from '../core/feature';
+import { topic } from '../core/topic';
 
 export const purchases = collection<Purchase>('purchases');
 export const payments = collection<Payment>('payments');
@@ -19,5 +19,3 @@ export const purchaseCredited = topic<{
   /** The purchase's bill until now. */
   before: Bill;
 }>('purchase.credited');
-
-export const refundArrived = topic<Refund>('refund.arrived');

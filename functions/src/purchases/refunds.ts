@@ -14,7 +14,7 @@ import { Work } from '../core/work';
 import { post } from './ledger';
 import { savePayment } from './payment-record';
 import { askProvider } from './providers';
-import { payments, purchases, refundArrived, refunds } from './records';
+import { payments, purchases, refunds } from './records';
 
 /** Stores a refund, and keeps its copy on the purchase in step. */
 async function saveRefund(work: Work, refund: Refund): Promise<Refund> {
@@ -61,7 +61,7 @@ export async function retryRefund(work: Work, refundId: string): Promise<Refund>
 async function confirm(work: Work, started: Refund, bankReference: string | null): Promise<void> {
   const { purchaseId, paymentId, amountPaise } = started;
   const completedAt = work.now;
-  const refund = await saveRefund(work, {
+  await saveRefund(work, {
     ...started,
     status: 'succeeded',
     bankReference,
@@ -77,7 +77,6 @@ async function confirm(work: Work, started: Refund, bankReference: string | null
   const { userId, title } = await work.need(purchases, purchaseId);
   const values = { amountPaise, title };
   await sendAlert(work, userId, { type: 'booking', code: 'refund_sent', values, purchaseId });
-  await work.emit(refundArrived, refund);
 }
 
 const isSlow = (refund: Refund, now: number) =>

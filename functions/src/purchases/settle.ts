@@ -9,6 +9,7 @@ import {
 import { move } from '@urjapath/domain/states';
 import type { Work } from '../core/work';
 import { post, setLoss } from './ledger';
+import { productOf } from './product';
 import { findProvider } from './providers';
 import { purchaseCredited, purchases, purchaseSettled } from './records';
 import { startRefund } from './refunds';
@@ -46,6 +47,7 @@ export async function settle(
     await startRefund(work, { purchaseId, paymentId, amountPaise: held - kept, reason });
   }
   const purchase = await setOrderStatus(work, purchaseId, status);
+  await productOf(work.server, purchase).onSettled(work, purchase);
   await work.emit(purchaseSettled, { ...purchase, bill: keptBill });
   return work.need(purchases, purchaseId);
 }

@@ -9,9 +9,10 @@ import type { Handlers } from '../core/call';
 import { collection } from '../core/collection';
 import type { Feature } from '../core/feature';
 import { readPage } from '../core/paging';
+import { settings } from '../core/settings';
 import type { Work } from '../core/work';
 import { purchaseCredited, purchaseSettled } from '../purchases/records';
-import { operators, settings } from '../settings/flags';
+import { operators } from '../settings/flags';
 
 export const rewardsOf = (userId: string) => collection<RewardEntry>(`users/${userId}/rewards`);
 

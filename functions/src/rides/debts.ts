@@ -61,5 +61,8 @@ export const rideOverrun: Product = {
     }
   },
 
+  // `deliver` clears the debts before it settles.
+  onSettled: () => Promise.resolve(),
+
   deadlines: [],
 };

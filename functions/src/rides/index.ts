@@ -4,6 +4,7 @@ import { hubPlace, type HubPlace } from '@urjapath/domain/hubs';
 import { ridePolicy } from '@urjapath/domain/policy';
 import type { rideRequests } from '@urjapath/domain/requests';
 import { openRideStatuses, rideMinutes, type Ride } from '@urjapath/domain/rides';
+import { readManagedRecord } from '../access/scope';
 import type { LockReport } from '../adapters/vehicle-lock';
 import type { Call, Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
@@ -11,12 +12,11 @@ import { describeError, type Server } from '../core/server';
 import { askLock } from '../hubs/locks';
 import { hubsNear, hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
-import { readManagedRecord } from '../office/scope';
-import { payDebt, rideOverrun } from './debts';
+import { payDebt } from './debts';
 import { lockTask, prepareLockQuestion, rideDeadline, sendLockQuestion } from './lock';
-import { failUnlock, finishRide, followSettlement, markVehicle, noteLockFailure } from './progress';
+import { failUnlock, finishRide, markVehicle, noteLockFailure } from './progress';
 import { rides } from './records';
-import { buyRide, lookUpVehicle, sharedRide } from './sell';
+import { buyRide, lookUpVehicle } from './sell';
 
 async function ownRide({ server, caller }: Call, id: string): Promise<Ride> {
   const ride = await rides.read(server.db, id);
@@ -98,8 +98,6 @@ const handlers: Handlers<keyof typeof rideRequests> = {
 
 export const sharedRides: Feature = {
   handlers,
-  products: { ride: sharedRide, ride_debt: rideOverrun },
   deadlines: [rideDeadline],
   tasks: [lockTask],
-  listeners: [followSettlement],
 };

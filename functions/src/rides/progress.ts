@@ -8,7 +8,6 @@ import { clearAttention, raiseAttention } from '../core/attention';
 import type { Work } from '../core/work';
 import { endingOf } from '../hubs/orders';
 import { changeVehicle, dropVehicle, hearFrom, hubOf, putVehicle } from '../hubs/records';
-import { purchaseSettled } from '../purchases/records';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
 import { rideDebts, rides, tellRider } from './records';
@@ -90,7 +89,3 @@ export async function closeRide(work: Work, purchase: Purchase): Promise<void> {
   await dropVehicle(work, ride.hubId, 'sharedVehicles', ride.vehicle.id);
   if (vehicle) await putVehicle(work, ride.to.id, 'sharedVehicles', vehicle);
 }
-
-export const followSettlement = purchaseSettled.listen(async (work, purchase) => {
-  if (purchase.product === 'ride') await closeRide(work, purchase);
-});

@@ -1,5 +1,5 @@
 import type { Values } from '@urjapath/domain/errors';
-import type { RideAlertCode } from '@urjapath/domain/requests';
+import type { RideAlertCode } from '@urjapath/domain/message-codes';
 import type { Ride, RideDebt } from '@urjapath/domain/rides';
 import { sendAlert } from '../alerts/send';
 import { collection } from '../core/collection';

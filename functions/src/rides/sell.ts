@@ -146,5 +146,6 @@ export const sharedRide: Product = {
     await setOrderStatus(work, id, 'unlocking');
   },
   release: closeRide,
+  onSettled: closeRide,
   deadlines: [rideDeadline],
 };

@@ -14,7 +14,7 @@ const CHANGES_PER_ENTRY = 500;
 const ENTRIES_PER_ROUND = 200;
 const SHARDS_PER_STEP = 8;
 
-export function queueChanges(work: Work, mode: Mode, changes: EntryChange[]): void {
+export function queueSearchChanges(work: Work, mode: Mode, changes: EntryChange[]): void {
   for (const some of splitIntoChunks(CHANGES_PER_ENTRY, changes)) {
     const queuedAt = FieldValue.serverTimestamp();
     work.create(searchChanges, { id: newId(), mode, queuedAt, changes: JSON.stringify(some) });

@@ -8,14 +8,7 @@ import type { Work } from '../core/work';
 import { buy } from '../purchases/buy';
 import { ownPurchase } from '../purchases/owner';
 import { readQueue } from '../purchases/queue';
-import {
-  cancelOrder,
-  deliverOrder,
-  dispatchOrder,
-  followSettlement,
-  goods,
-  stuckOrders,
-} from './orders';
+import { cancelOrder, deliverOrder, dispatchOrder, stuckOrders } from './orders';
 import { goodsOrders, products } from './records';
 import { offerGoods } from './sell';
 
@@ -87,7 +80,5 @@ const handlers: Handlers<keyof typeof shopRequests> = {
 
 export const marketplace: Feature = {
   handlers,
-  products: { goods },
   deadlines: [stuckOrders],
-  listeners: [followSettlement],
 };

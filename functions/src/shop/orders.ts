@@ -1,7 +1,7 @@
+import type { ShopAlertCode } from '@urjapath/domain/message-codes';
 import { emptyBill } from '@urjapath/domain/money';
 import { shopPolicy } from '@urjapath/domain/policy';
 import type { Purchase, RefundReason } from '@urjapath/domain/purchases';
-import type { ShopAlertCode } from '@urjapath/domain/requests';
 import {
   goodsTransitions,
   type GoodsOrder,
@@ -14,7 +14,7 @@ import { clearAttention, raiseAttention } from '../core/attention';
 import { deadline } from '../core/deadlines';
 import type { Work } from '../core/work';
 import type { Product } from '../purchases/product';
-import { purchases, purchaseSettled } from '../purchases/records';
+import { purchases } from '../purchases/records';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
 import { goodsOrders, products } from './records';
@@ -74,15 +74,6 @@ export const stuckOrders = deadline(goodsOrders, async (work, order) => {
   work.put(goodsOrders, { ...order, dueAt: null });
 });
 
-/** Support can settle any purchase, and an order that has been refunded must not then be sent. */
-export const followSettlement = purchaseSettled.listen(async (work, { id, product, status }) => {
-  const order = product === 'goods' ? await work.get(goodsOrders, id) : null;
-  if (!order || isFinal(goodsTransitions, order.state)) return;
-  const sent = order.state === 'shipped';
-  await moveTo(work, id, sent && status === 'completed' ? 'completed' : 'cancelled');
-  if (!sent) await returnToStock(work, order);
-});
-
 export const goods: Product = {
   method: 'card',
   deadlines: [stuckOrders],
@@ -92,5 +83,13 @@ export const goods: Product = {
   },
   async release(work, { id, status }) {
     await returnToStock(work, await moveTo(work, id, status === 'expired' ? status : 'cancelled'));
+  },
+  // Support can settle any purchase, and an order that has been refunded must not then be sent.
+  async onSettled(work, { id, status }) {
+    const order = await work.get(goodsOrders, id);
+    if (!order || isFinal(goodsTransitions, order.state)) return;
+    const isShipped = order.state === 'shipped';
+    await moveTo(work, id, isShipped && status === 'completed' ? 'completed' : 'cancelled');
+    if (!isShipped) await returnToStock(work, order);
   },
 };

@@ -1,5 +1,5 @@
 import type { ConnectorStatus } from '@urjapath/domain/stations';
-import { topic } from '../core/feature';
+import { topic } from '../core/topic';
 
 export interface EvseChange {
   stationId: string;

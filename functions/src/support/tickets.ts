@@ -1,6 +1,7 @@
 import { Refusal } from '@urjapath/domain/errors';
+import type { SupportAlertCode } from '@urjapath/domain/message-codes';
 import { supportPolicy } from '@urjapath/domain/policy';
-import type { ParsedInputOf, SupportAlertCode } from '@urjapath/domain/requests';
+import type { ParsedInputOf } from '@urjapath/domain/requests';
 import { move } from '@urjapath/domain/states';
 import {
   photosOfTicket,

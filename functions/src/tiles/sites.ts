@@ -1,14 +1,12 @@
 import { groupBy } from '@urjapath/domain/groups';
 import { entryOf, type EntryChange } from '@urjapath/domain/search';
-import type { Mode } from '@urjapath/domain/stations';
 import { decodeTile, pathOf, type PinEdit } from '@urjapath/domain/tiles';
 import { isDeepStrictEqual } from 'node:util';
-import { topic } from '../core/feature';
 
-/** Stations came onto the map, left it, moved or were renamed. Not heard for a status or a price. */
-export const sitesChanged = topic<{ layer: Mode; changes: EntryChange[] }>('map.sitesChanged');
-
-/** `contents` are the tiles that the edits touch, as they were before. */
+/**
+ * The stations that came onto the map, left it, moved or were renamed. `contents` are the tiles
+ * that the edits touch, as they were before.
+ */
 export function siteChanges(contents: string[], edits: PinEdit[]): EntryChange[] {
   const pins = contents.flatMap((content) => decodeTile(content).pins);
   const before = groupBy(pins, ({ id }) => id);

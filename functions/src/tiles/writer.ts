@@ -17,10 +17,11 @@ import { readAll } from '../core/collection';
 import { deleteInOrder } from '../core/delete-in-order';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
+import { queueSearchChanges } from '../search/writer';
 import { connectorsOf, stations, tariffs } from '../stations/records';
 import { placeOf } from './changes';
 import { tileChanges, tiles, type Place, type QueuedChange, type QueueEntry } from './records';
-import { siteChanges, sitesChanged } from './sites';
+import { siteChanges } from './sites';
 
 const ENTRIES_PER_PAGE = 50;
 /** A larger round rewrites each tile less often during an import, and takes more memory. */
@@ -106,7 +107,7 @@ async function applyStep(work: Work, layer: Mode, edits: PinEdit[]): Promise<num
   const content = encodeOutline(outline);
   if (content !== stored?.content)
     work.put(tiles, { id: outlineId(layer), content, writtenAt: work.now });
-  await work.emit(sitesChanged, { layer, changes: siteChanges(before, taken) });
+  queueSearchChanges(work, layer, siteChanges(before, taken));
   return taken.length;
 }
 

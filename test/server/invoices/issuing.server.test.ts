@@ -1,5 +1,5 @@
 import { sampleOperators } from '@urjapath/dev-server/sample/operators';
-import { monthOf, monthTotal } from '@urjapath/domain/fleet';
+import { monthOf, monthTotal } from '@urjapath/domain/spending';
 import { taxesOf } from '@urjapath/domain/invoices';
 import { DAY } from '@urjapath/domain/time';
 import { beforeAll, describe, expect, test } from 'vitest';

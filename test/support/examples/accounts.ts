@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { monthOf } from '@urjapath/domain/fleet';
+import { monthOf } from '@urjapath/domain/spending';
 import {
   createDriverExample,
   createGuestExample,

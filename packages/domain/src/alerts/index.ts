@@ -1,11 +1,9 @@
 import type { Values } from '../errors';
-import type { SubjectAlertCode } from '../requests';
+import type { AlertCode } from '../message-codes';
 import type { Instant } from '../time';
 
 export const alertTypes = ['reliability', 'booking', 'session', 'promo'] as const;
 export type AlertType = (typeof alertTypes)[number];
-
-type AlertCode = SubjectAlertCode;
 
 /** `users/{userId}/alerts/{id}`. A code with values, which the app turns into a sentence. */
 export interface Alert {

@@ -1,25 +1,7 @@
+import type { AttentionKind } from '../message-codes';
 import type { Instant } from '../time';
 
-export type AttentionKind =
-  | 'refund_failed'
-  | 'refund_slow'
-  | 'payment_stuck'
-  | 'session_silent'
-  | 'charger_off_sale'
-  | 'fault_reported'
-  | 'fuel_unsettled'
-  | 'swap_unsettled'
-  | 'pack_kept'
-  | 'job_stuck'
-  | 'ride_stuck'
-  | 'lock_failed'
-  | 'order_stuck'
-  | 'deletion_waiting'
-  | 'network_failing'
-  | 'task_failing'
-  | 'deadline_failing'
-  | 'job_failing'
-  | 'books_differ';
+export type { AttentionKind };
 
 /** `attention/{id}`: something that the server cannot finish by itself. The back office lists it. */
 export interface Attention {

@@ -1,4 +1,5 @@
 import { isOpenThroughout } from '../hours';
+import type { Shortage, SlotProblem } from '../message-codes';
 import { bookingPolicy } from '../policy';
 import type { Span, Station } from '../stations';
 import { DAY, istDate, istMidnight, MINUTE, type Instant } from '../time';
@@ -14,9 +15,6 @@ export interface SlotDay {
   /** Bookings by resource, then by the start of each cell. */
   taken: Record<string, Record<Instant, number>>;
 }
-
-export type SlotProblem = 'slot_past' | 'slot_too_far' | 'slot_closed';
-export type Shortage = 'slot_taken' | 'parking_full';
 
 /** India's offset is a whole number of cells, so they line up with its clocks. */
 export function cellAt(at: Instant): Instant {

@@ -1,8 +1,8 @@
 import { isOpenAt } from '../hours';
+import type { ChargerProblem } from '../message-codes';
 import { chargingPolicy } from '../policy';
 import type { Connector, ConnectorStatus, Span, Station } from '../stations';
 import type { Instant } from '../time';
-import type { ChargerProblem } from './model';
 
 /** From when a paid booking's check-in opens until the booking stops needing the charger. */
 export interface ChargerReservation extends Span {

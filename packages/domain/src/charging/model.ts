@@ -1,3 +1,4 @@
+import type { ChargerProblem } from '../message-codes';
 import type { Bill, Paise } from '../money';
 import type { Transitions } from '../states';
 import type { Connector, Station } from '../stations';
@@ -65,15 +66,6 @@ export interface Session {
   endedAt: Instant | null;
   dueAt: Instant | null;
 }
-
-/** Why a connector cannot be bought right now. */
-export type ChargerProblem =
-  | 'charger_busy'
-  | 'charger_reserved'
-  | 'charger_broken'
-  | 'charger_status_unknown'
-  | 'charger_unpriced'
-  | 'station_closed';
 
 export interface ChargerOffer {
   connector: Connector;

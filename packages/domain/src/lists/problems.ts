@@ -24,8 +24,6 @@ const FILE_PROBLEMS = {
   no_kind: () => 'The file does not say what it lists. Name the kind: charging, swap or fuel.',
 } satisfies Record<string, (values: Values) => string>;
 
-export type ListErrorCode = 'list_unreadable';
-
 type FileProblem = keyof typeof FILE_PROBLEMS;
 
 const REMARKS: Record<Remark['code'], string> = {

@@ -3,7 +3,7 @@ import { HOUR } from '../time';
 import { sameId } from './keys';
 import { readTokenClaim, type TokenClaim } from './sessions';
 import { readPeriods, readVolume, totalOf, usageOf } from './usage';
-import { readDateTime, readFields, readNumber, readText } from './values';
+import { readDateTime, readFields, readNumber, readText } from '../ocpi-values';
 
 export interface Cdr extends TokenClaim {
   sessionId: string | null;

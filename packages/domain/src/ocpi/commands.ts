@@ -1,6 +1,6 @@
 import type { SessionFailure } from '../charging';
 import type { Span } from '../stations';
-import { readDateTime, readEnum, readFields, readList } from './values';
+import { readDateTime, readEnum, readFields, readList } from '../ocpi-values';
 
 const startFailures = new Map<string, SessionFailure>([
   ['EVSE_OCCUPIED', 'occupied'],

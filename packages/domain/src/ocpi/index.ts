@@ -2,4 +2,4 @@ export * from './cdrs';
 export * from './commands';
 export * from './keys';
 export * from './sessions';
-export * from './values';
+export * from '../ocpi-values';

@@ -1,4 +1,4 @@
-import { readFields, readText } from './values';
+import { readFields, readText } from '../ocpi-values';
 
 export const ocpiVersions = ['2.3.0', '2.2.1'] as const;
 export type OcpiVersion = (typeof ocpiVersions)[number];

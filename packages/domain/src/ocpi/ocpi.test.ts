@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { id } from '../requests/spec';
 import {
   bookingStatusOf,
   isOlder,
@@ -12,6 +11,7 @@ import {
   readSession,
   standingCdr,
 } from '.';
+import { id } from '../schemas';
 
 const seeded = { seed: 221 };
 const at = (minute: number) => new Date(Date.UTC(2030, 0, 7, 10, minute)).toISOString();

@@ -1,7 +1,14 @@
 import type { Usage } from '../tariffs';
 import type { Instant } from '../time';
 import { readPeriods, readVolume, usageOf } from './usage';
-import { readDateTime, readEnum, readFields, readList, readText, type Fields } from './values';
+import {
+  readDateTime,
+  readEnum,
+  readFields,
+  readList,
+  readText,
+  type Fields,
+} from '../ocpi-values';
 
 /** How a Session or CDR names the token that it was started with. */
 export interface TokenClaim {

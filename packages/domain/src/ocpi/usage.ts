@@ -1,6 +1,6 @@
 import type { Usage, UsagePeriod } from '../tariffs';
 import { SECOND, type Instant } from '../time';
-import { readDateTime, readEnum, readFields, readList, readNumber } from './values';
+import { readDateTime, readEnum, readFields, readList, readNumber } from '../ocpi-values';
 
 /** Far beyond any charge, in kWh, hours, kW or amps. It keeps junk out of the arithmetic. */
 const LARGEST_VOLUME = 1_000_000;

@@ -1,7 +1,7 @@
+export { remedyByKind, type Remedy } from '../message-codes';
 export * from './audit';
 export * from './labels';
 export * from './reference';
-export * from './remedies';
 export * from './schemas';
 export * from './stations';
 export * from './totals';

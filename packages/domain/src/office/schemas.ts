@@ -5,7 +5,7 @@ import { parseGstin } from '../input';
 import { plainText } from '../input/text';
 import { liesInIndia } from '../lists/india';
 import { listPolicy, officePolicy } from '../policy';
-import { id, instant, paise, position, text } from '../requests/spec';
+import { id, instant, paise, position, text } from '../schemas';
 import { localText } from '../shop';
 import { amenities, fuels } from '../stations';
 

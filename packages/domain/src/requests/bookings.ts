@@ -1,20 +1,13 @@
 import { z } from 'zod';
-import type {
-  Booking,
-  CancelTerms,
-  CounterBooking,
-  Shortage,
-  SlotProblem,
-  SwapRecord,
-  Trouble,
-} from '../bookings';
+import type { Booking, CancelTerms, CounterBooking, SwapRecord } from '../bookings';
 import type { Paise } from '../money';
 import { bookingPolicy } from '../policy';
 import type { Purchase } from '../purchases';
+import { id, instant, paise, text } from '../schemas';
 import { fuels } from '../stations';
 import { MINUTE } from '../time';
 import { payChoice } from './purchases';
-import { id, instant, paise, purchaseInput, returns, text, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 import { allStaff, managers, reason } from './staff';
 
 const { cellMinutes } = bookingPolicy;
@@ -138,37 +131,3 @@ export const bookingRequests = {
     result: returns<null>(),
   },
 } as const satisfies RequestTable;
-
-export type BookingErrorCode =
-  | SlotProblem
-  | Shortage
-  | 'not_bookable'
-  | 'fuel_unavailable'
-  | 'fuel_unpriced'
-  | 'packs_unavailable'
-  | 'booking_price_changed'
-  | 'too_many_unpaid'
-  | 'check_in_not_open'
-  | 'booking_unpaid'
-  | 'booking_over'
-  | 'booking_in_service'
-  | 'charger_not_free_yet'
-  | 'refund_changed'
-  | 'already_moved'
-  | 'same_slot'
-  | 'booking_code_unknown'
-  | 'booking_not_redeemed'
-  | 'wrong_pack_count'
-  | 'cabinets_unavailable'
-  | 'cabinet_unknown'
-  | 'cabinet_elsewhere'
-  | 'cabinet_unreachable';
-
-export type BookingAlertCode =
-  | `booking_${Trouble}`
-  | 'booking_hold_lost'
-  | 'booking_confirmed'
-  | 'booking_expired'
-  | 'booking_completed'
-  | 'booking_no_show'
-  | 'booking_failed';

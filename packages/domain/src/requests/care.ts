@@ -2,9 +2,10 @@ import { z } from 'zod';
 import { careStates, typedCare, type CareRequest } from '../care';
 import { carePolicy } from '../policy';
 import type { Purchase } from '../purchases';
+import { text } from '../schemas';
 import { paged, type Page } from './paging';
 import { attachedPhotos, BYTES_WITH_PHOTOS } from './photos';
-import { purchaseInput, returns, text, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 import { admin, reason } from './staff';
 import type { Contact } from './support';
 
@@ -47,8 +48,3 @@ export const careRequests = {
     result: returns<null>(),
   },
 } as const satisfies RequestTable;
-
-export type CareErrorCode = 'care_already_open' | 'care_under_way';
-
-export type CareAlertCode =
-  'care_confirmed' | 'care_in_review' | 'care_completed' | 'care_cancelled';

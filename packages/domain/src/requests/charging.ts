@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import type { ChargerMatch, ChargerProblem, Session } from '../charging';
+import type { ChargerMatch, Session } from '../charging';
 import type { Purchase } from '../purchases';
+import { id, paise, position, text } from '../schemas';
 import { payChoice } from './purchases';
-import { id, paise, position, purchaseInput, returns, text, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 
 const connector = z.object({ stationId: id, connectorId: id });
 
@@ -32,19 +33,3 @@ export const chargingRequests = {
   },
   'charge.stop': { who: 'buyer', input: purchaseInput, result: returns<Session>() },
 } as const satisfies RequestTable;
-
-export type ChargingErrorCode =
-  | ChargerProblem
-  | 'charger_not_registered'
-  | 'code_is_payment_sticker'
-  | 'code_ambiguous'
-  | 'amount_out_of_range'
-  | 'amount_below_fees'
-  | 'price_changed';
-
-export type ChargingAlertCode =
-  | 'session_started'
-  | 'session_failed'
-  | 'session_completed'
-  | 'session_idle'
-  | 'session_awaiting_record';

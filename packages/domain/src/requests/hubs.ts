@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { sharedVehicleKinds, type Hub } from '../hubs';
 import { parsePlate } from '../input';
+import { id, paise, text } from '../schemas';
 import { plugs } from '../stations';
-import { id, paise, returns, text, type RequestTable } from './spec';
+import { returns, type RequestTable } from './spec';
 import { managers, reason } from './staff';
 
 const hubChange = z.object({ hubId: id, reason });
@@ -67,5 +68,3 @@ export const hubRequests = {
     result: returns<Hub>(),
   },
 } as const satisfies RequestTable;
-
-export type HubErrorCode = 'hub_closed' | 'hub_full' | 'hub_vehicle_out' | 'hub_code_taken';

@@ -1,23 +1,22 @@
 import type { z } from 'zod';
-import type { ListErrorCode } from '../lists';
-import { accountRequests, type AccountErrorCode } from './accounts';
-import { bookingRequests, type BookingAlertCode, type BookingErrorCode } from './bookings';
-import { careRequests, type CareAlertCode, type CareErrorCode } from './care';
-import { chargingRequests, type ChargingAlertCode, type ChargingErrorCode } from './charging';
-import { hubRequests, type HubErrorCode } from './hubs';
-import { fleetRequests, invoiceRequests } from './invoices';
-import { mobilityRequests, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
-import { officeRequests, type OfficeErrorCode } from './office';
-import { photoRequests, type PhotoErrorCode } from './photos';
-import { privacyRequests, type PrivacyAlertCode } from './privacy';
-import { purchaseRequests, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
+import { accountRequests } from './accounts';
+import { bookingRequests } from './bookings';
+import { careRequests } from './care';
+import { chargingRequests } from './charging';
+import { hubRequests } from './hubs';
+import { invoiceRequests, spendingRequests } from './invoices';
+import { mobilityRequests } from './mobility';
+import { officeRequests } from './office';
+import { photoRequests } from './photos';
+import { privacyRequests } from './privacy';
+import { purchaseRequests } from './purchases';
 import { pushRequests, reliabilityRequests } from './reliability';
-import { rewardRequests, type RewardAlertCode } from './rewards';
-import { rideRequests, type RideAlertCode, type RideErrorCode } from './rides';
+import { rewardRequests } from './rewards';
+import { rideRequests } from './rides';
 import { searchRequests } from './search';
-import { shopRequests, type ShopAlertCode, type ShopErrorCode } from './shop';
-import { supportRequests, type SupportAlertCode, type SupportErrorCode } from './support';
-import { tripRequests, type TripErrorCode } from './trips';
+import { shopRequests } from './shop';
+import { supportRequests } from './support';
+import { tripRequests } from './trips';
 
 export * from './accounts';
 export * from './bookings';
@@ -45,7 +44,7 @@ export const requests = {
   ...chargingRequests,
   ...hubRequests,
   ...invoiceRequests,
-  ...fleetRequests,
+  ...spendingRequests,
   ...privacyRequests,
   ...mobilityRequests,
   ...purchaseRequests,
@@ -61,34 +60,6 @@ export const requests = {
   ...tripRequests,
   ...officeRequests,
 };
-
-export type SubjectErrorCode =
-  | AccountErrorCode
-  | BookingErrorCode
-  | CareErrorCode
-  | ChargingErrorCode
-  | ListErrorCode
-  | HubErrorCode
-  | MobilityErrorCode
-  | OfficeErrorCode
-  | PhotoErrorCode
-  | PurchaseErrorCode
-  | ShopErrorCode
-  | SupportErrorCode
-  | RideErrorCode
-  | TripErrorCode;
-
-export type SubjectAlertCode =
-  | BookingAlertCode
-  | CareAlertCode
-  | ChargingAlertCode
-  | MobilityAlertCode
-  | PrivacyAlertCode
-  | PurchaseAlertCode
-  | RewardAlertCode
-  | ShopAlertCode
-  | SupportAlertCode
-  | RideAlertCode;
 
 export type Requests = typeof requests;
 export type RequestName = keyof Requests;

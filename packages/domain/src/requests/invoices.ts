@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import type { MonthSpending } from '../fleet';
 import { typedBilling, type BillingDetails, type Invoice } from '../invoices';
+import type { MonthSpending } from '../spending';
 import { paged, type Page } from './paging';
 import { purchaseInput, returns, type RequestTable } from './spec';
 
@@ -32,7 +32,7 @@ export const invoiceRequests = {
   },
 } as const satisfies RequestTable;
 
-export const fleetRequests = {
+export const spendingRequests = {
   /** The months of one chart, oldest first. */
   'fleet.months': {
     who: 'driver',

@@ -4,8 +4,9 @@ import { parsePhone } from '../input';
 import { crewFailures, crewSteps, type MobilityRequest } from '../mobility';
 import { mobilityPolicy } from '../policy';
 import type { Purchase } from '../purchases';
+import { id, paise, position } from '../schemas';
 import { payChoice } from './purchases';
-import { id, paise, position, purchaseInput, returns, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 import { managers, reason } from './staff';
 
 /** Watt-hours for a charge, and packs for a swap. */
@@ -76,32 +77,3 @@ export const mobilityRequests = {
     result: returns<MobilityRequest>(),
   },
 } as const satisfies RequestTable;
-
-export type MobilityErrorCode =
-  | 'out_of_reach'
-  | 'help_unsuited'
-  | 'target_out_of_range'
-  | 'help_price_changed'
-  | 'help_already_asked'
-  | 'call_out_fee_due'
-  | 'job_started'
-  | 'job_taken'
-  | 'job_over'
-  | 'job_is_own'
-  | 'crew_busy'
-  | 'no_support_vehicle';
-
-export type MobilityAlertCode =
-  | 'mobility_requested'
-  | 'mobility_assigned'
-  | 'mobility_en_route'
-  | 'mobility_arrived'
-  | 'mobility_charging'
-  | 'mobility_completed'
-  | 'mobility_cancelled'
-  | 'mobility_failed'
-  | 'mobility_no_crew'
-  | 'mobility_handed_back'
-  | 'mobility_overdue'
-  | 'job_offered'
-  | 'job_withdrawn';

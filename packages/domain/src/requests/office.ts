@@ -23,10 +23,11 @@ import {
   type StaffOrder,
 } from '../office';
 import { listPolicy, officePolicy, requestPolicy, searchPolicy } from '../policy';
+import { id, paise, text } from '../schemas';
 import { fuels, stationKinds, type Connector, type Station } from '../stations';
 import type { Instant } from '../time';
 import { paged, type Page } from './paging';
-import { id, paise, purchaseInput, returns, text, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 import { admin, allStaff, managers, reason } from './staff';
 import type { Contact } from './support';
 
@@ -269,15 +270,3 @@ export const officeRequests = {
   ...settingsRequests,
   ...memberRequests,
 };
-
-export type OfficeErrorCode =
-  | 'station_not_editable'
-  | 'packs_held'
-  | 'hub_has_vehicles'
-  | 'order_still_open'
-  | 'search_invalid'
-  | 'search_by_phone_forbidden'
-  | 'member_unknown'
-  | 'operator_name_taken'
-  /** With the `problem`, and the `detail` that the network's client gave. */
-  | 'network_error';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from './spec';
+import { id } from '../schemas';
 
 /** The sort value and id of a page's last row, so a row that moves meanwhile shifts nothing. */
 const cursor = z.tuple([z.number().or(z.string().max(300)), id]);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { photoPolicy, requestPolicy } from '../policy';
-import { id, returns, type RequestTable } from './spec';
+import { id } from '../schemas';
+import { returns, type RequestTable } from './spec';
 import { admin } from './staff';
 
 /** JPEG files in base64. They travel with their message, so both are stored or neither is. */
@@ -15,6 +16,3 @@ export const photoRequests = {
   'photo.get': { who: 'buyer', ...onePhoto },
   'staff.photo.get': { who: admin, ...onePhoto },
 } as const satisfies RequestTable;
-
-export type PhotoErrorCode =
-  'photo_too_large' | 'photo_not_image' | 'photo_count' | 'photo_camera_denied';

@@ -37,5 +37,3 @@ export const privacyRequests = {
   /** Works until erasure starts. */
   'privacy.undoDeletion': aboutDeletion,
 } as const satisfies RequestTable;
-
-export type PrivacyAlertCode = 'deletion_requested' | 'deletion_undone';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ProviderOption, Purchase } from '../purchases';
-import { id, purchaseInput, returns, text, type RequestTable } from './spec';
+import { id, text } from '../schemas';
+import { purchaseInput, returns, type RequestTable } from './spec';
 
 /** How the driver wants to pay. Every request that buys something carries one as `pay`. */
 export const payChoice = z.object({
@@ -38,13 +39,3 @@ export const purchaseRequests = {
   /** Moves the purchases made with this phone's guest secret to the signed-in driver. */
   'purchase.adopt': { who: 'driver', input: z.object({}), result: returns<{ adopted: number }>() },
 } as const satisfies RequestTable;
-
-export type PurchaseErrorCode =
-  | 'payments_unavailable'
-  | 'provider_unknown'
-  | 'customer_details_needed'
-  | 'purchase_expired'
-  | 'too_many_attempts'
-  | 'refund_out_of_range';
-
-export type PurchaseAlertCode = 'payment_returned' | 'refund_sent';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Match } from '../pins';
-import { id, purchaseInput, returns, text, type RequestTable } from './spec';
+import { id, text } from '../schemas';
+import { purchaseInput, returns, type RequestTable } from './spec';
 
 export const reliabilityRequests = {
   'station.reportFault': {

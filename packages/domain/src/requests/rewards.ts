@@ -11,5 +11,3 @@ export const rewardRequests = {
     result: returns<Page<RewardEntry>>(),
   },
 } as const satisfies RequestTable;
-
-export type RewardAlertCode = 'points_earned';

@@ -2,9 +2,10 @@ import { z } from 'zod';
 import type { HubPlace, SharedVehicle } from '../hubs';
 import type { Purchase } from '../purchases';
 import type { Ride } from '../rides';
+import { id, paise, position, text } from '../schemas';
 import type { Station } from '../stations';
 import { payChoice } from './purchases';
-import { id, paise, position, purchaseInput, returns, text, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 import { managers, reason } from './staff';
 
 const scanned = z.object({ code: text(2000) });
@@ -64,27 +65,3 @@ export const rideRequests = {
     result: returns<Ride>(),
   },
 } as const satisfies RequestTable;
-
-export type RideErrorCode =
-  | 'locks_unavailable'
-  | 'lock_unreachable'
-  | 'ride_code_unknown'
-  | 'ride_vehicle_off'
-  | 'ride_vehicle_taken'
-  | 'ride_battery_low'
-  | 'ride_price_changed'
-  | 'ride_needs_phone'
-  | 'ride_under_way'
-  | 'ride_debt_owed'
-  | 'ride_debt_paid'
-  | 'ride_moving'
-  | 'ride_not_at_hub';
-
-export type RideAlertCode =
-  | 'ride_started'
-  | 'ride_unlock_failed'
-  | 'ride_deposit_used'
-  | 'ride_lock_failed'
-  | 'ride_completed'
-  | 'ride_overrun'
-  | 'ride_debt_cleared';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { searchPolicy } from '../policy';
+import { position, text } from '../schemas';
 import type { StationEntry } from '../search';
 import { modes } from '../stations';
-import { position, returns, text, type RequestTable } from './spec';
+import { returns, type RequestTable } from './spec';
 
 export const searchRequests = {
   'search.stations': {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { shopPolicy } from '../policy';
 import type { Purchase } from '../purchases';
+import { id, text } from '../schemas';
 import {
   goodsStates,
   productCategories,
@@ -11,7 +12,7 @@ import {
 } from '../shop';
 import { paged, type Page } from './paging';
 import { payChoice } from './purchases';
-import { id, purchaseInput, returns, text, type RequestTable } from './spec';
+import { purchaseInput, returns, type RequestTable } from './spec';
 import { admin, reason } from './staff';
 
 const routine = purchaseInput.extend({ reason: reason.optional() });
@@ -94,14 +95,3 @@ export const shopRequests = {
     result: returns<null>(),
   },
 } as const satisfies RequestTable;
-
-export type ShopErrorCode =
-  | 'goods_unavailable'
-  | 'goods_short'
-  | 'goods_price_changed'
-  | 'goods_unpaid_limit'
-  | 'goods_dispatched'
-  | 'stock_below_zero';
-
-export type ShopAlertCode =
-  'goods_placed' | 'goods_shipped' | 'goods_completed' | 'goods_cancelled';

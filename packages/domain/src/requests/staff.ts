@@ -1,5 +1,5 @@
 import { officePolicy } from '../policy';
-import { text } from './spec';
+import { text } from '../schemas';
 
 export const admin = ['admin'] as const;
 export const managers = ['operator', 'admin'] as const;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { id } from '../schemas';
 import {
   ticketCategories,
   ticketStatuses,
@@ -8,7 +9,7 @@ import {
 } from '../support';
 import { paged, type Page } from './paging';
 import { attachedPhotos, BYTES_WITH_PHOTOS } from './photos';
-import { id, returns, type RequestTable } from './spec';
+import { returns, type RequestTable } from './spec';
 import { admin, reason } from './staff';
 
 /** How staff can reach a driver. It is looked up when needed, and stored on no ticket. */
@@ -64,7 +65,3 @@ export const supportRequests = {
   },
   'staff.ticket.close': { who: admin, input: routine, result: returns<null>() },
 } as const satisfies RequestTable;
-
-export type SupportErrorCode = 'ticket_full' | 'ticket_photo_limit';
-
-export type SupportAlertCode = 'ticket_answered' | 'ticket_closed';

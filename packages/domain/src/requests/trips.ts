@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { tripPolicy } from '../policy';
+import { id, instant, position, text } from '../schemas';
 import type { TripAnswer } from '../trips';
-import { id, instant, position, returns, text, type RequestTable } from './spec';
+import { returns, type RequestTable } from './spec';
 
 const place = position.extend({ name: text(tripPolicy.longestName) });
 const percent = ({ min, max, usual }: Record<'min' | 'max' | 'usual', number>) =>
@@ -23,6 +24,3 @@ export const tripRequests = {
     result: returns<TripAnswer>(),
   },
 } as const satisfies RequestTable;
-
-export type TripErrorCode =
-  'trip_same_place' | 'trip_starts_too_low' | 'trip_too_far_ahead' | 'trip_vehicle_unfit';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readDateTime } from '../ocpi/values';
+import { readDateTime } from '../ocpi-values';
 import { tariffPolicy } from '../policy';
 import type { Dimension, PriceLimit, Tariff, TariffRate } from './model';
 import { conditionsOf, restrictionsSchema, type Restrictions } from './read-conditions';

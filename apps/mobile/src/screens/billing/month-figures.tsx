@@ -1,4 +1,4 @@
-import { monthStart, monthTotal, type MonthSpending } from '@urjapath/domain/fleet';
+import { monthStart, monthTotal, type MonthSpending } from '@urjapath/domain/spending';
 import { formatRupees } from '@urjapath/domain/money';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

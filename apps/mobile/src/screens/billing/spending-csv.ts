@@ -1,4 +1,4 @@
-import { getSignedAmount, spendingOf } from '@urjapath/domain/fleet';
+import { getSignedAmount, spendingOf } from '@urjapath/domain/spending';
 import { taxesOf, type Invoice, type TaxName } from '@urjapath/domain/invoices';
 import { istDate } from '@urjapath/domain/time';
 import Papa from 'papaparse';

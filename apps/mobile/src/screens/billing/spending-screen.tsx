@@ -4,7 +4,7 @@ import {
   monthOf,
   monthStart,
   type MonthSpending,
-} from '@urjapath/domain/fleet';
+} from '@urjapath/domain/spending';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/page';

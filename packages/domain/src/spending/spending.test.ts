@@ -1,4 +1,4 @@
-import { addMonths, getChartEndMonth, monthOf } from '@urjapath/domain/fleet';
+import { addMonths, getChartEndMonth, monthOf } from '@urjapath/domain/spending';
 import { describe, expect, test } from 'vitest';
 
 describe('spending months', () => {

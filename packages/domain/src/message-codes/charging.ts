@@ -1,0 +1,31 @@
+import type { AttentionTable } from './remedy';
+
+/** Why a connector cannot be bought right now. */
+export type ChargerProblem =
+  | 'charger_busy'
+  | 'charger_reserved'
+  | 'charger_broken'
+  | 'charger_status_unknown'
+  | 'charger_unpriced'
+  | 'station_closed';
+
+export type ChargingErrorCode =
+  | ChargerProblem
+  | 'charger_not_registered'
+  | 'code_is_payment_sticker'
+  | 'code_ambiguous'
+  | 'amount_out_of_range'
+  | 'amount_below_fees'
+  | 'price_changed';
+
+export type ChargingAlertCode =
+  | 'session_started'
+  | 'session_failed'
+  | 'session_completed'
+  | 'session_idle'
+  | 'session_awaiting_record';
+
+export const chargingAttention = {
+  session_silent: 'settle_order',
+  charger_off_sale: 'resume_sales',
+} satisfies AttentionTable;

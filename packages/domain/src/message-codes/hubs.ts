@@ -1,0 +1,1 @@
+export type HubErrorCode = 'hub_closed' | 'hub_full' | 'hub_vehicle_out' | 'hub_code_taken';

@@ -1,0 +1,1 @@
+export type ListErrorCode = 'list_unreadable';

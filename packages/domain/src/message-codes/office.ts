@@ -1,0 +1,11 @@
+export type OfficeErrorCode =
+  | 'station_not_editable'
+  | 'packs_held'
+  | 'hub_has_vehicles'
+  | 'order_still_open'
+  | 'search_invalid'
+  | 'search_by_phone_forbidden'
+  | 'member_unknown'
+  | 'operator_name_taken'
+  /** With the `problem`, and the `detail` that the network's client gave. */
+  | 'network_error';

@@ -1,0 +1,1 @@
+export type RewardAlertCode = 'points_earned';

@@ -1,0 +1,16 @@
+import type { AttentionTable } from './remedy';
+
+export type ShopErrorCode =
+  | 'goods_unavailable'
+  | 'goods_short'
+  | 'goods_price_changed'
+  | 'goods_unpaid_limit'
+  | 'goods_dispatched'
+  | 'stock_below_zero';
+
+export type ShopAlertCode =
+  'goods_placed' | 'goods_shipped' | 'goods_completed' | 'goods_cancelled';
+
+export const shopAttention = {
+  order_stuck: 'settle_order',
+} satisfies AttentionTable;

@@ -1,0 +1,2 @@
+export type TripErrorCode =
+  'trip_same_place' | 'trip_starts_too_low' | 'trip_too_far_ahead' | 'trip_vehicle_unfit';
