@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import i18next from 'eslint-plugin-i18next';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -19,6 +20,94 @@ const forbid = (files, patterns, ignores = []) => ({
   ignores: [...tests, ...ignores],
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
+
+const APP = 'apps/mobile/src';
+/** From the top. Each imports only those after it, and the foundations. */
+const appLayers = ['launch', 'navigation', 'screens', 'components', 'hooks', 'services', 'store'];
+const appFoundations = ['i18n', 'theme', 'types', 'utils'];
+const appFlows = readdirSync(new URL(`${APP}/screens`, import.meta.url));
+
+// With no `..`, every import of code in another directory starts with `@/`, as the patterns expect.
+const parentDirectory = {
+  regex: '(^|/)\\.\\.(/|$)(?!.*assets/)',
+  message: 'Import from outside this directory through `@/`.',
+};
+const entryCode = {
+  regex: '^@/(create-app|adapters/(phone|map))(/|$)',
+  message: 'Only an entry point imports createApp or an adapter implementation.',
+};
+const dataAccess = {
+  regex: '^@/(services|store|hooks/use-live)(/|$)',
+  allowTypeImports: true,
+  message: 'Screens and components reach data through a hook, in a file named use-*.ts.',
+};
+
+function createLayerPattern(layers) {
+  return {
+    regex: `^@/(${layers.join('|')})(/|$)`,
+    message: `Imports run one way: ${appLayers.join(', ')}.`,
+  };
+}
+
+function getLayerPatterns(layer) {
+  const upperLayers = appLayers.slice(0, appLayers.indexOf(layer));
+  const patterns = [devCode, parentDirectory, entryCode, createLayerPattern(upperLayers)];
+  return layer === 'services' ? patterns : [...patterns, backends];
+}
+
+/** In a directory of screens or components, only the hooks have data access. */
+function restrictViewImports(directory, patterns) {
+  return [
+    forbid([`${APP}/${directory}/**`], [...patterns, dataAccess]),
+    forbid([`${APP}/${directory}/**/use-*.ts`], patterns),
+  ];
+}
+
+function restrictFlowImports(flow) {
+  const otherFlows = {
+    regex: `^@/screens/(?!${flow}/)`,
+    message: 'A flow never imports another. Move shared code to components/SUBJECT/ or hooks/.',
+  };
+  return restrictViewImports(`screens/${flow}`, [...getLayerPatterns('screens'), otherFlows]);
+}
+
+const appImportRules = [
+  forbid([`${APP}/**`], [devCode, backends, parentDirectory]),
+  ...['navigation', 'hooks', 'services', 'store'].map((layer) =>
+    forbid([`${APP}/${layer}/**`], getLayerPatterns(layer)),
+  ),
+  ...appFlows.flatMap(restrictFlowImports),
+  ...restrictViewImports('components', getLayerPatterns('components')),
+  forbid(
+    appFoundations.map((directory) => `${APP}/${directory}/**`),
+    [devCode, backends, parentDirectory, entryCode, createLayerPattern(appLayers)],
+  ),
+];
+
+const nonTextElement = ':matches(JSXElement[openingElement.name.name!=/Text$/], JSXFragment)';
+const childExpression = `${nonTextElement} > JSXExpressionContainer`;
+const textCall = 'CallExpression[callee.name=/^(t|sentence|describeFailure|joinFacts|format.+)$/]';
+const stringValue = `:matches(Literal[value=type(string)], TemplateLiteral, ${textCall})`;
+const rawText = {
+  selector: [
+    // JSX drops whitespace only where it contains a line break.
+    `${nonTextElement} > JSXText[value=/\\S|^ +$/]`,
+    `${childExpression} > ${stringValue}`,
+    `${childExpression} > :matches(ConditionalExpression, LogicalExpression) > ${stringValue}`,
+  ].join(),
+  message: 'A browser renders text outside <Text>, but on a phone it is an error.',
+};
+
+const firestorePath = {
+  selector: [
+    // A selector's regular expression cannot contain a literal slash.
+    'TemplateLiteral[quasis.0.value.raw=/^[a-zA-Z]+\\x2F$/]',
+    'CallExpression[callee.name=/^useLive/] Literal[value=/\\x2F/]',
+    'CallExpression[callee.name=/^useLive/] TemplateLiteral',
+    'CallExpression[callee.name=/^useLive/] Property[key.name="path"]',
+  ].join(),
+  message: 'Build Firestore paths in services/paths.ts, and queries in services/queries.ts.',
+};
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.dev', '.cache', 'test-results', 'playwright-report']),
@@ -80,18 +169,12 @@ export default defineConfig(
     },
   },
   forbid(['apps/*/src/**'], [devCode, backends], ['apps/*/src/services/**']),
-  forbid(
-    ['apps/mobile/src/{screens,components}/**'],
-    [
-      devCode,
-      backends,
-      {
-        group: ['@/services/*'],
-        allowTypeImports: true,
-        message: 'Screens use hooks, and hooks use services.',
-      },
-    ],
-  ),
+  appImportRules,
+  {
+    files: [`${APP}/**`],
+    ignores: [...tests, `${APP}/services/**`],
+    rules: { 'no-restricted-syntax': ['error', rawText, firestorePath] },
+  },
   {
     files: ['apps/*/src/**/*.tsx'],
     ignores: tests,

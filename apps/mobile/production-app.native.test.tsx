@@ -2,9 +2,9 @@ import { MapView } from '@rnmapbox/maps';
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { pinOf } from '@urjapath/domain/pins';
 import { encodeOutline, outlineId, patchTiles, pathOf, tileId } from '@urjapath/domain/tiles';
+import type { ComponentType } from 'react';
 import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createLauncher } from '@/launch/create-launcher';
 import { store } from '@/store';
 import { mapMoved } from '@/store/map';
 import { preferencesChanged } from '@/store/preferences';
@@ -21,6 +21,7 @@ jest.mock('@/services/documents', () => ({}));
 // Jest cannot run the dynamic import() that loads the town list.
 jest.mock('@/hooks/use-finder', () => ({ useFinder: () => null, usePlaces: () => null }));
 jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn() }));
 jest.useFakeTimers();
 
 Object.assign(process.env, {
@@ -29,10 +30,7 @@ Object.assign(process.env, {
   EXPO_PUBLIC_FIREBASE_APP_ID: 'native',
 });
 
-const Launcher = createLauncher({
-  crashReports: { report: jest.fn() },
-  loadApp: async () => require('./production-app'),
-});
+let App: ComponentType;
 
 /** Stores what an earlier run leaves behind: one station's tiles and the viewport around it. */
 async function seedMapCache() {
@@ -52,7 +50,7 @@ async function seedMapCache() {
 
 async function launchApp({ onboarded = true } = {}) {
   store.dispatch(preferencesChanged({ onboarded }));
-  await renderAsync(<Launcher />);
+  await renderAsync(<App />);
   await act(() => jest.advanceTimersByTimeAsync(500));
 }
 
@@ -68,7 +66,7 @@ function pressAndroidBack() {
 // The app reads the cache when its modules load, and their first transform is slow.
 beforeAll(async () => {
   await seedMapCache();
-  require('./production-app');
+  ({ App } = require('./production-app'));
 }, 600_000);
 
 test('Onboarding leads to the Mapbox map', async () => {

@@ -1,5 +1,6 @@
 import { FUNCTIONS_REGION } from '@urjapath/domain/wire';
 import { phoneAdapters } from '@/adapters/phone';
+import { startCrashReports } from '@/adapters/phone/crash-reports';
 import { createApp } from '@/create-app';
 
 const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID ?? '';
@@ -17,4 +18,5 @@ export const App = createApp({
   },
   // A deployment with a push service hands in its PushChannel here.
   adapters: { ...phoneAdapters, push: null },
+  crashReports: startCrashReports(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY ?? ''),
 });

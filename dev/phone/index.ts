@@ -3,14 +3,6 @@ import 'intl-pluralrules';
 // The system can run the location task without mounting the app, so it is defined at start-up.
 import '@/adapters/phone/location-tracker';
 import { registerRootComponent } from 'expo';
-import { startCrashReports } from '@/adapters/phone/crash-reports';
-import { createLauncher } from '@/launch/create-launcher';
+import { App } from './phone-app';
 
-const bugsnagKey = process.env.EXPO_PUBLIC_BUGSNAG_API_KEY;
-
-registerRootComponent(
-  createLauncher({
-    crashReports: bugsnagKey ? startCrashReports(bugsnagKey) : { report: console.error },
-    loadApp: () => import('./phone-app'),
-  }),
-);
+registerRootComponent(App);

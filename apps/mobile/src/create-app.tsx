@@ -1,27 +1,40 @@
-import { useEffect, type ComponentType } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import type { Adapters } from '@/adapters';
-import { ToastProvider } from '@/components/toast';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import type { Adapters, CrashReports } from '@/adapters';
 import { checkConfig, type AppConfig } from '@/config';
-import { RootNavigator, type AppProps } from '@/navigation/root-navigator';
+import { ErrorBoundary } from '@/launch/error-boundary';
+import { FirstScreen } from '@/launch/first-screen';
+import { Presentation } from '@/launch/presentation';
 import { connectBackend } from '@/services/backend';
-import { startServices } from '@/services/start';
+import { persistor, store } from '@/store';
 
-/** Everything that comes after Onboarding. `createLauncher` loads it in the background. */
-export function createApp(given: {
+interface AppOptions {
   config: AppConfig;
   adapters: Adapters;
-}): ComponentType<AppProps> {
-  connectBackend(checkConfig(given.config), given.adapters);
+  crashReports: CrashReports;
+}
 
-  return function App(props) {
-    useEffect(() => startServices(), []);
+/** Builds the root component from what an entry point hands in. */
+export function createApp({ config, adapters, crashReports }: AppOptions): ComponentType {
+  void preventAutoHideAsync();
+  connectBackend(checkConfig(config), adapters);
+
+  return function App() {
     return (
-      <GestureHandlerRootView>
-        <ToastProvider>
-          <RootNavigator {...props} />
-        </ToastProvider>
-      </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Provider store={store}>
+          <PersistGate persistor={persistor}>
+            <Presentation>
+              <ErrorBoundary crashReports={crashReports}>
+                <FirstScreen />
+              </ErrorBoundary>
+            </Presentation>
+          </PersistGate>
+        </Provider>
+      </SafeAreaProvider>
     );
   };
 }

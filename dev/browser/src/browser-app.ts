@@ -32,6 +32,8 @@ export const App = createApp({
     notifications,
     push: alertsAsPush,
   },
+  // The browser treats it as uncaught, so a journey notices a crash.
+  crashReports: { report: (error) => reportError(error) },
 });
 
 // For journeys that start signed in.

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useToast } from '@/hooks/use-toast';
 import { Button } from './button';
-import { useToast } from './toast';
 
 interface Props {
   number: string;

@@ -1,14 +1,13 @@
-import type { Operator } from '@urjapath/domain/flags';
 import { useTranslation } from 'react-i18next';
 import { useFlags } from '@/hooks/use-flags';
-import { useLiveDoc } from '@/hooks/use-live';
+import { useOperator } from '@/hooks/use-operator';
 import { CallButton } from './call-button';
 
 /** Calls the operator's helpline, or else the platform's. Draws nothing where there is neither. */
 export function HelplineButton({ operatorId }: { operatorId: string }) {
   const { t } = useTranslation();
   const { settings } = useFlags();
-  const operator = useLiveDoc<Operator>(`operators/${operatorId}`, { keep: 'public' });
+  const operator = useOperator(operatorId);
   const number = operator.data?.helpline ?? settings?.helpline;
   if (!number) return null;
 

@@ -1,7 +1,7 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { Tone } from '@urjapath/tokens';
+import { ToastContext, type Toast } from '@/hooks/use-toast';
 import { makeStyles } from '@/theme';
 import { FeatureCard } from './feature-card';
 import { Icon } from './icon';
@@ -11,20 +11,6 @@ import { Text } from './text';
 
 const MIN_DURATION_MS = 5000;
 const READING_MS_PER_CHARACTER = 80;
-
-interface Toast {
-  title?: string;
-  message: string;
-  tone?: Tone;
-  onPress?: () => void;
-}
-
-const ShowToast = createContext<(toast: Toast) => void>(() => undefined);
-
-/** Returns a function that shows a passing message. A failure to act on belongs in a note. */
-export function useToast() {
-  return use(ShowToast);
-}
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -45,7 +31,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   }
 
   return (
-    <ShowToast value={setToast}>
+    <ToastContext value={setToast}>
       {children}
       <View role="status" style={[styles.place, { top }]}>
         {toast && (
@@ -60,7 +46,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
           </FeatureCard>
         )}
       </View>
-    </ShowToast>
+    </ToastContext>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { VehicleBody, VehiclePreset } from '@urjapath/domain/vehicles';
-import { formatEnergy, i18n } from '@/i18n';
-import { joinFacts } from '@/screens/station/words';
+import { formatEnergy, i18n, joinFacts } from '@/i18n';
 import type { IconName } from './icon';
 import type { ItemProps } from './item-row';
 

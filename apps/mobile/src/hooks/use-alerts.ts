@@ -1,6 +1,7 @@
 import type { Alert } from '@urjapath/domain/alerts';
 import { useEffect } from 'react';
-import { alertsPath, followUserWithPush, markRead } from '@/services/alerts';
+import { followUserWithPush, markRead } from '@/services/alerts';
+import { getAlertsQuery } from '@/services/queries';
 import { useAdapters } from './use-adapters';
 import { useLivePages, useLiveQuery } from './use-live';
 import { useOnline } from './use-online';
@@ -11,10 +12,7 @@ const PAGE_SIZE = 20;
 
 export function useAlerts() {
   const user = useUser();
-  return useLivePages<Alert>(
-    user && { path: alertsPath(user.id), orderBy: [['createdAt', 'desc']], limit: PAGE_SIZE },
-    { keep: 'personal' },
-  );
+  return useLivePages<Alert>(user && getAlertsQuery(user.id, PAGE_SIZE), { keep: 'personal' });
 }
 
 export function useMarkAlertsRead() {
@@ -28,9 +26,7 @@ export function useMarkAlertsRead() {
 /** Whether the newest alert is unread. It costs one read, however many there are. */
 export function useHasNewAlert(): boolean {
   const user = useUser();
-  const { data } = useLiveQuery<Alert>(
-    user && { path: alertsPath(user.id), orderBy: [['createdAt', 'desc']], limit: 1 },
-  );
+  const { data } = useLiveQuery<Alert>(user && getAlertsQuery(user.id, 1));
   return data?.[0]?.read === false;
 }
 

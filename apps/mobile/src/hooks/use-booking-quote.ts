@@ -4,6 +4,7 @@ import type { Connector, Station } from '@urjapath/domain/stations';
 import type { Tariff } from '@urjapath/domain/tariffs';
 import type { Vehicle } from '@urjapath/domain/vehicles';
 import type { Failure } from '@urjapath/domain/wire';
+import { getTariffPath } from '@/services/paths';
 import { useLiveDocs } from './use-live';
 
 /** With neither, something that the price depends on is still missing. */
@@ -18,7 +19,7 @@ export function useBookingQuote(
   connector: Connector | null,
   vehicle: Vehicle | null,
 ): (order: BookingOrder) => Pricing {
-  const paths = connector?.tariffIds.map((id) => `tariffs/${id}`) ?? [];
+  const paths = connector?.tariffIds.map((id) => getTariffPath(id)) ?? [];
   const { data: tariffs, error } = useLiveDocs<Tariff>(paths, { keep: 'public' });
   return (order) => {
     if (!vehicle || !tariffs) return { refusal: error ?? undefined };

@@ -1,5 +1,7 @@
-import { openStates, type Booking, type SwapRecord } from '@urjapath/domain/bookings';
+import type { Booking, SwapRecord } from '@urjapath/domain/bookings';
 import type { Instant } from '@urjapath/domain/time';
+import { getBookingPath, getSwapPath } from '@/services/paths';
+import { getOpenBookingsQuery } from '@/services/queries';
 import { useLiveDoc, useLiveQuery } from './use-live';
 import { useCountdown } from './use-now';
 import { usePurchaseRequest } from './use-purchase';
@@ -9,28 +11,19 @@ const kept = { keep: 'personal' } as const;
 
 export function useOpenBookings() {
   const user = useUser();
-  return useLiveQuery<Booking>(
-    user && {
-      path: 'bookings',
-      where: [
-        ['userId', '==', user.id],
-        ['state', 'in', openStates],
-      ],
-    },
-    kept,
-  );
+  return useLiveQuery<Booking>(user && getOpenBookingsQuery(user.id), kept);
 }
 
 /** An open booking shows offline even on a phone where its page was never opened. */
 export function useBooking(id: string | null) {
-  const live = useLiveDoc<Booking>(id && `bookings/${id}`, kept);
+  const live = useLiveDoc<Booking>(id && getBookingPath(id), kept);
   const saved = useOpenBookings().data?.find((booking) => booking.id === id);
   if (live.fresh || !saved) return live;
   return { ...live, data: saved, error: null, stale: live.stale || live.error !== null };
 }
 
 export function useSwapRecord(id: string | null) {
-  return useLiveDoc<SwapRecord>(id && `swaps/${id}`, kept);
+  return useLiveDoc<SwapRecord>(id && getSwapPath(id), kept);
 }
 
 /** The sweep would get there within a minute. Asking spares the driver that wait. */

@@ -1,7 +1,7 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/toast';
 import { useAdapters } from './use-adapters';
+import { useToast } from './use-toast';
 
 /** Opens an unpaid purchase's checkout. Only the server can say what came of it. */
 export function useCheckout() {

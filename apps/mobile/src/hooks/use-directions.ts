@@ -1,7 +1,7 @@
 import type { Position } from '@urjapath/domain/geo';
 import { useTranslation } from 'react-i18next';
-import { useToast } from '@/components/toast';
 import { openDirections } from '@/services/directions';
+import { useToast } from './use-toast';
 
 /** Returns a function that opens the phone's maps app at a place, or says why it could not. */
 export function useDirections() {

@@ -1,6 +1,7 @@
 import type { Feed } from '@urjapath/domain/locations';
 import type { Pin } from '@urjapath/domain/pins';
 import type { Instant } from '@urjapath/domain/time';
+import { getFeedPath } from '@/services/paths';
 import { useLiveDoc } from './use-live';
 
 /**
@@ -8,6 +9,6 @@ import { useLiveDoc } from './use-live';
  * is not days out of date. Offline it is 0, since what was saved may be older than that word.
  */
 export function useHeardAt({ feedId }: Pin): Instant {
-  const feed = useLiveDoc<Feed>(feedId ? `feeds/${feedId}` : null);
+  const feed = useLiveDoc<Feed>(feedId ? getFeedPath(feedId) : null);
   return (feed.fresh && feed.data?.heardAt) || 0;
 }

@@ -1,5 +1,6 @@
 import { completeProfile, type Profile, type StoredProfile } from '@urjapath/domain/accounts';
 import { useMemo } from 'react';
+import { getProfilePath } from '@/services/paths';
 import { saveProfile } from '@/services/profile';
 import { useLiveDoc, type Live } from './use-live';
 import { useTask } from './use-task';
@@ -7,7 +8,7 @@ import { useUser } from './use-user';
 
 export function useStoredProfile() {
   const user = useUser();
-  return useLiveDoc<StoredProfile>(user && `users/${user.id}`, { keep: 'personal' });
+  return useLiveDoc<StoredProfile>(user && getProfilePath(user.id), { keep: 'personal' });
 }
 
 /** The driver's profile, with defaults for whatever is not set. A guest has no `data`. */

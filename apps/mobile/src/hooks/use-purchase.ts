@@ -2,6 +2,7 @@ import type { Purchase } from '@urjapath/domain/purchases';
 import { SECOND } from '@urjapath/domain/time';
 import { useCallback, useState } from 'react';
 import { outcomeOf, type Outcome } from '@/services/failures';
+import { getPurchasePath } from '@/services/paths';
 import { askAboutPurchase } from '@/services/purchases';
 import { useAppSelector } from '@/store/hooks';
 import { remoteState, type Remote } from './remote';
@@ -34,7 +35,7 @@ export function usePurchase(purchaseId: string): Remote<Purchase | null> {
   const remembered = useGuestPurchases().find(({ id }) => id === purchaseId);
   // One bought before signing in stays a guest's until the server says that it has been adopted.
   const listening = useUser() !== null && !remembered;
-  const live = useLiveDoc<Purchase>(listening ? `purchases/${purchaseId}` : null, {
+  const live = useLiveDoc<Purchase>(listening ? getPurchasePath(purchaseId) : null, {
     keep: 'personal',
   });
   const purchase = listening ? live.data : remembered;

@@ -1,12 +1,14 @@
 import type { Session, SessionStatus } from '@urjapath/domain/charging';
 import { useEffect } from 'react';
+import { getSessionPath } from '@/services/paths';
+import { getSessionsQuery } from '@/services/queries';
 import { useLiveDoc, useLiveQuery } from './use-live';
 import { useOnline } from './use-online';
 import { useGuestPurchases, usePurchaseRequest } from './use-purchase';
 import { useUser } from './use-user';
 
 const RUNNING = ['starting', 'active', 'stopping'] as const satisfies SessionStatus[];
-const MOST_SHOWN = 2;
+const MAX_SHOWN = 2;
 
 export type RunningSession = Session & { status: (typeof RUNNING)[number] };
 
@@ -15,21 +17,14 @@ export function isRunning(session: Session | null | undefined): session is Runni
 }
 
 export function useSession(purchaseId: string | null) {
-  return useLiveDoc<Session>(purchaseId && `sessions/${purchaseId}`, { keep: 'personal' });
+  return useLiveDoc<Session>(purchaseId && getSessionPath(purchaseId), { keep: 'personal' });
 }
 
 /** The signed-in driver's charges that are under way. */
 export function useOwnRunningSessions(): RunningSession[] {
   const user = useUser();
   const { data } = useLiveQuery<RunningSession>(
-    user && {
-      path: 'sessions',
-      where: [
-        ['userId', '==', user.id],
-        ['status', 'in', [...RUNNING]],
-      ],
-      limit: MOST_SHOWN,
-    },
+    user && getSessionsQuery(user.id, RUNNING, MAX_SHOWN),
     { keep: 'personal' },
   );
   return data ?? [];

@@ -12,9 +12,12 @@ import { modeOf, shownStatus, type Connector, type Station } from '@urjapath/dom
 import { priceSummary, type Tariff } from '@urjapath/domain/tariffs';
 import type { Instant } from '@urjapath/domain/time';
 import { useMemo } from 'react';
+import { getStationPath, getTariffPath } from '@/services/paths';
+import { getConnectorsQuery } from '@/services/queries';
 import { useLiveDoc, useLiveDocs, useLiveQuery } from './use-live';
 import { useMapFilter } from './use-map-filter';
 import { useNow } from './use-now';
+import { useOperator } from './use-operator';
 
 const kept = { keep: 'public' } as const;
 
@@ -50,20 +53,20 @@ export type ConnectorChoice = StationDetails['choices'][number];
 /** A station with its connectors, tariffs and operator: live, and kept for offline use. */
 export function useStation(stationId: string) {
   const now = useNow();
-  const found = useLiveDoc<Station>(`stations/${stationId}`, kept);
+  const found = useLiveDoc<Station>(getStationPath(stationId), kept);
   const station = found.data;
   const partnered = station && station.source !== 'listed' ? station : null;
   const wired = partnered !== null && partnered.kind !== 'fuel';
-  const connectors = useLiveQuery<Connector>(
-    wired ? { path: `stations/${stationId}/connectors` } : null,
-    kept,
-  );
+  const connectors = useLiveQuery<Connector>(wired ? getConnectorsQuery(stationId) : null, kept);
   const tariffIds = [
     ...new Set(connectors.data?.flatMap((connector) => connector.tariffIds)),
   ].sort();
   const priced = tariffIds.length > 0;
-  const tariffs = useLiveDocs<Tariff>(priced ? tariffIds.map((id) => `tariffs/${id}`) : null, kept);
-  const operator = useLiveDoc<Operator>(partnered && `operators/${partnered.operatorId}`, kept);
+  const tariffs = useLiveDocs<Tariff>(
+    priced ? tariffIds.map((id) => getTariffPath(id)) : null,
+    kept,
+  );
+  const operator = useOperator(partnered && partnered.operatorId);
   const { filter } = useMapFilter(modeOf(station?.kind ?? 'charging'));
 
   const data = useMemo((): StationDetails | null | undefined => {

@@ -1,5 +1,5 @@
-import { accountPolicy } from '@urjapath/domain/policy';
 import type { Vehicle } from '@urjapath/domain/vehicles';
+import { getVehiclesQuery } from '@/services/queries';
 import { vehicleChosen } from '@/store/account';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { useLiveQuery } from './use-live';
@@ -15,14 +15,7 @@ export function useVehicles(fits: (vehicle: Vehicle) => boolean = () => true) {
   const user = useUser();
   const dispatch = useAppDispatch();
   const lastId = useAppSelector((state) => state.account.lastVehicleId);
-  const live = useLiveQuery<Vehicle>(
-    user && {
-      path: `users/${user.id}/vehicles`,
-      orderBy: [['label', 'asc']],
-      limit: accountPolicy.mostVehicles,
-    },
-    { keep: 'personal' },
-  );
+  const live = useLiveQuery<Vehicle>(user && getVehiclesQuery(user.id), { keep: 'personal' });
   const fitting = live.data?.filter(fits) ?? NONE;
 
   return {

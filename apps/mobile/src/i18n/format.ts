@@ -127,3 +127,8 @@ export function formatLocalText(text: LocalText): string {
 export function formatPurchaseTitle({ title, localTitle }: Purchase): string {
   return localTitle ? formatLocalText(localTitle) : title;
 }
+
+/** CCS2 · 60 kW */
+export function joinFacts(parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -2,14 +2,14 @@ import { Component, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CrashReports } from '@/adapters';
 import { ErrorState } from '@/components/error-state';
-import { BarePage } from './bare-page';
+import { Page } from '@/components/page';
 
 function CrashScreen({ onRetry }: { onRetry: () => void }) {
   const { t } = useTranslation();
   return (
-    <BarePage>
+    <Page>
       <ErrorState title={t('crash.title')} message={t('crash.message')} onRetry={onRetry} />
-    </BarePage>
+    </Page>
   );
 }
 

@@ -4,22 +4,23 @@ import { useMemo, useState } from 'react';
 import { useFlags } from '@/hooks/use-flags';
 import { useUser } from '@/hooks/use-user';
 import { useTheme } from '@/theme';
-import { linksTo } from './links';
-import { routes } from './routes';
+import type { RouteName, StackParams } from '@/types/navigation';
+import { linking } from './links';
+import { routeNames, routes } from './routes';
 import { companions } from './slots';
-import { TabNavigator } from './tab-navigator';
-import type { Route, RouteName, StackParamList } from './types';
 
-export interface AppProps {
+interface Props {
   /** A screen to start on, over the tabs. */
   opening?: RouteName;
 }
 
-const Stack = createNativeStackNavigator<StackParamList>();
-const linking = linksTo(routes);
+const Stack = createNativeStackNavigator<StackParams>();
 
-function screenFor<Name extends RouteName>({ name, component, options }: Route<Name>) {
-  return <Stack.Screen<Name> key={name} name={name} component={component} options={options} />;
+function renderScreen<Name extends RouteName>(name: Name) {
+  const { getComponent, options } = routes[name];
+  return (
+    <Stack.Screen<Name> key={name} name={name} getComponent={getComponent} options={options} />
+  );
 }
 
 function useNavigationTheme(): Theme {
@@ -30,15 +31,16 @@ function useNavigationTheme(): Theme {
   }, [scheme, colors.page]);
 }
 
-export function RootNavigator({ opening }: AppProps) {
+export function RootNavigator({ opening }: Props) {
   const theme = useNavigationTheme();
   const { reducedMotion } = useTheme();
   const { isOn } = useFlags();
   const user = useUser();
   const [ready, setReady] = useState(false);
-  const reachable = routes.filter(
-    ({ flag, role }) => (!flag || isOn(flag)) && (!role || user?.roles.includes(role)),
-  );
+  const reachableNames = routeNames.filter((name) => {
+    const { flag, role } = routes[name];
+    return (!flag || isOn(flag)) && (!role || user?.roles.includes(role));
+  });
 
   return (
     <NavigationContainer
@@ -49,10 +51,10 @@ export function RootNavigator({ opening }: AppProps) {
       onReady={() => setReady(true)}
     >
       <Stack.Navigator
+        initialRouteName="Tabs"
         screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
       >
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        {reachable.map(screenFor)}
+        {reachableNames.map(renderScreen)}
       </Stack.Navigator>
       {ready && companions.map((Companion, index) => <Companion key={index} />)}
     </NavigationContainer>

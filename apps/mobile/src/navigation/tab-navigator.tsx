@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Mode } from '@urjapath/domain/stations';
 import { TabBar, type Tab } from '@/components/tab-bar';
 import { useSetting } from '@/hooks/use-setting';
+import type { TabName, TabParams } from '@/types/navigation';
 import { aboveTabBar } from './slots';
-import { tabScreens } from './tabs';
-import type { TabName, TabParams } from './types';
+import { tabRoutes } from './tabs';
 
 /** Scan has a button in the bar, but opens over the tabs. */
 type BarItem = TabName | 'Scan';
@@ -58,8 +58,7 @@ export function TabNavigator() {
     <Tabs.Navigator tabBar={(props) => <Bar {...props} />} screenOptions={{ headerShown: false }}>
       {bars[mode].items.map((name) => {
         if (name === 'Scan') return null;
-        const component = tabScreens[name];
-        return component && <Tabs.Screen key={name} name={name} component={component} />;
+        return <Tabs.Screen key={name} name={name} getComponent={tabRoutes[name].getComponent} />;
       })}
     </Tabs.Navigator>
   );

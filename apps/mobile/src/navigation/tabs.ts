@@ -3,11 +3,11 @@ import { AccountScreen } from '@/screens/account/account-screen';
 import { MapScreen } from '@/screens/map/map-screen';
 import { OrdersScreen } from '@/screens/orders/orders-screen';
 import { TripsScreen } from '@/screens/trips/trips-screen';
-import type { TabName } from './types';
+import type { TabName } from '@/types/navigation';
 
-export const tabScreens: Partial<Record<TabName, ComponentType>> = {
-  Map: MapScreen,
-  Trips: TripsScreen,
-  Orders: OrdersScreen,
-  Account: AccountScreen,
+export const tabRoutes: Record<TabName, { getComponent: () => ComponentType }> = {
+  Map: { getComponent: () => MapScreen },
+  Trips: { getComponent: () => TripsScreen },
+  Orders: { getComponent: () => OrdersScreen },
+  Account: { getComponent: () => AccountScreen },
 };

@@ -2,13 +2,12 @@ import type { PushChannel } from '@/adapters';
 import { store } from '@/store';
 import { pushRegistrationChanged } from '@/store/push';
 import { updateOwnDoc } from './documents';
+import { getAlertsPath } from './paths';
 import { send } from './requests';
-
-export const alertsPath = (userId: string) => `users/${userId}/alerts`;
 
 export async function markRead(userId: string, alertIds: string[]): Promise<void> {
   await Promise.all(
-    alertIds.map((id) => updateOwnDoc(`${alertsPath(userId)}/${id}`, { read: true })),
+    alertIds.map((id) => updateOwnDoc(`${getAlertsPath(userId)}/${id}`, { read: true })),
   );
 }
 

@@ -1,7 +1,6 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { InputOf, RequestName } from '@urjapath/domain/requests';
-import type { Failure } from '@urjapath/domain/wire';
-import { lateMiddleware, rootReducer, store } from '@/store';
+import { store } from '@/store';
+import { requestCache } from '@/store/request-cache';
 import { failureOf } from './failures';
 import { send } from './requests';
 
@@ -12,11 +11,7 @@ interface Question {
   userId: string | null;
 }
 
-export const api = createApi({
-  baseQuery: fakeBaseQuery<Failure>(),
-  tagTypes: ['request'],
-  refetchOnMountOrArgChange: true,
-  refetchOnReconnect: true,
+export const api = requestCache.injectEndpoints({
   endpoints: (build) => ({
     answer: build.query<unknown, Question>({
       queryFn: ({ name, input }) =>
@@ -28,11 +23,6 @@ export const api = createApi({
     }),
   }),
 });
-
-rootReducer.inject(api, { overrideExisting: true });
-lateMiddleware.addMiddleware(api.middleware);
-// An injected reducer has no state until the next action.
-store.dispatch(api.util.resetApiState());
 
 /** Makes every screen that shows one of these requests ask again. */
 export function refreshRequests(names: readonly RequestName[]): void {

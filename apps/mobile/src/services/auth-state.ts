@@ -2,7 +2,7 @@ import { roles, type Role } from '@urjapath/domain/access';
 import { onIdTokenChanged, signOut, type AuthError, type User } from 'firebase/auth';
 import { store } from '@/store';
 import { signedOut, userSeen } from '@/store/auth';
-import { api } from './api';
+import { requestCache } from '@/store/request-cache';
 import { backend } from './backend';
 import { replaceGuestSecret } from './guest-secret';
 
@@ -21,7 +21,7 @@ async function cancelReminders(): Promise<void> {
 
 function forgetUser(): void {
   store.dispatch(signedOut());
-  store.dispatch(api.util.resetApiState());
+  store.dispatch(requestCache.util.resetApiState());
   void Promise.allSettled([replaceGuestSecret(), cancelReminders()]);
 }
 

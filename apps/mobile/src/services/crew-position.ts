@@ -8,6 +8,7 @@ import { backend } from './backend';
 import { serverNow } from './connection';
 import { updateOwnDoc } from './documents';
 import { failureOf } from './failures';
+import { getCrewPositionPath } from './paths';
 
 /** Writes the device's position to `crewPositions/{crewId}`. Returns a function that stops it. */
 export function startPositionSharing(crewId: string): () => void {
@@ -20,7 +21,7 @@ export function startPositionSharing(crewId: string): () => void {
     lastShared = update;
     store.dispatch(locationChanged({ position }));
     try {
-      await updateOwnDoc(`crewPositions/${crewId}`, update);
+      await updateOwnDoc(getCrewPositionPath(crewId), update);
     } catch (error) {
       // The job has ended or the role is revoked, which a backgrounded listener can miss.
       if (failureOf(error).code === 'forbidden') await locationTracker.stop();

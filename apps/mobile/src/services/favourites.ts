@@ -3,11 +3,10 @@ import { store } from '@/store';
 import { guestFavouriteAdded, guestFavouriteRemoved } from '@/store/map';
 import { serverNow } from './connection';
 import { deleteOwnDoc, saveOwnDoc } from './documents';
+import { getFavouritesPath } from './paths';
 
 /** As the rules allow. */
 const LONGEST_NAME = 300;
-
-export const favouritesPath = (userId: string) => `users/${userId}/favourites`;
 
 export async function setFavourite(
   station: Omit<Favourite, 'createdAt'>,
@@ -18,15 +17,15 @@ export async function setFavourite(
   const name = station.name.slice(0, LONGEST_NAME);
   const favourite: Favourite = { id, name, kind, lat, lng, createdAt: Math.round(serverNow()) };
   if (!user) store.dispatch(wanted ? guestFavouriteAdded(favourite) : guestFavouriteRemoved(id));
-  else if (wanted) await saveOwnDoc(`${favouritesPath(user.id)}/${id}`, favourite);
-  else await deleteOwnDoc(`${favouritesPath(user.id)}/${id}`);
+  else if (wanted) await saveOwnDoc(`${getFavouritesPath(user.id)}/${id}`, favourite);
+  else await deleteOwnDoc(`${getFavouritesPath(user.id)}/${id}`);
 }
 
 /** Moves what was saved as a guest into the account. Any that fail stay for the next try. */
 export async function adoptGuestFavourites(userId: string): Promise<void> {
   await Promise.allSettled(
     store.getState().map.guestFavourites.map(async (favourite) => {
-      await saveOwnDoc(`${favouritesPath(userId)}/${favourite.id}`, favourite);
+      await saveOwnDoc(`${getFavouritesPath(userId)}/${favourite.id}`, favourite);
       store.dispatch(guestFavouriteRemoved(favourite.id));
     }),
   );

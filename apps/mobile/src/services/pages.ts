@@ -1,5 +1,5 @@
 import type { Cursor, InputOf, Page, RequestName, ResultOf } from '@urjapath/domain/requests';
-import { api } from './api';
+import { requestCache } from '@/store/request-cache';
 import { outcomeOf } from './failures';
 import { send } from './requests';
 
@@ -13,7 +13,7 @@ interface ListQuestion {
   userId: string | null;
 }
 
-export const pagedApi = api.injectEndpoints({
+export const pagedApi = requestCache.injectEndpoints({
   endpoints: (build) => ({
     pages: build.infiniteQuery<Page<unknown>, ListQuestion, { after?: Cursor }>({
       infiniteQueryOptions: {

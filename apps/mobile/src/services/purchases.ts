@@ -1,27 +1,19 @@
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { InputOf, PayChoice, RequestName, ResultOf } from '@urjapath/domain/requests';
+import type { InputOf } from '@urjapath/domain/requests';
 import { persistor, store } from '@/store';
-import { orderAnswered, orderSaved, paymentOpened, purchaseSeen } from '@/store/purchases';
+import {
+  orderAnswered,
+  orderSaved,
+  paymentOpened,
+  purchaseSeen,
+  type BuyRequest,
+  type SavedOrder,
+} from '@/store/purchases';
 import { requireConnection } from './connection';
 import { failureOf, isDefinite } from './failures';
 import { newRequestId } from './ids';
 import { send } from './requests';
-
-/** The requests that take a way to pay and answer with a purchase. */
-export type BuyRequest = {
-  [Name in RequestName]: [InputOf<Name>, ResultOf<Name>] extends [{ pay: PayChoice }, Purchase]
-    ? Name
-    : never;
-}[RequestName];
-
-export interface SavedOrder {
-  name: BuyRequest;
-  id: string;
-  input: InputOf<BuyRequest>;
-  /** By the phone's clock, since the server's is not yet known after a relaunch. */
-  savedAt: number;
-}
 
 async function sendOrder({ name, input, id }: SavedOrder): Promise<Purchase> {
   try {

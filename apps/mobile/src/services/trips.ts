@@ -12,7 +12,9 @@ import { store } from '@/store';
 import { tripPlanned } from '@/store/trips';
 import { serverNow } from './connection';
 import { deleteOwnDoc, readQuery, saveOwnDoc } from './documents';
-import { ownProfilePath } from './profile';
+import { getSavedTripsPath } from './paths';
+import { requireUserId } from './profile';
+import { getConnectorsQuery } from './queries';
 import { send } from './requests';
 
 /** A plan is kept on the phone, since highways often have no signal. */
@@ -24,13 +26,13 @@ export async function planTrip(trip: InputOf<'trip.plan'>) {
 
 export async function setTripSaved(trip: TripSettings, wanted: boolean): Promise<void> {
   const id = savedTripId(trip);
-  const path = `${ownProfilePath()}/trips/${id}`;
+  const path = `${getSavedTripsPath(requireUserId())}/${id}`;
   const saved: SavedTrip = { ...settingsOf(trip), id, savedAt: Math.round(serverNow()) };
   await (wanted ? saveOwnDoc(path, saved) : deleteOwnDoc(path));
 }
 
 export async function findConnectorId(station: TripStation): Promise<string | undefined> {
   if (!station.gun) return undefined;
-  const connectors = await readQuery<Connector>({ path: `stations/${station.id}/connectors` });
+  const connectors = await readQuery<Connector>(getConnectorsQuery(station.id));
   return connectorFor(station, connectors)?.id;
 }

@@ -2,15 +2,16 @@ import type { Vehicle } from '@urjapath/domain/vehicles';
 import { store } from '@/store';
 import { vehicleChosen } from '@/store/account';
 import { deleteOwnDoc, saveOwnDoc } from './documents';
-import { ownProfilePath } from './profile';
+import { getVehiclesPath } from './paths';
+import { requireUserId } from './profile';
 
-const pathOf = (vehicleId: string) => `${ownProfilePath()}/vehicles/${vehicleId}`;
+const getVehiclePath = (vehicleId: string) => `${getVehiclesPath(requireUserId())}/${vehicleId}`;
 
 export async function saveVehicle(vehicle: Vehicle): Promise<void> {
-  await saveOwnDoc(pathOf(vehicle.id), vehicle);
+  await saveOwnDoc(getVehiclePath(vehicle.id), vehicle);
   store.dispatch(vehicleChosen(vehicle.id));
 }
 
 export async function removeVehicle(vehicleId: string): Promise<void> {
-  await deleteOwnDoc(pathOf(vehicleId));
+  await deleteOwnDoc(getVehiclePath(vehicleId));
 }

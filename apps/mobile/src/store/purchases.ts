@@ -1,10 +1,25 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { SavedOrder } from '@/services/purchases';
+import type { InputOf, PayChoice, RequestName, ResultOf } from '@urjapath/domain/requests';
 import { guestAdopted } from './account';
 import { signedOut } from './auth';
 
 const REMEMBERED = 30;
+
+/** The requests that take a way to pay and answer with a purchase. */
+export type BuyRequest = {
+  [Name in RequestName]: [InputOf<Name>, ResultOf<Name>] extends [{ pay: PayChoice }, Purchase]
+    ? Name
+    : never;
+}[RequestName];
+
+export interface SavedOrder {
+  name: BuyRequest;
+  id: string;
+  input: InputOf<BuyRequest>;
+  /** By the phone's clock, since the server's is not yet known after a relaunch. */
+  savedAt: number;
+}
 
 interface PurchasesState {
   /** A buying request that the server has not answered with a yes or a no. */

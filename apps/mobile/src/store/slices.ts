@@ -11,7 +11,6 @@ import { purchasesSlice } from './purchases';
 import { pushSlice } from './push';
 import { tripsSlice } from './trips';
 
-/** These load before the first screen, so they import only types from services and the domain. */
 export const slices = {
   account: persisted(accountSlice),
   auth: persisted(authSlice),

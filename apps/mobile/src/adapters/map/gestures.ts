@@ -1,6 +1,6 @@
 import { distanceKm, type Position } from '@urjapath/domain/geo';
 import type { Feature } from 'geojson';
-import type { MapViewProps } from '../map-view';
+import type { MapViewProps } from '@/adapters/map-view';
 import { MARKER } from './marker-art';
 
 export const ZOOM_LIMITS = { min: 2.5, max: 18 };

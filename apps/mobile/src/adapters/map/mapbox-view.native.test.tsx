@@ -1,6 +1,6 @@
 import { LineLayer, MapView, ShapeSource } from '@rnmapbox/maps';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import type { MapViewProps } from '../map-view';
+import type { MapViewProps } from '@/adapters/map-view';
 import { createMapboxView } from './mapbox-view';
 
 const MapboxView = createMapboxView('pk.test');

@@ -14,8 +14,8 @@ import {
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import type { MapViewProps } from '@/adapters/map-view';
 import { useTheme } from '@/theme';
-import type { MapViewProps } from '../map-view';
 import { CAMERA_MOVE_MS, cameraPadding, handlePress, positionOf, ZOOM_LIMITS } from './gestures';
 import { IndiaWorldview } from './india-worldview';
 import { MARKER, markerImages } from './marker-art';

@@ -1,5 +1,5 @@
+import type { MapViewProps, MarkerLook } from '@/adapters/map-view';
 import { mapColours } from '@/theme/map';
-import type { MapViewProps, MarkerLook } from '../map-view';
 
 /** Markers are drawn at the size of a chosen one, in a box of 32 × 40 units. */
 export const MARKER = { width: 43, height: 54, plainHeight: 40 };

@@ -2,9 +2,9 @@ import type { CircleLayerStyle, LineLayerStyle, SymbolLayerStyle } from '@rnmapb
 import type { Position } from '@urjapath/domain/geo';
 import type { Feature, FeatureCollection } from 'geojson';
 import { useMemo } from 'react';
+import type { MapViewProps } from '@/adapters/map-view';
 import { i18n } from '@/i18n';
 import { mapColours } from '@/theme/map';
-import type { MapViewProps } from '../map-view';
 import { MARKER, markerName } from './marker-art';
 
 // What every map view draws over its base map: one GeoJSON source, and the layers that style it.

@@ -1,6 +1,6 @@
 import { openAuthSessionAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
-import type { Checkout } from '../device';
+import type { Checkout } from '@/adapters/device';
 
 const RETURN_LINK = 'urjapath://payment';
 

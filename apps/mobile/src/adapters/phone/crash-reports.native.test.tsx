@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { Provider } from 'react-redux';
 import '@/i18n';
 import { ErrorBoundary } from '@/launch/error-boundary';
+import { store } from '@/store';
 import { startCrashReports } from './crash-reports';
 
 let mockDeliver: (payload: unknown) => void;
@@ -57,9 +59,11 @@ describe('a render error', () => {
   beforeEach(async () => {
     shouldThrow = true;
     render(
-      <ErrorBoundary crashReports={{ report }}>
-        <Receipt />
-      </ErrorBoundary>,
+      <Provider store={store}>
+        <ErrorBoundary crashReports={{ report }}>
+          <Receipt />
+        </ErrorBoundary>
+      </Provider>,
     );
     await act(async () => undefined);
   });

@@ -1,5 +1,5 @@
 import Bugsnag, { type Event } from '@bugsnag/expo';
-import type { CrashReports } from '../device';
+import type { CrashReports } from '@/adapters/device';
 import { scrub } from './scrub';
 
 /** Bugsnag copies a thrown value that is not an Error, whole, into one of these metadata sections. */

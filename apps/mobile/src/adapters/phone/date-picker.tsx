@@ -2,9 +2,9 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { DAY, IST_ZONE, istDate, istMidnight } from '@urjapath/domain/time';
+import type { DatePickerProps } from '@/adapters/device';
 import { Sheet } from '@/components/sheet';
 import { useTheme } from '@/theme';
-import type { DatePickerProps } from '../device';
 
 const noonOf = (date: string) => new Date(istMidnight(date) + DAY / 2);
 

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import type { Files } from '../device';
+import type { Files } from '@/adapters/device';
 
 const A4_POINTS = { width: 595, height: 842 };
 

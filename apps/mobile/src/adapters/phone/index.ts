@@ -1,7 +1,7 @@
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import type { Adapters } from '@/adapters';
+import { createMapboxView } from '@/adapters/map/mapbox-view';
 import { openFirebase } from '@/services/phone-clients';
-import type { Adapters } from '..';
-import { createMapboxView } from '../map/mapbox-view';
 import { checkout } from './checkout';
 import { DatePicker } from './date-picker';
 import { files } from './files';

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import type { LocationTracker, PositionListener } from '@/adapters/device';
 import { i18n } from '@/i18n/instance';
-import type { LocationTracker, PositionListener } from '../device';
 
 const TASK_NAME = 'crew-position';
 

@@ -1,5 +1,5 @@
 import NfcManager, { Ndef, NfcError, NfcTech, type NdefRecord } from 'react-native-nfc-manager';
-import type { Nfc } from '../device';
+import type { Nfc } from '@/adapters/device';
 
 function textOf(record: NdefRecord): string | null {
   const payload = Uint8Array.from(record.payload);

@@ -1,7 +1,7 @@
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
+import type { Notice, Notifications } from '@/adapters/messages';
 import { i18n } from '@/i18n';
-import type { Notice, Notifications } from '../messages';
 
 const channelId = 'alerts';
 

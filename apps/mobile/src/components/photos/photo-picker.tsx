@@ -1,10 +1,10 @@
 import { photoPolicy } from '@urjapath/domain/policy';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { FieldFrame } from '@/components/field-frame';
+import { Row, Stack } from '@/components/stack';
 import type { Attachments } from '@/hooks/use-attachments';
 import { describeFailure } from '@/i18n';
-import { Button } from '../button';
-import { FieldFrame } from '../field-frame';
-import { Row, Stack } from '../stack';
 import { PhotoTile } from './photo-tile';
 
 const sources = [

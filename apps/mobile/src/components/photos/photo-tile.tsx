@@ -1,8 +1,8 @@
 import { Image, StyleSheet } from 'react-native';
+import { Icon, type IconName } from '@/components/icon';
+import { Stack } from '@/components/stack';
+import { Tappable } from '@/components/tappable';
 import { makeStyles } from '@/theme';
-import { Icon, type IconName } from '../icon';
-import { Stack } from '../stack';
-import { Tappable } from '../tappable';
 
 export const photoSource = (jpegBase64: string) => ({
   uri: `data:image/jpeg;base64,${jpegBase64}`,

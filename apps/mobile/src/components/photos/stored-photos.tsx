@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, useWindowDimensions } from 'react-native';
+import { Sheet } from '@/components/sheet';
+import { Row } from '@/components/stack';
 import { useRequest } from '@/hooks/use-request';
-import { Sheet } from '../sheet';
-import { Row } from '../stack';
 import { photoSource, PhotoTile } from './photo-tile';
 
 function StoredPhoto({ photoId, number }: { photoId: string; number: number }) {

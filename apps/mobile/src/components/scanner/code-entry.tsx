@@ -1,13 +1,13 @@
 import { getStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CameraState } from '@/hooks/use-camera-access';
+import { Button } from '@/components/button';
+import { Drawing } from '@/components/drawings/drawing';
+import { Field } from '@/components/field';
+import { Stack } from '@/components/stack';
+import { Text } from '@/components/text';
 import { useTheme } from '@/theme';
-import { Button } from '../button';
-import { Drawing } from '../drawings/drawing';
-import { Field } from '../field';
-import { Stack } from '../stack';
-import { Text } from '../text';
+import type { CameraState } from './use-camera-access';
 
 interface Props {
   label: string;

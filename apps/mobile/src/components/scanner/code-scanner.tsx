@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCameraAccess } from '@/hooks/use-camera-access';
+import { Button } from '@/components/button';
+import { Footer } from '@/components/footer';
+import { Page } from '@/components/page';
 import { useOnline } from '@/hooks/use-online';
 import { useScanGate, type CodeHandler } from '@/hooks/use-scan-gate';
 import { ThemeScope } from '@/theme';
-import { Button } from '../button';
-import { Footer } from '../footer';
-import { Page } from '../page';
 import { CodeEntry } from './code-entry';
 import { NfcButton } from './nfc-button';
+import { useCameraAccess } from './use-camera-access';
 import { Viewfinder } from './viewfinder';
 
 interface Props {

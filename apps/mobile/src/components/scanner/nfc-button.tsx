@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/button';
+import { Note } from '@/components/note';
 import { useAdapters } from '@/hooks/use-adapters';
-import { Button } from '../button';
-import { Note } from '../note';
 
 type Stage = 'idle' | 'waiting' | 'off' | 'empty' | 'failed';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../button';
-import { Note } from '../note';
-import { Sheet } from '../sheet';
-import { Text } from '../text';
+import { Button } from '@/components/button';
+import { Note } from '@/components/note';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
 
 interface Props {
   /** Why the code led nowhere. Null closes the sheet. */

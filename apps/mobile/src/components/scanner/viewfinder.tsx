@@ -4,11 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { RoundControl } from '@/components/round-control';
+import { Spinner } from '@/components/spinner';
+import { Stack } from '@/components/stack';
+import { Text } from '@/components/text';
 import { makeStyles, useTheme } from '@/theme';
-import { RoundControl } from '../round-control';
-import { Spinner } from '../spinner';
-import { Stack } from '../stack';
-import { Text } from '../text';
 
 const FRAME = 240;
 const CORNERS =

@@ -1,4 +1,4 @@
-import { useAccountSync } from '@/hooks/use-account-sync';
+import { useAccountSync } from './use-account-sync';
 
 export function AccountSync() {
   useAccountSync();

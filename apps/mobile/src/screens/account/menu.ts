@@ -3,7 +3,7 @@ import type { FlagName } from '@urjapath/domain/flags';
 import type { Tone } from '@urjapath/tokens';
 import type { ParseKeys } from 'i18next';
 import type { IconName } from '@/components/icon';
-import type { RouteName, StackParams } from '@/navigation/types';
+import type { RouteName, StackParams } from '@/types/navigation';
 
 type PlainRoute = {
   [Name in RouteName]: undefined extends StackParams[Name] ? Name : never;

@@ -10,10 +10,10 @@ import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { SwitchRow } from '@/components/switch-row';
 import { Text } from '@/components/text';
-import { useNotificationAccess } from '@/hooks/use-notification-access';
 import { useOnline } from '@/hooks/use-online';
 import { useProfile, useSaveProfile } from '@/hooks/use-profile';
 import { describeFailure } from '@/i18n';
+import { useNotificationAccess } from './use-notification-access';
 
 type Switches = Profile['notifications'];
 

@@ -9,17 +9,17 @@ import { MenuGroup } from '@/components/menu-group';
 import { MenuRow } from '@/components/menu-row';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
+import { AccountGate } from '@/components/sign-in/account-gate';
+import { NameField } from '@/components/sign-in/name-field';
 import { Row } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { TaskFooter } from '@/components/task-footer';
-import { useToast } from '@/components/toast';
 import { useNameForm } from '@/hooks/use-name-form';
 import { useProfile } from '@/hooks/use-profile';
 import { useEmailForm } from '@/hooks/use-sign-in';
+import { useToast } from '@/hooks/use-toast';
 import { useUser } from '@/hooks/use-user';
 import { describeFailure } from '@/i18n';
-import { AccountGate } from '../sign-in/account-gate';
-import { NameField } from '../sign-in/name-field';
 import { Avatar } from './avatar';
 
 function PasswordRow({ email }: { email: string }) {

@@ -2,10 +2,10 @@ import { NavigationContainerRefContext } from '@react-navigation/native';
 import type { Alert } from '@urjapath/domain/alerts';
 import { use, useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
-import { useToast } from '@/components/toast';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useMarkAlertsRead, usePushRegistration } from '@/hooks/use-alerts';
 import { useProfile } from '@/hooks/use-profile';
+import { useToast } from '@/hooks/use-toast';
 import { useOpenTarget } from './use-open-target';
 import { alertLooks, alertWords } from './words';
 

@@ -8,13 +8,13 @@ import { FormField } from '@/components/form-field';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { AccountGate } from '@/components/sign-in/account-gate';
 import { StateField } from '@/components/state-field';
 import { TaskFooter } from '@/components/task-footer';
-import { useToast } from '@/components/toast';
-import { useBillingForm } from '@/hooks/use-billing-form';
 import { useRequest } from '@/hooks/use-request';
+import { useToast } from '@/hooks/use-toast';
 import { describeFailure } from '@/i18n';
-import { AccountGate } from '../sign-in/account-gate';
+import { useBillingForm } from './use-billing-form';
 
 function BillingForm({ storedDetails }: { storedDetails: BillingDetails | null }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { Divider } from '@/components/divider';
 import { FactRows } from '@/components/fact-rows';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { joinFacts } from '../station/words';
+import { joinFacts } from '@/i18n';
 import type { InvoiceContent } from './invoice-content';
 
 export function InvoiceCards({ content }: { content: InvoiceContent }) {

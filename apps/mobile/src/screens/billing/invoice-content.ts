@@ -3,9 +3,8 @@ import { gstStates } from '@urjapath/domain/input';
 import { isNote, taxesOf, type Invoice } from '@urjapath/domain/invoices';
 import { formatRupees, type BillLine, type Paise } from '@urjapath/domain/money';
 import type { ParseKeys } from 'i18next';
-import { formatFullDate, formatStateName } from '@/i18n';
+import { formatFullDate, formatStateName, joinFacts } from '@/i18n';
 import { formatQuantity } from '@/i18n/bill-lines';
-import { joinFacts } from '../station/words';
 
 type Translate = (key: ParseKeys) => string;
 

@@ -10,10 +10,10 @@ import { useSharePdf } from '@/hooks/use-exports';
 import { useRequest } from '@/hooks/use-request';
 import { useUser } from '@/hooks/use-user';
 import { sentence } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { InvoiceCards } from './invoice-cards';
-import { renderInvoiceHtml } from './invoice-html';
 import { buildInvoiceContent } from './invoice-content';
+import { renderInvoiceHtml } from './invoice-html';
 
 function ShareFooter({ invoice, original }: { invoice: Invoice; original: Invoice }) {
   const { t } = useTranslation();

@@ -9,10 +9,9 @@ import { ItemRow } from '@/components/item-row';
 import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { formatEnergy, formatMonth, sentence } from '@/i18n';
+import { formatEnergy, formatMonth, joinFacts, sentence } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { joinFacts } from '../station/words';
-import { metricFormatters, getBarLength, type Metric } from './month-chart';
+import { getBarLength, metricFormatters, type Metric } from './month-chart';
 
 export function MonthFigures({ month, metric }: { month: MonthSpending; metric: Metric }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { checkInOpens, type Booking } from '@urjapath/domain/bookings';
 import { formatRupees } from '@urjapath/domain/money';
 import { useTranslation } from 'react-i18next';
+import { serviceItem, slotTimes } from '@/components/booking/words';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FactRows } from '@/components/fact-rows';
@@ -14,12 +15,10 @@ import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useBooking } from '@/hooks/use-booking';
 import { useNow } from '@/hooks/use-now';
-import { formatDay, formatTime } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
-import { joinFacts } from '../station/words';
+import { formatDay, formatTime, joinFacts } from '@/i18n';
+import type { ScreenProps } from '@/types/navigation';
 import { BookingCode } from './booking-code';
 import { ReminderOffer } from './reminders';
-import { serviceItem, slotTimes } from './words';
 
 function Summary({ booking }: { booking: Booking }) {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { checkInOpens, lapsesAt, slotEnd, type Booking } from '@urjapath/domain/bookings';
 import { DAY, SECOND, type Instant } from '@urjapath/domain/time';
 import { useTranslation } from 'react-i18next';
+import { slotWords } from '@/components/booking/words';
 import { Divider } from '@/components/divider';
 import { FeatureCard } from '@/components/feature-card';
 import { IconLine } from '@/components/icon-line';
@@ -11,7 +12,6 @@ import { useCheckWhenDue } from '@/hooks/use-booking';
 import { useNow } from '@/hooks/use-now';
 import { formatTimer } from '@/i18n';
 import { BookingCode } from './booking-code';
-import { slotWords } from './words';
 
 function nextMoment(booking: Booking, now: Instant) {
   if (booking.servedFrom !== null) {

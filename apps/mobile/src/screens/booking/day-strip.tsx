@@ -8,9 +8,9 @@ import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useAdapters } from '@/hooks/use-adapters';
-import type { SlotChoice } from '@/hooks/use-slot-choice';
 import { formatDate, formatDay, formatWeekday } from '@/i18n';
 import { ChoiceTile } from './choice-tile';
+import type { SlotChoice } from './use-slot-choice';
 
 export function DayStrip({ choice: { dates, date, now, pickDate } }: { choice: SlotChoice }) {
   const { t } = useTranslation();

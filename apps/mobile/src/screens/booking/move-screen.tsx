@@ -3,6 +3,7 @@ import { cancelsFree, resourcesOf, slotEnd, type Booking } from '@urjapath/domai
 import { bookingPolicy } from '@urjapath/domain/policy';
 import type { Station } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
+import { slotWords } from '@/components/booking/words';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
@@ -10,13 +11,12 @@ import { TaskFooter } from '@/components/task-footer';
 import { Text } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useBooking } from '@/hooks/use-booking';
-import { useSlotChoice } from '@/hooks/use-slot-choice';
 import { formatTime } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { AtStation } from './at-station';
 import { DayStrip } from './day-strip';
 import { TimeGrid } from './time-grid';
-import { slotWords } from './words';
+import { useSlotChoice } from './use-slot-choice';
 
 function MovePage({ booking, station }: { booking: Booking; station: Station }) {
   const { t } = useTranslation();

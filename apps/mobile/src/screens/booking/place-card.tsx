@@ -2,6 +2,7 @@ import type { Booking, Service, Slot } from '@urjapath/domain/bookings';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { serviceItem, slotTimes } from '@/components/booking/words';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { IconLine } from '@/components/icon-line';
@@ -9,9 +10,7 @@ import { ItemRow } from '@/components/item-row';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { vehicleName } from '@/components/vehicle-words';
-import { formatFullDate } from '@/i18n';
-import { joinFacts } from '../station/words';
-import { serviceItem, slotTimes } from './words';
+import { formatFullDate, joinFacts } from '@/i18n';
 
 interface Props {
   place: Pick<Booking['place'], 'name' | 'address'>;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Note } from '@/components/note';
-import { useBookingReminders, useReminderPermission } from '@/hooks/use-booking-reminders';
+import { useBookingReminders, useReminderPermission } from './use-booking-reminders';
 
 export function BookingReminders() {
   useBookingReminders();

@@ -7,12 +7,13 @@ import { ChoiceRow } from '@/components/choice-row';
 import { ItemRow } from '@/components/item-row';
 import { Sheet } from '@/components/sheet';
 import { Stack } from '@/components/stack';
+import { connectorWords, priceWords } from '@/components/station/words';
 import { Text } from '@/components/text';
 import { packName } from '@/components/vehicle-words';
 import type { ConnectorChoice, StationDetails } from '@/hooks/use-station';
-import { i18n } from '@/i18n';
-import { connectorWords, joinFacts, priceWords } from '../station/words';
-import { fuelsFor, type Draft } from './use-draft';
+import { i18n, joinFacts } from '@/i18n';
+import { fuelsFor } from '@/utils/booking-fit';
+import type { Draft } from './use-draft';
 
 interface Props {
   details: StationDetails;

@@ -11,10 +11,9 @@ import { QueryView } from '@/components/query-view';
 import { SectionHeading } from '@/components/section-heading';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import type { SlotChoice } from '@/hooks/use-slot-choice';
-import { formatTime } from '@/i18n';
-import { joinFacts } from '../station/words';
+import { formatTime, joinFacts } from '@/i18n';
 import { ChoiceTile } from './choice-tile';
+import type { SlotChoice } from './use-slot-choice';
 
 const SHOWN_AT_FIRST = 8;
 const dayParts = ['night', 'morning', 'afternoon', 'evening'] as const;

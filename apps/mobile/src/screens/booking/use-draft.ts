@@ -1,32 +1,14 @@
-import {
-  fitMinutes,
-  packsFor,
-  type BookingType,
-  type FuelAmount,
-  type Wanted,
-} from '@urjapath/domain/bookings';
+import { fitMinutes, type FuelAmount, type Wanted } from '@urjapath/domain/bookings';
 import { parseDecimal, parseRupees } from '@urjapath/domain/input';
 import { toRupees } from '@urjapath/domain/money';
 import { bookingPolicy } from '@urjapath/domain/policy';
 import type { Connector, Fuel, Station } from '@urjapath/domain/stations';
-import { fitOf, takesPlug, type Vehicle } from '@urjapath/domain/vehicles';
+import { takesPlug, type Vehicle } from '@urjapath/domain/vehicles';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { StationDetails } from '@/hooks/use-station';
 import { useVehicles } from '@/hooks/use-vehicles';
-import type { StackParams } from '@/navigation/types';
-
-/** The station's fuels that a vehicle takes, with its own fuel first. */
-export function fuelsFor(station: Station, vehicle: Vehicle) {
-  return fitOf(vehicle).fuels.flatMap((fuel) => station.fuels.filter((sold) => sold.fuel === fuel));
-}
-
-export function fitsBooking(type: BookingType, station: Station, connector: Connector | null) {
-  return (vehicle: Vehicle): boolean => {
-    if (type === 'charge') return connector !== null && takesPlug(vehicle, connector.standard);
-    if (type === 'fuel') return fuelsFor(station, vehicle).length > 0;
-    return type === 'parking' || packsFor(station, vehicle) !== undefined;
-  };
-}
+import type { StackParams } from '@/types/navigation';
+import { fitsBooking, fuelsFor } from '@/utils/booking-fit';
 
 function defaultConnector({ choices }: StationDetails, vehicle: Vehicle | null): Connector | null {
   const fitting = choices.filter(

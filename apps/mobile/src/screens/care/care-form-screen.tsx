@@ -15,7 +15,7 @@ import { Stack } from '@/components/stack';
 import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import { useAttachments } from '@/hooks/use-attachments';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 
 const resolver = zodResolver(typedCare);
 const blank = { service: 'lifecycle' as CareService, packId: '', details: '' };

@@ -7,10 +7,10 @@ import { Outcome } from '@/components/outcome';
 import { StoredPhotos } from '@/components/photos/stored-photos';
 import { Ring } from '@/components/ring';
 import { SectionHeading } from '@/components/section-heading';
+import { CancelOrder } from '@/components/shop/cancel-order';
+import { TrackedOrder } from '@/components/shop/tracked-order';
 import { Text } from '@/components/text';
-import type { ScreenProps } from '@/navigation/types';
-import { CancelOrder } from '../shop/cancel-order';
-import { TrackedOrder } from '../shop/tracked-order';
+import type { ScreenProps } from '@/types/navigation';
 
 const marks = {
   requested: { tone: 'green', icon: 'paper-plane-outline' },
@@ -46,11 +46,7 @@ export function CareRequestScreen({ route }: ScreenProps<'CareRequest'>) {
   const { t } = useTranslation();
   const { purchaseId } = route.params;
   return (
-    <TrackedOrder<CareRequest>
-      title={t('care.title')}
-      collection="careRequests"
-      purchaseId={purchaseId}
-    >
+    <TrackedOrder<CareRequest> title={t('care.title')} kind="care" purchaseId={purchaseId}>
       {(request, purchase) => (
         <>
           <Outcome

@@ -5,13 +5,13 @@ import { Keyboard } from 'react-native';
 import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
 import { FieldFrame } from '@/components/field-frame';
+import { formatQuantity } from '@/components/mobility/format';
 import { Page } from '@/components/page';
 import { Stepper } from '@/components/stepper';
 import { TaskFooter } from '@/components/task-footer';
 import { TaskSheet } from '@/components/task-sheet';
 import { useAction } from '@/hooks/use-action';
 import { sentence } from '@/i18n';
-import { formatQuantity } from '../mobility/format';
 import { JobDetails } from './job-details';
 
 /** Job Detail once the work has started. It asks what was delivered and confirms it in rupees. */

@@ -1,4 +1,4 @@
-import { usePositionSharing } from '@/hooks/use-crew';
+import { usePositionSharing } from './use-crew';
 
 /** Always mounted, so that position sharing does not depend on which screen is open. */
 export function CrewSync() {

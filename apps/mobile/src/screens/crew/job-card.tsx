@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { IconLine } from '@/components/icon-line';
 import { ItemRow } from '@/components/item-row';
+import { formatQuantity, serviceIcons } from '@/components/mobility/format';
 import { OrderStatusPill } from '@/components/order-status-pill';
 import { Row, Stack } from '@/components/stack';
-import { formatDateTime, formatDistance } from '@/i18n';
-import { formatQuantity, serviceIcons } from '../mobility/format';
-import { joinFacts } from '../station/words';
+import { formatDateTime, formatDistance, joinFacts } from '@/i18n';
 
 interface Props {
   job: MobilityRequest;

@@ -1,20 +1,20 @@
 import { formatPhone } from '@urjapath/domain/input';
-import { isWorking, type JobContact, type MobilityRequest } from '@urjapath/domain/mobility';
+import { isWorking, type MobilityRequest } from '@urjapath/domain/mobility';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/call-button';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { FactRows } from '@/components/fact-rows';
 import { InlineMap } from '@/components/inline-map';
+import { createJobMarkers } from '@/components/mobility/format';
 import { Note } from '@/components/note';
 import { Row } from '@/components/stack';
+import { NavigateButton } from '@/components/station/navigate-button';
 import { vehicleName } from '@/components/vehicle-words';
-import { useLiveDoc } from '@/hooks/use-live';
 import { useLocation } from '@/hooks/use-location';
-import { createJobMarkers } from '../mobility/format';
-import { NavigateButton } from '../station/navigate-button';
 import { JobSummary } from './job-card';
 import { ReleaseButton } from './release-button';
+import { useJobContact } from './use-crew';
 
 /** The body of Job Detail for a job that is on offer or in progress. */
 export function JobDetails({ job }: { job: MobilityRequest }) {
@@ -22,7 +22,7 @@ export function JobDetails({ job }: { job: MobilityRequest }) {
   const { position, trackingFailed } = useLocation();
   const isAccepted = isWorking(job);
   const hasStarted = job.status === 'charging';
-  const { data: contact } = useLiveDoc<JobContact>(isAccepted ? `jobContacts/${job.id}` : null);
+  const { data: contact } = useJobContact(isAccepted ? job.id : null);
   const destination = { lat: job.lat, lng: job.lng, name: job.vehicle.plate };
   return (
     <>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { SectionHeading } from '@/components/section-heading';
-import { useActiveJob, useJobOffers, useRecentJobs } from '@/hooks/use-crew';
 import { useLocation } from '@/hooks/use-location';
 import { JobCard } from './job-card';
 import { LocationGate } from './location-gate';
+import { useActiveJob, useJobOffers, useRecentJobs } from './use-crew';
 
 export function CrewJobsScreen() {
   return (

@@ -1,9 +1,9 @@
 import { nextCrewStep, type CrewStep, type MobilityRequest } from '@urjapath/domain/mobility';
 import { useTranslation } from 'react-i18next';
 import { TaskFooter } from '@/components/task-footer';
-import { useToast } from '@/components/toast';
 import { useAction } from '@/hooks/use-action';
 import { useLocation } from '@/hooks/use-location';
+import { useToast } from '@/hooks/use-toast';
 
 /** The job's next step, from Accept to Start. */
 export function StepFooter({ job }: { job: MobilityRequest }) {

@@ -5,9 +5,9 @@ import { Chip } from '@/components/chips';
 import { MenuRow } from '@/components/menu-row';
 import { QueryView } from '@/components/query-view';
 import { Sheet } from '@/components/sheet';
+import { kindIcons } from '@/components/station/words';
 import { useFavourites } from '@/hooks/use-favourites';
-import { formatDistance } from '@/i18n';
-import { joinFacts, kindIcons } from '@/screens/station/words';
+import { formatDistance, joinFacts } from '@/i18n';
 
 interface Props {
   from: Position | null;

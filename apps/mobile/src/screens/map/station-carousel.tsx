@@ -5,8 +5,8 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/button';
+import { StationCard } from '@/components/station/station-card';
 import { makeStyles } from '@/theme';
-import { StationCard } from './station-card';
 
 /** How much of the screen's width is left for the gap and the edge of the next card. */
 const PEEK = 36;

@@ -10,11 +10,11 @@ import { EmptyState, type EmptyStateProps } from '@/components/empty-state';
 import { Segments } from '@/components/segments';
 import { CardSkeletons } from '@/components/skeleton';
 import { Stack } from '@/components/stack';
+import { NavigateButton } from '@/components/station/navigate-button';
+import { StationCard } from '@/components/station/station-card';
 import { Text } from '@/components/text';
-import type { MapStations } from '@/hooks/use-map-stations';
-import { NavigateButton } from '@/screens/station/navigate-button';
 import { useTheme } from '@/theme';
-import { StationCard } from './station-card';
+import type { MapStations } from './use-map-stations';
 
 interface Props {
   mode: Mode;

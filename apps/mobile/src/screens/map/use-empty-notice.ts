@@ -4,7 +4,7 @@ import type { Camera } from '@/adapters/map-view';
 import type { EmptyStateProps } from '@/components/empty-state';
 import { NEIGHBOURHOOD_ZOOM } from '@/hooks/use-map-camera';
 import { useMapFilter } from '@/hooks/use-map-filter';
-import type { MapStations } from '@/hooks/use-map-stations';
+import type { MapStations } from './use-map-stations';
 
 /** Why there is no station to show, and one way forward. Null while there are some, or may be. */
 export function useEmptyNotice(

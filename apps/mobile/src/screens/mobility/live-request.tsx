@@ -4,14 +4,14 @@ import { Card } from '@/components/card';
 import { FactRows } from '@/components/fact-rows';
 import { HelplineButton } from '@/components/helpline-button';
 import { InlineMap } from '@/components/inline-map';
+import { createJobMarkers, formatQuantity } from '@/components/mobility/format';
 import { Note } from '@/components/note';
+import { NavigateButton } from '@/components/station/navigate-button';
 import { Timeline, type TimelineStep } from '@/components/timeline';
 import { vehicleName } from '@/components/vehicle-words';
 import { useCrewPosition } from '@/hooks/use-mobility';
 import { usePurchase } from '@/hooks/use-purchase';
 import { formatTime } from '@/i18n';
-import { NavigateButton } from '../station/navigate-button';
-import { createJobMarkers, formatQuantity } from './format';
 import { StatusCard } from './status-card';
 
 export function LiveRequest({ request }: { request: OpenMobilityRequest }) {

@@ -10,11 +10,11 @@ import { Footer } from '@/components/footer';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
+import { AccountGate } from '@/components/sign-in/account-gate';
 import { useLocation } from '@/hooks/use-location';
 import { useRequest } from '@/hooks/use-request';
 import { describeFailure, formatDistance } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
-import { AccountGate } from '../sign-in/account-gate';
+import type { ScreenProps } from '@/types/navigation';
 import { PinMap } from './pin-map';
 
 export function MobilityLocationScreen({ route }: ScreenProps<'MobilityLocation'>) {

@@ -18,7 +18,7 @@ import { useBuy } from '@/hooks/use-buy';
 import { usePayChoice } from '@/hooks/use-pay-choice';
 import { useUser } from '@/hooks/use-user';
 import { describeFailure, formatDuration } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { ServiceFields } from './service-fields';
 import { useMobilityQuote } from './use-mobility-quote';
 

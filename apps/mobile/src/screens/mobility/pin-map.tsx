@@ -4,14 +4,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Viewport } from '@/adapters/map-view';
+import { LocateControl } from '@/components/map/locate-control';
+import { createMarker } from '@/components/mobility/format';
+import { PlacePicker } from '@/components/search/place-picker';
 import { Stack } from '@/components/stack';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLocation } from '@/hooks/use-location';
 import { NEIGHBOURHOOD_ZOOM, useMapCamera } from '@/hooks/use-map-camera';
 import { makeStyles, useTheme } from '@/theme';
-import { LocateControl } from '../map/locate-control';
-import { PlacePicker } from '../search/place-picker';
-import { createMarker } from './format';
 
 /** Below this zoom a tap is too coarse to locate a vehicle, so each tap also zooms in. */
 const STREET_ZOOM = 15;

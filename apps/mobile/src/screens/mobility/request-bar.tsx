@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityBar } from '@/components/activity-bar';
+import { formatHeadline } from '@/components/mobility/format';
 import { vehicleName } from '@/components/vehicle-words';
 import { useOpenMobilityRequest } from '@/hooks/use-mobility';
-import { formatHeadline } from './format';
 
 export function MobilityRequestBar() {
   const navigation = useNavigation();

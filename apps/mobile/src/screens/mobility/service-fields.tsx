@@ -2,11 +2,11 @@ import { mobilityPolicy } from '@urjapath/domain/policy';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/choice-row';
 import { FieldFrame } from '@/components/field-frame';
+import { serviceIcons } from '@/components/mobility/format';
 import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
 import { formatEnergy } from '@/i18n';
-import { serviceIcons } from './format';
 import type { ServiceFieldsProps } from './use-mobility-quote';
 
 const ENERGY_STEP_WH = 1000;

@@ -10,13 +10,13 @@ import { useTranslation } from 'react-i18next';
 import { FeatureCard } from '@/components/feature-card';
 import { IconLine } from '@/components/icon-line';
 import { ItemRow } from '@/components/item-row';
+import { formatHeadline } from '@/components/mobility/format';
 import { OrderStatusPill } from '@/components/order-status-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useNow } from '@/hooks/use-now';
 import { useOrderDeadline } from '@/hooks/use-order-progress';
 import { formatAge, formatDistance, formatDuration, formatTimer } from '@/i18n';
-import { formatHeadline } from './format';
 
 interface Props {
   request: OpenMobilityRequest;

@@ -6,11 +6,11 @@ import { Footer } from '@/components/footer';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { Spinner } from '@/components/spinner';
+import { GetHelp } from '@/components/support/get-help';
 import { useFlags } from '@/hooks/use-flags';
 import { useMobilityRequest } from '@/hooks/use-mobility';
 import { useReceiptRedirect } from '@/hooks/use-order-progress';
-import type { ScreenProps } from '@/navigation/types';
-import { GetHelp } from '../support/get-help';
+import type { ScreenProps } from '@/types/navigation';
 import { CancelFooter } from './cancel-footer';
 import { LiveRequest } from './live-request';
 

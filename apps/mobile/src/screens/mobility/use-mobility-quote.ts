@@ -12,7 +12,7 @@ import { useState } from 'react';
 import { useNow } from '@/hooks/use-now';
 import { useRequest } from '@/hooks/use-request';
 import { useVehicles } from '@/hooks/use-vehicles';
-import type { StackParams } from '@/navigation/types';
+import type { StackParams } from '@/types/navigation';
 
 type Service = Help['type'];
 

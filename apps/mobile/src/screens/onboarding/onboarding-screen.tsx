@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ChoiceRow } from '@/components/choice-row';
 import { Footer } from '@/components/footer';
+import { Page } from '@/components/page';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useSetting } from '@/hooks/use-setting';
-import { BarePage } from '@/launch/bare-page';
-import type { RouteName } from '@/navigation/types';
+import type { RouteName } from '@/types/navigation';
 import { LanguageChips } from './language-chips';
 import { LocationRequest } from './location-request';
 import { Welcome } from './welcome';
@@ -22,7 +22,7 @@ export function OnboardingScreen({ onDone }: { onDone: (opening?: RouteName) => 
   const [mode, setMode] = useSetting('mode');
 
   return (
-    <BarePage
+    <Page
       footer={
         <Footer>
           <Button label={t('onboarding.continueAsGuest')} onPress={() => onDone()} />
@@ -48,6 +48,6 @@ export function OnboardingScreen({ onDone }: { onDone: (opening?: RouteName) => 
         ))}
       </Stack>
       <LocationRequest />
-    </BarePage>
+    </Page>
   );
 }

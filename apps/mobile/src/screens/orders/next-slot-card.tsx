@@ -6,14 +6,13 @@ import { FeatureCard } from '@/components/feature-card';
 import { Icon } from '@/components/icon';
 import { IconLine } from '@/components/icon-line';
 import { OrderStatusPill } from '@/components/order-status-pill';
+import { orderIcons } from '@/components/orders/order-icons';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { vehicleName } from '@/components/vehicle-words';
 import { useCountdown } from '@/hooks/use-now';
-import { formatDateTime, formatTimer } from '@/i18n';
-import { useOpenPurchase } from '@/navigation/open-purchase';
-import { joinFacts } from '../station/words';
-import { orderIcons } from './order-card';
+import { useOpenPurchase } from '@/hooks/use-open-purchase';
+import { formatDateTime, formatTimer, joinFacts } from '@/i18n';
 
 function Countdown({ to }: { to: number }) {
   const { t } = useTranslation();

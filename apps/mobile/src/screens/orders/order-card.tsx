@@ -1,33 +1,19 @@
 import { formatRupees } from '@urjapath/domain/money';
-import type { OrderKind, Purchase } from '@urjapath/domain/purchases';
+import type { Purchase } from '@urjapath/domain/purchases';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
-import { Icon, type IconName } from '@/components/icon';
+import { Icon } from '@/components/icon';
 import { IconLine } from '@/components/icon-line';
 import { ItemRow } from '@/components/item-row';
 import { OrderStatusPill } from '@/components/order-status-pill';
+import { orderIcons } from '@/components/orders/order-icons';
 import { RefundPill } from '@/components/refund-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { vehicleName } from '@/components/vehicle-words';
-import { formatDateTime, formatPurchaseTitle, sentence } from '@/i18n';
-import { useOpenPurchase } from '@/navigation/open-purchase';
-import { joinFacts } from '../station/words';
-
-export const orderIcons: Record<OrderKind, IconName> = {
-  charge: 'flash-outline',
-  charge_booking: 'flash-outline',
-  fuel: 'water-outline',
-  parking: 'car-outline',
-  swap: 'battery-charging-outline',
-  mobility_charge: 'bus-outline',
-  mobility_swap: 'bus-outline',
-  ride: 'bicycle-outline',
-  ride_debt: 'bicycle-outline',
-  goods: 'cube-outline',
-  care: 'leaf-outline',
-};
+import { useOpenPurchase } from '@/hooks/use-open-purchase';
+import { formatDateTime, formatPurchaseTitle, joinFacts, sentence } from '@/i18n';
 
 const leastAdvancedFirst = ['failed', 'started', 'succeeded'] as const;
 

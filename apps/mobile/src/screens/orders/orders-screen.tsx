@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Chip, ChipRow } from '@/components/chips';
+import { useFindStation } from '@/components/orders/use-find-station';
 import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
 import { Row, Stack } from '@/components/stack';
@@ -13,7 +14,6 @@ import { useUser } from '@/hooks/use-user';
 import { NextSlotCard } from './next-slot-card';
 import { OrderCard } from './order-card';
 import { PurchaseList } from './purchase-list';
-import { useFindStation } from './use-find-station';
 
 function Shortcuts() {
   const { t } = useTranslation();

@@ -5,17 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { ItemRow } from '@/components/item-row';
+import { orderIcons } from '@/components/orders/order-icons';
+import { useFindStation } from '@/components/orders/use-find-station';
 import { Page } from '@/components/page';
 import { RefundPill } from '@/components/refund-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useOrderList } from '@/hooks/use-orders';
-import { formatDateTime, formatPurchaseTitle, sentence } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
-import { joinFacts } from '../station/words';
-import { orderIcons } from './order-card';
+import { formatDateTime, formatPurchaseTitle, joinFacts, sentence } from '@/i18n';
+import type { ScreenProps } from '@/types/navigation';
 import { PurchaseList } from './purchase-list';
-import { useFindStation } from './use-find-station';
 
 const paidAtOf = ({ paidAt, createdAt }: Purchase) => paidAt ?? createdAt;
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useFindStation } from '@/components/orders/use-find-station';
 import { Page } from '@/components/page';
 import { useOrderList } from '@/hooks/use-orders';
 import { OrderCard } from './order-card';
 import { PurchaseList } from './purchase-list';
-import { useFindStation } from './use-find-station';
 
 export function SessionsScreen() {
   const { t } = useTranslation();

@@ -8,14 +8,14 @@ import { Outcome } from '@/components/outcome';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { RefundList } from '@/components/refund-list';
+import { GetHelp } from '@/components/support/get-help';
+import { purchaseScreen } from '@/hooks/use-open-purchase';
 import { usePurchase } from '@/hooks/use-purchase';
-import { useResumePoint } from '@/hooks/use-resume-purchase';
-import { purchaseScreen } from '@/navigation/open-purchase';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { buzz } from '@/utils/haptics';
-import { GetHelp } from '../support/get-help';
 import { PaymentSummary } from './payment-summary';
 import { UnpaidPage } from './unpaid-page';
+import { useResumePoint } from './use-resume-purchase';
 
 const SUCCESS_SHOWN_MS = 1200;
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { Spinner } from '@/components/spinner';
+import { purchaseScreen } from '@/hooks/use-open-purchase';
 import { usePurchase } from '@/hooks/use-purchase';
-import { purchaseScreen } from '@/navigation/open-purchase';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 
 export function PurchaseScreen({ navigation, route }: ScreenProps<'Purchase'>) {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { useResumePurchase } from '@/hooks/use-resume-purchase';
+import { useResumePurchase } from './use-resume-purchase';
 
 export function ResumePurchase() {
   useResumePurchase();

@@ -9,13 +9,13 @@ import { Page } from '@/components/page';
 import { PayFooter } from '@/components/pay-footer';
 import { ProviderChoice } from '@/components/provider-choice';
 import { Row } from '@/components/stack';
+import { GetHelp } from '@/components/support/get-help';
 import { useBuy } from '@/hooks/use-buy';
 import { useCheckout } from '@/hooks/use-checkout';
 import { useOnline } from '@/hooks/use-online';
+import { purchaseKinds } from '@/hooks/use-open-purchase';
 import { usePayChoice } from '@/hooks/use-pay-choice';
-import { purchaseKinds } from '@/navigation/open-purchase';
 import { buzz } from '@/utils/haptics';
-import { GetHelp } from '../support/get-help';
 import { CancelPayment } from './cancel-payment';
 import { PaymentSummary } from './payment-summary';
 
@@ -43,7 +43,7 @@ export function UnpaidPage({
   const { t } = useTranslation();
   const online = useOnline();
   const openCheckout = useCheckout();
-  const choice = usePayChoice(purchaseKinds[purchase.kind]?.method);
+  const choice = usePayChoice(purchaseKinds[purchase.kind].method);
   const buying = useBuy('purchase.pay');
   const [givenUpOn, giveUpOn] = useState<string | null | undefined>(null);
 

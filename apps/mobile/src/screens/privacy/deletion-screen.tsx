@@ -8,6 +8,7 @@ import { Note } from '@/components/note';
 import { Outcome } from '@/components/outcome';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import { useNow } from '@/hooks/use-now';
@@ -15,7 +16,6 @@ import { useOnline } from '@/hooks/use-online';
 import { useRequest } from '@/hooks/use-request';
 import { useUser } from '@/hooks/use-user';
 import { describeFailure, formatFullDate } from '@/i18n';
-import { SignInPage } from '../sign-in/sign-in-page';
 import { DataCards } from './data-cards';
 
 const refreshes = ['privacy.status'] as const;

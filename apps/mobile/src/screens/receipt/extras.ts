@@ -1,11 +1,11 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { ComponentType } from 'react';
-import { InvoiceLinks } from '../billing/invoice-links';
-import { BookingFacts } from '../booking/receipt-facts';
-import { MobilityFacts } from '../mobility/receipt-facts';
-import { PointsEarned } from '../rewards/points-earned';
-import { RideDebtNotice, RideFacts } from '../rides/receipt-extras';
-import { SessionFacts } from '../session/session-facts';
+import { BookingFacts } from './booking-facts';
+import { InvoiceLinks } from './invoice-links';
+import { MobilityFacts } from './mobility-facts';
+import { PointsEarned } from './points-earned';
+import { RideDebtNotice, RideFacts } from './ride-extras';
+import { SessionFacts } from './session-facts';
 
 /** Each is given every purchase, and draws nothing for one that is not its own. */
 type Extra = ComponentType<{ purchase: Purchase }>;

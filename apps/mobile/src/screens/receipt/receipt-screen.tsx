@@ -9,14 +9,14 @@ import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { RefundList } from '@/components/refund-list';
 import { Row } from '@/components/stack';
+import { GetHelp } from '@/components/support/get-help';
 import { usePurchase } from '@/hooks/use-purchase';
-import { useSharePicture } from '@/hooks/use-share-picture';
 import { sentence } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
 import { makeStyles } from '@/theme';
-import { GetHelp } from '../support/get-help';
+import type { ScreenProps } from '@/types/navigation';
 import { receiptActions } from './extras';
 import { ReceiptCard } from './receipt-card';
+import { useSharePicture } from './use-share-picture';
 
 /** Where every rupee went, in one sentence. */
 function MoneyNote({ purchase }: { purchase: Purchase }) {

@@ -7,6 +7,8 @@ import { Card } from '@/components/card';
 import { Drawing } from '@/components/drawings/drawing';
 import { FeatureCard } from '@/components/feature-card';
 import { ItemRow } from '@/components/item-row';
+import { orderIcons } from '@/components/orders/order-icons';
+import { useFindStation } from '@/components/orders/use-find-station';
 import { Page } from '@/components/page';
 import { PagedList } from '@/components/paged-list';
 import { SectionHeading } from '@/components/section-heading';
@@ -14,10 +16,7 @@ import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { usePagedRequest } from '@/hooks/use-paged-request';
 import { useProfile } from '@/hooks/use-profile';
-import { formatFullDate, sentence } from '@/i18n';
-import { orderIcons } from '../orders/order-card';
-import { useFindStation } from '../orders/use-find-station';
-import { joinFacts } from '../station/words';
+import { formatFullDate, joinFacts, sentence } from '@/i18n';
 
 function Balance() {
   const { t } = useTranslation();

@@ -8,13 +8,13 @@ import { IconLine } from '@/components/icon-line';
 import { Page } from '@/components/page';
 import { PayFooter } from '@/components/pay-footer';
 import { ProviderChoice } from '@/components/provider-choice';
+import { DebtNote } from '@/components/rides/debt-note';
+import { VehicleRow } from '@/components/rides/vehicle-row';
+import { AccountGate } from '@/components/sign-in/account-gate';
 import { useBuy } from '@/hooks/use-buy';
 import { usePayChoice } from '@/hooks/use-pay-choice';
 import { formatDuration, sentence } from '@/i18n';
-import type { ScreenProps, StackParams } from '@/navigation/types';
-import { AccountGate } from '../sign-in/account-gate';
-import { DebtNote } from './debt-note';
-import { VehicleRow } from './vehicle-row';
+import type { ScreenProps, StackParams } from '@/types/navigation';
 
 export function RideConfirmScreen({ route }: ScreenProps<'RideConfirm'>) {
   return (

@@ -6,14 +6,13 @@ import { FigureGrid, FigureTile } from '@/components/figure-tile';
 import { HelplineButton } from '@/components/helpline-button';
 import { ItemRow } from '@/components/item-row';
 import { Note } from '@/components/note';
+import { formatRate, vehicleIcons } from '@/components/rides/vehicle-row';
 import { Stack } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
-import { formatTime, formatTimer, sentence } from '@/i18n';
-import { joinFacts } from '../station/words';
+import { formatTime, formatTimer, joinFacts, sentence } from '@/i18n';
 import { ReturnHubs } from './return-hubs';
 import { useRideMeter } from './use-ride-meter';
-import { formatRate, vehicleIcons } from './vehicle-row';
 
 export function LiveRide({ ride }: { ride: Ride }) {
   const { t } = useTranslation();

@@ -4,12 +4,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ItemRow } from '@/components/item-row';
 import { RoundControl } from '@/components/round-control';
+import { Section } from '@/components/station/section';
 import { useDirections } from '@/hooks/use-directions';
 import { useLocation } from '@/hooks/use-location';
 import { useRequest } from '@/hooks/use-request';
-import { formatDistance } from '@/i18n';
-import { Section } from '../station/sections/section';
-import { joinFacts } from '../station/words';
+import { formatDistance, joinFacts } from '@/i18n';
 
 const MAX_HUB_COUNT = 3;
 

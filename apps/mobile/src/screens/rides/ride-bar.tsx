@@ -4,8 +4,7 @@ import type { OpenRide } from '@urjapath/domain/rides';
 import { useTranslation } from 'react-i18next';
 import { ActivityBar } from '@/components/activity-bar';
 import { useOpenRide } from '@/hooks/use-rides';
-import { formatTimer } from '@/i18n';
-import { joinFacts } from '../station/words';
+import { formatTimer, joinFacts } from '@/i18n';
 import { useRideMeter } from './use-ride-meter';
 
 export function RideBar() {

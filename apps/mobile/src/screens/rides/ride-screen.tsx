@@ -7,14 +7,14 @@ import { Outcome } from '@/components/outcome';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { Spinner } from '@/components/spinner';
+import { GetHelp } from '@/components/support/get-help';
 import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import { useFlags } from '@/hooks/use-flags';
 import { useOrderDeadline, useReceiptRedirect } from '@/hooks/use-order-progress';
 import { useRide } from '@/hooks/use-rides';
 import { sentence } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
-import { GetHelp } from '../support/get-help';
+import type { ScreenProps } from '@/types/navigation';
 import { LiveRide } from './live-ride';
 
 export function RideScreen({ navigation, route }: ScreenProps<'Ride'>) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { CodeScanner } from '@/components/scanner/code-scanner';
 import { ScanProblemSheet } from '@/components/scanner/scan-problem-sheet';
+import { useVehicleLookup } from '@/hooks/use-vehicle-lookup';
 import { describeFailure } from '@/i18n';
-import { useVehicleLookup } from './use-vehicle-lookup';
 
 export function RideScanScreen() {
   const { t } = useTranslation();

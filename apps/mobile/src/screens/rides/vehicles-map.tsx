@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MapMarker, Viewport } from '@/adapters/map-view';
 import { Chip } from '@/components/chips';
+import { LocateControl } from '@/components/map/locate-control';
+import { formatRate } from '@/components/rides/vehicle-row';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLocation } from '@/hooks/use-location';
 import { useMapCamera } from '@/hooks/use-map-camera';
+import { joinFacts } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
-import { LocateControl } from '../map/locate-control';
-import { joinFacts } from '../station/words';
-import { formatRate } from './vehicle-row';
 
 /** Close enough to separate the vehicles parked at one hub. */
 const HUB_ZOOM = 17;

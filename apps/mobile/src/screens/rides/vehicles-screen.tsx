@@ -9,16 +9,15 @@ import { Footer } from '@/components/footer';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { DebtNote } from '@/components/rides/debt-note';
+import { VehicleRow } from '@/components/rides/vehicle-row';
+import { NavigateButton } from '@/components/station/navigate-button';
 import { useHub } from '@/hooks/use-hub';
 import { useLocation } from '@/hooks/use-location';
 import { useRequest } from '@/hooks/use-request';
-import { formatDistance } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import { formatDistance, joinFacts } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { NavigateButton } from '../station/navigate-button';
-import { joinFacts } from '../station/words';
-import { DebtNote } from './debt-note';
-import { VehicleRow } from './vehicle-row';
+import type { ScreenProps } from '@/types/navigation';
 import { VehiclesMap } from './vehicles-map';
 
 export function SharedVehiclesScreen({ navigation, route }: ScreenProps<'SharedVehicles'>) {

@@ -7,7 +7,7 @@ import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { Spinner } from '@/components/spinner';
 import { useRequest } from '@/hooks/use-request';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { AmountPage } from './amount-page';
 import { ChargerCard } from './charger-card';
 

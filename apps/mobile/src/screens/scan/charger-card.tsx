@@ -7,11 +7,11 @@ import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { FactRows } from '@/components/fact-rows';
 import { ItemRow } from '@/components/item-row';
+import { tariffFacts } from '@/components/station/tariff-words';
+import { connectorWords } from '@/components/station/words';
 import { Text } from '@/components/text';
 import { useNow } from '@/hooks/use-now';
-import { sentence } from '@/i18n';
-import { tariffFacts } from '../station/tariff-words';
-import { connectorWords, joinFacts } from '../station/words';
+import { joinFacts, sentence } from '@/i18n';
 
 function Prices({ tariff, plan, zone }: { tariff: Tariff; plan: ChargePlan; zone: string }) {
   const { t } = useTranslation();

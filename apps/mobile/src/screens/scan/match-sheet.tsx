@@ -7,9 +7,9 @@ import { IconLine } from '@/components/icon-line';
 import { Note } from '@/components/note';
 import { Sheet } from '@/components/sheet';
 import { Stack } from '@/components/stack';
+import { connectorWords } from '@/components/station/words';
 import { StatusPill } from '@/components/status-pill';
 import { ChargerCard } from './charger-card';
-import { connectorWords } from '../station/words';
 
 /** A charger that is held for the driver's own booking is no problem to them. */
 export function canUse({ problem, bookingId }: ChargerOffer): boolean {

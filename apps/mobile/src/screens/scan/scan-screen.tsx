@@ -7,11 +7,11 @@ import { useAction } from '@/hooks/use-action';
 import { useFlags } from '@/hooks/use-flags';
 import { useLocation } from '@/hooks/use-location';
 import type { CodeSource } from '@/hooks/use-scan-gate';
+import { isUnmatchedCode, useVehicleLookup } from '@/hooks/use-vehicle-lookup';
 import { describeFailure } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
-import { isUnmatchedCode, useVehicleLookup } from '../rides/use-vehicle-lookup';
-import { useCabinetHandover } from '../swap/use-cabinet-handover';
+import type { ScreenProps } from '@/types/navigation';
 import { canUse, MatchSheet } from './match-sheet';
+import { useCabinetHandover } from './use-cabinet-handover';
 
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();

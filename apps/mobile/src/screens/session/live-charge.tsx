@@ -10,12 +10,12 @@ import { HelplineButton } from '@/components/helpline-button';
 import { Note } from '@/components/note';
 import { Ring } from '@/components/ring';
 import { Row } from '@/components/stack';
+import { connectorWords } from '@/components/station/words';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
 import { useNow } from '@/hooks/use-now';
 import { formatAge, formatDuration, formatTimer, sentence } from '@/i18n';
 import { useTheme } from '@/theme';
-import { connectorWords } from '../station/words';
 
 function troubleWith(session: Session, now: Instant) {
   const { awaitingRecord, stopAskedAt, readingAt, startedAt } = session;

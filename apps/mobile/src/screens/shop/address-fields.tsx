@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form-field';
 import { StateField } from '@/components/state-field';
-import type { AddressControl } from '@/hooks/use-address-form';
+import type { AddressControl } from './use-address-form';
 
 const fields = [
   { name: 'name', autoComplete: 'name', autoCapitalize: 'words' },

@@ -1,4 +1,4 @@
-import { useCartClearing } from '@/hooks/use-cart';
+import { useCartClearing } from './use-cart';
 
 export function CartClearing() {
   useCartClearing();

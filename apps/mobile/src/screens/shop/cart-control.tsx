@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { RoundControl } from '@/components/round-control';
-import { useCart } from '@/hooks/use-cart';
+import { useCart } from './use-cart';
 
 export function CartControl() {
   const { t } = useTranslation();

@@ -14,12 +14,12 @@ import { RoundControl } from '@/components/round-control';
 import { Row } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
-import { usePricedCart, type PricedCart } from '@/hooks/use-cart';
 import { useLanguage } from '@/hooks/use-language';
 import { sentence } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { ProductRow } from './product-row';
 import { UnpaidOrderNote } from './unpaid-order-note';
+import { usePricedCart, type PricedCart } from './use-cart';
 
 function Line({
   line,

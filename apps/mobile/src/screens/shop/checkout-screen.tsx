@@ -9,13 +9,13 @@ import { Page } from '@/components/page';
 import { PayFooter } from '@/components/pay-footer';
 import { ProviderChoice } from '@/components/provider-choice';
 import { SectionHeading } from '@/components/section-heading';
-import { useAddressForm } from '@/hooks/use-address-form';
 import { useBuy } from '@/hooks/use-buy';
-import { usePricedCart } from '@/hooks/use-cart';
 import { usePayChoice } from '@/hooks/use-pay-choice';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { AddressFields } from './address-fields';
 import { UnpaidOrderNote } from './unpaid-order-note';
+import { useAddressForm } from './use-address-form';
+import { usePricedCart } from './use-cart';
 
 export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
   const { t } = useTranslation();

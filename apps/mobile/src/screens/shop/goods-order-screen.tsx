@@ -11,14 +11,14 @@ import { OrderTimeline } from '@/components/order-timeline';
 import { Outcome } from '@/components/outcome';
 import { RefundList } from '@/components/refund-list';
 import { SectionHeading } from '@/components/section-heading';
+import { CancelOrder } from '@/components/shop/cancel-order';
+import { TrackedOrder } from '@/components/shop/tracked-order';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { useToast } from '@/components/toast';
+import { useToast } from '@/hooks/use-toast';
 import { formatStateName, sentence } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
-import { CancelOrder } from './cancel-order';
+import type { ScreenProps } from '@/types/navigation';
 import { ProductRow } from './product-row';
-import { TrackedOrder } from './tracked-order';
 
 const marks = {
   pending_payment: { tone: 'amber', icon: 'hourglass-outline' },
@@ -80,7 +80,7 @@ export function GoodsOrderScreen({ navigation, route }: ScreenProps<'GoodsOrder'
   return (
     <TrackedOrder<GoodsOrder>
       title={t('purchase.kinds.goods')}
-      collection="goodsOrders"
+      kind="goods"
       purchaseId={purchaseId}
     >
       {({ state, items, tracking, address }, purchase) => (

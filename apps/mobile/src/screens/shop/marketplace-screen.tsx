@@ -9,12 +9,12 @@ import { PagedList } from '@/components/paged-list';
 import { Row } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
-import { useCart } from '@/hooks/use-cart';
 import { usePagedRequest } from '@/hooks/use-paged-request';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { CartControl } from './cart-control';
 import { ProductRow } from './product-row';
 import { StockPill } from './stock-pill';
+import { useCart } from './use-cart';
 
 export function MarketplaceScreen({ navigation }: ScreenProps<'Marketplace'>) {
   const { t } = useTranslation();

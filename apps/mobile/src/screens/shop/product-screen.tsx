@@ -14,15 +14,15 @@ import { QueryView } from '@/components/query-view';
 import { Row, Stack } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
 import { Text } from '@/components/text';
-import { useCart } from '@/hooks/use-cart';
 import { useLanguage } from '@/hooks/use-language';
 import { useRequest } from '@/hooks/use-request';
 import { sentence } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
 import { useTheme } from '@/theme';
+import type { ScreenProps } from '@/types/navigation';
 import { CartControl } from './cart-control';
 import { ProductPicture } from './product-picture';
 import { StockPill } from './stock-pill';
+import { useCart } from './use-cart';
 
 const { deliveryPaise, freeDeliveryFromPaise, maxLines } = shopPolicy;
 
@@ -99,7 +99,6 @@ function AddFooter({ product }: { product: ShopProduct }) {
     <Footer>
       <Row wrap>
         <Stack style={{ flexGrow: 1 }}>
-          {' '}
           <Stepper
             label={t('shop.quantity')}
             value={quantity}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Note } from '@/components/note';
-import { useCart } from '@/hooks/use-cart';
+import { useCart } from './use-cart';
 
 /** Keeps a driver who backed out of Payment from ordering the same cart twice unawares. */
 export function UnpaidOrderNote() {

@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { AccountGate } from './account-gate';
+import { AccountGate } from '@/components/sign-in/account-gate';
 
 // The gate with nothing behind it: once through, the driver is back where they came from.
 

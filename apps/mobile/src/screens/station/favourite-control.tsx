@@ -1,8 +1,8 @@
 import type { Favourite } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
 import { RoundControl } from '@/components/round-control';
-import { useToast } from '@/components/toast';
 import { useFavourites } from '@/hooks/use-favourites';
+import { useToast } from '@/hooks/use-toast';
 import { describeFailure } from '@/i18n';
 
 export function FavouriteControl({ station }: { station: Omit<Favourite, 'createdAt'> }) {

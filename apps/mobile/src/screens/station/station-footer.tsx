@@ -4,14 +4,14 @@ import { Button } from '@/components/button';
 import { Footer } from '@/components/footer';
 import { RoundControl } from '@/components/round-control';
 import { Row } from '@/components/stack';
+import { NavigateButton } from '@/components/station/navigate-button';
+import { connectorWords } from '@/components/station/words';
 import { useOnline } from '@/hooks/use-online';
 import type { ConnectorChoice } from '@/hooks/use-station';
 import { useTheme } from '@/theme';
-import { BookButton, canBook } from '../booking/station-actions';
-import { SwapFooter } from '../swap/swap-footer';
-import { NavigateButton } from './navigate-button';
+import { BookButton, canBook } from './booking-actions';
 import type { SectionProps } from './sections/props';
-import { connectorWords } from './words';
+import { SwapFooter } from './swap-footer';
 
 function obstacleTo({ status, price }: ConnectorChoice, closed: boolean) {
   if (closed) return 'closed';

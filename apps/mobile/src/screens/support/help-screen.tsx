@@ -12,7 +12,7 @@ import { Page } from '@/components/page';
 import { SectionHeading } from '@/components/section-heading';
 import { Text } from '@/components/text';
 import { useFlags } from '@/hooks/use-flags';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { Answers } from './answers';
 import { useArticles } from './articles';
 import { categoryIcons } from './categories';

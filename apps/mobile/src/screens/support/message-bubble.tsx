@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { StoredPhotos } from '@/components/photos/stored-photos';
 import { Text } from '@/components/text';
-import { formatDateTime } from '@/i18n';
+import { formatDateTime, joinFacts } from '@/i18n';
 import { makeStyles } from '@/theme';
-import { joinFacts } from '../station/words';
 
 export function MessageBubble({
   message: { from, text, photoIds, at },

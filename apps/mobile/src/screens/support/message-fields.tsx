@@ -2,7 +2,7 @@ import { supportPolicy } from '@urjapath/domain/policy';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form-field';
 import { PhotoPicker } from '@/components/photos/photo-picker';
-import type { MessageDraft } from '@/hooks/use-ticket';
+import type { MessageDraft } from './use-ticket';
 
 export function MessageFields({ draft, label }: { draft: MessageDraft; label: string }) {
   const { t } = useTranslation();

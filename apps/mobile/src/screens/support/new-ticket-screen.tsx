@@ -12,14 +12,14 @@ import { Page } from '@/components/page';
 import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import { usePurchase } from '@/hooks/use-purchase';
-import { ticketChange, useMessageDraft } from '@/hooks/use-ticket';
 import { useUser } from '@/hooks/use-user';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { Answers } from './answers';
 import { useArticles } from './articles';
 import { useCategories } from './categories';
 import { MessageFields } from './message-fields';
 import { OrderChoice } from './order-choice';
+import { ticketChange, useMessageDraft } from './use-ticket';
 
 type Props = ScreenProps<'NewTicket'>;
 

@@ -6,14 +6,13 @@ import { Card } from '@/components/card';
 import { ChoiceRow } from '@/components/choice-row';
 import { FieldFrame } from '@/components/field-frame';
 import { MenuRow } from '@/components/menu-row';
+import { orderIcons } from '@/components/orders/order-icons';
 import { QueryView } from '@/components/query-view';
 import { Sheet } from '@/components/sheet';
 import { Stack } from '@/components/stack';
 import { useOrders } from '@/hooks/use-orders';
-import { formatDateTime } from '@/i18n';
+import { formatDateTime, joinFacts } from '@/i18n';
 import { useTheme } from '@/theme';
-import { orderIcons } from '../orders/order-card';
-import { joinFacts } from '../station/words';
 
 interface Props {
   orderId: string | null;

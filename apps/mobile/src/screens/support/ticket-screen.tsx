@@ -9,20 +9,19 @@ import { DiscardGuard } from '@/components/discard-guard';
 import { Divider } from '@/components/divider';
 import { MenuRow } from '@/components/menu-row';
 import { Note } from '@/components/note';
+import { orderIcons } from '@/components/orders/order-icons';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { TaskFooter } from '@/components/task-footer';
 import { Text } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
-import { ticketChange, useMessageDraft, useTicket, type MessageDraft } from '@/hooks/use-ticket';
-import { describeFailure } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import { describeFailure, joinFacts } from '@/i18n';
 import { useTheme } from '@/theme';
-import { orderIcons } from '../orders/order-card';
-import { joinFacts } from '../station/words';
+import type { ScreenProps } from '@/types/navigation';
 import { MessageBubble } from './message-bubble';
 import { MessageFields } from './message-fields';
 import { TicketHeading } from './ticket-heading';
+import { ticketChange, useMessageDraft, useTicket, type MessageDraft } from './use-ticket';
 
 function Summary({ ticket }: { ticket: Ticket }) {
   const { t } = useTranslation();

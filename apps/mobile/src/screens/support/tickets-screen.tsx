@@ -8,7 +8,7 @@ import { Page } from '@/components/page';
 import { PagedList } from '@/components/paged-list';
 import { Text } from '@/components/text';
 import { usePagedRequest } from '@/hooks/use-paged-request';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 import { TicketHeading } from './ticket-heading';
 
 export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { serviceItem } from '@/components/booking/words';
 import { Card } from '@/components/card';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { ItemRow } from '@/components/item-row';
@@ -9,8 +10,7 @@ import { ScanProblemSheet } from '@/components/scanner/scan-problem-sheet';
 import { useAction } from '@/hooks/use-action';
 import { useBooking } from '@/hooks/use-booking';
 import { describeFailure } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
-import { serviceItem } from '../booking/words';
+import type { ScreenProps } from '@/types/navigation';
 
 export function CabinetScanScreen({ navigation, route }: ScreenProps<'CabinetScan'>) {
   const { t } = useTranslation();

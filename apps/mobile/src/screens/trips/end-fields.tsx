@@ -2,9 +2,9 @@ import type { TripPlace } from '@urjapath/domain/trips';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Chip, ChipRow } from '@/components/chips';
-import { useToast } from '@/components/toast';
+import { PlacePicker } from '@/components/search/place-picker';
 import { useLocation } from '@/hooks/use-location';
-import { PlacePicker } from '../search/place-picker';
+import { useToast } from '@/hooks/use-toast';
 
 export type Ends = Record<'origin' | 'destination', TripPlace | null>;
 

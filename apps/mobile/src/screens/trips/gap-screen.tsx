@@ -8,7 +8,7 @@ import { InlineMap } from '@/components/inline-map';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { formatDistance } from '@/i18n';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 
 export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
   const { t } = useTranslation();

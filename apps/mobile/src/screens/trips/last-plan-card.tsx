@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { ItemRow } from '@/components/item-row';
-import { useLastPlan } from '@/hooks/use-trips';
-import { formatDistance } from '@/i18n';
-import { joinFacts } from '../station/words';
+import { formatDistance, joinFacts } from '@/i18n';
+import { useLastPlan } from './use-trips';
 import { tripWords } from './words';
 
 export function LastPlanCard() {

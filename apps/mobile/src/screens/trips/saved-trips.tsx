@@ -7,9 +7,9 @@ import { QueryView } from '@/components/query-view';
 import { RoundControl } from '@/components/round-control';
 import { Sheet } from '@/components/sheet';
 import { Row, Stack } from '@/components/stack';
-import { useToast } from '@/components/toast';
-import { useSavedTrips, useSaveTrip } from '@/hooks/use-trips';
+import { useToast } from '@/hooks/use-toast';
 import { describeFailure } from '@/i18n';
+import { useSavedTrips, useSaveTrip } from './use-trips';
 import { tripWords } from './words';
 
 export function SaveTripControl({ trip }: { trip: TripSettings }) {

@@ -5,10 +5,10 @@ import { Button } from '@/components/button';
 import { IconLine } from '@/components/icon-line';
 import { Note } from '@/components/note';
 import { Row } from '@/components/stack';
+import { NavigateButton } from '@/components/station/navigate-button';
 import { useOnline } from '@/hooks/use-online';
-import { useStopConnector } from '@/hooks/use-trips';
 import { describeFailure } from '@/i18n';
-import { NavigateButton } from '../station/navigate-button';
+import { useStopConnector } from './use-trips';
 
 export function StopActions({ stop, vehicleId }: { stop: TripStop; vehicleId: string }) {
   const { t } = useTranslation();

@@ -10,8 +10,7 @@ import { IconLine } from '@/components/icon-line';
 import { MenuRow } from '@/components/menu-row';
 import { Note } from '@/components/note';
 import { Stack } from '@/components/stack';
-import { formatDateTime, formatDistance } from '@/i18n';
-import { joinFacts } from '../station/words';
+import { formatDateTime, formatDistance, joinFacts } from '@/i18n';
 import { StopActions } from './stop-actions';
 import { costWords, minutesWords, percentWords, serviceIcon, serviceWords } from './words';
 

@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
 import { TaskFooter } from '@/components/task-footer';
 import { VehicleChooser } from '@/components/vehicle-chooser';
-import { usePlanTrip } from '@/hooks/use-trips';
 import { useUser } from '@/hooks/use-user';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { ChargeFields, type Levels } from './charge-fields';
@@ -16,6 +15,7 @@ import { DepartureField } from './departure-field';
 import { EndFields, type Ends } from './end-fields';
 import { LastPlanCard } from './last-plan-card';
 import { SavedTripsControl } from './saved-trips';
+import { usePlanTrip } from './use-trips';
 
 function TripForm() {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
-import { useLastPlan } from '@/hooks/use-trips';
 import type { KeptPlan } from '@/store/trips';
+import { useLastPlan } from './use-trips';
 
 /** Signing out removes the plan, even from under an open screen. */
 export function WithLastPlan({ children }: { children: (plan: KeptPlan) => ReactNode }) {

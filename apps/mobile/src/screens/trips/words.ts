@@ -1,8 +1,8 @@
 import { formatRupees, type Paise } from '@urjapath/domain/money';
 import { MINUTE } from '@urjapath/domain/time';
 import type { TripSettings, TripStation } from '@urjapath/domain/trips';
+import { connectorWords, kindIcons } from '@/components/station/words';
 import { formatDuration, i18n } from '@/i18n';
-import { connectorWords, kindIcons } from '../station/words';
 
 export const percentWords = (percent: number) =>
   i18n.t('trips.percent', { percent: Math.round(percent) });

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { SignInPage } from '@/components/sign-in/sign-in-page';
+import { VehiclePage } from '@/components/vehicles/vehicle-page';
 import { useUser } from '@/hooks/use-user';
 import { useVehicles } from '@/hooks/use-vehicles';
-import type { ScreenProps } from '@/navigation/types';
-import { SignInPage } from '../sign-in/sign-in-page';
-import { VehiclePage } from './vehicle-page';
+import type { ScreenProps } from '@/types/navigation';
 
 export function VehicleScreen({ navigation, route }: ScreenProps<'Vehicle'>) {
   const { t } = useTranslation();

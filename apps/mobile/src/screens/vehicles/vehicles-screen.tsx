@@ -11,7 +11,7 @@ import { Row } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { packName, vehicleItem } from '@/components/vehicle-words';
 import { useVehicles } from '@/hooks/use-vehicles';
-import type { ScreenProps } from '@/navigation/types';
+import type { ScreenProps } from '@/types/navigation';
 
 function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => void }) {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { serverNow } from '../connection';
-import { watchDoc } from '../live';
+import { serverNow } from '@/services/connection';
+import { watchDoc } from '@/services/live';
 import { createMapService } from './map-service';
 import type { SavedTile, TileShelf } from './tile-cache';
 

@@ -8,10 +8,10 @@ import { ChoiceRow } from '@/components/choice-row';
 import { Note } from '@/components/note';
 import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
+import { connectorWords, priceWords } from '@/components/station/words';
 import { Text } from '@/components/text';
 import { useHeardAt } from '@/hooks/use-heard-at';
-import { formatAge, i18n } from '@/i18n';
-import { connectorWords, joinFacts, priceWords } from '../words';
+import { formatAge, i18n, joinFacts } from '@/i18n';
 import { OfferTag } from './offer-tag';
 import type { SectionProps } from './props';
 

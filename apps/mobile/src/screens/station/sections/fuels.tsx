@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/station/section';
+import { priceWords } from '@/components/station/words';
 import { formatAge } from '@/i18n';
-import { priceWords } from '../words';
 import { OfferRow } from './offer-row';
 import type { SectionProps } from './props';
-import { Section } from './section';
 
 export function Fuels({ station, pin, standing, now }: SectionProps) {
   const { t } = useTranslation();

@@ -9,10 +9,10 @@ import type { Station } from '@urjapath/domain/stations';
 import { DAY, type Instant } from '@urjapath/domain/time';
 import { useTranslation } from 'react-i18next';
 import { FactRows, type Fact } from '@/components/fact-rows';
+import { Section } from '@/components/station/section';
+import { clockWords, weekdayName } from '@/components/station/words';
 import { formatDateTime, formatTime, i18n } from '@/i18n';
-import { clockWords, weekdayName } from '../words';
 import type { SectionProps } from './props';
-import { Section } from './section';
 
 const range = (from: string, to: string) => i18n.t('format.range', { from, to });
 

@@ -1,18 +1,18 @@
 import type { ComponentType } from 'react';
-import { BookParking, BookSwap } from '../../booking/station-actions';
-import { MobilitySection } from '../../mobility/station-section';
-import { SharedVehiclesSection } from '../../rides/station-section';
+import { BookParking, BookSwap } from '@/screens/station/booking-actions';
 import { CompactAmenities } from './amenities';
 import { Connectors } from './connectors';
 import { FaultReport } from './fault-report';
 import { Fuels } from './fuels';
 import { Hours } from './hours';
 import { Listed } from './listed';
+import { MobilitySection } from './mobility';
 import { OperatorMessage } from './operator-message';
 import { Packs } from './packs';
 import { Parking } from './parking';
 import type { SectionProps } from './props';
 import { Reliability } from './reliability';
+import { SharedVehiclesSection } from './shared-vehicles';
 import { Summary } from './summary';
 import { TariffDetails } from './tariff-details';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ItemRow } from '@/components/item-row';
 import { Note } from '@/components/note';
+import { Section } from '@/components/station/section';
 import { Text } from '@/components/text';
 import { formatPower } from '@/i18n';
 import type { SectionProps } from './props';
-import { Section } from './section';
 
 export function Listed({ station }: SectionProps) {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import type { OfferStatus } from '@urjapath/domain/pins';
 import type { SiteStatus } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
 import { Stack } from '@/components/stack';
+import { statusLooks } from '@/components/station/words';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
-import { statusLooks } from '../words';
 
 export interface OfferTagProps {
   status: OfferStatus;

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Section } from '@/components/station/section';
+import { priceWords } from '@/components/station/words';
 import { packName } from '@/components/vehicle-words';
 import { formatAge } from '@/i18n';
-import { priceWords } from '../words';
 import { OfferRow } from './offer-row';
 import type { SectionProps } from './props';
-import { Section } from './section';
 
 export function Packs({ station, pin, standing, now }: SectionProps) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { formatRupees } from '@urjapath/domain/money';
 import { useTranslation } from 'react-i18next';
 import { ItemRow } from '@/components/item-row';
+import { Section } from '@/components/station/section';
 import { Text } from '@/components/text';
 import type { SectionProps } from './props';
-import { Section } from './section';
 
 export function Parking({ station: { parking } }: SectionProps) {
   const { t } = useTranslation();

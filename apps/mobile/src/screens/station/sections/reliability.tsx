@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { FactRows } from '@/components/fact-rows';
+import { Section } from '@/components/station/section';
 import { formatAge } from '@/i18n';
 import type { SectionProps } from './props';
-import { Section } from './section';
 
 export function Reliability({ station, choices, now }: SectionProps) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { formatRupees, toPaise } from '@urjapath/domain/money';
 import { useTranslation } from 'react-i18next';
 import { FactRows } from '@/components/fact-rows';
-import { tariffFacts } from '../tariff-words';
+import { Section } from '@/components/station/section';
+import { tariffFacts } from '@/components/station/tariff-words';
 import type { SectionProps } from './props';
-import { Section } from './section';
 
 export function TariffDetails({ selected }: SectionProps) {
   const { t } = useTranslation();

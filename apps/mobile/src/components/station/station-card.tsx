@@ -1,0 +1,107 @@
+import { distanceKm, type Position } from '@urjapath/domain/geo';
+import type { Match } from '@urjapath/domain/pins';
+import { reliabilityGrade } from '@urjapath/domain/stations';
+import type { Instant } from '@urjapath/domain/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Card } from '@/components/card';
+import { StationDrawing } from '@/components/drawings/station-drawing';
+import { Icon } from '@/components/icon';
+import { Row, Stack } from '@/components/stack';
+import { Tappable } from '@/components/tappable';
+import { Text } from '@/components/text';
+import { formatDistance, formatPower, i18n, joinFacts } from '@/i18n';
+import { makeStyles, useTheme } from '@/theme';
+import { gradeTones } from './reliability-badge';
+import { StationStatus } from './station-status';
+import { priceWords } from './words';
+
+/** 60 kW · CCS2, Type 2 */
+function offerWords({ pin, standing: { guns, fuels } }: Match): string {
+  const power = Math.max(0, ...guns.map((gun) => gun.powerKw));
+  const names = [
+    ...guns.map(({ plug }) => i18n.t(`plugs.${plug}`)),
+    ...fuels.map(({ fuel }) => i18n.t(`fuels.${fuel}`)),
+  ];
+  const namesKind = names.length === 0 || pin.kind === 'swap' || pin.kind === 'hub';
+  return joinFacts([
+    namesKind && i18n.t(`station.kinds.${pin.kind}`),
+    power > 0 && formatPower(power),
+    [...new Set(names)].join(', '),
+  ]);
+}
+
+function Score({ score }: { score: number }) {
+  const { t } = useTranslation();
+  const grade = reliabilityGrade(score);
+  return (
+    <Row gap="xs" role="img" aria-label={t(`station.reliability.${grade}`, { score })}>
+      <Icon name="shield-checkmark" size={14} color={gradeTones[grade]} />
+      <Text variant="note" bold>
+        {score}
+      </Text>
+    </Row>
+  );
+}
+
+interface Props {
+  match: Match;
+  /** The driver's position, for the distance. */
+  from: Position | null;
+  now: Instant;
+  onOpen?: (stationId: string) => void;
+  style?: StyleProp<ViewStyle>;
+  /** One action, beside the status. */
+  children: ReactNode;
+}
+
+export function StationCard({ match, from, now, onOpen, style, children }: Props) {
+  const { compact } = useTheme();
+  const styles = useStyles();
+  const { pin, standing } = match;
+  const showsPrice = standing.price !== null || (!pin.listed && standing.offers > 0);
+  const offer = (
+    <View style={styles.offer}>
+      {showsPrice && <Text bold>{priceWords(standing.price)}</Text>}
+      <Text variant="note">{offerWords(match)}</Text>
+    </View>
+  );
+  const face = (
+    <Stack gap="xs">
+      <Row gap="md">
+        <StationDrawing thumbnail kind={pin.kind} height={compact ? 40 : 56} />
+        <Stack gap="none" grow>
+          <Row>
+            <Text bold grow numberOfLines={1}>
+              {pin.name}
+            </Text>
+            {pin.reliability !== null && <Score score={pin.reliability} />}
+          </Row>
+          <Text variant="note" color="quiet" numberOfLines={1}>
+            {joinFacts([from && formatDistance(distanceKm(from, pin)), pin.address])}
+          </Text>
+          {!compact && offer}
+        </Stack>
+      </Row>
+      {compact && offer}
+    </Stack>
+  );
+  return (
+    <Card style={[styles.card, style]}>
+      {onOpen ? <Tappable onPress={() => onOpen(pin.id)}>{face}</Tappable> : face}
+      <Row spread wrap>
+        <Stack grow style={styles.status}>
+          <StationStatus match={match} now={now} />
+        </Stack>
+        {children}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  card: { gap: 0, padding: space.md, paddingBottom: 0 },
+  status: { minWidth: '45%', paddingVertical: space.sm },
+  offer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+}));

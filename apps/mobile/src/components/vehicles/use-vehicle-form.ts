@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  asTyped,
+  plainVehicle,
+  typedVehicle,
+  type Vehicle,
+  type VehiclePreset,
+} from '@urjapath/domain/vehicles';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSetting } from '@/hooks/use-setting';
+import { useTask } from '@/hooks/use-task';
+import type { Outcome } from '@/services/failures';
+import { newRequestId } from '@/services/ids';
+import { removeVehicle, saveVehicle } from '@/services/vehicles';
+
+const resolver = zodResolver(typedVehicle);
+
+/** Edits a vehicle, or starts a new one of the current mode's kind. */
+export function useVehicleForm(existing?: Vehicle) {
+  const [mode] = useSetting('mode');
+  // Saving again after a lost reply must not add a second vehicle.
+  const [id] = useState(() => existing?.id ?? newRequestId());
+  const [done, setDone] = useState(false);
+  const blank = { ...plainVehicle('', mode === 'fuel' ? 'petrol' : 'ev', 'car'), id, plate: '' };
+  const { control, handleSubmit, getValues, reset, formState } = useForm({
+    defaultValues: asTyped(existing ?? blank),
+    resolver,
+  });
+  const saving = useTask(saveVehicle);
+  const removing = useTask(removeVehicle);
+  const finish = (outcome: Outcome<void>) => setDone('result' in outcome);
+
+  return {
+    control,
+    saving,
+    removing,
+    done,
+    changed: formState.isDirty,
+    invalid: Object.keys(formState.errors).length > 0,
+    fillFrom: (preset: VehiclePreset) =>
+      reset({ ...getValues(), ...asTyped(preset) }, { keepDefaultValues: true }),
+    save: () => void handleSubmit((vehicle) => saving.run(vehicle).then(finish))(),
+    remove: () => void removing.run(id).then(finish),
+  };
+}
+
+export type VehicleControl = ReturnType<typeof useVehicleForm>['control'];

@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastProvider } from '@/components/toast';
+import { useSetting } from '@/hooks/use-setting';
+import { RootNavigator } from '@/navigation/root-navigator';
+import { OnboardingScreen } from '@/screens/onboarding/onboarding-screen';
+import { startServices } from '@/services/start';
+import type { RouteName } from '@/types/navigation';
+
+function OnboardedApp({ opening }: { opening?: RouteName }) {
+  useEffect(() => startServices(), []);
+  return (
+    <GestureHandlerRootView>
+      <ToastProvider>
+        <RootNavigator opening={opening} />
+      </ToastProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Shows Onboarding until it has been completed, and the navigator from then on. */
+export function FirstScreen() {
+  const [onboarded, setOnboarded] = useSetting('onboarded');
+  const [opening, setOpening] = useState<RouteName>();
+
+  function finishOnboarding(nextRoute?: RouteName) {
+    setOpening(nextRoute);
+    setOnboarded(true);
+  }
+
+  if (!onboarded) return <OnboardingScreen onDone={finishOnboarding} />;
+  return <OnboardedApp opening={opening} />;
+}

@@ -1,0 +1,54 @@
+import type { Access } from '@urjapath/domain/access';
+import type { JobContact, MobilityRequest } from '@urjapath/domain/mobility';
+import { useEffect } from 'react';
+import { useLiveDoc, useLiveQuery } from '@/hooks/use-live';
+import { useUser } from '@/hooks/use-user';
+import { startPositionSharing } from '@/services/crew-position';
+import { getAccessPath, getJobContactPath } from '@/services/paths';
+import { getActiveJobQuery, getJobOffersQuery, getRecentJobsQuery } from '@/services/queries';
+import { useAppSelector } from '@/store/hooks';
+
+const KEEP_OFFLINE = { keep: 'personal' } as const;
+
+function useCrewId(): string | null {
+  const user = useUser();
+  return user?.roles.includes('crew') ? user.id : null;
+}
+
+export function useActiveJob(): MobilityRequest | undefined {
+  const crewId = useCrewId();
+  const query = crewId ? getActiveJobQuery(crewId) : null;
+  return useLiveQuery<MobilityRequest>(query, KEEP_OFFLINE).data?.[0];
+}
+
+/** The unassigned jobs of the crew member's hub, oldest first, without their own requests. */
+export function useJobOffers() {
+  const crewId = useCrewId();
+  const access = useLiveDoc<Access>(crewId && getAccessPath(crewId));
+  const hubId = access.data?.hubId;
+  const offers = useLiveQuery<MobilityRequest>(hubId ? getJobOffersQuery(hubId) : null);
+  const { error, retry, stale } = hubId ? offers : access;
+  return { data: offers.data?.filter((job) => job.userId !== crewId), error, retry, stale };
+}
+
+/** The crew member's latest jobs, newest first, including the active one. */
+export function useRecentJobs(): MobilityRequest[] {
+  const crewId = useCrewId();
+  const { data } = useLiveQuery<MobilityRequest>(crewId ? getRecentJobsQuery(crewId) : null);
+  return data ?? [];
+}
+
+export function useJobContact(jobId: string | null) {
+  return useLiveDoc<JobContact>(jobId && getJobContactPath(jobId));
+}
+
+/** Shares the device's position while the crew member has an active job. */
+export function usePositionSharing(): void {
+  const job = useActiveJob();
+  const isPermitted = useAppSelector((state) => state.location.permission === 'granted');
+  const crewId = job?.crewId;
+  const jobId = job?.id;
+  useEffect(() => {
+    if (crewId && isPermitted) return startPositionSharing(crewId);
+  }, [crewId, jobId, isPermitted]);
+}

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsFocused } from '@react-navigation/native';
+import { typedMessage, type Ticket } from '@urjapath/domain/support';
+import { SECOND } from '@urjapath/domain/time';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import type { Remote } from '@/hooks/remote';
+import { useAttachments } from '@/hooks/use-attachments';
+import { useLiveDoc } from '@/hooks/use-live';
+import { useRequest } from '@/hooks/use-request';
+import { getTicketPath } from '@/services/paths';
+import { useAppSelector } from '@/store/hooks';
+
+const GUEST_POLL = 10 * SECOND;
+
+/** What any change to a ticket makes out of date. */
+export const ticketChange = { refreshes: ['ticket.get', 'ticket.list'] } as const;
+
+/** Follows a ticket: live for its signed-in owner, and by asking for a guest. */
+export function useTicket(ticketId: string): Remote<Ticket | null> {
+  const listening = useAppSelector((state) => state.auth.user !== null && state.account.adopted);
+  const pollMs = useIsFocused() ? GUEST_POLL : 0;
+  const live = useLiveDoc<Ticket>(listening ? getTicketPath(ticketId) : null, { keep: 'personal' });
+  const asked = useRequest('ticket.get', listening ? null : { ticketId }, { pollMs });
+  return listening ? live : asked;
+}
+
+const resolver = zodResolver(z.object({ text: typedMessage }));
+
+/** A message to support that is being written, with its photos. */
+export function useMessageDraft() {
+  const attachments = useAttachments();
+  const { control, handleSubmit, reset, formState } = useForm({
+    defaultValues: { text: '' },
+    resolver,
+  });
+  const { photos } = attachments;
+
+  return {
+    control,
+    attachments,
+    unsent: formState.isDirty || photos.length > 0,
+    submit: (send: (message: { text: string; photos: string[] }) => Promise<unknown>) =>
+      // The form does not wait for the send, or it would mark a cleared draft as submitted.
+      void handleSubmit(({ text }) => void send({ text, photos }))(),
+    clear() {
+      reset();
+      attachments.clear();
+    },
+  };
+}
+
+export type MessageDraft = ReturnType<typeof useMessageDraft>;
