@@ -59,6 +59,21 @@ function vehicle(fields: Partial<Vehicle>, index: number): Vehicle {
   };
 }
 
+/** Sends exactly `headers` to the functions at `url`. */
+export function createCaller(url: string, headers: Record<string, string>): TestCaller {
+  return {
+    headers,
+    async call(name, input, { id = randomUUID() } = {}) {
+      const address = url + requestPath(name);
+      const reply = await loopback.post<ReplyBody<never>>(address, { id, input }, { headers });
+      const { status, data } = reply;
+      if (typeof data !== 'object') throw new Error(`${name} answered ${status}: ${data}`);
+      if ('error' in data) throw new Refusal(data.error.code, data.error.values);
+      return data.result;
+    },
+  };
+}
+
 interface Backend {
   server: Server;
   projectId: string;
@@ -70,19 +85,7 @@ interface Backend {
 export function callersOf({ server, projectId, url }: Backend) {
   const { auth } = server;
 
-  function caller(headers: Record<string, string> = {}): TestCaller {
-    return {
-      headers,
-      async call(name, input, { id = randomUUID() } = {}) {
-        const address = url + requestPath(name);
-        const reply = await loopback.post<ReplyBody<never>>(address, { id, input }, { headers });
-        const { status, data } = reply;
-        if (typeof data !== 'object') throw new Error(`${name} answered ${status}: ${data}`);
-        if ('error' in data) throw new Refusal(data.error.code, data.error.values);
-        return data.result;
-      },
-    };
-  }
+  const caller = (headers: Record<string, string> = {}) => createCaller(url, headers);
 
   function guest(secret = randomBytes(24).toString('base64url')): TestGuest {
     return { ...caller({ [GUEST_SECRET_HEADER]: secret }), secret };

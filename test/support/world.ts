@@ -23,6 +23,7 @@ import { callersOf } from './callers';
 import { documentsIn } from './documents';
 import { mountEndpoints } from './endpoints';
 import { assertIndexesDeclared } from './indexes';
+import { createInstancePool } from './instances';
 import { newProjectId } from './project';
 
 /** A Monday morning in India, so that no test depends on when it runs. */
@@ -74,6 +75,7 @@ export async function startWorld(options: WorldOptions = {}) {
   });
   server.registry = combine([server.registry, ...features]);
   mountEndpoints(routes, server);
+  const instancePool = createInstancePool(server, projectId);
   const { db } = server;
   const documents = documentsIn(db);
   const time = timeControls(hub, clock, {
@@ -109,6 +111,7 @@ export async function startWorld(options: WorldOptions = {}) {
     logs,
     networks,
     addNetwork,
+    spreadAcrossInstances: instancePool.spreadAcrossInstances,
 
     /** Acts at the checkout of the purchase's latest attempt. Returns the purchase afterwards. */
     async pay(purchase: Purchase, choice: 'pay' | 'fail' | 'leavePending' = 'pay') {
@@ -129,7 +132,7 @@ export async function startWorld(options: WorldOptions = {}) {
 
     async close(): Promise<void> {
       await hub.settled();
-      await Promise.all([front.close(), hub.close()]);
+      await Promise.all([front.close(), hub.close(), instancePool.close()]);
       await db.terminate();
       await Promise.all([deleteApp(app), clearProject(projectId)]);
       if (errors.length > 0) throw new Error(`The server logged errors: ${inspect(errors)}`);

@@ -2,10 +2,10 @@ import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
 import { requestPolicy } from '@urjapath/domain/policy';
 import { requests, type RequestName, type RequestSpec } from '@urjapath/domain/requests';
 import { routerOf, type ReplyBody, type RouterName } from '@urjapath/domain/wire';
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { openCall, type Call } from './call';
 import { admit, callerKey, identify } from './caller';
+import { isContentionError, isOutageError } from './firestore-errors';
 import { json, jsonBody, type Endpoint, type HttpRequest } from './http';
 import { throttle } from './limits';
 import { describeError, getStackFrames, type Server } from './server';
@@ -24,13 +24,6 @@ const httpStatus: Partial<Record<ErrorCode, number>> = {
   server_error: 500,
   server_busy: 503,
 };
-
-const passingFaults: unknown[] = [
-  GrpcStatus.ABORTED,
-  GrpcStatus.DEADLINE_EXCEEDED,
-  GrpcStatus.RESOURCE_EXHAUSTED,
-  GrpcStatus.UNAVAILABLE,
-];
 
 type AnyHandler = (call: Call, input: unknown) => Promise<unknown>;
 
@@ -79,13 +72,14 @@ export function requestRouter(server: Server, router: RouterName): Endpoint {
 
   function asRefusal(error: unknown, request: HttpRequest): Refusal {
     if (error instanceof Refusal) return error;
-    server.log.error('A request failed', {
-      request: request.path,
-      detail: describeError(error),
-      stack: getStackFrames(error),
-    });
-    const { code } = error as { code?: unknown };
-    return new Refusal(passingFaults.includes(code) ? 'server_busy' : 'server_error');
+    const fields = { request: request.path, detail: describeError(error) };
+    // Losing a race is expected under load. The client repeats the request with the same id.
+    if (isContentionError(error)) {
+      server.log.warn('A request was aborted by contention', fields);
+      return new Refusal('server_busy');
+    }
+    server.log.error('A request failed', { ...fields, stack: getStackFrames(error) });
+    return new Refusal(isOutageError(error) ? 'server_busy' : 'server_error');
   }
 
   return async (request) => {

@@ -58,7 +58,7 @@ export class Work {
           work.isClosed = true;
         }
       });
-    const { result, followUps } = await (turn ? inTurn(turn, transact) : transact());
+    const { result, followUps } = await (turn ? inTurn(server.db, turn, transact) : transact());
     await Promise.all(followUps.map((followUp) => followUp()));
     return result;
   }

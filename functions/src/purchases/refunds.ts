@@ -129,7 +129,9 @@ async function syncRefund(
     if (refund.accepted) return false;
     const isRecorded =
       snapshot &&
-      (await inTurn(refund.purchaseId, () => updateIfUnchanged(snapshot, { accepted: true })));
+      (await inTurn(server.db, refund.purchaseId, () =>
+        updateIfUnchanged(snapshot, { accepted: true }),
+      ));
     if (isRecorded) return false;
   }
   await Work.run(server, (work) => applyRefund(work, refund, seen), refund.purchaseId);

@@ -20,7 +20,7 @@ const inMemory = new WeakMap<Firestore, Partial<Record<Mode, Held>>>();
  * the list of versions, and only a shard that has changed is read again.
  */
 export function currentIndex({ db, clock }: Server, mode: Mode): Promise<StationIndex> {
-  return inTurn(`search-${mode}`, async () => {
+  return inTurn(db, `search-${mode}`, async () => {
     const held = inMemory.get(db)?.[mode];
     const checkedAt = clock.now();
     if (held && Math.abs(checkedAt - held.checkedAt) < searchPolicy.recheckMs) return held.index;

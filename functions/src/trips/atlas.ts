@@ -53,7 +53,7 @@ function readLeaves(db: Firestore, held: Held | undefined): Promise<Held['leaves
 
 /** An instance keeps the roads and stations in memory, so most plans read neither. */
 export function currentAtlas({ db, clock }: Server): Promise<Atlas> {
-  return inTurn('trip-atlas', async () => {
+  return inTurn(db, 'trip-atlas', async () => {
     const now = clock.now();
     const last = inMemory.get(db);
     const held = last && Math.abs(now - last.loadedAt) < tripPolicy.reloadAfter ? last : undefined;
