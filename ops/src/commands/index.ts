@@ -2,6 +2,7 @@ import type { OpsCommand } from '../context';
 import { checkFeed } from './check-feed';
 import { importStations } from './import-stations';
 import { importRoads } from './import-roads';
+import { migrate } from './migrate';
 import { price } from './price';
 import { reconcile } from './reconcile';
 import { grantAndRevoke } from './roles';
@@ -13,4 +14,5 @@ export const commands: OpsCommand[] = [
   grantAndRevoke,
   importRoads,
   reconcile,
+  migrate,
 ];

@@ -1,0 +1,4 @@
+import type { MigrationStep } from '../step';
+
+/** Every step since data format 1, in execution order. Each has its own file in this directory. */
+export const migrationSteps: MigrationStep[] = [];
