@@ -12,7 +12,7 @@ import { stationFacts } from '../../test/support/stations';
 
 // The production entry with its real adapters, against a backend that never answers.
 const mockSend = jest.fn(() => new Promise(() => undefined));
-jest.mock('@/services/requests', () => ({ send: mockSend }));
+jest.mock('@/services/requests', () => ({ send: mockSend, createMutationSender: () => mockSend }));
 jest.mock('@/services/live', () => {
   const watch = () => () => undefined;
   return { watchDoc: watch, watchDocs: watch, watchQuery: watch };
@@ -95,7 +95,7 @@ test('a charger link looks up its code, even when a slow phone reports it late',
     );
   await launchApp();
   const input = expect.objectContaining({ code: 'IN*ABC*E1' });
-  expect(mockSend).toHaveBeenCalledWith('charge.lookUp', input, expect.anything());
+  expect(mockSend).toHaveBeenCalledWith('charge.lookUp', input);
 });
 
 test('a payment return link with no pending purchase opens the map', async () => {

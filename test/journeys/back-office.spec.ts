@@ -221,18 +221,35 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     });
     await button(page, new RegExp(purchase.reference)).click();
     await button(page, 'Refund').click();
-    await page.getByLabel('Amount').fill('100');
+    await page.getByLabel('Amount').fill('20');
     await page.getByLabel('Reason').fill('Short fill');
     await page.keyboard.press('Enter');
     await expect(page.getByRole('alert')).toContainText('No reply came');
-    await submitDialog(page, { Reason: 'Short fill' });
-    await expect(group(page, 'Refunded')).toContainText('₹100');
-    await checkpoint(page, 'office order');
+
+    const refund = { 'Amount (₹)': '20', Reason: 'Short fill' };
+    await test.step('a retry after another change and a reload refunds nothing more', async () => {
+      page.once('dialog', (confirmation) => confirmation.accept());
+      await button(page, 'Close').last().click();
+      await button(page, 'Re-check payment').click();
+      await submitDialog(page);
+      await page.reload();
+      await button(page, 'Refund').click();
+      await submitDialog(page, refund);
+      await expect(page.getByText('Your earlier try was saved').last()).toBeVisible();
+      await expect(group(page, 'Refunded')).toContainText('₹20');
+      await checkpoint(page, 'office order');
+    });
+
+    await test.step('the same refund can then be repeated deliberately', async () => {
+      await button(page, 'Refund').click();
+      await submitDialog(page, refund);
+      await expect(group(page, 'Refunded')).toContainText('₹40');
+    });
 
     await backend.advance(10 * MINUTE, { jobs: true });
     await button(page, 'Close').click();
     await page.getByRole('link', { name: 'Overview' }).click();
-    await expect(group(page, 'Revenue')).toContainText('₹400');
+    await expect(group(page, 'Revenue')).toContainText('₹460');
     await checkpoint(page, 'office overview');
     await backend.expectBooksToBalance();
   });

@@ -1,7 +1,7 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { requestPolicy } from '@urjapath/domain/policy';
 import type { ParsedInputOf, RequestName, Requests, ResultOf } from '@urjapath/domain/requests';
-import type { RequestBody } from '@urjapath/domain/wire';
+import type { RequestBody, Success } from '@urjapath/domain/wire';
 import { callerKey, type Caller } from './caller';
 import { collection } from './collection';
 import { digest } from './ids';
@@ -69,6 +69,7 @@ export function openCall(
   caller: Caller,
   name: RequestName,
   { id: requestId, input }: RequestBody,
+  onCommit: (status: Success['commit']) => void,
 ): Call {
   async function commit<Result>(steps: (work: Work) => Promise<Result>, turn?: string) {
     const id = digest(callerKey(caller), name, requestId);
@@ -98,10 +99,13 @@ export function openCall(
     }
 
     try {
-      return await Work.run(server, runUnlessRepeated, turn ?? id);
+      const result = await Work.run(server, runUnlessRepeated, turn ?? id);
+      onCommit('applied');
+      return result;
     } catch (error) {
       if (!(error instanceof RepeatedRequest)) throw error;
       if (error.first.inputDigest !== inputDigest) throw new Refusal('request_id_reused');
+      onCommit('replayed');
       return JSON.parse(error.first.result) as Result;
     }
   }

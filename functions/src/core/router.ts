@@ -1,7 +1,7 @@
 import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
 import { requestPolicy } from '@urjapath/domain/policy';
 import { requests, type RequestName, type RequestSpec } from '@urjapath/domain/requests';
-import { routerOf, type ReplyBody, type RouterName } from '@urjapath/domain/wire';
+import { routerOf, type ReplyBody, type RouterName, type Success } from '@urjapath/domain/wire';
 import { z } from 'zod';
 import { openCall, type Call } from './call';
 import { admit, callerKey, identify } from './caller';
@@ -43,7 +43,7 @@ export function requestRouter(server: Server, router: RouterName): Endpoint {
   const limitAddress = throttle(requestPolicy.perAddress);
   const limitCaller = throttle(requestPolicy.perCaller);
 
-  async function answer(request: HttpRequest): Promise<unknown> {
+  async function answer(request: HttpRequest): Promise<Success> {
     const name = request.path.slice(1);
     if (request.method !== 'POST' || !isRequestName(name) || routerOf(name) !== router) {
       throw new Refusal('not_found');
@@ -67,7 +67,12 @@ export function requestRouter(server: Server, router: RouterName): Endpoint {
     const body = parse(envelope, jsonBody(request));
     const input = parse(spec.input, body.input);
     const handler = server.registry.handlers[name] as AnyHandler;
-    return handler(openCall(server, caller, name, { id: body.id, input }), input);
+    let commit: Success['commit'];
+    const call = openCall(server, caller, name, { id: body.id, input }, (status) => {
+      commit = status;
+    });
+    const result = (await handler(call, input)) ?? null;
+    return { result, commit };
   }
 
   function asRefusal(error: unknown, request: HttpRequest): Refusal {
@@ -84,8 +89,8 @@ export function requestRouter(server: Server, router: RouterName): Endpoint {
 
   return async (request) => {
     try {
-      const result = (await answer(request)) ?? null;
-      return json(200, { result, now: server.clock.now() } satisfies ReplyBody);
+      const success = await answer(request);
+      return json(200, { ...success, now: server.clock.now() } satisfies ReplyBody);
     } catch (error) {
       const { code, values } = asRefusal(error, request);
       const body: ReplyBody = { error: { code, values }, now: server.clock.now() };

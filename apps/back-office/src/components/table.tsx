@@ -2,7 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { Cursor, InputOf, Page, RequestName, ResultOf } from '@urjapath/domain/requests';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { sendRequest } from '../services/requests';
+import { sendRequest } from '../services/api';
 import { Button } from './button';
 import { EmptyState, QueryState } from './query-state';
 

@@ -3,14 +3,17 @@ import { checkmarkCircle } from 'ionicons/icons';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { Icon } from './icon';
 
-const TOAST_DURATION = 5 * SECOND;
+const MIN_DURATION = 5 * SECOND;
+const DURATION_PER_CHARACTER = 0.1 * SECOND;
 
 const ToastContext = createContext({ message: '', showToast(_message: string) {} });
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<{ message: string } | null>(null);
   useEffect(() => {
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION);
+    if (!toast) return;
+    const duration = Math.max(MIN_DURATION, toast.message.length * DURATION_PER_CHARACTER);
+    const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -11,7 +11,7 @@ import { TextField } from './text-fields';
 
 interface ActionProps<Name extends RequestName> extends Omit<
   RequestFormProps<Name>,
-  'submitLabel'
+  'submitLabel' | 'onAlreadyApplied'
 > {
   title: string;
   description?: string;
@@ -45,6 +45,11 @@ function ActionDialog<Name extends RequestName>({
           onClose();
           showToast(successMessage ?? t('common.saved'));
           onSuccess?.(result, input);
+        }}
+        // An open form would invite another submit, which would apply the change a second time.
+        onAlreadyApplied={() => {
+          onClose();
+          showToast(t('errors.request_id_reused'));
         }}
       >
         {children}

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { toFailure } from '@urjapath/api';
 import type { ReactNode } from 'react';
 import {
   FormProvider,
@@ -13,7 +14,6 @@ import type { z } from 'zod';
 import { Button } from '../components/button';
 import { Notice } from '../components/notice';
 import { formatError } from '../i18n/format';
-import { toFailure } from '../services/failures';
 
 export interface FormProps<Values extends FieldValues> {
   schema: z.ZodType<unknown, Values>;

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryOptions } from '@tanstack/react-query';
 import type { InputOf, RequestName, ResultOf } from '@urjapath/domain/requests';
-import { sendMutation, sendRequest } from '../services/requests';
+import { useState } from 'react';
+import { createMutationSender, sendRequest } from '../services/api';
 
 export function useRequestQuery<Name extends RequestName>(
   name: Name,
@@ -13,6 +14,7 @@ export function useRequestQuery<Name extends RequestName>(
 /** Resolves once the queries on screen have been refetched, so they show the change. */
 export function useRequestMutation<Name extends RequestName>(name: Name) {
   const queryClient = useQueryClient();
+  const [sendMutation] = useState(createMutationSender);
   return useMutation({
     mutationFn: (input: InputOf<Name>) => sendMutation(name, input),
     onSuccess: () => queryClient.invalidateQueries(),

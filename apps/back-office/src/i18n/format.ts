@@ -1,9 +1,9 @@
+import { toFailure } from '@urjapath/api';
 import { explainListRefusal } from '@urjapath/domain/lists';
 import { formatRupees } from '@urjapath/domain/money';
 import type { Contact } from '@urjapath/domain/requests';
 import type { FuelOffer } from '@urjapath/domain/stations';
 import { DAY, HOUR, istClock, MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
-import { toFailure } from '../services/failures';
 import { i18n } from '.';
 
 // All times are shown in IST, whatever the browser's time zone.

@@ -10,7 +10,7 @@ import { useRequestQuery } from '../hooks/requests';
 import { useUser } from '../hooks/user';
 import { formatDate } from '../i18n/format';
 import { signOutUser } from '../services/auth';
-import { SignIn } from '../shell/sign-in';
+import { SignIn } from './sign-in';
 
 function DeletionRequest({ login }: { login: string }) {
   const { t } = useTranslation();

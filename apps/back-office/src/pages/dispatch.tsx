@@ -13,7 +13,7 @@ import { CheckboxField } from '../forms/choice-fields';
 import { FieldRow } from '../forms/field';
 import { TextField } from '../forms/text-fields';
 import { formatDateTime, joinParts } from '../i18n/format';
-import { getOrderLink } from '../shell/links';
+import { getOrderLink } from './links';
 
 type GoodsRow = RowOf<'staff.goods.list'>;
 

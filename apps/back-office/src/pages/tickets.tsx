@@ -22,7 +22,7 @@ import { TextField } from '../forms/text-fields';
 import { useRequestQuery } from '../hooks/requests';
 import { useSearchParam } from '../hooks/search-param';
 import { formatContact, formatDateTime, joinParts } from '../i18n/format';
-import { getOrderLink } from '../shell/links';
+import { getOrderLink } from './links';
 
 const STATUS_TONES = { open: 'amber', answered: 'blue', closed: 'grey' } as const;
 

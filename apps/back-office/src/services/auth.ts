@@ -1,3 +1,4 @@
+import { toFailure } from '@urjapath/api';
 import {
   browserLocalPersistence,
   inMemoryPersistence,
@@ -9,7 +10,6 @@ import {
   signOut,
 } from 'firebase/auth';
 import { getBackend } from './backend';
-import { toFailure } from './failures';
 
 export interface User {
   id: string;

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { isDefinite, toFailure } from '@urjapath/api';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, Navigate } from 'react-router-dom';
@@ -16,10 +17,9 @@ import {
 } from '../hooks/staff';
 import { useUser } from '../hooks/user';
 import { refreshIdToken, signOutUser, type User } from '../services/auth';
-import { isTransient } from '../services/failures';
-import { sendRequest } from '../services/requests';
+import { sendRequest } from '../services/api';
 import { Shell } from './shell';
-import { SignIn } from './sign-in';
+import { SignIn } from '../pages/sign-in';
 
 async function fetchStaffProfile() {
   await refreshIdToken();
@@ -35,7 +35,7 @@ function SignedInSession({ user }: { user: User }) {
     staleTime: 'static',
   });
 
-  if (query.error && !isTransient(query.error)) {
+  if (query.error && isDefinite(toFailure(query.error))) {
     return (
       <PublicPage
         title={t('shell.noAccess.title')}

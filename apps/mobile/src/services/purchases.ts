@@ -12,12 +12,16 @@ import {
 } from '@/store/purchases';
 import { requireConnection } from './connection';
 import { failureOf, isDefinite } from './failures';
-import { newRequestId } from './ids';
-import { send } from './requests';
+import { createMutationSender, releaseRequestId, reserveRequestId, send } from './requests';
 
-async function sendOrder({ name, input, id }: SavedOrder): Promise<Purchase> {
+const sendMutation = createMutationSender();
+
+async function sendOrder(
+  { name, input, id }: SavedOrder,
+  { isResumed = false } = {},
+): Promise<Purchase> {
   try {
-    const purchase = await send(name, input, id);
+    const purchase = await sendMutation(name, input, isResumed ? id : undefined);
     store.dispatch(purchaseSeen(purchase));
     store.dispatch(paymentOpened(purchase.id));
     store.dispatch(orderAnswered(id));
@@ -33,9 +37,7 @@ async function sendOrder({ name, input, id }: SavedOrder): Promise<Purchase> {
 /** Stores the request before sending it. Placing an unanswered order again reuses its id. */
 export async function placeOrder(name: BuyRequest, input: InputOf<BuyRequest>): Promise<Purchase> {
   requireConnection();
-  const last = store.getState().purchases.unanswered;
-  const repeated = last?.name === name && JSON.stringify(last.input) === JSON.stringify(input);
-  const order = { name, input, id: repeated ? last.id : newRequestId(), savedAt: Date.now() };
+  const order = { name, input, id: await reserveRequestId(name, input), savedAt: Date.now() };
   store.dispatch(orderSaved(order));
   await persistor.flush();
   return sendOrder(order);
@@ -47,8 +49,9 @@ export async function interruptedPurchase(): Promise<string | null> {
   if (!unanswered) return paying;
   // Its checkout never opened, so nothing was paid. Sent this late, it could only be a surprise.
   const lapsed = Date.now() - unanswered.savedAt > paymentPolicy.unpaidWindow;
-  if (!lapsed && !paying) return (await sendOrder(unanswered)).id;
+  if (!lapsed && !paying) return (await sendOrder(unanswered, { isResumed: true })).id;
   store.dispatch(orderAnswered(unanswered.id));
+  await releaseRequestId(unanswered.id);
   return paying;
 }
 

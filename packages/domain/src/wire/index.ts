@@ -31,7 +31,11 @@ export interface Failure {
   values: Values;
 }
 
+export interface Success<Result = unknown> {
+  result: Result;
+  /** Absent if the request committed nothing. `replayed` marks the stored result of a repeated id. */
+  commit?: 'applied' | 'replayed';
+}
+
 /** `now` is the server's clock, which decides every deadline. */
-export type ReplyBody<Result = unknown> = { now: Instant } & (
-  { result: Result } | { error: Failure }
-);
+export type ReplyBody<Result = unknown> = { now: Instant } & (Success<Result> | { error: Failure });

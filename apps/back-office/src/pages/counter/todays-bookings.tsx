@@ -8,7 +8,7 @@ import { Section } from '../../components/layout';
 import { ItemText, List } from '../../components/lists';
 import { QueryState } from '../../components/query-state';
 import { formatTime, joinParts } from '../../i18n/format';
-import { sendRequest } from '../../services/requests';
+import { sendRequest } from '../../services/api';
 import { formatInstruction, formatProduct } from './booking-text';
 
 export function TodaysBookings({

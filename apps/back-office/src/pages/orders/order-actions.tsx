@@ -6,7 +6,7 @@ import { LinkButton } from '../../components/button';
 import { Toolbar } from '../../components/layout';
 import { ActionButton } from '../../forms/action';
 import { EnergyField, NumberField, RupeesField } from '../../forms/text-fields';
-import { getAuditLink } from '../../shell/links';
+import { getAuditLink } from '../links';
 import { FailBookingButton, FillField, isBookingOpen, SwapFields } from '../counter/booking-forms';
 
 function SessionAction({ order: { id: purchaseId }, session }: OrderDetail) {

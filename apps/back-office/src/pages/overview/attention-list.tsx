@@ -10,7 +10,7 @@ import { Pager } from '../../components/table';
 import { ActionButton } from '../../forms/action';
 import { useStaff } from '../../hooks/staff';
 import { formatDateTime, joinParts } from '../../i18n/format';
-import { getOrderLink } from '../../shell/links';
+import { getOrderLink } from '../links';
 
 function AttentionItem({ item }: { item: Attention }) {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { Property, PropertyList } from '../../components/lists';
 import { Notice } from '../../components/notice';
 import { ActionButton, EditButton } from '../../forms/action';
 import { formatDateTime, formatMinuteOfDay, formatWeekday } from '../../i18n/format';
-import { getServerTime } from '../../services/requests';
+import { getServerTime } from '../../services/api';
 import { ReopeningField, WeeklyHoursField } from './hours-fields';
 
 /** Fails validation, so an untouched field is an error and not an empty change. */

@@ -13,7 +13,7 @@ import { Checkbox } from '../../forms/choice-fields';
 import { RupeesField } from '../../forms/text-fields';
 import { useRequestQuery } from '../../hooks/requests';
 import { formatDateTime, formatPackType } from '../../i18n/format';
-import { getOrderLink } from '../../shell/links';
+import { getOrderLink } from '../links';
 import { SharedVehicleSection } from './shared-vehicle-section';
 import { SupportVehicleSection } from './support-vehicle-section';
 

@@ -8,7 +8,7 @@ import { Logo, Page } from '../../components/layout';
 import { EmptyState, QueryState } from '../../components/query-state';
 import { useRequestQuery } from '../../hooks/requests';
 import { useSearchParam } from '../../hooks/search-param';
-import { getStationLink } from '../../shell/links';
+import { getStationLink } from '../links';
 
 function Label({ label, stationName }: { label: QrLabel; stationName: string }) {
   const { t } = useTranslation();

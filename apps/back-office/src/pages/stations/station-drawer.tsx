@@ -17,7 +17,7 @@ import { ActionButton, EditButton } from '../../forms/action';
 import { CheckboxGroupField } from '../../forms/choice-fields';
 import { useRequestQuery } from '../../hooks/requests';
 import { joinParts } from '../../i18n/format';
-import { getAuditLink, getLabelsLink } from '../../shell/links';
+import { getAuditLink, getLabelsLink } from '../links';
 import { CapacitySection } from './capacity-section';
 import { FuelSection } from './fuel-section';
 import { HoursSection } from './hours-section';

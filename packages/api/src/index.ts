@@ -1,0 +1,2 @@
+export { createApiClient } from './client';
+export { isDefinite, toFailure, toOutcome, type Outcome } from './failures';
