@@ -1,13 +1,14 @@
 import { startBackOffice } from '@urjapath/back-office';
-import { origin, portsFrom, PROJECT_ID } from '@urjapath/dev-server/ports';
-import { FUNCTIONS_REGION } from '@urjapath/domain/wire';
+import { getPageBackend } from '@urjapath/dev-server/page-backend';
+import { portsFrom } from '@urjapath/dev-server/ports';
 import { connectAuthEmulator } from 'firebase/auth';
 
 // The port base is derived from the page's own port, so one build works with any stack.
-const ports = portsFrom(Number(location.port) - portsFrom(0).backOffice);
+const base = Number(location.port) - portsFrom(0).backOffice;
+const { firebase, functionsUrl, authUrl } = getPageBackend(base);
 
 startBackOffice({
-  firebase: { projectId: PROJECT_ID, apiKey: 'emulator', appId: 'emulator' },
-  functionsUrl: `${origin(ports.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
-  configureAuth: (auth) => connectAuthEmulator(auth, origin(ports.auth), { disableWarnings: true }),
+  firebase,
+  functionsUrl,
+  configureAuth: (auth) => connectAuthEmulator(auth, authUrl, { disableWarnings: true }),
 });

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { loopback } from '@urjapath/dev-server/hub/remote';
 import { logins } from '@urjapath/dev-server/logins';
-import { origin, PROJECT_ID } from '@urjapath/dev-server/ports';
+import { origin } from '@urjapath/dev-server/ports';
 import { showcase } from '@urjapath/dev-server/sample/showcase';
 import { noScope } from '@urjapath/domain/access';
 import {
@@ -22,7 +22,7 @@ import {
   shown,
   stopAndExpectReceipt,
 } from '../support/journeys/charging';
-import { ports } from '../support/journeys/settings';
+import { ports, projectId } from '../support/journeys/settings';
 import { openMenuEntry, textbox } from '../support/journeys/shop';
 
 const PHONE_NUMBER = '+919876543210';
@@ -46,7 +46,7 @@ async function submitPassword(page: Page, password: string, buttonLabel: string)
 /** Opens the latest reset link that the Auth emulator issued for `email`. */
 async function resetPassword(email: string, newPassword: string) {
   const { data } = await loopback.get(
-    `${origin(ports.auth)}/emulator/v1/projects/${PROJECT_ID}/oobCodes`,
+    `${origin(ports.auth)}/emulator/v1/projects/${projectId}/oobCodes`,
   );
   const { oobLink } = data.oobCodes.findLast((oobCode: any) => oobCode.email === email);
   await loopback.get(oobLink, { params: { newPassword } });

@@ -1,5 +1,5 @@
-import { HOST, origin, portsFrom, PROJECT_ID } from '@urjapath/dev-server/ports';
-import { FUNCTIONS_REGION } from '@urjapath/domain/wire';
+import { getPageBackend } from '@urjapath/dev-server/page-backend';
+import { HOST } from '@urjapath/dev-server/ports';
 import { onLog } from 'firebase/app';
 import { connectAuthEmulator } from 'firebase/auth';
 import {
@@ -29,16 +29,13 @@ function flushSnapshotsAfterDenial(streamDb: Firestore): void {
 
 /** Points the app at the emulators of the stack with this port base. */
 export function emulatorsAt(base: number) {
-  const ports = portsFrom(base);
-  const config: AppConfig = {
-    firebase: { projectId: PROJECT_ID, apiKey: 'emulator', appId: 'emulator' },
-    functionsUrl: `${origin(ports.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
-  };
+  const { firebase, functionsUrl, authUrl, firestorePort } = getPageBackend(base);
+  const config: AppConfig = { firebase, functionsUrl };
 
   function connect(clients: FirebaseClients): FirebaseClients {
-    connectAuthEmulator(clients.auth, origin(ports.auth), { disableWarnings: true });
-    connectFirestoreEmulator(clients.streamDb, HOST, ports.firestore);
-    lite.connectFirestoreEmulator(clients.db, HOST, ports.firestore);
+    connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });
+    connectFirestoreEmulator(clients.streamDb, HOST, firestorePort);
+    lite.connectFirestoreEmulator(clients.db, HOST, firestorePort);
     flushSnapshotsAfterDenial(clients.streamDb);
     return clients;
   }

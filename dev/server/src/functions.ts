@@ -4,7 +4,7 @@ import { sweep } from '@urjapath/functions/core/deadlines';
 import { runJobs } from '@urjapath/functions/core/jobs';
 import { createFunctions } from '@urjapath/functions/create-functions';
 import { onRequest } from 'firebase-functions/https';
-import { defineInt, defineString } from 'firebase-functions/params';
+import { defineInt, defineString, projectID } from 'firebase-functions/params';
 import { addressesOf, devServerParts } from './server-parts';
 
 // The development entry: the product's functions, with the stand-ins handed in.
@@ -16,7 +16,7 @@ const clockFile = defineString('URJAPATH_CLOCK_FILE');
 const clock = { now: () => Date.now() + Number(readFileSync(clockFile.value(), 'utf8')) };
 
 const { server, functions } = createFunctions(() =>
-  devServerParts(addressesOf(basePort.value()), clock),
+  devServerParts(addressesOf(basePort.value(), projectID.value()), clock),
 );
 
 export const { driver, staff, atlas, payments, ocpi } = functions;

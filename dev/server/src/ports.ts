@@ -7,10 +7,22 @@ export const PROJECT_ID = 'demo-urjapath';
 const DEFAULT_BASE = 4100;
 const HIGHEST_BASE = 65_000;
 
-/** Browser journeys run a stack of their own, this far above the base. */
-export const JOURNEYS_OFFSET = 20;
+/** The Firestore emulator that the journey workers share belongs to a stack this far above the base. */
+export const JOURNEYS_FIRESTORE_OFFSET = 20;
 /** Emulators that a server test run or a benchmark starts for itself, this far above the base. */
 export const TEST_EMULATORS_OFFSET = 36;
+
+const JOURNEY_WORKERS_OFFSET = 50;
+const PORTS_PER_WORKER = 12;
+export const MAX_JOURNEY_WORKERS = 10;
+
+/** The port base of the backend of the Playwright worker with this parallel index. */
+export function getWorkerBase(base: number, workerIndex: number): number {
+  if (workerIndex >= MAX_JOURNEY_WORKERS) {
+    throw new RangeError(`--workers must be at most ${MAX_JOURNEY_WORKERS}.`);
+  }
+  return base + JOURNEY_WORKERS_OFFSET + workerIndex * PORTS_PER_WORKER;
+}
 
 /** Reads the URJAPATH_PORT setting. */
 export function basePort(setting: string | undefined): number {

@@ -10,11 +10,11 @@ export interface Addresses {
   publicUrl: string;
 }
 
-export function addressesOf(base: number): Addresses {
+export function addressesOf(base: number, projectId = PROJECT_ID): Addresses {
   const ports = portsFrom(base);
   return {
     hubUrl: origin(ports.hub),
-    publicUrl: `${origin(ports.functions)}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
+    publicUrl: `${origin(ports.functions)}/${projectId}/${FUNCTIONS_REGION}`,
   };
 }
 

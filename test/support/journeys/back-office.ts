@@ -2,6 +2,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 import { logins, TEST_PASSWORD } from '@urjapath/dev-server/logins';
 import { origin } from '@urjapath/dev-server/ports';
 import { expect, test as journey } from '.';
+import { connectToBackend } from './backend-process';
 import { ports } from './settings';
 
 const DESKTOP = { width: 1366, height: 860 };
@@ -20,6 +21,7 @@ export const test = journey.extend<{ openConsole(options: ConsoleOptions): Promi
       const context = await browser.newContext({ viewport, baseURL: origin(ports.backOffice) });
       contexts.push(context);
       guard(context);
+      await connectToBackend(context);
       const page = await context.newPage();
       await page.goto(`/#${path}`);
       if (as) {

@@ -2,7 +2,7 @@ import { remote, type Remote } from '@urjapath/dev-server/hub/remote';
 import { pointAtEmulators } from '@urjapath/dev-server/launch/emulators';
 import type { JourneyControls } from '@urjapath/dev-server/launch/journey-controls';
 import type { SimulatedNetwork } from '@urjapath/dev-server/network/index';
-import { HOST, PROJECT_ID } from '@urjapath/dev-server/ports';
+import { HOST } from '@urjapath/dev-server/ports';
 import { showcase } from '@urjapath/dev-server/sample/index';
 import { addressesOf, devServerParts } from '@urjapath/dev-server/server-parts';
 import { standIns, type Services } from '@urjapath/dev-server/stand-ins/index';
@@ -15,18 +15,19 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { assertBooksBalance } from '../books';
 import { callersOf } from '../callers';
 import { documentsIn } from '../documents';
-import { base, hubUrl, ports } from './settings';
+import { base, hubUrl, ports, projectId } from './settings';
 
 export const controls = remote<JourneyControls>(hubUrl, 'journeys');
 
-/** The journeys' backend, from behind the scenes. */
+/** This worker's backend, from behind the scenes. */
 export function openBackend() {
-  pointAtEmulators(`${HOST}:${ports.firestore}`, `${HOST}:${ports.auth}`);
-  const app = initializeApp({ projectId: PROJECT_ID });
+  pointAtEmulators(process.env.FIRESTORE_EMULATOR_HOST!, `${HOST}:${ports.auth}`);
+  const app = initializeApp({ projectId });
   const [auth, db] = [getAuth(app), getFirestore(app)];
-  const parts = devServerParts(addressesOf(base), { now: Date.now });
+  const addresses = addressesOf(base, projectId);
+  const parts = devServerParts(addresses, { now: Date.now });
   const server = { ...parts, auth, db, log: console, registry: combine(features) };
-  const url = addressesOf(base).publicUrl;
+  const url = addresses.publicUrl;
   const { now, advance, settle, setFaults, addNetwork, serveNetwork, takeErrors } = controls;
   const network = (planId: string) => remote<SimulatedNetwork>(hubUrl, planId);
   const services = Object.fromEntries(
@@ -35,9 +36,11 @@ export function openBackend() {
 
   return {
     ...services,
-    ...callersOf({ server, projectId: PROJECT_ID, url }),
+    ...callersOf({ server, projectId, url }),
     ...documentsIn(db),
+    projectId,
     url,
+    hubUrl,
     auth,
     db,
     now,
@@ -47,6 +50,7 @@ export function openBackend() {
     takeErrors,
     addNetwork,
     serveNetwork,
+    restorePartners: controls.restorePartners,
     network,
     networks: {
       '2.2.1': network(showcase['2.2.1'].hostedAs),

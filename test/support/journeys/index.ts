@@ -1,10 +1,11 @@
 import { test as plain, expect, type BrowserContext, type Page } from '@playwright/test';
-import { HOST, PROJECT_ID } from '@urjapath/dev-server/ports';
+import { HOST } from '@urjapath/dev-server/ports';
 import { assertIndexesDeclared } from '../indexes';
 import { controls, openBackend, type Backend } from './backend';
+import { connectToBackend, startBackendProcess, type FunctionsRuntime } from './backend-process';
 import { cameraArguments, showToCamera } from './camera';
 import { phoneContext, signInWithToken, type PhoneOptions } from './phone';
-import { chromiumOptions, screenshotDirectory } from './settings';
+import { appUrl, chromiumOptions, projectId, screenshotDirectory } from './settings';
 
 export { expect, showToCamera };
 export { checkpoint } from './checkpoint';
@@ -30,10 +31,26 @@ interface Fixtures {
   seededWorld: undefined;
 }
 
-export const test = plain.extend<Fixtures, { backend: Backend }>({
+export interface WorkerOptions {
+  functionsRuntime: FunctionsRuntime;
+}
+
+const BACKEND_START_TIMEOUT_MS = 300_000;
+
+export const test = plain.extend<Fixtures, WorkerOptions & { backend: Backend }>({
+  functionsRuntime: ['in-process', { scope: 'worker', option: true }],
   launchOptions: [({}, use) => use(chromiumOptions(...cameraArguments)), { scope: 'worker' }],
-  // Automatic because it sets FIRESTORE_EMULATOR_HOST, which `assertIndexesDeclared` reads.
-  backend: [({}, use) => use(openBackend()), { scope: 'worker', auto: true }],
+  baseURL: ({}, use) => use(appUrl),
+
+  backend: [
+    async ({ functionsRuntime }, use) => {
+      const backendProcess = startBackendProcess(functionsRuntime);
+      await backendProcess.ready;
+      await use(openBackend());
+      await backendProcess.stop();
+    },
+    { scope: 'worker', auto: true, timeout: BACKEND_START_TIMEOUT_MS },
+  ],
 
   seededWorld: [
     async ({}, use) => {
@@ -41,7 +58,7 @@ export const test = plain.extend<Fixtures, { backend: Backend }>({
       await controls.reset();
       await use(undefined);
       expect(await controls.takeErrors(), 'Errors that the functions logged').toEqual([]);
-      await assertIndexesDeclared(PROJECT_ID);
+      await assertIndexesDeclared(projectId);
     },
     { auto: true },
   ],
@@ -63,6 +80,7 @@ export const test = plain.extend<Fixtures, { backend: Backend }>({
 
   async context({ context, guard }, use) {
     guard(context);
+    await connectToBackend(context);
     await use(context);
   },
 
@@ -72,6 +90,7 @@ export const test = plain.extend<Fixtures, { backend: Backend }>({
       const phone = await browser.newContext(phoneContext(options));
       phones.push(phone);
       guard(phone);
+      await connectToBackend(phone);
       if (!webGl) await phone.addInitScript('delete globalThis.WebGLRenderingContext');
       const page = await phone.newPage();
       await page.goto(path);

@@ -1,7 +1,11 @@
+import { randomBytes } from 'node:crypto';
 import { findOnPath } from '@urjapath/dev-server/launch/prerequisites';
-import { basePort, HOST, JOURNEYS_OFFSET, origin, portsFrom } from '@urjapath/dev-server/ports';
+import { basePort, getWorkerBase, HOST, origin, portsFrom } from '@urjapath/dev-server/ports';
 
-export const base = basePort(process.env.URJAPATH_PORT) + JOURNEYS_OFFSET;
+// Each Playwright worker is a process, and these values identify its own backend.
+const workerIndex = Number(process.env.TEST_PARALLEL_INDEX ?? 0);
+export const projectId = `demo-${randomBytes(8).toString('hex')}`;
+export const base = getWorkerBase(basePort(process.env.URJAPATH_PORT), workerIndex);
 export const ports = portsFrom(base);
 export const appUrl = origin(ports.app);
 export const hubUrl = origin(ports.hub);

@@ -1,10 +1,12 @@
 import { join } from 'node:path';
 import { HOST } from '../ports';
+import { buildIfChanged, SHARED_SOURCES } from './build-cache';
 import { startChild, type Child } from './child';
 import { inRepository } from './paths';
 
 const PROJECT_DIRECTORY = inRepository('dev/back-office');
 export const BACK_OFFICE_BUILD = join(PROJECT_DIRECTORY, 'dist');
+const SOURCES = ['apps/back-office', 'dev/back-office', ...SHARED_SOURCES];
 
 function startVite(args: [string, ...string[]], readyWhen?: RegExp): Child {
   return startChild({
@@ -22,7 +24,7 @@ export function startBackOfficeServer(port: number): Child {
   return startVite(['serve', `--host=${HOST}`, `--port=${port}`, '--strictPort'], /ready in/);
 }
 
-/** Writes the static build that journeys use to `BACK_OFFICE_BUILD`. */
+/** Writes the static build that journeys use to `BACK_OFFICE_BUILD`, if a source has changed. */
 export function buildBackOffice(): Promise<void> {
-  return startVite(['build']).ready;
+  return buildIfChanged(SOURCES, BACK_OFFICE_BUILD, () => startVite(['build']).ready);
 }

@@ -1,17 +1,17 @@
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { listen } from '../hub/listen';
 import { loopback } from '../hub/remote';
 import { origin } from '../ports';
+import { buildIfChanged, SHARED_SOURCES } from './build-cache';
 import { startChild, type Child } from './child';
-import { fingerprint } from './fingerprint';
 import { inRepository } from './paths';
 
 const PROJECT = inRepository('dev/browser');
 const EXPORT = join(PROJECT, 'dist/journeys');
-const SOURCES = ['apps/mobile', 'dev/browser', 'packages', 'package-lock.json'];
+const SOURCES = ['apps/mobile', 'dev/browser', ...SHARED_SOURCES];
 
 function expo(args: [string, ...string[]], readyWhen?: RegExp): Child {
   return startChild({
@@ -50,13 +50,11 @@ export async function warmUpMetro(port: number): Promise<void> {
 }
 
 /** The static build that journeys use. It is made again only when a source has changed. */
-export async function exportApp(): Promise<void> {
-  const stampFile = join(EXPORT, 'sources');
-  const stamp = fingerprint(SOURCES);
-  if (existsSync(stampFile) && readFileSync(stampFile, 'utf8') === stamp) return;
-  console.log('Exporting the app…');
-  await expo(['export', '--platform=web', '--no-minify', `--output-dir=${EXPORT}`]).ready;
-  writeFileSync(stampFile, stamp);
+export function exportApp(): Promise<void> {
+  return buildIfChanged(SOURCES, EXPORT, () => {
+    console.log('Exporting the app…');
+    return expo(['export', '--platform=web', '--no-minify', `--output-dir=${EXPORT}`]).ready;
+  });
 }
 
 export function serveExport(port: number, outputDirectory = EXPORT) {

@@ -3,6 +3,7 @@ import { createWriteStream, mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { createInterface } from 'node:readline';
 import { stripVTControlCharacters } from 'node:util';
+import { inRepository } from './paths';
 
 interface Program {
   name: string;
@@ -23,26 +24,25 @@ export interface Child {
   stop(): Promise<void>;
 }
 
-/** Runs a program in a process group of its own, so that we decide when Ctrl-C reaches it. */
+const SUPERVISOR = inRepository('dev/server/src/launch/supervisor.js');
+
+/**
+ * Runs a program in a process group of its own, so that we decide when Ctrl-C reaches it. Its
+ * supervisor stops it when this process exits for any reason.
+ */
 export function startChild(program: Program): Child {
-  const [command, ...args] = program.command;
-  const child = spawn(command, args, {
+  const child = spawn(process.execPath, [SUPERVISOR, ...program.command], {
     cwd: program.cwd,
     env: { ...process.env, ...program.env },
-    stdio: ['ignore', 'pipe', 'pipe'],
     detached: true,
   });
   mkdirSync(dirname(program.logFile), { recursive: true });
   const log = createWriteStream(program.logFile);
-  // A second signal would make the Firebase CLI quit at once and leave Java running.
-  const terminate = () => child.killed || child.kill('SIGTERM');
-  process.once('exit', terminate);
 
   let complaint = '';
   child.once('error', (error) => (complaint = error.message));
   const ended = new Promise<string>((resolve) =>
     child.once('close', () => {
-      process.off('exit', terminate);
       log.end();
       resolve(`${program.name} stopped${complaint && ` (${complaint})`}. See ${program.logFile}`);
     }),
@@ -67,7 +67,7 @@ export function startChild(program: Program): Child {
     ready,
     ended,
     async stop() {
-      terminate();
+      child.stdin.destroy();
       await ended;
     },
   };

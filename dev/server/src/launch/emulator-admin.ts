@@ -28,11 +28,12 @@ export async function clearAccounts(projectId: string): Promise<void> {
   await ask('delete', auth(`emulator/v1/projects/${projectId}/accounts`));
 }
 
+export async function clearDocuments(projectId: string): Promise<void> {
+  await ask('delete', firestore(`emulator/${documents(projectId)}`));
+}
+
 export async function clearProject(projectId: string): Promise<void> {
-  await Promise.all([
-    ask('delete', firestore(`emulator/${documents(projectId)}`)),
-    clearAccounts(projectId),
-  ]);
+  await Promise.all([clearDocuments(projectId), clearAccounts(projectId)]);
 }
 
 /** Signs in as a client would. */

@@ -9,6 +9,11 @@ const LIGHT_JAVA = '-Xms128m -Xmx1536m -XX:+UseSerialGC -XX:TieredStopAtLevel=1'
 
 interface EmulatorSettings {
   base: number;
+  projectId?: string;
+  /** False leaves out the Auth emulator. */
+  auth?: boolean;
+  /** False leaves out the Firestore emulator. The functions then use FIRESTORE_EMULATOR_HOST. */
+  firestore?: boolean;
   /** Also serves the functions that have been built into the emulator folder. */
   functions?: boolean;
   /** An earlier export to start from. */
@@ -40,7 +45,9 @@ function firebaseJson(ports: Ports, functions: boolean) {
 }
 
 export function startEmulators(settings: EmulatorSettings): Child {
-  const { base, functions = false, importFrom, exportTo, heapMb, onLine } = settings;
+  const { base, projectId = PROJECT_ID, importFrom, exportTo, heapMb, onLine } = settings;
+  const { auth = true, firestore = true, functions = false } = settings;
+  const emulatorNames = [auth && 'auth', firestore && 'firestore', functions && 'functions'];
   const folder = emulatorFolder(base);
   mkdirSync(folder, { recursive: true });
   const config = firebaseJson(portsFrom(base), functions);
@@ -53,8 +60,8 @@ export function startEmulators(settings: EmulatorSettings): Child {
     command: [
       'firebase',
       'emulators:start',
-      `--project=${PROJECT_ID}`,
-      `--only=auth,firestore${functions ? ',functions' : ''}`,
+      `--project=${projectId}`,
+      `--only=${emulatorNames.filter(Boolean).join(',')}`,
       ...(importFrom ? [`--import=${importFrom}`] : []),
       ...(exportTo ? [`--export-on-exit=${exportTo}`] : []),
     ],

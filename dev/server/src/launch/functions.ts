@@ -12,7 +12,7 @@ const RELOAD_DEBOUNCE = 1000;
 const FIRST_USED = ['driver', 'payments', 'ocpi'];
 
 /** Builds the dev functions, and follows what the emulator says of them. */
-export async function buildFunctions(base: number, clockFile: string) {
+export async function buildFunctions(base: number, clockFile: string, projectId: string) {
   const folder = join(emulatorFolder(base), 'functions');
   const options = prepareBundle(inRepository('dev/server/src/functions.ts'), folder);
   writeFileSync(
@@ -49,7 +49,7 @@ export async function buildFunctions(base: number, clockFile: string) {
       while (!load || load.at < builtAt + RELOAD_DEBOUNCE) await sleep(100);
       if (load.failure) throw new Error(load.failure);
       // A function's first call starts its process, which takes seconds.
-      const { publicUrl } = addressesOf(base);
+      const { publicUrl } = addressesOf(base, projectId);
       await Promise.all(FIRST_USED.map((name) => loopback.get(`${publicUrl}/${name}`)));
     },
   };

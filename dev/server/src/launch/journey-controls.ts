@@ -1,30 +1,25 @@
+import type { Instant } from '@urjapath/domain/time';
+import type { HubState } from '../hub';
 import { hostNetwork, putOnMap } from '../hub/networks';
 import { seedLogins } from '../logins';
 import type { NetworkPlan } from '../network';
-import { PROJECT_ID } from '../ports';
-import type { Backend } from './backend';
-import { clearAccounts, loadRules, snapshotDocuments } from './emulator-admin';
-import { fingerprint } from './fingerprint';
-import { inRepository } from './paths';
+import { clearAccounts, snapshotDocuments } from './emulator-admin';
+import type { Stack } from './stack';
 
-const ownSources = () => fingerprint(['dev/server/src']);
+interface JourneyBackend extends Stack {
+  functions: { takeErrors(): string[]; restart?(): void };
+}
 
 /** What browser journeys can ask of a backend that has just been seeded. */
-export async function journeyControls({ hub, clock, server, functions, time }: Backend) {
-  const restoreDocuments = await snapshotDocuments(PROJECT_ID);
+export async function journeyControls(backend: JourneyBackend) {
+  const { projectId, hub, clock, server, functions, time } = backend;
+  const restoreDocuments = await snapshotDocuments(projectId);
   const seeded = hub.save();
-  const startedWith = ownSources();
   const addedNetworks: string[] = [];
 
   return {
     ...time,
     takeErrors: functions.takeErrors,
-
-    /** Catches up with edits to the functions and the rules. It cannot with edits to itself. */
-    async refresh() {
-      await Promise.all([functions.upToDate(), loadRules(PROJECT_ID)]);
-      return { checkout: inRepository(), stale: ownSources() !== startedWith };
-    },
 
     /** Puts documents, accounts, stand-ins, faults and the clock back as they were when seeded. */
     async reset(): Promise<void> {
@@ -35,9 +30,16 @@ export async function journeyControls({ hub, clock, server, functions, time }: B
       }
       hub.restore(seeded);
       clock.setLead(0);
-      await Promise.all([restoreDocuments(), clearAccounts(PROJECT_ID)]);
+      await Promise.all([restoreDocuments(), clearAccounts(projectId)]);
       await seedLogins(server);
+      functions.restart?.();
       functions.takeErrors();
+    },
+
+    /** Loads a saved state into the stand-ins and networks, and sets the clock to `now`. */
+    restorePartners(state: HubState, now: Instant): void {
+      hub.restore(state);
+      clock.setLead(now - Date.now());
     },
 
     /** Switches faults of a stand-in (by its name in `standIns`) or a network (by its plan's id). */

@@ -1,6 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Child } from './child';
 
+const PARENT_POLL_INTERVAL_MS = 500;
+
 const describe = (error: unknown) => (error instanceof Error ? error.message : String(error));
 
 /** The launcher's own life: what it has started ends in reverse order, whatever ends it. */
@@ -11,6 +13,16 @@ export class Lifetime {
   constructor() {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => void this.end());
     process.on('uncaughtException', (error) => void this.end(error.stack));
+    this.endWithParent();
+  }
+
+  /** A parent that gets SIGKILL, such as npm, forwards no signal. Its children are reparented. */
+  private endWithParent(): void {
+    const parentId = process.ppid;
+    setInterval(
+      () => process.ppid !== parentId && void this.end(),
+      PARENT_POLL_INTERVAL_MS,
+    ).unref();
   }
 
   onEnd(cleanUp: () => unknown): void {

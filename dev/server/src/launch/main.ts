@@ -3,13 +3,13 @@ import { parseArgs } from 'node:util';
 import { SECOND } from '@urjapath/domain/time';
 import { controlPage } from '../control';
 import { logins, TEST_PASSWORD } from '../logins';
-import { basePort, JOURNEYS_OFFSET, origin, portsFrom, PROJECT_ID } from '../ports';
+import { basePort, origin, portsFrom, PROJECT_ID } from '../ports';
 import { showcase } from '../sample';
-import { BACK_OFFICE_BUILD, startBackOfficeServer } from './back-office';
+import { startBackOfficeServer } from './back-office';
 import { startBackend } from './backend';
-import { serveExport, startMetro, warmUpMetro } from './browser-app';
+import { startMetro, warmUpMetro } from './browser-app';
 import { loadRules } from './emulator-admin';
-import { journeyControls } from './journey-controls';
+import { startJourneysFirestore } from './journeys-firestore';
 import { Lifetime } from './lifetime';
 import { inRepository } from './paths';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
@@ -17,7 +17,7 @@ import { heapForRealLists, loadRealLists } from './real-lists';
 
 const USAGE = `Usage: npm run dev [-- OPTION]
   --fresh     forget the data of earlier runs
-  --journeys  run only the backend that npm run test:e2e reuses
+  --journeys  run only the Firestore emulator that npm run test:e2e reuses
 URJAPATH_PORT moves every port (default 4100).`;
 
 /** Production sweeps once a minute, which is a long wait for someone who is watching. */
@@ -29,7 +29,7 @@ async function develop(base: number, fresh: boolean): Promise<void> {
   const ports = portsFrom(base);
   await requireFreePorts(ports);
   const [backend] = await Promise.all([
-    startBackend(life, { base, fresh, keep: true, heapMb: heapForRealLists }),
+    startBackend(life, { base, fresh, heapMb: heapForRealLists }),
     life.step('Bundling the app', async () => {
       await life.keep(startMetro(ports.app));
       await warmUpMetro(ports.app);
@@ -73,17 +73,9 @@ ${accounts.join('\n')}
   );
 }
 
-/** Nothing sweeps by itself here: a journey decides when time passes. */
-async function serveJourneys(base: number): Promise<void> {
-  const ports = portsFrom(base);
-  await requireFreePorts(ports);
-  const backend = await startBackend(life, { base, fresh: true, keep: false });
-  const controls = await journeyControls(backend);
-  await serveExport(ports.app);
-  await serveExport(ports.backOffice, BACK_OFFICE_BUILD);
-  backend.hub.host('journeys', () => controls);
-  void life.repeat(SECOND, backend.hub.tick);
-  console.log(`The journeys' backend is ready at ${origin(ports.app)} (process ${process.pid}).`);
+async function serveJourneysFirestore(): Promise<void> {
+  await life.keep(await startJourneysFirestore());
+  console.log("The journeys' Firestore emulator is ready. npm run test:e2e now reuses it.");
 }
 
 try {
@@ -94,7 +86,7 @@ try {
     console.log(USAGE);
   } else {
     requireEmulatorTools();
-    await (values.journeys ? serveJourneys(base + JOURNEYS_OFFSET) : develop(base, values.fresh));
+    await (values.journeys ? serveJourneysFirestore() : develop(base, values.fresh));
   }
 } catch (error) {
   await life.end(error);
