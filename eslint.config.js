@@ -24,7 +24,7 @@ const forbid = (files, patterns, ignores = []) => ({
 const APP = 'apps/mobile/src';
 /** From the top. Each imports only those after it, and the foundations. */
 const appLayers = ['launch', 'navigation', 'screens', 'components', 'hooks', 'services', 'store'];
-const appFoundations = ['i18n', 'theme', 'types', 'utils'];
+const appFoundations = ['adapters', 'i18n', 'theme', 'types', 'utils'];
 const appFlows = readdirSync(new URL(`${APP}/screens`, import.meta.url));
 
 // With no `..`, every import of code in another directory starts with `@/`, as the patterns expect.
@@ -33,7 +33,7 @@ const parentDirectory = {
   message: 'Import from outside this directory through `@/`.',
 };
 const entryCode = {
-  regex: '^@/(create-app|adapters/(phone|map))(/|$)',
+  regex: '^@/(create-app|platform)(/|$)',
   message: 'Only an entry point imports createApp or an adapter implementation.',
 };
 const dataAccess = {
@@ -80,7 +80,13 @@ const appImportRules = [
   ...restrictViewImports('components', getLayerPatterns('components')),
   forbid(
     appFoundations.map((directory) => `${APP}/${directory}/**`),
-    [devCode, backends, parentDirectory, entryCode, createLayerPattern(appLayers)],
+    [
+      devCode,
+      { ...backends, allowTypeImports: true },
+      parentDirectory,
+      entryCode,
+      createLayerPattern(appLayers),
+    ],
   ),
 ];
 

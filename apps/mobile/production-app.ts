@@ -1,6 +1,6 @@
 import { FUNCTIONS_REGION } from '@urjapath/domain/wire';
-import { phoneAdapters } from '@/adapters/phone';
-import { startCrashReports } from '@/adapters/phone/crash-reports';
+import { phoneAdapters } from '@/platform/phone';
+import { startCrashReports } from '@/platform/phone/crash-reports';
 import { createApp } from '@/create-app';
 
 const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID ?? '';

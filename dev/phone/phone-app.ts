@@ -1,8 +1,8 @@
 import { alertsAsPush } from '@urjapath/dev-browser/src/alerts-as-push';
 import { emulatorsAt } from '@urjapath/dev-browser/src/emulators';
 import { basePort } from '@urjapath/dev-server/ports';
-import { phoneAdapters } from '@/adapters/phone';
-import { startCrashReports } from '@/adapters/phone/crash-reports';
+import { phoneAdapters } from '@/platform/phone';
+import { startCrashReports } from '@/platform/phone/crash-reports';
 import { createApp } from '@/create-app';
 
 // The emulators listen only on loopback. An Android phone reaches them through `adb reverse`.

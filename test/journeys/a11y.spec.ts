@@ -45,10 +45,11 @@ test.describe('test/support/tours', { tag: '@a11y' }, () => {
   );
 
   test('inspects every route and tab', () => {
-    const routeNames = [
-      ...extractNames(readSources('apps/mobile/src', /routes\.ts$/), /\bname: '(\w+)'/g),
-      ...extractNames(readSources('apps/mobile/src/navigation', /^tabs\.ts$/), /(\w+): \w+Screen/g),
-    ];
+    // `Tabs` only contains the tab screens.
+    const routeNames = extractNames(
+      readSources('apps/mobile/src/navigation', /^(routes|tabs)\.ts$/),
+      /(\w+): \{\s+getComponent/g,
+    ).filter((name) => name !== 'Tabs');
 
     expect(routeNames).toEqual(expect.arrayContaining(['Map', 'Station']));
     expect(routeNames.filter((name) => !inspectedNames.includes(name))).toEqual([]);

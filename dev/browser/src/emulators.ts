@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import type { AppConfig } from '@/config';
-import type { FirebaseClients } from '@/services/clients';
+import type { FirebaseClients } from '@/adapters';
 
 /**
  * When a write makes the rules deny an open listener, the emulator omits the consistency marker

@@ -1,9 +1,10 @@
-import type { OpenFirebase } from '@/services/clients';
 import type { Checkout, DatePicker, Files, LocationTracker, Nfc, Secrets } from './device';
+import type { OpenFirebase } from './clients';
 import type { MapView } from './map-view';
 import type { Notifications, PushChannel } from './messages';
 
 export type * from './device';
+export type * from './clients';
 export type * from './messages';
 
 /** What an entry point hands to `createApp`. */

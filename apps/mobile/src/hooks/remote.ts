@@ -1,5 +1,5 @@
+import { isDefinite } from '@urjapath/api';
 import type { Failure } from '@urjapath/domain/wire';
-import { isDefinite } from '@/services/failures';
 
 /** Server data as a screen sees it. */
 export interface Remote<Data> {

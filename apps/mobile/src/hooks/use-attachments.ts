@@ -1,8 +1,8 @@
+import { toOutcome } from '@urjapath/api';
 import { Refusal } from '@urjapath/domain/errors';
 import { photoPolicy } from '@urjapath/domain/policy';
 import type { Failure } from '@urjapath/domain/wire';
 import { useState } from 'react';
-import { outcomeOf } from '@/services/failures';
 import { pickPhotos, shrinkPhoto, type PhotoSource } from '@/services/photos';
 import { useTask } from './use-task';
 
@@ -17,7 +17,7 @@ export function useAttachments() {
       picked.length > room ? { code: 'photo_count', values: { max: photoPolicy.maxCount } } : null;
     // One at a time, since each takes tens of megabytes. A bad one does not lose the good ones.
     for (const file of picked.slice(0, room)) {
-      const outcome = await outcomeOf(shrinkPhoto(file));
+      const outcome = await toOutcome(shrinkPhoto(file));
       if ('error' in outcome) failure = outcome.error;
       else setPhotos((kept) => [...kept, outcome.result]);
     }

@@ -1,10 +1,10 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { isDefinite, type Outcome } from '@urjapath/api';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { InputOf } from '@urjapath/domain/requests';
 import { SECOND } from '@urjapath/domain/time';
 import type { Failure } from '@urjapath/domain/wire';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { isDefinite, type Outcome } from '@/services/failures';
 import { placeOrder } from '@/services/purchases';
 import type { BuyRequest } from '@/store/purchases';
 import { useCheckout } from './use-checkout';

@@ -1,7 +1,7 @@
+import { toOutcome, type Outcome } from '@urjapath/api';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { SECOND } from '@urjapath/domain/time';
 import { useCallback, useState } from 'react';
-import { outcomeOf, type Outcome } from '@/services/failures';
 import { getPurchasePath } from '@/services/paths';
 import { askAboutPurchase } from '@/services/purchases';
 import { useAppSelector } from '@/store/hooks';
@@ -43,7 +43,7 @@ export function usePurchase(purchaseId: string): Remote<Purchase | null> {
   const [last, setLast] = useState<Outcome<Purchase>>();
   const question = purchase?.state === 'unpaid' ? 'purchase.check' : 'purchase.get';
   const ask = useCallback(
-    () => outcomeOf(askAboutPurchase(question, purchaseId)).then(setLast),
+    () => toOutcome(askAboutPurchase(question, purchaseId)).then(setLast),
     [question, purchaseId],
   );
   usePoll(ask, pollGap(purchase, listening));

@@ -1,9 +1,9 @@
 import type { SerializedError } from '@reduxjs/toolkit';
 import { skipToken } from '@reduxjs/toolkit/query/react';
+import { toFailure } from '@urjapath/api';
 import type { InputOf, RequestName, ResultOf } from '@urjapath/domain/requests';
 import type { Failure } from '@urjapath/domain/wire';
 import { api } from '@/services/api';
-import { failureOf } from '@/services/failures';
 import { remoteState, type Remote } from './remote';
 import { useUser } from './use-user';
 
@@ -20,7 +20,7 @@ export function answerState<Data>(
   wanted = true,
 ): Remote<Data> {
   const { error, isFetching, isUninitialized, refetch } = query;
-  const failure = error && ('values' in error ? error : failureOf(error));
+  const failure = error && ('values' in error ? error : toFailure(error));
   return {
     ...remoteState({
       wanted,

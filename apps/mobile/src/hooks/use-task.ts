@@ -1,6 +1,6 @@
+import { toOutcome, type Outcome } from '@urjapath/api';
 import type { Failure } from '@urjapath/domain/wire';
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
-import { outcomeOf, type Outcome } from '@/services/failures';
 
 export interface Task<Args extends unknown[], Result> {
   /** Never throws. A second tap with the same arguments joins the run that is under way. */
@@ -27,7 +27,7 @@ export function useTask<Args extends unknown[], Result>(
     const underWay = running.current.get(key);
     if (underWay) return underWay;
 
-    const started = outcomeOf(latestWork.current(...args));
+    const started = toOutcome(latestWork.current(...args));
     running.current.set(key, started);
     setBusy(true);
     setError(null);

@@ -1,7 +1,7 @@
+import { toFailure } from '@urjapath/api';
 import type { InputOf, RequestName } from '@urjapath/domain/requests';
 import { store } from '@/store';
 import { requestCache } from '@/store/request-cache';
-import { failureOf } from './failures';
 import { send } from './requests';
 
 interface Question {
@@ -17,7 +17,7 @@ export const api = requestCache.injectEndpoints({
       queryFn: ({ name, input }) =>
         send(name, input).then(
           (data) => ({ data }),
-          (error: unknown) => ({ error: failureOf(error) }),
+          (error: unknown) => ({ error: toFailure(error) }),
         ),
       providesTags: (_data, _error, { name }) => [{ type: 'request', id: name }],
     }),

@@ -1,6 +1,5 @@
-import type { Adapters } from '@/adapters';
+import type { Adapters, FirebaseClients } from '@/adapters';
 import type { AppConfig } from '@/config';
-import type { FirebaseClients } from './clients';
 
 interface Backend extends FirebaseClients {
   functionsUrl: string;

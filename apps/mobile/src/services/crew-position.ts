@@ -1,3 +1,4 @@
+import { toFailure } from '@urjapath/api';
 import { roundPosition, type Position } from '@urjapath/domain/geo';
 import { isPositionUpdateDue, type TimedPosition } from '@urjapath/domain/mobility';
 import { mobilityPolicy } from '@urjapath/domain/policy';
@@ -7,7 +8,6 @@ import { locationChanged } from '@/store/location';
 import { backend } from './backend';
 import { serverNow } from './connection';
 import { updateOwnDoc } from './documents';
-import { failureOf } from './failures';
 import { getCrewPositionPath } from './paths';
 
 /** Writes the device's position to `crewPositions/{crewId}`. Returns a function that stops it. */
@@ -24,7 +24,7 @@ export function startPositionSharing(crewId: string): () => void {
       await updateOwnDoc(getCrewPositionPath(crewId), update);
     } catch (error) {
       // The job has ended or the role is revoked, which a backgrounded listener can miss.
-      if (failureOf(error).code === 'forbidden') await locationTracker.stop();
+      if (toFailure(error).code === 'forbidden') await locationTracker.stop();
     }
   }
 

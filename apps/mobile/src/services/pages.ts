@@ -1,6 +1,6 @@
+import { toOutcome } from '@urjapath/api';
 import type { Cursor, InputOf, Page, RequestName, ResultOf } from '@urjapath/domain/requests';
 import { requestCache } from '@/store/request-cache';
-import { outcomeOf } from './failures';
 import { send } from './requests';
 
 export type PagedRequest = {
@@ -21,7 +21,7 @@ export const pagedApi = requestCache.injectEndpoints({
         getNextPageParam: ({ next }) => next && { after: next },
       },
       async queryFn({ queryArg: { name, input }, pageParam }) {
-        const outcome = await outcomeOf(send(name, { ...input, ...pageParam }));
+        const outcome = await toOutcome(send(name, { ...input, ...pageParam }));
         return 'result' in outcome ? { data: outcome.result } : outcome;
       },
       providesTags: (_pages, _error, { name }) => [{ type: 'request', id: name }],

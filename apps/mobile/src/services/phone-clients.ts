@@ -4,7 +4,8 @@ import {
   type Persistence,
   type ReactNativeAsyncStorage,
 } from 'firebase/auth';
-import { createFirebaseClients, type OpenFirebase } from './clients';
+import type { OpenFirebase } from '@/adapters';
+import { createFirebaseClients } from './clients';
 
 // Firebase's React Native build exports this, but its published types are the browser's.
 declare module 'firebase/auth' {

@@ -1,3 +1,4 @@
+import { toFailure, isDefinite } from '@urjapath/api';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { InputOf } from '@urjapath/domain/requests';
@@ -11,7 +12,6 @@ import {
   type SavedOrder,
 } from '@/store/purchases';
 import { requireConnection } from './connection';
-import { failureOf, isDefinite } from './failures';
 import { createMutationSender, releaseRequestId, reserveRequestId, send } from './requests';
 
 const sendMutation = createMutationSender();
@@ -29,7 +29,7 @@ async function sendOrder(
     await persistor.flush();
     return purchase;
   } catch (error) {
-    if (isDefinite(failureOf(error))) store.dispatch(orderAnswered(id));
+    if (isDefinite(toFailure(error))) store.dispatch(orderAnswered(id));
     throw error;
   }
 }

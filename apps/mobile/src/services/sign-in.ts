@@ -1,3 +1,4 @@
+import { toOutcome } from '@urjapath/api';
 import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
 import type { CodeAnswer } from '@urjapath/domain/requests';
 import {
@@ -12,7 +13,6 @@ import { store } from '@/store';
 import { guestAdopted } from '@/store/account';
 import { backend } from './backend';
 import { requireConnection } from './connection';
-import { outcomeOf } from './failures';
 import { send } from './requests';
 
 const refusals: Record<string, ErrorCode> = {
@@ -78,6 +78,6 @@ export async function adoptGuestPurchases(): Promise<void> {
 /** Works offline too. `followUser` then clears the phone, as it does when a sign-in lapses. */
 export async function leaveAccount(): Promise<void> {
   // The guest secret is about to go, and with it the only way to reach a guest's purchases.
-  if (!store.getState().account.adopted) await outcomeOf(adoptGuestPurchases());
+  if (!store.getState().account.adopted) await toOutcome(adoptGuestPurchases());
   await signOut(backend().auth);
 }

@@ -1,6 +1,6 @@
+import { toOutcome } from '@urjapath/api';
 import { SECOND } from '@urjapath/domain/time';
 import type { Failure } from '@urjapath/domain/wire';
-import { outcomeOf } from './failures';
 
 const POLL_EVERY = 15 * SECOND;
 /** How long a listener may take to connect, or to catch up, before polling starts. */
@@ -46,7 +46,7 @@ export function watch<Data>(source: Source<Data>, watcher: Watcher<Data>): () =>
 
   async function poll() {
     pollIn(POLL_EVERY);
-    const asked = outcomeOf(source.read());
+    const asked = toOutcome(source.read());
     latest = asked;
     const outcome = await asked;
     if (latest !== asked) return;

@@ -3,7 +3,7 @@ import { highways } from '@urjapath/dev-server/sample/highways';
 import type { Scheme } from '@urjapath/tokens';
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
-import { overlayLayers } from '@/adapters/map/overlay';
+import { overlayLayers } from '@/platform/map/overlay';
 import { fontFamily } from '@/theme/fonts';
 import type baseMap from './base-map.json';
 import { STREETS_FROM_ZOOM } from './streets';

@@ -3,8 +3,8 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MapViewProps } from '@/adapters/map-view';
-import { CAMERA_MOVE_MS, handlePress } from '@/adapters/map/gestures';
-import { useOverlay } from '@/adapters/map/overlay';
+import { CAMERA_MOVE_MS, handlePress } from '@/platform/map/gestures';
+import { useOverlay } from '@/platform/map/overlay';
 import { Text } from '@/components/text';
 import { moveCamera, openMap, repaint, viewportOf } from './open-map';
 

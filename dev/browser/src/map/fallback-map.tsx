@@ -3,7 +3,7 @@ import { dpPerDegree } from '@urjapath/domain/tiles';
 import { useEffect, useEffectEvent, useRef, useState, type MouseEvent } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import type { MapViewProps, Viewport } from '@/adapters/map-view';
-import { cameraPadding, ZOOM_LIMITS } from '@/adapters/map/gestures';
+import { cameraPadding, ZOOM_LIMITS } from '@/platform/map/gestures';
 import { Text } from '@/components/text';
 
 const NOTICE = 'This browser has no WebGL, so the map is not drawn.';

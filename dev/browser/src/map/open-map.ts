@@ -1,8 +1,8 @@
 import type { Scheme } from '@urjapath/tokens';
 import type { GeoJSONSource, Map as LibreMap } from 'maplibre-gl';
 import type { MapViewProps, Viewport } from '@/adapters/map-view';
-import { cameraPadding, ZOOM_LIMITS } from '@/adapters/map/gestures';
-import { MARKER, markerImages } from '@/adapters/map/marker-art';
+import { cameraPadding, ZOOM_LIMITS } from '@/platform/map/gestures';
+import { MARKER, markerImages } from '@/platform/map/marker-art';
 import { browserLayers, browserStyle } from './base-style';
 import { streetsIn } from './streets';
 

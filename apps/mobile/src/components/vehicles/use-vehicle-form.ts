@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Outcome } from '@urjapath/api';
 import {
   asTyped,
   plainVehicle,
@@ -10,7 +11,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSetting } from '@/hooks/use-setting';
 import { useTask } from '@/hooks/use-task';
-import type { Outcome } from '@/services/failures';
 import { newRequestId } from '@/services/ids';
 import { removeVehicle, saveVehicle } from '@/services/vehicles';
 

@@ -1,3 +1,4 @@
+import { toOutcome } from '@urjapath/api';
 import type { Access } from '@urjapath/domain/access';
 import { SECOND } from '@urjapath/domain/time';
 import { useEffect } from 'react';
@@ -7,14 +8,13 @@ import { useStoredProfile } from '@/hooks/use-profile';
 import { useUser } from '@/hooks/use-user';
 import { savePreferences, takeAccountPreferences } from '@/services/account-preferences';
 import { refreshRoles } from '@/services/auth-state';
-import { outcomeOf } from '@/services/failures';
 import { getAccessPath } from '@/services/paths';
 import { adoptGuestPurchases } from '@/services/sign-in';
 import type { SignedInUser } from '@/store/auth';
 import { useAppSelector } from '@/store/hooks';
 
 function useTryWhile(needed: boolean, work: () => Promise<void>, everyMs = 15 * SECOND): void {
-  usePoll(() => outcomeOf(work()), needed ? everyMs : null);
+  usePoll(() => toOutcome(work()), needed ? everyMs : null);
 }
 
 function usePreferenceSync(user: SignedInUser | null): void {

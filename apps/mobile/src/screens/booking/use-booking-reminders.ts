@@ -1,3 +1,4 @@
+import { toOutcome } from '@urjapath/api';
 import { lateFrom, remindersFor, type Booking } from '@urjapath/domain/bookings';
 import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { useOpenBookings } from '@/hooks/use-booking';
 import { useProfile } from '@/hooks/use-profile';
 import { useUser } from '@/hooks/use-user';
 import { formatTime } from '@/i18n';
-import { outcomeOf } from '@/services/failures';
 import { setReminders } from '@/services/reminders';
 import { useAppSelector } from '@/store/hooks';
 
@@ -37,7 +37,7 @@ function useReminderUpdate(): () => void {
         at: at - clockOffset,
       })),
     );
-    void outcomeOf(setReminders(notifications, reminders));
+    void toOutcome(setReminders(notifications, reminders));
   }, [bookings, clockOffset, notifications, t]);
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { toOutcome } from '@urjapath/api';
 import { useEffect, useRef } from 'react';
 import { useOnline } from '@/hooks/use-online';
-import { outcomeOf } from '@/services/failures';
 import { interruptedPurchase } from '@/services/purchases';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { paymentLeft, paymentOpened } from '@/store/purchases';
@@ -27,7 +27,7 @@ export function useResumePurchase(): void {
   useEffect(() => {
     if (!interrupted.current) return;
     interrupted.current = false;
-    void outcomeOf(interruptedPurchase()).then((outcome) => {
+    void toOutcome(interruptedPurchase()).then((outcome) => {
       if ('error' in outcome) interrupted.current = true;
       else if (outcome.result) navigation.navigate('Payment', { purchaseId: outcome.result });
     });

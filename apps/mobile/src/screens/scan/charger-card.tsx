@@ -24,7 +24,7 @@ function Prices({ tariff, plan, zone }: { tariff: Tariff; plan: ChargePlan; zone
     sentence('charge.priceWithGst', { netPaise: toPaise(perKwh), grossPaise: perKwhPaise });
   return (
     <>
-      {headline && (
+      {!!headline && (
         <Text variant="lead" bold>
           {headline}
         </Text>

@@ -1,6 +1,6 @@
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { Adapters } from '@/adapters';
-import { createMapboxView } from '@/adapters/map/mapbox-view';
+import { createMapboxView } from '@/platform/map/mapbox-view';
 import { openFirebase } from '@/services/phone-clients';
 import { checkout } from './checkout';
 import { DatePicker } from './date-picker';

@@ -1,6 +1,0 @@
-export {
-  isDefinite,
-  toFailure as failureOf,
-  toOutcome as outcomeOf,
-  type Outcome,
-} from '@urjapath/api';
