@@ -49,6 +49,7 @@ export async function startBackend(life: Lifetime, { base, fresh, heapMb }: Back
     await seedLogins(server);
   });
   started = true;
+  run.markStarted();
 
-  return { ...stack, functions };
+  return { ...stack, functions, lossNotice: run.lossNotice };
 }

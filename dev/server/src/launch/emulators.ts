@@ -5,7 +5,7 @@ import { HOST, portsFrom, PROJECT_ID, type Ports } from '../ports';
 import { startChild, type Child } from './child';
 import { emulatorFolder } from './paths';
 
-const LIGHT_JAVA = '-Xms128m -Xmx1536m -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
+const LIGHT_JAVA = '-Xms128m -Xmx2048m -XX:+UseSerialGC -XX:TieredStopAtLevel=1';
 
 interface EmulatorSettings {
   base: number;

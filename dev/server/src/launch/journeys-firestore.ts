@@ -4,8 +4,6 @@ import type { Child } from './child';
 import { startEmulators } from './emulators';
 import { requireFreePorts } from './prerequisites';
 
-const HEAP_MB = 2048;
-
 const getBase = () => basePort(process.env.URJAPATH_PORT) + JOURNEYS_FIRESTORE_OFFSET;
 
 export const getJourneysFirestoreHost = () => `${HOST}:${portsFrom(getBase()).firestore}`;
@@ -15,7 +13,7 @@ export async function startJourneysFirestore(): Promise<Child> {
   const base = getBase();
   const { firestore, firestoreWebsocket, emulatorHub } = portsFrom(base);
   await requireFreePorts({ firestore, firestoreWebsocket, emulatorHub });
-  return startEmulators({ base, auth: false, heapMb: HEAP_MB });
+  return startEmulators({ base, auth: false });
 }
 
 /** True while `npm run dev -- --journeys` is up. */

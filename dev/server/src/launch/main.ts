@@ -13,6 +13,7 @@ import { startJourneysFirestore } from './journeys-firestore';
 import { Lifetime } from './lifetime';
 import { inRepository } from './paths';
 import { requireEmulatorTools, requireFreePorts } from './prerequisites';
+import { waitForPreviousRun } from './previous-run';
 import { heapForRealLists, loadRealLists } from './real-lists';
 
 const USAGE = `Usage: npm run dev [-- OPTION]
@@ -27,6 +28,7 @@ const life = new Lifetime();
 
 async function develop(base: number, fresh: boolean): Promise<void> {
   const ports = portsFrom(base);
+  await waitForPreviousRun(base);
   await requireFreePorts(ports);
   const [backend] = await Promise.all([
     startBackend(life, { base, fresh, heapMb: heapForRealLists }),
@@ -68,6 +70,7 @@ Test logins, all with the password ${TEST_PASSWORD}:
 
 ${accounts.join('\n')}
 `);
+  if (backend.lossNotice) console.warn(`${backend.lossNotice}\n`);
   await loadRealLists(life, backend.server.db, base).catch((error: Error) =>
     console.error(error.message),
   );

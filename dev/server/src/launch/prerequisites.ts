@@ -18,14 +18,23 @@ export function requireEmulatorTools(): void {
   }
 }
 
-export async function requireFreePorts(ports: Record<string, number>): Promise<void> {
+export async function findTakenPort(ports: Record<string, number>) {
   for (const [name, port] of Object.entries(ports)) {
     const probe = createServer().listen(port, HOST);
-    await once(probe, 'listening').catch(() => {
-      throw new Error(
-        `Port ${port} (${name}) is taken. Free it, or set URJAPATH_PORT to move all.`,
-      );
-    });
+    try {
+      await once(probe, 'listening');
+    } catch {
+      return { name, port };
+    }
     await once(probe.close(), 'close');
   }
+  return null;
+}
+
+export async function requireFreePorts(ports: Record<string, number>): Promise<void> {
+  const taken = await findTakenPort(ports);
+  if (!taken) return;
+  throw new Error(
+    `Port ${taken.port} (${taken.name}) is taken. Free it, or set URJAPATH_PORT to move all.`,
+  );
 }
