@@ -1,6 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+/** Server tests share one Firestore emulator, whose transaction locks time out under load. */
+const MAX_WORKERS = 4;
 const exclude = ['**/node_modules/**', '**/dist/**', '.dev/**', '.cache/**'];
 const needEmulators = '**/*.server.test.ts';
 const bundles = 'test/bundles/**/*.test.ts';
@@ -10,7 +13,8 @@ export default defineConfig({
   test: {
     env: { METADATA_SERVER_DETECTION: 'none' },
     silent: 'passed-only',
-    maxWorkers: 2,
+    // One core is left for the Firestore emulator, unless that would leave a single worker.
+    maxWorkers: Math.min(Math.max(availableParallelism() - 1, 2), MAX_WORKERS),
     experimental: { fsModuleCache: true, fsModuleCachePath: '.cache/vitest' },
     projects: [
       {

@@ -25,7 +25,8 @@ function extractNames(sources: { text: string }[], pattern: RegExp): string[] {
 }
 
 async function auditScreen(page: Page, name: string): Promise<void> {
-  await checkpoint(page, name);
+  // Some of axe's rules depend on what scrolls, so the smallest viewport is never skipped.
+  await checkpoint(page, name, { alwaysScan: true });
   const findings = [
     ...(await findSmallTargets(page, MIN_TARGET_SIZE)),
     ...(await findBrokenWords(page)),

@@ -85,7 +85,7 @@ test.describe('sign-in', { tag: '@account' }, () => {
     await button(page, 'Sign in').click();
     await verifyPhone(page, backend, PHONE_NUMBER);
     await textbox(page, 'Your name').fill('Test Rider');
-    await checkpoint(page, 'profile setup');
+    await checkpoint(page, 'sign in, profile setup');
     await button(page, 'Continue').click();
 
     await button(page, /Choose your model/).click();
@@ -96,7 +96,7 @@ test.describe('sign-in', { tag: '@account' }, () => {
     await textbox(page, 'Battery size').fill('4000');
     await button(page, 'Save vehicle').click();
     await expect(shown(page, /Enter a number from 0.2 to 300/)).toBeVisible();
-    await checkpoint(page, 'new vehicle');
+    await checkpoint(page, 'vehicle, new');
     await textbox(page, 'Battery size').fill('40.5');
     await button(page, 'Save vehicle').click();
 
@@ -169,7 +169,7 @@ test.describe('sign-in', { tag: '@account' }, () => {
 
     await expect(shown(page, "You're a guest")).toBeVisible();
     await expect.poll(findStoredValues).toEqual([]);
-    await checkpoint(page, 'account of a guest');
+    await checkpoint(page, 'account, guest');
   });
 
   test('a driver signs up by e-mail with a password of at least 8 characters', async ({

@@ -61,7 +61,7 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     await expect(shown(app, message)).toBeVisible();
   });
 
-  test('an attendant settles fuel on a phone, and the driver is refunded', async ({
+  test('an attendant settles fuel on a phone, and the driver is refunded @smoke', async ({
     openApp,
     openConsole,
     backend,

@@ -135,7 +135,7 @@ test(
 
     await page.getByRole('radio', { name: /Petrol.*₹100/ }).click();
     await time(page, '10:00 am').click();
-    await checkpoint(page, 'fuel picker');
+    await checkpoint(page, 'slot picker, fuel');
     await page.getByRole('switch', { name: /Add parking/ }).click();
     await page.getByRole('radio', { name: 'Litres' }).click();
     await expect(visible(page, 'bill-total')).toContainText('₹530');
@@ -259,7 +259,7 @@ test(
 
       await backend.networks['2.2.1'].setEvse(plaza.locationId, plaza.evseUid, 'OUTOFORDER');
       await shown(page, 'Your charger is out of order').scrollIntoViewIfNeeded();
-      await checkpoint(page, 'broken booked charger');
+      await checkpoint(page, 'booking, broken charger');
       await button(page, 'Cancel free').click();
       await button(page, 'Cancel and refund ₹300').click();
       await expect(shown(page, 'Booking cancelled')).toBeVisible();

@@ -15,7 +15,7 @@ test('a driver exports their data', { tag: '@deletion' }, async ({ openApp, back
     profile: [{ name: 'Asha Rao', phone: driver.phone }],
     'profile.vehicles': driver.vehicles,
   });
-  await checkpoint(page, 'delete my data');
+  await checkpoint(page, 'delete data');
 });
 
 test(

@@ -69,7 +69,7 @@ test(
     await button(page, /Palash Fuels Residency Road/).click();
     await expect(shown(page, 'Tyre air is free with every fill.')).toBeVisible();
     await expect(shown(page, '₹80/kg')).toBeVisible();
-    await checkpoint(page, 'fuel station');
+    await checkpoint(page, 'station, fuel');
   },
 );
 
@@ -79,7 +79,7 @@ test(
   async ({ openApp, backend }) => {
     const page = await openApp({ position: plaza.position, webGl: true });
     await expect(cards(page).first()).toContainText('4 of 4 free');
-    await checkpoint(page, 'map');
+    await checkpoint(page, 'map with pins');
 
     await test.step('a change of status reaches the card within a minute', async () => {
       await backend.networks['2.2.1'].setEvse(plaza.locationId, plaza.evseUid, 'CHARGING');
@@ -200,7 +200,7 @@ test(
     await expect(shown(page, 'counts only what matches your map filters')).toBeVisible();
     await button(page, 'Add to favourites').click();
     await expect(button(page, 'Remove from favourites')).toBeVisible();
-    await checkpoint(page, 'swap station');
+    await checkpoint(page, 'station, swap');
     expect(await backend.list(`users/${driver.userId}/favourites`)).toMatchObject([
       { kind: 'swap' },
     ]);

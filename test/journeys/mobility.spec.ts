@@ -38,7 +38,7 @@ test(
       await expect(heading(crew, 'No jobs waiting')).toBeVisible();
       await button(driver, 'Roadside charge or swap').click();
       await expect(button(driver, 'Continue')).toBeEnabled();
-      await checkpoint(driver, 'mobility pin');
+      await checkpoint(driver, 'mobility location');
       await button(driver, 'Continue').click();
       await button(driver, 'Increase Energy to add').click();
       await checkpoint(driver, 'mobility order');

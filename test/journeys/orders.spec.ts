@@ -90,7 +90,7 @@ test.describe('Orders', { tag: '@orders' }, () => {
     await openTab(page, 'Orders');
     await selectOption(page, 'Past');
     await expect(button(page, /^Stop 1 /)).toContainText('Taxi · KA01AB1234');
-    await checkpoint(page, 'past orders');
+    await checkpoint(page, 'orders, past');
 
     await scrollToRow(button(page, /^Stop 20 /));
     await expect(button(page, /^Stop 21 /)).toBeHidden();

@@ -27,10 +27,10 @@ test(
     showToCamera(bike.code);
     await button(page, 'Shared bikes and cars').click();
     await expect(shown(page, `${bike.code} · 92% battery`)).toBeVisible();
-    await checkpoint(page, 'ride vehicles');
+    await checkpoint(page, 'shared vehicles');
     await button(page, 'Scan to unlock').click();
     await expect(button(page, 'Pay ₹100 and unlock')).toBeEnabled();
-    await checkpoint(page, 'ride confirmation');
+    await checkpoint(page, 'ride confirm');
     await payDeposit(page);
     await expect(group(page, 'Cost so far')).toContainText('₹2');
 
@@ -42,7 +42,7 @@ test(
     await rideBar.click();
     await button(page, 'End ride').click();
     await expect(shown(page, 'The vehicle is still moving.')).toBeVisible();
-    await checkpoint(page, 'ride in progress');
+    await checkpoint(page, 'ride');
 
     await backend.locks.park(bike.id);
     await button(page, 'End ride').click();
@@ -52,7 +52,7 @@ test(
     expect([22, 24]).toContain(costRupees);
     await expect(factRow(page, 'Final charge')).toContainText(`₹${costRupees}`);
     await expect(group(page, 'Refund')).toContainText(`₹${100 - costRupees}`);
-    await checkpoint(page, 'ride receipt');
+    await checkpoint(page, 'receipt, ride');
     await backend.expectBooksToBalance();
   },
 );

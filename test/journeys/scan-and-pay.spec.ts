@@ -68,7 +68,7 @@ test(
     await expect(shown(page, '₹20 + GST = ₹23.60/kWh')).toBeVisible();
     await expect(shown(page, '8.47 kWh')).toBeVisible();
     await expect(button(page, 'Pay ₹200')).toBeEnabled();
-    await checkpoint(page, 'amount');
+    await checkpoint(page, 'charge amount');
 
     const amount = page.getByRole('textbox', { name: 'Amount to prepay' });
     await amount.fill('49');

@@ -62,7 +62,7 @@ test(
     await test.step('stations along the route open', async () => {
       await button(page, /Stations along the route/).click();
       await expect(button(page, /After \d+ km.*Stop 1/)).toBeVisible();
-      await checkpoint(page, 'trip stations');
+      await checkpoint(page, 'route stations');
       await button(page, /After \d+ km.*Stop 1/).click();
       await expect(button(page, 'Book slot')).toBeVisible();
       await button(page, 'Back').click();

@@ -5,7 +5,7 @@ import { controls, openBackend, type Backend } from './backend';
 import { connectToBackend, startBackendProcess, type FunctionsRuntime } from './backend-process';
 import { cameraArguments, showToCamera } from './camera';
 import { phoneContext, signInWithToken, type PhoneOptions } from './phone';
-import { appUrl, chromiumOptions, projectId, screenshotDirectory } from './settings';
+import { appUrl, chromiumOptions, projectId } from './settings';
 
 export { expect, showToCamera };
 export { checkpoint } from './checkpoint';
@@ -86,7 +86,7 @@ export const test = plain.extend<Fixtures, WorkerOptions & { backend: Backend }>
 
   async openApp({ browser, backend, guard }, use) {
     const phones: BrowserContext[] = [];
-    await use(async ({ as, path = '/', webGl = Boolean(screenshotDirectory), ...options } = {}) => {
+    await use(async ({ as, path = '/', webGl = false, ...options } = {}) => {
       const phone = await browser.newContext(phoneContext(options));
       phones.push(phone);
       guard(phone);

@@ -15,6 +15,7 @@ export const SMALL_PHONE = { width: 320, height: 568 };
 export const BENGALURU = { lat: 12.9716, lng: 77.5946 };
 
 export const screenshotDirectory = process.env.URJAPATH_SCREENSHOTS;
+export const screenshotPattern = new RegExp(process.env.URJAPATH_SCREENSHOTS_GREP ?? '', 'i');
 
 const DISABLED_FEATURES = [
   // Each window would preload the address bar's popups, at about 1 s of CPU.
