@@ -1,3 +1,4 @@
+import { runMigrations } from '@urjapath/functions/migrations/run';
 import { DevClock } from '../clock';
 import { seedLogins } from '../logins';
 import { HOST, portsFrom, PROJECT_ID } from '../ports';
@@ -44,6 +45,7 @@ export async function startBackend(life: Lifetime, { base, fresh, heapMb }: Back
     await Promise.all([loadRules(PROJECT_ID), functions.upToDate()]);
   });
 
+  if (run.saved) await life.step('Migrating the saved world', () => runMigrations(server));
   await life.step(run.saved ? 'Checking the saved world' : 'Seeding the sample world', async () => {
     await seedWorld(server, { networks, size: 'full' });
     await seedLogins(server);
