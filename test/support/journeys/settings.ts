@@ -22,6 +22,8 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   'WebUIOmniboxFullPopup',
+  // Each context would start one more renderer process than it uses.
+  'SpareRendererForSitePerProcess',
   // Chromium reads only the last --disable-features, so Playwright's defaults are repeated.
   'AimEnabled',
   'AvoidCorsURLLoaderRestartOnRedirect',
