@@ -1,4 +1,5 @@
 import { Refusal } from '@urjapath/domain/errors';
+import { sumBy } from '@urjapath/domain/groups';
 import { capBill, shareOfBill, type Bill, type Paise } from '@urjapath/domain/money';
 import {
   amountToKeep,
@@ -82,6 +83,12 @@ export async function refundMore(
   return work.need(purchases, purchaseId);
 }
 
+/** What the driver was charged before any goodwill refund, which is the seller's gift and no loss. */
+export function getBilledAmount({ keptPaise, refunds }: Purchase): Paise {
+  const goodwillRefunds = refunds.filter(({ reason }) => reason === 'support');
+  return keptPaise + sumBy(goodwillRefunds, ({ amountPaise }) => amountPaise);
+}
+
 /** Applies a truer bill to a settled purchase. It can refund more, and never charges more. */
 export async function correctBill(work: Work, purchaseId: string, bill: Bill): Promise<Purchase> {
   const before = await work.need(purchases, purchaseId);
@@ -90,7 +97,7 @@ export async function correctBill(work: Work, purchaseId: string, bill: Bill): P
   if (before.keptPaise - kept >= smallest) {
     await refundMore(work, purchaseId, before.keptPaise - kept, 'meter_correction', bill);
   }
-  const { keptPaise } = await work.need(purchases, purchaseId);
-  await setLoss(work, purchaseId, bill.totalPaise - keptPaise);
+  const billedPaise = getBilledAmount(await work.need(purchases, purchaseId));
+  await setLoss(work, purchaseId, bill.totalPaise - billedPaise);
   return work.need(purchases, purchaseId);
 }

@@ -13,3 +13,8 @@ export function formatRupees(amount: Paise): string {
   const paise = size % 100 === 0 ? '' : `.${String(size % 100).padStart(2, '0')}`;
   return `${amount < 0 ? '−' : ''}₹${rupees}${paise}`;
 }
+
+/** Always prints two decimals, so that a column of amounts aligns. */
+export function formatAmount(amount: Paise): string {
+  return amount % 100 === 0 ? `${formatRupees(amount)}.00` : formatRupees(amount);
+}

@@ -1,25 +1,15 @@
+import type { DocumentParty, LabelledValue } from '@urjapath/domain/documents';
 import type { LegalDetails } from '@urjapath/domain/flags';
 import { gstStates } from '@urjapath/domain/input';
 import { isNote, taxesOf, type Invoice } from '@urjapath/domain/invoices';
-import { formatRupees, type BillLine, type Paise } from '@urjapath/domain/money';
+import { formatAmount, type BillLine } from '@urjapath/domain/money';
 import type { ParseKeys } from 'i18next';
 import { formatFullDate, formatStateName, joinFacts } from '@/i18n';
 import { formatQuantity } from '@/i18n/bill-lines';
 
 type Translate = (key: ParseKeys) => string;
 
-export interface LabelledValue {
-  label: string;
-  value: string;
-}
-
-export interface InvoiceParty {
-  role: string;
-  name: string;
-  details: string[];
-}
-
-export interface LineItem {
+interface LineItem {
   description: string;
   /** The HSN or SAC code. */
   code?: string;
@@ -31,18 +21,13 @@ export interface LineItem {
 /** The text of an invoice or note, shared by the screen and the PDF. */
 export interface InvoiceContent {
   title: string;
-  parties: InvoiceParty[];
+  parties: DocumentParty[];
   metadata: LabelledValue[];
   lineItems: LineItem[];
   taxes: LabelledValue[];
   total: LabelledValue;
   prepayment: LabelledValue[];
   remarks: string[];
-}
-
-/** Always prints two decimals, so that a column of amounts aligns. */
-function formatAmount(amount: Paise): string {
-  return amount % 100 === 0 ? `${formatRupees(amount)}.00` : formatRupees(amount);
 }
 
 function formatPlaceOfSupply(stateCode: string): string {
@@ -58,7 +43,7 @@ function buildRows(
   return entries.flatMap(([key, value]) => (value ? [{ label: translate(key), value }] : []));
 }
 
-function buildParty(translate: Translate, roleKey: ParseKeys, party: LegalDetails): InvoiceParty {
+function buildParty(translate: Translate, roleKey: ParseKeys, party: LegalDetails): DocumentParty {
   const details: string[] = [];
   if (party.address) details.push(party.address);
   if (party.gstin) details.push(`${translate('invoice.gstin')} ${party.gstin}`);

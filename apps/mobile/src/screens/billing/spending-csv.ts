@@ -1,13 +1,9 @@
+import { writeCsv, type CsvCell } from '@urjapath/domain/csv';
 import { getSignedAmount, spendingOf } from '@urjapath/domain/spending';
 import { taxesOf, type Invoice, type TaxName } from '@urjapath/domain/invoices';
 import { istDate } from '@urjapath/domain/time';
-import Papa from 'papaparse';
 import { i18n } from '@/i18n';
 
-/** Papa Parse's own pattern misses a formula that has a line break or a leading space. */
-const FORMULA_PATTERN = /^(\s*[=+\-@＝＋－＠]|[\t\r\n])/;
-
-/** Amounts are numbers, so that a spreadsheet can add them up and a minus is not escaped. */
 function toCsvRow(invoice: Invoice) {
   const { spentPaise, gstPaise, energyWh } = spendingOf(invoice);
   const sumTaxRupees = (...names: TaxName[]) => {
@@ -40,11 +36,10 @@ function toCsvRow(invoice: Invoice) {
   };
 }
 
-/** One row for each invoice and note. Without the byte-order mark, Excel garbles Indian scripts. */
+/** One row for each invoice and note. */
 export function buildSpendingCsv(invoices: Invoice[]): string {
   const header = i18n.t('spending.columns', { returnObjects: true });
-  const rows: Record<keyof typeof header, unknown>[] = [header, ...invoices.map(toCsvRow)];
-  return (
-    Papa.BYTE_ORDER_MARK + Papa.unparse(rows, { header: false, escapeFormulae: FORMULA_PATTERN })
-  );
+  const columns = Object.keys(header) as (keyof typeof header)[];
+  const rows: Record<keyof typeof header, CsvCell>[] = [header, ...invoices.map(toCsvRow)];
+  return writeCsv(rows.map((row) => columns.map((column) => row[column])));
 }
