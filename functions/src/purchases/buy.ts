@@ -8,10 +8,10 @@ import type { Caller } from '../core/caller';
 import { newId, newReadableCode } from '../core/ids';
 import type { Server } from '../core/server';
 import type { Work } from '../core/work';
-import { openCheckout, openPayment } from './checkout';
+import { openCheckout } from './checkout';
+import { chooseFunder } from './funding';
 import { ownerOf, ownPurchase } from './owner';
 import { markPaid } from './payments';
-import { chosenProvider } from './providers';
 import { purchases } from './records';
 
 /** What a product says about the thing being bought. */
@@ -66,12 +66,12 @@ export async function buy(
   quote: (work: Work, purchaseId: string) => Promise<Offer>,
   turn?: string,
 ): Promise<Purchase> {
-  const provider = chosenProvider(call.server, pay);
+  const funder = chooseFunder(call.server, pay);
   let unpaid: Purchase | undefined;
   const purchaseId = await call.commit(async (work) => {
     const id = newId();
     const purchase = openPurchase(work, call.caller, id, await quote(work, id));
-    if (purchase.quote.totalPaise > 0) unpaid = await openPayment(work, purchase, provider);
+    if (purchase.quote.totalPaise > 0) unpaid = await funder.fund(work, purchase);
     else await markPaid(work, purchase);
     return id;
   }, turn);
@@ -95,15 +95,11 @@ export function orderFree(
 
 /** Opens another attempt, unless the purchase is paid or this provider's checkout is unused. */
 export async function payAgain(call: Call, purchaseId: string, pay: PayChoice): Promise<Purchase> {
-  const provider = chosenProvider(call.server, pay);
+  const funder = chooseFunder(call.server, pay);
   await call.commit(async (work) => {
     const purchase = await ownPurchase(work, call.caller, purchaseId);
-    const { state, payment, paymentIds } = purchase;
-    if (state === 'void') throw new Refusal('purchase_expired');
-    const unused = payment?.providerId === provider.id && payment.status === 'created';
-    if (state !== 'unpaid' || unused) return;
-    if (paymentIds.length >= paymentPolicy.maxAttempts) throw new Refusal('too_many_attempts');
-    await openPayment(work, purchase, provider);
+    if (purchase.state === 'void') throw new Refusal('purchase_expired');
+    if (purchase.state === 'unpaid') await funder.fund(work, purchase);
   }, purchaseId);
   return openCheckout(call.server, await readPurchase(call.server, purchaseId), pay);
 }

@@ -1,6 +1,6 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { nextPaymentPoll, type Purchase } from '@urjapath/domain/purchases';
-import type { PayChoice } from '@urjapath/domain/requests';
+import { isFleetChoice, type PayChoice } from '@urjapath/domain/requests';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import { newId } from '../core/ids';
 import { describeError, type Server } from '../core/server';
@@ -11,7 +11,12 @@ import { askProvider } from './providers';
 import { payments, purchases } from './records';
 
 /** Stores an attempt before the provider hears of it, so that no payment can be unknown to us. */
-export async function openPayment(work: Work, purchase: Purchase, provider: PaymentProvider) {
+export async function openPayment(
+  work: Work,
+  purchase: Purchase,
+  provider: PaymentProvider,
+  managerId?: string,
+) {
   const { method } = productOf(work.server, purchase);
   if (method && !provider.methods.includes(method)) throw new Refusal('provider_unknown');
   const payment = work.create(payments, {
@@ -28,6 +33,8 @@ export async function openPayment(work: Work, purchase: Purchase, provider: Paym
     providerPaymentId: null,
     checkoutUrl: null,
     checkoutForm: null,
+    funding: purchase.funding,
+    userId: managerId,
     createdAt: work.now,
     dueAt: nextPaymentPoll(work.now, work.now),
   });
@@ -44,17 +51,17 @@ export async function openPayment(work: Work, purchase: Purchase, provider: Paym
 export async function openCheckout(
   server: Server,
   purchase: Purchase,
-  { customer = {} }: PayChoice,
+  pay: PayChoice,
 ): Promise<Purchase> {
   const { id: purchaseId, payment, dueAt } = purchase;
-  if (!payment || payment.checkoutUrl || dueAt === null) return purchase;
+  if (isFleetChoice(pay) || !payment || payment.checkoutUrl || dueAt === null) return purchase;
 
   const ownPages = `${server.config.publicUrl}/payments`;
   const created = await askProvider(server, payment.providerId, (provider) =>
     provider.createPayment({
       reference: payment.id,
       amountPaise: purchase.quote.totalPaise,
-      customer,
+      customer: pay.customer ?? {},
       returnUrl: `${ownPages}/return`,
       expiresAt: dueAt,
     }),

@@ -46,7 +46,10 @@ async function receiveMoney(work: Work, payment: Payment): Promise<void> {
 
   const reason = reasonToReturn(purchase, payment);
   if (!reason) {
-    await work.patch(purchases, purchaseId, { payment: progressOf(payment) });
+    await work.patch(purchases, purchaseId, {
+      payment: progressOf(payment),
+      funding: payment.funding,
+    });
     return markPaid(work, purchase);
   }
   await startRefund(work, {

@@ -1,6 +1,6 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { paymentPolicy } from '@urjapath/domain/policy';
-import type { PayChoice } from '@urjapath/domain/requests';
+import type { ProviderChoice } from '@urjapath/domain/requests';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import type { Server } from '../core/server';
 import { answerWithin } from '../core/timeout';
@@ -10,7 +10,7 @@ export function findProvider(server: Server, providerId?: string): PaymentProvid
 }
 
 /** Checks a driver's choice before anything is held for them. */
-export function chosenProvider(server: Server, pay: PayChoice): PaymentProvider {
+export function chosenProvider(server: Server, pay: ProviderChoice): PaymentProvider {
   if (server.paymentProviders.length === 0) throw new Refusal('payments_unavailable');
   const provider = findProvider(server, pay.providerId);
   if (!provider) throw new Refusal('provider_unknown');

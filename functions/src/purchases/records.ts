@@ -1,5 +1,11 @@
 import type { Bill } from '@urjapath/domain/money';
-import type { LedgerEntry, Payment, Purchase, Refund } from '@urjapath/domain/purchases';
+import type {
+  LedgerEntry,
+  Payment,
+  Purchase,
+  Refund,
+  RefundProgress,
+} from '@urjapath/domain/purchases';
 import { collection } from '../core/collection';
 import { topic } from '../core/topic';
 
@@ -14,7 +20,7 @@ export const purchaseSettled = topic<Purchase & { bill: Bill }>('purchase.settle
 /** Money went back after settlement. `credit` is the part of the bill that was given up. */
 export const purchaseCredited = topic<{
   purchase: Purchase;
-  refund: Refund;
+  refund: RefundProgress;
   credit: Bill;
   /** The purchase's bill until now. */
   before: Bill;

@@ -1,6 +1,14 @@
 import { Refusal } from '@urjapath/domain/errors';
+import type { Paise } from '@urjapath/domain/money';
 import { paymentPolicy } from '@urjapath/domain/policy';
-import type { Payment, Refund } from '@urjapath/domain/purchases';
+import {
+  isOnCredit,
+  type Payment,
+  type Purchase,
+  type Refund,
+  type RefundProgress,
+  type RefundReason,
+} from '@urjapath/domain/purchases';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ProviderRefund } from '../adapters/payment-provider';
 import { sendAlert } from '../alerts/send';
@@ -50,6 +58,41 @@ export async function startRefund(
   });
 }
 
+/** Released credit is listed on the purchase, and needs no refund record or provider. */
+async function releaseCredit(
+  work: Work,
+  purchaseId: string,
+  amountPaise: Paise,
+  reason: RefundReason,
+) {
+  await post(work, purchaseId, 'refunded', amountPaise);
+  const release: RefundProgress = {
+    id: newId(),
+    amountPaise,
+    reason,
+    status: 'succeeded',
+    bankReference: null,
+    createdAt: work.now,
+    completedAt: work.now,
+  };
+  const purchase = await work.need(purchases, purchaseId);
+  work.put(purchases, { ...purchase, refunds: [...purchase.refunds, release] });
+  return release;
+}
+
+/** Returns money to whoever funded `purchase`. */
+export async function returnFunds(
+  work: Work,
+  purchase: Purchase,
+  amountPaise: Paise,
+  reason: RefundReason,
+): Promise<RefundProgress> {
+  const { id: purchaseId, payment } = purchase;
+  if (isOnCredit(purchase)) return releaseCredit(work, purchaseId, amountPaise, reason);
+  if (!payment) throw new Error(`Purchase ${purchaseId} has no payment to refund`);
+  return startRefund(work, { purchaseId, paymentId: payment.id, amountPaise, reason });
+}
+
 /** Sends a refund again after its automatic tries ran out. */
 export async function retryRefund(work: Work, refundId: string): Promise<Refund> {
   const refund = await work.need(refunds, refundId);
@@ -75,8 +118,11 @@ async function confirm(work: Work, started: Refund, bankReference: string | null
   await savePayment(work, { ...payment, returnedPaise, status });
 
   const { userId, title } = await work.need(purchases, purchaseId);
-  const values = { amountPaise, title };
-  await sendAlert(work, userId, { type: 'booking', code: 'refund_sent', values, purchaseId });
+  const alert = { type: 'booking', code: 'refund_sent', values: { amountPaise, title } } as const;
+  await sendAlert(work, payment.funding ? (payment.userId ?? null) : userId, {
+    ...alert,
+    purchaseId,
+  });
 }
 
 const isSlow = (refund: Refund, now: number) =>

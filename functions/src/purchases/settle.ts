@@ -13,7 +13,7 @@ import { post, setLoss } from './ledger';
 import { productOf } from './product';
 import { findProvider } from './providers';
 import { purchaseCredited, purchases, purchaseSettled } from './records';
-import { startRefund } from './refunds';
+import { returnFunds } from './refunds';
 import { setOrderStatus } from './status';
 
 export interface Settlement {
@@ -43,10 +43,7 @@ export async function settle(
   work.put(purchases, { ...before, state, bill: keptBill, closedAt: work.now });
   await post(work, purchaseId, 'kept', kept);
   await setLoss(work, purchaseId, bill.totalPaise - kept);
-  if (before.payment && held > kept) {
-    const paymentId = before.payment.id;
-    await startRefund(work, { purchaseId, paymentId, amountPaise: held - kept, reason });
-  }
+  if (held > kept) await returnFunds(work, before, held - kept, reason);
   const purchase = await setOrderStatus(work, purchaseId, status);
   await productOf(work.server, purchase).onSettled(work, purchase);
   await work.emit(purchaseSettled, { ...purchase, bill: keptBill });
@@ -62,19 +59,14 @@ export async function refundMore(
   corrected?: Bill,
 ): Promise<Purchase> {
   const before = await work.need(purchases, purchaseId);
-  const { bill, payment, keptPaise: maxPaise } = before;
-  if (!bill || !payment) throw new Refusal('wrong_state', { state: before.state });
+  const { bill, keptPaise: maxPaise } = before;
+  if (!bill || before.paidPaise === 0) throw new Refusal('wrong_state', { state: before.state });
   const minPaise = minRefund(work, before);
   if (amountPaise < minPaise || amountPaise > maxPaise) {
     throw new Refusal('refund_out_of_range', { minPaise, maxPaise });
   }
   await post(work, purchaseId, 'kept', -amountPaise);
-  const refund = await startRefund(work, {
-    purchaseId,
-    paymentId: payment.id,
-    amountPaise,
-    reason,
-  });
+  const refund = await returnFunds(work, before, amountPaise, reason);
   const purchase = await work.patch(purchases, purchaseId, {
     bill: capBill(corrected ?? bill, maxPaise - amountPaise),
   });

@@ -1,6 +1,6 @@
 import { sumBy } from '@urjapath/domain/groups';
 import type { Paise } from '@urjapath/domain/money';
-import type { LedgerEntry } from '@urjapath/domain/purchases';
+import { isOnCredit, type LedgerEntry } from '@urjapath/domain/purchases';
 import { sumAmounts, type Discrepancy } from './discrepancy';
 import type { PurchaseRecords } from './purchase-records';
 
@@ -11,6 +11,12 @@ export function checkLedger(records: PurchaseRecords): Discrepancy[] {
   const { purchase, ledgerEntries, payments, refunds } = records;
   const sumEntries = (kind: LedgerEntry['kind']) =>
     sumAmounts(ledgerEntries.filter((entry) => entry.kind === kind));
+  // Entries without a payment reserve or release a fleet's credit.
+  const providerEntries = ledgerEntries.filter(
+    ({ paymentId }) => paymentId || !isOnCredit(purchase),
+  );
+  const sumProviderEntries = (kind: LedgerEntry['kind']) =>
+    sumAmounts(providerEntries.filter((entry) => entry.kind === kind));
   const { paidPaise, keptPaise, refundedPaise } = purchase;
   const prepaidPaise = purchase.state === 'paid' ? purchase.quote.totalPaise : 0;
   const succeededRefunds = refunds.filter(({ status }) => status === 'succeeded');
@@ -22,9 +28,13 @@ export function checkLedger(records: PurchaseRecords): Discrepancy[] {
     ['refundedPaise', refundedPaise, sumEntries('refunded')],
     ['lossPaise', purchase.lossPaise, sumEntries('loss')],
     ['the bill', purchase.bill?.totalPaise ?? 0, sumEntries('kept')],
-    ['receivedPaise', sumBy(payments, (payment) => payment.receivedPaise), sumEntries('paid')],
+    [
+      'receivedPaise',
+      sumBy(payments, (payment) => payment.receivedPaise),
+      sumProviderEntries('paid'),
+    ],
     ['returnedPaise', sumBy(payments, (payment) => payment.returnedPaise), sumEntries('returned')],
-    ['the sum of refunds', sumAmounts(refunds), sumEntries('refunded')],
+    ['the sum of refunds', sumAmounts(refunds), sumProviderEntries('refunded')],
     ['the sum of succeeded refunds', sumAmounts(succeededRefunds), sumEntries('returned')],
   ];
   const mismatches = comparisons.filter(([, actual, expected]) => actual !== expected);

@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isDefinite, type Outcome } from '@urjapath/api';
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { InputOf } from '@urjapath/domain/requests';
+import { isFleetChoice, type InputOf } from '@urjapath/domain/requests';
 import { SECOND } from '@urjapath/domain/time';
 import type { Failure } from '@urjapath/domain/wire';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -34,7 +34,7 @@ export function useBuy<Name extends BuyRequest>(
 
   const { run, busy, error } = useTask(async (input: InputOf<BuyRequest>) => {
     const purchase = await placeOrder(name, input);
-    rememberProvider(input.pay.providerId);
+    if (!isFleetChoice(input.pay)) rememberProvider(input.pay.providerId);
     navigation.navigate('Payment', { purchaseId: purchase.id });
     void openCheckout(purchase);
     return purchase;

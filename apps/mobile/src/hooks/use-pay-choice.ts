@@ -1,6 +1,6 @@
 import { parseName, parsePhone } from '@urjapath/domain/input';
 import type { Customer, CustomerField, PaymentMethod } from '@urjapath/domain/purchases';
-import { payChoice, type PayChoice } from '@urjapath/domain/requests';
+import { providerChoice, type PayChoice } from '@urjapath/domain/requests';
 import { useState } from 'react';
 import { useForm, type FieldErrors, type Resolver } from 'react-hook-form';
 import { useRequest } from './use-request';
@@ -12,7 +12,7 @@ type Typed = Record<CustomerField, string>;
 const readers: Record<CustomerField, (text: string) => string | null | undefined> = {
   name: parseName,
   phone: parsePhone,
-  email: (text) => payChoice.shape.customer.safeParse({ email: text.trim() }).data?.email,
+  email: (text) => providerChoice.shape.customer.safeParse({ email: text.trim() }).data?.email,
 };
 
 /** A provider is told only the details that it requires. */

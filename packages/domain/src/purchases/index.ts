@@ -1,2 +1,3 @@
+export * from './funding';
 export * from './model';
 export * from './rules';

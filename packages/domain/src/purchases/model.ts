@@ -1,6 +1,7 @@
 import type { LocalText } from '../languages';
 import type { Bill, Paise } from '../money';
 import type { Instant } from '../time';
+import type { FleetFunding } from './funding';
 
 /** What is being bought. Each has a record of its own that shares the purchase's id. */
 export type ProductName =
@@ -116,6 +117,9 @@ export interface Payment {
   checkoutUrl: string | null;
   /** What our checkout page posts to a provider that wants a form. Dropped once it is of no use. */
   checkoutForm: { url: string; fields: Record<string, string> } | null;
+  /** On a fleet manager's attempt: the purchase's funding if this attempt pays, and the manager. */
+  funding?: FleetFunding;
+  userId?: string | null;
   createdAt: Instant;
   dueAt: Instant | null;
 }
@@ -165,6 +169,8 @@ export interface Purchase {
   payment: PaymentProgress | null;
   paymentIds: string[];
   refunds: RefundProgress[];
+  /** Absent when the buyer pays. */
+  funding?: FleetFunding;
   createdAt: Instant;
   /** When money first arrived. Payment history sorts by it. */
   paidAt: Instant | null;

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import type { ProviderOption, Purchase } from '../purchases';
+import { fundingSources, type ProviderOption, type Purchase } from '../purchases';
 import { id, text } from '../schemas';
 import { purchaseInput, returns, type RequestTable } from './spec';
 
-/** How the driver wants to pay. Every request that buys something carries one as `pay`. */
-export const payChoice = z.object({
+export const providerChoice = z.object({
   providerId: id,
   customer: z
     .object({
@@ -17,7 +16,26 @@ export const payChoice = z.object({
     })
     .optional(),
 });
+export type ProviderChoice = z.infer<typeof providerChoice>;
+
+export const fleetChoice = z.object({
+  fleetId: id,
+  source: z.enum(fundingSources),
+  odometerKm: z.int().min(0).max(9_999_999).optional(),
+});
+export type FleetChoice = z.infer<typeof fleetChoice>;
+
+/** How the driver wants to pay. Every request that buys something carries one as `pay`. */
+export const payChoice = z.union([providerChoice, fleetChoice]);
 export type PayChoice = z.infer<typeof payChoice>;
+
+export function isFleetChoice(pay: PayChoice): pay is FleetChoice {
+  return 'fleetId' in pay;
+}
+
+export function asksManager(pay: PayChoice): boolean {
+  return isFleetChoice(pay) && pay.source === 'manager';
+}
 
 export const purchaseRequests = {
   'purchase.providers': {

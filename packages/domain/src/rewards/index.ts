@@ -19,10 +19,11 @@ export function pointsFor(kept: Paise): number {
   return Math.floor(kept / rewardPolicy.paisePerPoint);
 }
 
-/** What is kept of a cancelled or missed order is a penalty, and earns nothing. */
+/** What is kept of a cancelled or missed order is a penalty, and earns nothing. Nor do fleet orders. */
 export function pointsEarned({
   status,
   keptPaise,
-}: Pick<Purchase, 'status' | 'keptPaise'>): number {
-  return status === 'completed' ? pointsFor(keptPaise) : 0;
+  funding,
+}: Pick<Purchase, 'status' | 'keptPaise' | 'funding'>): number {
+  return status === 'completed' && !funding ? pointsFor(keptPaise) : 0;
 }
