@@ -1,9 +1,7 @@
 import { userInfo } from 'node:os';
-import { extractAuditFields } from '@urjapath/domain/office';
-import { newId } from '@urjapath/functions/core/ids';
 import type { Server } from '@urjapath/functions/core/server';
 import { Work } from '@urjapath/functions/core/work';
-import { audit } from '@urjapath/functions/office/audit';
+import { logChange } from '@urjapath/functions/office/audit';
 
 type LoggedCommand = 'grant' | 'revoke' | 'import-stations' | 'import-roads';
 
@@ -17,19 +15,17 @@ function getSystemUsername(): string {
 }
 
 /** Adds an audit entry to the transaction that makes the change. `input` may hold a `reason`. */
-export function logCommand(work: Work, command: LoggedCommand, input: object): void {
-  work.create(audit, {
-    id: newId(),
-    at: work.now,
-    request: `ops.${command}`,
-    actorId: `ops:${getSystemUsername()}`,
-    roles: [],
-    operatorId: null,
-    ...extractAuditFields(input, null),
-  });
+export function logCommand(work: Work, command: LoggedCommand, input: object): Promise<void> {
+  const actorId = `ops:${getSystemUsername()}`;
+  return logChange(
+    work,
+    { request: `ops.${command}`, actorId, roles: [], operatorId: null },
+    input,
+    null,
+  );
 }
 
 /** Call before a change that spans several transactions, so that a crash leaves none unlogged. */
 export function logCommandAttempt(server: Server, command: LoggedCommand, input: object) {
-  return Work.run(server, async (work) => logCommand(work, command, input));
+  return Work.run(server, (work) => logCommand(work, command, input));
 }

@@ -64,7 +64,7 @@ export async function changeRoleOf(
   const by = { ...noScope, roles: ['admin' as const], userId: null };
   return Work.run(server, async (work) => {
     const access = await changeRole(work, by, found.uid, change);
-    logCommand(work, 'grant' in change ? 'grant' : 'revoke', {
+    await logCommand(work, 'grant' in change ? 'grant' : 'revoke', {
       userId: found.uid,
       ...change,
       reason,

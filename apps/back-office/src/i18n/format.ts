@@ -1,9 +1,18 @@
 import { toFailure } from '@urjapath/api';
 import { explainListRefusal } from '@urjapath/domain/lists';
 import { formatRupees } from '@urjapath/domain/money';
+import type { DateRange } from '@urjapath/domain/periods';
 import type { Contact } from '@urjapath/domain/requests';
 import type { FuelOffer } from '@urjapath/domain/stations';
-import { DAY, HOUR, istClock, MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
+import {
+  DAY,
+  HOUR,
+  istClock,
+  istMidnight,
+  MINUTE,
+  SECOND,
+  type Instant,
+} from '@urjapath/domain/time';
 import { i18n } from '.';
 
 // All times are shown in IST, whatever the browser's time zone.
@@ -12,6 +21,11 @@ export const formatTime = (at: Instant) => istClock(at).format('h:mm a');
 export const formatDate = (at: Instant) => istClock(at).format('D MMM YYYY');
 export const formatShortDate = (at: Instant) => istClock(at).format('D MMM');
 export const formatDateTime = (at: Instant) => istClock(at).format('D MMM YYYY, h:mm a');
+
+export function formatDateRange({ from, to }: DateRange): string {
+  const lastDay = formatDate(istMidnight(to));
+  return from === to ? lastDay : `${formatDate(istMidnight(from))} – ${lastDay}`;
+}
 
 export function formatNumber(value: number, maximumFractionDigits = 1): string {
   return value.toLocaleString('en-IN', { maximumFractionDigits });

@@ -1,7 +1,7 @@
 import { createSearchParams } from 'react-router-dom';
 
 /** The location of a page with the record `id` open. */
-function createRecordLink(pathname: string) {
+export function createRecordLink(pathname: string) {
   return (id: string) => `${pathname}?${createSearchParams({ id })}`;
 }
 

@@ -1,4 +1,5 @@
 import type { MigrationStep } from '../step';
+import { nameAuditSubjects } from './audit-subjects';
 
 /** Every step since data format 1, in execution order. Each has its own file in this directory. */
-export const migrationSteps: MigrationStep[] = [];
+export const migrationSteps: MigrationStep[] = [nameAuditSubjects];

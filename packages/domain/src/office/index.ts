@@ -1,5 +1,6 @@
 export { remedyByKind, type Remedy } from '../message-codes';
 export * from './audit';
+export * from './date-range';
 export * from './labels';
 export * from './reference';
 export * from './schemas';

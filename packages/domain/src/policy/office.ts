@@ -7,6 +7,7 @@ export const officePolicy = {
   /** How long the console reuses a result before it asks again. */
   cacheStaleTime: 15 * SECOND,
   overviewDays: [7, 30, 90],
+  maxRangeDays: 366,
   maxMessageLength: 300,
   maxStationsPerAttendant: 20,
   /** Of an import's sites, skipped rows and doubts, a preview shows this many each. */
