@@ -151,7 +151,11 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
     } as const;
   }
 
-  return buy(call, order.pay, holdAndQuote, stationId);
+  return buy(call, order, holdAndQuote, {
+    product: 'booking',
+    lockKey: stationId,
+    replaces: () => false,
+  });
 };
 
 export const bookedSlot: Product = {

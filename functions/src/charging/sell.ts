@@ -23,7 +23,7 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
 
   return buy(
     call,
-    input.pay,
+    input,
     async (work, id) => {
       const [hold] = await Promise.all([
         holdOf(work, connector.evseKey),
@@ -62,7 +62,7 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
         quote: flatBill('prepaid_charging', prepaidPaise, chargingPolicy.gstPercent),
       };
     },
-    connector.evseKey,
+    { product: 'charge', lockKey: connector.evseKey },
   );
 };
 

@@ -9,14 +9,14 @@ import {
   quoteMobility,
 } from '@urjapath/domain/mobility';
 import { mobilityPolicy } from '@urjapath/domain/policy';
-import { canMove } from '@urjapath/domain/states';
+import { canMove, isFinal } from '@urjapath/domain/states';
 import { ownVehicle } from '../accounts/records';
 import type { Handlers } from '../core/call';
 import { spend } from '../core/limits';
 import type { Work } from '../core/work';
 import { ordersOf } from '../hubs/orders';
 import { siteOf } from '../hubs/records';
-import { buy } from '../purchases/buy';
+import { buy, type Offer } from '../purchases/buy';
 import { ownPurchase } from '../purchases/owner';
 import type { Product } from '../purchases/product';
 import { settle } from '../purchases/settle';
@@ -26,21 +26,23 @@ import { jobDeadline } from './deadline';
 import { closeJob, closeSettledJob, offerJob, standDown } from './progress';
 import { jobContacts, mobilityRequests } from './records';
 
-/** A vehicle has one request at a time. A new one replaces any that is unpaid. */
+/** A vehicle has one request at a time. One that this transaction ended still matches the query. */
 async function makeWay(work: Work, userId: string, vehicleId: string): Promise<void> {
   const [openJobs] = await Promise.all([
     ordersOf(work, userId, mobilityRequests, openJobStatuses),
     spend(work, `mobility ${userId}`, mobilityPolicy.requestsPerDriver),
   ]);
-  for (const job of openJobs) {
-    if (job.vehicle.id !== vehicleId) continue;
-    if (job.status !== 'pending_payment') throw new Refusal('help_already_asked');
-    await voidPurchase(work, job.id, 'cancelled');
+  if (
+    openJobs.some(
+      ({ vehicle, status }) => vehicle.id === vehicleId && !isFinal(mobilityTransitions, status),
+    )
+  ) {
+    throw new Refusal('help_already_asked');
   }
 }
 
-export const buyHelp: Handlers['mobility.buy'] = (call, order) =>
-  buy(call, order.pay, async (work, id) => {
+export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
+  async function quoteHelp(work: Work, id: string): Promise<Offer> {
     const { userId } = call.caller;
     const { hubId, pin, landmark, phone, shownPaise = Infinity } = order;
     const [vehicle, site] = await Promise.all([
@@ -78,7 +80,10 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) =>
     });
     const kind = `mobility_${terms.help.type}` as const;
     return { product: 'mobility', kind, operatorId, stationId: hubId, title, quote, vehicle };
-  });
+  }
+
+  return buy(call, order, quoteHelp, { product: 'mobility' });
+};
 
 export const cancelHelp: Handlers['mobility.cancel'] = (call, { purchaseId, feePaise }) =>
   call.commit(async (work) => {

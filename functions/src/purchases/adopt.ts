@@ -4,6 +4,7 @@ import { readAll } from '../core/collection';
 import { topic } from '../core/topic';
 import { Work } from '../core/work';
 import { purchases } from './records';
+import { indexUnpaid } from './unpaid-index';
 
 const PAGE_SIZE = 50;
 
@@ -24,6 +25,7 @@ export async function adoptGuest(call: SignedInCall): Promise<{ adopted: number 
     if (purchase.guestKey !== guestKey) return;
     const adopted = { ...purchase, userId, guestKey: null };
     work.put(purchases, adopted);
+    if (adopted.state === 'unpaid') await indexUnpaid(work, adopted);
     await work.emit(purchaseAdopted, adopted);
   }
 

@@ -14,25 +14,43 @@ import { clearAttention, raiseAttention } from '../core/attention';
 import { isDue } from '../core/deadlines';
 import { describeError, type Deadline, type Server } from '../core/server';
 import { Work } from '../core/work';
+import { deletePaidHold } from './hold-history';
+import { findShortage } from './holds';
 import { post } from './ledger';
 import { progressOf, savePayment } from './payment-record';
 import { productOf } from './product';
 import { askProvider } from './providers';
 import { payments, purchases } from './records';
 import { startRefund } from './refunds';
-import { unpaidExpiry } from './unpaid';
+import { unpaidExpiry, voidPurchase } from './unpaid';
 
 const mayStillSucceed = ({ status }: Payment) => canMove(paymentTransitions, status, 'succeeded');
 
-export async function markPaid(work: Work, { id, state }: Purchase): Promise<void> {
-  const purchase = await work.patch(purchases, id, {
-    state: move(purchaseTransitions, state, 'paid'),
+/** The caller has checked that an unheld purchase's resources are still available. */
+export async function markPaid(work: Work, unpaid: Purchase): Promise<void> {
+  const product = productOf(work.server, unpaid);
+  if (unpaid.isUnheld) await product.inventory?.acquire(work, unpaid);
+  deletePaidHold(work, unpaid);
+  const purchase = await work.patch(purchases, unpaid.id, {
+    state: move(purchaseTransitions, unpaid.state, 'paid'),
+    fingerprint: undefined,
+    hold: undefined,
+    isUnheld: undefined,
     dueAt: null,
   });
-  await productOf(work.server, purchase).deliver(work, purchase);
+  await product.deliver(work, purchase);
+}
+
+/** The purchase, voided first if it has expired or another buyer has taken what it buys. */
+async function readPayablePurchase(work: Work, purchaseId: string): Promise<Purchase> {
+  const purchase = await unpaidExpiry.current(work, purchaseId);
+  if (purchase.state !== 'unpaid' || !(await findShortage(work, purchase))) return purchase;
+  await voidPurchase(work, purchaseId, 'cancelled', 'sold_out');
+  return work.need(purchases, purchaseId);
 }
 
 function reasonToReturn(purchase: Purchase, payment: Payment): RefundReason | null {
+  if (purchase.voidReason === 'sold_out') return 'not_delivered';
   if (purchase.state === 'void') return 'late_payment';
   if (purchase.state !== 'unpaid') return 'duplicate_payment';
   return payment.receivedPaise === payment.amountPaise ? null : 'wrong_amount';
@@ -40,7 +58,7 @@ function reasonToReturn(purchase: Purchase, payment: Payment): RefundReason | nu
 
 async function receiveMoney(work: Work, payment: Payment): Promise<void> {
   const { purchaseId, receivedPaise } = payment;
-  const purchase = await unpaidExpiry.current(work, purchaseId);
+  const purchase = await readPayablePurchase(work, purchaseId);
   await post(work, purchaseId, 'paid', receivedPaise, payment.id);
   await work.patch(purchases, purchaseId, { paidAt: purchase.paidAt ?? work.now });
 
@@ -60,7 +78,7 @@ async function receiveMoney(work: Work, payment: Payment): Promise<void> {
   });
   await sendAlert(work, purchase.userId, {
     type: 'booking',
-    code: 'payment_returned',
+    code: purchase.voidReason === 'sold_out' ? 'payment_sold_out' : 'payment_returned',
     values: { amountPaise: receivedPaise, title: purchase.title },
     purchaseId,
   });

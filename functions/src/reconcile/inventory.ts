@@ -23,6 +23,7 @@ import { purchases } from '../purchases/records';
 import { rides } from '../rides/records';
 import { stations } from '../stations/records';
 import { type Discrepancy } from './discrepancy';
+import { omitUnheld } from './unheld';
 import type { Snapshot } from './snapshot';
 
 const holdingStates = ['pending_payment', ...openStates];
@@ -69,7 +70,7 @@ export async function checkSlots(snapshot: Snapshot, stationId: string, stored: 
     ),
   ]);
   if (!station) return [];
-  const expected = dayBookings.reduce<SlotDay>(
+  const expected = (await omitUnheld(snapshot, dayBookings)).reduce<SlotDay>(
     (day, booking) => countSlot(day, getHeldResources(booking), booking, 1),
     { id: stored.id, taken: {} },
   );
@@ -95,7 +96,9 @@ export async function checkPacks(snapshot: Snapshot, station: Station) {
       .where('stationId', '==', station.id)
       .where('state', 'in', holdingStates),
   );
-  const swaps = openBookings.filter((booking) => booking.type === 'swap');
+  const swaps = (await omitUnheld(snapshot, openBookings)).filter(
+    (booking) => booking.type === 'swap',
+  );
   const allocations = station.packs.map(({ packType, held, ready }) => ({
     resource: packType,
     sold: sumBy(swaps, (swap) => (swap.packType === packType ? swap.packCount : 0)),
@@ -117,7 +120,7 @@ export async function checkVehicles(snapshot: Snapshot, hub: Hub) {
     ),
   ]);
   const soldIds = [
-    ...openRides.map(({ vehicle }) => vehicle.id),
+    ...(await omitUnheld(snapshot, openRides)).map(({ vehicle }) => vehicle.id),
     ...openJobs.map(({ supportVehicle }) => supportVehicle?.id),
   ];
   const allocations = [...hub.sharedVehicles, ...hub.supportVehicles].map(({ id, taken }) => ({

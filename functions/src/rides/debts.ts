@@ -21,7 +21,9 @@ export async function requireNoDebt(work: Work, userId: string): Promise<void> {
 const debtsPaidBy = (work: Work, purchaseId: string) =>
   work.find(rideDebts, (all) => all.where('purchaseId', '==', purchaseId).limit(1));
 
-export const payDebt: Handlers['ride.payDebt'] = (call, { rideId, pay }) => {
+export const payDebt: Handlers['ride.payDebt'] = (call, order) => {
+  const { rideId } = order;
+
   async function quote(work: Work, purchaseId: string) {
     const debt = await work.need(rideDebts, rideId);
     if (debt.userId !== call.caller.userId) throw new Refusal('not_found');
@@ -40,7 +42,7 @@ export const payDebt: Handlers['ride.payDebt'] = (call, { rideId, pay }) => {
     } as const;
   }
 
-  return buy(call, pay, quote, rideId);
+  return buy(call, order, quote, { product: 'ride_debt', lockKey: rideId });
 };
 
 export const rideOverrun: Product = {

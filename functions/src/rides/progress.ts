@@ -81,7 +81,7 @@ export async function closeRide(work: Work, purchase: Purchase): Promise<void> {
   const status = move(rideTransitions, ride.status, endingOf(purchase));
   work.put(rides, { ...ride, status, dueAt: null });
   if (ride.startedAt !== null) clearAttention(work, 'ride_stuck', ride.id);
-  await markVehicle(work, ride, { taken: false });
+  if (!purchase.isUnheld) await markVehicle(work, ride, { taken: false });
   if (!ride.to || ride.to.id === ride.hubId) return;
 
   const { sharedVehicles } = await hubOf(work, ride.hubId);

@@ -14,11 +14,11 @@ import { changeVehicle, readSharedVehicle, siteOf } from '../hubs/records';
 import { buy } from '../purchases/buy';
 import type { Product } from '../purchases/product';
 import { setOrderStatus } from '../purchases/status';
-import { voidPurchase } from '../purchases/unpaid';
 import { requireService } from '../settings/flags';
 import { requireNoDebt } from './debts';
+import { vehicleInventory } from './inventory';
 import { requestUnlock, rideDeadline } from './lock';
-import { closeRide, markVehicle } from './progress';
+import { closeRide } from './progress';
 import { rides } from './records';
 
 interface Sighting {
@@ -57,8 +57,9 @@ async function admitRider(work: Work, userId: string): Promise<Ride[]> {
     ordersOf(work, userId, rides, openRideStatuses),
     requireNoDebt(work, userId),
   ]);
-  if (open.some(({ status }) => status !== 'pending_payment')) throw new Refusal('ride_under_way');
-  return open;
+  const isRiding = open.some((ride) => openRideStatuses.some((status) => status === ride.status));
+  if (isRiding) throw new Refusal('ride_under_way');
+  return open.filter(({ status }) => status === 'pending_payment');
 }
 
 /** The sighted vehicle, if it can be ridden. The rider's own unpaid hold is no obstacle. */
@@ -76,7 +77,7 @@ async function offerOf(work: Work, { hubId, vehicleId, report }: Sighting, userI
   requireRentable(vehicle);
   if (!report) throw new Refusal('lock_unreachable');
   if (!report.locked) throw new Refusal('ride_vehicle_taken');
-  return { station, vehicle, unpaid };
+  return { station, vehicle };
 }
 
 export const lookUpVehicle: Handlers['ride.lookUp'] = async ({ server, caller }, { code }) => {
@@ -87,23 +88,23 @@ export const lookUpVehicle: Handlers['ride.lookUp'] = async ({ server, caller },
   });
 };
 
-export const buyRide: Handlers['ride.buy'] = async (call, { code, shown, pay }) => {
+export const buyRide: Handlers['ride.buy'] = async (call, order) => {
+  const { code, shown } = order;
   const { userId, phone } = call.caller;
   if (!phone) throw new Refusal('ride_needs_phone');
   const sighting = await sight(call.server, code);
   const { hubId } = sighting;
 
-  async function holdAndQuote(work: Work, id: string) {
+  async function quoteRide(work: Work, id: string) {
     await Promise.all([
       spend(work, `rides ${userId}`, ridePolicy.ridesPerDriver),
       siteOf(work, hubId),
     ]);
-    const { station, vehicle, unpaid } = await offerOf(work, sighting, userId);
+    const { station, vehicle } = await offerOf(work, sighting, userId);
     const { ratePaise, depositPaise } = vehicle;
     if (shown && (ratePaise > shown.ratePaise || depositPaise > shown.depositPaise)) {
       throw new Refusal('ride_price_changed');
     }
-    for (const earlier of unpaid) await voidPurchase(work, earlier.id, 'cancelled');
 
     const { operatorId, name: title } = station;
     const ride = work.create(rides, {
@@ -125,7 +126,7 @@ export const buyRide: Handlers['ride.buy'] = async (call, { code, shown, pay }) 
       createdAt: work.now,
       dueAt: null,
     });
-    await markVehicle(work, ride, { taken: true });
+    const resources = [{ key: `vehicle ${vehicle.id}` }];
     return {
       product: 'ride',
       kind: 'ride',
@@ -134,10 +135,11 @@ export const buyRide: Handlers['ride.buy'] = async (call, { code, shown, pay }) 
       title,
       quote: depositBill(ride),
       vehicle: { id: vehicle.id, label: vehicle.label, plate: vehicle.code },
+      resources,
     } as const;
   }
 
-  return buy(call, pay, holdAndQuote, hubId);
+  return buy(call, order, quoteRide, { product: 'ride', lockKey: hubId });
 };
 
 export const sharedRide: Product = {
@@ -145,6 +147,7 @@ export const sharedRide: Product = {
     requestUnlock(work, await work.need(rides, id));
     await setOrderStatus(work, id, 'unlocking');
   },
+  inventory: vehicleInventory,
   release: closeRide,
   onSettled: closeRide,
   deadlines: [rideDeadline],

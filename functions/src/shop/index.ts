@@ -5,12 +5,11 @@ import type { Feature } from '../core/feature';
 import { newId } from '../core/ids';
 import { readPage } from '../core/paging';
 import type { Work } from '../core/work';
-import { buy } from '../purchases/buy';
 import { ownPurchase } from '../purchases/owner';
 import { readQueue } from '../purchases/queue';
 import { cancelOrder, deliverOrder, dispatchOrder, stuckOrders } from './orders';
 import { goodsOrders, products } from './records';
-import { offerGoods } from './sell';
+import { buyGoods } from './sell';
 
 function changeOrder(call: Call, purchaseId: string, change: (work: Work) => Promise<void>) {
   return call.commit((work) => change(work).then(() => null), purchaseId);
@@ -32,13 +31,7 @@ const handlers: Handlers<keyof typeof shopRequests> = {
     return found.flatMap((product) => (product?.listed ? [product] : []));
   },
 
-  'shop.buy': (call, wanted) =>
-    buy(
-      call,
-      wanted.pay,
-      (work, id) => offerGoods(work, id, call.caller.userId, wanted),
-      wanted.items[0]?.productId,
-    ),
+  'shop.buy': buyGoods,
 
   'shop.cancel': (call, { purchaseId }) =>
     changeOrder(call, purchaseId, async (work) => {

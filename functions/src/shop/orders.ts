@@ -17,7 +17,8 @@ import type { Product } from '../purchases/product';
 import { purchases } from '../purchases/records';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
-import { goodsOrders, products } from './records';
+import { goodsInventory, returnToStock } from './inventory';
+import { goodsOrders } from './records';
 
 const waitsForStaff = (state: GoodsState) => state === 'placed' || state === 'shipped';
 
@@ -29,13 +30,6 @@ async function moveTo(work: Work, id: string, state: GoodsState): Promise<GoodsO
     state: move(goodsTransitions, order.state, state),
     dueAt: waitsForStaff(state) ? work.now + shopPolicy.stuckAfter[state] : null,
   });
-}
-
-async function returnToStock(work: Work, { items }: GoodsOrder): Promise<void> {
-  for (const { productId, quantity } of items) {
-    const product = await work.need(products, productId);
-    work.put(products, { ...product, stock: product.stock + quantity });
-  }
 }
 
 function tellDriver(work: Work, { id, userId, title }: Purchase, code: ShopAlertCode) {
@@ -76,13 +70,15 @@ export const stuckOrders = deadline(goodsOrders, async (work, order) => {
 
 export const goods: Product = {
   method: 'card',
+  inventory: goodsInventory,
   deadlines: [stuckOrders],
   async deliver(work, { id }) {
     await moveTo(work, id, 'placed');
     await tellDriver(work, await setOrderStatus(work, id, 'placed'), 'goods_placed');
   },
-  async release(work, { id, status }) {
-    await returnToStock(work, await moveTo(work, id, status === 'expired' ? status : 'cancelled'));
+  async release(work, { id, status, isUnheld }) {
+    const order = await moveTo(work, id, status === 'expired' ? status : 'cancelled');
+    if (!isUnheld) await returnToStock(work, order);
   },
   // Support can settle any purchase, and an order that has been refunded must not then be sent.
   async onSettled(work, { id, status }) {

@@ -2,39 +2,13 @@ import { Refusal } from '@urjapath/domain/errors';
 import { PLATFORM } from '@urjapath/domain/flags';
 import type { LocalText } from '@urjapath/domain/languages';
 import { shopPolicy } from '@urjapath/domain/policy';
-import type { ParsedInputOf } from '@urjapath/domain/requests';
+import { getProductResourceKey } from '@urjapath/domain/purchases';
 import { goodsBill, orderItem, type OrderItem } from '@urjapath/domain/shop';
+import type { Handlers } from '../core/call';
 import { spend } from '../core/limits';
 import type { Work } from '../core/work';
-import type { Offer } from '../purchases/buy';
-import { unpaidExpiry } from '../purchases/unpaid';
+import { buy, type Offer } from '../purchases/buy';
 import { goodsOrders, products } from './records';
-
-type Wanted = ParsedInputOf<'shop.buy'>;
-
-/** An order whose time to pay has run out ends here, and gives its goods back first. */
-async function limitUnpaid(work: Work, userId: string): Promise<void> {
-  const waiting = await work.find(goodsOrders, (all) =>
-    all.where('userId', '==', userId).where('state', '==', 'pending_payment'),
-  );
-  let unpaid = 0;
-  for (const { id } of waiting) {
-    if ((await unpaidExpiry.current(work, id)).state === 'unpaid') unpaid += 1;
-  }
-  if (unpaid >= shopPolicy.maxUnpaid) throw new Refusal('goods_unpaid_limit');
-}
-
-async function takeFromStock(
-  work: Work,
-  { productId, quantity }: Wanted['items'][number],
-): Promise<OrderItem> {
-  const product = await work.need(products, productId);
-  const { name, stock, listed } = product;
-  if (!listed || stock === 0) throw new Refusal('goods_unavailable', { name: name.en });
-  if (stock < quantity) throw new Refusal('goods_short', { name: name.en, stock });
-  work.put(products, { ...product, stock: stock - quantity });
-  return orderItem(product, quantity);
-}
 
 function buildTitles([first, ...others]: OrderItem[]): Pick<Offer, 'title' | 'localTitle'> {
   const suffix = others.length > 0 ? ` +${others.length}` : '';
@@ -45,38 +19,46 @@ function buildTitles([first, ...others]: OrderItem[]): Pick<Offer, 'title' | 'lo
   return { title: localTitle.en, localTitle };
 }
 
-/** Holds the goods and prices them. */
-export async function offerGoods(
-  work: Work,
-  id: string,
-  userId: string,
-  wanted: Wanted,
-): Promise<Offer> {
-  await spend(work, `goods ${userId}`, shopPolicy.ordersPerDriver);
-  await limitUnpaid(work, userId);
-  // All are read first, so that a refusal leaves no read running in an ended transaction.
-  await Promise.all(wanted.items.map(({ productId }) => work.get(products, productId)));
-  const items = await Promise.all(wanted.items.map((item) => takeFromStock(work, item)));
-  const quote = goodsBill(items);
-  if (quote.totalPaise > wanted.shownPaise) {
-    throw new Refusal('goods_price_changed', { totalPaise: quote.totalPaise });
+export const buyGoods: Handlers['shop.buy'] = async (call, order) => {
+  const { userId } = call.caller;
+
+  async function quoteGoods(work: Work, id: string) {
+    const [items] = await Promise.all([
+      Promise.all(
+        order.items.map(async ({ productId, quantity }) =>
+          orderItem(await work.need(products, productId), quantity),
+        ),
+      ),
+      spend(work, `goods ${userId}`, shopPolicy.ordersPerDriver),
+    ]);
+    const quote = goodsBill(items);
+    if (quote.totalPaise > order.shownPaise) {
+      throw new Refusal('goods_price_changed', { totalPaise: quote.totalPaise });
+    }
+    work.create(goodsOrders, {
+      id,
+      userId,
+      items,
+      address: order.address,
+      state: 'pending_payment',
+      tracking: null,
+      createdAt: work.now,
+      dueAt: null,
+    });
+    const resources = items.map(({ productId, quantity }) => ({
+      key: getProductResourceKey(productId),
+      quantity,
+    }));
+    return {
+      product: 'goods',
+      kind: 'goods',
+      operatorId: PLATFORM,
+      stationId: null,
+      ...buildTitles(items),
+      quote,
+      resources,
+    } as const;
   }
-  work.create(goodsOrders, {
-    id,
-    userId,
-    items,
-    address: wanted.address,
-    state: 'pending_payment',
-    tracking: null,
-    createdAt: work.now,
-    dueAt: null,
-  });
-  return {
-    product: 'goods',
-    kind: 'goods',
-    operatorId: PLATFORM,
-    stationId: null,
-    ...buildTitles(items),
-    quote,
-  };
-}
+
+  return buy(call, order, quoteGoods, { product: 'goods', lockKey: order.items[0]?.productId });
+};

@@ -31,7 +31,7 @@ test('a request is refused before payment when it cannot be served at the price 
 
 test('a new request replaces an unpaid one, and a paid one is not asked for twice', async () => {
   const [hub, driver] = [await newHub(), await newDriver()];
-  const unpaid = await ask(hub, {}, driver);
+  const unpaid = await ask(hub, { landmark: 'By the temple' }, driver);
   await paidJob(hub, {}, driver);
   expect(await world().pay(unpaid)).toMatchObject({ status: 'cancelled', refundedPaise: 450_00 });
   expect(await exists(`jobContacts/${unpaid.id}`)).toBe(false);

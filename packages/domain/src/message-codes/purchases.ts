@@ -8,7 +8,7 @@ export type PurchaseErrorCode =
   | 'too_many_attempts'
   | 'refund_out_of_range';
 
-export type PurchaseAlertCode = 'payment_returned' | 'refund_sent';
+export type PurchaseAlertCode = 'payment_returned' | 'payment_sold_out' | 'refund_sent';
 
 export const purchaseAttention = {
   refund_failed: 'retry_refund',

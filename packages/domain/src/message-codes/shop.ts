@@ -4,7 +4,6 @@ export type ShopErrorCode =
   | 'goods_unavailable'
   | 'goods_short'
   | 'goods_price_changed'
-  | 'goods_unpaid_limit'
   | 'goods_dispatched'
   | 'stock_below_zero';
 

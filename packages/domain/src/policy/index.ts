@@ -8,7 +8,7 @@ export { listPolicy } from './lists';
 export { mapPolicy } from './map';
 export { networkPolicy } from './networks';
 export { officePolicy } from './office';
-export { paymentPolicy } from './payments';
+export { holdPolicy, paymentPolicy } from './payments';
 export { privacyPolicy } from './privacy';
 export { reconcilePolicy } from './reconcile';
 export { pushPolicy, reliabilityPolicy } from './reliability';

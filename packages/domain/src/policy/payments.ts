@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '../time';
+import { DAY, HOUR, MINUTE, SECOND } from '../time';
 
 export const paymentPolicy = {
   /** How long a purchase waits for its money. */
@@ -15,4 +15,14 @@ export const paymentPolicy = {
   refundAttempts: 3,
   /** Banks take up to seven working days. */
   refundSlowAfter: 10 * DAY,
+} as const;
+
+/** Limits on unpaid holds, per resource. Past any of them, the first buyer to pay gets it. */
+export const holdPolicy = {
+  /** Holds that expired or were cancelled. */
+  lapses: { count: 2, per: HOUR },
+  /** Of the holds that ended within `lapses.per`, plus the requested one. */
+  maxTotalDuration: 20 * MINUTE,
+  /** Bounds the size of a resource's history document. */
+  maxHistoryLength: 500,
 } as const;

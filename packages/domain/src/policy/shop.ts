@@ -3,8 +3,6 @@ import { DAY, HOUR } from '../time';
 export const shopPolicy = {
   maxLines: 20,
   maxQuantity: 10,
-  /** Each unpaid order keeps its goods from other buyers. */
-  maxUnpaid: 2,
   ordersPerDriver: { count: 10, per: HOUR },
   deliveryPaise: 79_00,
   freeDeliveryFromPaise: 999_00,

@@ -1,3 +1,4 @@
 export * from './funding';
+export * from './holds';
 export * from './model';
 export * from './rules';

@@ -2,6 +2,7 @@ import type { LocalText } from '../languages';
 import type { Bill, Paise } from '../money';
 import type { Instant } from '../time';
 import type { FleetFunding } from './funding';
+import type { PurchaseHold } from './holds';
 
 /** What is being bought. Each has a record of its own that shares the purchase's id. */
 export type ProductName =
@@ -154,6 +155,14 @@ export interface Purchase {
   /** True once a charger was asked to start, which lists it under Sessions. */
   hasSession: boolean;
   state: PurchaseState;
+  /** Why the server cancelled it unpaid. */
+  voidReason?: 'replaced' | 'sold_out';
+  /** The digest of the request, less its `pay`. An equal one resumes this purchase while unpaid. */
+  fingerprint?: string;
+  /** Its courtesy hold, until it is paid. */
+  hold?: PurchaseHold;
+  /** True while it has not acquired what it buys, which then goes to the first buyer to pay. */
+  isUnheld?: boolean;
   /** What the driver is asked to prepay. */
   quote: Bill;
   /** What was kept, from settlement on. */
