@@ -3,6 +3,7 @@ import { typedEmail } from '@urjapath/domain/accounts';
 import { Refusal } from '@urjapath/domain/errors';
 import { parsePhone } from '@urjapath/domain/input';
 import { changeRole } from '@urjapath/functions/access/roles';
+import { requireVerifiedContact } from '@urjapath/functions/access/verified-contact';
 import { findUser } from '@urjapath/functions/accounts/logins';
 import type { Server } from '@urjapath/functions/core/server';
 import { Work } from '@urjapath/functions/core/work';
@@ -20,6 +21,10 @@ const refusalMessages: Record<string, string> = {
   stationIds: 'Each of --stations must be a station of that operator.',
   hubId: '--hub must be a hub of that operator.',
   works_elsewhere: 'That account works for another operator. Revoke its roles there first.',
+  email_unverified:
+    'That e-mail address is not verified. Its owner must open the link sent from Profile in the app.',
+  appoint_by_phone:
+    'That account added a mobile number before verifying its e-mail address. Grant the role by the number.',
   not_found: 'That account has been deleted.',
 };
 
@@ -58,11 +63,13 @@ export async function changeRoleOf(
       'Set both FIRESTORE_EMULATOR_HOST and FIREBASE_AUTH_EMULATOR_HOST, or neither.',
     );
   }
-  const found = await findUser(server.auth, identifierOf(user));
+  const contact = identifierOf(user);
+  const found = await findUser(server.auth, contact);
   if (!found) throw new Error(`No account matches ${user}. Sign up in the app first.`);
   // Whoever holds the project's credentials can do all that an admin can.
   const by = { ...noScope, roles: ['admin' as const], userId: null };
   return Work.run(server, async (work) => {
+    if ('grant' in change) await requireVerifiedContact(server, found, contact);
     const access = await changeRole(work, by, found.uid, change);
     await logCommand(work, 'grant' in change ? 'grant' : 'revoke', {
       userId: found.uid,

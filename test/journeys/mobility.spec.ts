@@ -7,6 +7,7 @@ import { button, factRow, group, heading, shown } from '../support/journeys/char
 import {
   createCrewMember,
   createPaidRequest,
+  hubFleet,
   hubPosition,
   hubStation,
   openPastOrders,
@@ -41,6 +42,7 @@ test(
       await checkpoint(driver, 'mobility location');
       await button(driver, 'Continue').click();
       await button(driver, 'Increase Energy to add').click();
+      await expect(getRadio(driver, 'A charge')).toContainText('₹30/kWh');
       await checkpoint(driver, 'mobility order');
       await textbox(driver, 'Landmark (optional)').fill('By the library gate');
       await button(driver, 'Pay ₹330').click();
@@ -60,6 +62,7 @@ test(
       );
       await expect(factRow(driver, 'Assigned')).toContainText(/\d:\d\d [ap]m/);
       await expect(shown(driver, 'ZZ01MV0001')).toBeVisible();
+      await expect(button(driver, 'Call the crew')).toBeVisible();
       await expect(factRow(crew, 'Landmark')).toContainText('By the library gate');
       await expect(button(crew, 'Call customer')).toBeVisible();
       await checkpoint(crew, 'crew job');
@@ -83,6 +86,9 @@ test(
       await button(crew, 'Start').click();
       await button(crew, 'Complete').click();
       await expect(shown(crew, 'Enter the kWh from the meter')).toBeVisible();
+      await textbox(crew, 'Energy delivered').fill('45');
+      await expect(shown(crew, 'You entered 45 kWh, but the order is for 6 kWh.')).toBeVisible();
+      await checkpoint(crew, 'crew reading too high');
       await textbox(crew, 'Energy delivered').fill('4.5');
       await goOffline(crew);
       await expect(shown(crew, 'Needs connection')).toBeVisible();
@@ -204,6 +210,65 @@ test(
     await crewMember.call('crew.handBack', { purchaseId, failure: 'equipment_fault' });
     await expect(shown(page, "The first crew couldn't come")).toBeVisible();
     await expect(shown(page, 'The crew is 1.1 km away')).toBeHidden();
+  },
+);
+
+test(
+  'a crew member’s slips are caught or undone',
+  { tag: '@mobility' },
+  async ({ openApp, backend }) => {
+    const crewMember = await createCrewMember(backend);
+    const purchaseId = await createPaidRequest(backend, await backend.driver({ vehicles: [{}] }));
+    await crewMember.call('crew.accept', { purchaseId, position: hubPosition });
+    const page = await openApp({ as: crewMember, position: hubPosition });
+
+    await test.step('signing out warns of the open job', async () => {
+      await page.getByRole('tab', { name: 'Account' }).click();
+      await button(page, 'Sign out').click();
+      await expect(shown(page, 'A customer is waiting on your job')).toBeVisible();
+      await checkpoint(page, 'crew sign out');
+      await button(page, 'Open the job').click();
+    });
+
+    await test.step('a second tap on the step button is ignored', async () => {
+      await button(page, 'On my way').click();
+      await button(page, 'Arrived').click({ force: true });
+      await expect(button(page, 'Undo “On my way”')).toBeEnabled();
+      await checkpoint(page, 'crew en route');
+    });
+
+    await button(page, 'Undo “On my way”').click();
+    await expect(button(page, 'On my way')).toBeVisible();
+  },
+);
+
+test(
+  'a driver chooses among the hubs with crew on duty',
+  { tag: '@mobility' },
+  async ({ openApp, backend }) => {
+    const hubId = 'second-hub';
+    const { operatorId, lat } = hubStation;
+    await backend.db
+      .doc(`stations/${hubId}`)
+      .set({ ...hubStation, id: hubId, name: 'Second hub', lat: lat + 0.03 });
+    await backend.db
+      .doc(`hubs/${hubId}`)
+      .set({ ...hubFleet, id: hubId, sharedVehicles: [], sharedIds: [] });
+    const crew = await openApp({ as: await backend.staff('crew', { operatorId, hubId }) });
+    const driver = await openApp({ as: await backend.driver({ vehicles: [{}] }) });
+    await button(driver, 'Roadside charge or swap').click();
+    await button(driver, 'Continue').click();
+    await getRadio(driver, 'Second hub').click();
+    await checkpoint(driver, 'mobility hub choice');
+
+    await openMenuEntry(crew, 'Crew jobs');
+    await crew.getByRole('switch', { name: 'On duty' }).click();
+    await expect(shown(crew, 'Switch on to get new jobs.')).toBeVisible();
+    await checkpoint(crew, 'crew off duty');
+
+    await button(driver, 'Pay ₹300').click();
+    await expect(shown(driver, 'Second hub has no crew on duty now.')).toBeVisible();
+    await expect(getRadio(driver, 'Second hub')).toBeHidden();
   },
 );
 

@@ -73,11 +73,17 @@ test(
   },
 );
 
-test('a fault is reported with one tap', { tag: '@ocpi' }, async ({ openApp, backend }) => {
+test('a fault is reported with its kind', { tag: '@ocpi' }, async ({ openApp, backend }) => {
   const page = await openApp();
   await stationCard(page, showcase['2.2.1'].stationName).click();
   await button(page, /^Report a fault/).click();
+  await expect(button(page, 'Send report')).toBeDisabled();
+  await page.getByRole('radio', { name: 'It has no power' }).click();
+  await checkpoint(page, 'fault kind');
+  await button(page, 'Send report').click();
   await expect(shown(page, /The operator can now see your report/)).toBeVisible();
   await checkpoint(page, 'fault reported');
-  expect(await backend.list('attention')).toMatchObject([{ kind: 'fault_reported' }]);
+  expect(await backend.list('attention')).toMatchObject([
+    { kind: 'fault_reported', detail: expect.stringContaining('no power') },
+  ]);
 });

@@ -105,3 +105,22 @@ test(
     await backend.expectBooksToBalance();
   },
 );
+
+test(
+  'a lock that does not close costs the rider nothing more',
+  { tag: '@ride' },
+  async ({ openApp, backend }) => {
+    await backend.setFaults('locks', { wontClose: true });
+    const page = await openApp({ as: await backend.driver() });
+    showToCamera(bike.code);
+    await page.getByRole('tab', { name: 'Scan' }).click();
+    await payDeposit(page);
+    await button(page, 'End ride').click();
+    await expect(shown(page, 'Try again, or leave the vehicle at the hub.')).toBeVisible();
+    await checkpoint(page, 'ride lock failed');
+
+    await backend.advance(60 * MINUTE);
+
+    await expect(factRow(page, 'Final charge')).toContainText(/₹2$/);
+  },
+);

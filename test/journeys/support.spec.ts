@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
 import { showcase } from '@urjapath/dev-server/sample/index';
 import { cellAt } from '@urjapath/domain/bookings';
 import { HOUR } from '@urjapath/domain/time';
+import type { TestUser } from '../support/callers';
 import { checkpoint, expect, goOffline, goOnline, payAtCheckout, test } from '../support/journeys';
 import { button, enterCode, openCodeField, shown } from '../support/journeys/charging';
 import { signInWithToken } from '../support/journeys/phone';
@@ -146,3 +148,49 @@ test(
     await expect(button(page, new RegExp(stationName))).toBeVisible();
   },
 );
+
+test.describe('a reply', { tag: '@support' }, () => {
+  async function createDriverWithTicket(backend: { driver(): Promise<TestUser> }) {
+    const driver = await backend.driver();
+    await driver.call('ticket.open', { category: 'other', text: 'My first message' });
+    return driver;
+  }
+
+  async function openTicket(page: Page) {
+    await openMenuEntry(page, 'Support tickets');
+    await button(page, /My first message/).click();
+  }
+
+  test('keeps text that is typed while it is sent', async ({ openApp, backend }) => {
+    const page = await openApp({ as: await createDriverWithTicket(backend) });
+    await openTicket(page);
+    await page.route('**/ticket.reply', async (route) => {
+      await textbox(page, 'Your reply').fill('It worked. One more thing');
+      await route.fallback();
+    });
+
+    await textbox(page, 'Your reply').fill('It worked.');
+    await button(page, 'Send reply').click();
+
+    await expect(textbox(page, 'Your reply')).toHaveValue('One more thing');
+  });
+
+  test('puts a transparent PNG on white', async ({ openApp, backend }) => {
+    const page = await openApp({ as: await createDriverWithTicket(backend) });
+    await openTicket(page);
+    const dataUrl = await page.evaluate(() => document.createElement('canvas').toDataURL());
+    const buffer = Buffer.from(dataUrl.split(',')[1]!, 'base64');
+
+    await attach(page, { name: 'clear.png', mimeType: 'image/png', buffer });
+
+    const pixel = await button(page, 'Remove photo 1')
+      .locator('img')
+      .evaluate(async (image: HTMLImageElement) => {
+        await image.decode();
+        const context = document.createElement('canvas').getContext('2d')!;
+        context.drawImage(image, 0, 0);
+        return [...context.getImageData(0, 0, 1, 1).data];
+      });
+    expect(pixel).toEqual([255, 255, 255, 255]);
+  });
+});

@@ -35,6 +35,7 @@ export interface DriverOptions {
   /** A random verified number unless given. Null for a driver who has only an e-mail address. */
   phone?: string | null;
   email?: string;
+  isEmailVerified?: boolean;
   /** Each is an electric car with CCS2 and Type 2, but for the fields given. */
   vehicles?: Partial<Vehicle>[];
   /** The secret that this driver's phone used as a guest. */
@@ -105,9 +106,14 @@ export function callersOf({ server, projectId, url }: Backend) {
       name = 'Test driver',
       phone = `+917${randomInt(1e8, 1e9)}`,
       email,
+      isEmailVerified = true,
       guestSecret,
     } = options;
-    const { uid: userId } = await auth.createUser({ phoneNumber: phone ?? undefined, email });
+    const { uid: userId } = await auth.createUser({
+      phoneNumber: phone ?? undefined,
+      email,
+      emailVerified: email !== undefined && isEmailVerified,
+    });
     const vehicles = options.vehicles?.map(vehicle) ?? [];
     await furnishAccount(server, userId, { name, vehicles, scope });
     const signedIn = await signIn(await auth.createCustomToken(userId), guestSecret);

@@ -35,9 +35,11 @@ export const accessChanged = topic<Access>('access.changed');
 
 /** The one writer of roles. A role counts only in both places, so removing one works at once. */
 export async function setScope(work: Work, userId: string, scope: Scope): Promise<Access> {
-  if ((await work.get(access, userId))?.erased) throw new Refusal('not_found');
+  const previous = await work.get(access, userId);
+  if (previous?.erased) throw new Refusal('not_found');
   updateClaims.enqueue(work, { userId });
-  const updated = work.put(access, { ...scope, id: userId, erased: false });
+  const duty = previous?.offDuty && scope.roles.includes('crew') ? { offDuty: true } : {};
+  const updated = work.put(access, { ...scope, ...duty, id: userId, erased: false });
   await work.emit(accessChanged, updated);
   return updated;
 }

@@ -7,10 +7,11 @@ import type { SmsChannel } from '../adapters/sms-channel';
 import type { Call } from '../core/call';
 import { collection } from '../core/collection';
 import { digest } from '../core/ids';
-import { spend } from '../core/limits';
+import { refundUse, spend } from '../core/limits';
 import { describeError, type Server } from '../core/server';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
+import { findUser } from './logins';
 import { buildSignInSms } from './sign-in-sms';
 
 /** A number's one live code. */
@@ -40,15 +41,19 @@ async function spendAll(work: Work, key: string, rates: readonly Rate[], refusal
   }
 }
 
-async function countSend(work: Work, phone: string, address: string): Promise<void> {
+const getNumberLimitKey = (phone: string) => `sms to ${phone}`;
+
+/** Numbers with an account share no limit with new numbers, which anyone can make up. */
+async function countSend(work: Work, phone: string, address: string, hasAccount: boolean) {
   const last = await work.get(signInCodes, idOf(phone));
   const wait = last ? last.sentAt + accountPolicy.resendWait - work.now : 0;
   if (wait > 0) throw new Refusal('code_too_soon', { count: Math.ceil(wait / SECOND) });
-  await spendAll(work, `sms to ${phone}`, accountPolicy.sendsPerNumber, 'code_limit');
+  await spendAll(work, getNumberLimitKey(phone), accountPolicy.sendsPerNumber, 'code_limit');
   if (address) {
-    await spendAll(work, `sms from ${address}`, accountPolicy.sendsPerAddress, 'sms_unavailable');
+    const key = hasAccount ? `sms to accounts from ${address}` : `sms from ${address}`;
+    await spendAll(work, key, accountPolicy.sendsPerAddress, 'sms_unavailable');
   }
-  await spendAll(work, 'sms', accountPolicy.sendsOverall, 'sms_unavailable');
+  if (!hasAccount) await spendAll(work, 'sms', accountPolicy.sendsToNewNumbers, 'sms_unavailable');
 }
 
 /** Not an outbox task, which would have to store the code. The driver asks again instead. */
@@ -67,6 +72,10 @@ async function deliver(server: Server, sms: SmsChannel, request: CodeRequest, co
   await Work.run(server, async (work) => {
     const stored = await work.get(signInCodes, idOf(phone));
     if (stored?.codeHash === digest(attempt, code)) work.remove(signInCodes, stored.id);
+    // The limits that cap the bill keep their count: a send that timed out may have been charged.
+    for (const rate of accountPolicy.sendsPerNumber) {
+      await refundUse(work, getNumberLimitKey(phone), rate);
+    }
   });
   throw new Refusal(status === 'rejected' ? 'sms_rejected' : 'sms_failed');
 }
@@ -75,8 +84,9 @@ export async function sendCode({ server, caller, commit }: Call, request: CodeRe
   const { sms } = server;
   if (!sms) throw new Refusal('sms_unavailable');
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const hasAccount = (await findUser(server.auth, { phoneNumber: request.phone })) !== null;
   return commit(async (work) => {
-    await countSend(work, request.phone, caller.address);
+    await countSend(work, request.phone, caller.address, hasAccount);
     work.put(signInCodes, {
       id: idOf(request.phone),
       attemptHash: digest(request.attempt),

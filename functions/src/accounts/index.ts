@@ -2,8 +2,10 @@ import { Refusal } from '@urjapath/domain/errors';
 import type { accountRequests } from '@urjapath/domain/requests';
 import type { Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
+import { Work } from '../core/work';
 import { redeemCode, sendCode } from './codes';
 import { attachPhone, userOfPhone } from './logins';
+import { users } from './records';
 
 const handlers: Handlers<keyof typeof accountRequests> = {
   'account.methods': async ({ server }) => ({ phone: server.sms !== undefined }),
@@ -18,10 +20,13 @@ const handlers: Handlers<keyof typeof accountRequests> = {
 
   async 'account.addPhone'({ server, caller }, answer) {
     // The caller's token may be older than the number, as after a lost reply.
-    const { phoneNumber } = await server.auth.getUser(caller.userId);
+    const { phoneNumber, emailVerified } = await server.auth.getUser(caller.userId);
     if (phoneNumber === answer.phone) return null;
     if (phoneNumber) throw new Refusal('wrong_state');
     await redeemCode(server, answer);
+    await Work.run(server, async (work) =>
+      work.merge(users, caller.userId, { phonePredatesEmailVerification: !emailVerified }),
+    );
     await attachPhone(server.auth, caller.userId, answer.phone);
     return null;
   },

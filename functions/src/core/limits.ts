@@ -36,6 +36,12 @@ export async function spend(work: Work, key: string, rate: Rate) {
   return { previousUseAt: last?.lastUsedAt ?? null };
 }
 
+/** Reverses one `spend`, for an action that then failed through no fault of the caller. */
+export async function refundUse(work: Work, key: string, rate: Rate): Promise<void> {
+  const counter = await work.get(limits, digest(key, rate.per));
+  if (counter && counter.used > 0) work.put(limits, { ...counter, used: counter.used - 1 });
+}
+
 /** A guest can generate any number of secrets, so `action` is also limited by their address. */
 export async function limitGuestAddress(work: Work, action: string, caller: Caller, rate: Rate) {
   if (!caller.userId && caller.address) await spend(work, `${action} ${caller.address}`, rate);

@@ -1,8 +1,16 @@
 import { Refusal } from '@urjapath/domain/errors';
-import { freeSupportVehicle, isWorking, type MobilityRequest } from '@urjapath/domain/mobility';
+import {
+  freeSupportVehicle,
+  getPreviousStep,
+  isDeliveryPlausible,
+  isWorking,
+  listJobSteps,
+  type MobilityRequest,
+} from '@urjapath/domain/mobility';
 import type { RequestName } from '@urjapath/domain/requests';
 import { accessChanged } from '../access/roles';
 import type { Handlers, SignedInCall } from '../core/call';
+import { access } from '../core/caller';
 import type { Work } from '../core/work';
 import { changeVehicle, hearFrom, hubOf } from '../hubs/records';
 import { purchases } from '../purchases/records';
@@ -37,6 +45,12 @@ function changeOwn(
 }
 
 export const crewHandlers: Handlers<RequestName & `crew.${string}`> = {
+  'crew.setDuty': ({ caller, commit }, { onDuty }) =>
+    commit(async (work) => {
+      await work.patch(access, caller.userId, { offDuty: !onDuty });
+      return null;
+    }, caller.userId),
+
   'crew.accept': (call, { purchaseId: jobId, position }) =>
     atOwnHub(call, jobId, async (work, job) => {
       const { userId } = call.caller;
@@ -63,8 +77,25 @@ export const crewHandlers: Handlers<RequestName & `crew.${string}`> = {
       purchaseId,
       (job) => job.status === to,
       async (work, job) => {
+        const steps = listJobSteps(job.mode);
+        if (steps.indexOf(to) < steps.indexOf(job.status)) {
+          throw new Refusal('wrong_state', { state: job.status });
+        }
         await tellDriver(work, job, `mobility_${to}`);
         return moveJob(work, job, to);
+      },
+    ),
+
+  'crew.undoStep': (call, { purchaseId, step }) =>
+    changeOwn(
+      call,
+      purchaseId,
+      (job) => job.status === getPreviousStep(job.mode, step),
+      async (work, job) => {
+        if (job.status !== step) throw new Refusal('wrong_state', { state: job.status });
+        const previousStep = getPreviousStep(job.mode, step);
+        await tellDriver(work, job, `mobility_${previousStep}`);
+        return moveJob(work, job, previousStep);
       },
     ),
 
@@ -73,7 +104,12 @@ export const crewHandlers: Handlers<RequestName & `crew.${string}`> = {
       call,
       purchaseId,
       (job) => job.delivered === delivered,
-      (work, job) => completeJob(work, job, delivered),
+      async (work, job) => {
+        if (!isDeliveryPlausible(job.help, delivered)) {
+          throw new Refusal('invalid_input', { field: 'delivered' });
+        }
+        return completeJob(work, job, delivered);
+      },
     ),
 
   'crew.handBack': (call, { purchaseId, failure }) =>

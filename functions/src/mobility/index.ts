@@ -1,7 +1,9 @@
+import { Refusal } from '@urjapath/domain/errors';
 import { helpOffered } from '@urjapath/domain/hubs';
-import { openJobStatuses } from '@urjapath/domain/mobility';
+import { isWorking, openJobStatuses } from '@urjapath/domain/mobility';
 import type { mobilityRequests as requestTable } from '@urjapath/domain/requests';
 import { readManagedRecord } from '../access/scope';
+import { findUser } from '../accounts/logins';
 import type { Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import { hubsOffering } from '../hubs/nearby';
@@ -9,15 +11,17 @@ import { ordersAt } from '../hubs/orders';
 import { hubs } from '../hubs/records';
 import { crewHandlers, releaseJobOnAccessChange } from './crew';
 import { jobDeadline } from './deadline';
+import { listCrewOnDuty } from './duty';
 import { completeJob, failJob, standDown } from './progress';
 import { mobilityRequests } from './records';
 import { buyHelp, cancelHelp } from './sell';
 
 const handlers: Handlers<keyof typeof requestTable> = {
-  async 'mobility.hubs'({ server }, { near }) {
+  async 'mobility.hubs'({ server, caller }, { near }) {
     const sites = (await hubsOffering(server, near, 'crew')).map(async (station) => {
       const hub = await hubs.read(server.db, station.id);
       if (!hub || !helpOffered(hub).any) return [];
+      if ((await listCrewOnDuty(server, hub.id, caller.userId)).length === 0) return [];
       return { station, hub: { ...hub, sharedVehicles: [], sharedIds: [] } };
     });
     return (await Promise.all(sites)).flat();
@@ -26,6 +30,13 @@ const handlers: Handlers<keyof typeof requestTable> = {
   'mobility.buy': buyHelp,
 
   'mobility.cancel': cancelHelp,
+
+  async 'mobility.crewPhone'({ server, caller }, { purchaseId, crewId }) {
+    const job = await mobilityRequests.read(server.db, purchaseId);
+    if (job?.userId !== caller.userId) throw new Refusal('not_found');
+    if (!isWorking(job) || job.crewId !== crewId) return { phone: null };
+    return { phone: (await findUser(server.auth, { uid: crewId }))?.phoneNumber ?? null };
+  },
 
   ...crewHandlers,
 

@@ -10,17 +10,16 @@ import {
   type openJobStatuses,
 } from '@urjapath/domain/mobility';
 import { emptyBill } from '@urjapath/domain/money';
-import { hubPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { move } from '@urjapath/domain/states';
 import { sendAlert } from '../alerts/send';
 import { clearAttention } from '../core/attention';
-import { access } from '../core/caller';
 import type { Work } from '../core/work';
 import { endingOf } from '../hubs/orders';
 import { changeVehicle } from '../hubs/records';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
+import { listCrewOnDuty } from './duty';
 import { crewPositions, jobContacts, mobilityRequests } from './records';
 
 export function tellDriver(
@@ -67,11 +66,8 @@ export async function offerJob(work: Work, job: MobilityRequest, handedBack: Job
   const unassigned = { ...job, crewId: null, supportVehicle: null, handedBack };
   const offered = await moveJob(work, unassigned, 'requested');
   await tellDriver(work, offered, handedBack ? 'mobility_handed_back' : 'mobility_requested');
-  const crew = await work.find(access, (all) =>
-    all.where('hubId', '==', job.hubId).limit(hubPolicy.staffListSize),
-  );
-  for (const { id } of crew) {
-    if (id !== job.userId && id !== job.crewId) await tellCrew(work, id, job, 'job_offered');
+  for (const crewId of await listCrewOnDuty(work.server, job.hubId, job.userId)) {
+    if (crewId !== job.crewId) await tellCrew(work, crewId, job, 'job_offered');
   }
   return offered;
 }

@@ -23,6 +23,7 @@ import { settle } from '../purchases/settle';
 import { voidPurchase } from '../purchases/unpaid';
 import { requireService } from '../settings/flags';
 import { jobDeadline } from './deadline';
+import { listCrewOnDuty } from './duty';
 import { closeJob, closeSettledJob, offerJob, standDown } from './progress';
 import { jobContacts, mobilityRequests } from './records';
 
@@ -54,6 +55,8 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
     const terms = quoteMobility(site, vehicle, order, work.now);
     const quote = mobilityBill(terms);
     if (quote.totalPaise > shownPaise) throw new Refusal('help_price_changed');
+    const crewIds = await listCrewOnDuty(call.server, hubId, userId);
+    if (crewIds.length === 0) throw new Refusal('no_crew_on_duty', { hub: title });
     await makeWay(work, userId, vehicle.id);
 
     work.create(jobContacts, { id, userId, phone });

@@ -3,6 +3,7 @@ import { Refusal } from '@urjapath/domain/errors';
 import type { memberRequests } from '@urjapath/domain/requests';
 import { changeRole } from '../access/roles';
 import { resolveOperatorId } from '../access/scope';
+import { requireVerifiedContact } from '../access/verified-contact';
 import { findUser } from '../accounts/logins';
 import type { Handlers } from '../core/call';
 import { access } from '../core/caller';
@@ -44,6 +45,7 @@ export const memberHandlers: Handlers<keyof typeof memberRequests | 'staff.me'> 
     if (!mayAppoint(caller, appointment, noScope)) throw new Refusal('forbidden');
     const user = await findUser(server.auth, contact);
     if (!user) throw new Refusal('member_unknown');
+    await requireVerifiedContact(server, user, contact);
     return commit(async (work) => {
       const { id } = await changeRole(work, caller, user.uid, appointment);
       return { id };

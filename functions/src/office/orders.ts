@@ -18,7 +18,7 @@ import { readPage } from '../core/paging';
 import type { Work } from '../core/work';
 import { recheck } from '../purchases/recheck';
 import { ledger, payments, purchases } from '../purchases/records';
-import { refundMore } from '../purchases/settle';
+import { refundDebtFirst } from '../rides/debts';
 import { contactOf } from '../support/contact';
 import { logAttempt } from './audit';
 
@@ -108,7 +108,7 @@ export const orderHandlers: Handlers<keyof typeof staffOrderRequests> = {
   },
 
   'staff.order.refund': (call, { purchaseId, amountPaise }) =>
-    changeOrder(call, purchaseId, (work) => refundMore(work, purchaseId, amountPaise, 'support')),
+    changeOrder(call, purchaseId, (work) => refundDebtFirst(work, purchaseId, amountPaise)),
 
   'staff.session.stop': (call, { purchaseId }) =>
     changeOrder(call, purchaseId, async (work) =>

@@ -1,8 +1,11 @@
 import { noScope } from '@urjapath/domain/access';
+import { emptyBill } from '@urjapath/domain/money';
 import { privacyPolicy } from '@urjapath/domain/policy';
 import { isUnfinished, deletionTransitions, type Deletion } from '@urjapath/domain/privacy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { move } from '@urjapath/domain/states';
+import { users } from '../accounts/records';
+import { sendAlert } from '../alerts/send';
 import { clearAttention, raiseAttention } from '../core/attention';
 import { access } from '../core/caller';
 import { collection } from '../core/collection';
@@ -11,9 +14,28 @@ import type { Deadline } from '../core/server';
 import { Work } from '../core/work';
 import { crewPositions } from '../mobility/records';
 import { purchases } from '../purchases/records';
+import { settle } from '../purchases/settle';
+import { voidPurchase } from '../purchases/unpaid';
+import { writeOffDebt } from '../rides/debts';
 import { erase } from './erase';
 
 export const deletions = collection<Deletion>('deletions');
+
+/** Whether the user is an admin, and every other admin has requested deletion. */
+export async function isLastAdmin(work: Work, userId: string): Promise<boolean> {
+  if (!(await work.get(access, userId))?.roles.includes('admin')) return false;
+  const admins = await work.find(access, (all) => all.where('roles', 'array-contains', 'admin'));
+  const others = admins.filter(({ id }) => id !== userId);
+  const requests = await Promise.all(others.map(({ id }) => work.get(deletions, id)));
+  return requests.every((request) => request !== null);
+}
+
+export async function cancelDeletion(work: Work, userId: string): Promise<void> {
+  work.remove(deletions, userId);
+  work.merge(users, userId, { deletionRequestedAt: null });
+  clearAttention(work, 'deletion_waiting', userId);
+  await sendAlert(work, userId, { type: 'booking', code: 'deletion_undone', values: {} });
+}
 
 async function unfinishedAmong(work: Work, ids: string[]): Promise<Purchase[]> {
   return (await Promise.all(ids.map((id) => work.need(purchases, id)))).filter(isUnfinished);
@@ -28,13 +50,30 @@ async function findUnfinished(work: Work, userId: string): Promise<Purchase[]> {
   return unfinishedAmong(work, [...open.map(({ id }) => id), ...(job ? [job.jobId] : [])]);
 }
 
+/** Cancels the user's orders that have not begun, with a full refund. */
+async function cancelUndelivered(work: Work, userId: string, orders: Purchase[], isFinal: boolean) {
+  for (const { id, state, group, status } of orders.filter((order) => order.userId === userId)) {
+    // A shipped parcel has until the last moment to arrive.
+    const isUndelivered = group === 'upcoming' || (isFinal && status === 'shipped');
+    if (state === 'unpaid') await voidPurchase(work, id, 'cancelled');
+    else if (state === 'paid' && isUndelivered) {
+      await settle(work, id, { bill: emptyBill, status: 'cancelled', reason: 'cancelled' });
+    }
+  }
+}
+
 /** Puts erasure off while orders or refunds are under way, but never past the promised date. */
 async function putOff(work: Work, deletion: Deletion): Promise<boolean> {
   const { id, requestedAt, waitingFor } = deletion;
   const lastMoment = requestedAt + privacyPolicy.waitAtMost;
-  if (work.now >= lastMoment) return false;
-  const known = await unfinishedAmong(work, waitingFor);
-  const unfinished = known.length > 0 ? known : await findUnfinished(work, id);
+  const isFinal = work.now >= lastMoment;
+  const known = isFinal ? [] : await unfinishedAmong(work, waitingFor);
+  const orders = known.length > 0 ? known : await findUnfinished(work, id);
+  await cancelUndelivered(work, id, orders, isFinal);
+  if (isFinal) return false;
+
+  const orderIds = orders.map((order) => order.id);
+  const unfinished = await unfinishedAmong(work, orderIds);
   const [first] = unfinished;
   if (!first) return false;
 
@@ -56,8 +95,14 @@ async function beginPass(work: Work, id: string): Promise<Deletion | null> {
   if (!deletion || !isDue(deletion, work.now)) return null;
   const dueAt = work.now + privacyPolicy.lastPassAfter;
   if (deletion.stage !== 'waiting') return work.put(deletions, { ...deletion, dueAt });
+  // The other admins may have been dismissed since the request.
+  if (await isLastAdmin(work, id)) {
+    await cancelDeletion(work, id);
+    return null;
+  }
   if (await putOff(work, deletion)) return null;
 
+  await writeOffDebt(work, id);
   clearAttention(work, 'deletion_waiting', id);
   work.put(access, { ...noScope, id, erased: true });
   const stage = move(deletionTransitions, deletion.stage, 'erasing');

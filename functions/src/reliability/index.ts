@@ -31,7 +31,7 @@ const handlers: Handlers<keyof typeof reliabilityRequests> = {
       work.put(faultReports, { id, until, deleteAt: new Date(until) });
       raiseAttention(work, 'fault_reported', connector.evseKey, {
         operatorId: station.operatorId,
-        detail: `${station.name}, ${connector.label}`,
+        detail: `${station.name}, ${connector.label}: ${input.kind.replaceAll('_', ' ')}`,
       });
       // Guests cost nothing to invent, so their reports reach the operator but not the score.
       if (caller.userId) {

@@ -1,19 +1,19 @@
 import { Refusal } from '@urjapath/domain/errors';
-import { distanceKm, type Position } from '@urjapath/domain/geo';
-import { hubPlace, type HubPlace } from '@urjapath/domain/hubs';
+import type { HubPlace } from '@urjapath/domain/hubs';
 import { ridePolicy } from '@urjapath/domain/policy';
 import type { rideRequests } from '@urjapath/domain/requests';
-import { openRideStatuses, rideMinutes, type Ride } from '@urjapath/domain/rides';
+import { getBillingEnd, openRideStatuses, rideMinutes, type Ride } from '@urjapath/domain/rides';
 import { readManagedRecord } from '../access/scope';
 import type { LockReport } from '../adapters/vehicle-lock';
 import type { Call, Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import { describeError, type Server } from '../core/server';
 import { askLock } from '../hubs/locks';
-import { hubsNear, hubsOffering } from '../hubs/nearby';
+import { hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
-import { payDebt } from './debts';
+import { listDebts, payDebt, waiveDebt } from './debts';
 import { lockTask, prepareLockQuestion, rideDeadline, sendLockQuestion } from './lock';
+import { findParkingHub, isSameHub, listReturnHubs, parkingCheck } from './parking';
 import { failUnlock, finishRide, markVehicle, noteLockFailure } from './progress';
 import { rides } from './records';
 import { buyRide, lookUpVehicle } from './sell';
@@ -24,16 +24,9 @@ async function ownRide({ server, caller }: Call, id: string): Promise<Ride> {
   return ride;
 }
 
-/** Any hub of the vehicle's operator takes it back, at any hour and whatever is switched off. */
-async function returnHubs(server: Server, ride: Ride, near: Position, km?: number) {
-  const nearby = await hubsNear(server, near, km);
-  return nearby.filter(({ operatorId }) => operatorId === ride.operatorId).map(hubPlace);
-}
-
-async function parkedAt(server: Server, ride: Ride, report: LockReport): Promise<HubPlace> {
+async function requireParked(server: Server, ride: Ride, report: LockReport): Promise<HubPlace> {
   if (report.moving) throw new Refusal('ride_moving');
-  if (distanceKm(report, ride.from) <= ridePolicy.parkWithinKm) return ride.from;
-  const [hub] = await returnHubs(server, ride, report, ridePolicy.parkWithinKm);
+  const hub = await findParkingHub(server, ride, report);
   if (!hub) throw new Refusal('ride_not_at_hub', { metres: ridePolicy.parkWithinKm * 1000 });
   return hub;
 }
@@ -44,7 +37,7 @@ const endRide: Handlers['ride.end'] = async (call, { purchaseId }) => {
   if (before.status === 'locking' || before.status === 'completed') return before;
   if (before.status !== 'riding') throw new Refusal('wrong_state', { state: before.status });
   const report = await askLock(server, (locks) => locks.report(before.vehicle.id));
-  const to = report && (await parkedAt(server, before, report));
+  const to = report && (await requireParked(server, before, report));
 
   let updated: Ride | null | undefined;
   await call.commit(async (work) => {
@@ -52,7 +45,8 @@ const endRide: Handlers['ride.end'] = async (call, { purchaseId }) => {
     if (ride.status !== 'riding') return;
     if (!to) return noteLockFailure(work, ride, work.now);
     const command = { awaited: 'locking', command: true } as const;
-    const question = prepareLockQuestion(work, { ...ride, to }, command);
+    const lockFailedAt = isSameHub(ride, to) ? ride.lockFailedAt : null;
+    const question = prepareLockQuestion(work, { ...ride, to, lockFailedAt }, command);
     work.afterCommit(async () => {
       try {
         updated = await sendLockQuestion(server, question);
@@ -76,11 +70,15 @@ const handlers: Handlers<keyof typeof rideRequests> = {
   'ride.buy': buyRide,
 
   'ride.returnHubs': async (call, { purchaseId, near }) =>
-    returnHubs(call.server, await ownRide(call, purchaseId), near),
+    listReturnHubs(call.server, await ownRide(call, purchaseId), near),
 
   'ride.end': endRide,
 
   'ride.payDebt': payDebt,
+
+  'staff.ride.listDebts': listDebts,
+
+  'staff.ride.waiveDebt': waiveDebt,
 
   'staff.ride.list': (call, { hubId }) => ordersAt(call, hubId, rides, openRideStatuses),
 
@@ -89,8 +87,9 @@ const handlers: Handlers<keyof typeof rideRequests> = {
     return call.commit(async (work) => {
       const ride = await work.need(rides, purchaseId);
       await markVehicle(work, ride, { inService: false });
+      const endedAt = getBillingEnd(ride, work.now);
       if (ride.startedAt === null) await failUnlock(work, ride);
-      else await finishRide(work, ride, work.now, Math.min(minutes, rideMinutes(ride, work.now)));
+      else await finishRide(work, ride, endedAt, Math.min(minutes, rideMinutes(ride, endedAt)));
       return work.need(rides, purchaseId);
     }, purchaseId);
   },
@@ -99,5 +98,5 @@ const handlers: Handlers<keyof typeof rideRequests> = {
 export const sharedRides: Feature = {
   handlers,
   deadlines: [rideDeadline],
-  tasks: [lockTask],
+  tasks: [lockTask, parkingCheck],
 };

@@ -1,5 +1,5 @@
 import { ridePolicy } from '@urjapath/domain/policy';
-import { depositRunsOutAt, rideMinutes, rideTransitions, type Ride } from '@urjapath/domain/rides';
+import { getRidingDueAt, getStuckAt, rideTransitions, type Ride } from '@urjapath/domain/rides';
 import { move } from '@urjapath/domain/states';
 import type { Instant } from '@urjapath/domain/time';
 import type { LockReport } from '../adapters/vehicle-lock';
@@ -8,19 +8,13 @@ import { deadline } from '../core/deadlines';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
-import { askLock, parkedAs } from '../hubs/locks';
-import { hearFrom, hubs } from '../hubs/records';
+import { askLock } from '../hubs/locks';
+import { hubs } from '../hubs/records';
 import { readInvoiceParties } from '../invoices/issue';
 import { purchases } from '../purchases/records';
 import { stations } from '../stations/records';
-import {
-  callStaff,
-  failUnlock,
-  finishRide,
-  markVehicle,
-  noteLockFailure,
-  startRide,
-} from './progress';
+import { parkingCheck, resumeBilling } from './parking';
+import { callStaff, failUnlock, finishParkedRide, noteLockFailure, startRide } from './progress';
 import { rides, tellRider } from './records';
 
 interface LockQuestion {
@@ -35,20 +29,11 @@ interface LockQuestion {
   command: boolean;
 }
 
-const stuckAt = (ride: Ride) => depositRunsOutAt(ride) + ridePolicy.stuckAfter;
-
-/** The rider pays up to the moment of asking, however long the lock then took. */
 async function takeLocking(work: Work, ride: Ride, askedAt: Instant, report: LockReport | null) {
-  if (report?.locked) {
-    await markVehicle(work, ride, parkedAs(report, work.now));
-    if (ride.to) await hearFrom(work, ride.to.id);
-    return finishRide(work, ride, askedAt, rideMinutes(ride, askedAt));
-  }
-  const status = move(rideTransitions, ride.status, 'riding');
-  const runsOutAt = depositRunsOutAt(ride);
-  const dueAt = askedAt < runsOutAt ? runsOutAt : stuckAt(ride);
-  work.put(rides, { ...ride, status, to: null, dueAt });
-  if (!report?.moving) await noteLockFailure(work, ride, askedAt);
+  if (report?.locked) return finishParkedRide(work, ride, report);
+  const riding = { ...ride, status: move(rideTransitions, ride.status, 'riding') };
+  if (!report?.moving) return noteLockFailure(work, riding, askedAt);
+  await resumeBilling(work, riding);
 }
 
 /** Returns the updated ride. */
@@ -124,8 +109,12 @@ export const rideDeadline = deadline<Ride>(rides, async (work, ride) => {
     const question = prepareLockQuestion(work, ride, { awaited: status, command: false });
     return lockTask.enqueue(work, question);
   }
-  if (ride.dueAt === stuckAt(ride))
+  if (ride.lockFailedAt !== null) {
+    work.put(rides, { ...ride, dueAt: getRidingDueAt(ride, work.now) });
+    return parkingCheck.enqueue(work, { rideId: ride.id });
+  }
+  if (ride.dueAt === getStuckAt(ride))
     return callStaff(work, work.put(rides, { ...ride, dueAt: null }));
-  work.put(rides, { ...ride, dueAt: stuckAt(ride) });
+  work.put(rides, { ...ride, dueAt: getStuckAt(ride) });
   await tellRider(work, ride, 'ride_deposit_used');
 });

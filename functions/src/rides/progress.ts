@@ -1,11 +1,21 @@
 import type { SharedVehicle } from '@urjapath/domain/hubs';
 import { emptyBill } from '@urjapath/domain/money';
 import type { Purchase } from '@urjapath/domain/purchases';
-import { depositRunsOutAt, rideCharges, rideTransitions, type Ride } from '@urjapath/domain/rides';
+import {
+  depositRunsOutAt,
+  getBillingEnd,
+  getRidingDueAt,
+  rideCharges,
+  rideMinutes,
+  rideTransitions,
+  type Ride,
+} from '@urjapath/domain/rides';
 import { move } from '@urjapath/domain/states';
 import type { Instant } from '@urjapath/domain/time';
+import type { LockReport } from '../adapters/vehicle-lock';
 import { clearAttention, raiseAttention } from '../core/attention';
 import type { Work } from '../core/work';
+import { parkedAs } from '../hubs/locks';
 import { endingOf } from '../hubs/orders';
 import { changeVehicle, dropVehicle, hearFrom, hubOf, putVehicle } from '../hubs/records';
 import { settle } from '../purchases/settle';
@@ -16,10 +26,10 @@ export function markVehicle(work: Work, ride: Ride, fields: Partial<SharedVehicl
   return changeVehicle(work, ride.hubId, 'sharedVehicles', { ...fields, id: ride.vehicle.id });
 }
 
-const about = ({ id, operatorId, vehicle, from }: Ride) => ({
+const about = ({ id, operatorId, vehicle, from, to }: Ride) => ({
   purchaseId: id,
   operatorId,
-  detail: `${from.name}, ${vehicle.code}`,
+  detail: `${(to ?? from).name}, ${vehicle.code}`,
 });
 
 export function callStaff(work: Work, ride: Ride): void {
@@ -35,18 +45,23 @@ export async function startRide(work: Work, ride: Ride): Promise<void> {
   await tellRider(work, ride, 'ride_started');
 }
 
-export async function failUnlock(work: Work, ride: Ride): Promise<void> {
-  // It would fail the next rider too, and a lock that gave no answer may even be open.
+/** A faulty lock would fail the next rider too, and may have left the vehicle open. */
+async function withdrawVehicle(work: Work, ride: Ride): Promise<void> {
   await markVehicle(work, ride, { inService: false });
-  await settle(work, ride.id, { bill: emptyBill, status: 'failed', reason: 'not_delivered' });
   raiseAttention(work, 'lock_failed', ride.vehicle.id, about(ride));
+}
+
+export async function failUnlock(work: Work, ride: Ride): Promise<void> {
+  await withdrawVehicle(work, ride);
+  await settle(work, ride.id, { bill: emptyBill, status: 'failed', reason: 'not_delivered' });
   await tellRider(work, ride, 'ride_unlock_failed');
 }
 
 /** The rider wanted to end the ride at `askedAt`, and the lock did not close. */
 export async function noteLockFailure(work: Work, ride: Ride, askedAt: Instant): Promise<void> {
+  const failed = { ...ride, lockFailedAt: ride.lockFailedAt ?? askedAt };
+  work.put(rides, { ...failed, dueAt: getRidingDueAt(failed, work.now) });
   if (ride.lockFailedAt !== null) return;
-  await work.patch(rides, ride.id, { lockFailedAt: askedAt });
   callStaff(work, ride);
   await tellRider(work, ride, 'ride_lock_failed');
 }
@@ -73,6 +88,15 @@ export async function finishRide(work: Work, ride: Ride, endedAt: Instant, minut
     createdAt: work.now,
   });
   await tellRider(work, ride, 'ride_overrun', { costPaise, debtPaise });
+}
+
+/** Ends a ride whose vehicle stands at `ride.to`, locked or not. */
+export async function finishParkedRide(work: Work, ride: Ride, report: LockReport): Promise<void> {
+  await markVehicle(work, ride, parkedAs(report, work.now));
+  if (!report.locked) await withdrawVehicle(work, ride);
+  if (ride.to) await hearFrom(work, ride.to.id);
+  const endedAt = getBillingEnd(ride, work.now);
+  await finishRide(work, ride, endedAt, rideMinutes(ride, endedAt));
 }
 
 /** Ends a ride as its purchase has ended, and lists its vehicle at the hub where it was left. */

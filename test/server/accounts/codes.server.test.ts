@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { accountPolicy } from '@urjapath/domain/policy';
+import { accountPolicy, type Rate } from '@urjapath/domain/policy';
 import { DAY, HOUR } from '@urjapath/domain/time';
 import { spend } from '@urjapath/functions/core/limits';
 import { Work } from '@urjapath/functions/core/work';
@@ -133,13 +133,37 @@ describe('sending', () => {
     await ask();
   });
 
-  test.each([
-    ...accountPolicy.sendsOverall.map((rate) => ['sms', rate] as const),
+  const sharedLimits = [
+    ...accountPolicy.sendsToNewNumbers.map((rate) => ['sms', rate] as const),
     ['sms from 127.0.0.1', accountPolicy.sendsPerAddress[0]] as const,
-  ])('the limit "%s" of %j stops new numbers and new guests too', async (key, rate) => {
-    await Work.run(world.server, async (work) => {
+  ];
+
+  function spendAllButOne(key: string, rate: Rate) {
+    return Work.run(world.server, async (work) => {
       for (let sent = 1; sent < rate.count; sent += 1) await spend(work, key, rate);
     });
+  }
+
+  test.each(sharedLimits)(
+    'the limit "%s" of %j does not stop an existing driver',
+    async (key, rate) => {
+      await world.driver({ phone: PHONE });
+      await spendAllButOne(key, rate);
+      await ask('+919876500000');
+      await expect(signIn(await ask())).resolves.toHaveProperty('token');
+    },
+  );
+
+  test('failed sends do not count toward a number’s limit', async () => {
+    world.sms.faults.down = true;
+    for (let attempt = 0; attempt < 11; attempt += 1)
+      await expect(ask()).rejects.toThrow('sms_failed');
+    world.sms.faults.down = false;
+    await expect(signIn(await ask())).resolves.toHaveProperty('token');
+  });
+
+  test.each(sharedLimits)('the limit "%s" of %j stops new numbers', async (key, rate) => {
+    await spendAllButOne(key, rate);
     await ask();
     await expect(ask('+919876500000')).rejects.toThrow('sms_unavailable');
     expect(world.sms.codesFor('+919876500000')).toEqual([]);

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { inRepository } from '@urjapath/dev-server/launch/paths';
 import type { RoleChange } from '@urjapath/domain/access';
@@ -96,4 +97,36 @@ test('ops finds an account by its number, and says what is wrong', async () => {
   await expect(changeRoleOf(server, 'nobody@example.com', asCrew)).rejects.toThrow('Sign up');
   expect(() => appointment('crew', { operator: 'ours' })).toThrow('needs --hub');
   expect(() => appointment('admin', { operator: 'ours' })).toThrow('cannot be limited');
+});
+
+const appointCrew = (contact: string) =>
+  operator.call('staff.member.grant', { contact, appointment: asCrew, reason: 'Hired' });
+
+test('the back office appoints an e-mail address only once it is verified', async () => {
+  const email = 'colleague@example.com';
+  const { userId } = await world.driver({ phone: null, email, isEmailVerified: false });
+  await expect(appointCrew(email)).rejects.toThrow('email_unverified');
+  await server.auth.updateUser(userId, { emailVerified: true });
+  expect(await appointCrew(email)).toMatchObject({ id: userId });
+});
+
+test('a verified number does not vouch for its account’s e-mail address', async () => {
+  await world.driver({ email: 'borrowed@example.com', isEmailVerified: false });
+  await expect(appointCrew('borrowed@example.com')).rejects.toThrow('email_unverified');
+});
+
+test('an address verified after a number was added does not appoint that number', async () => {
+  const [email, phone, attempt] = ['reclaimed@example.com', '+919876500001', randomUUID()];
+  const impostor = await world.driver({ phone: null, email, isEmailVerified: false });
+  await impostor.call('account.sendCode', { phone, attempt, language: 'en' });
+  await impostor.call('account.addPhone', { phone, attempt, code: world.sms.codesFor(phone)[0]! });
+  await server.auth.updateUser(impostor.userId, { emailVerified: true });
+  await expect(appointCrew(email)).rejects.toThrow('appoint_by_phone');
+});
+
+test('ops grant refuses an unverified account, by address or by id', async () => {
+  const email = 'unverified@example.com';
+  const { userId } = await world.driver({ phone: null, email, isEmailVerified: false });
+  await expect(changeRoleOf(server, email, { grant: 'admin' })).rejects.toThrow('not verified');
+  await expect(changeRoleOf(server, userId, { grant: 'admin' })).rejects.toThrow('not verified');
 });

@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { outcomesOf, refusalOf } from '../../support/bookings';
 import { jobWorld } from './jobs';
 
-const { world, newHub, paidJob, exists, alertsOf } = jobWorld();
+const { world, newHub, newDriver, ask, paidJob, exists, alertsOf } = jobWorld();
 
 test('a job runs from its offer to its bill, and leaves no position or phone number', async () => {
   const hub = await newHub();
@@ -95,4 +95,74 @@ test.each([
   expect(await job.purchase()).toMatchObject({ status, refundedPaise });
   expect(await exists(`crewPositions/${crew.userId}`)).toBe(false);
   expect(await refusalOf(job.accept(crew))).toBe('forbidden');
+});
+
+test('45 kWh on a 5 kWh order is refused', async () => {
+  const job = await paidJob(await newHub(), { wanted: { type: 'charge', energyWh: 5000 } });
+  const crew = await job.work('arrived', 'charging');
+  const completion = crew.call('crew.complete', { purchaseId: job.purchaseId, delivered: 45_000 });
+  expect(await refusalOf(completion)).toBe('invalid_input');
+});
+
+test('undoing a step twice goes back only once', async () => {
+  const { purchaseId, ...job } = await paidJob(await newHub());
+  const crew = await job.work('en_route', 'arrived');
+  await crew.call('crew.undoStep', { purchaseId, step: 'arrived' });
+  await crew.call('crew.undoStep', { purchaseId, step: 'arrived' });
+  expect((await job.purchase()).status).toBe('en_route');
+});
+
+test('undoing On my way makes cancelling free again', async () => {
+  const { purchaseId, ...job } = await paidJob(await newHub());
+  const crew = await job.work('en_route');
+  await crew.call('crew.undoStep', { purchaseId, step: 'en_route' });
+  await job.cancel();
+  expect((await job.purchase()).refundedPaise).toBe(450_00);
+});
+
+test('a delayed request for an earlier step does not move a job back', async () => {
+  const { purchaseId, ...job } = await paidJob(await newHub());
+  const crew = await job.work('en_route', 'arrived');
+  expect(await refusalOf(crew.call('crew.advance', { purchaseId, to: 'en_route' }))).toBe(
+    'wrong_state',
+  );
+});
+
+test('the driver gets the crew member’s number only during the job', async () => {
+  const { purchaseId, driver, work } = await paidJob(await newHub());
+  const crew = await work();
+  const getPhone = () => driver.call('mobility.crewPhone', { purchaseId, crewId: crew.userId });
+  expect(await getPhone()).toEqual({ phone: crew.phone });
+  await crew.call('crew.fail', { purchaseId, failure: 'other' });
+  expect(await getPhone()).toEqual({ phone: null });
+});
+
+test('a nearer hub is listed only while its crew is on duty', async () => {
+  const nearHub = await newHub();
+  const [farHub, driver] = [await newHub(nearHub.north(3.4)), await newDriver()];
+  const listHubIds = async () =>
+    (await driver.call('mobility.hubs', { near: nearHub.north(0) })).map(({ hub }) => hub.id);
+  await nearHub.firstCrew.call('crew.setDuty', { onDuty: false });
+  expect(await listHubIds()).toEqual([farHub.hubId]);
+  await nearHub.firstCrew.call('crew.setDuty', { onDuty: true });
+  expect(await listHubIds()).toEqual([nearHub.hubId, farHub.hubId]);
+});
+
+test('a hub with no crew on duty sells nothing', async () => {
+  const hub = await newHub();
+  await hub.firstCrew.call('crew.setDuty', { onDuty: false });
+  expect(await refusalOf(ask(hub))).toBe('no_crew_on_duty');
+});
+
+test('a hub’s only crew member cannot buy help there', async () => {
+  const hub = await newHub();
+  expect(await refusalOf(ask(hub, {}, hub.firstCrew))).toBe('no_crew_on_duty');
+});
+
+test('crew who are off duty get no offer', async () => {
+  const hub = await newHub();
+  const crew = await hub.crew();
+  await crew.call('crew.setDuty', { onDuty: false });
+  await paidJob(hub);
+  expect(await alertsOf(crew)).toEqual([]);
 });

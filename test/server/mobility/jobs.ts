@@ -11,6 +11,12 @@ export function jobWorld() {
   const newDriver = () =>
     world().driver({ vehicles: [{ swapPackType: 'lfp-48v-2kwh', swapPackCount: 2 }] });
 
+  /** A hub with one crew member on duty. */
+  async function newHub(fields?: Parameters<typeof hubs.newHub>[0]) {
+    const hub = await hubs.newHub(fields);
+    return { ...hub, firstCrew: await hub.crew() };
+  }
+
   /** The usual order is for 10 kWh, 5 km from the hub, which comes to ₹450. */
   const ask = async (hub: TestHub, order: Order = {}, driver?: TestUser) =>
     (driver ?? (await newDriver())).call('mobility.buy', {
@@ -47,5 +53,5 @@ export function jobWorld() {
   }
 
   const exists = async (path: string) => (await world().db.doc(path).get()).exists;
-  return { ...hubs, newDriver, ask, paidJob, exists };
+  return { ...hubs, newHub, newDriver, ask, paidJob, exists };
 }

@@ -3,7 +3,7 @@ import { DAY } from '@urjapath/domain/time';
 import { expect, test, vi } from 'vitest';
 import type { TestUser } from '../../support/callers';
 import { PHOTO } from '../../support/photos';
-import { deliverGoods, stockProduct } from '../../support/shop';
+import { stockProduct } from '../../support/shop';
 import { admin, openShop, world } from '../shop/world';
 import { fetchExportParts } from './export-pages';
 
@@ -24,6 +24,13 @@ async function createDriverAwaitingDeletion(): Promise<TestUser> {
 async function placeOrder(driver: TestUser): Promise<string> {
   const product = await stockProduct(world.db);
   return (await world.pay(await product.buy(driver))).id;
+}
+
+async function shipOrder(driver: TestUser): Promise<string> {
+  const purchaseId = await placeOrder(driver);
+  const tracking = { courier: 'Test courier', number: 'T1', url: null };
+  await admin.call('staff.goods.dispatch', { purchaseId, tracking });
+  return purchaseId;
 }
 
 test('erasure starts exactly when the undo window ends', async () => {
@@ -48,20 +55,20 @@ test('an undone deletion erases nothing', async () => {
   expect(await hasProfile(driver)).toBe(true);
 });
 
-test('erasure waits for an open order', async () => {
+test('erasure waits for a shipped order', async () => {
   const driver = await createDriverAwaitingDeletion();
-  const purchaseId = await placeOrder(driver);
+  const purchaseId = await shipOrder(driver);
   await world.advance(undoWindow);
   expect(await hasProfile(driver)).toBe(true);
 
-  await deliverGoods(admin, purchaseId);
+  await admin.call('staff.goods.deliver', { purchaseId });
   await world.advance(lookAgainAfter);
 
   expect(await hasProfile(driver)).toBe(false);
 });
 
 test('staff are told about an order that keeps blocking erasure', async () => {
-  const purchaseId = await placeOrder(await createDriverAwaitingDeletion());
+  const purchaseId = await shipOrder(await createDriverAwaitingDeletion());
   await world.advance(askStaffAfter);
   expect(await world.list('attention')).toContainEqual(
     expect.objectContaining({ kind: 'deletion_waiting', purchaseId }),
@@ -70,24 +77,56 @@ test('staff are told about an order that keeps blocking erasure', async () => {
 
 test('an order that never ends cannot delay erasure past 30 days', async () => {
   const driver = await createDriverAwaitingDeletion();
-  await placeOrder(driver);
+  await shipOrder(driver);
   await world.advance(undoWindow);
   await world.advance(29 * DAY - undoWindow);
   expect(await hasProfile(driver)).toBe(false);
 });
 
-test('an order that outlives the account is still refunded', async () => {
+test('an undispatched order is cancelled and refunded before erasure', async () => {
   const driver = await createDriverAwaitingDeletion();
   const purchaseId = await placeOrder(driver);
-  await world.advance(waitAtMost);
 
-  await admin.call('staff.goods.cancel', { purchaseId, restock: true, reason: 'No address' });
+  await world.advance(undoWindow);
+  await world.settle();
+
+  expect(await world.read(`purchases/${purchaseId}`)).toMatchObject({
+    userId: driver.userId,
+    status: 'cancelled',
+    refunds: [{ amountPaise: 1180_00, status: 'succeeded' }],
+  });
+  await world.advance(lookAgainAfter);
+  expect(await hasProfile(driver)).toBe(false);
+});
+
+test('a parcel that has not arrived by the last day is refunded', async () => {
+  const purchaseId = await shipOrder(await createDriverAwaitingDeletion());
+
+  await world.advance(waitAtMost);
   await world.settle();
 
   expect(await world.read(`purchases/${purchaseId}`)).toMatchObject({
     userId: null,
     refunds: [{ amountPaise: 1180_00, status: 'succeeded' }],
   });
+});
+
+test('the last admin cannot request deletion', async () => {
+  await expect(admin.call('privacy.requestDeletion', {})).rejects.toThrow('last_admin');
+});
+
+test('an admin who awaits deletion does not count as a successor', async () => {
+  const colleague = await world.staff('admin');
+  await colleague.call('privacy.requestDeletion', {});
+  await expect(admin.call('privacy.requestDeletion', {})).rejects.toThrow('last_admin');
+});
+
+test('a deletion is cancelled if its user has since become the last admin', async () => {
+  const { userId } = await world.staff('admin');
+  await admin.call('privacy.requestDeletion', {});
+  await admin.call('staff.member.revoke', { userId, role: 'admin', reason: 'Left' });
+  await world.advance(undoWindow);
+  expect(await admin.call('privacy.status', {})).toMatchObject({ deletion: null });
 });
 
 test('an interrupted erasure is retried', async () => {

@@ -139,6 +139,7 @@ export async function createHub(world: World) {
   world.locks.fit(bikeCode, station, 90);
   await world.db.doc(`stations/${hubId}`).set(station);
   await world.db.doc(`hubs/${hubId}`).set(hub);
+  await world.staff('crew', { operatorId, hubId });
   return { hubId, operatorId, position, bikeCode };
 }
 

@@ -10,6 +10,7 @@ import {
   requestHelp,
   startRide,
 } from './fixtures';
+import { createStaffExample, reason } from './staff-example';
 
 type Hub = Awaited<ReturnType<typeof createHub>>;
 
@@ -33,11 +34,25 @@ function createCrewExample<const Fields>(completedSteps: CrewStep[], fields: Fie
   };
 }
 
+async function createDebt(world: World) {
+  const ride = await startRide(world);
+  const { driver, purchaseId } = ride;
+  // Backdating `startedAt` exceeds the deposit without moving the shared clock.
+  await world.db.doc(`rides/${purchaseId}`).update({ startedAt: world.now() - 2 * HOUR });
+  await driver.call('ride.end', { purchaseId });
+  return ride;
+}
+
 export const hubExamples = {
   'mobility.hubs': createHubExample((_world, hub) => ({ near: hub.position })),
   'mobility.buy': createHubExample(getHelpOrder),
   'mobility.cancel': createPurchaseExample(requestHelp, { feePaise: 0 }),
+  'mobility.crewPhone': createPurchaseExample(requestHelp, { crewId: 'crew-1' }),
 
+  'crew.setDuty': {
+    isScoped: false,
+    prepare: async (world) => ({ caller: await world.staff('crew'), input: { onDuty: false } }),
+  },
   'crew.accept': {
     isScoped: true,
     async prepare(world) {
@@ -47,6 +62,7 @@ export const hubExamples = {
     },
   },
   'crew.advance': createCrewExample([], { to: 'en_route' }),
+  'crew.undoStep': createCrewExample(['en_route'], { step: 'en_route' }),
   'crew.complete': createCrewExample(['arrived', 'charging'], { delivered: 8000 }),
   'crew.handBack': createCrewExample([], { failure: crewFailures[0] }),
   'crew.fail': createCrewExample(['arrived'], { failure: crewFailures[0] }),
@@ -73,11 +89,15 @@ export const hubExamples = {
   'ride.payDebt': {
     isScoped: true,
     async prepare(world) {
-      const { driver, purchaseId } = await startRide(world);
-      // Backdating `startedAt` exceeds the deposit without moving the shared clock.
-      await world.db.doc(`rides/${purchaseId}`).update({ startedAt: world.now() - 2 * HOUR });
-      await driver.call('ride.end', { purchaseId });
+      const { driver, purchaseId } = await createDebt(world);
       return { caller: driver, input: { rideId: purchaseId, pay: getPayChoice(world) } };
     },
   },
+  'staff.ride.listDebts': createStaffExample('operator', createDebt, ({ operatorId }) => ({
+    operatorId,
+  })),
+  'staff.ride.waiveDebt': createStaffExample('operator', createDebt, ({ purchaseId }) => ({
+    purchaseId,
+    reason,
+  })),
 } satisfies ExampleTable;

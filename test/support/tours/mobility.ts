@@ -1,3 +1,4 @@
+import { showcase } from '@urjapath/dev-server/sample/showcase';
 import { MINUTE } from '@urjapath/domain/time';
 import { payAtCheckout } from '../journeys';
 import { createCrewMember, createPaidRequest, hubFleet, hubPosition } from '../journeys/hubs';
@@ -8,6 +9,12 @@ const bike = hubFleet.sharedVehicles[0]!;
 export const tourMobility: Tour = async ({ backend, launchApp }) => {
   const crewMember = await createCrewMember(backend);
   const app = await launchApp({ as: await backend.driver({ vehicles: [{}] }) });
+
+  await app.getCard(showcase['2.2.1'].stationName).click();
+  await app.pressButton('faultReport.action');
+  await app.inspectSheet('support/fault-report-button');
+  await app.closeSheet();
+  await app.goBack();
 
   await app.pressButton('mobility.title');
   await app.inspectScreen('MobilityLocation', app.getText('mobility.location.movePin'));

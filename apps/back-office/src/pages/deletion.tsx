@@ -1,3 +1,4 @@
+import { formatRupees } from '@urjapath/domain/money';
 import { privacyPolicy } from '@urjapath/domain/policy';
 import { DAY } from '@urjapath/domain/time';
 import { useTranslation } from 'react-i18next';
@@ -24,8 +25,13 @@ function DeletionRequest({ login }: { login: string }) {
         </Button>
       </div>
       <QueryState query={query}>
-        {({ deletion, openOrders }) => (
+        {({ deletion, openOrders, debtPaise }) => (
           <>
+            {debtPaise > 0 && (
+              <Notice tone="amber">
+                {t('deletion.debt', { amount: formatRupees(debtPaise) })}
+              </Notice>
+            )}
             {openOrders > 0 && <Notice tone="blue">{t('deletion.openOrders')}</Notice>}
             {deletion ? (
               <RequestForm

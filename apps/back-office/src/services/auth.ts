@@ -3,6 +3,7 @@ import {
   browserLocalPersistence,
   inMemoryPersistence,
   onAuthStateChanged,
+  sendEmailVerification,
   sendPasswordResetEmail,
   setPersistence,
   signInWithCustomToken,
@@ -42,6 +43,18 @@ export async function requestPasswordReset(email: string): Promise<void> {
     // The result must not reveal whether `email` has an account.
     if (toFailure(error).code !== 'wrong_password') throw error;
   });
+}
+
+/** Reloads the account, because its link is opened elsewhere. Null if there is nothing to verify. */
+export async function fetchUnverifiedEmail(): Promise<string | null> {
+  const user = getBackend().auth.currentUser;
+  await user?.reload();
+  return user && !user.emailVerified ? user.email : null;
+}
+
+export async function sendVerificationLink(): Promise<void> {
+  const user = getBackend().auth.currentUser;
+  if (user) await sendEmailVerification(user);
 }
 
 /** A newly granted role reaches the ID token only when the token is refreshed. */

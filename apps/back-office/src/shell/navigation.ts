@@ -1,5 +1,6 @@
 import {
   batteryHalfOutline,
+  bicycleOutline,
   chatbubblesOutline,
   cubeOutline,
   gitNetworkOutline,
@@ -65,6 +66,13 @@ export const navigationGroups = [
         icon: receiptOutline,
         minimumRole: 'operator',
         Component: lazy(() => import('../pages/orders')),
+      },
+      {
+        name: 'rideDebts',
+        path: '/ride-debts',
+        icon: bicycleOutline,
+        minimumRole: 'operator',
+        Component: lazy(() => import('../pages/ride-debts')),
       },
     ],
   },

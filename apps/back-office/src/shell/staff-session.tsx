@@ -19,6 +19,7 @@ import { useUser } from '../hooks/user';
 import { refreshIdToken, signOutUser, type User } from '../services/auth';
 import { sendRequest } from '../services/api';
 import { Shell } from './shell';
+import { EmailVerification } from '../pages/email-verification';
 import { SignIn } from '../pages/sign-in';
 
 async function fetchStaffProfile() {
@@ -41,6 +42,7 @@ function SignedInSession({ user }: { user: User }) {
         title={t('shell.noAccess.title')}
         subtitle={t('shell.noAccess.subtitle', { login: user.login })}
       >
+        <EmailVerification userId={user.id} />
         <Toolbar>
           <Button variant="primary" onClick={() => query.refetch()}>
             {t('common.retry')}

@@ -32,9 +32,9 @@ export function useAttachments() {
       adding.reset();
       setPhotos((kept) => kept.filter((_photo, at) => at !== index));
     },
-    clear() {
+    removeAll(removed: string[]) {
       adding.reset();
-      setPhotos([]);
+      setPhotos((current) => current.filter((photo) => !removed.includes(photo)));
     },
   };
 }

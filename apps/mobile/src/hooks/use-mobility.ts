@@ -5,7 +5,7 @@ import {
   type OpenMobilityRequest,
 } from '@urjapath/domain/mobility';
 import { getCrewPositionPath, getMobilityRequestPath } from '@/services/paths';
-import { getOpenMobilityRequestQuery } from '@/services/queries';
+import { getActiveJobQuery, getOpenMobilityRequestQuery } from '@/services/queries';
 import { useLiveDoc, useLiveQuery } from './use-live';
 import { useUser } from './use-user';
 
@@ -27,4 +27,16 @@ export function useOpenMobilityRequest(): OpenMobilityRequest | undefined {
 export function useCrewPosition(request: MobilityRequest): CrewPosition | null {
   const crewId = isWorking(request) ? request.crewId : null;
   return useLiveDoc<CrewPosition>(crewId && getCrewPositionPath(crewId)).data ?? null;
+}
+
+export function useCrewId(): string | null {
+  const user = useUser();
+  return user?.roles.includes('crew') ? user.id : null;
+}
+
+/** The job that the signed-in crew member is working on. */
+export function useActiveJob(): MobilityRequest | undefined {
+  const crewId = useCrewId();
+  const query = crewId ? getActiveJobQuery(crewId) : null;
+  return useLiveQuery<MobilityRequest>(query, { keep: 'personal' }).data?.[0];
 }

@@ -1,12 +1,18 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { photoPolicy } from '@urjapath/domain/policy';
-import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import {
+  ImageManipulator,
+  SaveFormat,
+  type ImageRef,
+  type SaveOptions,
+} from 'expo-image-manipulator';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerAsset,
 } from 'expo-image-picker';
+import { flattenPng } from './flatten-png';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -18,6 +24,9 @@ const SIZES = [
   { side: maxSide * 0.8, compress: 0.5 },
   { side: maxSide * 0.5, compress: 0.4 },
 ];
+
+/** What cameras produce. These skip the slow check for transparency. */
+const OPAQUE_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
 function refuseAsUnreadable(): never {
   throw new Refusal('photo_not_image');
@@ -35,7 +44,8 @@ export async function pickPhotos(source: PhotoSource, most: number): Promise<Ima
   return (await picking.catch(refuseAsUnreadable)).assets ?? [];
 }
 
-async function asJpeg(original: ImageRef, side: number, compress: number) {
+/** Encodes `original` in base64, scaled down to at most `side` pixels along its longer side. */
+async function encodeScaled(original: ImageRef, side: number, options: SaveOptions) {
   const { width, height } = original;
   const scale = Math.min(1, side / Math.max(width, height));
   const scaled = (length: number) => Math.max(1, Math.round(length * scale));
@@ -43,25 +53,41 @@ async function asJpeg(original: ImageRef, side: number, compress: number) {
   const image = await context
     .resize({ width: scaled(width), height: scaled(height) })
     .renderAsync();
-  const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+  const { base64 } = await image.saveAsync({ ...options, base64: true });
   context.release();
   image.release();
-  return base64;
+  return base64 ?? refuseAsUnreadable();
+}
+
+/** Decodes the image at `uri` for `encode`, and then releases its native memory. */
+async function convertImage(uri: string, encode: (image: ImageRef) => Promise<string>) {
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync().catch(refuseAsUnreadable);
+  try {
+    return await encode(image);
+  } finally {
+    context.release();
+    image.release();
+  }
+}
+
+function encodePng(image: ImageRef): Promise<string> {
+  return encodeScaled(image, maxSide, { format: SaveFormat.PNG });
+}
+
+async function encodeJpeg(image: ImageRef): Promise<string> {
+  for (const { side, compress } of SIZES) {
+    const jpeg = await encodeScaled(image, side, { format: SaveFormat.JPEG, compress });
+    if ((jpeg.length * 3) / 4 <= maxBytes) return jpeg;
+  }
+  throw new Refusal('photo_too_large');
 }
 
 /** A small JPEG in base64. Only the pixels are carried over, so the location stays behind. */
-export async function shrinkPhoto({ uri, fileSize = 0 }: ImagePickerAsset): Promise<string> {
+export async function shrinkPhoto({ uri, mimeType = '', fileSize = 0 }: ImagePickerAsset) {
   if (fileSize > maxPickedBytes) throw new Refusal('photo_too_large');
-  const context = ImageManipulator.manipulate(uri);
-  const original = await context.renderAsync().catch(refuseAsUnreadable);
-  try {
-    for (const { side, compress } of SIZES) {
-      const jpeg = await asJpeg(original, side, compress);
-      if (jpeg && (jpeg.length * 3) / 4 <= maxBytes) return jpeg;
-    }
-    throw new Refusal('photo_too_large');
-  } finally {
-    context.release();
-    original.release();
-  }
+  const flattened = OPAQUE_TYPES.includes(mimeType)
+    ? null
+    : flattenPng(await convertImage(uri, encodePng));
+  return convertImage(flattened ? `data:image/png;base64,${flattened}` : uri, encodeJpeg);
 }

@@ -3,6 +3,7 @@ import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
 import type { CodeAnswer } from '@urjapath/domain/requests';
 import {
   createUserWithEmailAndPassword,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
@@ -50,6 +51,29 @@ export async function addPhone(answer: CodeAnswer): Promise<void> {
   });
 }
 
+async function signUp(auth: Auth, email: string, password: string): Promise<void> {
+  const { user } = await createUserWithEmailAndPassword(auth, email, password);
+  // The account works without verification, and Profile can send the link again.
+  await toOutcome(sendEmailVerification(user));
+}
+
+export function sendVerificationLink(language: string): Promise<void> {
+  return askAuth(async (auth) => {
+    if (!auth.currentUser) throw new Refusal('sign_in_required');
+    auth.languageCode = language;
+    await sendEmailVerification(auth.currentUser);
+  });
+}
+
+export function isEmailVerified(): boolean {
+  return backend().auth.currentUser?.emailVerified ?? false;
+}
+
+/** The link is opened outside the app, so only a reload shows its result. */
+export async function reloadUser(): Promise<void> {
+  await askAuth(async ({ currentUser }) => currentUser?.reload());
+}
+
 export type EmailStep = 'signIn' | 'signUp' | 'reset';
 
 export function submitEmail(
@@ -59,8 +83,8 @@ export function submitEmail(
 ): Promise<void> {
   return askAuth((auth) => {
     if (step === 'signIn') return signInWithEmailAndPassword(auth, email, password);
-    if (step === 'signUp') return createUserWithEmailAndPassword(auth, email, password);
     auth.languageCode = language;
+    if (step === 'signUp') return signUp(auth, email, password);
     return sendPasswordResetEmail(auth, email).catch((error: unknown) => {
       // The answer must not reveal who has an account.
       if (codeOf(error) !== 'auth/user-not-found') throw error;

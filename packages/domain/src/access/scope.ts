@@ -11,6 +11,8 @@ export interface Access {
   stationIds: string[];
   /** A crew member's hub. */
   hubId: string | null;
+  /** Crew are on duty until they switch off. */
+  offDuty?: boolean;
   /** Set when the account has been deleted, so that its last token can do nothing. */
   erased: boolean;
 }

@@ -29,7 +29,11 @@ export interface Profile extends OwnProfileFields {
 }
 
 /** `users/{id}`. The owner and the server each merge their own fields in, in either order. */
-export type StoredProfile = Partial<Profile> & { id: string };
+export type StoredProfile = Partial<Profile> & {
+  id: string;
+  /** The number was added while the address was unverified, so their owners may differ. */
+  phonePredatesEmailVerification?: boolean;
+};
 
 export function completeProfile(id: string, stored: StoredProfile | null): Profile {
   return {

@@ -12,6 +12,9 @@ export type AccountErrorCode =
   | 'vehicle_invalid'
   | 'vehicle_incompatible'
   | 'works_elsewhere'
+  | 'email_unverified'
+  | 'appoint_by_phone'
+  | 'last_admin'
   // Firebase Auth's refusals, as the client names them.
   | 'wrong_password'
   | 'email_taken'

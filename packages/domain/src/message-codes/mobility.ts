@@ -2,6 +2,7 @@ import type { AttentionTable } from './remedy';
 
 export type MobilityErrorCode =
   | 'out_of_reach'
+  | 'no_crew_on_duty'
   | 'help_unsuited'
   | 'target_out_of_range'
   | 'help_price_changed'

@@ -20,11 +20,15 @@ export type RideAlertCode =
   | 'ride_unlock_failed'
   | 'ride_deposit_used'
   | 'ride_lock_failed'
+  | 'ride_resumed'
   | 'ride_completed'
   | 'ride_overrun'
+  | 'ride_debt_reduced'
+  | 'ride_debt_waived'
   | 'ride_debt_cleared';
 
 export const rideAttention = {
   ride_stuck: 'settle_order',
   lock_failed: 'dismiss',
+  debt_written_off: 'dismiss',
 } satisfies AttentionTable;

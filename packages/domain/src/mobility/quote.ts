@@ -55,18 +55,19 @@ export function quoteMobility(
   return { ...terms, callOutPaise: pin ? hub.prices.callOutPaise : 0 };
 }
 
-/** The first of `sites` that can serve an order, or else why the first of them cannot. */
-export function firstQuote(sites: HubSite[], vehicle: Vehicle, order: MobilityOrder, now: Instant) {
-  let refusal: Refusal | undefined;
+/** The quotes of the `sites` that can serve an order. With none, `refusal` is the first site's. */
+export function listQuotes(sites: HubSite[], vehicle: Vehicle, order: MobilityOrder, now: Instant) {
+  const quotes: (HubSite & { terms: MobilityTerms })[] = [];
+  let refusal: Refusal | null = null;
   for (const site of sites) {
     try {
-      return { site, terms: quoteMobility(site, vehicle, order, now) };
+      quotes.push({ ...site, terms: quoteMobility(site, vehicle, order, now) });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refusal ??= error;
     }
   }
-  return refusal ?? new Refusal('out_of_reach', { km: hubPolicy.reachKm });
+  return { quotes, refusal: quotes.length === 0 ? refusal : null };
 }
 
 export function callOutBill({ callOutPaise }: MobilityTerms): Bill {

@@ -54,6 +54,16 @@ export function nextCrewStep({ status, mode }: Stage): CrewStep | null {
   return status === 'arrived' ? 'charging' : null;
 }
 
+/** The status that undoing `step` returns a job to. */
+export function getPreviousStep(mode: MobilityMode, step: CrewStep) {
+  if (step === 'charging') return 'arrived';
+  return step === 'arrived' && mode === 'on_call' ? 'en_route' : 'assigned';
+}
+
+export function isDeliveryPlausible({ quantity }: Help, delivered: number): boolean {
+  return delivered <= quantity * mobilityPolicy.maxDeliveredRatio;
+}
+
 export function awaitsSetOff(job: Stage): boolean {
   return nextCrewStep(job) === 'en_route';
 }

@@ -12,8 +12,8 @@ export const accountPolicy = {
   ],
   /** Loose, because carriers put many phones behind one address. */
   sendsPerAddress: [{ count: 300, per: HOUR }],
-  /** The ceiling on the SMS bill. The hourly one keeps a burst from using up the whole day. */
-  sendsOverall: [
+  /** Caps the SMS bill for numbers with no account. The hourly limit spreads it over the day. */
+  sendsToNewNumbers: [
     { count: 2000, per: HOUR },
     { count: 20_000, per: DAY },
   ],

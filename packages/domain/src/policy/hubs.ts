@@ -18,6 +18,10 @@ export const mobilityPolicy = {
   /** Enough to reach a charger. */
   defaultWh: 5000,
   maxDeliveredWh: 1_000_000,
+  /** A reading above this multiple of the target is a typing mistake, such as 45 for 4.5. */
+  maxDeliveredRatio: 2,
+  /** How long the crew's step button ignores taps after its label changes. */
+  stepCooldown: 1.5 * SECOND,
   maxLandmarkLength: 200,
   requestsPerDriver: { count: 10, per: HOUR },
   /** A request that nobody has accepted by then is refunded. */
@@ -51,6 +55,11 @@ export const ridePolicy = {
   lockPollGap: 5 * SECOND,
   /** How long a lock has to confirm that it opened or closed. */
   lockWait: 30 * SECOND,
+  /** A vehicle that stays at a hub this long after its lock failed is billed to the first try. */
+  lockFailureGrace: 5 * MINUTE,
+  /** How often its position is checked during that time, and afterwards if the lock is silent. */
+  parkingCheckInterval: MINUTE,
+  silentLockCheckInterval: 15 * MINUTE,
   /** Providers take no smaller payment, so a smaller overrun is our loss. */
   minDebtPaise: 1_00,
   /** A ride that is still going this long after its deposit ran out shows in the back office. */

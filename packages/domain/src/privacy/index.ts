@@ -1,3 +1,4 @@
+import type { Paise } from '../money';
 import { privacyPolicy } from '../policy';
 import type { Purchase } from '../purchases';
 import type { Transitions } from '../states';
@@ -33,8 +34,10 @@ export interface DeletionDates {
 export interface DeletionStatus {
   /** Null unless deletion has been asked for. */
   deletion: DeletionDates | null;
-  /** Orders that are not over. Erasure waits for them. */
+  /** Orders that are not over. Erasure cancels those not yet begun, and waits for the others. */
   openOrders: number;
+  /** What is owed for a ride. The driver is asked to pay it first. */
+  debtPaise: Paise;
 }
 
 /** Some of one kind of record, in a driver's copy of their data. */

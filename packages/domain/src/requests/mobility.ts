@@ -23,7 +23,7 @@ const crewWork = <Input extends z.ZodType>(input: Input) =>
   ({ who: ['crew'], input, result: returns<MobilityRequest>() }) as const;
 
 export const mobilityRequests = {
-  /** The hubs whose crew would come to a place, nearest first. */
+  /** The hubs in reach of a place that have crew on duty, nearest first. */
   'mobility.hubs': {
     who: 'driver',
     flag: 'crew',
@@ -54,10 +54,24 @@ export const mobilityRequests = {
     input: purchaseInput.extend({ feePaise: paise }),
     result: returns<MobilityRequest>(),
   },
+  /** Null unless `crewId` is working on the caller's request and has a number. */
+  'mobility.crewPhone': {
+    who: 'driver',
+    input: purchaseInput.extend({ crewId: id }),
+    result: returns<{ phone: string | null }>(),
+  },
 
+  /** Going off duty stops new offers. A job in progress carries on. */
+  'crew.setDuty': {
+    who: ['crew'],
+    input: z.object({ onDuty: z.boolean() }),
+    result: returns<null>(),
+  },
   'crew.accept': crewWork(purchaseInput.extend({ position })),
   /** Repeating the step that the job is at changes nothing. */
   'crew.advance': crewWork(purchaseInput.extend({ to: z.enum(crewSteps) })),
+  /** Takes back `step`, which must be the job's current one. */
+  'crew.undoStep': crewWork(purchaseInput.extend({ step: z.enum(crewSteps) })),
   /** Bills up to the target. Repeating it with the same amount changes nothing. */
   'crew.complete': crewWork(purchaseInput.extend({ delivered })),
   'crew.handBack': crewWork(purchaseInput.extend({ failure: z.enum(crewFailures) })),

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import type { Match } from '../pins';
 import { id, text } from '../schemas';
+import { faultKinds } from '../support';
 import { purchaseInput, returns, type RequestTable } from './spec';
 
 export const reliabilityRequests = {
   'station.reportFault': {
     who: 'buyer',
-    input: z.object({ stationId: id, connectorId: id }),
+    input: z.object({ stationId: id, connectorId: id, kind: z.enum(faultKinds).default('other') }),
     result: returns<null>(),
   },
   /** The nearest other stations that can give what a booking was for. */

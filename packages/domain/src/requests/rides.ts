@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import type { HubPlace, SharedVehicle } from '../hubs';
 import type { Purchase } from '../purchases';
-import type { Ride } from '../rides';
+import type { Ride, RideDebt } from '../rides';
 import { id, paise, position, text } from '../schemas';
 import type { Station } from '../stations';
+import { paged, type Page } from './paging';
 import { payChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { managers, reason } from './staff';
 
 const scanned = z.object({ code: text(2000) });
+
+type DebtRow = Pick<RideDebt, 'id' | 'hubName' | 'amountPaise' | 'createdAt'> &
+  Pick<Purchase, 'reference'>;
 
 export const rideRequests = {
   /** The hubs that lend vehicles, nearest first. `locks` is false where none can be unlocked. */
@@ -49,6 +53,18 @@ export const rideRequests = {
     result: returns<Purchase>(),
   },
 
+  /** The debts that are still owed, newest first. */
+  'staff.ride.listDebts': {
+    who: managers,
+    input: paged.extend({ operatorId: id.optional() }),
+    result: returns<Page<DebtRow>>(),
+  },
+  /** `purchaseId` is the ride's. The debt becomes its loss. */
+  'staff.ride.waiveDebt': {
+    who: managers,
+    input: purchaseInput.extend({ reason }),
+    result: returns<null>(),
+  },
   /** The paid rides from a hub that are not over, oldest first. */
   'staff.ride.list': {
     who: managers,

@@ -14,7 +14,7 @@ export type RideStatus =
   | 'cancelled'
   | 'expired';
 
-/** Only staff complete a ride whose lock was not asked to close. */
+/** A ride is completed from `riding` by staff, or once it has stayed parked after a lock failure. */
 export const rideTransitions: Transitions<RideStatus> = {
   pending_payment: ['unlocking', 'cancelled', 'expired'],
   unlocking: ['riding', 'failed'],
@@ -36,13 +36,13 @@ export interface Ride extends RideTerms {
   /** Where it began. The vehicle stays on this hub's list until the ride ends. */
   hubId: string;
   from: HubPlace;
-  /** Where it ended, or is being locked. */
+  /** Where it ended, is being locked or failed to lock. */
   to: HubPlace | null;
   vehicle: Pick<SharedVehicle, 'id' | 'code' | 'kind' | 'label'>;
   status: RideStatus;
   /** When the lock was last told to open or close. */
   askedAt: Instant | null;
-  /** When the lock first failed a rider who wanted to end the ride. Staff can bill up to then. */
+  /** The first try to end the ride that the lock failed. Cleared if the vehicle is ridden on. */
   lockFailedAt: Instant | null;
   /** When the lock confirmed that it was open. */
   startedAt: Instant | null;
@@ -63,6 +63,7 @@ export interface RideDebt {
   operatorId: string;
   hubId: string;
   hubName: string;
+  /** Less whatever was waived or written off, which the ride's purchase records as a loss. */
   amountPaise: Paise;
   owed: boolean;
   /** The purchase that paid it, or is open to pay it. */

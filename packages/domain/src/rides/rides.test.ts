@@ -24,7 +24,13 @@ test('each minute begun counts', () => {
 });
 
 test('the ride meter stops when the lock is asked to close', () => {
-  const terms = { ratePaise: 2_00, depositPaise: 100_00 };
+  const terms = { ratePaise: 2_00, depositPaise: 100_00, lockFailedAt: null };
   const ride = { ...terms, status: 'locking', startedAt: 0, askedAt: 10 * MINUTE } as const;
   expect(getRideMeter(ride, 11 * MINUTE)).toEqual({ elapsedMs: 10 * MINUTE, costPaise: 20_00 });
+});
+
+test('the ride meter stays at the first try after the lock fails', () => {
+  const terms = { ratePaise: 2_00, depositPaise: 100_00, lockFailedAt: 5 * MINUTE };
+  const ride = { ...terms, status: 'riding', startedAt: 0, askedAt: 7 * MINUTE } as const;
+  expect(getRideMeter(ride, 9 * MINUTE).costPaise).toBe(10_00);
 });

@@ -47,12 +47,31 @@ export function rideCharges({ ratePaise, depositPaise }: RideTerms, minutes: num
   return { costPaise, bill, debtPaise: 0 };
 }
 
-/** An open ride's running time and cost. Billing stops when the lock is asked to close. */
-export function getRideMeter(
-  ride: RideTerms & Pick<Ride, 'status' | 'startedAt' | 'askedAt'>,
-  now: Instant,
-) {
-  const until = ride.status === 'locking' ? (ride.askedAt ?? now) : now;
+type RideProgress = Pick<Ride, 'status' | 'startedAt' | 'askedAt' | 'lockFailedAt'>;
+
+/** Billing stops at the rider's first try to end the ride, however long the lock then takes. */
+export function getBillingEnd(ride: RideProgress, now: Instant): Instant {
+  return ride.lockFailedAt ?? (ride.status === 'locking' ? (ride.askedAt ?? now) : now);
+}
+
+export function getStuckAt(ride: Ride): Instant {
+  return depositRunsOutAt(ride) + ridePolicy.stuckAfter;
+}
+
+/** The next deadline of a ride whose status is `riding`. */
+export function getRidingDueAt(ride: Ride, now: Instant): Instant {
+  if (ride.lockFailedAt === null) {
+    return now < depositRunsOutAt(ride) ? depositRunsOutAt(ride) : getStuckAt(ride);
+  }
+  const graceEndsAt = ride.lockFailedAt + ridePolicy.lockFailureGrace;
+  return now < graceEndsAt
+    ? Math.min(now + ridePolicy.parkingCheckInterval, graceEndsAt)
+    : now + ridePolicy.silentLockCheckInterval;
+}
+
+/** An open ride's running time and cost. */
+export function getRideMeter(ride: RideTerms & RideProgress, now: Instant) {
+  const until = getBillingEnd(ride, now);
   return {
     elapsedMs: Math.max(0, until - (ride.startedAt ?? until)),
     costPaise: rideCharges(ride, rideMinutes(ride, until)).costPaise,

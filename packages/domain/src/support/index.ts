@@ -1,2 +1,3 @@
+export * from './fault-kinds';
 export * from './help-search';
 export * from './tickets';

@@ -11,6 +11,7 @@ import networks from './networks.json';
 import orders from './orders.json';
 import overview from './overview.json';
 import products from './products.json';
+import rideDebts from './ride-debts.json';
 import settings from './settings.json';
 import shell from './shell.json';
 import signIn from './sign-in.json';
@@ -33,6 +34,7 @@ export const en = {
   orders,
   overview,
   products,
+  rideDebts,
   settings,
   shell,
   signIn,

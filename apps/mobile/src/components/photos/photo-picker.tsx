@@ -12,7 +12,13 @@ const sources = [
   { source: 'library', icon: 'images-outline' },
 ] as const;
 
-export function PhotoPicker({ attachments }: { attachments: Attachments }) {
+export function PhotoPicker({
+  attachments,
+  disabled,
+}: {
+  attachments: Attachments;
+  disabled?: boolean;
+}) {
   const { t } = useTranslation();
   const { photos, room, adding, remove } = attachments;
   return (
@@ -46,6 +52,7 @@ export function PhotoPicker({ attachments }: { attachments: Attachments }) {
                 icon={icon}
                 label={t(`photos.${source}`)}
                 busy={adding.busy}
+                disabled={disabled}
                 onPress={() => void adding.run(source)}
               />
             ))}

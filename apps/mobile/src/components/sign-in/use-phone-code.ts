@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { typedPhone } from '@urjapath/domain/accounts';
+import { accountPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useAction } from '@/hooks/use-action';
 import { useLanguage } from '@/hooks/use-language';
+import { useNow } from '@/hooks/use-now';
 import { useTask } from '@/hooks/use-task';
 import { newRequestId } from '@/services/ids';
 import { addPhone, signInWithCode } from '@/services/sign-in';
@@ -16,7 +18,10 @@ const resolver = zodResolver(z.object({ phone: typedPhone }));
 export function usePhoneCode(purpose: 'signIn' | 'addPhone') {
   const [language] = useLanguage();
   const [attempt] = useState(newRequestId);
-  const [sent, setSent] = useState<{ phone: string; resendAt: Instant } | null>(null);
+  const now = useNow();
+  const [lastSent, setLastSent] = useState<{ phone: string; resendAt: Instant } | null>(null);
+  const [isEditingNumber, setIsEditingNumber] = useState(true);
+  const sent = isEditingNumber ? null : lastSent;
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' }, resolver });
   const sending = useAction('account.sendCode');
   const checking = useTask(purpose === 'signIn' ? signInWithCode : addPhone);
@@ -25,7 +30,18 @@ export function usePhoneCode(purpose: 'signIn' | 'addPhone') {
     const outcome = await sending.run({ phone, attempt, language });
     if ('error' in outcome) return;
     checking.reset();
-    setSent({ phone, ...outcome.result });
+    setLastSent({ phone, ...outcome.result });
+    setIsEditingNumber(false);
+  }
+
+  /** After Back, the same number returns to its code for as long as that is valid. */
+  async function submitNumber({ phone }: { phone: string }): Promise<void> {
+    const { resendWait, codeLifetime } = accountPolicy;
+    const hasValidCode =
+      lastSent?.phone === phone && now < lastSent.resendAt - resendWait + codeLifetime;
+    if (!hasValidCode) return sendTo({ phone });
+    sending.reset();
+    setIsEditingNumber(false);
   }
 
   return {
@@ -33,12 +49,12 @@ export function usePhoneCode(purpose: 'signIn' | 'addPhone') {
     sent,
     sending,
     checking,
-    send: () => void (sent ? sendTo(sent) : handleSubmit(sendTo)()),
+    send: () => void (sent ? sendTo(sent) : handleSubmit(submitNumber)()),
     async check(code: string) {
       sending.reset();
       return sent && checking.run({ phone: sent.phone, attempt, code });
     },
-    changeNumber: () => setSent(null),
+    changeNumber: () => setIsEditingNumber(true),
   };
 }
 

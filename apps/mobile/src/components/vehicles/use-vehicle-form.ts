@@ -4,6 +4,7 @@ import {
   asTyped,
   plainVehicle,
   typedVehicle,
+  vehiclePresets,
   type Vehicle,
   type VehiclePreset,
 } from '@urjapath/domain/vehicles';
@@ -31,6 +32,15 @@ export function useVehicleForm(existing?: Vehicle) {
   const removing = useTask(removeVehicle);
   const finish = (outcome: Outcome<void>) => setDone('result' in outcome);
 
+  /** A name that the driver typed is kept. One that came from another preset is replaced. */
+  function fillFrom(preset: VehiclePreset): void {
+    const values = getValues();
+    const isOwnName =
+      values.label.trim() !== '' && !vehiclePresets.some(({ label }) => label === values.label);
+    const label = isOwnName ? values.label : preset.label;
+    reset({ ...values, ...asTyped(preset), label }, { keepDefaultValues: true });
+  }
+
   return {
     control,
     saving,
@@ -38,8 +48,7 @@ export function useVehicleForm(existing?: Vehicle) {
     done,
     changed: formState.isDirty,
     invalid: Object.keys(formState.errors).length > 0,
-    fillFrom: (preset: VehiclePreset) =>
-      reset({ ...getValues(), ...asTyped(preset) }, { keepDefaultValues: true }),
+    fillFrom,
     save: () => void handleSubmit((vehicle) => saving.run(vehicle).then(finish))(),
     remove: () => void removing.run(id).then(finish),
   };

@@ -21,6 +21,7 @@ import { useToast } from '@/hooks/use-toast';
 import { useUser } from '@/hooks/use-user';
 import { describeFailure } from '@/i18n';
 import { Avatar } from './avatar';
+import { EmailRow } from './email-row';
 
 function PasswordRow({ email }: { email: string }) {
   const { t } = useTranslation();
@@ -71,9 +72,7 @@ function SignInMethods() {
           onPress={() => navigation.navigate('AddPhone')}
         />
       )}
-      {!!email && (
-        <ItemRow icon="mail-outline" tone="blue" title={t('signIn.email.label')} detail={email} />
-      )}
+      {!!email && <EmailRow email={email} />}
       {!!email && <PasswordRow email={email} />}
     </MenuGroup>
   );

@@ -1,4 +1,9 @@
-import { mobilityBill, parseDeliveredWh, type MobilityRequest } from '@urjapath/domain/mobility';
+import {
+  isDeliveryPlausible,
+  mobilityBill,
+  parseDeliveredWh,
+  type MobilityRequest,
+} from '@urjapath/domain/mobility';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -6,12 +11,13 @@ import { DiscardGuard } from '@/components/discard-guard';
 import { Field } from '@/components/field';
 import { FieldFrame } from '@/components/field-frame';
 import { formatQuantity } from '@/components/mobility/format';
+import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { Stepper } from '@/components/stepper';
 import { TaskFooter } from '@/components/task-footer';
 import { TaskSheet } from '@/components/task-sheet';
 import { useAction } from '@/hooks/use-action';
-import { sentence } from '@/i18n';
+import { i18n, sentence } from '@/i18n';
 import { JobDetails } from './job-details';
 
 /** Job Detail once the work has started. It asks what was delivered and confirms it in rupees. */
@@ -24,11 +30,12 @@ export function CompletionPage({ job, stale }: { job: MobilityRequest; stale: bo
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const delivered = help.type === 'charge' ? parseDeliveredWh(energyText) : packCount;
+  const quantityError = validateQuantity(job, delivered);
 
   function submitQuantity() {
     Keyboard.dismiss();
     setIsSubmitted(true);
-    setIsConfirming(delivered !== null);
+    setIsConfirming(!quantityError);
   }
 
   return (
@@ -44,7 +51,7 @@ export function CompletionPage({ job, stale }: { job: MobilityRequest; stale: bo
           large
           label={t('crew.complete.energy')}
           hint={t('crew.complete.energyHint', { target: formatQuantity(help) })}
-          error={isSubmitted && delivered === null ? t('crew.complete.energyInvalid') : undefined}
+          error={isSubmitted ? quantityError : undefined}
           suffix={t('charge.kwh')}
           inputMode="decimal"
           value={energyText}
@@ -77,10 +84,26 @@ export function CompletionPage({ job, stale }: { job: MobilityRequest; stale: bo
             onPress: () => void completion.run({ purchaseId: job.id, delivered }),
           }}
           onClose={() => setIsConfirming(false)}
-        />
+        >
+          {delivered > help.quantity && (
+            <Note tone="amber" message={describeExcess(job, delivered)} />
+          )}
+        </TaskSheet>
       )}
     </Page>
   );
+}
+
+function describeExcess({ help }: MobilityRequest, delivered: number): string {
+  return i18n.t('crew.complete.overTarget', {
+    delivered: formatQuantity(help, delivered),
+    target: formatQuantity(help),
+  });
+}
+
+function validateQuantity(job: MobilityRequest, delivered: number | null): string | undefined {
+  if (delivered === null) return i18n.t('crew.complete.energyInvalid');
+  return isDeliveryPlausible(job.help, delivered) ? undefined : describeExcess(job, delivered);
 }
 
 function describeSettlement(job: MobilityRequest, delivered: number): string {

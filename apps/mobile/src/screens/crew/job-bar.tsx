@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityBar } from '@/components/activity-bar';
 import { vehicleName } from '@/components/vehicle-words';
-import { useActiveJob } from './use-crew';
+import { useActiveJob } from '@/hooks/use-mobility';
 
 export function CrewJobBar() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { formatPhone } from '@urjapath/domain/input';
-import { isWorking, type MobilityRequest } from '@urjapath/domain/mobility';
+import { crewSteps, isWorking, type MobilityRequest } from '@urjapath/domain/mobility';
 import { useTranslation } from 'react-i18next';
 import { CallButton } from '@/components/call-button';
 import { Card } from '@/components/card';
@@ -14,6 +14,7 @@ import { vehicleName } from '@/components/vehicle-words';
 import { useLocation } from '@/hooks/use-location';
 import { JobSummary } from './job-card';
 import { ReleaseButton } from './release-button';
+import { UndoStepButton } from './undo-step-button';
 import { useJobContact } from './use-crew';
 
 /** The body of Job Detail for a job that is on offer or in progress. */
@@ -23,6 +24,7 @@ export function JobDetails({ job }: { job: MobilityRequest }) {
   const isAccepted = isWorking(job);
   const hasStarted = job.status === 'charging';
   const { data: contact } = useJobContact(isAccepted ? job.id : null);
+  const currentStep = crewSteps.find((step) => step === job.status);
   const destination = { lat: job.lat, lng: job.lng, name: job.vehicle.plate };
   return (
     <>
@@ -45,6 +47,7 @@ export function JobDetails({ job }: { job: MobilityRequest }) {
             {!hasStarted && <NavigateButton to={destination} kind="outline" small grow />}
           </Row>
         )}
+        {currentStep && <UndoStepButton key={currentStep} jobId={job.id} step={currentStep} />}
       </Card>
       {!hasStarted && (
         <InlineMap label={t('crew.job.map')} markers={createJobMarkers(job, position)} />

@@ -4,11 +4,16 @@ import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import { useLocation } from '@/hooks/use-location';
 import { useToast } from '@/hooks/use-toast';
+import { useStepCooldown } from './use-step-cooldown';
 
 /** The job's next step, from Accept to Start. */
 export function StepFooter({ job }: { job: MobilityRequest }) {
   const step = nextCrewStep(job);
-  return step ? <AdvanceFooter jobId={job.id} step={step} /> : <AcceptFooter jobId={job.id} />;
+  return step ? (
+    <AdvanceFooter key={step} job={job} step={step} />
+  ) : (
+    <AcceptFooter jobId={job.id} />
+  );
 }
 
 function AcceptFooter({ jobId }: { jobId: string }) {
@@ -33,15 +38,17 @@ function AcceptFooter({ jobId }: { jobId: string }) {
   );
 }
 
-function AdvanceFooter({ jobId, step }: { jobId: string; step: CrewStep }) {
+/** Mounted anew for each step. */
+function AdvanceFooter({ job, step }: { job: MobilityRequest; step: CrewStep }) {
   const { t } = useTranslation();
-  const advance = useAction('crew.advance');
+  const { run, busy, error } = useAction('crew.advance');
+  const isCoolingDown = useStepCooldown();
   return (
     <TaskFooter
       label={t(`crew.job.steps.${step}`)}
       hint={t('crew.location.sharing')}
-      task={advance}
-      onPress={() => void advance.run({ purchaseId: jobId, to: step })}
+      task={{ busy: busy || isCoolingDown, error }}
+      onPress={() => void run({ purchaseId: job.id, to: step })}
     />
   );
 }

@@ -2,29 +2,27 @@ import type { Access } from '@urjapath/domain/access';
 import type { JobContact, MobilityRequest } from '@urjapath/domain/mobility';
 import { useEffect } from 'react';
 import { useLiveDoc, useLiveQuery } from '@/hooks/use-live';
-import { useUser } from '@/hooks/use-user';
+import { useActiveJob, useCrewId } from '@/hooks/use-mobility';
 import { startPositionSharing } from '@/services/crew-position';
 import { getAccessPath, getJobContactPath } from '@/services/paths';
-import { getActiveJobQuery, getJobOffersQuery, getRecentJobsQuery } from '@/services/queries';
+import { getJobOffersQuery, getRecentJobsQuery } from '@/services/queries';
 import { useAppSelector } from '@/store/hooks';
 
-const KEEP_OFFLINE = { keep: 'personal' } as const;
-
-function useCrewId(): string | null {
-  const user = useUser();
-  return user?.roles.includes('crew') ? user.id : null;
+function useOwnAccess() {
+  const crewId = useCrewId();
+  return useLiveDoc<Access>(crewId && getAccessPath(crewId));
 }
 
-export function useActiveJob(): MobilityRequest | undefined {
-  const crewId = useCrewId();
-  const query = crewId ? getActiveJobQuery(crewId) : null;
-  return useLiveQuery<MobilityRequest>(query, KEEP_OFFLINE).data?.[0];
+/** Undefined until it is known. */
+export function useIsOnDuty(): boolean | undefined {
+  const { data: access } = useOwnAccess();
+  return access ? !access.offDuty : undefined;
 }
 
 /** The unassigned jobs of the crew member's hub, oldest first, without their own requests. */
 export function useJobOffers() {
   const crewId = useCrewId();
-  const access = useLiveDoc<Access>(crewId && getAccessPath(crewId));
+  const access = useOwnAccess();
   const hubId = access.data?.hubId;
   const offers = useLiveQuery<MobilityRequest>(hubId ? getJobOffersQuery(hubId) : null);
   const { error, retry, stale } = hubId ? offers : access;

@@ -64,7 +64,7 @@ function LocationPage({ initialHub }: { initialHub?: HubPlace }) {
           reason={t(`mobility.location.${getHintKey(mode, near !== null)}`)}
         >
           {sites.empty && (
-            <Note tone="amber" message={t('errors.out_of_reach', { km: hubPolicy.reachKm })} />
+            <Note tone="amber" message={t('mobility.noCrewInReach', { km: hubPolicy.reachKm })} />
           )}
           {sites.error ? (
             <>

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ErrorCode } from '@urjapath/domain/errors';
 import { formatPhone } from '@urjapath/domain/input';
-import { mobilityPolicy } from '@urjapath/domain/policy';
+import { hubPolicy, mobilityPolicy } from '@urjapath/domain/policy';
 import { meetingSchema, type PayChoice } from '@urjapath/domain/requests';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,15 +20,18 @@ import { usePayChoice } from '@/hooks/use-pay-choice';
 import { useUser } from '@/hooks/use-user';
 import { describeFailure, formatDuration } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
+import { HubChoice } from './hub-choice';
 import { ServiceFields } from './service-fields';
 import { useMobilityQuote } from './use-mobility-quote';
 
+const STALE_QUOTE_ERRORS: ErrorCode[] = ['help_price_changed', 'no_crew_on_duty'];
 const resolver = zodResolver(meetingSchema);
 
 export function MobilityOrderScreen({ route: { params } }: ScreenProps<'MobilityOrder'>) {
   const { t } = useTranslation();
   const user = useUser();
-  const { sites, vehicles, order, serviceFields, refusal, quote } = useMobilityQuote(params);
+  const { sites, vehicles, order, serviceFields, hubChoice, refusal, quote } =
+    useMobilityQuote(params);
   const payChoice = usePayChoice();
   const buying = useBuy('mobility.buy');
   const { control, handleSubmit } = useForm({
@@ -46,10 +50,14 @@ export function MobilityOrderScreen({ route: { params } }: ScreenProps<'Mobility
         shownPaise: quote.bill.totalPaise,
         pay,
       });
-      if ('error' in outcome && outcome.error.code === 'help_price_changed') sites.retry();
+      if ('error' in outcome && STALE_QUOTE_ERRORS.includes(outcome.error.code)) sites.retry();
     })();
 
-  const noQuoteReason = refusal ? describeFailure(refusal) : t('mobility.order.noQuote');
+  function describeMissingQuote(): string {
+    if (sites.empty) return t('mobility.noCrewInReach', { km: hubPolicy.reachKm });
+    return refusal ? describeFailure(refusal) : t('mobility.order.noQuote');
+  }
+
   return (
     <Page
       title={t('mobility.order.title')}
@@ -58,7 +66,7 @@ export function MobilityOrderScreen({ route: { params } }: ScreenProps<'Mobility
         <PayFooter
           label={quote?.hub.name}
           amountPaise={quote?.bill.totalPaise ?? null}
-          blocker={quote ? null : noQuoteReason}
+          blocker={quote ? null : describeMissingQuote()}
           choice={payChoice}
           buying={buying}
           onPay={submitOrder}
@@ -71,6 +79,7 @@ export function MobilityOrderScreen({ route: { params } }: ScreenProps<'Mobility
             <SectionHeading icon="car-outline" title={t('mobility.order.vehicle')} />
             <VehicleChooser vehicles={vehicles} />
             <ServiceFields {...serviceFields} />
+            <HubChoice pin={params.near} {...hubChoice} />
             <SectionHeading icon="call-outline" title={t('mobility.order.contact')} />
             <FormField
               control={control}

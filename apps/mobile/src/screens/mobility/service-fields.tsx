@@ -6,15 +6,18 @@ import { serviceIcons } from '@/components/mobility/format';
 import { SectionHeading } from '@/components/section-heading';
 import { Stack } from '@/components/stack';
 import { Stepper } from '@/components/stepper';
-import { formatEnergy } from '@/i18n';
+import { formatEnergy, sentence } from '@/i18n';
 import type { ServiceFieldsProps } from './use-mobility-quote';
 
 const ENERGY_STEP_WH = 1000;
 
 export function ServiceFields(props: ServiceFieldsProps) {
   const { t } = useTranslation();
-  const { services, service, energyWh, maxWh, selectService, selectEnergy } = props;
+  const { services, service, energyWh, maxWh, unitPaise, selectService, selectEnergy } = props;
   if (!service) return null;
+  const unitPrice = unitPaise
+    ? sentence(`mobility.order.unitPrices.${service}`, { unitPaise })
+    : undefined;
   return (
     <>
       <SectionHeading icon="flash-outline" title={t('mobility.order.service')} />
@@ -24,6 +27,7 @@ export function ServiceFields(props: ServiceFieldsProps) {
             key={type}
             icon={serviceIcons[type]}
             title={t(`mobility.order.services.${type}`)}
+            detail={type === service ? unitPrice : undefined}
             selected={type === service}
             onPress={() => selectService(type)}
           />

@@ -17,6 +17,7 @@ import { Text } from '@/components/text';
 import { useNow } from '@/hooks/use-now';
 import { useOrderDeadline } from '@/hooks/use-order-progress';
 import { formatAge, formatDistance, formatDuration, formatTimer } from '@/i18n';
+import { CallCrewButton } from './call-crew-button';
 
 interface Props {
   request: OpenMobilityRequest;
@@ -26,7 +27,7 @@ interface Props {
 export function StatusCard({ request, crewPosition }: Props) {
   const { t } = useTranslation();
   const remainingMs = useOrderDeadline(request.id, request.dueAt);
-  const { mode, status, supportVehicle } = request;
+  const { crewId, mode, status, supportVehicle } = request;
   const isCrewComing = mode === 'on_call' && (status === 'assigned' || status === 'en_route');
   return (
     <FeatureCard>
@@ -48,6 +49,7 @@ export function StatusCard({ request, crewPosition }: Props) {
           detail={supportVehicle.label}
         />
       )}
+      {crewId !== null && <CallCrewButton purchaseId={request.id} crewId={crewId} />}
     </FeatureCard>
   );
 }

@@ -1,6 +1,6 @@
-import { Refusal } from '@urjapath/domain/errors';
 import {
-  firstQuote,
+  freeSupportVehicle,
+  listQuotes,
   mobilityBill,
   mostEnergyWh,
   type Help,
@@ -30,6 +30,7 @@ export function useMobilityQuote(params: StackParams['MobilityOrder']) {
   const sites = useRequest('mobility.hubs', { near: params.near });
   const vehicles = useVehicles((vehicle) => listServices(vehicle).length > 0);
   const [selectedService, selectService] = useState<Service>();
+  const [selectedHubId, selectHub] = useState<string>();
   const [selectedWh, selectEnergy] = useState<number>(mobilityPolicy.defaultWh);
 
   const vehicle = vehicles.chosen;
@@ -45,17 +46,23 @@ export function useMobilityQuote(params: StackParams['MobilityOrder']) {
   const candidates = sites.data?.filter(
     ({ hub }) => params.mode === 'on_call' || hub.id === params.hubId,
   );
-  const result = vehicle && candidates && firstQuote(candidates, vehicle, order, now);
-  const isRefused = result instanceof Refusal;
+  const { quotes = [], refusal = null } =
+    vehicle && candidates ? listQuotes(candidates, vehicle, order, now) : {};
+  const quote =
+    quotes.find(({ hub }) => hub.id === selectedHubId) ??
+    quotes.find(({ hub, terms }) => freeSupportVehicle(hub, terms.help)) ??
+    quotes[0];
+  const unitPaise = quote?.terms.unitPaise;
   return {
     sites,
     vehicles,
     order,
-    serviceFields: { services, service, energyWh, maxWh, selectService, selectEnergy },
-    refusal: isRefused ? result : null,
-    quote:
-      result && !isRefused ? { hub: result.site.station, bill: mobilityBill(result.terms) } : null,
+    serviceFields: { services, service, energyWh, maxWh, unitPaise, selectService, selectEnergy },
+    hubChoice: { quotes, selectedHubId: quote?.hub.id, selectHub },
+    refusal,
+    quote: quote ? { hub: quote.station, bill: mobilityBill(quote.terms) } : null,
   };
 }
 
+export type HubChoiceProps = ReturnType<typeof useMobilityQuote>['hubChoice'];
 export type ServiceFieldsProps = ReturnType<typeof useMobilityQuote>['serviceFields'];

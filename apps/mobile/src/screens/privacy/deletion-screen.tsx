@@ -8,6 +8,7 @@ import { Note } from '@/components/note';
 import { Outcome } from '@/components/outcome';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
+import { DebtNote } from '@/components/rides/debt-note';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
@@ -93,6 +94,7 @@ export function DeletionScreen() {
                 })}
               />
             )}
+            <DebtNote messageKey="deletion.debt" />
             {openOrders > 0 && <Note message={t('deletion.openOrders', { count: openOrders })} />}
             <DataCards />
           </>

@@ -1,4 +1,5 @@
 import { formatRupees } from '@urjapath/domain/money';
+import { ridePolicy } from '@urjapath/domain/policy';
 import type { Ride } from '@urjapath/domain/rides';
 import { useTranslation } from 'react-i18next';
 import { FeatureCard } from '@/components/feature-card';
@@ -10,7 +11,7 @@ import { formatRate, vehicleIcons } from '@/components/rides/vehicle-row';
 import { Stack } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
-import { formatTime, formatTimer, joinFacts, sentence } from '@/i18n';
+import { formatDuration, formatTime, formatTimer, joinFacts, sentence } from '@/i18n';
 import { ReturnHubs } from './return-hubs';
 import { useRideMeter } from './use-ride-meter';
 
@@ -24,9 +25,12 @@ export function LiveRide({ ride }: { ride: Ride }) {
     <>
       {lockFailedAt !== null && (
         <Note
-          tone="red"
+          tone="amber"
           title={t('rides.live.lockFailed')}
-          message={t('rides.live.lockFailedMessage', { time: formatTime(lockFailedAt) })}
+          message={t('rides.live.lockFailedMessage', {
+            time: formatTime(lockFailedAt),
+            wait: formatDuration(ridePolicy.lockFailureGrace),
+          })}
         >
           <HelplineButton operatorId={ride.operatorId} />
         </Note>

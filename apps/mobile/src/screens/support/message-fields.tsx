@@ -4,7 +4,13 @@ import { FormField } from '@/components/form-field';
 import { PhotoPicker } from '@/components/photos/photo-picker';
 import type { MessageDraft } from './use-ticket';
 
-export function MessageFields({ draft, label }: { draft: MessageDraft; label: string }) {
+interface Props {
+  draft: MessageDraft;
+  label: string;
+  readOnly?: boolean;
+}
+
+export function MessageFields({ draft, label, readOnly }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -12,11 +18,12 @@ export function MessageFields({ draft, label }: { draft: MessageDraft; label: st
         control={draft.control}
         name="text"
         multiline
+        readOnly={readOnly}
         label={label}
         hint={t('support.message.hint')}
         invalid={t('support.message.invalid', { max: supportPolicy.maxMessageLength })}
       />
-      <PhotoPicker attachments={draft.attachments} />
+      <PhotoPicker attachments={draft.attachments} disabled={readOnly} />
     </>
   );
 }

@@ -46,6 +46,7 @@ function TicketForm({ navigation, route, about }: Props & { about?: Purchase | n
     draft.submit(async (message) => {
       const outcome = await opening.run({ category, purchaseId, ...message });
       if ('result' in outcome) setTicketId(outcome.result.ticketId);
+      return 'result' in outcome;
     });
 
   const blocker = draft.attachments.adding.busy ? t('photos.preparing') : null;
@@ -69,7 +70,8 @@ function TicketForm({ navigation, route, about }: Props & { about?: Purchase | n
           ))}
         </ChipRow>
       </FieldFrame>
-      <MessageFields draft={draft} label={t('support.message.label')} />
+      {/* The form closes once it is sent, so later input would be lost. */}
+      <MessageFields readOnly={opening.busy} draft={draft} label={t('support.message.label')} />
       {!user && <Note message={t('support.guestNote')} />}
       <HelplineButton operatorId={order?.operatorId ?? PLATFORM} />
       <Answers icon="bulb-outline" title={t('help.quick')} articles={answers} />

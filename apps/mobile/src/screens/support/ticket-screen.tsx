@@ -102,9 +102,7 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>) {
   const replying = useAction('ticket.reply', ticketChange);
 
   const send = () =>
-    draft.submit(async (message) => {
-      if ('result' in (await replying.run({ ticketId, ...message }))) draft.clear();
-    });
+    draft.submit(async (message) => 'result' in (await replying.run({ ticketId, ...message })));
 
   const blocker = draft.attachments.adding.busy ? t('photos.preparing') : null;
   return (

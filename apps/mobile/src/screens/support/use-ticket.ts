@@ -30,24 +30,31 @@ const resolver = zodResolver(z.object({ text: typedMessage }));
 /** A message to support that is being written, with its photos. */
 export function useMessageDraft() {
   const attachments = useAttachments();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, getValues, reset, formState } = useForm({
     defaultValues: { text: '' },
     resolver,
   });
   const { photos } = attachments;
 
-  return {
-    control,
-    attachments,
-    unsent: formState.isDirty || photos.length > 0,
-    submit: (send: (message: { text: string; photos: string[] }) => Promise<unknown>) =>
-      // The form does not wait for the send, or it would mark a cleared draft as submitted.
-      void handleSubmit(({ text }) => void send({ text, photos }))(),
-    clear() {
-      reset();
-      attachments.clear();
-    },
-  };
+  /** Removes what was sent, and keeps whatever was typed or attached during the send. */
+  function removeSent(sentText: string): void {
+    const { text } = getValues();
+    const unsentText = text.startsWith(sentText) ? text.slice(sentText.length).trimStart() : text;
+    reset({ text: unsentText }, { keepDefaultValues: true });
+    attachments.removeAll(photos);
+  }
+
+  /** `send` resolves to whether the message arrived. */
+  function submit(send: (message: { text: string; photos: string[] }) => Promise<boolean>): void {
+    const typedText = getValues('text');
+    async function sendMessage(text: string) {
+      if (await send({ text, photos })) removeSent(typedText);
+    }
+    // The form does not wait for the send, or it would mark a cleared draft as submitted.
+    void handleSubmit(({ text }) => void sendMessage(text))();
+  }
+
+  return { control, attachments, unsent: formState.isDirty || photos.length > 0, submit };
 }
 
 export type MessageDraft = ReturnType<typeof useMessageDraft>;
