@@ -67,7 +67,7 @@ test(
       .poll(() => backend.read(`purchases/${id}`))
       .toMatchObject({ refundedPaise: 300_00 });
     await button(page, 'Back').click();
-    await expect(button(page, /Station problem.*out of order/)).toBeVisible();
+    await expect(button(page, /Charger out of order/)).toBeVisible();
     await expect(shown(page, /^New$/), 'opening the banner marked it read').toHaveCount(0);
     await checkpoint(page, 'alerts');
   },

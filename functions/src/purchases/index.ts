@@ -1,5 +1,7 @@
+import { paymentPolicy } from '@urjapath/domain/policy';
 import type { purchaseRequests } from '@urjapath/domain/requests';
 import type { Call, Handlers } from '../core/call';
+import { readAll } from '../core/collection';
 import type { Feature } from '../core/feature';
 import { adoptGuest } from './adopt';
 import { payAgain } from './buy';
@@ -30,6 +32,12 @@ const handlers: Handlers<keyof typeof purchaseRequests> = {
       })),
 
   'purchase.get': get,
+
+  async 'purchase.ofGuest'({ server, caller }) {
+    if (!caller.guestKey) return [];
+    const ofGuest = purchases.in(server.db).where('guestKey', '==', caller.guestKey);
+    return readAll(ofGuest.orderBy('createdAt', 'desc').limit(paymentPolicy.guestHistoryLength));
+  },
 
   'purchase.check': check,
 

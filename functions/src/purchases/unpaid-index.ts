@@ -1,8 +1,9 @@
-import type { ProductName, Purchase } from '@urjapath/domain/purchases';
+import type { ProductName, Purchase, Resource } from '@urjapath/domain/purchases';
 import { DAY } from '@urjapath/domain/time';
 import { callerKey } from '../core/caller';
 import { collection } from '../core/collection';
 import { digest } from '../core/ids';
+import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import type { Owner } from './owner';
 import { purchases } from './records';
@@ -44,4 +45,15 @@ export async function indexUnpaid(work: Work, purchase: Purchase): Promise<void>
     purchaseIds: [...others, purchase].map(({ id }) => id),
     deleteAt: new Date(work.now + DAY),
   });
+}
+
+/** What the owner's unpaid purchases of `product` hold. It reads outside any transaction. */
+export async function readOwnHolds(
+  { db }: Server,
+  owner: Owner,
+  product: ProductName,
+): Promise<Resource[]> {
+  const index = await unpaidIndexes.read(db, getIndexId(owner, product));
+  const indexed = await Promise.all(index?.purchaseIds.map((id) => purchases.read(db, id)) ?? []);
+  return indexed.flatMap((each) => (each?.state === 'unpaid' && each.hold?.resources) || []);
 }

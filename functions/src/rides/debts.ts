@@ -122,7 +122,7 @@ export const rideOverrun: Product = {
     for (const debt of await debtsPaidBy(work, id)) work.put(rideDebts, { ...debt, owed: false });
     await settle(work, id, { bill, status: 'completed', reason: 'unused' });
     await sendAlert(work, userId, {
-      type: 'booking',
+      type: 'session',
       code: 'ride_debt_cleared',
       values: { debtPaise: bill.totalPaise },
       purchaseId: id,

@@ -11,5 +11,5 @@ export const rideDebts = collection<RideDebt>('rideDebts');
 export function tellRider(work: Work, ride: Ride, code: RideAlertCode, more?: Values) {
   const { userId, vehicle, depositPaise, ratePaise } = ride;
   const values = { vehicle: vehicle.code, depositPaise, ratePaise, ...more };
-  return sendAlert(work, userId, { type: 'booking', code, values, purchaseId: ride.id });
+  return sendAlert(work, userId, { type: 'session', code, values, purchaseId: ride.id });
 }

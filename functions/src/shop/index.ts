@@ -7,6 +7,7 @@ import { readPage } from '../core/paging';
 import type { Work } from '../core/work';
 import { ownPurchase } from '../purchases/owner';
 import { readQueue } from '../purchases/queue';
+import { includeOwnHolds } from './inventory';
 import { cancelOrder, deliverOrder, dispatchOrder, stuckOrders } from './orders';
 import { goodsOrders, products } from './records';
 import { buyGoods } from './sell';
@@ -16,19 +17,21 @@ function changeOrder(call: Call, purchaseId: string, change: (work: Work) => Pro
 }
 
 const handlers: Handlers<keyof typeof shopRequests> = {
-  'shop.products'({ server }, { category, after }) {
-    const listed = products.in(server.db).where('listed', '==', true);
-    return readPage(
+  async 'shop.products'(call, { category, after }) {
+    const listed = products.in(call.server.db).where('listed', '==', true);
+    const page = await readPage(
       category ? listed.where('category', '==', category) : listed,
       'pricePaise',
       'asc',
       after,
     );
+    return { ...page, items: await includeOwnHolds(call, page.items) };
   },
 
-  async 'shop.lookUp'({ server }, { productIds }) {
-    const found = await Promise.all(productIds.map((id) => products.read(server.db, id)));
-    return found.flatMap((product) => (product?.listed ? [product] : []));
+  async 'shop.lookUp'(call, { productIds }) {
+    const found = await Promise.all(productIds.map((id) => products.read(call.server.db, id)));
+    const listed = found.flatMap((product) => (product?.listed ? [product] : []));
+    return includeOwnHolds(call, listed);
   },
 
   'shop.buy': buyGoods,

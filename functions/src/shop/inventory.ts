@@ -1,7 +1,10 @@
 import { Refusal } from '@urjapath/domain/errors';
-import type { GoodsOrder } from '@urjapath/domain/shop';
+import { getProductResourceKey } from '@urjapath/domain/purchases';
+import type { GoodsOrder, ShopProduct } from '@urjapath/domain/shop';
+import type { Call } from '../core/call';
 import type { Work } from '../core/work';
 import type { Inventory } from '../purchases/product';
+import { readOwnHolds } from '../purchases/unpaid-index';
 import { goodsOrders, products } from './records';
 
 function readLines(work: Work, { items }: GoodsOrder) {
@@ -32,3 +35,12 @@ export const goodsInventory: Inventory = {
   },
   acquire: async (work, { id }) => changeStock(work, await work.need(goodsOrders, id), -1),
 };
+
+/** Counts what the caller's unpaid order holds as in stock, since their next order replaces it. */
+export async function includeOwnHolds({ server, caller }: Call, listed: ShopProduct[]) {
+  const holds = caller.userId ? await readOwnHolds(server, caller, 'goods') : [];
+  return listed.map((product) => {
+    const held = holds.find(({ key }) => key === getProductResourceKey(product.id));
+    return { ...product, stock: product.stock + (held?.quantity ?? 0) };
+  });
+}

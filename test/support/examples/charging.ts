@@ -37,6 +37,7 @@ export const chargingExamples = {
 
   'purchase.providers': createGuestExample({}),
   'purchase.get': createPurchaseExample(buyCharge),
+  'purchase.ofGuest': createGuestExample({}),
   'purchase.check': createPurchaseExample(buyCharge),
   'purchase.abandon': createPurchaseExample(buyCharge),
   'purchase.pay': {

@@ -9,16 +9,17 @@ interface Props {
   title: string;
   detail: string;
   figures?: { primary: string; secondary: string };
+  tone?: 'green' | 'red';
   onPress: () => void;
 }
 
 /** A bar above the tab bar that leads back to something in progress. */
-export function ActivityBar({ title, detail, figures, onPress }: Props) {
+export function ActivityBar({ title, detail, figures, tone = 'green', onPress }: Props) {
   const styles = useStyles();
   return (
     <FeatureCard style={styles.bar} onPress={onPress}>
       <Row gap="md">
-        <PulseDot tone="green" />
+        <PulseDot tone={tone} />
         <Stack gap="none" grow>
           <Text bold>{title}</Text>
           <Text variant="note" color="quiet" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import type { Alert } from '@urjapath/domain/alerts';
 import { useEffect } from 'react';
-import { followUserWithPush, markRead } from '@/services/alerts';
+import { followUserWithPush, getUnreadAlertsQuery, markAllRead, markRead } from '@/services/alerts';
 import { getAlertsQuery } from '@/services/queries';
 import { useAdapters } from './use-adapters';
 import { useLivePages, useLiveQuery } from './use-live';
@@ -23,11 +23,27 @@ export function useMarkAlertsRead() {
   });
 }
 
-/** Whether the newest alert is unread. It costs one read, however many there are. */
+export function useMarkAllAlertsRead() {
+  const user = useUser();
+  return useTask(async () => {
+    if (user) await markAllRead(user.id);
+  });
+}
+
+/** Whether any alert is unread. It costs one read, however many there are. */
 export function useHasNewAlert(): boolean {
   const user = useUser();
+  const { data = [] } = useLiveQuery<Alert>(user && getUnreadAlertsQuery(user.id, 1), {
+    keep: 'personal',
+  });
+  return data.length > 0;
+}
+
+/** Empty for an empty inbox, and undefined until it is known. */
+export function useNewestAlertId(): string | undefined {
+  const user = useUser();
   const { data } = useLiveQuery<Alert>(user && getAlertsQuery(user.id, 1));
-  return data?.[0]?.read === false;
+  return data && (data[0]?.id ?? '');
 }
 
 export function usePushRegistration(): void {

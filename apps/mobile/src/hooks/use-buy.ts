@@ -9,6 +9,7 @@ import { placeOrder } from '@/services/purchases';
 import type { BuyRequest } from '@/store/purchases';
 import { useCheckout } from './use-checkout';
 import { useOnline } from './use-online';
+import { usePurchase } from './use-purchase';
 import { useSetting } from './use-setting';
 import { useTask } from './use-task';
 
@@ -21,6 +22,16 @@ export interface Buying {
   error: Failure | null;
 }
 
+/** Leaves a form that the driver has come back to once its order is paid, so they do not pay twice. */
+function usePaidRedirect(purchaseId: string | null): void {
+  const navigation = useNavigation();
+  const state = usePurchase(purchaseId).data?.state;
+  const isPaid = useIsFocused() && (state === 'paid' || state === 'settled');
+  useEffect(() => {
+    if (purchaseId && isPaid) navigation.navigate('Payment', { purchaseId });
+  }, [navigation, purchaseId, isPaid]);
+}
+
 /** Buys anything: sends the request, opens the provider's checkout and shows the Payment screen. */
 export function useBuy<Name extends BuyRequest>(
   name: Name,
@@ -31,11 +42,14 @@ export function useBuy<Name extends BuyRequest>(
   const openCheckout = useCheckout();
   const [, rememberProvider] = useSetting('lastProviderId');
   const [unanswered, setUnanswered] = useState<InputOf<BuyRequest> | null>(null);
+  const [placedId, setPlacedId] = useState<string | null>(null);
+  usePaidRedirect(placedId);
 
   const { run, busy, error } = useTask(async (input: InputOf<BuyRequest>) => {
     const purchase = await placeOrder(name, input);
     if (!isFleetChoice(input.pay)) rememberProvider(input.pay.providerId);
     navigation.navigate('Payment', { purchaseId: purchase.id });
+    if (name !== 'purchase.pay') setPlacedId(purchase.id);
     void openCheckout(purchase);
     return purchase;
   });

@@ -1,7 +1,8 @@
-import type { OrderGroup, Purchase } from '@urjapath/domain/purchases';
+import { toOutcome } from '@urjapath/api';
+import type { OrderGroup, Purchase, Resource } from '@urjapath/domain/purchases';
 import { SECOND } from '@urjapath/domain/time';
 import { ordersQuery, type OrderListName } from '@/services/order-queries';
-import { askAboutPurchase } from '@/services/purchases';
+import { refreshGuestPurchases } from '@/services/purchases';
 import { useLivePages } from './use-live';
 import { usePoll } from './use-poll';
 import { useGuestPurchases } from './use-purchase';
@@ -14,17 +15,20 @@ export function useOrderList(name: OrderListName) {
 
 export type OrderList = ReturnType<typeof useOrderList>;
 
-const mayStillChange = ({ group, refunds }: Purchase) =>
-  group !== 'past' || refunds.some(({ status }) => status !== 'succeeded');
+/** What the driver's unpaid orders hold. It is still on sale to them. */
+export function useOwnHolds(): Resource[] {
+  const { data = [] } = useOrderList('upcoming');
+  return data.flatMap(({ hold }) => hold?.resources ?? []);
+}
 
 /** The three lists of the Orders tab: the account's, or this phone's for a guest. */
 export function useOrders(): Record<OrderGroup, OrderList> {
   const isGuest = useUser() === null;
   const onPhone = useGuestPurchases();
-  const open = onPhone.filter(mayStillChange);
+  // An ended order changes too: with a late payment, a further refund or a corrected bill.
   usePoll(
-    () => Promise.allSettled(open.map(({ id }) => askAboutPurchase('purchase.get', id))),
-    isGuest && open.length > 0 ? 15 * SECOND : null,
+    () => toOutcome(refreshGuestPurchases()),
+    isGuest && onPhone.length > 0 ? 15 * SECOND : null,
   );
 
   const orGuests = (group: OrderGroup, list: OrderList) =>

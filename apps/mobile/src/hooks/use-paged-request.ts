@@ -1,18 +1,34 @@
-import type { InputOf, ResultOf } from '@urjapath/domain/requests';
+import { useIsFocused } from '@react-navigation/native';
+import { requests, type InputOf, type ResultOf } from '@urjapath/domain/requests';
+import { SECOND } from '@urjapath/domain/time';
 import { useMemo } from 'react';
 import { pagedApi, type PagedRequest } from '@/services/pages';
+import { useNewestAlertId } from './use-alerts';
+import { useRefreshOnChange, useRefreshOnReturn } from './use-refresh';
 import { answerState } from './use-request';
 import { useUser } from './use-user';
 
-/** A list that the server hands out a page at a time. */
+const GUEST_POLL_INTERVAL = 15 * SECOND;
+
+/**
+ * A list that the server hands out a page at a time. While open, it is fetched again with each new
+ * alert. A guest gets no alerts, so theirs is polled.
+ */
 export function usePagedRequest<Name extends PagedRequest>(name: Name, input: InputOf<Name>) {
   const userId = useUser()?.id ?? null;
-  const query = pagedApi.usePagesInfiniteQuery({ name, input, userId });
+  const isPolled = useIsFocused() && !userId && requests[name].who === 'buyer';
+  const query = pagedApi.usePagesInfiniteQuery(
+    { name, input, userId },
+    { pollingInterval: isPolled ? GUEST_POLL_INTERVAL : 0 },
+  );
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+  const list = answerState(query, items as ResultOf<Name>['items'] | undefined);
+  useRefreshOnReturn(list.retry);
+  useRefreshOnChange(useNewestAlertId(), list.retry);
 
   return {
-    ...answerState(query, items as ResultOf<Name>['items'] | undefined),
+    ...list,
     hasMore: query.hasNextPage,
     loadingMore: query.isFetchingNextPage,
     loadMore: () => void query.fetchNextPage(),

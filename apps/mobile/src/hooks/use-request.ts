@@ -5,6 +5,7 @@ import type { InputOf, RequestName, ResultOf } from '@urjapath/domain/requests';
 import type { Failure } from '@urjapath/domain/wire';
 import { api } from '@/services/api';
 import { remoteState, type Remote } from './remote';
+import { useRefreshOnReturn } from './use-refresh';
 import { useUser } from './use-user';
 
 interface CachedQuery {
@@ -44,5 +45,8 @@ export function useRequest<Name extends RequestName>(
   const query = api.useAnswerQuery(input === null ? skipToken : { name, input, userId }, {
     pollingInterval: pollMs,
   });
-  return answerState(query, query.currentData as ResultOf<Name> | undefined, input !== null);
+  const data = query.currentData as ResultOf<Name> | undefined;
+  const response = answerState(query, data, input !== null);
+  useRefreshOnReturn(response.retry);
+  return response;
 }

@@ -1,14 +1,32 @@
+import type { Alert } from '@urjapath/domain/alerts';
 import type { PushChannel } from '@/adapters';
 import { store } from '@/store';
 import { pushRegistrationChanged } from '@/store/push';
-import { updateOwnDoc } from './documents';
+import { readQuery, updateOwnDoc } from './documents';
 import { getAlertsPath } from './paths';
+import type { QuerySpec } from './query-spec';
 import { send } from './requests';
+
+const MARK_BATCH_SIZE = 50;
+
+export function getUnreadAlertsQuery(userId: string, limit: number): QuerySpec {
+  return { path: getAlertsPath(userId), where: [['read', '==', false]], limit };
+}
 
 export async function markRead(userId: string, alertIds: string[]): Promise<void> {
   await Promise.all(
     alertIds.map((id) => updateOwnDoc(`${getAlertsPath(userId)}/${id}`, { read: true })),
   );
+}
+
+/** Includes the alerts that are older than any loaded page. */
+export async function markAllRead(userId: string): Promise<void> {
+  let alertIds: string[];
+  do {
+    const unread = await readQuery<Alert>(getUnreadAlertsQuery(userId, MARK_BATCH_SIZE));
+    alertIds = unread.map(({ id }) => id);
+    await markRead(userId, alertIds);
+  } while (alertIds.length === MARK_BATCH_SIZE);
 }
 
 /** Tokens can rotate between launches, so a stored registration is renewed once per launch. */

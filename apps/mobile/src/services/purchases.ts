@@ -64,3 +64,7 @@ export async function askAboutPurchase(
   store.dispatch(purchaseSeen(purchase));
   return purchase;
 }
+
+export async function refreshGuestPurchases(): Promise<void> {
+  for (const purchase of await send('purchase.ofGuest', {})) store.dispatch(purchaseSeen(purchase));
+}

@@ -1,10 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { InputOf, PayChoice, RequestName, ResultOf } from '@urjapath/domain/requests';
 import { guestAdopted } from './account';
 import { signedOut } from './auth';
-
-const REMEMBERED = 30;
 
 /** The requests that take a way to pay and answer with a purchase. */
 export type BuyRequest = {
@@ -26,8 +25,10 @@ interface PurchasesState {
   unanswered: SavedOrder | null;
   /** The purchase whose Payment screen is open, to go back to after a relaunch. */
   paying: string | null;
-  /** A guest has no history on the server, so the phone keeps it. Newest first. */
+  /** A guest cannot listen to their purchases, so the phone keeps copies. Newest first. */
   ofGuest: Purchase[];
+  /** A guest's failed purchase that no screen has shown yet. Guests get no alerts. */
+  unseenFailureId?: string;
 }
 
 const initialState: PurchasesState = { unanswered: null, paying: null, ofGuest: [] };
@@ -48,14 +49,19 @@ export const purchasesSlice = createSlice({
     paymentLeft(state, { payload: id }: PayloadAction<string>) {
       if (state.paying === id) state.paying = null;
     },
+    failureShown(state) {
+      delete state.unseenFailureId;
+    },
     purchaseSeen(state, { payload: purchase }: PayloadAction<Purchase>) {
       const known = state.ofGuest.find(({ id }) => id === purchase.id);
       // Replies can overtake each other, and a timeline only grows.
       if (known && known.timeline.length > purchase.timeline.length) return;
+      const hasFailed = purchase.status === 'failed' || purchase.voidReason === 'sold_out';
+      if (hasFailed && known?.closedAt === null) state.unseenFailureId = purchase.id;
       state.ofGuest = [purchase, ...state.ofGuest.filter((each) => each !== known)]
         .filter(({ userId }) => userId === null)
         .sort((a, b) => b.createdAt - a.createdAt)
-        .slice(0, REMEMBERED);
+        .slice(0, paymentPolicy.guestHistoryLength);
     },
   },
   extraReducers: (builder) =>
@@ -66,5 +72,5 @@ export const purchasesSlice = createSlice({
       .addCase(signedOut, () => initialState),
 });
 
-export const { orderSaved, orderAnswered, paymentOpened, paymentLeft, purchaseSeen } =
+export const { orderSaved, orderAnswered, paymentOpened, paymentLeft, failureShown, purchaseSeen } =
   purchasesSlice.actions;

@@ -4,6 +4,8 @@ export const paymentPolicy = {
   /** How long a purchase waits for its money. */
   unpaidWindow: 10 * MINUTE,
   maxAttempts: 8,
+  /** How many of a guest's purchases their phone lists. */
+  guestHistoryLength: 30,
   /** After this long without an answer from a provider, the outcome is unknown. */
   providerTimeout: 15 * SECOND,
   firstPollAfter: MINUTE,

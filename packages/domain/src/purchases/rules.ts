@@ -2,7 +2,7 @@ import type { Paise } from '../money';
 import { paymentPolicy } from '../policy';
 import type { Transitions } from '../states';
 import type { Instant } from '../time';
-import type { OrderGroup, OrderStatus, PaymentStatus, PurchaseState } from './model';
+import type { OrderGroup, OrderStatus, PaymentStatus, Purchase, PurchaseState } from './model';
 
 export const purchaseTransitions: Transitions<PurchaseState> = {
   unpaid: ['paid', 'void'],
@@ -43,6 +43,14 @@ export const groupOfStatus: Record<OrderStatus, OrderGroup> = {
   no_show: 'past',
   expired: 'past',
 };
+
+const servingStatuses: OrderStatus[] = ['charging', 'swapping', 'riding'];
+
+/** When the service began, or else when the order ended or was paid. A slot is only a plan. */
+export function getReceiptTime({ timeline, closedAt, paidAt, createdAt }: Purchase): Instant {
+  const servingEntry = timeline.find(({ status }) => servingStatuses.includes(status));
+  return servingEntry?.at ?? closedAt ?? paidAt ?? createdAt;
+}
 
 /**
  * How much of `held` to keep for something that cost `cost`. Never more than is held, and a

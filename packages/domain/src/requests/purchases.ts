@@ -44,6 +44,8 @@ export const purchaseRequests = {
     result: returns<ProviderOption[]>(),
   },
   'purchase.get': { who: 'buyer', input: purchaseInput, result: returns<Purchase>() },
+  /** The latest purchases made with this phone's guest secret, newest first. */
+  'purchase.ofGuest': { who: 'buyer', input: z.object({}), result: returns<Purchase[]>() },
   /** Asks the provider about open payments, and applies any deadline that has passed. */
   'purchase.check': { who: 'buyer', input: purchaseInput, result: returns<Purchase>() },
   /** Another attempt to pay. It opens none if an earlier attempt turns out to have paid. */

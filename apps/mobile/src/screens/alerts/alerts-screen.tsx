@@ -9,7 +9,12 @@ import { QueryView } from '@/components/query-view';
 import { RoundControl } from '@/components/round-control';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
-import { useAlerts, useMarkAlertsRead } from '@/hooks/use-alerts';
+import {
+  useAlerts,
+  useHasNewAlert,
+  useMarkAlertsRead,
+  useMarkAllAlertsRead,
+} from '@/hooks/use-alerts';
 import { useNow } from '@/hooks/use-now';
 import { useToast } from '@/hooks/use-toast';
 import { describeFailure, formatAge } from '@/i18n';
@@ -34,12 +39,14 @@ export function AlertsScreen() {
   const { t } = useTranslation();
   const list = useAlerts();
   const { run: markRead } = useMarkAlertsRead();
+  const { run: markAllRead } = useMarkAllAlertsRead();
+  const hasUnread = useHasNewAlert();
   const openTarget = useOpenTarget();
   const toast = useToast();
   const { data: alerts = [], hasMore, loadingMore, loadMore } = list;
 
   async function markAll() {
-    const outcome = await markRead(alerts);
+    const outcome = await markAllRead();
     if ('error' in outcome) toast({ tone: 'amber', message: describeFailure(outcome.error) });
   }
 
@@ -54,7 +61,7 @@ export function AlertsScreen() {
       title={t('inbox.title')}
       stale={list.stale}
       action={
-        alerts.some(({ read }) => !read) && (
+        hasUnread && (
           <RoundControl
             icon="checkmark-done-outline"
             label={t('inbox.markAll')}

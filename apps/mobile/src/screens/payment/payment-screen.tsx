@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import type { Purchase } from '@urjapath/domain/purchases';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -18,6 +19,10 @@ import { UnpaidPage } from './unpaid-page';
 import { useResumePoint } from './use-resume-purchase';
 
 const SUCCESS_SHOWN_MS = 1200;
+
+function getVoidCause({ status, voidReason }: Purchase) {
+  return voidReason ?? (status === 'expired' ? status : 'cancelled');
+}
 
 export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
   const { t } = useTranslation();
@@ -63,7 +68,7 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
               <Outcome
                 tone="grey"
                 icon="hourglass-outline"
-                title={t(purchase.status === 'expired' ? 'payment.expired' : 'payment.cancelled')}
+                title={t(`payment.${getVoidCause(purchase)}`)}
                 message={t('payment.lateMoney')}
               />
             )}

@@ -18,6 +18,7 @@ import { usePayChoice } from '@/hooks/use-pay-choice';
 import { buzz } from '@/utils/haptics';
 import { CancelPayment } from './cancel-payment';
 import { PaymentSummary } from './payment-summary';
+import { UnheldNote } from './unheld-note';
 
 const marks = {
   waiting: { tone: 'blue' },
@@ -97,6 +98,7 @@ export function UnpaidPage({
           title={t(`payment.${stage}.title`)}
           message={t(`payment.${stage}.message`, { provider })}
         />
+        <UnheldNote purchase={purchase} />
         {choosing && <ProviderChoice choice={choice} />}
         <PaymentSummary purchase={purchase} />
       </Centered>

@@ -1,5 +1,5 @@
 import { formatRupees } from '@urjapath/domain/money';
-import type { Purchase } from '@urjapath/domain/purchases';
+import { getReceiptTime, type Purchase } from '@urjapath/domain/purchases';
 import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';
 import { Card } from '@/components/card';
@@ -25,7 +25,7 @@ export function ReceiptCard({ purchase }: { purchase: Purchase }) {
             {formatPurchaseTitle(purchase)}
           </Text>
           <Text variant="note" color="quiet">
-            {formatFullDateTime(purchase.serviceAt)}
+            {formatFullDateTime(getReceiptTime(purchase))}
           </Text>
         </Stack>
       </Row>

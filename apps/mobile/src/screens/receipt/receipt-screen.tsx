@@ -69,6 +69,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>) {
         {(purchase) => (
           <>
             <View ref={paper} collapsable={false} style={styles.paper}>
+              {purchase.voidReason && <Note message={t(`payment.${purchase.voidReason}`)} />}
               <MoneyNote purchase={purchase} />
               <ReceiptCard purchase={purchase} />
               <RefundList refunds={purchase.refunds} />

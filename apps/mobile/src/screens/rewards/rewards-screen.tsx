@@ -16,6 +16,7 @@ import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { usePagedRequest } from '@/hooks/use-paged-request';
 import { useProfile } from '@/hooks/use-profile';
+import { useRefreshOnChange } from '@/hooks/use-refresh';
 import { formatFullDate, joinFacts, sentence } from '@/i18n';
 
 function Balance() {
@@ -62,6 +63,8 @@ function Entry({ entry }: { entry: RewardEntry }) {
 export function RewardsScreen() {
   const { t } = useTranslation();
   const list = usePagedRequest('rewards.ledger', {});
+  // A refund takes points back with no alert.
+  useRefreshOnChange(useProfile().data?.rewardPoints, list.retry);
   const action = useFindStation();
   return (
     <Page scroll={false} title={t('rewards.title')} stale={list.stale}>

@@ -1,4 +1,3 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
@@ -14,9 +13,6 @@ import { TicketHeading } from './ticket-heading';
 export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {
   const { t } = useTranslation();
   const list = usePagedRequest('ticket.list', {});
-  // Support may have answered while a thread was open over this list.
-  const refresh = useEffectEvent(list.retry);
-  useEffect(() => navigation.addListener('focus', () => refresh()), [navigation]);
 
   return (
     <Page
