@@ -4,7 +4,7 @@ import { createStationDefaults, type Connector, type Station } from '@urjapath/d
 import { isDeepStrictEqual } from 'node:util';
 import type { Work } from '../core/work';
 import { operators } from '../settings/flags';
-import { availabilityChanged, evseChanged } from '../stations/events';
+import { availabilityChanged, connectorsReplaced, evseChanged } from '../stations/events';
 import { connectorsOf, stations, tariffs } from '../stations/records';
 import type { StationChange } from '../tiles/changes';
 
@@ -54,6 +54,11 @@ async function replace(work: Work, before: Shown | null, after: Shown): Promise<
   if (!sameStation) work.put(stations, after.station);
   for (const connector of changed) work.put(own, connector);
   if (before) await announce(work, before, after.connectors);
+  await work.emit(connectorsReplaced, {
+    station: after.station,
+    before: before?.connectors ?? [],
+    after: after.connectors,
+  });
   for (const id of old.keys()) work.remove(own, id);
   const hoursChanged = before && !isDeepStrictEqual(before.station.hours, after.station.hours);
   if (hoursChanged || old.size > 0) {
@@ -105,6 +110,7 @@ export function showUnseen(work: Work, before: Shown): Promise<StationChange[]> 
 export async function retire(work: Work, before: Shown): Promise<StationChange[]> {
   const { station, connectors } = before;
   await announce(work, before, []);
+  await work.emit(connectorsReplaced, { station, before: connectors, after: [] });
   for (const { id } of connectors) work.remove(connectorsOf(station.id), id);
   work.remove(stations, station.id);
   await work.emit(availabilityChanged, { stationId: station.id });

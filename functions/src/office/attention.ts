@@ -1,12 +1,13 @@
 import type { Attention } from '@urjapath/domain/attention';
 import { Refusal } from '@urjapath/domain/errors';
-import { remedyByKind, type Remedy } from '@urjapath/domain/office';
+import { remedyByKind, type AttentionItem, type Remedy } from '@urjapath/domain/office';
 import { scopeQuery, requireManaged } from '../access/scope';
 import { putBackOnSale } from '../charging/holds';
 import { attention, clearAttention } from '../core/attention';
 import type { Handlers } from '../core/call';
 import { outbox, outboxRetries } from '../core/outbox';
 import { readPage } from '../core/paging';
+import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { purchases } from '../purchases/records';
 import { retryRefund } from '../purchases/refunds';
@@ -35,9 +36,23 @@ const remedyHandlers: Record<Remedy, (work: Work, item: Attention) => Promise<un
   },
 };
 
+async function attachOrder({ db }: Server, item: Attention): Promise<AttentionItem> {
+  const purchase = item.purchaseId ? await purchases.read(db, item.purchaseId) : null;
+  if (!purchase) return { ...item, order: null };
+  const { reference, title, refunds, quote } = purchase;
+  const refund = refunds.find(({ id }) => id === item.subjectId);
+  return {
+    ...item,
+    order: { reference, title, amountPaise: refund?.amountPaise ?? quote.totalPaise },
+  };
+}
+
 export const attentionHandlers: Handlers<'staff.attention.list' | 'staff.attention.resolve'> = {
-  'staff.attention.list': async ({ server, caller }, { operatorId, after }) =>
-    readPage(scopeQuery(attention.in(server.db), caller, operatorId), 'raisedAt', 'desc', after),
+  async 'staff.attention.list'({ server, caller }, { operatorId, after }) {
+    const query = scopeQuery(attention.in(server.db), caller, operatorId);
+    const { items, next } = await readPage(query, 'raisedAt', 'desc', after);
+    return { items: await Promise.all(items.map((item) => attachOrder(server, item))), next };
+  },
 
   async 'staff.attention.resolve'({ caller, commit }, { attentionId }) {
     await commit(async (work) => {

@@ -6,9 +6,11 @@ import { importHandlers } from './imports';
 import { memberHandlers } from './members';
 import { networkHandlers } from './networks';
 import { orderHandlers } from './orders';
+import { siteDownDeadline, trackOutages } from './outages';
+import { overviewHandlers } from './overview';
 import { settingsHandlers } from './settings';
 import { stationHandlers } from './stations';
-import { aggregateTotals, totalsHandlers } from './totals';
+import { aggregateTotals } from './totals';
 
 export const backOffice: Feature = {
   handlers: {
@@ -18,11 +20,12 @@ export const backOffice: Feature = {
     ...memberHandlers,
     ...networkHandlers,
     ...orderHandlers,
+    ...overviewHandlers,
     ...settingsHandlers,
     ...stationHandlers,
-    ...totalsHandlers,
   },
-  listeners: [logStaffRequests],
+  deadlines: [siteDownDeadline],
+  listeners: [logStaffRequests, trackOutages],
   tasks: [syncBookingSwitch],
   jobs: [aggregateTotals],
 };

@@ -5,6 +5,7 @@ import {
   confirmStation,
   applyStationChanges,
   createStaffedStation,
+  getStationHealth,
   type QrLabel,
 } from '@urjapath/domain/office';
 import type { staffStationRequests } from '@urjapath/domain/requests';
@@ -20,6 +21,7 @@ import { locationSources } from '../ingest/records';
 import { operators } from '../settings/flags';
 import { connectorsOf, stations } from '../stations/records';
 import { markStation, publishStations } from '../tiles/changes';
+import { openOutages } from './outages';
 import { listStations } from './station-list';
 
 async function readLabels({ db }: Server, { id, kind }: Station): Promise<QrLabel[]> {
@@ -34,8 +36,16 @@ async function readLabels({ db }: Server, { id, kind }: Station): Promise<QrLabe
   return buildChargerLabels(connectors, JSON.parse(source?.claims ?? '[]') as CodeClaim[]);
 }
 
+async function attachHealth({ db }: Server, station: Station) {
+  const outage = station.source === 'network' ? await openOutages.read(db, station.id) : null;
+  return { ...station, health: getStationHealth(station, outage) };
+}
+
 export const stationHandlers: Handlers<keyof typeof staffStationRequests> = {
-  'staff.station.list': listStations,
+  async 'staff.station.list'(call, filter) {
+    const { items, next } = await listStations(call, filter);
+    return { items: await Promise.all(items.map((each) => attachHealth(call.server, each))), next };
+  },
 
   async 'staff.station.get'({ server: { db }, caller }, { stationId }) {
     const station = requireServed(caller, await stations.read(db, stationId));

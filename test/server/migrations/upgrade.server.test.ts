@@ -1,5 +1,7 @@
+import { getRecentDays } from '@urjapath/domain/office';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { Work } from '@urjapath/functions/core/work';
+import { aggregateTotals } from '@urjapath/functions/office/totals';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { findDiscrepancies } from '../../support/books';
 import { runOpsCommand } from '../../support/ops';
@@ -81,7 +83,11 @@ describe('after migrating the data of release 1.0.0', () => {
 
   test('an operator sees their daily totals', async () => {
     const operator = await world.signInAs(users.operator);
-    const { days } = await operator.call('staff.totals', { operatorId: 'palash', days: 30 });
+    await aggregateTotals.run(world.server, () => true);
+    const { days } = await operator.call('staff.totals', {
+      operatorId: 'palash',
+      range: getRecentDays(30, world.now()),
+    });
     expect(days).toContainEqual(
       expect.objectContaining({ revenuePaise: 530_00, refundedPaise: 1000_00 }),
     );

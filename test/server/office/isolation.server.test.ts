@@ -1,3 +1,4 @@
+import { getRecentDays } from '@urjapath/domain/office';
 import { officePolicy } from '@urjapath/domain/policy';
 import { afterAll, describe, expect, test } from 'vitest';
 import { bookFuel, completeCharge } from '../../support/examples/fixtures';
@@ -38,7 +39,8 @@ describe('an operator who names no operator', () => {
 
   test('gets only their own totals', async () => {
     const getRevenue = async (caller: typeof operator) =>
-      (await caller.call('staff.totals', { days: 7 })).days.at(-1)!.revenuePaise;
+      (await caller.call('staff.totals', { range: getRecentDays(7, world.now()) })).days.at(-1)!
+        .revenuePaise;
     expect(await getRevenue(otherOperator)).toBe(100_00);
     expect(await getRevenue(operator)).toBe(0);
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getRecentDays } from '@urjapath/domain/office';
 import { officePolicy } from '@urjapath/domain/policy';
 import type { Cursor, RequestName } from '@urjapath/domain/requests';
 import { aggregateTotals } from '@urjapath/functions/office/totals';
@@ -77,7 +78,12 @@ const { reference } = await world.read(`purchases/${charge.purchaseId}`);
 const requestsByPage: Record<string, [RequestName, object][]> = {
   overview: [
     ['staff.me', {}],
-    ['staff.totals', { days: 90 }],
+    ['staff.totals', { range: getRecentDays(90, world.now()) }],
+    ['staff.totals.stations', { range: getRecentDays(90, world.now()) }],
+    [
+      'staff.totals.chargers',
+      { stationId: charge.stationId, range: getRecentDays(90, world.now()) },
+    ],
     ['staff.attention.list', {}],
   ],
   counter: [
@@ -158,7 +164,10 @@ test('totals count each ledger entry once, across batches and overlapping runs',
   await Promise.all([runAggregation(), runAggregation()]);
 
   const sessionCount = (await world.list('sessions')).length;
-  const { days } = await admin.call('staff.totals', { operatorId: charge.operatorId, days: 7 });
+  const { days } = await admin.call('staff.totals', {
+    operatorId: charge.operatorId,
+    range: getRecentDays(7, world.now()),
+  });
   expect(days.at(-1)).toMatchObject({
     sessionCount,
     revenuePaise: sessionCount * 118_00,

@@ -10,7 +10,7 @@ import { metered } from '../../support/meter';
 const ATTENDANT_REQUESTS =
   /^staff\.(me|fuel\.\w+|station\.(list|get|confirm)|booking\.(lookUp|today|redeem|recordFill|recordSwap|fail))$/;
 const OPERATOR_REQUESTS =
-  /^staff\.(totals|platform\.get|operator\.(get|update)|(attention|audit|booking|hub|job|member|order|ride|session|station)\.\w+)$/;
+  /^staff\.(totals(\.\w+)?|platform\.get|operator\.(get|update)|(attention|audit|booking|hub|job|member|order|ride|session|station)\.\w+)$/;
 
 function getExpectedRoles(name: string): string[] {
   if (ATTENDANT_REQUESTS.test(name)) return ['attendant', 'operator', 'admin'];

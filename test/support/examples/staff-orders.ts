@@ -16,6 +16,8 @@ import {
 } from './fixtures';
 import { createAdminExample, createStaffExample, reason } from './staff-example';
 
+const RANGE = { from: '2030-01-01', to: '2030-01-31' };
+
 async function redeemBooking(world: World, book: typeof bookFuel) {
   const booking = await book(world);
   const admin = await world.staff('admin');
@@ -54,7 +56,15 @@ const getOrderInput = ({ purchaseId }: { purchaseId: string }) => ({ purchaseId,
 export const staffOrderExamples = {
   'staff.totals': createStaffExample('operator', createCharger, ({ operatorId }) => ({
     operatorId,
-    days: 30,
+    range: RANGE,
+  })),
+  'staff.totals.stations': createStaffExample('operator', createCharger, ({ operatorId }) => ({
+    operatorId,
+    range: RANGE,
+  })),
+  'staff.totals.chargers': createStaffExample('operator', createCharger, ({ stationId }) => ({
+    stationId,
+    range: RANGE,
   })),
   'staff.attention.list': createStaffExample('operator', reportFault, ({ operatorId }) => ({
     operatorId,

@@ -37,6 +37,10 @@ export function formatEnergy(energyWh: number): string {
   return i18n.t('common.units.kwh', { value: formatNumber(energyWh / 1000, 2) });
 }
 
+export function formatQuantity(count: number, unit: 'litre' | 'kg' | 'pack'): string {
+  return i18n.t(`common.quantities.${unit}`, { count, value: formatNumber(count, 2) });
+}
+
 export function formatDuration(durationMs: number): string {
   const convertToUnit = (unitMs: number) => ({ value: formatNumber(durationMs / unitMs) });
   if (durationMs < MINUTE) return i18n.t('common.units.seconds', convertToUnit(SECOND));

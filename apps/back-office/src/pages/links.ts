@@ -1,4 +1,6 @@
+import type { DateRange } from '@urjapath/domain/periods';
 import { createSearchParams } from 'react-router-dom';
+import { formatRangeParam } from '../hooks/date-range';
 
 /** The location of a page with the record `id` open. */
 export function createRecordLink(pathname: string) {
@@ -9,3 +11,7 @@ export const getOrderLink = createRecordLink('/orders');
 export const getStationLink = createRecordLink('/stations');
 export const getLabelsLink = createRecordLink('/stations/labels');
 export const getAuditLink = createRecordLink('/change-log');
+
+export function getStationOrdersLink(stationId: string, range: DateRange): string {
+  return `/orders?${createSearchParams({ station: stationId, dates: formatRangeParam(range) })}`;
+}

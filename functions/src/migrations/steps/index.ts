@@ -1,5 +1,6 @@
 import type { MigrationStep } from '../step';
 import { nameAuditSubjects } from './audit-subjects';
+import { overviewSteps } from './overview';
 
 /** Every step since data format 1, in execution order. Each has its own file in this directory. */
-export const migrationSteps: MigrationStep[] = [nameAuditSubjects];
+export const migrationSteps: MigrationStep[] = [nameAuditSubjects, ...overviewSteps];

@@ -7,7 +7,7 @@ import type { HubErrorCode } from './hubs';
 import type { ListErrorCode } from './lists';
 import { mobilityAttention, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
 import { networkAttention } from './networks';
-import type { OfficeErrorCode } from './office';
+import { officeAttention, type OfficeErrorCode } from './office';
 import type { PhotoErrorCode } from './photos';
 import { privacyAttention, type PrivacyAlertCode } from './privacy';
 import { purchaseAttention, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
@@ -65,6 +65,7 @@ export const remedyByKind = {
   ...coreAttention,
   ...mobilityAttention,
   ...networkAttention,
+  ...officeAttention,
   ...privacyAttention,
   ...purchaseAttention,
   ...reconcileAttention,

@@ -1,4 +1,7 @@
+import type { AttentionTable } from './remedy';
+
 export type OfficeErrorCode =
+  | 'too_many_stations'
   | 'station_not_editable'
   | 'packs_held'
   | 'hub_has_vehicles'
@@ -9,3 +12,7 @@ export type OfficeErrorCode =
   | 'operator_name_taken'
   /** With the `problem`, and the `detail` that the network's client gave. */
   | 'network_error';
+
+export const officeAttention = {
+  site_down: 'dismiss',
+} satisfies AttentionTable;

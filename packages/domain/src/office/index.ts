@@ -1,6 +1,7 @@
 export { remedyByKind, type Remedy } from '../message-codes';
 export * from './audit';
 export * from './date-range';
+export * from './health';
 export * from './labels';
 export * from './reference';
 export * from './schemas';

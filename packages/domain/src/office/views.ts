@@ -1,8 +1,10 @@
 import type { Access } from '../access';
+import type { Attention } from '../attention';
 import type { CounterBooking } from '../bookings';
 import type { Session } from '../charging';
 import type { ListedSite, RowRemark } from '../lists';
 import type { SyncReport } from '../locations';
+import type { Paise } from '../money';
 import type { LedgerEntry, Payment, Purchase } from '../purchases';
 import type { Instant } from '../time';
 
@@ -27,6 +29,11 @@ export interface OrderDetail {
   ledger: LedgerEntry[];
   session: Pick<Session, 'status' | 'energyWh' | 'costPaise' | 'readingAt'> | null;
   booking: CounterBooking | null;
+}
+
+export interface AttentionItem extends Attention {
+  /** `amountPaise` is the refund's if the item is about a refund, and otherwise the order's. */
+  order: { reference: string; title: string; amountPaise: Paise } | null;
 }
 
 export interface NetworkSummary {

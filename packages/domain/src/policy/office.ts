@@ -6,7 +6,10 @@ export const officePolicy = {
   aggregationInterval: 5 * MINUTE,
   /** How long the console reuses a result before it asks again. */
   cacheStaleTime: 15 * SECOND,
-  overviewDays: [7, 30, 90],
+  /** The most station-month documents that one breakdown by station may read. */
+  maxStationMonths: 10_000,
+  /** A site needs attention once all of its chargers have been out of order for this long. */
+  siteDownDelay: 15 * MINUTE,
   maxRangeDays: 366,
   maxMessageLength: 300,
   maxStationsPerAttendant: 20,

@@ -1,16 +1,18 @@
 import { z } from 'zod';
 import { roles, type Access, type Role } from '../access';
-import type { Attention } from '../attention';
 import { flagNames, type Operator, type PlatformSettings } from '../flags';
 import { listedKinds, listFields } from '../lists';
+import type { Paise } from '../money';
 import {
   appointmentSchema,
+  boundedRangeSchema,
   operatorChangesSchema,
   staffedStationKinds,
   stationChangesSchema,
   stationLocationSchema,
   contactSchema,
   helplineSchema,
+  type AttentionItem,
   type AuditEntry,
   type DayTotals,
   type ListImportCounts,
@@ -21,8 +23,10 @@ import {
   type OrderDetail,
   type QrLabel,
   type StaffOrder,
+  type StationHealth,
+  type TotalsRow,
 } from '../office';
-import { listPolicy, officePolicy, requestPolicy, searchPolicy } from '../policy';
+import { listPolicy, requestPolicy, searchPolicy } from '../policy';
 import { id, paise, text } from '../schemas';
 import { fuels, stationKinds, type Connector, type Station } from '../stations';
 import type { Instant } from '../time';
@@ -38,22 +42,34 @@ const stationInput = z.object({ stationId: id });
 const networkInput = z.object({ networkId: id });
 const noResult = returns<null>();
 
+const totalsInput = z.object({ ...operatorFilter, range: boundedRangeSchema });
+
+export const totalsRequests = {
+  /** Oldest day first, up to `aggregatedUntil`. `owedPaise` is all failed refunds, of any date. */
+  'staff.totals': {
+    who: managers,
+    input: totalsInput,
+    result: returns<{ days: DayTotals[]; owedPaise: Paise; aggregatedUntil: Instant | null }>(),
+  },
+  /** Worst first. */
+  'staff.totals.stations': { who: managers, input: totalsInput, result: returns<TotalsRow[]>() },
+  'staff.totals.chargers': {
+    who: managers,
+    input: stationInput.extend({ range: boundedRangeSchema }),
+    result: returns<TotalsRow[]>(),
+  },
+} as const satisfies RequestTable;
+
 const overviewRequests = {
   'staff.me': {
     who: allStaff,
     input: emptyInput,
     result: returns<{ roles: Role[]; operator: Pick<Operator, 'id' | 'name'> | null }>(),
   },
-  /** Oldest day first. What happened after `aggregatedUntil` is not in them yet. */
-  'staff.totals': {
-    who: managers,
-    input: z.object({ ...operatorFilter, days: z.literal(officePolicy.overviewDays) }),
-    result: returns<{ days: DayTotals[]; aggregatedUntil: Instant | null }>(),
-  },
   'staff.attention.list': {
     who: managers,
     input: paged.extend(operatorFilter),
-    result: returns<Page<Attention>>(),
+    result: returns<Page<AttentionItem>>(),
   },
   /** Applies the remedy of the item's kind. */
   'staff.attention.resolve': {
@@ -61,7 +77,7 @@ const overviewRequests = {
     input: z.object({ attentionId: id, reason }),
     result: noResult,
   },
-  /** An operator sees what its own staff did. */
+  /** An operator sees the changes to its own records. */
   'staff.audit.list': {
     who: managers,
     input: paged.extend({ ...operatorFilter, subjectId: id.optional() }),
@@ -114,7 +130,7 @@ export const staffStationRequests = {
       kind: z.enum(stationKinds).optional(),
       search: text(searchPolicy.longestText).optional(),
     }),
-    result: returns<Page<Station>>(),
+    result: returns<Page<Station & { health: StationHealth }>>(),
   },
   'staff.station.get': {
     who: allStaff,
@@ -262,6 +278,7 @@ export const memberRequests = {
 } as const satisfies RequestTable;
 
 export const officeRequests = {
+  ...totalsRequests,
   ...overviewRequests,
   ...staffOrderRequests,
   ...staffStationRequests,

@@ -1,5 +1,5 @@
-import type { Attention } from '@urjapath/domain/attention';
-import { remedyByKind } from '@urjapath/domain/office';
+import { formatRupees } from '@urjapath/domain/money';
+import { remedyByKind, type AttentionItem } from '@urjapath/domain/office';
 import { checkmarkDoneOutline, warningOutline } from 'ionicons/icons';
 import { useTranslation } from 'react-i18next';
 import { LinkButton } from '../../components/button';
@@ -10,10 +10,11 @@ import { Pager } from '../../components/table';
 import { ActionButton } from '../../forms/action';
 import { useStaff } from '../../hooks/staff';
 import { formatDateTime, joinParts } from '../../i18n/format';
-import { getOrderLink } from '../links';
+import { getOrderLink, getStationLink } from '../links';
 
-function AttentionItem({ item }: { item: Attention }) {
+function AttentionRow({ item }: { item: AttentionItem }) {
   const { t } = useTranslation();
+  const { order } = item;
   const remedy = remedyByKind[item.kind];
   return (
     <li className="flex items-start gap-3 border-t px-5 py-3">
@@ -24,11 +25,19 @@ function AttentionItem({ item }: { item: Attention }) {
       <div className="min-w-0 space-y-2">
         <ItemText
           title={t(`overview.kinds.${item.kind}`)}
-          subtitle={joinParts(item.detail, formatDateTime(item.raisedAt))}
+          subtitle={joinParts(
+            order && t('orders.drawerTitle', { reference: order.reference }),
+            order && formatRupees(order.amountPaise),
+            item.detail || order?.title,
+            formatDateTime(item.raisedAt),
+          )}
         />
         <Toolbar>
           {item.purchaseId && (
             <LinkButton to={getOrderLink(item.purchaseId)}>{t('orders.open')}</LinkButton>
+          )}
+          {item.kind === 'site_down' && (
+            <LinkButton to={getStationLink(item.subjectId)}>{t('stations.open')}</LinkButton>
           )}
           <ActionButton
             request="staff.attention.resolve"
@@ -57,7 +66,7 @@ export function AttentionList() {
         {(items) => (
           <ul>
             {items.map((item) => (
-              <AttentionItem key={item.id} item={item} />
+              <AttentionRow key={item.id} item={item} />
             ))}
           </ul>
         )}

@@ -6,6 +6,7 @@ import { Area, Bar, CartesianGrid, ComposedChart, Line, Tooltip, XAxis, YAxis } 
 import { Section } from '../../components/layout';
 import { EmptyState } from '../../components/query-state';
 import { formatShortDate } from '../../i18n/format';
+import type { Metric } from './metrics';
 
 const BRAND_COLOR = 'var(--token-brand)';
 const AXIS_PROPS = {
@@ -19,17 +20,10 @@ const TOOLTIP_STYLE = {
   borderRadius: 12,
 };
 
-interface DailyChartProps {
-  type: 'area' | 'bar' | 'line';
-  title: string;
-  days: DayTotals[];
-  /** Null for a day on which the metric is undefined. */
-  getValue(day: DayTotals): number | null;
-  formatValue(value: number): string;
-}
-
-export function DailyChart({ type, title, days, getValue, formatValue }: DailyChartProps) {
+export function DailyChart({ metric, days }: { metric: Metric; days: DayTotals[] }) {
   const { t } = useTranslation();
+  const { chartType: type, getValue, formatValue } = metric;
+  const title = t(`overview.metrics.${metric.name}`);
   const points = days.map((day) => ({
     date: formatShortDate(istMidnight(day.date)),
     value: getValue(day),

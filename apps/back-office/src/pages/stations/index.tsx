@@ -1,5 +1,6 @@
-import { staffedStationKinds } from '@urjapath/domain/office';
-import { stationKinds, type Station, type StationKind } from '@urjapath/domain/stations';
+import { staffedStationKinds, type StationHealth } from '@urjapath/domain/office';
+import { stationKinds, type StationKind } from '@urjapath/domain/stations';
+import type { Tone } from '@urjapath/tokens';
 import { cloudUploadOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { LinkButton } from '../../components/button';
 import { FilterChips, SearchBox } from '../../components/controls';
 import { Page, Toolbar } from '../../components/layout';
 import { ItemText } from '../../components/lists';
-import { PagedTable, type Column } from '../../components/table';
+import { PagedTable, type Column, type RowOf } from '../../components/table';
 import { CreateButton } from '../../forms/action';
 import { SelectField } from '../../forms/choice-fields';
 import { OperatorField } from '../../forms/picker-field';
@@ -17,6 +18,16 @@ import { useStaff } from '../../hooks/staff';
 import { joinParts } from '../../i18n/format';
 import { LocationFields } from './location-fields';
 import { StationDrawer } from './station-drawer';
+
+const HEALTH_TONES: Record<StationHealth, Tone> = {
+  listed: 'grey',
+  down: 'red',
+  partly_down: 'amber',
+  not_bookable: 'amber',
+  stale: 'amber',
+  out_of_fuel: 'red',
+  current: 'green',
+};
 
 function AddStationButton({ onCreated }: { onCreated(stationId: string): void }) {
   const { t } = useTranslation();
@@ -47,7 +58,7 @@ export default function StationsPage() {
   const [stationId, selectId] = useSearchParam('id');
   const [search, setSearch] = useSearchParam('search');
   const [kind, setKind] = useState<StationKind>();
-  const columns: Column<Station>[] = [
+  const columns: Column<RowOf<'staff.station.list'>>[] = [
     {
       header: t('common.station'),
       render: ({ name, address, city }) => (
@@ -62,10 +73,8 @@ export default function StationsPage() {
     { header: t('common.operator'), isSecondary: true, render: (station) => station.operatorName },
     {
       header: t('common.status'),
-      render: ({ unseen }) => (
-        <Badge tone={unseen ? 'amber' : 'green'}>
-          {unseen ? t('stations.stale') : t('stations.current')}
-        </Badge>
+      render: ({ health }) => (
+        <Badge tone={HEALTH_TONES[health]}>{t(`stations.health.${health}`)}</Badge>
       ),
     },
   ];
