@@ -1,3 +1,5 @@
+import { searchLocalities } from '@urjapath/domain/search';
+import { modes } from '@urjapath/domain/stations';
 import { MINUTE } from '@urjapath/domain/time';
 import type { Feature } from '../core/feature';
 import { currentIndex } from './reader';
@@ -8,6 +10,10 @@ export const stationSearch: Feature = {
   handlers: {
     'search.stations': async ({ server }, { text, mode, near }) =>
       (await currentIndex(server, mode)).search(text, near),
+    async 'search.localities'({ server }, { text, near }) {
+      const indexes = await Promise.all(modes.map((mode) => currentIndex(server, mode)));
+      return searchLocalities(indexes, text, near);
+    },
   },
   jobs: [{ name: 'search', every: MINUTE, run: writeSearchIndex }],
 };

@@ -19,6 +19,7 @@ const PUBLIC_REQUESTS: RequestName[] = [
   'push.forget',
   'ride.hubs',
   'ride.lookUp',
+  'search.localities',
   'search.stations',
 ];
 const GUEST_REQUESTS: RequestName[] = [

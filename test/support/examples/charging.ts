@@ -16,6 +16,7 @@ async function createChargeOrder(world: World) {
 }
 
 export const chargingExamples = {
+  'search.localities': createGuestExample({ text: 'kasturba', near: position }),
   'search.stations': createGuestExample({ text: 'cubbon', mode: 'electric', near: position }),
   'trip.plan': createDriverExample({
     origin: { name: 'Bengaluru', ...position },

@@ -1,5 +1,4 @@
-import type { FoundPlace } from '@urjapath/domain/places';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 type Finder = typeof import('@/services/finder');
 
@@ -11,11 +10,4 @@ export function useFinder(text: string): Finder | null {
     if (text && !finder) import('@/services/finder').then(setFinder, () => null);
   }, [text, finder]);
   return finder;
-}
-
-/** Towns and states, best first, or null while their list loads. It needs no connection. */
-export function usePlaces(typed: string, most: number): FoundPlace[] | null {
-  const text = useDeferredValue(typed);
-  const finder = useFinder(text);
-  return useMemo(() => finder && finder.searchPlaces(text).slice(0, most), [finder, text, most]);
 }

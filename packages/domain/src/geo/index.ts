@@ -48,6 +48,12 @@ export function boundsOf(positions: Position[]): Bounds {
   );
 }
 
+export function getBoundsAround({ lat, lng }: Position, radiusKm: number): Bounds {
+  const latSpan = radiusKm / (EARTH_RADIUS_KM * RADIANS);
+  const lngSpan = latSpan / Math.cos(lat * RADIANS);
+  return { south: lat - latSpan, west: lng - lngSpan, north: lat + latSpan, east: lng + lngSpan };
+}
+
 /** Zero inside the box. */
 export function distanceToBoundsKm(from: Position, bounds: Bounds): number {
   return distanceKm(from, {

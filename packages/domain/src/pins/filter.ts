@@ -17,6 +17,7 @@ export interface StationFilter {
   plugs: Plug[];
   minPowerKw: number;
   fuels: Fuel[];
+  swap: boolean;
   freeNow: boolean;
   openNow: boolean;
   bookable: boolean;
@@ -27,6 +28,7 @@ export const noFilter: StationFilter = {
   plugs: [],
   minPowerKw: 0,
   fuels: [],
+  swap: false,
   freeNow: false,
   openNow: false,
   bookable: false,
@@ -71,7 +73,7 @@ export function asksForEquipment(filter: StationFilter): boolean {
 
 /** Whether it asks for something that a stored cluster cannot tell. */
 export function needsPins(filter: StationFilter): boolean {
-  return filter.freeNow || filter.openNow || filter.bookable || filter.fit !== null;
+  return filter.swap || filter.freeNow || filter.openNow || filter.bookable || filter.fit !== null;
 }
 
 const bestFirst = ['available', 'busy', 'unknown', 'offline'] as const;
@@ -126,9 +128,12 @@ export interface Match {
   standing: Standing;
 }
 
+export const hasSwap = ({ kind, packs }: Pin) => kind === 'swap' || packs.length > 0;
+
 function passes({ pin, standing }: Match, filter: StationFilter, now: Instant): boolean {
   if (standing.offers === 0 && (asksForEquipment(filter) || filter.fit || filter.freeNow))
     return false;
+  if (filter.swap && !hasSwap(pin)) return false;
   if (filter.freeNow && standing.status !== 'available') return false;
   // Hours that nobody has told us are no promise of an open gate.
   if (filter.openNow && !(pin.hours && isOpen(pin, now))) return false;

@@ -1,4 +1,4 @@
-import type { Position } from '../geo';
+import { getBoundsAround, type Bounds, type Position } from '../geo';
 import { groupBy } from '../groups';
 import { soundOf, Vocabulary, wordsOf } from '../spelling';
 import { STATES } from './states';
@@ -9,6 +9,8 @@ export interface Place extends Position {
   name: string;
   state: string;
   kind: 'town' | 'state';
+  /** What the map frames to show all of it. */
+  bounds: Bounds;
 }
 
 /** One way into a place: one of its names, or the later words of one. */
@@ -16,6 +18,7 @@ export interface Spelling {
   place: Place;
   people: number;
   name: string;
+  allNames: string[];
   /** Without spaces, since "Dehra Dun" and "Navimumbai" are both typed. */
   letters: string;
   whole: boolean;
@@ -32,13 +35,20 @@ const STATE_PEOPLE = 1_000_000;
 /** Their towns stand for them. */
 const CITY_STATES = ['Chandigarh', 'Delhi', 'Puducherry'];
 
+const STATE_RADIUS_KM = 250;
+
+/** A town's area grows with its population: 8 km for a million people. */
+const estimateTownRadiusKm = (population: number) =>
+  Math.min(Math.max(Math.sqrt(population) / 120, 4), 21);
+
 const stateNames = (code: string) => STATES[code]?.[2].split(', ') ?? [];
 
 function states(): Known[] {
   return Object.entries(STATES).flatMap(([code, [lat, lng]]) => {
     const names = stateNames(code);
     const [name = ''] = names;
-    const place: Place = { name, state: name, lat, lng, kind: 'state' };
+    const bounds = getBoundsAround({ lat, lng }, STATE_RADIUS_KM);
+    const place: Place = { name, state: name, lat, lng, kind: 'state', bounds };
     return CITY_STATES.includes(name) ? [] : { place, people: STATE_PEOPLE, names };
   });
 }
@@ -53,7 +63,9 @@ function towns(): Known[] {
     // The largest town comes first. A smaller one of the same name has none of its other names.
     for (const taken of names) renamed.delete(code + taken);
     const [[name = listedAs], [state = '']] = [names, stateNames(code)];
-    const place: Place = { name, state, lat: Number(lat), lng: Number(lng), kind: 'town' };
+    const position = { lat: Number(lat), lng: Number(lng) };
+    const bounds = getBoundsAround(position, estimateTownRadiusKm(Number(people)));
+    const place: Place = { name, state, ...position, kind: 'town', bounds };
     return { place, people: Number(people), names };
   });
 }
@@ -63,7 +75,8 @@ export const lettersOf = (words: string[]) => words.filter((word) => word !== 'a
 function spellingsOf({ place, people, names }: Known): Spelling[] {
   return names.flatMap((name) =>
     wordsOf(name).map((_, from, words) => {
-      return { place, people, name, letters: lettersOf(words.slice(from)), whole: from === 0 };
+      const letters = lettersOf(words.slice(from));
+      return { place, people, name, allNames: names, letters, whole: from === 0 };
     }),
   );
 }

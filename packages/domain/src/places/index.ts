@@ -1,61 +1,81 @@
 import { searchPolicy } from '../policy/search';
-import { typedWords, type Fit } from '../spelling';
+import { getIndicScript, getReaderSpelling, MATCH_COST, typedWords } from '../spelling';
 import { buildGazetteer, lettersOf, type Place, type Spelling } from './gazetteer';
 
-export type { Place };
-
 export interface FoundPlace extends Place {
-  /** The old or Indian-script name that the text matched. */
+  /** See `MATCH_COST`. */
+  cost: number;
+  /** The name as the reader knows it, where that is not `name`: an old one, or in their script. */
   foundAs?: string;
 }
 
-/** A worse fit comes first only where its town is this many times larger. */
-const HANDICAP: Record<Fit, number> = { same: 1, start: 5, slip: 250, slips: 15_000 };
-const LATER_WORD_HANDICAP = 50;
+/** A match that is one typo worse comes first only if its town is this many times larger. */
+const POPULATION_RATIO_PER_TYPO = 250;
+const LATER_WORD_COST = 0.7;
 /** GeoNames gives some towns no population. */
-const FEWEST_PEOPLE = 1000;
+const MIN_POPULATION = 1000;
+/** "India", "district" or "city" after a name. */
+const ADMINISTRATIVE_SUFFIX =
+  /[ ,](india|district|city|भारत|शहर|तालुका|ज़?िला|जिल्हा|জেলা|மாவட்டம்|జిల్లా|ಜಿಲ್ಲೆ) *$/i;
 
-type Match = Spelling & { exact: boolean; weight: number };
+type Match = Spelling & { isExact: boolean; cost: number; weight: number };
 
 let gazetteer: ReturnType<typeof buildGazetteer> | undefined;
 
-function matchesOf(words: string[]): Match[] {
+function findMatches(words: string[]): Match[] {
   const typed = words.length > 1 ? lettersOf(words) : words.join('');
   if (typed.length < searchPolicy.shortestText) return [];
   const { bySound, vocabulary } = (gazetteer ??= buildGazetteer());
-  return [...vocabulary.near(typed)]
-    .flatMap(([sound, fit]) =>
-      (bySound.get(sound) ?? []).map((spelling) => ({
-        ...spelling,
-        exact: spelling.whole && spelling.letters === typed,
-        weight:
-          Math.max(spelling.people, FEWEST_PEOPLE) /
-          (HANDICAP[fit] * (spelling.whole ? 1 : LATER_WORD_HANDICAP)),
-      })),
+  return [...vocabulary.findMatches(typed)]
+    .flatMap(([sound, soundCost]) =>
+      (bySound.get(sound) ?? []).map((spelling) => {
+        const cost = soundCost + (spelling.whole ? 0 : LATER_WORD_COST);
+        return {
+          ...spelling,
+          isExact: spelling.whole && spelling.letters === typed,
+          cost,
+          weight: Math.max(spelling.people, MIN_POPULATION) / POPULATION_RATIO_PER_TYPO ** cost,
+        };
+      }),
     )
-    .sort((a, b) => Number(b.exact) - Number(a.exact) || b.weight - a.weight);
+    .sort((a, b) => Number(b.isExact) - Number(a.isExact) || b.weight - a.weight);
 }
 
 /** For "Aurangabad, Bihar". */
-function matchesInState(words: string[]): Match[] {
-  return words.flatMap((_, split) => {
-    const state = matchesOf(words.slice(split)).find(({ place }) => place.name === place.state);
-    return matchesOf(words.slice(0, split)).filter(
-      ({ place }) => place.state === state?.place.name,
+function findMatchesInState(words: string[]): Match[] {
+  return words.flatMap((_, splitIndex) => {
+    if (splitIndex === 0) return [];
+    const state = findMatches(words.slice(splitIndex)).find(
+      ({ place, cost }) => place.name === place.state && cost <= MATCH_COST.twoTypos,
+    );
+    if (!state) return [];
+    return findMatches(words.slice(0, splitIndex)).filter(
+      ({ place }) => place.state === state.place.name,
     );
   });
 }
 
+function getReaderName({ name, allNames, cost }: Match, text: string, bestCost: number): string {
+  const script = getIndicScript(text);
+  const inScript = [name, ...allNames].find((known) => getIndicScript(known) === script);
+  return inScript ?? getReaderSpelling(text, { name, cost }, bestCost) ?? allNames[0] ?? name;
+}
+
 /** Towns and states, exact names first and then the larger ones. The first call builds an index. */
 export function searchPlaces(text: string): FoundPlace[] {
-  const words = typedWords(text.replace(/[ ,]india *$/i, ''));
-  const plain = matchesOf(words);
-  const inState = plain[0]?.exact ? [] : matchesInState(words);
+  const query = text.replace(ADMINISTRATIVE_SUFFIX, '');
+  const words = typedWords(query);
+  const plain = findMatches(words);
+  const inState = plain[0]?.isExact ? [] : findMatchesInState(words);
+  const likely = inState.filter(({ cost }) => cost < (plain[0]?.cost ?? Infinity));
+  const bestCost = Math.min(...plain.map(({ cost }) => cost));
   const found = new Map<Place, FoundPlace>();
-  for (const { place, name } of [...inState.filter(({ exact }) => exact), ...plain, ...inState]) {
+  for (const match of [...likely, ...plain, ...inState]) {
     if (found.size === searchPolicy.mostPlaces) break;
-    if (!found.has(place))
-      found.set(place, { ...place, ...(name !== place.name && { foundAs: name }) });
+    const { place, cost } = match;
+    if (found.has(place)) continue;
+    const foundAs = getReaderName(match, query, bestCost);
+    found.set(place, { ...place, cost, ...(foundAs !== place.name && { foundAs }) });
   }
   return [...found.values()];
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { searchPolicy } from '../policy';
 import { position, text } from '../schemas';
-import type { StationEntry } from '../search';
+import type { FoundLocality, FoundStation } from '../search';
 import { modes } from '../stations';
 import { returns, type RequestTable } from './spec';
 
@@ -9,6 +9,11 @@ export const searchRequests = {
   'search.stations': {
     who: 'anyone',
     input: z.object({ text: text(searchPolicy.longestText), mode: z.enum(modes), near: position }),
-    result: returns<StationEntry[]>(),
+    result: returns<FoundStation[]>(),
+  },
+  'search.localities': {
+    who: 'anyone',
+    input: z.object({ text: text(searchPolicy.longestText), near: position }),
+    result: returns<FoundLocality[]>(),
   },
 } as const satisfies RequestTable;

@@ -1,16 +1,35 @@
 import { brandKey, brandNames } from '../brands';
-import type { Pin } from '../pins';
+import { hasSwap, type Pin } from '../pins';
+import type { Fuel, Plug } from '../stations';
 import { soundOf, wordsOf } from '../spelling';
+
+/** Something that a station supplies. */
+export type Supply = Plug | Fuel | 'swap';
 
 /** What search knows of a station. It holds no status or price, so it seldom changes. */
 export type StationEntry = Pick<
   Pin,
   'id' | 'kind' | 'listed' | 'name' | 'operatorName' | 'address' | 'lat' | 'lng'
->;
+> & { supplies: Supply[] };
 
-export function entryOf(pin: StationEntry): StationEntry {
+export function entryOf(pin: Pin): StationEntry {
   const { id, kind, listed, name, operatorName, address, lat, lng } = pin;
-  return { id, kind, listed, name, operatorName, address, lat, lng };
+  const supplies = new Set<Supply>([
+    ...pin.chargers.flatMap(({ guns }) => guns.map(({ plug }) => plug)),
+    ...pin.fuels.map(({ fuel }) => fuel),
+  ]);
+  if (hasSwap(pin)) supplies.add('swap');
+  return {
+    id,
+    kind,
+    listed,
+    name,
+    operatorName,
+    address,
+    lat,
+    lng,
+    supplies: [...supplies].sort(),
+  };
 }
 
 /** Some stations, indexed by their words. */

@@ -3,31 +3,38 @@ import { brandKey } from '../brands';
 import { distanceKm, type Position } from '../geo';
 import { townNames } from '../places/town-names';
 import { searchPolicy } from '../policy/search';
-import { soundOf, typedWords, Vocabulary, wordsOf, type Fit } from '../spelling';
+import { MATCH_COST, soundOf, typedWords, Vocabulary, wordsOf } from '../spelling';
 import type { Shard, StationEntry } from './entries';
+import { parseQuery } from './keywords';
 
-/** Stations are ordered by the sum of their words' costs, and only then by distance. */
-const COSTS: Record<Fit, number> = { same: 1, start: 2, slip: 4, slips: 7 };
-/** People type "Tata charging station near me", and mean Tata. */
-const TRUE_OF_ANY_STATION = /^(ev|charging|chargers?|stations?|petrol|pumps?|bunk|near|me|in)$/;
-const FURTHER_THAN_ANYWHERE_KM = 100_000;
+export interface FoundStation extends StationEntry {
+  /** The sum of the typed words' costs. See `MATCH_COST`. */
+  cost: number;
+}
+
+/** Stations are ordered by cost, and only then by distance. */
+const KM_PER_COST = 1_000_000;
+const EXACT_NAME_COST = -1;
 
 interface Loaded extends Omit<Shard, 'sounds'> {
   sounds: Map<string, number[]>;
 }
 
-/** The sounds that one typed word may stand for, with their costs, the dearest first. */
-type Readings = [sound: string, cost: number][];
+/** The sounds that one typed word may stand for, with their costs. */
+type WordMatches = Map<string, number>;
 
-/** For each station, what the words cost together. Zero where one of them is missing. */
-function costsIn({ entries, sounds }: Loaded, words: Readings[]): Uint8Array {
-  return words
-    .map((readings) => {
-      const costs = new Uint8Array(entries.length);
-      for (const [sound, cost] of readings) sounds.get(sound)?.forEach((at) => (costs[at] = cost));
-      return costs;
-    })
-    .reduce((sums, costs) => sums.map((sum, at) => (sum && costs[at] ? sum + costs[at] : 0)));
+/** For each station, what the words cost together. It is infinite where one of them is missing. */
+function calculateCosts({ entries, sounds }: Loaded, words: WordMatches[]): Float64Array {
+  const totals = new Float64Array(entries.length);
+  for (const matches of words) {
+    const costs = new Float64Array(entries.length).fill(Infinity);
+    for (const [sound, cost] of matches) {
+      for (const index of sounds.get(sound) ?? [])
+        costs[index] = Math.min(costs[index] ?? cost, cost);
+    }
+    costs.forEach((cost, index) => (totals[index] = (totals[index] ?? 0) + cost));
+  }
+  return totals;
 }
 
 /** Finds stations that have every typed word in their name, operator or address. */
@@ -48,42 +55,59 @@ export class StationIndex {
     return this;
   }
 
-  /** Exact names first, then whole words, beginnings and slips, and of equals the nearest. */
-  search(text: string, near: Position): StationEntry[] {
-    const words = typedWords(text);
-    const letters = words.join('');
+  /** Exact names first, then by cost, and of equals the nearest. Everyday words act as a filter. */
+  search(text: string, near: Position, limit: number = searchPolicy.mostStations): FoundStation[] {
+    const typed = typedWords(text);
+    const letters = typed.join('');
     if (letters.length < searchPolicy.shortestText) return [];
-    const telling = words.filter((word) => !TRUE_OF_ANY_STATION.test(word));
-    const readings = (telling.length > 0 ? telling : words).map((word) => this.readingsOf(word));
+    const { filter, name } = parseQuery(typed.join(' '));
+    const words = wordsOf(name);
+    const separate = words.map((word) => this.findWordMatches(word));
+    // "Indira Nagar" is also written "Indiranagar".
+    const joined = words.length > 1 ? [this.findWordMatches(words.join(''))] : null;
     const shards = [...this.shards.values()];
     // Whoever types "Indian Oil" wants the nearest one, not a far one that has no other name.
-    const brand = brandKey(telling.join(' '));
+    const brand = brandKey(name);
     const isCommon = !brand || shards.some(({ operators }) => operators.includes(brand));
-    const isExact = ({ name }: StationEntry) =>
+    const isExact = (entry: StationEntry) =>
       !isCommon &&
-      name.length <= letters.length + 2 * words.length &&
-      wordsOf(name).join('') === letters;
+      entry.name.length <= letters.length + 2 * typed.length &&
+      wordsOf(entry.name).join('') === letters;
+    // A list may not say what a station supplies, and its name may be the only sign.
+    const passesFilter = (entry: StationEntry) =>
+      !filter?.supply ||
+      entry.supplies.includes(filter.supply) ||
+      entry.name.toLowerCase().split(' ').includes(filter.supply);
 
-    const ranked = new FlatQueue<StationEntry>();
+    const ranked = new FlatQueue<[StationEntry, number]>();
     for (const shard of shards) {
-      const costs = costsIn(shard, readings);
-      shard.entries.forEach((entry, at) => {
-        if (!costs[at]) return;
-        const rank = isExact(entry) ? 0 : costs[at];
-        ranked.push(entry, rank * FURTHER_THAN_ANYWHERE_KM + distanceKm(near, entry));
+      const separateCosts = calculateCosts(shard, separate);
+      const joinedCosts = joined && calculateCosts(shard, joined);
+      shard.entries.forEach((entry, index) => {
+        const cost = Math.min(separateCosts[index] ?? Infinity, joinedCosts?.[index] ?? Infinity);
+        if (cost === Infinity || !passesFilter(entry)) return;
+        const rank = isExact(entry) ? EXACT_NAME_COST : cost;
+        ranked.push([entry, cost], rank * KM_PER_COST + distanceKm(near, entry));
       });
     }
-    return Array.from({ length: searchPolicy.mostStations }).flatMap(() => ranked.pop() ?? []);
+    const found: FoundStation[] = [];
+    for (let next = ranked.pop(); next && found.length < limit; next = ranked.pop()) {
+      found.push({ ...next[0], cost: next[1] });
+    }
+    return found;
   }
 
-  private readingsOf(word: string): Readings {
-    const fits = this.vocabulary.near(word);
+  /** Every match, the best first. */
+  findAll(text: string): FoundStation[] {
+    return this.search(text, searchPolicy.centreOfIndia, Infinity);
+  }
+
+  findWordMatches(word: string): WordMatches {
+    const matches = this.vocabulary.findMatches(word);
     const sound = soundOf(word);
     for (const other of this.townSounds.find((town) => town.includes(sound)) ?? []) {
-      fits.set(other, 'same');
+      matches.set(other, MATCH_COST.exact);
     }
-    return [...fits]
-      .map(([known, fit]): Readings[number] => [known, COSTS[fit]])
-      .sort(([, a], [, b]) => b - a);
+    return matches;
   }
 }

@@ -1,66 +1,86 @@
 import type { Position } from '@urjapath/domain/geo';
-import type { FoundPlace } from '@urjapath/domain/places';
 import { searchPolicy } from '@urjapath/domain/policy';
+import type { FoundArea, StationEntry } from '@urjapath/domain/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Field, type FieldProps } from '@/components/field';
 import { Stack } from '@/components/stack';
-import { Text } from '@/components/text';
-import { usePlaces } from '@/hooks/use-finder';
-import { PlaceRows } from './place-rows';
+import { useLocation } from '@/hooks/use-location';
+import { useSetting } from '@/hooks/use-setting';
+import { SearchResults } from './search-results';
+import { useSearch } from './use-search';
+import { useSearchSubmit } from './use-search-submit';
 
-const MOST_SUGGESTIONS = 4;
+const MAX_AREAS = 4;
+const MAX_STATIONS = 3;
+
+/** `state` is a town's state, or a locality's town. */
+type NamedPosition = Position & { name: string; state?: string };
 
 interface Props extends Pick<
   FieldProps,
   'label' | 'hint' | 'error' | 'icon' | 'placeholder' | 'trailing'
 > {
-  /** A chosen town, or any named position that the form sets, such as the driver's own. */
-  value: (Position & { name: string; state?: string }) | null;
+  /** A chosen suggestion, or any named position that the form sets, such as the driver's own. */
+  value: NamedPosition | null;
   /** Typing over a choice gives null, until a suggestion is chosen. */
-  onChange: (town: FoundPlace | null) => void;
+  onChange: (place: NamedPosition | null) => void;
 }
 
-/** A form field that suggests towns as the driver types. It needs no connection. */
+/** A form field that suggests towns, localities and stations. Towns need no connection. */
 export function PlacePicker({ value, onChange, ...field }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
-  const asking = !value && typed.trim().length >= searchPolicy.shortestText;
-  const towns = usePlaces(asking ? typed : '', searchPolicy.mostPlaces)
-    ?.filter(({ kind }) => kind === 'town')
-    .slice(0, MOST_SUGGESTIONS);
+  const [mode] = useSetting('mode');
+  const query = !value && typed.trim().length >= searchPolicy.shortestText ? typed.trim() : '';
+  const search = useSearch(query, mode, useLocation().position);
+  const areas = search.areas.filter(({ kind }) => kind !== 'state');
 
-  function type(text: string) {
+  function changeText(text: string) {
     setTyped(text);
     if (value) onChange(null);
   }
 
-  function pick(town: FoundPlace | undefined) {
-    if (!town) return;
+  function pickPlace(place: NamedPosition) {
     Keyboard.dismiss();
     setTyped('');
-    onChange(town);
+    onChange(place);
   }
+
+  function pickArea(area: FoundArea) {
+    const { name, lat, lng } = area;
+    pickPlace({ name, lat, lng, state: area.kind === 'locality' ? area.town : area.state });
+  }
+
+  const pickStation = ({ name, lat, lng }: StationEntry) => pickPlace({ name, lat, lng });
+
+  const submit = useSearchSubmit(query, search, () => {
+    if (search.stationsLead && search.stations[0]) pickStation(search.stations[0]);
+    else if (areas[0]) pickArea(areas[0]);
+  });
 
   return (
     <Stack gap="sm">
       <Field
         icon="location-outline"
-        placeholder={t('search.townField')}
+        placeholder={t('search.prompt')}
         {...field}
         value={value ? [...new Set([value.name, value.state ?? value.name])].join(', ') : typed}
-        onChangeText={type}
-        onSubmitEditing={() => pick(towns?.[0])}
+        onChangeText={changeText}
+        onSubmitEditing={submit}
         selectTextOnFocus
         autoCorrect={false}
         maxLength={searchPolicy.longestText}
       />
-      {asking && towns && <PlaceRows places={towns} onPick={pick} />}
-      {asking && towns?.length === 0 && (
-        <Text role="status" variant="note">
-          {t('search.noTown')}
-        </Text>
+      {!!query && (
+        <SearchResults
+          search={{ ...search, areas }}
+          maxAreaCount={MAX_AREAS}
+          maxStationCount={MAX_STATIONS}
+          onPickArea={pickArea}
+          onPickStation={pickStation}
+        />
       )}
     </Stack>
   );

@@ -65,6 +65,18 @@ export function AvailabilityChips({ mode }: { mode: Mode }) {
   ));
 }
 
+export function SwapChip() {
+  const { t } = useTranslation();
+  const { filter, change } = useMapFilter('electric');
+  return (
+    <Chip
+      label={t('search.supplies.swap')}
+      selected={filter.swap}
+      onPress={() => change({ swap: !filter.swap })}
+    />
+  );
+}
+
 /** One for each of the driver's vehicles that can use this mode's stations. */
 export function VehicleChips({ mode }: { mode: Mode }) {
   const { t } = useTranslation();

@@ -21,7 +21,7 @@ import { useSetting } from '@/hooks/use-setting';
 import { makeStyles, useTheme } from '@/theme';
 import { AlertsControl } from './alerts-control';
 import { FavouritesChip } from './favourites-chip';
-import { AvailabilityChips, FuelChips, VehicleChips } from './filter-chips';
+import { AvailabilityChips, FuelChips, SwapChip, VehicleChips } from './filter-chips';
 import { FilterControl } from './filter-control';
 import { HubServiceControls } from './hub-service-controls';
 import { MapNotice } from './map-notice';
@@ -155,6 +155,7 @@ export function MapScreen() {
             {mode === 'fuel' && <FuelChips />}
             <AvailabilityChips mode={mode} />
             <VehicleChips mode={mode} />
+            {mode === 'electric' && <SwapChip />}
             <FavouritesChip from={position} onOpen={open} />
           </ChipRow>
           {!stations.unreachable && <StaleBanner stale={stations.stale} />}

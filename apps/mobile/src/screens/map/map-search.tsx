@@ -1,27 +1,24 @@
 import type { Position } from '@urjapath/domain/geo';
-import type { Place } from '@urjapath/domain/places';
 import { searchPolicy } from '@urjapath/domain/policy';
-import type { StationEntry } from '@urjapath/domain/search';
+import type { FoundArea, StationEntry } from '@urjapath/domain/search';
 import type { Mode } from '@urjapath/domain/stations';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Keyboard, ScrollView, TextInput } from 'react-native';
 import type { Camera } from '@/adapters/map-view';
-import { Divider } from '@/components/divider';
 import { Icon } from '@/components/icon';
 import { RoundControl } from '@/components/round-control';
-import { PlaceRows } from '@/components/search/place-rows';
+import { SearchResults } from '@/components/search/search-results';
+import { useSearch } from '@/components/search/use-search';
+import { useSearchSubmit } from '@/components/search/use-search-submit';
 import { Row, Stack } from '@/components/stack';
-import { Text } from '@/components/text';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { usePlaces } from '@/hooks/use-finder';
 import { makeStyles, useTheme } from '@/theme';
-import { StationRows } from './station-rows';
-import { useStationSearch } from './use-station-search';
+import { SearchFilterRow } from './search-filter-row';
+import { useSearchFilter } from './use-search-filter';
 
-const ZOOM = { state: 6, town: 11, station: 15 };
-const MOST_PLACES = { withStations: 3, citySearch: 6 };
-const MIDDLE_OF_INDIA = { lat: 22, lng: 79 };
+const STATION_ZOOM = 15;
+const MAX_AREAS = { withStations: 3, citySearch: 6 };
 
 interface Props {
   mode: Mode;
@@ -51,29 +48,33 @@ export function MapSearch({
   const styles = useStyles();
   const [text, setText] = useState('');
   const query = text.trim().length >= searchPolicy.shortestText ? text.trim() : '';
-  const places = usePlaces(text, MOST_PLACES[citySearch ? 'citySearch' : 'withStations']);
-  const search = useStationSearch(query, mode, near ?? MIDDLE_OF_INDIA);
-  const searching = !!query && (search.state === 'searching' || !places);
-  const nothing = !places?.length && search.stations.length === 0;
+  const search = useSearch(query, mode, near);
+  const { filter } = search;
+  const applyFilter = useSearchFilter(filter);
+  const searching = !!query && search.state === 'searching';
   const label = t(citySearch ? 'search.cityField' : 'search.field');
   useAndroidBack(text ? () => setText('') : null);
 
-  function goTo({ lat, lng }: Position, zoom: number) {
+  function finishSearch(camera?: Camera) {
     Keyboard.dismiss();
     setText('');
-    onMove({ centre: { lat, lng }, zoom });
+    applyFilter();
+    if (camera) onMove(camera);
   }
 
-  const goToPlace = (place: Place) => goTo(place, ZOOM[place.kind]);
+  const showArea = ({ bounds }: FoundArea) => finishSearch({ bounds });
 
-  function openStation(station: StationEntry) {
-    goTo(station, ZOOM.station);
-    onOpenStation(station.id);
+  function openStation({ id, lat, lng }: StationEntry) {
+    finishSearch({ centre: { lat, lng }, zoom: STATION_ZOOM });
+    onOpenStation(id);
   }
 
-  function pickFirst() {
-    if (places?.[0]) goToPlace(places[0]);
-  }
+  const submit = useSearchSubmit(query, search, () => {
+    const { name, areas, stations, stationsLead } = search;
+    if (!name) finishSearch();
+    else if (stationsLead && stations[0]) openStation(stations[0]);
+    else if (areas[0]) showArea(areas[0]);
+  });
 
   return (
     <>
@@ -87,7 +88,7 @@ export function MapSearch({
           <TextInput
             role="searchbox"
             aria-label={label}
-            placeholder={label}
+            placeholder={t(citySearch ? 'search.cityPrompt' : 'search.prompt')}
             placeholderTextColor={colors.quiet}
             keyboardAppearance={scheme}
             enterKeyHint="search"
@@ -96,7 +97,7 @@ export function MapSearch({
             maxLength={searchPolicy.longestText}
             value={text}
             onChangeText={setText}
-            onSubmitEditing={citySearch ? pickFirst : undefined}
+            onSubmitEditing={submit}
             style={styles.input}
           />
           {text ? (
@@ -111,12 +112,15 @@ export function MapSearch({
             style={styles.results}
             contentContainerStyle={styles.rows}
           >
-            <PlaceRows places={places ?? []} onPick={goToPlace} />
-            {!!places?.length && search.stations.length > 0 && <Divider />}
-            <StationRows search={search} onPick={openStation} />
-            {nothing && (searching || search.state === 'complete') && (
-              <Text role="status">{t(searching ? 'search.searching' : 'search.nothing')}</Text>
+            {filter && (
+              <SearchFilterRow filter={filter} name={search.name} onPress={finishSearch} />
             )}
+            <SearchResults
+              search={search}
+              maxAreaCount={MAX_AREAS[citySearch ? 'citySearch' : 'withStations']}
+              onPickArea={showArea}
+              onPickStation={openStation}
+            />
           </ScrollView>
         )}
       </Stack>

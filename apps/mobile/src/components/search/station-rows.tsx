@@ -8,10 +8,10 @@ import { Stack } from '@/components/stack';
 import { kindIcons } from '@/components/station/words';
 import { useLocation } from '@/hooks/use-location';
 import { formatDistance } from '@/i18n';
-import type { StationSearch } from './use-station-search';
+import type { Search } from './use-search';
 
 interface Props {
-  search: StationSearch;
+  search: Search;
   onPick: (station: StationEntry) => void;
 }
 
