@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { showcase } from '@urjapath/dev-server/sample/index';
 import { checkpoint, expect, goOffline, relaunch, test } from '../support/journeys';
+import { LocalizedApp } from '../support/journeys/localized-app';
 
 const plaza = showcase['2.2.1'];
 
@@ -20,7 +21,7 @@ test('a driver finds towns and stations, also offline', { tag: '@map' }, async (
     await type(page, 'चेन्नई');
     await expect(places.first()).toContainText(/Chennai.*Tamil Nadu/);
     await type(page, 'Bombay');
-    await expect(places.first()).toContainText(/Mumbai.*Bombay · Maharashtra/);
+    await expect(places.first()).toContainText(/Bombay.*Mumbai · Maharashtra/);
     await expect(page.getByText('Places from GeoNames')).toBeVisible();
     await expect(stations.first(), 'the server knows what the phone has not seen').toContainText(
       'Mumbai',
@@ -79,5 +80,58 @@ test(
     await expect(cards(page).getByRole('listitem').first()).toBeVisible();
     await page.getByRole('button', { name: 'Show list' }).click();
     await expect(page.getByRole('article').first()).toContainText('Bengaluru');
+  },
+);
+
+test(
+  'a driver who reads only Hindi finds fuel, localities and stations',
+  { tag: '@search-scripts' },
+  async ({ openApp }) => {
+    const page = await openApp({ position: plaza.position, preferences: { language: 'hi' } });
+    const app = new LocalizedApp(page, 'hi');
+    const places = app.getByRole('group', 'search.places').getByRole('button');
+    const stations = app.getByRole('group', 'search.stations').getByRole('button');
+
+    await test.step('a town that no table has leads with the typed spelling', async () => {
+      await type(page, 'इटावा');
+      await expect(places.first()).toContainText(/इटावा.*Etawah · उत्तर प्रदेश/);
+    });
+
+    await test.step('a station and a locality', async () => {
+      await type(page, 'कब्बन पार्क');
+      await expect(stations.first()).toContainText('Cubbon Park');
+      await type(page, 'कोरमंगला');
+      await expect(places.first()).toContainText(/कोरमंगला.*Koramangala · Bengaluru/);
+      await checkpoint(page, 'locality search in Hindi');
+    });
+
+    await test.step('an everyday word filters the map', async () => {
+      await type(page, 'सीएनजी');
+      await expect(stations.first()).toBeVisible();
+      await checkpoint(page, 'filter search in Hindi');
+      await app.getRow('search.showOnMap').click();
+      await expect(app.getByRole('checkbox', 'fuels.cng')).toBeChecked();
+    });
+
+    await test.step('the search key waits for a locality, and takes it over a guess', async () => {
+      await type(page, 'Andheri चार्जिंग');
+      await page.getByRole('searchbox').press('Enter');
+      await expect(page.getByRole('listitem').first()).toContainText('Andheri');
+    });
+
+    await test.step('a city is framed whole', async () => {
+      await type(page, 'दिल्ली चार्जिंग स्टेशन');
+      await expect(places.first()).toContainText('Delhi');
+      await places.first().click();
+      await app.pressButton('map.showList');
+      for (const locality of ['Dwarka', 'Rohini', 'Mayur Vihar', 'Saket']) {
+        await expect(async () => {
+          await page.getByRole('article').last().scrollIntoViewIfNeeded();
+          expect(
+            await page.getByRole('article').filter({ hasText: locality }).count(),
+          ).toBeGreaterThan(0);
+        }).toPass({ timeout: 30_000 });
+      }
+    });
   },
 );

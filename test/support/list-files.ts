@@ -4,12 +4,14 @@ import { strToU8, zipSync } from 'fflate';
 export const readLines = (lines: string[], options?: FileOptions) =>
   readStationList(Buffer.from(lines.join('\n')), options);
 
-type Rows = (string | number)[][];
+/** A null cell has formatting and no value. */
+type Rows = (string | number | null)[][];
 
 function sheetXml(rows: Rows): string {
   const lines = rows.flatMap((cells, at) => {
     const written = cells.map((value, column) => {
       const address = `r="${String.fromCharCode(65 + column)}${at + 1}"`;
+      if (value === null) return `<c ${address} s="0"/>`;
       return typeof value === 'number'
         ? `<c ${address}><v>${value}</v></c>`
         : `<c ${address} t="inlineStr"><is><t>${value}</t></is></c>`;

@@ -158,3 +158,12 @@ describe.skipIf(!lists)('the real lists', () => {
     },
   );
 });
+
+it('ignores an empty formatted row at the bottom of a sheet', async () => {
+  const rows = [
+    ['kind', 'lat', 'lng'],
+    ['charging', 28.6, 77.2],
+  ];
+  const file = workbook({ Sites: Object.assign(rows, { 1_048_575: Array(20).fill(null) }) });
+  expect((await readStationList(file)).sites).toHaveLength(1);
+});

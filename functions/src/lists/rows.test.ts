@@ -181,3 +181,37 @@ it('takes a listed site for a partner’s when it is very near, or near and the 
     [at(40), at(160, { operatorName: 'TATA POWER' }), at(0, { kind: 'swap' })].filter(Boolean),
   ).toEqual([]);
 });
+
+it.each(['CCS2@60kW; Type2@3.3kW x2', '1 x CCS2 (60 kW), 2 × Type 2 (3.3 kW)'])(
+  'gives each plug of "%s" its own power and count',
+  async (plug) => {
+    expect((await read({ plug, power: '60' })).listedChargers).toEqual([
+      { standards: ['ccs2'], powerKw: 60, count: 1 },
+      { standards: ['type2'], powerKw: 3.3, count: 2 },
+    ]);
+  },
+);
+
+it.each(['CCS2@60kW; Type2', 'CCS2; Type2'])(
+  'leaves the AC power of "%s" unknown',
+  async (plug) => {
+    const { listedChargers } = await read({ plug, power: '60' });
+    expect(listedChargers.map(({ powerKw }) => powerKw)).toEqual([60, null]);
+  },
+);
+
+it.each(['\\N', 'NULL', '(null)', '<NA>', 'undefined'])(
+  'reads %s as an empty cell',
+  async (mark) => {
+    const site = await read({ name: mark, plug: mark, power: mark });
+    expect(site).toMatchObject({ name: 'Charging station', listedChargers: [], remarks: [] });
+  },
+);
+
+it.each([
+  ['Public Parking, Block C, Tilak Marg, New Delhi 110001', 'EESL, Tilak Marg'],
+  ['Near Metro Gate, Karol Bagh, Delhi', 'EESL, Karol Bagh'],
+  ['', 'EESL, Delhi'],
+])('names a nameless site at "%s" by its street', async (address, expected) => {
+  expect((await read({ operator: 'EESL', address, city: 'Delhi' })).name).toBe(expected);
+});

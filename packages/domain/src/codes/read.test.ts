@@ -44,3 +44,14 @@ test('any text gives a few keys, each fit to be a document id', () => {
     { seed: 3 },
   );
 });
+
+test.each([
+  '{"station":"PUNE-MALL-04","connector":2}',
+  '{"a":{"b":"2","c":"PUNE-MALL-04"}}',
+  '{"v":1,"cpId":"PUNE-MALL-04","gunNo":2}',
+])('%s names the printed reference and its gun', (code) => {
+  expect(readCode(code)).toEqual({
+    kind: 'charger',
+    readings: [{ key: 'PUNEMALL04', connectorId: '2' }],
+  });
+});

@@ -14,6 +14,9 @@ export type CodeMeaning =
   | { kind: 'charger'; readings: CodeReading[] };
 
 const MOST_READINGS = 6;
+const MAX_GUN_ID_LENGTH = 2;
+const GUN_KEY = /conn|gun|plug|port|socket|outlet/i;
+const VERSION_KEY = /^v(er|ersion)?$/i;
 const OWN_LINK = /^urjapath:\/{2,3}charger\/([^?#]*)/i;
 const BECKN_LINK = /^beckn:.*[?&]message\.catalogs\.items\.id=([^&#]*)/i;
 const ANY_LINK = /^(?:[a-z][a-z\d+.-]*:\/\/|(?:[a-z\d-]+\.)+[a-z]{2,}(?=\/))[^/?#]*(.*)/i;
@@ -66,7 +69,34 @@ function readLinkParts(afterHost: string): CodeReading[] {
     .flatMap(readId);
 }
 
+/** The text and number values at any depth, with their keys. Empty if `json` is invalid. */
+function listJsonValues(json: string): [key: string, value: string][] {
+  const values: [string, string][] = [];
+  try {
+    JSON.parse(json, (key, value: unknown) => {
+      if (typeof value === 'string' || typeof value === 'number') values.push([key, String(value)]);
+      return value;
+    });
+  } catch {
+    return [];
+  }
+  return values;
+}
+
+/** Each partner has its own keys, so any long value may be the id and a short one the gun. */
+function readJsonCode(json: string): CodeReading[] {
+  const values = listJsonValues(json);
+  const short = values.filter(([, value]) => value.length <= MAX_GUN_ID_LENGTH);
+  const gun = short.length === 1 ? short[0] : short.find(([key]) => GUN_KEY.test(key));
+  const connectorId = gun && !VERSION_KEY.test(gun[0]) ? gun[1] : undefined;
+  return values
+    .filter(([, value]) => value.length > MAX_GUN_ID_LENGTH)
+    .flatMap(([, value]) => readingsOf(value))
+    .map((reading) => ({ connectorId, ...reading }));
+}
+
 function readingsOf(code: string): CodeReading[] {
+  if (code.startsWith('{')) return readJsonCode(code);
   const own = OWN_LINK.exec(code)?.[1];
   if (own !== undefined) return readId(decode(own));
   const item = BECKN_LINK.exec(code)?.[1];

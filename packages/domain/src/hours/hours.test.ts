@@ -96,3 +96,12 @@ test('any week agrees with counting minutes round a dial', () => {
     { seed: 1, numRuns: 500 },
   );
 });
+
+test('00:00 to 23:59 every day is open across midnight', () => {
+  const weekly = [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, opens: 0, closes: 23 * 60 + 59 }));
+  const slot = {
+    from: Date.parse('2030-01-07T23:45+05:30'),
+    until: Date.parse('2030-01-08T00:15+05:30'),
+  };
+  expect(isOpenThroughout({ weekly, openings: [], closings: [] }, slot, 'Asia/Kolkata')).toBe(true);
+});

@@ -4,6 +4,13 @@ import { instantAt, localDays, weekdayOf } from '../zones';
 
 const LOOK_AHEAD = 31 * DAY;
 
+const MINUTES_PER_DAY = 24 * 60;
+
+/** OCPI and many forms cannot say 24:00, so 23:59 means midnight. */
+export function roundClosingMinute(closes: number): number {
+  return closes === MINUTES_PER_DAY - 1 ? MINUTES_PER_DAY : closes;
+}
+
 function regularSpans({ weekly }: OpeningHours, within: Span, zone: string): Span[] {
   if (weekly === null) return [within];
   // Yesterday's hours may run past midnight.
@@ -12,7 +19,10 @@ function regularSpans({ weekly }: OpeningHours, within: Span, zone: string): Spa
       .filter(({ day }) => day === weekdayOf(midnight))
       .map(({ opens, closes }) => ({
         from: instantAt(midnight + opens * MINUTE, zone),
-        until: instantAt(midnight + closes * MINUTE + (closes <= opens ? DAY : 0), zone),
+        until: instantAt(
+          midnight + roundClosingMinute(closes) * MINUTE + (closes <= opens ? DAY : 0),
+          zone,
+        ),
       })),
   );
 }

@@ -1,5 +1,6 @@
 import type { OpeningHours } from '../stations';
 import { DAY, MINUTE } from '../time';
+import { roundClosingMinute } from './open';
 
 interface DayHours {
   state: 'all_day' | 'closed' | 'periods';
@@ -18,7 +19,10 @@ function hoursOn({ weekly }: OpeningHours, day: number): DayHours {
     ?.filter((period) => period.day === day)
     .map(({ opens, closes }) => ({ opens, closes }))
     .sort((a, b) => a.opens - b.opens);
-  if (!periods || periods.some(({ opens, closes }) => !opens && (closes * MINUTE) % DAY === 0)) {
+  if (
+    !periods ||
+    periods.some(({ opens, closes }) => !opens && (roundClosingMinute(closes) * MINUTE) % DAY === 0)
+  ) {
     return { state: 'all_day', periods: [] };
   }
   return { state: periods.length > 0 ? 'periods' : 'closed', periods };

@@ -1,8 +1,8 @@
 import { MAX_TYPED_LENGTH, plainText } from '../input/text';
 
-/** What people and spreadsheets put where they have nothing. */
+/** What people, spreadsheets and databases put where they have nothing. */
 const NOTHING =
-  /^([-–—.?_ ]*|n\.?\/?a\.?|nil|null|none|nan|unknown|not available|#n\/a|#[a-z/0]+[!?])$/i;
+  /^([-–—.?_ ]*|n\.?\/?a\.?|nil|\\N|[<([]?(?:null|na|blank|empty)[>)\]]?|undefined|none|nan|nat|unknown|not available|#n\/a|#[a-z/0]+[!?])$/i;
 
 /** A cell's text on one line, without what copying left in it. Indian scripts need the joiners. */
 export function tidyCell(cell: string): string {

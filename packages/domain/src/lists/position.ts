@@ -1,7 +1,7 @@
 import type { Position } from '../geo';
+import { liesInIndia } from '../india';
 import { plainText } from '../input/text';
 import { readFigure } from './cells';
-import { liesInIndia } from './india';
 import type { Cells, Remark, SkipReason } from './model';
 
 const SEXAGESIMAL = /^(\d+) ?[°º ] ?([\d.]+) ?(?:['′’]|(?= )|$)(?: ?([\d.]+) ?(?:["″”]|''|’’)?)?$/;

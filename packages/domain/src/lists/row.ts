@@ -1,3 +1,4 @@
+import { findStreetName } from '../addresses';
 import { brandKey, brandNames } from '../brands';
 import { roundPosition } from '../geo';
 import { fuels } from '../stations';
@@ -77,14 +78,17 @@ export function readRow(
   if (cells.hours && !hours) doubt('bad_hours', cells.hours);
   const operator = readOperator(cells.operator ?? '');
   const city = cityOf(cells.city ?? '');
+  const address = cells.address ? readAddress(cells.address) : '';
   return {
     key: [kind, operator.key, lat, lng].join(),
     kind,
     name:
       withoutContacts(cells.name ?? '') ||
-      [operator.name || title, city].filter(Boolean).join(', '),
+      [operator.name || title, findStreetName(address, city, operator.name) || city]
+        .filter(Boolean)
+        .join(', '),
     operatorName: operator.name,
-    address: cells.address ? readAddress(cells.address) : '',
+    address,
     city,
     ...position,
     hours,

@@ -1,6 +1,7 @@
 import { codeKey, readCode, siteKey, type CodeClaim } from '../codes';
 import { isOpenAt } from '../hours';
 import {
+  isFields,
   keyPart,
   readEnum,
   readFields,
@@ -15,7 +16,7 @@ import type { Instant } from '../time';
 import { readElectrics } from './electrics';
 
 /** The time of a status is when we saw it change, which a feed cannot say. */
-export type FeedConnector = Omit<Connector, 'statusAt'> & { ocpi: NonNullable<Connector['ocpi']> };
+export type FeedConnector = Omit<Connector, 'statusAt'>;
 
 export interface Site extends Pick<Station, 'id' | 'lat' | 'lng' | 'hours' | 'timeZone'> {
   networkId: string;
@@ -56,7 +57,7 @@ function keyOfSticker(code: string | null): string | undefined {
   return meaning.kind === 'charger' ? meaning.readings[0]?.key : undefined;
 }
 
-/** A site's connectors, and the codes that lead to them. Parts with no id are left out. */
+/** A site's connectors, and the codes that lead to them. A part with no id is listed, but cannot be started. */
 export function readChargers(evses: Fields[], site: Site, now: Instant) {
   const { networkId, party, locationId, lat, lng } = site;
   const connectors = new Map<string, FeedConnector>();
@@ -70,27 +71,28 @@ export function readChargers(evses: Fields[], site: Site, now: Instant) {
     claims.set(key, { key, lat, lng, connectorIds, owned: site.registered && isOwn });
   }
 
-  for (const evse of evses.filter(isInService)) {
+  for (const [evseIndex, evse] of evses.filter(isInService).entries()) {
     const evseId = readText(evse.evse_id);
     const reference = readText(evse.physical_reference);
     const evseUid = readText(evse.uid) ?? evseId;
-    if (!evseUid) continue;
+    const evseName = evseUid ?? `#${evseIndex + 1}`;
     const keys = [wholeSite, keyOfSticker(evseId ?? evseUid), keyOfSticker(reference)];
-    for (const connector of readList(evse.connectors).map(readFields).filter(isInService)) {
+    const guns = readList(evse.connectors).filter(isFields).filter(isInService);
+    for (const [gunIndex, connector] of guns.entries()) {
       const connectorId = readText(connector.id);
-      if (!connectorId) continue;
-      const id = `${keyPart(evseUid)}~${keyPart(connectorId)}`;
+      const id = `${keyPart(evseName)}~${keyPart(connectorId ?? `#${gunIndex + 1}`)}`;
       if (connectors.has(id)) continue;
       connectors.set(id, {
         id,
         stationId: site.id,
-        evseKey: objectKey(networkId, party, locationId, evseUid),
-        label: reference ?? evseId ?? evseUid,
+        evseKey: objectKey(networkId, party, locationId, evseName),
+        label: reference ?? evseId ?? evseName,
         ...readElectrics(connector, site.inIndia),
         status: readStatus(evse.status ?? connector.status, site, now),
         tariffIds: readTariffIds(connector, site),
         reservable: readList(evse.capabilities).map(readEnum).includes('RESERVABLE'),
-        ocpi: { networkId, ...party, locationId, evseUid, connectorId },
+        ocpi:
+          evseUid && connectorId ? { networkId, ...party, locationId, evseUid, connectorId } : null,
       });
       for (const key of new Set([...keys, keyOfSticker(readText(connector.qr_code))])) {
         if (key) claim(key, id);

@@ -7,7 +7,7 @@ const LEAST_WATTS = { fast: 2000, slow: 100 };
 const LIGHT_VEHICLE_PLUGS: Plug[] = ['bharat_dc', 'type6', 'type7'];
 /** From here up, a three-phase voltage is line-to-line. */
 const LINE_TO_LINE_VOLTS = 340;
-const MOST_STATED_KW = 4000;
+const MAX_STATED_KW = { AC: 100, DC: 4000 };
 /** The highest voltage and the highest current are seldom available together. */
 const MOST_ESTIMATED_KW = { AC: 44, DC: 400 };
 
@@ -40,13 +40,14 @@ export function readElectrics(
     if (power === null) return null;
     const kind = current === 'AC' || LIGHT_VEHICLE_PLUGS.includes(standard) ? 'slow' : 'fast';
     const kw = power < LEAST_WATTS[kind] ? power : power / 1000;
-    return kw <= MOST_STATED_KW ? kw : null;
+    return kw <= MAX_STATED_KW[current] ? kw : null;
   }
 
   function estimatedKw(): number {
     if (volts === null || amps === null) return 0;
     const factor = current === 'DC' ? 1 : phaseFactor(powerType, volts);
-    return Math.min((volts * amps * factor) / 1000, MOST_ESTIMATED_KW[current]);
+    const kw = (volts * amps * factor) / 1000;
+    return kw <= MAX_STATED_KW.DC ? Math.min(kw, MOST_ESTIMATED_KW[current]) : 0;
   }
 
   return { standard, current, powerKw: Math.round((statedKw() ?? estimatedKw()) * 10) / 10 };

@@ -138,3 +138,26 @@ test('opening hours keep what can be read', () => {
   });
   expect(read({ opening_times: { twentyfourseven: false } }).station.hours).toBeNull();
 });
+
+test('an Indian site with latitude and longitude exchanged is corrected', () => {
+  const { station } = read({
+    country: 'IND',
+    coordinates: { latitude: '73.8567', longitude: '18.5204' },
+  });
+  expect(station).toMatchObject({ lat: 18.5204, lng: 73.8567 });
+});
+
+test('an Indian site with a position abroad is skipped with the reason', () => {
+  expect(read({ country: 'IND', coordinates: { latitude: '52.1', longitude: '5.1' } })).toBe(
+    'outside_india',
+  );
+});
+
+test('a connector with no id is listed without an address for commands', () => {
+  expect(readConnector({ id: null })).toMatchObject({ status: 'available', ocpi: null });
+});
+
+test('an impossible power is unknown', () => {
+  const impossible = { max_electric_power: 9e9, max_voltage: 400_000, max_amperage: 32_000 };
+  expect(readConnector(impossible).powerKw).toBe(0);
+});

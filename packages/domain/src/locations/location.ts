@@ -14,7 +14,15 @@ import { ingestPolicy } from '../policy';
 import type { Station } from '../stations';
 import type { Instant } from '../time';
 import { isInService, readChargers, type FeedConnector } from './chargers';
-import { isInIndia, readAmenities, readFlag, readHours, readPosition, readTimeZone } from './place';
+import {
+  correctPosition,
+  isInIndia,
+  readAmenities,
+  readFlag,
+  readHours,
+  readPosition,
+  readTimeZone,
+} from './place';
 
 /** Who sent an object. */
 export interface Sender {
@@ -49,7 +57,13 @@ export interface Listing {
 }
 
 type SkipReason =
-  'no_id' | 'not_published' | 'no_evse_in_service' | 'no_position' | 'no_connectors' | 'too_large';
+  | 'no_id'
+  | 'not_published'
+  | 'no_evse_in_service'
+  | 'no_position'
+  | 'outside_india'
+  | 'no_connectors'
+  | 'too_large';
 
 /** The network means the location not to be shown. Any other reason is a fault in its data. */
 export function isWithdrawal(reason: string): boolean {
@@ -76,8 +90,10 @@ export function readLocation(source: Fields, sender: Sender, now: Instant): List
   if (!locationId) return 'no_id';
   if (readFlag(source.publish) === false) return 'not_published';
   const evses = readList(source.evses).map(readFields);
-  const position = readPosition(source, evses);
-  if (!position) return 'no_position';
+  const statedPosition = readPosition(source, evses);
+  if (!statedPosition) return 'no_position';
+  const position = correctPosition(source, statedPosition);
+  if (!position) return 'outside_india';
   if (!Array.isArray(source.evses ?? [])) return 'no_connectors';
   if (!evses.some(isInService)) return 'no_evse_in_service';
 

@@ -1,4 +1,5 @@
 import type { Position } from '../geo';
+import { liesInIndia } from '../india';
 import {
   readDateTime,
   readEnum,
@@ -37,9 +38,17 @@ export function readPosition(location: Fields, evses: Fields[]): Position | null
   return positions.find(({ lat, lng }) => lat !== lng) ?? positions[0] ?? null;
 }
 
+const readCountry = (location: Fields) =>
+  readEnum(location.country) || readEnum(location.country_code);
+
 export function isInIndia(location: Fields): boolean {
-  const country = readEnum(location.country) || readEnum(location.country_code);
-  return ['IND', 'IN', 'INDIA', ''].includes(country);
+  return ['IND', 'IN', 'INDIA', ''].includes(readCountry(location));
+}
+
+/** Exchanges latitude and longitude if an Indian site needs it. Null if it still lies abroad. */
+export function correctPosition(location: Fields, position: Position): Position | null {
+  if (!readCountry(location) || !isInIndia(location)) return position;
+  return [position, { lat: position.lng, lng: position.lat }].find(liesInIndia) ?? null;
 }
 
 export function readTimeZone(location: Fields): string {

@@ -48,3 +48,15 @@ test('tidying twice changes nothing more', () => {
     { seed: 12 },
   );
 });
+
+test('a location PATCH with one of two EVSEs changes only what it carries', () => {
+  const body = { evses: [{ uid: 'B', status: 'CHARGING' }], last_updated: stamp(0) };
+  const { evses } = applyUpdate(site, { method: 'PATCH', path: [], body }, NOW);
+  expect(evses).toEqual([anEvse('A'), anEvse('B', { status: 'CHARGING', last_updated: stamp(0) })]);
+});
+
+test('an EVSE PATCH with a new connector keeps the other connectors', () => {
+  const body = { connectors: [{ id: '2' }], last_updated: stamp(0) };
+  const { evses } = applyUpdate(site, { method: 'PATCH', path: ['A'], body }, NOW);
+  expect(evses[0].connectors.map(({ id }) => id)).toEqual(['1', '2']);
+});

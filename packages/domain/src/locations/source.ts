@@ -69,6 +69,26 @@ export function keepNewer(held: Fields, incoming: Fields, now: Instant, depth = 
   return children.length > 0 ? { ...later, [level.list]: children } : later;
 }
 
+/** Networks send only the EVSEs and connectors that changed, so those are merged by id. */
+function mergePatch(held: Fields, patch: Fields, depth: number): Fields {
+  const level = LEVELS[depth];
+  if (!level || !(level.list in patch)) return { ...held, ...patch };
+  const { last_updated } = patch;
+  const updated = childrenOf(held, level).map((child) => {
+    const childPatch = findChild(patch, level, idOf(child, level));
+    if (!childPatch) return child;
+    return mergePatch(
+      child,
+      last_updated ? { last_updated, ...childPatch } : childPatch,
+      depth + 1,
+    );
+  });
+  const added = childrenOf(patch, level).filter(
+    (child) => !findChild(held, level, idOf(child, level)),
+  );
+  return { ...held, ...patch, [level.list]: [...updated, ...added] };
+}
+
 export interface LocationUpdate {
   method: 'PUT' | 'PATCH';
   /** Empty for the location, then an EVSE's uid, then a connector's id. */
@@ -88,7 +108,7 @@ export function applyUpdate(
   const id = path[depth];
   if (!level || id === undefined) {
     if (!held) return method === 'PUT' ? body : null;
-    return keepNewer(held, method === 'PUT' ? body : { ...held, ...body }, now, depth);
+    return keepNewer(held, method === 'PUT' ? body : mergePatch(held, body, depth), now, depth);
   }
   if (!held) return null;
   const before = findChild(held, level, id);

@@ -3,7 +3,7 @@ import { typedEmail, typedPhone } from '../accounts';
 import { siteServices } from '../flags';
 import { parseGstin } from '../input';
 import { plainText } from '../input/text';
-import { liesInIndia } from '../lists/india';
+import { liesInIndia } from '../india';
 import { listPolicy, officePolicy } from '../policy';
 import { id, instant, paise, position, text } from '../schemas';
 import { localText } from '../shop';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { searchPlaces } from '.';
-import { liesInIndia } from '../lists/india';
+import { liesInIndia } from '../india';
 import { buildGazetteer } from './gazetteer';
 import { townNames } from './town-names';
 
@@ -25,11 +25,22 @@ it.each([
   ['मद्रास', 'Chennai, Tamil Nadu'],
   ['Delhi NCR', 'Delhi, Delhi'],
   ['Manali HP', 'Manali, Himachal Pradesh'],
+  ['इटावा', 'Etawah, Uttar Pradesh'],
+  ['ஆம்பூர்', 'Ambur, Tamil Nadu'],
+  ['రేణిగుంట', 'Renigunta, Andhra Pradesh'],
+  ['ಚಿಂತಾಮಣಿ', 'Chintamani, Karnataka'],
+  ['বোলপুর', 'Bolpur, West Bengal'],
+  ['बारामती तालुका', 'Baramati, Maharashtra'],
   // Exact, although a far larger city is one slip away.
   ['Dehri', 'Dehri, Bihar'],
 ])('finds "%s" as %s', (text, expected) => {
   const [first] = searchPlaces(text);
   expect(`${first?.name}, ${first?.state}`).toBe(expected);
+});
+
+it('gives the typed spelling to the best match only', () => {
+  const named = searchPlaces('ஆம்பூர்').filter(({ foundAs }) => foundAs === 'ஆம்பூர்');
+  expect(named.map(({ name }) => name)).toEqual(['Ambur']);
 });
 
 it('finds each town first by every one of its names', () => {

@@ -1,5 +1,14 @@
 import { expect, it } from 'vitest';
-import { applyChanges, buildShard, StationIndex, type StationEntry } from '.';
+import {
+  applyChanges,
+  buildShard,
+  parseQuery,
+  rankAreas,
+  searchLocalities,
+  StationIndex,
+  type StationEntry,
+} from '.';
+import { searchPlaces } from '../places';
 
 const HERE = { lat: 13, lng: 77.6 };
 
@@ -10,12 +19,15 @@ const entries = [
   ['Phoenix Mall East', 'Tata Power', 'Whitefield'],
   ['Sai Fuels', 'Bharat Petroleum', 'Hosur'],
   ['Indian Oil', '', 'Delhi'],
+  ['Cubbon Park Plaza', 'Ather', 'Plot 4, Koramangala, Mysuru'],
+  ['Metro Hub', 'Ather', 'Near Bus Depot, Andheri East 400069, Mumbai'],
 ].map(([name, operatorName, address], at): StationEntry => {
   const position = { lat: HERE.lat + at, lng: HERE.lng };
   return {
     id: `${at}`,
     kind: 'fuel',
     listed: true,
+    supplies: at === 3 ? ['cng'] : [],
     name: name!,
     operatorName: operatorName!,
     address: address!,
@@ -38,6 +50,10 @@ it.each([
   ['another spelling and an unfinished word', 'sri sai gre', '0'],
   ['an operator’s initials', 'BPCL', '3'],
   ['a town under any of its names', 'ಬೆಂಗಳೂರು', '01'],
+  ['a station in another script', 'कब्बन पार्क', '5'],
+  ['an operator in another script', 'டாடா பவர்', '12'],
+  ['initials in another script', 'बीपीसीएल', '3'],
+  ['only stations with the fuel that is named', 'sai सीएनजी', '3'],
   ['only the number typed', 'sector 63', '1'],
   ['nothing when one word is missing', 'phoenix hosur', ''],
   ['nothing for punctuation', '.*', ''],
@@ -48,6 +64,40 @@ it.each([
       .map(({ id }) => id)
       .join(''),
   ).toBe(ids);
+});
+
+it.each([
+  ['CNG', 'fuel', 'cng', ''],
+  ['सी एन जी पंप लाजपत नगर', 'fuel', 'cng', 'लाजपत नगर'],
+  ['ಸಿಎನ್‌ಜಿ', 'fuel', 'cng', ''],
+  ['petrol pump near me', 'fuel', 'petrol', ''],
+  ['CNG petrol pump', 'fuel', 'cng', ''],
+  ['పెట్రోల్ బంక్', 'fuel', 'petrol', ''],
+  ['পেট্রোল পাম্প', 'fuel', 'petrol', ''],
+  ['CCS 2', 'electric', 'ccs2', ''],
+  ['battery swap', 'electric', 'swap', ''],
+  ['பேட்டரி மாற்றம்', 'electric', 'swap', ''],
+  ['ಬ್ಯಾಟರಿ ಬದಲಾವಣೆ', 'electric', 'swap', ''],
+  ['दिल्ली चार्जिंग स्टेशन', 'electric', null, 'दिल्ली'],
+  ['ఛార్జింగ్ స్టేషన్', 'electric', null, ''],
+])('reads "%s" as a filter', (text, mode, supply, name) => {
+  expect(parseQuery(text)).toEqual({ filter: { mode, supply }, name });
+});
+
+it('keeps "station" in a name that has no keyword', () => {
+  expect(parseQuery('Railway Station')).toEqual({ filter: null, name: 'Railway Station' });
+});
+
+it('finds a locality in an address, under the spelling that was typed', () => {
+  expect(searchLocalities([index], 'कोरमंगला', HERE)).toMatchObject([
+    { name: 'Koramangala', town: 'Mysuru', foundAs: 'कोरमंगला', lat: 18 },
+  ]);
+});
+
+it('prefers a locality to a loose guess at a town', () => {
+  const localities = searchLocalities([index], 'Andheri', HERE);
+  const areas = rankAreas(searchPlaces('Andheri'), localities, index.search('Andheri', HERE));
+  expect(areas.map(({ name }) => name)).toEqual(['Andheri East']);
 });
 
 it('keeps a station that moved, whichever half of the move is told first', () => {
