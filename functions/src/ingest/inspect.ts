@@ -27,7 +27,7 @@ export function inspectFeed(reply: unknown, now: Instant) {
     if (typeof item.content === 'string') return [];
     const { lat, lng } = item.content.station;
     const connectors = item.content.connectors.map(({ ocpi, standard, powerKw, status }) => ({
-      evseUid: ocpi.evseUid,
+      evseUid: ocpi?.evseUid ?? null,
       standard,
       powerKw,
       status,

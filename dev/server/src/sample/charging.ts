@@ -1,3 +1,4 @@
+import { liesInIndia } from '@urjapath/domain/india';
 import type { NetworkPlan } from '../network';
 import type { EvseStatus, Version, WireLocation } from '../network/wire';
 import { brands, sampleIdentities } from './brands';
@@ -140,7 +141,8 @@ export function syntheticNetwork(count: number, version: Version = '2.2.1') {
   const locations = Array.from({ length: count }, (_location, index): WireLocation => {
     const dice = diceFor(`synthetic ${index}`);
     const anchor = dice.pick(dice.chance(0.6) ? urban : rural);
-    const site = { ...anchor, ...dice.near(anchor, anchor.highway ? 0.6 : 0.08) };
+    const position = dice.near(anchor, anchor.highway ? 0.6 : 0.08);
+    const site = liesInIndia(position) ? { ...anchor, ...position } : anchor;
     const style = site.highway ? highwayCars : dice.pick([cityCars, lightVehicles]);
     return locationFrom(sketchAt(site, brand, style, index + 1));
   });

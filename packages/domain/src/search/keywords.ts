@@ -41,7 +41,7 @@ const KEYWORDS: [mode: Mode, supply: Supply | null, words: string][] = [
 /** Dropped only beside a keyword: "Railway Station" and "Battery Lane" are names. */
 const FILLER_WORDS = `station, stations, point, pump, pumps, bunk, gas, battery, near, nearby, me, in,
   स्टेशन, स्थानक, पंप, गैस, बैटरी, बॅटरी, मेरे, के, पास, में, जवळ, স্টেশন, ব্যাটারি, কাছে, ஸ்டேஷன், நிலையம், பங்க்,
-  பேட்டரி, அருகில், బ్యాటరీ, దగ్గర, కేంద్రం, ಕೇಂದ್ರ, ಹತ್ತಿರ`;
+  பேட்டரி, அருகில், బంక్, బ్యాటరీ, దగ్గర, కేంద్రం, ಕೇಂದ್ರ, ಹತ್ತಿರ`;
 
 /** "सी एन जी" and "Type 2" are each one keyword. */
 const MAX_WORDS_PER_KEYWORD = 3;

@@ -92,7 +92,9 @@ export class StationIndex {
     }
     const found: FoundStation[] = [];
     for (let next = ranked.pop(); next && found.length < limit; next = ranked.pop()) {
-      found.push({ ...next[0], cost: next[1] });
+      const [entry, cost] = next;
+      if (cost > (found[0]?.cost ?? cost) + MATCH_COST.typo) break;
+      found.push({ ...entry, cost });
     }
     return found;
   }
