@@ -4,7 +4,6 @@ import {
   isFields,
   keyPart,
   readEnum,
-  readFields,
   readList,
   readText,
   objectKey,
