@@ -1,74 +1,98 @@
-import { isMeterSilent, nextMeterCheck, type Session } from '@urjapath/domain/charging';
+import type { Session } from '@urjapath/domain/charging';
 import { emptyBill } from '@urjapath/domain/money';
-import { chargingPolicy } from '@urjapath/domain/policy';
-import { raiseAttention } from '../core/attention';
-import { deadline } from '../core/deadlines';
+import { chargingPolicy, networkPolicy } from '@urjapath/domain/policy';
+import { deadline, isDue } from '../core/deadlines';
+import type { Server } from '../core/server';
+import { answerWithin } from '../core/timeout';
 import type { Work } from '../core/work';
-import { requestSessionPull, requestStop } from '../networks/commands';
+import { pullSession, requestStop } from '../networks/commands';
 import { alertDriver } from './alerts';
 import { correctSession } from './correct';
-import { askStop, completeSession, failSession } from './end';
+import { completeSession, failSession, repeatStop } from './end';
 import { freeCharger } from './holds';
+import { setIncident } from './incidents';
+import { stopOverrun } from './overrun';
 import { sessions } from './records';
-
-/** Any listing fetched since the deadline is as fresh as a punctual sweep's own would have been. */
-function pullSession(work: Work, { id, dueAt }: Session): Promise<void> {
-  return requestSessionPull(work, { purchaseId: id, freshSince: dueAt });
-}
-
-async function startTimedOut(work: Work, session: Session): Promise<void> {
-  await failSession(work, session, 'timeout');
-  // If only the network's push was lost, the charger is running and must be found and stopped.
-  await pullSession(work, session);
-}
-
-async function noFreshReading(work: Work, session: Session): Promise<unknown> {
-  if (session.stopAt !== null && work.now >= session.stopAt) {
-    return askStop(
-      work,
-      session,
-      isMeterSilent(session, work.now) ? 'meter_silent' : 'prepaid_used',
-    );
-  }
-  await pullSession(work, session);
-  return work.put(sessions, { ...session, dueAt: nextMeterCheck(session, work.now) });
-}
+import { superviseSession } from './supervise';
 
 /** With no reading at all, neither a bill nor a refund would be honest. */
 async function awaitRecord(work: Work, session: Session): Promise<void> {
-  const { id, operatorId, stationName } = session;
   if (!session.awaitingRecord) {
-    raiseAttention(work, 'session_silent', id, { purchaseId: id, operatorId, detail: stationName });
     await freeCharger(work, session);
     await alertDriver(work, session, 'session_awaiting_record');
   }
-  await pullSession(work, session);
-  const dueAt = work.now + chargingPolicy.heldPollGap;
-  work.put(sessions, { ...session, awaitingRecord: true, dueAt });
-}
-
-async function stopUnanswered(work: Work, session: Session): Promise<unknown> {
-  const askedAt = session.stopAskedAt ?? work.now;
-  const giveUpAt = askedAt + chargingPolicy.settleAfterStop;
-  if (work.now >= giveUpAt) {
-    return session.energyWh > 0 ? completeSession(work, session) : awaitRecord(work, session);
-  }
   await requestStop(work, { purchaseId: session.id });
-  await pullSession(work, session);
-  const wait = Math.max(work.now - askedAt, chargingPolicy.resendStopAfter);
-  return work.put(sessions, { ...session, dueAt: Math.min(work.now + wait, giveUpAt) });
+  work.put(sessions, {
+    ...setIncident(work, session, 'session_silent'),
+    awaitingRecord: true,
+    dueAt: work.now + chargingPolicy.heldPollGap,
+  });
 }
 
-export const sessionDeadline = deadline<Session>(sessions, (work, session) => {
+async function advanceStopping(work: Work, session: Session): Promise<unknown> {
+  const { settleAt, stopAskedAt, energyWh, powerKw } = session;
+  if (settleAt) {
+    if (work.now >= settleAt) return completeSession(work, session);
+    const dueAt = Math.min(work.now + chargingPolicy.meterPollInterval, settleAt);
+    return work.put(sessions, { ...session, dueAt });
+  }
+  const giveUpAt = (stopAskedAt ?? work.now) + chargingPolicy.settleAfterStop;
+  if (work.now < giveUpAt) {
+    const repeated = await repeatStop(work, session);
+    return work.put(sessions, { ...repeated, dueAt: Math.min(repeated.dueAt, giveUpAt) });
+  }
+  const hasReading = energyWh > 0 || powerKw !== null;
+  if (!hasReading) return awaitRecord(work, session);
+  const unanswered = setIncident(work, session, 'stop_unanswered');
+  return completeSession(work, { ...unanswered, isOverrunning: true });
+}
+
+async function advanceStarting(work: Work, session: Session): Promise<Session> {
+  const startBy = session.startBy ?? work.now;
+  if (work.now >= startBy) {
+    return failSession(work, session, session.awaitingPlug ? 'not_plugged_in' : 'timeout');
+  }
+  const dueAt = Math.min(work.now + chargingPolicy.startPollInterval, startBy);
+  return work.put(sessions, { ...session, dueAt });
+}
+
+const steps = deadline<Session>(sessions, (work, session) => {
   switch (session.status) {
+    case 'awaiting_confirmation':
+      return failSession(work, session, 'unconfirmed');
     case 'starting':
-      return startTimedOut(work, session);
+      return advanceStarting(work, session);
     case 'active':
-      return noFreshReading(work, session);
+      return superviseSession(work, session);
     case 'stopping':
-      return stopUnanswered(work, session);
+      return advanceStopping(work, session);
     default:
+      if (session.isOverrunning) return stopOverrun(work, session);
       // The network took its record of an ended charge back, and sent no other.
       return correctSession(work, { ...session, metered: emptyBill, energyWh: 0 });
   }
 });
+
+/** Pushes are optional and get lost, so every step that depends on the network pulls first. */
+export const sessionDeadline = {
+  path: sessions.path,
+
+  /** A transaction cannot pull, so this applies only the timeout that needs no pull. */
+  async current(work: Work, id: string): Promise<Session> {
+    const session = await work.need(sessions, id);
+    return session.status === 'awaiting_confirmation' ? steps.current(work, id) : session;
+  },
+
+  async advance(server: Server, id: string): Promise<void> {
+    const session = await sessions.read(server.db, id);
+    if (!session || !isDue(session, server.clock.now())) return;
+    if (session.status === 'awaiting_confirmation') return steps.advance(server, id);
+
+    const pull = pullSession(server, { purchaseId: id, freshSince: session.dueAt });
+    // Energy flows while a Stop waits, so after the timeout the step goes ahead on its estimate.
+    const timeout =
+      session.status === 'active' ? networkPolicy.pullBeforeStopTimeout : networkPolicy.pageTimeout;
+    await answerWithin(timeout, 'Session pull', pull).catch(() => undefined);
+    await Promise.all([steps.advance(server, id), pull]);
+  },
+};

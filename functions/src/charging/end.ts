@@ -1,4 +1,6 @@
 import {
+  isDriverFailure,
+  isFailureRefunded,
   sessionTransitions,
   type Session,
   type SessionFailure,
@@ -7,38 +9,54 @@ import {
 import { emptyBill, joinBills } from '@urjapath/domain/money';
 import { chargingPolicy } from '@urjapath/domain/policy';
 import { move } from '@urjapath/domain/states';
-import { clearAttention } from '../core/attention';
 import type { Work } from '../core/work';
 import { blockToken, requestStop } from '../networks/commands';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
 import { alertDriver } from './alerts';
 import { freeCharger } from './holds';
-import { sessionEnded, sessions } from './records';
+import { setIncident } from './incidents';
+import { sessionEnded, sessions, startAbandoned } from './records';
 
 export async function askStop(work: Work, session: Session, reason: StopReason): Promise<Session> {
+  // Only a pull can show that a network which does not push has stopped.
+  const wait = session.isPolled ? chargingPolicy.startPollInterval : chargingPolicy.resendStopAfter;
   const stopping = work.put(sessions, {
     ...session,
     status: move(sessionTransitions, session.status, 'stopping'),
     stopReason: reason,
     stopAskedAt: work.now,
-    dueAt: work.now + chargingPolicy.resendStopAfter,
+    expectedEndAt: work.now,
+    dueAt: work.now + wait,
   });
   await requestStop(work, { purchaseId: session.id });
   await setOrderStatus(work, session.id, 'stopping');
   return stopping;
 }
 
+/** Sends Stop again, and tells staff once that is overdue. The caller stores the result. */
+export async function repeatStop(work: Work, session: Session) {
+  const { resendStopAfter, reportToStaffAfter } = chargingPolicy;
+  const elapsed = work.now - (session.stopAskedAt ?? work.now);
+  await requestStop(work, { purchaseId: session.id });
+  const incident = elapsed >= reportToStaffAfter ? 'stop_unanswered' : session.incident;
+  // Every minute until staff have been told, and then less and less often.
+  const wait = Math.round(resendStopAfter * Math.max(1, elapsed / reportToStaffAfter));
+  return { ...setIncident(work, session, incident), dueAt: work.now + wait };
+}
+
 async function close(work: Work, session: Session, status: 'completed' | 'failed') {
+  const { isOverrunning } = session;
   const closed = work.put(sessions, {
-    ...session,
+    ...setIncident(work, session, isOverrunning && session.incident ? 'stop_unanswered' : null),
     status: move(sessionTransitions, session.status, status),
+    awaitingPlug: false,
     awaitingRecord: false,
     powerKw: null,
+    expectedEndAt: null,
     endedAt: work.now,
-    dueAt: null,
+    dueAt: isOverrunning ? work.now + chargingPolicy.resendStopAfter : null,
   });
-  if (session.awaitingRecord) clearAttention(work, 'session_silent', session.id);
   if (session.status !== 'awaiting_payment') await blockToken(work, session.id);
   await freeCharger(work, session);
   return closed;
@@ -64,12 +82,19 @@ export async function completeSession(work: Work, running: Session): Promise<Ses
   return session;
 }
 
-/** The charger failed the driver, so everything goes back, extras too. */
+/** Nothing was delivered, so everything goes back, extras too, unless `refundOn` allows a retry. */
 export async function failSession(work: Work, paid: Session, failure: SessionFailure) {
   const session = await close(work, { ...paid, failure, costPaise: 0 }, 'failed');
+  // A PENDING session would otherwise start for the next vehicle that is plugged in.
+  if (paid.awaitingPlug) await requestStop(work, { purchaseId: session.id });
+  if (paid.startedAt === null && !isFailureRefunded(session, failure)) {
+    await work.emit(startAbandoned, session);
+    return session;
+  }
+  const isCancelled = isDriverFailure(failure) && failure !== 'not_plugged_in';
   const { quote } = await settle(work, session.id, {
     bill: emptyBill,
-    status: 'failed',
+    status: isCancelled ? 'cancelled' : 'failed',
     reason: 'not_delivered',
   });
   await alertDriver(work, session, 'session_failed', { refundPaise: quote.totalPaise });

@@ -7,6 +7,7 @@ import {
 import { chargingPolicy } from '@urjapath/domain/policy';
 import type { Station } from '@urjapath/domain/stations';
 import { clearAttention, raiseAttention } from '../core/attention';
+import { deadline } from '../core/deadlines';
 import type { Work } from '../core/work';
 import { availabilityChanged } from '../stations/events';
 import { stations } from '../stations/records';
@@ -17,24 +18,9 @@ export async function holdOf(work: Work, evseKey: string): Promise<ChargerHold> 
   return (await work.get(chargerHolds, evseKey)) ?? noHold(evseKey);
 }
 
-/**
- * Keeps the charger for someone who is paying. Guests cost nothing to invent, so once a few holds
- * have gone unpaid none is given: then the first to pay gets the charger, and others a refund.
- */
-export function holdWhilePaying(work: Work, hold: ChargerHold, purchaseId: string, buyer: string) {
-  const { count, per } = chargingPolicy.unpaidHolds;
-  const recent = hold.unpaidHolds.filter((at) => at > work.now - per);
-  if (recent.length >= count) return;
-  work.put(chargerHolds, {
-    ...hold,
-    holder: { purchaseId, buyer, payingUntil: work.now + chargingPolicy.payingHold },
-    unpaidHolds: [...recent, work.now],
-  });
-}
-
 export function holdWhileCharging(work: Work, hold: ChargerHold, purchaseId: string): void {
   const holder = { purchaseId, buyer: '', payingUntil: null };
-  work.put(chargerHolds, { ...hold, holder, unpaidHolds: [] });
+  work.put(chargerHolds, { ...hold, holder });
 }
 
 export async function freeCharger(work: Work, session: Session): Promise<void> {
@@ -67,7 +53,8 @@ export async function noteLateStart(work: Work, session: Session): Promise<void>
   const hold = await holdOf(work, session.connector.evseKey);
   const lateStarts = [...hold.lateStarts.filter((at) => at > work.now - per), work.now];
   const offSale = hold.offSale || lateStarts.length >= count;
-  work.put(chargerHolds, { ...hold, lateStarts, offSale });
+  const dueAt = offSale ? (hold.dueAt ?? work.now + chargingPolicy.offSaleDuration) : null;
+  work.put(chargerHolds, { ...hold, lateStarts, offSale, dueAt });
   if (!offSale) return;
   const station = await work.get(stations, session.stationId);
   if (station && !hold.offSale) {
@@ -81,7 +68,8 @@ export async function noteLateStart(work: Work, session: Session): Promise<void>
 }
 
 export async function putBackOnSale(work: Work, evseKey: string): Promise<void> {
-  work.put(chargerHolds, { ...(await holdOf(work, evseKey)), lateStarts: [], offSale: false });
+  const hold = await holdOf(work, evseKey);
+  work.put(chargerHolds, { ...hold, lateStarts: [], offSale: false, dueAt: null });
   clearAttention(work, 'charger_off_sale', evseKey);
   const [station] = await work.find(stations, (query) =>
     query.where('offSaleEvseKeys', 'array-contains', evseKey).limit(1),
@@ -93,3 +81,5 @@ export async function putBackOnSale(work: Work, evseKey: string): Promise<void> 
     station.offSaleEvseKeys.filter((key) => key !== evseKey),
   );
 }
+
+export const offSaleExpiry = deadline(chargerHolds, (work, { id }) => putBackOnSale(work, id));

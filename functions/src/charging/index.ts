@@ -7,11 +7,12 @@ import { ownedBy } from '../purchases/owner';
 import { purchases } from '../purchases/records';
 import { findChargers } from '../stations/chargers';
 import { sessionDeadline } from './deadline';
-import { askStop } from './end';
+import { askStop, failSession } from './end';
+import { offSaleExpiry } from './holds';
 import { offerChargers, readCharger } from './offers';
 import { sessions } from './records';
 import { reportListeners } from './reports';
-import { buyCharge } from './sell';
+import { buyCharge, startPaidCharge } from './sell';
 
 const handlers: Handlers<keyof typeof chargingRequests> = {
   async 'charge.lookUp'(call, { code, near }) {
@@ -26,10 +27,24 @@ const handlers: Handlers<keyof typeof chargingRequests> = {
 
   'charge.buy': buyCharge,
 
+  'charge.confirmStart': (call, { purchaseId }) =>
+    call.commit(async (work) => {
+      const session = await sessionDeadline.current(work, purchaseId);
+      const purchase = ownedBy(call.caller, await work.get(purchases, purchaseId));
+      const { status } = session;
+      if (status === 'awaiting_payment') throw new Refusal('wrong_state', { state: status });
+      return status === 'awaiting_confirmation'
+        ? startPaidCharge(work, session, purchase)
+        : session;
+    }, purchaseId),
+
   'charge.stop': (call, { purchaseId }) =>
     call.commit(async (work) => {
       const session = await sessionDeadline.current(work, purchaseId);
       ownedBy(call.caller, await work.get(purchases, purchaseId));
+      if (session.status === 'awaiting_confirmation' || session.awaitingPlug) {
+        return failSession(work, session, 'cancelled');
+      }
       if (session.status === 'awaiting_payment' || session.status === 'starting') {
         throw new Refusal('wrong_state', { state: session.status });
       }
@@ -39,7 +54,7 @@ const handlers: Handlers<keyof typeof chargingRequests> = {
 
 export const charging: Feature = {
   handlers,
-  deadlines: [sessionDeadline],
+  deadlines: [sessionDeadline, offSaleExpiry],
   listeners: [
     ...reportListeners,
     purchaseAdopted.listen(async (work, { id, userId }) => {

@@ -1,4 +1,5 @@
 import {
+  getNextBookedSlot,
   holdProblem,
   noHold,
   ownBooking,
@@ -13,8 +14,10 @@ import type { Instant } from '@urjapath/domain/time';
 import type { Call } from '../core/call';
 import { callerKey } from '../core/caller';
 import type { Server } from '../core/server';
+import { purchases } from '../purchases/records';
 import { connectorsOf, stations, tariffs } from '../stations/records';
-import { chargerHolds } from './records';
+import { getRunningSessionId } from './handover';
+import { chargerHolds, sessions } from './records';
 
 // Stations and tariffs are read outside transactions, so that buyers never lock a network's feed.
 
@@ -53,11 +56,29 @@ export async function offerChargers(
       chargerHolds.read(server.db, connector.evseKey),
     ]);
     const hold = stored ?? noHold(connector.evseKey);
-    const problem =
-      siteProblem(station, connector, now) ??
-      holdProblem(hold, callerKey(caller), now) ??
+    const sessionId = getRunningSessionId(hold);
+    const [session, purchase] = sessionId
+      ? await Promise.all([
+          sessions.read(server.db, sessionId),
+          purchases.read(server.db, sessionId),
+        ])
+      : [];
+    const buyer = callerKey(caller);
+    const findProblem = (pluggedIn: boolean) =>
+      siteProblem(station, connector, now, { pluggedIn }) ??
+      holdProblem(hold, buyer, now) ??
       (tariff ? null : 'charger_unpriced');
-    return { connector, tariff, problem, bookingId: ownBooking(hold, caller.userId, now) };
+    const problem = findProblem(false);
+    return {
+      connector,
+      tariff,
+      problem,
+      bookingId: ownBooking(hold, caller.userId, now),
+      ownSessionId: buyer && purchase && callerKey(purchase) === buyer ? purchase.id : null,
+      needsPlugConfirmation: problem !== null && findProblem(true) === null,
+      busyUntil: session?.expectedEndAt ?? null,
+      bookedFrom: getNextBookedSlot(hold, now),
+    };
   }
 
   return { station, offers: await Promise.all(connectors.map(offer)) };

@@ -1,19 +1,27 @@
-import { holdProblem, prepaidFor, siteProblem } from '@urjapath/domain/charging';
+import {
+  getNextBookedSlot,
+  quoteCharge,
+  siteProblem,
+  type Session,
+} from '@urjapath/domain/charging';
 import { Refusal } from '@urjapath/domain/errors';
-import { flatBill } from '@urjapath/domain/money';
 import { chargingPolicy } from '@urjapath/domain/policy';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { Instant } from '@urjapath/domain/time';
 import { ownVehicle } from '../accounts/records';
 import type { Handlers } from '../core/call';
 import { callerKey } from '../core/caller';
 import { limitGuestAddress, spend } from '../core/limits';
+import type { Work } from '../core/work';
 import { buy } from '../purchases/buy';
 import type { Product } from '../purchases/product';
 import { sessionDeadline } from './deadline';
 import { dropUnpaidSession, failSession } from './end';
-import { holdOf, holdWhilePaying } from './holds';
+import { holdOf } from './holds';
+import { chargerInventory, findHoldProblem } from './inventory';
 import { readCharger, readTariffAt } from './offers';
 import { sessions } from './records';
-import { openSession, startSession } from './start';
+import { openSession, requestConfirmation, startSession } from './start';
 
 export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
   const { server, caller } = call;
@@ -30,13 +38,15 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
         spend(work, `charges ${buyer}`, chargingPolicy.purchasesPerCaller),
         limitGuestAddress(work, 'charges', caller, chargingPolicy.guestPurchasesPerAddress),
       ]);
-      const problem =
-        siteProblem(station, connector, work.now) ?? holdProblem(hold, buyer, work.now);
-      if (problem) throw new Refusal(problem);
       if (!tariff) throw new Refusal('charger_unpriced');
+      const bookedFrom = getNextBookedSlot(hold, work.now);
+      const { shownBookedFrom = bookedFrom } = input;
+      if ((bookedFrom ?? Infinity) < (shownBookedFrom ?? Infinity)) {
+        throw new Refusal('charger_just_booked');
+      }
 
       const plan = { startAt: work.now, powerKw: connector.powerKw };
-      const prepaidPaise = prepaidFor(tariff, input.amount, plan, station.timeZone);
+      const { bill, target } = quoteCharge(tariff, input.amount, plan, station.timeZone);
       const { userId } = caller;
       const { vehicleId } = input;
       const vehicle = userId && vehicleId ? await ownVehicle(work, userId, vehicleId) : null;
@@ -46,12 +56,15 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
         station,
         connector,
         tariff,
-        prepaidPaise,
+        prepaidPaise: bill.totalPaise,
+        target,
+        vehicle,
+        batteryKwh: 'batteryKwh' in input.amount ? input.amount.batteryKwh : null,
+        bookedFrom,
       });
       if (perKwhPaise !== null && perKwhPaise > (input.shownPerKwhPaise ?? Infinity)) {
         throw new Refusal('price_changed', { perKwhPaise });
       }
-      holdWhilePaying(work, hold, id, buyer);
       return {
         product: 'charge',
         kind: 'charge',
@@ -59,29 +72,50 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
         stationId: station.id,
         title: station.name,
         vehicle,
-        quote: flatBill('prepaid_charging', prepaidPaise, chargingPolicy.gstPercent),
+        quote: bill,
+        resources: [{ key: `charger ${connector.evseKey}` }],
       };
     },
-    { product: 'charge', lockKey: connector.evseKey },
+    {
+      product: 'charge',
+      lockKey: connector.evseKey,
+      validate(work) {
+        const problem = siteProblem(station, connector, work.now, input);
+        if (problem) throw new Refusal(problem);
+      },
+    },
   );
 };
+
+/** After a late or a manager's payment, the driver may have left the charger to another vehicle. */
+function needsConfirmation(purchase: Purchase, now: Instant): boolean {
+  const isLate = now > purchase.createdAt + chargingPolicy.payingHold;
+  return isLate || purchase.funding?.source === 'manager';
+}
+
+/** The charger may have been taken since its hold lapsed. */
+async function findStartFailure(work: Work, purchase: Purchase) {
+  const problem = await findHoldProblem(work, purchase);
+  return problem && (problem === 'charger_broken' ? 'inoperative' : 'occupied');
+}
+
+export async function startPaidCharge(work: Work, session: Session, purchase: Purchase) {
+  const failure = await findStartFailure(work, purchase);
+  return failure ? failSession(work, session, failure) : startSession(work, session);
+}
 
 export const walkUpCharge: Product = {
   async deliver(work, purchase) {
     const session = await work.need(sessions, purchase.id);
-    // The hold is shorter than the time to pay, so someone else may have the charger by now.
-    const hold = await holdOf(work, session.connector.evseKey);
-    const stillOurs = hold.holder?.purchaseId === purchase.id;
-    const problem = holdProblem(
-      stillOurs ? { ...hold, holder: null } : hold,
-      callerKey(purchase),
-      work.now,
-    );
-    if (!problem) return startSession(work, session);
-    return failSession(work, session, problem === 'charger_broken' ? 'inoperative' : 'occupied');
+    const shouldAsk =
+      needsConfirmation(purchase, work.now) && !(await findStartFailure(work, purchase));
+    return shouldAsk
+      ? requestConfirmation(work, session)
+      : startPaidCharge(work, session, purchase);
   },
   release: (work, { id }) => dropUnpaidSession(work, id),
   // A session is closed before it settles its purchase.
   onSettled: () => Promise.resolve(),
   deadlines: [sessionDeadline],
+  inventory: chargerInventory,
 };

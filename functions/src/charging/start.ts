@@ -1,54 +1,39 @@
-import { isCharging, sessionTransitions, type Session } from '@urjapath/domain/charging';
-import { emptyBill } from '@urjapath/domain/money';
+import {
+  createSession,
+  isCharging,
+  planStop,
+  sessionTransitions,
+  type Session,
+  type SessionTerms,
+} from '@urjapath/domain/charging';
 import { chargingPolicy } from '@urjapath/domain/policy';
 import { move } from '@urjapath/domain/states';
-import type { Station } from '@urjapath/domain/stations';
-import { priceSummary } from '@urjapath/domain/tariffs';
 import type { Work } from '../core/work';
 import { requestStart } from '../networks/commands';
 import { purchases } from '../purchases/records';
 import { setOrderStatus } from '../purchases/status';
+import { alertDriver } from './alerts';
 import { failSession } from './end';
-import { holdOf, holdWhileCharging } from './holds';
+import { freeCharger, holdOf, holdWhileCharging } from './holds';
 import { sessions } from './records';
 
-export type SessionTerms = Pick<
-  Session,
-  'id' | 'userId' | 'connector' | 'tariff' | 'prepaidPaise'
-> &
-  Partial<Pick<Session, 'extras'>> & {
-    station: Pick<Station, 'id' | 'name' | 'operatorId' | 'timeZone'>;
-  };
+/**
+ * Stores a session under its purchase's id. It exists before payment, so it can be watched.
+ * It replaces the session of an abandoned start.
+ */
+export function openSession(work: Work, terms: SessionTerms): Session {
+  return work.put(sessions, createSession(terms, work.now));
+}
 
-/** Stores a session under its purchase's id. It exists before payment, so it can be watched. */
-export function openSession(work: Work, { station, ...terms }: SessionTerms): Session {
-  const plan = { startAt: work.now, powerKw: terms.connector.powerKw };
-  return work.create(sessions, {
-    extras: emptyBill,
-    ...terms,
-    guestViewUntil: terms.userId ? null : work.now + chargingPolicy.guestViewFor,
-    stationId: station.id,
-    stationName: station.name,
-    operatorId: station.operatorId,
-    timeZone: station.timeZone,
-    perKwhPaise: priceSummary(terms.tariff, plan, station.timeZone).perKwhPaise,
-    status: 'awaiting_payment',
-    failure: null,
-    stopReason: null,
-    costPaise: 0,
-    metered: emptyBill,
-    energyWh: 0,
-    powerKw: null,
-    batteryPercent: null,
-    idle: false,
-    readingAt: null,
-    awaitingRecord: false,
-    startedAt: null,
-    stopAt: null,
-    stopAskedAt: null,
-    endedAt: null,
-    dueAt: null,
-  });
+/** For a paid session whose driver may no longer be at the charger. It holds no charger. */
+export async function requestConfirmation(work: Work, session: Session): Promise<void> {
+  const startBy = work.now + chargingPolicy.confirmationTimeout;
+  const status = move(sessionTransitions, session.status, 'awaiting_confirmation');
+  work.put(sessions, { ...session, status, startBy, dueAt: startBy });
+  await work.patch(purchases, session.id, { hasSession: true });
+  await setOrderStatus(work, session.id, 'confirmed');
+  await freeCharger(work, session);
+  await alertDriver(work, session, 'session_confirm_start', { refundAt: startBy });
 }
 
 /** Sends the start command for a paid session, and gives the network a minute. */
@@ -61,10 +46,14 @@ export async function startSession(work: Work, session: Session): Promise<Sessio
 
   holdWhileCharging(work, hold, id);
   await setOrderStatus(work, id, 'starting');
+  const noUsage = { startAt: work.now, endAt: work.now, energyWh: 0, periods: [] };
   work.put(sessions, {
     ...session,
     status: move(sessionTransitions, session.status, 'starting'),
-    dueAt: work.now + chargingPolicy.startTimeout,
+    startSentAt: work.now,
+    startBy: work.now + chargingPolicy.startTimeout,
+    expectedEndAt: planStop(session, noUsage, work.now).expectedEndAt,
+    dueAt: work.now + chargingPolicy.startPollInterval,
   });
   await requestStart(work, { purchaseId: id, connector, userId });
   return work.need(sessions, id);

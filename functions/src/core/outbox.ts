@@ -20,21 +20,28 @@ interface OutboxEntry extends Due {
   task: string;
   payload: unknown;
   about: AttentionFacts;
+  /** The network or provider that the task calls, else the task's name. */
+  partnerId: string;
   attempts: number;
   failures: number;
   createdAt: Instant;
 }
 
+/** The sweep runs each partner's tasks separately, so that one that hangs delays no other. */
+type TaskContext = AttentionFacts & { partnerId?: string };
+
 export const outbox = collection<OutboxEntry>('outbox');
 
 /** An effect on the outside: stored with the decision, tried at once, and retried by the sweep. */
 export function task<Payload>(runner: TaskRunner<Payload>) {
-  function store(work: Work, payload: Payload, about: AttentionFacts, attempts: number) {
+  function store(work: Work, payload: Payload, context: TaskContext, attempts: number) {
+    const { partnerId = runner.name, ...about } = context;
     return work.create(outbox, {
       id: newId(),
       task: runner.name,
       payload,
       about,
+      partnerId,
       attempts,
       failures: 0,
       createdAt: work.now,
@@ -44,7 +51,7 @@ export function task<Payload>(runner: TaskRunner<Payload>) {
 
   return {
     ...runner,
-    enqueue(work: Work, payload: Payload, about: AttentionFacts = {}): void {
+    enqueue(work: Work, payload: Payload, about: TaskContext = {}): void {
       // The sweep would never run it, so an entry would only cost two writes.
       if (!runner.retry) return work.afterCommit(() => runOnce(work.server, runner, payload));
       const entry = store(work, payload, about, 1);
@@ -56,7 +63,7 @@ export function task<Payload>(runner: TaskRunner<Payload>) {
       );
     },
     /** Leaves even the first try to the sweep, for work that no caller should wait for. */
-    defer(work: Work, payload: Payload, about: AttentionFacts = {}): void {
+    defer(work: Work, payload: Payload, about: TaskContext = {}): void {
       store(work, payload, about, 0);
     },
   };

@@ -14,7 +14,7 @@ import { below } from './addresses';
 import { isAlive, postBooking, saveBooking, type BookedToken } from './bookings';
 import { findClient, type Client } from './client';
 import { falseIfRefused } from './errors';
-import { firstPageAt, searchPages } from './paging';
+import { firstPageAt, routeCursor, searchPages } from './paging';
 import type { CommandRef } from './send-command';
 import { chargeTokens, type ChargeToken } from './tokens';
 import type { Span } from '@urjapath/domain/stations';
@@ -23,7 +23,7 @@ import type { Span } from '@urjapath/domain/stations';
 async function findBookingLocation(client: Client, { charger }: ChargeToken) {
   const list = firstPageAt(below(client.urlOf('bookings'), 'booking_locations'));
   let forWholeLocation: string | null = null;
-  for await (const item of searchPages(client, list)) {
+  for await (const item of searchPages(client, routeCursor(client, list, charger))) {
     const { id, location_id, booking_option } = readFields(item);
     if (!sameParty(readParty(item) ?? charger, charger)) continue;
     if (!sameId(readText(location_id) ?? '', charger.locationId)) continue;
@@ -83,5 +83,9 @@ export function book(work: Work, token: ChargeToken, { from, until }: Span): voi
     ...token,
     booking: { ...base, commandId, status: 'asked', from, until },
   });
-  bookTask.enqueue(work, { tokenId: token.id, commandId }, { purchaseId });
+  bookTask.enqueue(
+    work,
+    { tokenId: token.id, commandId },
+    { purchaseId, partnerId: token.charger.networkId },
+  );
 }

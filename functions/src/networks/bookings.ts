@@ -143,7 +143,11 @@ export async function cancelBooking(work: Work, token: ChargeToken): Promise<voi
   if (!booking || !isAlive(booking)) return;
   await work.patch(chargeTokens, token.id, { booking: { ...booking, status: 'released' } });
   if (booking.bookingLocationId) {
-    cancelBookingTask.enqueue(work, { ...token, booking }, { purchaseId });
+    cancelBookingTask.enqueue(
+      work,
+      { ...token, booking },
+      { purchaseId, partnerId: token.charger.networkId },
+    );
   }
 }
 

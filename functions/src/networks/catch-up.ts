@@ -9,9 +9,9 @@ import { openClient } from './client';
 import { noteHealth } from './health';
 import { fetchPage, firstPage, type PageCursor } from './paging';
 import { connectedNetworks, type Network } from './records';
-import { takeSession } from './sessions';
+import { takePulledSession } from './sessions';
 
-const takers = { sessions: takeSession, cdrs: takeCdr, bookings: takeBooking };
+const takers = { sessions: takePulledSession, cdrs: takeCdr, bookings: takeBooking };
 type Pulled = keyof typeof takers;
 
 /** `networkCatchUps/{networkId~module}` */

@@ -15,23 +15,26 @@ import {
   type Answer,
   type Receiver,
 } from './receiver';
-import { chargeRecorded } from './reports';
-import { chargeTokens, claimedToken, type ChargeToken } from './tokens';
+import { cdrStored, chargeRecorded } from './reports';
+import { chargeTokens, claimedToken, isAbandonedSession, type ChargeToken } from './tokens';
 
 /** `networkCdrs/{id}`: what we owe a network, as it said it. It never changes. */
-interface StoredCdr {
+export interface StoredCdr {
   id: string;
   networkId: string;
   purchaseId: string;
   json: string;
 }
 
-const networkCdrs = collection<StoredCdr>('networkCdrs');
+export const networkCdrs = collection<StoredCdr>('networkCdrs');
 
 /** A network may also bill us for a hold, or for a second charge that the driver did not buy. */
-function concernsDriver({ start, session }: ChargeToken, cdr: Cdr): boolean {
+function concernsDriver(token: ChargeToken, cdr: Cdr): boolean {
+  const { start, session } = token;
   if (cdr.credits) return true;
-  const otherSession = session && cdr.sessionId && !sameId(session.id, cdr.sessionId);
+  const otherSession =
+    cdr.sessionId &&
+    (session ? !sameId(session.id, cdr.sessionId) : isAbandonedSession(token, cdr.sessionId));
   return start !== null && !cdr.holdOnly && !otherSession;
 }
 
@@ -80,6 +83,7 @@ export async function takeCdr({ server, networkId, party, id, fields }: Arrival)
     if (concernsDriver(token, cdr)) {
       await reconcile(work, token, { key, id, credits: cdr.credits, energyWh: cdr.usage.energyWh });
     }
+    await work.emit(cdrStored, { purchaseId: token.purchaseId, json });
     return taken;
   };
   return Work.run(server, take, claimed.purchaseId);

@@ -9,7 +9,7 @@ import { exchange, type OcpiCall, type OcpiReply } from './transport';
 export interface Client {
   network: Network;
   urlOf(module: Module): string;
-  /** `to` is the party that the call is for. A list is asked of the whole connection. */
+  /** `to` is the party that the call is for. By default, the hub or else the first party. */
   call(call: OcpiCall, to?: Party): Promise<OcpiReply>;
 }
 
@@ -21,7 +21,6 @@ export async function findClient(server: Server, networkId: string): Promise<Cli
   ]);
   if (network?.status !== 'connected' || !credentials) return null;
   const { token, endpoints } = credentials;
-  const onlyParty = network.parties.length === 1 ? network.parties[0] : undefined;
 
   return {
     network,
@@ -30,7 +29,7 @@ export async function findClient(server: Server, networkId: string): Promise<Cli
       if (!url) throw new NetworkError('missing_module', `The network offers no ${module} module`);
       return url;
     },
-    async call(call, to = onlyParty) {
+    async call(call, to = network.hubParty ?? network.parties[0]) {
       if (!sharesOrigin(call.url, [network.versionsUrl, ...Object.values(endpoints)])) {
         throw new NetworkError(
           'bad_address',

@@ -16,7 +16,9 @@ export const commandResultsReceiver: Receiver = async ({ server, network, method
   if (!token || !commandId) return unknownObject('Unknown command');
   const command = { tokenId: token.id, commandId };
   const take = async (work: Work) => {
-    if (type === 'START_SESSION') await takeStartResult(work, command, result);
+    if (type === 'START_SESSION') {
+      await takeStartResult(work, command, { result, message: readFields(body).message });
+    }
     if (type === 'RESERVE_NOW') {
       await takeReservationStatus(work, command, reservationStatusOf(result));
     }

@@ -1,5 +1,5 @@
 // What charging asks of a network. What comes of it is told through the topics in reports.ts.
 
-export { requestSessionPull } from './session-pull';
+export { pullSession } from './session-pull';
 export { blockToken, requestStart } from './start';
 export { requestStop } from './stop';

@@ -5,7 +5,9 @@ import {
   readList,
   readParty,
   readText,
+  type Fields,
   type OcpiVersion,
+  type Party,
 } from '@urjapath/domain/ocpi';
 import { readNamedAddress } from './addresses';
 import { NetworkError } from './errors';
@@ -66,7 +68,17 @@ export function readToken(raw: unknown): string {
   throw new NetworkError('bad_token', 'A token is up to 255 ASCII characters, with no spaces');
 }
 
-export type Introduction = Pick<Network, 'parties' | 'hub'> & { token: string };
+export type Introduction = Pick<Network, 'parties' | 'hub' | 'hubParty'> & { token: string };
+
+/** 2.3.0 joins the country code and party id in `hub_party_id`. 2.2.1 lists a HUB role. */
+function readHubParty(hubPartyId: unknown, roles: Fields[]): Party | null {
+  const [, countryCode, partyId] = /^(\w{2})\W?(\w{3})$/.exec(readText(hubPartyId) ?? '') ?? [];
+  const party =
+    countryCode && partyId
+      ? { countryCode, partyId }
+      : readParty(roles.find(({ role }) => readEnum(role) === 'HUB'));
+  return party && isWellFormed(party) ? party : null;
+}
 
 /** Reads a network's Credentials object. */
 export function readIntroduction(raw: unknown): Introduction {
@@ -83,5 +95,5 @@ export function readIntroduction(raw: unknown): Introduction {
   if (parties.length === 0 && !hub) {
     throw new NetworkError('bad_reply', 'The credentials name no charge point operator');
   }
-  return { token: readToken(token), parties, hub };
+  return { token: readToken(token), parties, hub, hubParty: readHubParty(hub_party_id, listed) };
 }

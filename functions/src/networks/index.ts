@@ -3,19 +3,10 @@ import { bookTask } from './booking-requests';
 import { cancelBookingTask } from './bookings';
 import { catchUpJob } from './catch-up';
 import { cancelReservationTask, reserveTask } from './reserve-now';
-import { sessionPullTask } from './session-pull';
 import { startTask } from './start';
 import { stopTask } from './stop';
 
 export const networking: Feature = {
-  tasks: [
-    startTask,
-    stopTask,
-    sessionPullTask,
-    reserveTask,
-    cancelReservationTask,
-    bookTask,
-    cancelBookingTask,
-  ],
+  tasks: [startTask, stopTask, reserveTask, cancelReservationTask, bookTask, cancelBookingTask],
   jobs: [catchUpJob],
 };

@@ -1,4 +1,4 @@
-import { readNumber, writeDateTime } from '@urjapath/domain/ocpi';
+import { readNumber, readParty, sameParty, writeDateTime, type Party } from '@urjapath/domain/ocpi';
 import { networkPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import LinkHeader from 'http-link-header';
@@ -16,6 +16,16 @@ export interface PageCursor {
   shrank: boolean;
   /** An earlier page, renewed at each power of two. Links that loop come back to it (Brent). */
   landmark: string;
+  /** Set when the connection has several parties and no hub, so that each is asked in turn. */
+  route?: Route;
+}
+
+interface Route {
+  parties: Party[];
+  partyIndex: number;
+  firstUrl: string;
+  /** No row of the earlier parties' lists can have been missed. */
+  complete: boolean;
 }
 
 export interface Page {
@@ -40,8 +50,16 @@ export function firstPageAt(listUrl: string, { from, until }: Window = {}): Page
   return { url, pagesRead: 0, itemsRead: 0, total: null, shrank: false, landmark: url };
 }
 
-export function firstPage(client: Client, module: Module, window?: Window): PageCursor {
-  return firstPageAt(client.urlOf(module), window);
+/** A hub combines all its parties' objects in one list. Without one, a list is one party's. */
+export function routeCursor({ network }: Client, cursor: PageCursor, only?: Party): PageCursor {
+  if (network.hub || network.parties.length <= 1) return cursor;
+  const addressed = only ? [only] : network.parties;
+  const parties = addressed.map(({ countryCode, partyId }) => ({ countryCode, partyId }));
+  return { ...cursor, route: { parties, partyIndex: 0, firstUrl: cursor.url, complete: true } };
+}
+
+export function firstPage(client: Client, module: Module, window?: Window, only?: Party) {
+  return routeCursor(client, firstPageAt(client.urlOf(module), window), only);
 }
 
 function nextUrl(link: unknown, base: string): string | null {
@@ -54,12 +72,9 @@ function nextUrl(link: unknown, base: string): string | null {
   }
 }
 
-export async function fetchPage(
-  client: Client,
-  cursor: PageCursor,
-  timeout: number = networkPolicy.pageTimeout,
-): Promise<Page> {
-  const { data, headers } = await client.call({ method: 'GET', url: cursor.url, timeout });
+async function requestPage(client: Client, cursor: PageCursor, timeout: number): Promise<Page> {
+  const to = cursor.route?.parties[cursor.route.partyIndex];
+  const { data, headers } = await client.call({ method: 'GET', url: cursor.url, timeout }, to);
   const items: unknown = data ?? [];
   if (!Array.isArray(items)) throw new NetworkError('bad_reply', 'A page’s data is not a list');
 
@@ -81,6 +96,34 @@ export async function fetchPage(
   }
   const landmark = Number.isInteger(Math.log2(pagesRead)) ? url : cursor.landmark;
   return { items, next: { url, pagesRead, itemsRead, total, shrank, landmark }, complete: false };
+}
+
+function hasOtherPartyItems(items: unknown[], { parties, partyIndex }: Route): boolean {
+  const others = parties.filter((_party, index) => index !== partyIndex);
+  return items
+    .map(readParty)
+    .some((owner) => owner && others.some((other) => sameParty(other, owner)));
+}
+
+export async function fetchPage(
+  client: Client,
+  cursor: PageCursor,
+  timeout: number = networkPolicy.pageTimeout,
+): Promise<Page> {
+  const page = await requestPage(client, cursor, timeout);
+  const { route } = cursor;
+  if (!route) return page;
+  // Many platforms ignore the routing headers, so their first list already covers every party.
+  if (hasOtherPartyItems(page.items, route)) {
+    return route.partyIndex === 0 ? page : { items: [], next: null, complete: route.complete };
+  }
+  if (page.next) return { ...page, next: { ...page.next, route } };
+
+  const complete = route.complete && page.complete;
+  const partyIndex = route.partyIndex + 1;
+  if (partyIndex === route.parties.length) return { ...page, complete };
+  const next = { ...firstPageAt(route.firstUrl), route: { ...route, partyIndex, complete } };
+  return { items: page.items, next, complete: false };
 }
 
 /** The items of a list's first pages, for finding something that OCPI cannot fetch by id. */

@@ -37,15 +37,18 @@ export interface Network {
   shownVersions: OcpiVersion[];
   /** While `connecting` or `invited`, its token opens only versions and credentials. */
   status: 'invited' | 'connecting' | 'connected' | 'disconnected';
-  /** Older partners send and expect tokens without Base64. */
+  /** Older partners expect tokens without Base64. We accept either encoding from anyone. */
   plainToken: boolean;
   /** Hashes of the tokens that it may call us with. They are here so that a push costs one read. */
   acceptedTokens: string[];
   parties: (Party & { name: string })[];
   /** A hub also speaks for parties that its credentials do not list. */
   hub: boolean;
+  /** The hub's own party, to which requests for lists are addressed. */
+  hubParty?: Party | null;
   modules: Module[];
   health: Partial<Record<Module, Health>>;
+  lastRefusedPush?: { at: Instant; detail: string };
   connectedAt: Instant | null;
 }
 

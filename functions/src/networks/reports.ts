@@ -1,4 +1,4 @@
-import type { SessionFailure } from '@urjapath/domain/charging';
+import type { MeterReading, SessionFailure } from '@urjapath/domain/charging';
 import type { HoldStatus } from '@urjapath/domain/ocpi';
 import type { Usage } from '@urjapath/domain/tariffs';
 import { topic } from '../core/topic';
@@ -7,14 +7,11 @@ import { topic } from '../core/topic';
 // Each names the purchase whose token the network used.
 
 /** The whole session as it now stands: patches merged, repeats and older updates left out. */
-export interface SessionReport {
+export interface SessionReport extends MeterReading {
   purchaseId: string;
   /** The network's own id, which a stop command needs. */
   networkSessionId: string;
   status: 'pending' | 'active' | 'completed' | 'invalid';
-  usage: Usage;
-  powerKw: number | null;
-  batteryPercent: number | null;
 }
 
 export const sessionReported = topic<SessionReport>('network.session');
@@ -26,6 +23,9 @@ export const startRefused = topic<{ purchaseId: string; failure: SessionFailure 
 
 /** The CDR that now stands for a purchase. Null when all of its CDRs have been credited. */
 export const chargeRecorded = topic<{ purchaseId: string; usage: Usage | null }>('network.record');
+
+/** A CDR that had not been received before, whether or not it concerns the driver's bill. */
+export const cdrStored = topic<{ purchaseId: string; json: string }>('network.cdrStored');
 
 /** Whether the network holds the charger. `refused` means only that it does not: it may be fine. */
 export const holdChanged = topic<{ purchaseId: string; status: HoldStatus }>('network.hold');

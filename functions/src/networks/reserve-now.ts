@@ -67,7 +67,11 @@ export function reserve(work: Work, token: ChargeToken, until: Instant): void {
   const commandId = newId();
   const id = token.reservation && isOpen(token.reservation) ? token.reservation.id : newId();
   work.put(chargeTokens, { ...token, reservation: { id, commandId, status: 'asked', until } });
-  reserveTask.enqueue(work, { tokenId: token.id, commandId }, { purchaseId: token.purchaseId });
+  reserveTask.enqueue(
+    work,
+    { tokenId: token.id, commandId },
+    { purchaseId: token.purchaseId, partnerId: token.charger.networkId },
+  );
 }
 
 export async function cancelReservation(work: Work, token: ChargeToken): Promise<void> {
@@ -77,6 +81,6 @@ export async function cancelReservation(work: Work, token: ChargeToken): Promise
   cancelReservationTask.enqueue(
     work,
     { token: { id, charger }, reservationId: reservation.id, until: reservation.until },
-    { purchaseId },
+    { purchaseId, partnerId: charger.networkId },
   );
 }

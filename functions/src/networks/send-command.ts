@@ -12,6 +12,12 @@ export interface CommandRef {
   commandId: string;
 }
 
+/** A CommandResponse or CommandResult. */
+export interface CommandReply {
+  result: string;
+  message?: unknown;
+}
+
 interface Command {
   type: 'START_SESSION' | 'STOP_SESSION' | 'RESERVE_NOW' | 'CANCEL_RESERVATION';
   commandId: string;
@@ -28,14 +34,14 @@ export function chargerFields(server: Server, token: ChargeToken) {
   };
 }
 
-/** Returns the CommandResponse's result, and throws when it is not known what the network did. */
-export async function sendCommand(
+/** Returns the CommandResponse, and throws when it is not known what the network did. */
+export async function exchangeCommand(
   server: Server,
   token: Pick<ChargeToken, 'id' | 'charger'>,
   { type, commandId, fields }: Command,
-): Promise<string> {
+): Promise<CommandReply> {
   const client = await findClient(server, token.charger.networkId);
-  if (!client?.network.modules.includes('commands')) return 'NOT_SUPPORTED';
+  if (!client?.network.modules.includes('commands')) return { result: 'NOT_SUPPORTED' };
   const url = below(client.urlOf('commands'), type);
   const response_url = ourUrl(server, 'receiver', 'commands', type, token.id, commandId);
   try {
@@ -43,9 +49,14 @@ export async function sendCommand(
     const { data } = await client.call({ method: 'POST', url, body }, token.charger);
     const result = readEnum(readFields(data).result);
     if (!result) throw new NetworkError('bad_reply', `The response to ${type} has no result`);
-    return result;
+    return { result, message: readFields(data).message };
   } catch (error) {
-    if (wasRefused(error)) return 'REJECTED';
+    if (wasRefused(error)) return { result: 'REJECTED' };
     throw error;
   }
+}
+
+/** Like `exchangeCommand`, for callers that need only the result. */
+export async function sendCommand(...args: Parameters<typeof exchangeCommand>): Promise<string> {
+  return (await exchangeCommand(...args)).result;
 }

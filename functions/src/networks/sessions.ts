@@ -24,9 +24,15 @@ import {
   type Receiver,
 } from './receiver';
 import { sessionReported } from './reports';
-import { cachePurchaseId, findPurchaseId, networkSessions } from './session-records';
+import { findPurchaseId, readStoredSession, storeSession } from './session-records';
 import { stopSession } from './stop';
-import { chargeTokens, claimedToken, referenceOf, type ChargeToken } from './tokens';
+import {
+  chargeTokens,
+  claimedToken,
+  isAbandonedSession,
+  referenceOf,
+  type ChargeToken,
+} from './tokens';
 
 /**
  * Decides whether this is the session that the token pays for. A token buys one charge, after our
@@ -45,6 +51,7 @@ function bind(
   const begun = session.status === 'active' || session.usage.energyWh > 0;
   if (!token.start || session.status === 'reservation') return false;
   if (!isBound && (hadBegun || (passedOver && ended && !begun))) return false;
+  if (!isBound && ended && isAbandonedSession(token, session.id)) return false;
   const bound = { key, id: session.id, begun: begun || hadBegun, ended };
   work.put(chargeTokens, { ...token, session: bound });
   return true;
@@ -61,6 +68,7 @@ async function report(
   purchaseId: string,
   session: NetworkSession,
   before: NetworkSession | null,
+  isPulled: boolean,
 ) {
   const { id, status, usage, powerKw, batteryPercent } = session;
   if (status === 'reservation') return;
@@ -73,11 +81,12 @@ async function report(
     usage,
     powerKw,
     batteryPercent,
+    isPulled,
   });
 }
 
-/** Takes a pushed or pulled session. A meter update usually costs one read and one write here. */
-export async function takeSession(arrival: Arrival, partial = false): Promise<Answer> {
+async function takeSession(arrival: Arrival, source: 'PUT' | 'PATCH' | 'pull'): Promise<Answer> {
+  const partial = source === 'PATCH';
   const { server, networkId, party, id, fields } = arrival;
   const key = objectKey(networkId, party, id);
   const storedPurchaseId = await findPurchaseId(server, key);
@@ -88,32 +97,39 @@ export async function takeSession(arrival: Arrival, partial = false): Promise<An
   const tokenId = referenceOf(purchaseId);
 
   const take = async (work: Work) => {
-    const stored = await work.get(networkSessions, key);
-    const storedFields = JSON.parse(stored?.json ?? '{}') as Fields;
-    const json = merge(storedFields, partial ? fields : { id, ...fields }, partial);
+    const stored = await readStoredSession(work, key);
+    const storedFields = stored?.fields ?? {};
+    // Some networks leave the total out of a closing session.
+    const update = partial ? fields : { id, ...fields, kwh: fields.kwh ?? storedFields.kwh };
+    const json = merge(storedFields, update, partial);
     if (!json) return invalid('The session is too large');
-    const session = readSession(JSON.parse(json));
+    const mergedFields = patchSession(JSON.parse(json) as Fields, {});
+    const session = readSession(mergedFields);
     if (!session) return invalid('A session needs its id, status, kwh and last_updated');
     const before = readSession(storedFields);
-    if (json === stored?.json || (before && isOlder(session, before))) return accepted();
+    const isRepeat = isDeepStrictEqual(mergedFields, storedFields);
+    if (isRepeat || (before && isOlder(session, before))) return accepted();
 
     const { status } = session;
 
-    let paid = stored?.paid ?? false;
+    let paid = stored?.checkpoint.paid ?? false;
     if (status !== before?.status || !paid) {
       const token = await work.need(chargeTokens, tokenId);
-      paid = bind(work, token, key, session, stored?.paid === false);
+      paid = bind(work, token, key, session, stored?.checkpoint.paid === false);
       const unwanted = !paid || (token.stopCommandId !== null && !token.session?.begun);
       if (status === 'active' && unwanted) await stopSession(work, tokenId, session.id);
     }
-    const updated = work.put(networkSessions, { id: key, purchaseId, paid, json });
-    work.afterCommit(async () => cachePurchaseId(server, updated));
+    await storeSession(work, stored, { id: key, purchaseId, paid, json });
     // A pull may spell an old reading differently, and that must not make a silent meter look alive.
     if (paid && !isDeepStrictEqual(session, before))
-      await report(work, purchaseId, session, before);
+      await report(work, purchaseId, session, before, source === 'pull');
     return accepted();
   };
   return Work.run(server, take, purchaseId);
+}
+
+export function takePulledSession(arrival: Arrival): Promise<Answer> {
+  return takeSession(arrival, 'pull');
 }
 
 export const sessionsReceiver: Receiver = async (push) => {
@@ -122,15 +138,13 @@ export const sessionsReceiver: Receiver = async (push) => {
   const id = ids[2];
   if (!party || !id || ids.length > 3) return unknownObject('Unknown session');
   if (method === 'GET') {
-    const stored = await networkSessions.read(server.db, objectKey(network.id, party, id));
-    return stored ? accepted(JSON.parse(stored.json)) : unknownObject('Unknown session');
+    const key = objectKey(network.id, party, id);
+    const stored = await Work.run(server, (work) => readStoredSession(work, key));
+    return stored ? accepted(stored.fields) : unknownObject('Unknown session');
   }
   if (method !== 'PUT' && method !== 'PATCH') return notAllowed;
   if (!isFields(body) || contradictsPath(push)) {
     return invalid('The body must be the session that the path names');
   }
-  return takeSession(
-    { server, networkId: network.id, party, id, fields: body },
-    method === 'PATCH',
-  );
+  return takeSession({ server, networkId: network.id, party, id, fields: body }, method);
 };

@@ -1,3 +1,4 @@
+import type { Party } from '@urjapath/domain/ocpi';
 import { networkPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import type { Server } from '../core/server';
@@ -12,6 +13,7 @@ interface Listing {
 }
 
 interface ListingRequest {
+  party: Party;
   /** The earliest `last_updated` to include. */
   from: Instant;
   /** A listing whose fetch began at or after this time is fresh enough. Null forces a fetch. */
@@ -34,10 +36,15 @@ function getUnexpiredEntries(server: Server): Map<string, CacheEntry> {
   return cache;
 }
 
-async function fetchListing(client: Client, module: Module, from: Instant): Promise<Listing> {
+async function fetchListing(
+  client: Client,
+  module: Module,
+  from: Instant,
+  party: Party,
+): Promise<Listing> {
   const items: unknown[] = [];
   try {
-    for await (const item of searchPages(client, firstPage(client, module, { from }))) {
+    for await (const item of searchPages(client, firstPage(client, module, { from }, party))) {
       items.push(item);
     }
     return { items };
@@ -54,15 +61,15 @@ export function getSharedListing(
   server: Server,
   client: Client,
   module: Module,
-  { from, freshSince }: ListingRequest,
+  { party, from, freshSince }: ListingRequest,
 ): Promise<Listing> {
   const cache = getUnexpiredEntries(server);
-  const key = `${client.network.id}~${module}`;
+  const key = `${client.network.id}~${party.countryCode}${party.partyId}~${module}`;
   const cached = cache.get(key);
   if (cached && freshSince !== null && cached.fetchedAt >= freshSince && cached.from <= from) {
     return cached.listing;
   }
-  const listing = fetchListing(client, module, from);
+  const listing = fetchListing(client, module, from, party);
   cache.set(key, { from, fetchedAt: server.clock.now(), listing });
   return listing;
 }

@@ -3,12 +3,16 @@ import { newId } from '../core/ids';
 import { task } from '../core/outbox';
 import { Work } from '../core/work';
 import { startRefused } from './reports';
-import { chargerFields, sendCommand, type CommandRef } from './send-command';
-import { chargeTokens, referenceOf, tokenFor, type TokenOrder } from './tokens';
+import { chargerFields, exchangeCommand, type CommandRef, type CommandReply } from './send-command';
+import { chargeTokens, referenceOf, tokenFor, type ChargeToken, type TokenOrder } from './tokens';
 
 /** Takes a start's response or its result. A session that has begun outranks either. */
-export async function takeStartResult(work: Work, command: CommandRef, result: string) {
-  const failure = startFailureOf(result);
+export async function takeStartResult(
+  work: Work,
+  command: CommandRef,
+  { result, message }: CommandReply,
+) {
+  const failure = startFailureOf(result, message);
   if (!failure) return;
   const token = await work.need(chargeTokens, command.tokenId);
   const { start, session, purchaseId } = token;
@@ -23,21 +27,29 @@ export const startTask = task<CommandRef>({
   async run(server, command) {
     const token = await chargeTokens.read(server.db, command.tokenId);
     if (!token || token.blocked) return 'done';
-    const result = await sendCommand(server, token, {
+    const reply = await exchangeCommand(server, token, {
       type: 'START_SESSION',
       commandId: command.commandId,
       fields: { ...chargerFields(server, token), connector_id: token.charger.connectorId },
     });
-    if (result !== 'ACCEPTED') {
-      await Work.run(server, (work) => takeStartResult(work, command, result), token.purchaseId);
+    if (reply.result !== 'ACCEPTED') {
+      await Work.run(server, (work) => takeStartResult(work, command, reply), token.purchaseId);
     }
     return 'done';
   },
 });
 
-/** Sends START_SESSION once per purchase, with the token of its reservation if it has one. */
+/** Makes the token of an abandoned start usable for another attempt. */
+function resetToken(token: ChargeToken): ChargeToken {
+  const abandonedSessionIds = [...(token.abandonedSessionIds ?? [])];
+  if (token.session) abandonedSessionIds.push(token.session.id);
+  return { ...token, blocked: false, start: null, session: null, cdrs: [], abandonedSessionIds };
+}
+
+/** Sends START_SESSION once per attempt, with the token of its reservation if it has one. */
 export async function requestStart(work: Work, order: TokenOrder): Promise<void> {
-  const token = await tokenFor(work, order);
+  const stored = await tokenFor(work, order);
+  const token = stored.start && stored.blocked ? resetToken(stored) : stored;
   if (token.start) return;
   const commandId = newId();
   const start = { commandId, at: work.now, refusal: null };

@@ -23,10 +23,16 @@ export const stopTask = task<CommandRef & { sessionId: string; giveUpAt: Instant
 /** With no session id yet, the wish is kept, and carried out when the session arrives. */
 export async function stopSession(work: Work, tokenId: string, sessionId: string | null) {
   const commandId = newId();
-  const { purchaseId } = await work.patch(chargeTokens, tokenId, { stopCommandId: commandId });
+  const { purchaseId, charger } = await work.patch(chargeTokens, tokenId, {
+    stopCommandId: commandId,
+  });
   const giveUpAt = work.now + networkPolicy.stopRetryFor;
   if (sessionId)
-    stopTask.enqueue(work, { tokenId, commandId, sessionId, giveUpAt }, { purchaseId });
+    stopTask.enqueue(
+      work,
+      { tokenId, commandId, sessionId, giveUpAt },
+      { purchaseId, partnerId: charger.networkId },
+    );
 }
 
 /** Sends STOP_SESSION, unless the session has ended. It may be called again at any time. */

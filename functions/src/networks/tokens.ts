@@ -44,6 +44,8 @@ export interface ChargeToken {
   stopCommandId: string | null;
   /** The network's session that this purchase pays for. It is fixed once it has `begun`. */
   session: { key: string; id: string; begun: boolean; ended: boolean } | null;
+  /** The sessions of earlier attempts to start, whose ends say nothing about this attempt. */
+  abandonedSessionIds?: string[];
   cdrs: (CdrEntry & { key: string })[];
   reservation: Hold | null;
   booking: AdvanceBooking | null;
@@ -94,6 +96,10 @@ export async function tokenFor(work: Work, order: TokenOrder): Promise<ChargeTok
 
 /** It has been withdrawn, or has had its one charge. */
 export const isSpent = ({ blocked, session }: ChargeToken) => blocked || session?.ended === true;
+
+export function isAbandonedSession(token: ChargeToken, sessionId: string): boolean {
+  return token.abandonedSessionIds?.some((id) => sameId(id, sessionId)) ?? false;
+}
 
 /** The fields by which other objects name a token. */
 export function tokenName(server: Server, { uid, contractId }: ChargeToken) {

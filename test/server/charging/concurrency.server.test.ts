@@ -46,7 +46,7 @@ test('simultaneous stops, unplugs and auto-stops need no sweep', async () => {
 });
 
 test('sessions that go silent together share one pull from their network', async () => {
-  await world.advance(chargingPolicy.silentAfter);
+  await world.advance(chargingPolicy.lostPushPollInterval);
   expect(countNetworkRequests('/sessions')).toBe(1);
 });
 

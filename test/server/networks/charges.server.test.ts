@@ -1,6 +1,6 @@
 import { MINUTE } from '@urjapath/domain/time';
 import { catchUpJob } from '@urjapath/functions/networks/catch-up';
-import { blockToken, requestSessionPull, requestStop } from '@urjapath/functions/networks/commands';
+import { blockToken, pullSession, requestStop } from '@urjapath/functions/networks/commands';
 import { afterAll, describe, expect, it } from 'vitest';
 import { startPartners } from './partners';
 
@@ -169,7 +169,7 @@ describe('sessions and CDRs', () => {
     const charge = await start();
     await cpo.deliver(charge.sessionId, 3);
     await cpo.unplug(charge.sessionId);
-    await act((work) => requestSessionPull(work, charge));
+    await pullSession(world.server, charge);
     expect(charge.told('sessionReported')).toMatchObject([{ status: 'completed' }]);
     expect(charge.told('chargeRecorded')).toMatchObject([{ usage: { energyWh: 3000 } }]);
   });

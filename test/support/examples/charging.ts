@@ -34,6 +34,7 @@ export const chargingExamples = {
       input: await createChargeOrder(world),
     }),
   },
+  'charge.confirmStart': createPurchaseExample(startCharge),
   'charge.stop': createPurchaseExample(startCharge),
 
   'purchase.providers': createGuestExample({}),

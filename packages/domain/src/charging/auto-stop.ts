@@ -1,38 +1,68 @@
 import { chargingPolicy } from '../policy';
 import { whenCostReaches, type Usage } from '../tariffs';
-import { MINUTE, type Instant } from '../time';
-import type { Session } from './model';
+import { HOUR, type Instant } from '../time';
+import type { Session, StopReason } from './model';
+import { getExpectedKw, getMaxKw, getSilentAt } from './pace';
+import { calculateEnergyWh } from './prepaid';
 
-/** Between readings only the sweep can act, and it runs this often. */
-const SWEEP_PERIOD = MINUTE;
-
-export interface MeterReading {
-  usage: Usage;
-  /** When the reading was taken, on our clock. */
+interface Limit {
   at: Instant;
-  /** The time since the reading before it. */
-  gap: number;
-  /** The power flowing now, where it is known. */
-  powerKw: number | null;
+  reason: StopReason;
+}
+
+type StopPlan = Pick<Session, 'stopAt' | 'plannedStopReason' | 'expectedEndAt'>;
+
+function getEarlier(a: Limit, b: Limit): Limit {
+  return b.at < a.at ? b : a;
+}
+
+function toInstant(time: number): Instant | null {
+  return Number.isFinite(time) ? Math.round(time) : null;
+}
+
+function calculateDuration(energyWh: number, powerKw: number): number {
+  return energyWh <= 0 ? 0 : (energyWh / 1000 / powerKw) * HOUR;
+}
+
+/** An upper bound, unless both the battery's size and its level are known. */
+function estimateRemainingCapacityWh({ batteryKwh, batteryPercent, energyWh }: Session): number {
+  const capacityKwh = batteryKwh ?? chargingPolicy.largeBatteryKwh;
+  return batteryPercent === null
+    ? calculateEnergyWh(capacityKwh, 100) - energyWh
+    : calculateEnergyWh(capacityKwh, 100 - batteryPercent);
 }
 
 /**
- * When to send Stop so that the bill ends near the prepaid amount: one reading before the money
- * runs out at the present pace or, if the meter falls silent, before full power would use it up.
- * Null when the money cannot run out.
+ * Plans Stop for the moment when the money or the target runs out at the expected power. If the
+ * meter is silent before then, the maximum power is assumed since the last reading.
+ *
+ * `usage` is that reading, on the network's clock. `readingAt` is its time on ours.
  */
-export function autoStopAt(
-  session: Pick<Session, 'tariff' | 'timeZone' | 'prepaidPaise' | 'connector'>,
-  { usage, at, powerKw, gap }: MeterReading,
-): Instant | null {
-  const { tariff, timeZone, prepaidPaise, connector } = session;
-  const runsOutAt = (power: number) =>
-    (whenCostReaches(tariff, usage, power, prepaidPaise, timeZone) ?? Infinity) - usage.endAt + at;
+export function planStop(session: Session, usage: Usage, readingAt: Instant): StopPlan {
+  const { tariff, timeZone, prepaidPaise, target } = session;
 
-  const expectedGap = Math.max(gap, chargingPolicy.assumedReadingGap);
-  const overdueAt = at + Math.min(2 * expectedGap, chargingPolicy.silentAfter);
-  const atThisPace = runsOutAt(powerKw ?? connector.powerKw) - Math.min(expectedGap, SWEEP_PERIOD);
-  const ifSilent = Math.max(runsOutAt(connector.powerKw) - SWEEP_PERIOD, overdueAt);
-  const stopAt = Math.min(atThisPace, ifSilent);
-  return Number.isFinite(stopAt) ? Math.round(stopAt) : null;
+  function findLimit(powerKw: number): Limit {
+    const spentAt = whenCostReaches(tariff, usage, powerKw, prepaidPaise, timeZone) ?? Infinity;
+    const remainingWh = (target?.energyWh ?? Infinity) - usage.energyWh;
+    return getEarlier(
+      { at: readingAt + calculateDuration(remainingWh, powerKw), reason: 'target_reached' },
+      { at: readingAt + spentAt - usage.endAt, reason: 'prepaid_used' },
+    );
+  }
+
+  const expectedKw = getExpectedKw(session);
+  const expected = findLimit(expectedKw);
+  let stop = { ...expected, at: expected.at - chargingPolicy.stopLatency };
+  const silentAt = getSilentAt({ ...session, readingAt });
+  if (silentAt < stop.at) {
+    const atMaxPower = findLimit(getMaxKw(session)).at - chargingPolicy.stopLatency;
+    stop = getEarlier(stop, { at: Math.max(silentAt, atMaxPower), reason: 'meter_silent' });
+  }
+
+  const fullAt = readingAt + calculateDuration(estimateRemainingCapacityWh(session), expectedKw);
+  return {
+    stopAt: toInstant(stop.at),
+    plannedStopReason: stop.reason,
+    expectedEndAt: expectedKw > 0 ? toInstant(Math.min(expected.at, fullAt)) : null,
+  };
 }

@@ -1,7 +1,13 @@
 import { isOpenAt } from '../hours';
 import type { ChargerProblem } from '../message-codes';
-import { chargingPolicy } from '../policy';
-import type { Connector, ConnectorStatus, Span, Station } from '../stations';
+import { bookingPolicy, chargingPolicy } from '../policy';
+import {
+  getStartBlocker,
+  type Connector,
+  type ConnectorStatus,
+  type Span,
+  type Station,
+} from '../stations';
 import type { Instant } from '../time';
 
 /** From when a paid booking's check-in opens until the booking stops needing the charger. */
@@ -16,10 +22,10 @@ export interface ChargerHold {
   /** Someone is paying until `payingUntil`, or charging if that is null. */
   holder: { purchaseId: string; buyer: string; payingUntil: Instant | null } | null;
   reservations: ChargerReservation[];
-  /** When holds were given that nobody has paid for. */
-  unpaidHolds: Instant[];
   lateStarts: Instant[];
   offSale: boolean;
+  /** When an off-sale EVSE goes back on sale. */
+  dueAt: Instant | null;
 }
 
 export function noHold(evseKey: string): ChargerHold {
@@ -27,9 +33,9 @@ export function noHold(evseKey: string): ChargerHold {
     id: evseKey,
     holder: null,
     reservations: [],
-    unpaidHolds: [],
     lateStarts: [],
     offSale: false,
+    dueAt: null,
   };
 }
 
@@ -59,14 +65,29 @@ export function holdProblem(
   return reserved ? 'charger_reserved' : null;
 }
 
-/** Why the site or its network keeps anyone from starting this charger. */
+/**
+ * Why the site or its network keeps anyone from starting this charger. Many networks report a
+ * plugged-in vehicle as busy, so with `pluggedIn` the network decides.
+ */
 export function siteProblem(
   station: Station,
   connector: Connector,
   now: Instant,
+  { pluggedIn = false }: { pluggedIn?: boolean } = {},
 ): ChargerProblem | null {
+  const blocker = getStartBlocker(connector);
+  if (blocker) return blocker;
   if (station.hours && !isOpenAt(station.hours, now, station.timeZone)) return 'station_closed';
-  return statusProblems[station.unseen || !connector.ocpi ? 'unknown' : connector.status];
+  const status = station.unseen ? 'unknown' : connector.status;
+  return status === 'charging' && pluggedIn ? null : statusProblems[status];
+}
+
+/** The start of the next booked slot that a charge bought now could run into. */
+export function getNextBookedSlot({ reservations }: ChargerHold, now: Instant): Instant | null {
+  const starts = reservations
+    .map(({ from }) => from + bookingPolicy.checkInOpensBefore)
+    .filter((start) => start > now && start <= now + chargingPolicy.bookingNoticeHorizon);
+  return starts.length > 0 ? Math.min(...starts) : null;
 }
 
 /** The booking that a driver who scans this charger has already paid for, even past its slot. */

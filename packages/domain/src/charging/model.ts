@@ -6,10 +6,17 @@ import type { Tariff } from '../tariffs';
 import type { Instant } from '../time';
 
 export type SessionStatus =
-  'awaiting_payment' | 'starting' | 'active' | 'stopping' | 'completed' | 'failed';
+  | 'awaiting_payment'
+  | 'awaiting_confirmation'
+  | 'starting'
+  | 'active'
+  | 'stopping'
+  | 'completed'
+  | 'failed';
 
 export const sessionTransitions: Transitions<SessionStatus> = {
-  awaiting_payment: ['starting', 'failed'],
+  awaiting_payment: ['awaiting_confirmation', 'starting', 'failed'],
+  awaiting_confirmation: ['starting', 'failed'],
   starting: ['active', 'failed'],
   active: ['stopping', 'completed', 'failed'],
   stopping: ['completed', 'failed'],
@@ -18,9 +25,36 @@ export const sessionTransitions: Transitions<SessionStatus> = {
 };
 
 export type SessionFailure =
-  'unpaid' | 'timeout' | 'rejected' | 'occupied' | 'inoperative' | 'invalid';
+  | 'unpaid'
+  | 'timeout'
+  | 'rejected'
+  | 'occupied'
+  | 'inoperative'
+  | 'invalid'
+  | 'not_plugged_in'
+  | 'cancelled'
+  | 'unconfirmed';
 
-export type StopReason = 'driver' | 'prepaid_used' | 'meter_silent' | 'charger' | 'support';
+export type StopReason =
+  | 'driver'
+  | 'prepaid_used'
+  | 'target_reached'
+  | 'meter_silent'
+  | 'no_energy'
+  | 'booking'
+  | 'charger'
+  | 'support';
+
+export type SessionWarning = 'session_ending' | 'session_booked_next';
+
+export type SessionIncident = 'meter_silent' | 'stop_unanswered' | 'session_silent';
+
+/** Ends a charge before its money does. */
+export interface ChargeTarget {
+  /** For a level, this is an estimate that each reported level corrects. */
+  energyWh: number;
+  percent: number | null;
+}
 
 /**
  * `sessions/{purchaseId}`: what the driver watches. A guest reads it by its id alone, so it holds
@@ -42,6 +76,14 @@ export interface Session {
   extras: Bill;
   /** The frozen price of a kWh with GST, at the start. */
   perKwhPaise: Paise | null;
+  quotedAt: Instant;
+  target: ChargeTarget | null;
+  /** The start of the next booked slot, which the driver was told of before paying. */
+  bookedFrom: Instant | null;
+  /** A failed start that this does not cover leaves the purchase open for another attempt. */
+  refundOn: 'any_failure' | 'charger_fault' | 'never';
+  vehicleLimitKw: number | null;
+  batteryKwh: number | null;
   status: SessionStatus;
   failure: SessionFailure | null;
   stopReason: StopReason | null;
@@ -51,18 +93,44 @@ export interface Session {
   /** The price of the last reading, which may be above the prepaid amount. */
   metered: Bill;
   energyWh: number;
+  /** The highest total that the charger could have delivered. Lower readings are ignored. */
+  floorWh: number;
+  /** A total above `floorWh` was withdrawn, so only the CDR is trusted for the bill. */
+  hasTotalFallen: boolean;
   powerKw: number | null;
   batteryPercent: number | null;
   /** Plugged in and taking no power. */
   idle: boolean;
-  /** When the last meter reading arrived. */
+  /** When the last meter reading was taken. */
   readingAt: Instant | null;
-  /** Stop went unanswered and the meter never reported: the money waits for the network's record. */
+  /** The longest time between two readings so far. */
+  readingInterval: number | null;
+  /** The reading from which power is next measured. */
+  paceSample: { at: Instant; energyWh: number } | null;
+  energyIncreasedAt: Instant | null;
+  /** The last reading had to be pulled. */
+  isPolled: boolean;
+  /** The network reports a PENDING session. */
+  awaitingPlug: boolean;
+  /** The charger is released, and the money waits for the network's record. */
   awaitingRecord: boolean;
+  /** The session has ended here, but the network has not confirmed that the charger stopped. */
+  isOverrunning: boolean;
+  /** What staff have been told of. */
+  incident: SessionIncident | null;
+  sentWarnings: SessionWarning[];
+  startSentAt: Instant | null;
+  /** When the wait for the driver's confirmation, or for the charger, times out. */
+  startBy: Instant | null;
   startedAt: Instant | null;
   /** When the server stops the charge, unless a newer reading moves it. */
   stopAt: Instant | null;
+  plannedStopReason: StopReason | null;
+  /** When the money, the target or the battery ends the charge. Null while no power flows. */
+  expectedEndAt: Instant | null;
   stopAskedAt: Instant | null;
+  /** After an unreliable closing reading: when the wait for the CDR times out. */
+  settleAt: Instant | null;
   endedAt: Instant | null;
   dueAt: Instant | null;
 }
@@ -73,6 +141,14 @@ export interface ChargerOffer {
   problem: ChargerProblem | null;
   /** The caller's own paid booking of this charger, which needs no second payment. */
   bookingId: string | null;
+  /** The caller's own charge that is running on this EVSE. */
+  ownSessionId: string | null;
+  /** Only the network says that it is busy, so `pluggedIn` lets the driver buy it. */
+  needsPlugConfirmation: boolean;
+  /** When a charge of ours on this EVSE is expected to end. */
+  busyUntil: Instant | null;
+  /** The start of the next booked slot, from which a charge bought now may be stopped. */
+  bookedFrom: Instant | null;
 }
 
 /** What a scanned code led to. Several offers mean that the driver picks a gun. */

@@ -1,6 +1,6 @@
 import type { SessionFailure } from '../charging';
 import type { Span } from '../stations';
-import { readDateTime, readEnum, readFields, readList } from '../ocpi-values';
+import { readDateTime, readEnum, readFields, readList, readText } from '../ocpi-values';
 
 const startFailures = new Map<string, SessionFailure>([
   ['EVSE_OCCUPIED', 'occupied'],
@@ -8,9 +8,16 @@ const startFailures = new Map<string, SessionFailure>([
   ['TIMEOUT', 'timeout'],
 ]);
 
+/** OCPI has no result for it, so networks say it in the free-text `message`. */
+const NOT_PLUGGED_IN =
+  /not.plugged|unplugged|\bno.(ev|vehicle|car|cable)\b|\b(ev|vehicle|car|cable|gun).(is.)?(not.|dis)connected/i;
+
 /** Why a start failed, from its CommandResponse or CommandResult. Null when it was accepted. */
-export function startFailureOf(result: string): SessionFailure | null {
-  return result === 'ACCEPTED' ? null : (startFailures.get(result) ?? 'rejected');
+export function startFailureOf(result: string, message?: unknown): SessionFailure | null {
+  if (result === 'ACCEPTED') return null;
+  const texts = [message].flat().map((entry) => readText(readFields(entry).text ?? entry, 512));
+  if (texts.some((text) => text && NOT_PLUGGED_IN.test(text))) return 'not_plugged_in';
+  return startFailures.get(result) ?? 'rejected';
 }
 
 export type HoldStatus = 'held' | 'refused' | 'cancelled_by_network';

@@ -4,6 +4,7 @@ export const networkPolicy = {
   /** A driver may be waiting on a command, but not on a page of a list. */
   callTimeout: 10 * SECOND,
   pageTimeout: 30 * SECOND,
+  pullBeforeStopTimeout: 5 * SECOND,
   /** The network calls us back before it answers. */
   handshakeTimeout: 30 * SECOND,
   maxReplyBytes: 32 * 1024 * 1024,

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { ChargerMatch, Session } from '../charging';
+import { chargingPolicy } from '../policy';
 import type { Purchase } from '../purchases';
-import { id, paise, position, text } from '../schemas';
+import { id, instant, paise, position, text } from '../schemas';
 import { payChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 
@@ -24,12 +25,27 @@ export const chargingRequests = {
       amount: z.union([
         z.strictObject({ paise }),
         z.strictObject({ energyWh: z.int().min(1).max(10_000_000) }),
+        z.strictObject({
+          batteryKwh: z
+            .number()
+            .min(chargingPolicy.batteryKwh.min)
+            .max(chargingPolicy.batteryKwh.max),
+          fromPercent: z.int().min(0).max(100),
+          toPercent: z.int().min(1).max(100),
+        }),
       ]),
+      /** The driver's own vehicle is in this gun, which is why the network reports it as busy. */
+      pluggedIn: z.boolean().optional(),
+      /** The offer's `bookedFrom` that the driver was shown. An earlier booking is refused. */
+      shownBookedFrom: instant.nullable().optional(),
       /** The price of a kWh with GST that the driver was shown. A dearer one is refused. */
       shownPerKwhPaise: paise.optional(),
       pay: payChoice,
     }),
     result: returns<Purchase>(),
   },
+  /** Starts a charge that is `awaiting_confirmation`. */
+  'charge.confirmStart': { who: 'buyer', input: purchaseInput, result: returns<Session>() },
+  /** Also cancels a start that is waiting for the driver to confirm or to plug in. */
   'charge.stop': { who: 'buyer', input: purchaseInput, result: returns<Session>() },
 } as const satisfies RequestTable;

@@ -1,5 +1,5 @@
 import type { ChargerOffer } from '@urjapath/domain/charging';
-import { flatBill, formatRupees, toPaise, toRupees } from '@urjapath/domain/money';
+import { toRupees } from '@urjapath/domain/money';
 import { chargingPolicy } from '@urjapath/domain/policy';
 import type { PayChoice } from '@urjapath/domain/requests';
 import type { Station } from '@urjapath/domain/stations';
@@ -10,35 +10,31 @@ import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { Chip, ChipRow } from '@/components/chips';
-import { Field } from '@/components/field';
+import { ChoiceRow } from '@/components/choice-row';
 import { IconLine } from '@/components/icon-line';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { PayFooter } from '@/components/pay-footer';
 import { ProviderChoice } from '@/components/provider-choice';
-import { Segments } from '@/components/segments';
-import { Stack } from '@/components/stack';
 import { VehicleChooser } from '@/components/vehicle-chooser';
 import { useBuy } from '@/hooks/use-buy';
 import { useNow } from '@/hooks/use-now';
 import { usePayChoice } from '@/hooks/use-pay-choice';
 import { useVehicles } from '@/hooks/use-vehicles';
-import { describeFailure, formatEnergy } from '@/i18n';
+import { formatEnergy, formatTime, sentence } from '@/i18n';
+import { AmountFields } from './amount-fields';
 import { ChargerCard } from './charger-card';
-import { readAmount, type AmountUnit } from './read-amount';
+import { ProblemNote } from './problem-note';
+import { readAmount, type AmountDraft } from './read-amount';
 
-const units = ['rupees', 'kwh'] as const;
-
-const quickAmounts = {
-  rupees: {
-    values: [100, 200, 500, 1000],
-    name: (rupees: number) => formatRupees(toPaise(rupees)),
-  },
-  kwh: { values: [5, 10, 20, 30], name: (kwh: number) => formatEnergy(kwh * 1000) },
+const initialDraft: AmountDraft = {
+  unit: 'rupees',
+  rupees: toRupees(chargingPolicy.defaultPrepaidPaise).toFixed(),
+  kwh: '10',
+  level: String(chargingPolicy.defaultTargetPercent),
+  presentLevel: '',
+  batteryKwh: '',
 };
-
-const firstAmounts = { rupees: toRupees(chargingPolicy.defaultPrepaidPaise).toFixed(), kwh: '10' };
 
 interface Props {
   station: Station;
@@ -52,16 +48,25 @@ export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
   const { t } = useTranslation();
   const choice = usePayChoice();
   const buying = useBuy('charge.buy');
-  const [unit, setUnit] = useState<AmountUnit>('rupees');
-  const [typed, setTyped] = useState(firstAmounts);
-  const type = (text: string) => setTyped({ ...typed, [unit]: text });
+  const [draft, setDraft] = useState(initialDraft);
+  const [pluggedIn, setPluggedIn] = useState(false);
 
-  const { connector, problem } = offer;
+  const { connector, problem, needsPlugConfirmation, bookedFrom } = offer;
   const vehicles = useVehicles((vehicle) => takesPlug(vehicle, connector.standard));
+  const vehicleBatteryKwh = vehicles.chosen?.batteryKwh;
+  const batteryKwh = vehicleBatteryKwh ? String(vehicleBatteryKwh) : draft.batteryKwh;
   const plan = { startAt: useNow(), powerKw: connector.powerKw };
-  const { order, refusal } = readAmount(unit, typed[unit], tariff, plan, station.timeZone);
-  const mistake = refusal ? describeFailure(refusal) : t(`charge.units.${unit}.invalid`);
-  const unfinished = order ? null : t('charge.fixAmount');
+  const prices = priceSummary(tariff, plan, station.timeZone);
+  const reading = readAmount({ ...draft, batteryKwh }, tariff, plan, station.timeZone);
+  const { order } = reading;
+
+  function getBlocker(): string | null {
+    if (problem && !needsPlugConfirmation) return t('scan.unusable');
+    if (needsPlugConfirmation && !pluggedIn) return t('charge.confirmPlugFirst');
+    if (order) return null;
+    const isBatteryMissing = draft.unit === 'level' && !(draft.presentLevel && batteryKwh);
+    return t(isBatteryMissing ? 'charge.enterBatteryFirst' : 'charge.fixAmount');
+  }
 
   async function pay(how: PayChoice) {
     if (!order) return;
@@ -70,7 +75,9 @@ export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
       connectorId: connector.id,
       vehicleId: vehicles.chosen?.id,
       amount: order.amount,
-      shownPerKwhPaise: priceSummary(tariff, plan, station.timeZone).perKwhPaise,
+      shownPerKwhPaise: prices.perKwhPaise,
+      shownBookedFrom: bookedFrom,
+      pluggedIn,
       pay: how,
     });
     if ('error' in outcome) onRecheck();
@@ -82,58 +89,52 @@ export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
       footer={
         <PayFooter
           {...(order?.energyWh && { label: t('charge.buys'), value: formatEnergy(order.energyWh) })}
-          amountPaise={order?.prepaidPaise ?? null}
-          blocker={problem ? t('scan.unusable') : unfinished}
+          amountPaise={order?.bill.totalPaise ?? null}
+          blocker={getBlocker()}
           choice={choice}
           buying={buying}
           onPay={pay}
         />
       }
     >
-      {problem && (
-        <Note tone="red" message={t(`errors.${problem}`)}>
-          <Button kind="outline" small label={t('charge.recheck')} onPress={onRecheck} />
-        </Note>
+      <ProblemNote offer={offer}>
+        <Button kind="outline" small label={t('charge.recheck')} onPress={onRecheck} />
+      </ProblemNote>
+      {needsPlugConfirmation && (
+        <ChoiceRow
+          multiple
+          icon="car-outline"
+          title={t('charge.pluggedIn', { charger: connector.label })}
+          selected={pluggedIn}
+          onPress={() => setPluggedIn(!pluggedIn)}
+        />
+      )}
+      {!!bookedFrom && (!problem || needsPlugConfirmation) && (
+        <Note tone="amber" message={t('charge.bookedFrom', { time: formatTime(bookedFrom) })} />
       )}
       <ChargerCard station={station} offer={offer} />
-      <Segments
-        label={t('charge.payBy')}
-        options={units.map((value) => ({ value, label: t(`charge.units.${value}.name`) }))}
-        value={unit}
-        onChange={setUnit}
+      <AmountFields
+        draft={draft}
+        reading={reading}
+        isFree={prices.free}
+        isBatteryKnown={!!vehicleBatteryKwh}
+        editable={!buying.busy && !buying.checking}
+        onChange={(changes) => setDraft({ ...draft, ...changes })}
       />
-      <Stack gap="xs">
-        <Field
-          large
-          label={t(`charge.units.${unit}.label`)}
-          {...(unit === 'rupees' ? { prefix: '₹' } : { suffix: t('charge.kwh') })}
-          value={typed[unit]}
-          onChangeText={type}
-          editable={!buying.busy && !buying.checking}
-          error={order ? undefined : mistake}
-          inputMode="decimal"
-          maxLength={unit === 'rupees' ? 16 : 6}
-          selectTextOnFocus
+      {prices.free ? (
+        <Note
+          tone="green"
+          icon="shield-checkmark-outline"
+          message={sentence('charge.freeDeposit', { depositPaise: chargingPolicy.minPrepaidPaise })}
         />
-        <ChipRow>
-          {quickAmounts[unit].values.map((value) => (
-            <Chip
-              key={value}
-              label={quickAmounts[unit].name(value)}
-              selected={typed[unit] === String(value)}
-              onPress={() => type(String(value))}
-            />
-          ))}
-        </ChipRow>
+      ) : (
         <IconLine icon="shield-checkmark-outline" text={t('charge.promise')} />
-      </Stack>
+      )}
       {vehicles.chosen && <VehicleChooser vehicles={vehicles} />}
       <ProviderChoice choice={choice} />
       {order && (
         <Card>
-          <BillView
-            bill={flatBill('prepaid_charging', order.prepaidPaise, chargingPolicy.gstPercent)}
-          />
+          <BillView bill={order.bill} />
         </Card>
       )}
     </Page>

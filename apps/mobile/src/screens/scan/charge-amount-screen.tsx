@@ -17,12 +17,13 @@ export function ChargeAmountScreen({ navigation, route }: ScreenProps<'ChargeAmo
   const station = query.data?.station;
   const offer = query.data?.offers[0];
 
-  const bookingId = query.fresh ? offer?.bookingId : null;
+  const ownPurchaseId = offer?.ownSessionId ?? offer?.bookingId;
+  const purchaseId = query.fresh ? ownPurchaseId : null;
   useEffect(() => {
-    if (bookingId) navigation.replace('Purchase', { purchaseId: bookingId });
-  }, [navigation, bookingId]);
+    if (purchaseId) navigation.replace('Purchase', { purchaseId });
+  }, [navigation, purchaseId]);
 
-  if (!station || !offer || offer.bookingId) {
+  if (!station || !offer || ownPurchaseId) {
     return (
       <Page title={t('charge.title')}>
         <QueryView query={query} skeletons={3}>

@@ -10,10 +10,11 @@ import { Stack } from '@/components/stack';
 import { connectorWords } from '@/components/station/words';
 import { StatusPill } from '@/components/status-pill';
 import { ChargerCard } from './charger-card';
+import { ProblemNote } from './problem-note';
 
-/** A charger that is held for the driver's own booking is no problem to them. */
-export function canUse({ problem, bookingId }: ChargerOffer): boolean {
-  return problem === null || bookingId !== null;
+/** A charger that is held for the driver's own booking, or by their own cable, is no problem. */
+export function canUse({ problem, bookingId, needsPlugConfirmation }: ChargerOffer): boolean {
+  return problem === null || bookingId !== null || needsPlugConfirmation;
 }
 
 interface Props {
@@ -30,6 +31,7 @@ export function MatchSheet({ match: { station, offers }, onChoose, onClose }: Pr
   const obvious = usable.length === 1 ? usable[0] : usable.find(({ bookingId }) => bookingId);
   const [chosen, choose] = useState(obvious);
   const only = offers.length === 1 ? offers[0] : undefined;
+  const explained = chosen ?? only;
   const question = only ? 'scan.found' : 'scan.whichGun';
 
   const footer =
@@ -59,10 +61,10 @@ export function MatchSheet({ match: { station, offers }, onChoose, onClose }: Pr
               <ChoiceRow
                 key={offer.connector.id}
                 icon="flash-outline"
-                title={connectorWords(offer.connector)}
-                detail={offer.connector.label}
+                title={offer.connector.label}
+                detail={connectorWords(offer.connector)}
                 trailing={
-                  offer.problem && !canUse(offer) ? (
+                  offer.problem && !offer.bookingId ? (
                     <StatusPill tone="grey" label={t(`scan.problems.${offer.problem}`)} />
                   ) : undefined
                 }
@@ -74,8 +76,8 @@ export function MatchSheet({ match: { station, offers }, onChoose, onClose }: Pr
           </Stack>
         </>
       )}
-      {only?.problem && !canUse(only) && <Note tone="red" message={t(`errors.${only.problem}`)} />}
-      {chosen && (
+      {explained && !explained.bookingId && <ProblemNote offer={explained} />}
+      {chosen && (!chosen.problem || !!chosen.bookingId) && (
         <Note
           tone={chosen.bookingId ? 'green' : 'blue'}
           message={t(chosen.bookingId ? 'scan.booked' : 'scan.plugInFirst')}

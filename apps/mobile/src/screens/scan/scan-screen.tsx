@@ -45,6 +45,11 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
         return;
       }
       const [only, ...others] = outcome.result.offers;
+      const purchaseId = only?.ownSessionId;
+      // A code for a whole site may be meant for a second vehicle.
+      if (purchaseId && others.every(({ ownSessionId }) => ownSessionId === purchaseId)) {
+        return navigation.navigate('Session', { purchaseId });
+      }
       // A camera can catch the next charger's sticker, so what it finds is confirmed first.
       if (only && others.length === 0 && canUse(only) && source !== 'camera') proceed(only);
       else setMatch(outcome.result);

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { Session } from '@urjapath/domain/charging';
+import { isFailureRefunded, type Session } from '@urjapath/domain/charging';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Centered } from '@/components/centered';
@@ -10,6 +10,11 @@ import { Outcome } from '@/components/outcome';
 import { RefundList } from '@/components/refund-list';
 import { usePurchase } from '@/hooks/use-purchase';
 import { sentence } from '@/i18n';
+
+/** A booking whose start was not refunded stays checked in. */
+function canRetry(session: Session): boolean {
+  return session.failure !== null && !isFailureRefunded(session, session.failure);
+}
 
 export function FailedStart({ session }: { session: Session }) {
   const { t } = useTranslation();
@@ -27,7 +32,11 @@ export function FailedStart({ session }: { session: Session }) {
         message={t(`session.failures.${failure}`)}
       />
       {failure !== 'unpaid' && (
-        <Note tone="green" icon="shield-checkmark-outline" message={allBack} />
+        <Note
+          tone="green"
+          icon="shield-checkmark-outline"
+          message={canRetry(session) ? t('session.bookingStays') : allBack}
+        />
       )}
       <RefundList refunds={purchase?.refunds ?? []} />
       <HelplineButton operatorId={session.operatorId} />
@@ -38,6 +47,14 @@ export function FailedStart({ session }: { session: Session }) {
 export function FailedFooter({ session }: { session: Session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (canRetry(session)) {
+    const openBooking = StackActions.popTo('Booking', { purchaseId: session.id });
+    return (
+      <Footer>
+        <Button label={t('scan.openBooking')} onPress={() => navigation.dispatch(openBooking)} />
+      </Footer>
+    );
+  }
   return (
     <Footer>
       <Button

@@ -1,78 +1,73 @@
-import { isMeterSilent, type Session } from '@urjapath/domain/charging';
+import { estimateProgress, isMeterSilent, type Session } from '@urjapath/domain/charging';
 import { formatRupees } from '@urjapath/domain/money';
 import { chargingPolicy } from '@urjapath/domain/policy';
-import type { Instant } from '@urjapath/domain/time';
+import { MINUTE, type Instant } from '@urjapath/domain/time';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { FactRows } from '@/components/fact-rows';
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
-import { HelplineButton } from '@/components/helpline-button';
 import { Note } from '@/components/note';
-import { Ring } from '@/components/ring';
 import { Row } from '@/components/stack';
 import { connectorWords } from '@/components/station/words';
 import { StatusPill } from '@/components/status-pill';
 import { Text } from '@/components/text';
 import { useNow } from '@/hooks/use-now';
-import { formatAge, formatDuration, formatTimer, sentence } from '@/i18n';
-import { useTheme } from '@/theme';
+import { formatAge, formatDuration, formatEnergy, formatTime, formatTimer, sentence } from '@/i18n';
+import { FaultNotice, IdleNotice, PromiseNotice, type ChargeFault } from './charge-notices';
+import { ChargeRing } from './charge-ring';
 
-function troubleWith(session: Session, now: Instant) {
-  const { awaitingRecord, stopAskedAt, readingAt, startedAt } = session;
-  if (awaitingRecord) return 'awaitingRecord';
+function findFault(session: Session, now: Instant): ChargeFault | null {
+  const { settleAt, awaitingRecord, stopAskedAt } = session;
+  if (awaitingRecord) return settleAt ? 'awaitingClosingRecord' : 'awaitingRecord';
   if (stopAskedAt !== null && now - stopAskedAt >= chargingPolicy.resendStopAfter)
     return 'stopUnanswered';
-  return isMeterSilent({ readingAt: readingAt ?? startedAt }, now) ? 'silent' : null;
+  return isMeterSilent(session, now) ? 'silent' : null;
 }
 
 export function LiveCharge({ session, stale }: { session: Session; stale: boolean }) {
   const { t } = useTranslation();
-  const { compact } = useTheme();
   const now = useNow(1000);
-  const { connector, costPaise, prepaidPaise, perKwhPaise, powerKw, readingAt, batteryPercent } =
-    session;
+  const { connector, prepaidPaise, perKwhPaise, powerKw, readingAt, expectedEndAt } = session;
   // An old reading is the charger's fault only if the phone is hearing from the server.
-  const trouble = stale ? null : troubleWith(session, now);
+  const fault = stale ? null : findFault(session, now);
+  const { isEstimate, energyWh, costPaise } =
+    fault || stale ? { ...session, isEstimate: false } : estimateProgress(session, now);
   const flowing = session.idle ? 'idle' : 'active';
   const state = session.status === 'stopping' ? 'stopping' : flowing;
+  const timeLeft = state === 'active' && !fault && expectedEndAt ? expectedEndAt - now : null;
 
   return (
     <>
-      {trouble && (
+      {fault && <FaultNotice session={session} fault={fault} />}
+      {state === 'idle' && !fault && <IdleNotice session={session} />}
+      {!!session.bookedFrom && state !== 'stopping' && (
         <Note
-          tone="amber"
-          title={t(`session.${trouble}.title`)}
-          message={sentence(`session.${trouble}.message`, {
-            prepaidPaise,
-            wait: formatDuration(chargingPolicy.settleAfterStop),
-          })}
-        >
-          <HelplineButton operatorId={session.operatorId} />
-        </Note>
+          tone={now >= session.bookedFrom - chargingPolicy.warningLead ? 'amber' : 'blue'}
+          message={t('charge.bookedFrom', { time: formatTime(session.bookedFrom) })}
+        />
       )}
-      {state === 'idle' && !trouble && <Note tone="amber" message={t('session.idleNote')} />}
       <Card tone="blue">
-        <Ring progress={costPaise / Math.max(1, prepaidPaise)} label={t('session.prepaidUsed')}>
-          <Text variant={compact ? 'hero' : 'largeFigure'} maxFontSizeMultiplier={1.1}>
-            {(session.energyWh / 1000).toFixed(2)}
-          </Text>
-          <Text bold color="quiet">
-            {t('charge.kwh')}
-          </Text>
-        </Ring>
+        <ChargeRing session={session} energyWh={energyWh} costPaise={costPaise} />
         <Row center wrap gap="xs">
           <StatusPill
             tone="blue"
             dot
-            live={!trouble && !stale}
+            live={!fault && !stale}
             label={t(`session.states.${state}`)}
           />
-          <Text variant="note" color="quiet">
-            {readingAt === null
-              ? t('session.noReading')
-              : t('session.readingAge', { age: formatAge(readingAt, now) })}
-          </Text>
+          {timeLeft !== null && (
+            <Text>
+              {t('session.timeLeft', { duration: formatDuration(Math.max(MINUTE, timeLeft)) })}
+            </Text>
+          )}
         </Row>
+        <Text variant="note" color="quiet" center>
+          {readingAt === null
+            ? t('session.noReading')
+            : t(isEstimate ? 'session.estimated' : 'session.readingAge', {
+                age: formatAge(readingAt, now),
+              })}
+        </Text>
       </Card>
       <FigureGrid>
         <FigureTile
@@ -89,7 +84,7 @@ export function LiveCharge({ session, stale }: { session: Session; stale: boolea
           icon="flash-outline"
           tone="blue"
           label={t('session.power')}
-          value={powerKw === null || trouble ? '–' : powerKw.toFixed(1)}
+          value={powerKw === null || fault ? '–' : powerKw.toFixed(1)}
           unit={t('charge.kw')}
         />
         <FigureTile
@@ -98,14 +93,18 @@ export function LiveCharge({ session, stale }: { session: Session; stale: boolea
           label={t('session.time')}
           value={formatTimer(now - (session.startedAt ?? now))}
         />
+        {session.batteryPercent !== null && (
+          <FigureTile
+            icon="battery-charging-outline"
+            tone="blue"
+            label={t('session.energy')}
+            value={formatEnergy(energyWh)}
+          />
+        )}
       </FigureGrid>
       <Card>
         <FactRows
           facts={[
-            {
-              label: t('session.battery'),
-              value: batteryPercent === null ? null : `${Math.round(batteryPercent)}%`,
-            },
             { label: t('scan.charger'), value: connector.label },
             { label: t('scan.connector'), value: connectorWords(connector) },
             {
@@ -116,10 +115,7 @@ export function LiveCharge({ session, stale }: { session: Session; stale: boolea
           ]}
         />
       </Card>
-      <Note
-        icon="shield-checkmark-outline"
-        message={sentence('session.autoStop', { prepaidPaise })}
-      />
+      <PromiseNotice session={session} />
     </>
   );
 }

@@ -3,11 +3,14 @@ import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { Spinner } from '@/components/spinner';
 import { GetHelp } from '@/components/support/get-help';
+import { useCountdown } from '@/hooks/use-now';
 import { useOrderDeadline, useReceiptRedirect } from '@/hooks/use-order-progress';
 import { useSession } from '@/hooks/use-session';
 import type { ScreenProps } from '@/types/navigation';
+import { ConfirmStart } from './confirm-start';
 import { FailedFooter, FailedStart } from './failed-start';
 import { LiveCharge } from './live-charge';
+import { StartFooter } from './start-footer';
 import { Starting } from './starting';
 import { StopFooter } from './stop-footer';
 
@@ -16,7 +19,8 @@ export function SessionScreen({ route }: ScreenProps<'Session'>) {
   const { purchaseId } = route.params;
   const query = useSession(purchaseId);
   const { data: session } = query;
-  const left = useOrderDeadline(purchaseId, session?.dueAt);
+  useOrderDeadline(purchaseId, session?.dueAt);
+  const left = useCountdown(session?.startBy);
   // A guest's view of a session lapses after some days, and the receipt does not.
   useReceiptRedirect(
     purchaseId,
@@ -30,9 +34,15 @@ export function SessionScreen({ route }: ScreenProps<'Session'>) {
     action: <GetHelp purchaseId={purchaseId} />,
   };
   switch (session?.status) {
+    case 'awaiting_confirmation':
+      return (
+        <Page {...page} footer={<StartFooter session={session} />}>
+          <ConfirmStart session={session} left={left} />
+        </Page>
+      );
     case 'starting':
       return (
-        <Page {...page}>
+        <Page {...page} footer={session.awaitingPlug && <StartFooter session={session} />}>
           <Starting session={session} left={left} />
         </Page>
       );

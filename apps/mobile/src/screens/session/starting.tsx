@@ -1,4 +1,4 @@
-import type { Session } from '@urjapath/domain/charging';
+import { isFailureRefunded, type Session } from '@urjapath/domain/charging';
 import { chargingPolicy } from '@urjapath/domain/policy';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
@@ -13,11 +13,14 @@ export function Starting({ session, left }: { session: Session; left: number }) 
   const { t } = useTranslation();
   const { compact } = useTheme();
   const paidPaise = session.prepaidPaise + session.extras.totalPaise;
+  const { awaitingPlug } = session;
+  const timeout = awaitingPlug ? chargingPolicy.plugInTimeout : chargingPolicy.startTimeout;
+  const isRefunded = isFailureRefunded(session, awaitingPlug ? 'not_plugged_in' : 'timeout');
   const steps: TimelineStep[] = [
     { state: 'done', title: sentence('session.starting.paid', { paidPaise }) },
     {
       state: 'current',
-      title: t('session.starting.waiting'),
+      title: t(awaitingPlug ? 'session.starting.waitingForVehicle' : 'session.starting.waiting'),
       detail: t('session.starting.plugIn', { charger: session.connector.label }),
     },
     { state: 'ahead', title: t('session.starting.flowing') },
@@ -25,11 +28,11 @@ export function Starting({ session, left }: { session: Session; left: number }) 
   return (
     <>
       <Card tone="blue">
-        <Ring progress={left / chargingPolicy.startTimeout} label={t('session.starting.timeLeft')}>
+        <Ring progress={left / timeout} label={t('session.starting.timeLeft')}>
           <Text variant={compact ? 'hero' : 'figure'}>{formatTimer(left)}</Text>
         </Ring>
         <Text role="heading" aria-level={2} variant="section" center>
-          {t('session.starting.title')}
+          {t(awaitingPlug ? 'session.starting.plugInNow' : 'session.starting.title')}
         </Text>
       </Card>
       <Card>
@@ -38,7 +41,11 @@ export function Starting({ session, left }: { session: Session; left: number }) 
       <Note
         tone="green"
         icon="shield-checkmark-outline"
-        message={sentence('session.starting.promise', { paidPaise })}
+        message={
+          isRefunded
+            ? sentence('session.starting.promise', { paidPaise })
+            : t('session.bookingStays')
+        }
       />
     </>
   );
