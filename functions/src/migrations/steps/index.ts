@@ -2,9 +2,12 @@ import type { MigrationStep } from '../step';
 import { nameAuditSubjects } from './audit-subjects';
 import { overviewSteps } from './overview';
 import { addSearchSupplies } from './search-supplies';
+import { offSaleExpiryStep, sessionPaceStep } from './session-pace';
 
 /** Every step since data format 1, in execution order. Each has its own file in this directory. */
 export const migrationSteps: MigrationStep[] = [
+  sessionPaceStep,
+  offSaleExpiryStep,
   nameAuditSubjects,
   ...overviewSteps,
   // It reads the tiles, so it follows the steps that convert them.

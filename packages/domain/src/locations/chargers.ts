@@ -13,6 +13,7 @@ import {
 import type { Connector, ConnectorStatus, Station } from '../stations';
 import type { Instant } from '../time';
 import { readElectrics } from './electrics';
+import { formatGunLabel, readStartBlocker } from './guns';
 
 /** The time of a status is when we saw it change, which a feed cannot say. */
 export type FeedConnector = Omit<Connector, 'statusAt'>;
@@ -24,6 +25,7 @@ export interface Site extends Pick<Station, 'id' | 'lat' | 'lng' | 'hours' | 'ti
   registered: boolean;
   locationId: string;
   inIndia: boolean;
+  hasCommands: boolean;
 }
 
 const STATUSES = new Map<string, ConnectorStatus>([
@@ -85,7 +87,8 @@ export function readChargers(evses: Fields[], site: Site, now: Instant) {
         id,
         stationId: site.id,
         evseKey: objectKey(networkId, party, locationId, evseName),
-        label: reference ?? evseId ?? evseName,
+        label: formatGunLabel(reference ?? evseId ?? evseName, evse, connector),
+        ...readStartBlocker(evse, site.hasCommands),
         ...readElectrics(connector, site.inIndia),
         status: readStatus(evse.status ?? connector.status, site, now),
         tariffIds: readTariffIds(connector, site),

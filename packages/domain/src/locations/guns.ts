@@ -1,15 +1,16 @@
-import { readEnum, readFields, readList, readText, type Fields } from '../ocpi';
+import { readEnum, readList, readText, type Fields } from '../ocpi';
 import type { Connector } from '../stations';
 
 /** Longer connector ids are database keys, which are not printed on the charger. */
 const MAX_PRINTED_ID_LENGTH = 8;
 
 /** An EVSE's guns share its label, so each also gets its own number: "Bay 1 #2". */
-export function formatGunLabel(evseLabel: string, evse: Fields, connectorId: string): string {
-  const ids = readList(evse.connectors).map((connector) => readText(readFields(connector).id));
-  if (ids.length <= 1) return evseLabel;
-  const isPrinted = connectorId.length <= MAX_PRINTED_ID_LENGTH;
-  return `${evseLabel} #${isPrinted ? connectorId : ids.indexOf(connectorId) + 1}`;
+export function formatGunLabel(evseLabel: string, evse: Fields, connector: Fields): string {
+  const connectors = readList(evse.connectors);
+  if (connectors.length <= 1) return evseLabel;
+  const id = readText(connector.id);
+  const isPrinted = id !== null && id.length <= MAX_PRINTED_ID_LENGTH;
+  return `${evseLabel} #${isPrinted ? id : connectors.indexOf(connector) + 1}`;
 }
 
 /** Many feeds list no capabilities at all, and those EVSEs are worth trying. */

@@ -29,6 +29,8 @@ export interface Sender {
   id: string;
   name: string;
   parties: (Party & { name: string })[];
+  /** Its OCPI modules. Absent for a saved feed. */
+  modules?: string[];
 }
 
 /** What a feed decides about a station. Its other fields belong to staff and to our own records. */
@@ -108,7 +110,14 @@ export function readLocation(source: Fields, sender: Sender, now: Instant): List
   };
   const { connectors, claims } = readChargers(
     evses,
-    { ...place, party, registered: Boolean(registered), locationId, inIndia: isInIndia(source) },
+    {
+      ...place,
+      party,
+      registered: Boolean(registered),
+      locationId,
+      inIndia: isInIndia(source),
+      hasCommands: sender.modules?.includes('commands') ?? true,
+    },
     now,
   );
   if (connectors.length === 0) return 'no_connectors';

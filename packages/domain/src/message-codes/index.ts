@@ -23,7 +23,7 @@ import type { TripErrorCode } from './trips';
 // directory, so it imports nothing from outside.
 
 export type { BookingAlertCode, Shortage, SlotProblem } from './bookings';
-export type { ChargerProblem, ChargingAlertCode } from './charging';
+export type { ChargerProblem, ChargingAlertCode, StartBlocker } from './charging';
 export type { MobilityAlertCode } from './mobility';
 export type { Remedy } from './remedy';
 export type { RideAlertCode } from './rides';

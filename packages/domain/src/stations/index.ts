@@ -1,3 +1,4 @@
 export * from './defaults';
 export * from './model';
 export * from './rules';
+export * from './startable';

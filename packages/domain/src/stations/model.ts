@@ -1,4 +1,5 @@
 import type { Position } from '../geo';
+import type { StartBlocker } from '../message-codes';
 import type { Decimal, Paise } from '../money';
 import type { Instant } from '../time';
 
@@ -143,6 +144,8 @@ export interface Connector {
   tariffIds: string[];
   /** Whether the network can really hold this charger for a booking. */
   reservable: boolean;
+  /** Set if the feed rules out a remote start. Read it through `getStartBlocker`. */
+  startBlocker?: StartBlocker;
   /** The network's own spelling of its ids, for commands. Null on a listed station. */
   ocpi: {
     networkId: string;
