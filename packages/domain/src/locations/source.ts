@@ -72,7 +72,8 @@ export function keepNewer(held: Fields, incoming: Fields, now: Instant, depth = 
 /** Networks send only the EVSEs and connectors that changed, so those are merged by id. */
 function mergePatch(held: Fields, patch: Fields, depth: number): Fields {
   const level = LEVELS[depth];
-  if (!level || !(level.list in patch)) return { ...held, ...patch };
+  if (!level || !(level.list in patch) || !Array.isArray(patch[level.list] ?? []))
+    return { ...held, ...patch };
   const { last_updated } = patch;
   const updated = childrenOf(held, level).map((child) => {
     const childPatch = findChild(patch, level, idOf(child, level));
