@@ -172,6 +172,38 @@ service cloud.firestore {
 
     match /purchases/{purchaseId} {
       allow read: if ownsIt();
+      allow read: if managesFleet(resource.data.funding.fleetId);
+    }
+
+    function managesFleet(fleetId) {
+      return request.auth != null
+        && get(stored('fleetMemberships', fleetId + '_' + request.auth.uid)).data.role
+          in ['owner', 'manager'];
+    }
+
+    match /fleets/{fleetId} {
+      allow get: if managesFleet(fleetId);
+
+      match /reports/{month} {
+        allow get: if managesFleet(fleetId);
+      }
+    }
+
+    match /fleetMembers/{fleetId} {
+      allow get: if managesFleet(fleetId);
+    }
+
+    match /fleetVehicles/{fleetId} {
+      allow get: if managesFleet(fleetId);
+    }
+
+    match /fleetMemberships/{membershipId} {
+      allow read: if ownsIt();
+    }
+
+    // Firebase puts only a verified number in a token.
+    match /fleetInvitations/{memberId} {
+      allow read: if resource.data.phone == request.auth.token.phone_number;
     }
 
     match /bookings/{purchaseId} {

@@ -6,6 +6,7 @@ import { batteryCare } from './care';
 import { charging } from './charging';
 import type { Feature } from './core/feature';
 import { outboxRetries } from './core/outbox';
+import { fleetAccounts } from './fleets';
 import { hubFleets } from './hubs';
 import { ingest } from './ingest';
 import { invoicing } from './invoices';
@@ -45,6 +46,7 @@ export const features: Feature[] = [
   batteryCare,
   rewards,
   invoicing,
+  fleetAccounts,
   reconciliation,
   spending,
   privacy,

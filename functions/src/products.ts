@@ -2,6 +2,7 @@ import type { ProductName } from '@urjapath/domain/purchases';
 import { bookedSlot } from './bookings/sell';
 import { care } from './care';
 import { walkUpCharge } from './charging/sell';
+import { fleetRepayment } from './fleets/repayments';
 import { roadsideHelp } from './mobility/sell';
 import type { Product } from './purchases/product';
 import { rideOverrun } from './rides/debts';
@@ -16,4 +17,5 @@ export const products: Record<ProductName, Product> = {
   ride_debt: rideOverrun,
   goods,
   care,
+  fleet_payment: fleetRepayment,
 };

@@ -8,6 +8,7 @@ import { validDocuments } from './documents';
 const rules = await startRules();
 afterAll(rules.close);
 
+const OWNER_PHONE = '+919876543210';
 const scope = { operatorId: 'operator', stationIds: ['station'], hubId: 'hub' };
 const clients = {
   guest: rules.guest(),
@@ -16,7 +17,7 @@ const clients = {
   attendant: await rules.staff('attendant', 'attendant', scope),
   operator: await rules.staff('operator', 'operator', scope),
   admin: await rules.staff('admin', 'admin'),
-  owner: rules.user('owner'),
+  owner: rules.user('owner', { phone_number: OWNER_PHONE }),
 };
 type ClientName = keyof typeof clients;
 const everyone = Object.keys(clients) as ClientName[];
@@ -83,6 +84,23 @@ const clientCases: Case[] = [
 
   { collection: 'purchases', allowed: ownerByQuery },
   { collection: 'purchases', id: 'guest', data: { userId: null }, allowed: {} },
+  {
+    collection: 'fleetMemberships',
+    id: 'owner_owner',
+    data: { userId: 'owner', role: 'owner' },
+    allowed: ownerByQuery,
+  },
+  {
+    collection: 'purchases',
+    id: 'funded',
+    data: { userId: null, funding: { fleetId: 'owner' } },
+    allowed: ownerById,
+  },
+  { collection: 'fleets', allowed: ownerById },
+  { collection: 'fleets/*/reports', allowed: ownerById },
+  { collection: 'fleetMembers', allowed: ownerById },
+  { collection: 'fleetVehicles', allowed: ownerById },
+  { collection: 'fleetInvitations', data: { phone: OWNER_PHONE }, allowed: ownerById },
   { collection: 'bookings', allowed: ownerByQuery },
   { collection: 'swaps', allowed: ownerByQuery },
   { collection: 'rides', allowed: ownerByQuery },

@@ -6,6 +6,7 @@ import type { Feature } from '../core/feature';
 import { readPage } from '../core/paging';
 import { ownedBy } from '../purchases/owner';
 import { purchases } from '../purchases/records';
+import { assignVehicle } from './assign-vehicle';
 import { adoptInvoices, issueInvoice, issueNote } from './issue';
 import { invoiceNumbering, invoicesOf, withNumbers } from './numbering';
 import { billingDetails, invoices } from './records';
@@ -26,6 +27,8 @@ const handlers: Handlers<keyof typeof invoiceRequests> = {
     ownedBy(caller, await purchases.read(server.db, purchaseId));
     return invoicesOf(server, purchaseId);
   },
+
+  'invoice.assignVehicle': assignVehicle,
 
   async 'invoice.ofMonth'({ server, caller }, { month, after }) {
     const dated = invoices

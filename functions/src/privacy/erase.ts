@@ -5,6 +5,7 @@ import { users } from '../accounts/records';
 import { firstResults } from '../core/call';
 import { outbox } from '../core/outbox';
 import type { Server } from '../core/server';
+import { eraseFleetMember } from '../fleets/removal';
 import { mobilityRequests } from '../mobility/records';
 import { audit } from '../office/audit';
 import { purchases } from '../purchases/records';
@@ -59,6 +60,7 @@ async function clearReferences({ db }: Server, userId: string): Promise<void> {
 export async function erase(server: Server, userId: string): Promise<void> {
   const { auth, db } = server;
   if (await findUser(auth, { uid: userId })) await auth.deleteUser(userId);
+  await eraseFleetMember(server, userId);
   await clearReferences(server, userId);
   // A battery care order is titled with the id of the driver's own pack.
   const care = purchases.in(db).where('userId', '==', userId).where('product', '==', 'care');

@@ -24,6 +24,7 @@ const redactionsByProduct: Record<ProductName, Redactions> = {
     },
   },
   care: { careRequests: { packId: '', details: '', photoIds: [], note: null } },
+  fleet_payment: {},
 };
 
 /**
@@ -31,6 +32,8 @@ const redactionsByProduct: Record<ProductName, Redactions> = {
  * account, without `userId` and with these fields overwritten. Whatever is not here is deleted.
  */
 export const keptRecords: Redactions = {
+  // Only a fleet manager's attempts name a user.
+  payments: {},
   purchases: { vehicle: null },
   // An invoice may never change, so it goes on naming its buyer and vehicle.
   invoices: {},

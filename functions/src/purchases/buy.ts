@@ -134,7 +134,7 @@ export async function buy(
     if (purchase.quote.totalPaise > 0) funded = await funder.fund(work, purchase);
     else await markPaid(work, purchase);
     return purchase.id;
-  }, lockKey);
+  }, funder.lockKey ?? lockKey);
 
   // A repeated request rolls `funded` back, and returns the id of the first purchase.
   if (funded?.id !== purchaseId || resumed) {

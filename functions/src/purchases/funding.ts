@@ -14,6 +14,8 @@ import { payments, purchases } from './records';
 
 /** Where the money for a purchase comes from. */
 interface Funder {
+  /** What all of its purchases contend for, if anything. */
+  lockKey?: string;
   /** Funds a new or resumed unpaid purchase. The result is paid, or awaits a payment. */
   fund(work: Work, purchase: Purchase): Promise<Purchase>;
 }
@@ -63,7 +65,9 @@ async function fundFromFleet(work: Work, purchase: Purchase, choice: FleetChoice
 
 /** Validates `pay` as far as is possible before anything is held. */
 export function chooseFunder(server: Server, pay: PayChoice): Funder {
-  if (isFleetChoice(pay)) return { fund: (work, purchase) => fundFromFleet(work, purchase, pay) };
+  if (isFleetChoice(pay)) {
+    return { lockKey: pay.fleetId, fund: (work, purchase) => fundFromFleet(work, purchase, pay) };
+  }
   const provider = chosenProvider(server, pay);
   return { fund: (work, purchase) => fundFromProvider(work, purchase, provider) };
 }

@@ -9,7 +9,6 @@ import {
 } from '@urjapath/domain/purchases';
 import { canMove, move } from '@urjapath/domain/states';
 import type { ProviderPayment } from '../adapters/payment-provider';
-import { sendAlert } from '../alerts/send';
 import { clearAttention, raiseAttention } from '../core/attention';
 import { isDue } from '../core/deadlines';
 import { describeError, type Deadline, type Server } from '../core/server';
@@ -21,7 +20,7 @@ import { progressOf, savePayment } from './payment-record';
 import { productOf } from './product';
 import { askProvider } from './providers';
 import { payments, purchases } from './records';
-import { startRefund } from './refunds';
+import { alertPayer, startRefund } from './refunds';
 import { unpaidExpiry, voidPurchase } from './unpaid';
 
 const mayStillSucceed = ({ status }: Payment) => canMove(paymentTransitions, status, 'succeeded');
@@ -76,12 +75,8 @@ async function receiveMoney(work: Work, payment: Payment): Promise<void> {
     amountPaise: receivedPaise,
     reason,
   });
-  await sendAlert(work, purchase.userId, {
-    type: 'booking',
-    code: purchase.voidReason === 'sold_out' ? 'payment_sold_out' : 'payment_returned',
-    values: { amountPaise: receivedPaise, title: purchase.title },
-    purchaseId,
-  });
+  const code = purchase.voidReason === 'sold_out' ? 'payment_sold_out' : 'payment_returned';
+  await alertPayer(work, payment, code, receivedPaise);
 }
 
 /** Plans the next look at an open payment. `seen` is null when the provider did not answer. */

@@ -11,7 +11,7 @@ import {
 } from '@urjapath/domain/purchases';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ProviderRefund } from '../adapters/payment-provider';
-import { sendAlert } from '../alerts/send';
+import { sendAlert, type AlertDraft } from '../alerts/send';
 import { clearAttention, raiseAttention } from '../core/attention';
 import { updateIfUnchanged } from '../core/conditional-update';
 import { newId } from '../core/ids';
@@ -101,6 +101,23 @@ export async function retryRefund(work: Work, refundId: string): Promise<Refund>
   return send(work, { ...refund, failures: 0 });
 }
 
+/** Alerts whoever made `payment`: the buyer, or the fleet manager who paid for them. */
+export async function alertPayer(
+  work: Work,
+  { purchaseId, funding, userId: managerId = null }: Payment,
+  code: AlertDraft['code'],
+  amountPaise: Paise,
+): Promise<void> {
+  const { userId, title } = await work.need(purchases, purchaseId);
+  await sendAlert(work, funding ? managerId : userId, {
+    type: 'booking',
+    code,
+    values: { amountPaise, title },
+    purchaseId,
+    fleetId: funding?.fleetId,
+  });
+}
+
 async function confirm(work: Work, started: Refund, bankReference: string | null): Promise<void> {
   const { purchaseId, paymentId, amountPaise } = started;
   const completedAt = work.now;
@@ -117,12 +134,7 @@ async function confirm(work: Work, started: Refund, bankReference: string | null
   const status = returnedPaise === payment.receivedPaise ? 'refunded' : payment.status;
   await savePayment(work, { ...payment, returnedPaise, status });
 
-  const { userId, title } = await work.need(purchases, purchaseId);
-  const alert = { type: 'booking', code: 'refund_sent', values: { amountPaise, title } } as const;
-  await sendAlert(work, payment.funding ? (payment.userId ?? null) : userId, {
-    ...alert,
-    purchaseId,
-  });
+  await alertPayer(work, payment, 'refund_sent', amountPaise);
 }
 
 const isSlow = (refund: Refund, now: number) =>

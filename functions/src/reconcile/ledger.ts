@@ -6,6 +6,18 @@ import type { PurchaseRecords } from './purchase-records';
 
 type Comparison = [name: string, actual: Paise, expected: Paise];
 
+export function reportMismatches(path: string, comparisons: Comparison[]): Discrepancy[] {
+  const mismatches = comparisons.filter(([, actual, expected]) => actual !== expected);
+  if (mismatches.length === 0) return [];
+
+  // One wrong amount usually breaks several comparisons, so the differences are not added up.
+  const differences = mismatches.map(([, actual, expected]) => Math.abs(actual - expected));
+  const detail = mismatches
+    .map(([name, actual, expected]) => `${name} is ${actual}, expected ${expected}`)
+    .join('; ');
+  return [{ kind: 'ledger_mismatch', path, detail, amountPaise: Math.max(...differences) }];
+}
+
 /** Compares every stored total with the ledger, and checks that paid = kept + refunded. */
 export function checkLedger(records: PurchaseRecords): Discrepancy[] {
   const { purchase, ledgerEntries, payments, refunds } = records;
@@ -37,14 +49,5 @@ export function checkLedger(records: PurchaseRecords): Discrepancy[] {
     ['the sum of refunds', sumAmounts(refunds), sumProviderEntries('refunded')],
     ['the sum of succeeded refunds', sumAmounts(succeededRefunds), sumEntries('returned')],
   ];
-  const mismatches = comparisons.filter(([, actual, expected]) => actual !== expected);
-  if (mismatches.length === 0) return [];
-
-  // One wrong amount usually breaks several comparisons, so the differences are not added up.
-  const differences = mismatches.map(([, actual, expected]) => Math.abs(actual - expected));
-  const detail = mismatches
-    .map(([name, actual, expected]) => `${name} is ${actual}, expected ${expected}`)
-    .join('; ');
-  const path = `purchases/${purchase.id}`;
-  return [{ kind: 'ledger_mismatch', path, detail, amountPaise: Math.max(...differences) }];
+  return reportMismatches(`purchases/${purchase.id}`, comparisons);
 }

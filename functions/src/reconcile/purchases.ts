@@ -1,6 +1,7 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import pLimit from 'p-limit';
 import type { Discrepancy } from './discrepancy';
+import { checkRepayment } from './fleets';
 import { checkInvoices } from './invoices';
 import { checkLedger } from './ledger';
 import { checkPoints } from './points';
@@ -17,6 +18,7 @@ async function checkPurchase(snapshot: Snapshot, records: PurchaseRecords): Prom
     ...checkLedger(records),
     ...checkInvoices(records),
     ...(await checkPoints(snapshot, records.purchase)),
+    ...(await checkRepayment(snapshot, records.purchase)),
     ...(await checkProgress(snapshot, records)),
     ...(await checkProviders(snapshot.server, records)),
   ];

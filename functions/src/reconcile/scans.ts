@@ -11,12 +11,14 @@ import type {
 } from 'firebase-admin/firestore';
 import { chargerHolds, sessions } from '../charging/records';
 import type { Stored } from '../core/collection';
+import { fleets } from '../fleets/records';
 import { hubs } from '../hubs/records';
 import { invoiceSeries } from '../invoices/records';
 import { purchases, refunds } from '../purchases/records';
 import { products } from '../shop/records';
 import { stations } from '../stations/records';
 import type { Discrepancy } from './discrepancy';
+import { checkFleet } from './fleets';
 import {
   checkChargerHold,
   checkPacks,
@@ -161,5 +163,6 @@ export function listScans(db: Firestore, period: Period): Scan[] {
     ...(since === null ? [] : listOlderPurchaseScans(db, since, until)),
     ...listInventoryScans(db),
     createInvoiceSeriesScan(db, period),
+    createDocumentScan({ name: 'fleets', query: fleets.in(db) }, checkFleet),
   ];
 }

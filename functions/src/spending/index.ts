@@ -11,7 +11,12 @@ const handlers: Handlers<keyof typeof spendingRequests> = {
     return Promise.all(
       Array.from({ length }, async (_, index) => {
         const id = addMonths(until, index + 1 - length);
-        return (await monthsOf(caller.userId).read(server.db, id)) ?? { id, vehicles: {} };
+        const month = await monthsOf(caller.userId).read(server.db, id);
+        // A vehicle whose orders have all been moved to another is left with a row of zeros.
+        const rows = Object.entries(month?.vehicles ?? {}).filter(
+          ([, { orders, spentPaise }]) => orders !== 0 || spentPaise !== 0,
+        );
+        return { id, vehicles: Object.fromEntries(rows) };
       }),
     );
   },

@@ -3,6 +3,7 @@ import { accountExamples } from './accounts';
 import { bookingExamples } from './bookings';
 import { chargingExamples } from './charging';
 import type { Example, ExampleTable } from './example';
+import { fleetExamples } from './fleets';
 import { hubExamples } from './hubs';
 import { shopExamples } from './shop';
 import { staffOrderExamples } from './staff-orders';
@@ -12,6 +13,7 @@ const examples: ExampleTable = {
   ...accountExamples,
   ...bookingExamples,
   ...chargingExamples,
+  ...fleetExamples,
   ...hubExamples,
   ...shopExamples,
   ...staffOrderExamples,

@@ -1,6 +1,7 @@
 import {
   batteryHalfOutline,
   bicycleOutline,
+  carOutline,
   chatbubblesOutline,
   cubeOutline,
   gitNetworkOutline,
@@ -105,6 +106,13 @@ export const navigationGroups = [
   {
     name: 'management',
     pages: [
+      {
+        name: 'fleets',
+        path: '/fleets',
+        icon: carOutline,
+        minimumRole: 'admin',
+        Component: lazy(() => import('../pages/fleets')),
+      },
       {
         name: 'members',
         path: '/staff',

@@ -47,6 +47,7 @@ export const purchaseKinds: Record<OrderKind, PurchaseKind> = {
   mobility_swap: createLiveKind('MobilityTracking'),
   ride: createLiveKind('Ride'),
   ride_debt: { screen: () => 'Receipt' },
+  fleet_payment: { screen: () => 'Receipt' },
 };
 
 export function purchaseScreen(purchase: Purchase, justPaid = false): PurchaseRoute {

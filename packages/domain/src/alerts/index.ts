@@ -18,6 +18,8 @@ export interface Alert {
   ticketId?: string;
   /** A job, for its crew. */
   jobId?: string;
+  /** For a fleet's manager or invitee. With it, `purchaseId` is an order of that fleet. */
+  fleetId?: string;
   read: boolean;
   createdAt: Instant;
 }

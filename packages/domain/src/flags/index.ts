@@ -7,6 +7,7 @@ export const flagNames = [
   'rewards',
   'crew',
   'sharedMobility',
+  'fleets',
 ] as const;
 export type FlagName = (typeof flagNames)[number];
 type Flags = Partial<Record<FlagName, boolean>>;

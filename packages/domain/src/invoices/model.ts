@@ -32,6 +32,8 @@ export interface StoredInvoice {
   kind: OrderKind;
   title: string;
   vehicle: Purchase['vehicle'];
+  /** The vehicle that its driver named afterwards. Spending follows it, and it is not printed. */
+  assignedVehicle?: Purchase['vehicle'];
   seller: LegalDetails;
   buyer: BillingDetails | null;
   /** A GST state code. Null where no GST is shown. */

@@ -3,6 +3,7 @@ import { bookingAttention, type BookingAlertCode, type BookingErrorCode } from '
 import type { CareAlertCode, CareErrorCode } from './care';
 import { chargingAttention, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { coreAttention, type CoreErrorCode } from './core';
+import { fleetAttention, type FleetAlertCode, type FleetErrorCode } from './fleets';
 import type { HubErrorCode } from './hubs';
 import type { ListErrorCode } from './lists';
 import { mobilityAttention, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
@@ -36,6 +37,7 @@ export type ErrorCode =
   | CareErrorCode
   | ChargingErrorCode
   | CoreErrorCode
+  | FleetErrorCode
   | HubErrorCode
   | ListErrorCode
   | MobilityErrorCode
@@ -51,6 +53,7 @@ export type AlertCode =
   | BookingAlertCode
   | CareAlertCode
   | ChargingAlertCode
+  | FleetAlertCode
   | MobilityAlertCode
   | PrivacyAlertCode
   | PurchaseAlertCode
@@ -63,6 +66,7 @@ export const remedyByKind = {
   ...bookingAttention,
   ...chargingAttention,
   ...coreAttention,
+  ...fleetAttention,
   ...mobilityAttention,
   ...networkAttention,
   ...officeAttention,

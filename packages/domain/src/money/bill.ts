@@ -20,6 +20,7 @@ export type LineCode =
   | 'delivery'
   | 'cancellation_fee'
   | 'no_show_fee'
+  | 'fleet_balance'
   | 'waived';
 
 interface LineFacts {

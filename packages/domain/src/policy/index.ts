@@ -1,6 +1,7 @@
 export { accountPolicy } from './accounts';
 export { bookingPolicy } from './bookings';
 export { chargingPolicy } from './charging';
+export { fleetPolicy } from './fleets';
 export { hubPolicy, mobilityPolicy, ridePolicy } from './hubs';
 export { ingestPolicy } from './ingest';
 export { invoicePolicy } from './invoices';

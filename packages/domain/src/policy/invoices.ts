@@ -15,6 +15,7 @@ export const invoicePolicy = {
     ride: RENTAL,
     ride_debt: RENTAL,
     fuel: OTHER_SERVICE,
+    fleet_payment: OTHER_SERVICE,
     goods: '996812',
   },
   /** From this taxable value the law wants even an unregistered buyer named. */

@@ -6,7 +6,7 @@ import type { PurchaseHold } from './holds';
 
 /** What is being bought. Each has a record of its own that shares the purchase's id. */
 export type ProductName =
-  'charge' | 'booking' | 'mobility' | 'ride' | 'ride_debt' | 'goods' | 'care';
+  'charge' | 'booking' | 'mobility' | 'ride' | 'ride_debt' | 'goods' | 'care' | 'fleet_payment';
 
 /** How an order is named to the driver. */
 export type OrderKind =
@@ -20,7 +20,8 @@ export type OrderKind =
   | 'ride'
   | 'ride_debt'
   | 'goods'
-  | 'care';
+  | 'care'
+  | 'fleet_payment';
 
 export const orderGroups = ['upcoming', 'on_delivery', 'past'] as const;
 export type OrderGroup = (typeof orderGroups)[number];

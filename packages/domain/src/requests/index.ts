@@ -3,6 +3,7 @@ import { accountRequests } from './accounts';
 import { bookingRequests } from './bookings';
 import { careRequests } from './care';
 import { chargingRequests } from './charging';
+import { fleetRequests, staffFleetRequests } from './fleets';
 import { hubRequests } from './hubs';
 import { invoiceRequests, spendingRequests } from './invoices';
 import { mobilityRequests } from './mobility';
@@ -22,6 +23,7 @@ export * from './accounts';
 export * from './bookings';
 export * from './care';
 export * from './charging';
+export * from './fleets';
 export * from './hubs';
 export * from './invoices';
 export * from './mobility';
@@ -42,6 +44,8 @@ export const requests = {
   ...accountRequests,
   ...bookingRequests,
   ...chargingRequests,
+  ...fleetRequests,
+  ...staffFleetRequests,
   ...hubRequests,
   ...invoiceRequests,
   ...spendingRequests,

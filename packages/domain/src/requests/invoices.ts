@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { typedBilling, type BillingDetails, type Invoice } from '../invoices';
+import { id } from '../schemas';
 import type { MonthSpending } from '../spending';
 import { paged, type Page } from './paging';
 import { purchaseInput, returns, type RequestTable } from './spec';
@@ -23,6 +24,12 @@ export const invoiceRequests = {
     who: 'buyer',
     input: purchaseInput,
     result: returns<Invoice[]>(),
+  },
+  /** Counts a past order under one of the driver's vehicles. */
+  'invoice.assignVehicle': {
+    who: 'driver',
+    input: purchaseInput.extend({ vehicleId: id }),
+    result: returns<null>(),
   },
   /** The invoices and notes dated in a month, oldest first. */
   'invoice.ofMonth': {

@@ -24,6 +24,8 @@ export function pointsEarned({
   status,
   keptPaise,
   funding,
-}: Pick<Purchase, 'status' | 'keptPaise' | 'funding'>): number {
-  return status === 'completed' && !funding ? pointsFor(keptPaise) : 0;
+  product,
+}: Pick<Purchase, 'status' | 'keptPaise' | 'funding' | 'product'>): number {
+  const isFleetMoney = funding !== undefined || product === 'fleet_payment';
+  return status === 'completed' && !isFleetMoney ? pointsFor(keptPaise) : 0;
 }

@@ -1,6 +1,7 @@
 import { isNote, taxesOf, type StoredInvoice } from '../invoices';
 import type { Paise } from '../money';
 import { invoicePolicy } from '../policy';
+import type { Purchase } from '../purchases';
 import { istClock, istMidnight, type Instant } from '../time';
 
 export interface Spending {
@@ -58,6 +59,17 @@ export function spendingOf(invoice: StoredInvoice): Spending {
     energyWh: getSignedAmount(invoice, invoice.energyWh),
     orders: isNote(invoice) ? 0 : 1,
   };
+}
+
+/** The vehicle under which an invoice or note counts. */
+export function getSpendingVehicle(invoice: StoredInvoice): StoredInvoice['vehicle'] {
+  return invoice.assignedVehicle ?? invoice.vehicle;
+}
+
+const vehicleProducts: Purchase['product'][] = ['charge', 'booking', 'mobility'];
+
+export function canAssignVehicle({ product, state, keptPaise, funding }: Purchase): boolean {
+  return vehicleProducts.includes(product) && state === 'settled' && keptPaise > 0 && !funding;
 }
 
 export function monthTotal({ vehicles }: MonthSpending): Spending {

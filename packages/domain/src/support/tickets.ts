@@ -79,6 +79,7 @@ const categoryOfKind: Record<OrderKind, TicketCategory> = {
   ride_debt: 'mobility',
   goods: 'shop',
   care: 'shop',
+  fleet_payment: 'payment',
 };
 
 /** What someone who asks for help with this order most likely means. */

@@ -5,6 +5,7 @@ import counter from './counter.json';
 import deletion from './deletion.json';
 import dispatch from './dispatch.json';
 import errors from './errors.json';
+import fleets from './fleets.json';
 import hubs from './hubs.json';
 import members from './members.json';
 import networks from './networks.json';
@@ -28,6 +29,7 @@ export const en = {
   deletion,
   dispatch,
   errors,
+  fleets,
   hubs,
   members,
   networks,

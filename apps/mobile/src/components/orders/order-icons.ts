@@ -10,6 +10,7 @@ export const orderIcons: Record<OrderKind, IconName> = {
   mobility_charge: 'bus-outline',
   mobility_swap: 'bus-outline',
   ride: 'bicycle-outline',
+  fleet_payment: 'business-outline',
   ride_debt: 'bicycle-outline',
   goods: 'cube-outline',
   care: 'leaf-outline',
