@@ -1,13 +1,17 @@
 import { mayManage, mayServe } from '@urjapath/domain/access';
 import {
+  findRepeatedPackId,
   forCounter,
   fuelBill,
+  getFillPaise,
+  isUnusualFill,
   openStates,
   parkingBill,
   parseBookingCode,
   requireAwaitingService,
   requireOpen,
   type Booking,
+  type CounterSale,
 } from '@urjapath/domain/bookings';
 import { Refusal } from '@urjapath/domain/errors';
 import { joinBills } from '@urjapath/domain/money';
@@ -17,7 +21,7 @@ import { DAY, istDate, istMidnight } from '@urjapath/domain/time';
 import { requireServed } from '../access/scope';
 import type { Call, Handlers } from '../core/call';
 import type { Caller } from '../core/caller';
-import { readAll } from '../core/collection';
+import { collection, readAll } from '../core/collection';
 import { Work } from '../core/work';
 import { purchases } from '../purchases/records';
 import { refundMore } from '../purchases/settle';
@@ -29,6 +33,17 @@ import { completeBooking, failBooking } from './end';
 import { bookings } from './records';
 import { completeSwap } from './swaps';
 import { reviewBookings } from './trouble';
+
+export const counterSales = collection<CounterSale>('counterSales');
+
+function recordSale(
+  work: Work,
+  attendantId: string,
+  { id, stationId }: Booking,
+  sale: Omit<CounterSale, 'id' | 'stationId' | 'attendantId' | 'at'>,
+): void {
+  work.put(counterSales, { id, stationId, attendantId, at: work.now, ...sale });
+}
 
 async function bookingsAt({ server: { db }, caller }: Call, stationId: string) {
   requireServed(caller, await stations.read(db, stationId));
@@ -102,10 +117,22 @@ export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${s
     }, id);
   },
 
-  'staff.booking.recordFill': ({ caller, commit }, { purchaseId, finalPaise }) =>
+  'staff.booking.recordFill': ({ caller, commit }, { purchaseId, isConfirmed, ...reading }) =>
     commit(async (work) => {
       const booking = await redeemedBooking(work, caller, purchaseId);
       if (booking.type !== 'fuel') throw new Refusal('not_found');
+      const finalPaise = getFillPaise(reading, booking.pricePaise);
+      if (!isConfirmed && isUnusualFill(finalPaise, booking.prepaidPaise)) {
+        throw new Refusal('fill_unconfirmed');
+      }
+      recordSale(work, caller.userId, booking, {
+        product: booking.fuel,
+        unit: booking.unit,
+        quantity: reading.quantity ?? Math.round((finalPaise * 100) / booking.pricePaise) / 100,
+        totalPaise: finalPaise,
+        duePaise: Math.max(0, finalPaise - booking.prepaidPaise),
+        refundPaise: Math.max(0, booking.prepaidPaise - finalPaise),
+      });
       const covered = Math.min(finalPaise, booking.prepaidPaise);
       const bill = joinBills(fuelBill(booking, covered), parkingBill(booking.parkingPaise));
       const { refundPaise } = await completeBooking(work, booking, bill);
@@ -120,6 +147,16 @@ export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${s
       if (oldPacks.length !== count || newPacks.length !== count) {
         throw new Refusal('wrong_pack_count', { count });
       }
+      const repeatedId = findRepeatedPackId([...oldPacks, ...newPacks]);
+      if (repeatedId) throw new Refusal('pack_repeated', { packId: repeatedId });
+      recordSale(work, caller.userId, booking, {
+        product: booking.packType,
+        unit: 'pack',
+        quantity: count,
+        totalPaise: booking.quote.totalPaise - (booking.parkingPaise ?? 0),
+        duePaise: 0,
+        refundPaise: 0,
+      });
       await completeSwap(work, booking, { oldPacks, newPacks });
       return counterView(work, purchaseId);
     }, purchaseId),

@@ -11,7 +11,15 @@ import type { Feature } from '../core/feature';
 import { Work } from '../core/work';
 import { stations } from '../stations/records';
 import { askLock, parkedAs } from './locks';
-import { dropVehicle, findSharedVehicle, hearFrom, putVehicle, saveHub, siteOf } from './records';
+import {
+  dropVehicle,
+  findSharedVehicle,
+  hearFrom,
+  hubs,
+  putVehicle,
+  saveHub,
+  siteOf,
+} from './records';
 
 function edit(call: Call, hubId: string, change: (work: Work, site: HubSite) => Promise<Hub>) {
   return call.commit(async (work) => {
@@ -26,6 +34,17 @@ function requireRoom(fleet: Stored[], vehicleId: string, count: number): void {
   }
 }
 
+async function requireUnusedPlate(work: Work, operatorId: string, plate: string): Promise<void> {
+  const sites = await work.find(stations, (query) =>
+    query.where('operatorId', '==', operatorId).where('kind', '==', 'hub'),
+  );
+  const siteHubs = await Promise.all(sites.map(({ id }) => work.get(hubs, id)));
+  const owner = sites.find((_, index) =>
+    siteHubs[index]?.supportVehicles.some(({ id }) => id === plate),
+  );
+  if (owner) throw new Refusal('hub_vehicle_exists', { hub: owner.name });
+}
+
 const handlers: Handlers<keyof typeof hubRequests> = {
   async 'staff.hub.get'(call, { hubId }) {
     await readManagedRecord(call, stations, hubId);
@@ -37,25 +56,36 @@ const handlers: Handlers<keyof typeof hubRequests> = {
     return edit(call, hubId, (work, { hub }) => saveHub(work, { ...hub, prices }));
   },
 
-  async 'staff.hub.saveSupportVehicle'(call, { hubId, vehicle: { plate: id, ...facts } }) {
+  async 'staff.hub.saveSupportVehicle'(
+    call,
+    { hubId, intent, vehicle: { plate: id, ...details } },
+  ) {
     await readManagedRecord(call, stations, hubId);
-    return edit(call, hubId, (work, { hub: { supportVehicles } }) => {
+    return edit(call, hubId, async (work, { station, hub: { supportVehicles } }) => {
       requireRoom(supportVehicles, id, hubPolicy.maxSupportVehicles);
-      const taken = supportVehicles.some((van) => van.id === id && van.taken);
-      return putVehicle(work, hubId, 'supportVehicles', { ...facts, id, taken });
+      const existing = supportVehicles.find((vehicle) => vehicle.id === id);
+      if (intent === 'add') await requireUnusedPlate(work, station.operatorId, id);
+      else if (!existing) throw new Refusal('not_found');
+      const taken = existing?.taken ?? false;
+      return putVehicle(work, hubId, 'supportVehicles', { ...details, id, taken });
     });
   },
 
-  async 'staff.hub.saveSharedVehicle'(call, { hubId, vehicle: facts }) {
+  async 'staff.hub.saveSharedVehicle'(call, { hubId, intent, vehicle: facts }) {
     await readManagedRecord(call, stations, hubId);
     const id = codeKey(facts.code);
     const report = await askLock(call.server, (locks) => locks.report(id));
     return edit(call, hubId, async (work, { station, hub }) => {
       requireRoom(hub.sharedVehicles, id, hubPolicy.maxSharedVehicles);
       const known = await findSharedVehicle(work, id);
-      if (known && known.hubId !== hubId) {
+      const isAtThisHub = known?.hubId === hubId;
+      if (intent === 'edit' && !isAtThisHub) throw new Refusal('not_found');
+      if (intent !== 'edit' && isAtThisHub)
+        throw new Refusal('hub_vehicle_exists', { hub: station.name });
+      if (known && !isAtThisHub) {
         const home = await work.get(stations, known.hubId);
         if (home && home.operatorId !== station.operatorId) throw new Refusal('hub_code_taken');
+        if (home && intent !== 'move') throw new Refusal('hub_vehicle_exists', { hub: home.name });
         if (known.vehicle.taken) throw new Refusal('hub_vehicle_out');
         await dropVehicle(work, known.hubId, 'sharedVehicles', id);
       }

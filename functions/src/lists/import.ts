@@ -1,7 +1,8 @@
 import { groupBy, splitIntoChunks } from '@urjapath/domain/groups';
 import { listedStation, type ListedSite, type StationList } from '@urjapath/domain/lists';
-import { modeOf, type Mode } from '@urjapath/domain/stations';
+import { modeOf, type Mode, type Station } from '@urjapath/domain/stations';
 import pLimit from 'p-limit';
+import { readAll } from '../core/collection';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { allEntries } from '../search/reader';
@@ -15,7 +16,9 @@ import {
   inventories,
   inventoryIdOf,
   pinChange,
+  type Holding,
 } from './inventory';
+import { getIdentityPosition, getSiteIdentity, matchMovedSites } from './moved-sites';
 import { siteId } from './read';
 
 const SITES_PER_STEP = 500;
@@ -39,23 +42,35 @@ interface Pending {
 }
 
 async function planMode({ db }: Server, mode: Mode, sites: ListedSite[], counts: ImportCounts) {
-  const all = sites.map((site): Pending => {
-    const id = siteId(site);
-    const inventoryId = inventoryIdOf({ id, kind: site.kind });
-    return { id, inventoryId, site, content: fingerprint(site), cover: null };
-  });
-  const compared = [...groupBy(all, ({ inventoryId }) => inventoryId)].map(
-    async ([inventoryId, own]) => {
-      const holdings = holdingsIn(await inventories.read(db, inventoryId));
-      return own.filter(({ id, content }) => {
-        const [held, cover] = holdings[id] ?? [];
-        counts[held === content ? 'unchanged' : held ? 'changed' : 'added'] += 1;
-        if (held === content && cover) counts.servedByPartner += 1;
-        return held !== content;
-      });
-    },
+  const stored = await readAll(inventories.in(db).where('mode', '==', mode));
+  const holdings = new Map(stored.flatMap((inventory) => Object.entries(holdingsIn(inventory))));
+  const sitesById = new Map(sites.map((site) => [siteId(site), site]));
+  const movedIds = matchMovedSites(
+    [...sitesById].filter(([id]) => !holdings.has(id)).map(([, site]) => site),
+    [...holdings]
+      .filter(([id]) => !sitesById.has(id))
+      .map(([id, [, , identity]]) => ({ id, identity })),
   );
-  const pending = (await Promise.all(compared)).flat();
+
+  const pending: Pending[] = [];
+  for (const [positionId, site] of sitesById) {
+    const id = movedIds.get(site) ?? positionId;
+    const content = fingerprint(site);
+    const [storedContent, cover, , adminEdit] = holdings.get(id) ?? [];
+    if (storedContent === content || adminEdit === 'removed') {
+      counts.unchanged += 1;
+      if (cover) counts.servedByPartner += 1;
+      continue;
+    }
+    counts[storedContent ? 'changed' : 'added'] += 1;
+    pending.push({
+      id,
+      inventoryId: inventoryIdOf({ id, kind: site.kind }),
+      site,
+      content,
+      cover: null,
+    });
+  }
   const { coverOf } = coversAmong(pending.length > 0 ? await allEntries(db, mode) : []);
   for (const each of pending) {
     each.cover = coverOf(each.site);
@@ -76,12 +91,36 @@ async function plan(server: Server, { sites }: StationList) {
   return { shards: (await Promise.all(planning)).flat(), counts };
 }
 
+function getCorrectedFields({ name, address, city, lat, lng, amenities }: Station) {
+  return { name, address, city, lat, lng, amenities };
+}
+
 /** A site, its pin and its line in the inventory are stored together, or not at all. */
-function store(work: Work, inventoryId: string, mode: Mode, pending: Pending[]) {
-  return changeHoldings(work, inventoryId, mode, (holdings) => {
-    const changes = pending.map(({ id, site, content, cover }) => {
-      holdings[id] = [content, cover];
-      return pinChange(work.put(stations, listedStation(site, id, work.now)), cover);
+async function store(work: Work, inventoryId: string, mode: Mode, pending: Pending[]) {
+  const storedHoldings = holdingsIn(await work.get(inventories, inventoryId));
+  const correctedStations = await Promise.all(
+    pending.map(({ id }) =>
+      storedHoldings[id]?.[3] === 'corrected' ? work.get(stations, id) : null,
+    ),
+  );
+  await changeHoldings(work, inventoryId, mode, (holdings) => {
+    const changes = pending.flatMap(({ id, site, content, cover }, index) => {
+      const [, , oldIdentity, adminEdit] = holdings[id] ?? [];
+      if (adminEdit === 'removed') return [];
+      const holding: Holding = [content, cover, getSiteIdentity(site)];
+      if (adminEdit) holding[3] = adminEdit;
+      holdings[id] = holding;
+
+      const corrected = correctedStations[index];
+      const station = work.put(stations, {
+        ...listedStation(site, id, work.now),
+        ...(corrected && getCorrectedFields(corrected)),
+      });
+      const before = corrected ?? {
+        ...station,
+        ...(oldIdentity && getIdentityPosition(oldIdentity)),
+      };
+      return { ...pinChange(station, cover), before };
     });
     publishStations(work, changes);
   });

@@ -5,11 +5,19 @@ import { collection } from '../core/collection';
 import { digest, shardOf } from '../core/ids';
 import type { Work } from '../core/work';
 import type { StationChange } from '../tiles/changes';
+import type { SiteIdentity } from './moved-sites';
 
 const SHARDS = 64;
 
+type AdminEdit = 'corrected' | 'removed';
+
 /** `cover` marks the partner's station that stands on the map in the site's place. */
-type Holding = [content: string, cover: string | null];
+export type Holding = [
+  content: string,
+  cover: string | null,
+  identity: SiteIdentity,
+  adminEdit?: AdminEdit,
+];
 export type Holdings = Record<string, Holding>;
 
 export interface Inventory {
@@ -39,6 +47,15 @@ export async function changeHoldings(
   const holdings = holdingsIn(await work.get(inventories, id));
   change(holdings);
   work.put(inventories, { id, mode, sites: JSON.stringify(holdings) });
+}
+
+/** Later imports then retain a corrected station's details, and do not restore a removed one. */
+export function recordAdminEdit(work: Work, station: Station, edit: AdminEdit): Promise<void> {
+  return changeHoldings(work, inventoryIdOf(station), modeOf(station.kind), (holdings) => {
+    const holding = holdings[station.id];
+    // The cover is cleared because the edit publishes the pin. `settleCovers` decides it again.
+    if (holding) holdings[station.id] = [holding[0], null, holding[2], edit];
+  });
 }
 
 /** A partner's mark changes when it is moved or renamed, so that what it covers is looked at again. */

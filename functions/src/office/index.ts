@@ -1,14 +1,16 @@
 import type { Feature } from '../core/feature';
 import { attentionHandlers } from './attention';
 import { auditHandlers, logStaffRequests } from './audit';
-import { syncBookingSwitch } from './booking-switch';
 import { importHandlers } from './imports';
 import { memberHandlers } from './members';
 import { networkHandlers } from './networks';
+import { syncOperatorStations } from './operator-sync';
+import { orderListHandlers } from './order-list';
 import { orderHandlers } from './orders';
 import { siteDownDeadline, trackOutages } from './outages';
 import { overviewHandlers } from './overview';
 import { settingsHandlers } from './settings';
+import { shiftHandlers } from './shifts';
 import { stationHandlers } from './stations';
 import { aggregateTotals } from './totals';
 
@@ -20,12 +22,14 @@ export const backOffice: Feature = {
     ...memberHandlers,
     ...networkHandlers,
     ...orderHandlers,
+    ...orderListHandlers,
     ...overviewHandlers,
     ...settingsHandlers,
+    ...shiftHandlers,
     ...stationHandlers,
   },
   deadlines: [siteDownDeadline],
   listeners: [logStaffRequests, trackOutages],
-  tasks: [syncBookingSwitch],
+  tasks: [syncOperatorStations],
   jobs: [aggregateTotals],
 };

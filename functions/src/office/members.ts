@@ -2,7 +2,7 @@ import { mayAppoint, noScope, roles, type Access } from '@urjapath/domain/access
 import { Refusal } from '@urjapath/domain/errors';
 import type { memberRequests } from '@urjapath/domain/requests';
 import { changeRole } from '../access/roles';
-import { resolveOperatorId } from '../access/scope';
+import { requireManaged, resolveOperatorId } from '../access/scope';
 import { requireVerifiedContact } from '../access/verified-contact';
 import { findUser } from '../accounts/logins';
 import type { Handlers } from '../core/call';
@@ -14,13 +14,19 @@ import { stations } from '../stations/records';
 import { attachLogins } from './logins';
 
 async function attachWorkplaceNames({ db }: Server, member: Access) {
-  const stationIds = member.hubId ? [...member.stationIds, member.hubId] : member.stationIds;
-  const [operator, workplaces] = await Promise.all([
+  const [operator, hub, workplaces] = await Promise.all([
     member.operatorId ? operators.read(db, member.operatorId) : null,
-    Promise.all(stationIds.map((stationId) => stations.read(db, stationId))),
+    member.hubId ? stations.read(db, member.hubId) : null,
+    Promise.all(member.stationIds.map((stationId) => stations.read(db, stationId))),
   ]);
-  const stationNames = workplaces.flatMap((station) => station?.name ?? []);
-  return { ...member, operatorName: operator?.name ?? null, stationNames };
+  return {
+    ...member,
+    operatorName: operator?.name ?? null,
+    hubName: hub?.name ?? null,
+    stations: workplaces
+      .filter((station) => station !== null)
+      .map(({ id, name }) => ({ id, name })),
+  };
 }
 
 export const memberHandlers: Handlers<keyof typeof memberRequests | 'staff.me'> = {
@@ -51,6 +57,15 @@ export const memberHandlers: Handlers<keyof typeof memberRequests | 'staff.me'> 
       return { id };
     });
   },
+
+  'staff.member.update': ({ caller, commit }, { userId, appointment }) =>
+    commit(async (work) => {
+      const member = requireManaged(caller, await work.get(access, userId));
+      // A new role is granted only through a verified contact.
+      if (!member.roles.includes(appointment.grant)) throw new Refusal('not_found');
+      await changeRole(work, caller, userId, appointment);
+      return null;
+    }),
 
   'staff.member.revoke': ({ caller, commit }, { userId, role }) =>
     commit(async (work) => {

@@ -1,20 +1,17 @@
 import { forCounter } from '@urjapath/domain/bookings';
 import { withUsage, type Session } from '@urjapath/domain/charging';
 import { Refusal } from '@urjapath/domain/errors';
-import { parsePhone } from '@urjapath/domain/input';
 import { emptyBill } from '@urjapath/domain/money';
-import { toStaffOrder, parseReference } from '@urjapath/domain/office';
+import { toStaffOrder } from '@urjapath/domain/office';
 import type { staffOrderRequests } from '@urjapath/domain/requests';
 import type { Instant } from '@urjapath/domain/time';
-import { scopeQuery, isAdmin, requireManaged } from '../access/scope';
-import { findUser } from '../accounts/logins';
+import { isAdmin, requireManaged } from '../access/scope';
 import { bookings } from '../bookings/records';
 import { sessionDeadline } from '../charging/deadline';
 import { askStop, completeSession } from '../charging/end';
 import { sessions } from '../charging/records';
 import type { Call, Handlers } from '../core/call';
 import { readAll } from '../core/collection';
-import { readPage } from '../core/paging';
 import type { Work } from '../core/work';
 import { recheck } from '../purchases/recheck';
 import { ledger, payments, purchases } from '../purchases/records';
@@ -37,21 +34,6 @@ function changeOrder(call: Call, purchaseId: string, change: (work: Work) => Pro
   }, purchaseId);
 }
 
-/** The field and value to look for, or null for a phone number that has no account. */
-async function resolveSearchFilter({ server, caller }: Call, search: string) {
-  const phoneNumber = parsePhone(search);
-  if (phoneNumber) {
-    if (!isAdmin(caller)) throw new Refusal('search_by_phone_forbidden');
-    const user = await findUser(server.auth, { phoneNumber });
-    if (user) return { field: 'userId', value: user.uid };
-  }
-  // Once in a million orders, a reference is all digits and looks like a phone number.
-  const reference = parseReference(search);
-  if (reference) return { field: 'reference', value: reference };
-  if (phoneNumber) return null;
-  throw new Refusal('search_invalid');
-}
-
 function applyFinalEnergy(session: Session, energyWh: number, now: Instant): Session {
   if (energyWh === 0) return { ...session, energyWh, metered: emptyBill };
   if (energyWh === session.energyWh) return session;
@@ -60,17 +42,6 @@ function applyFinalEnergy(session: Session, energyWh: number, now: Instant): Ses
 }
 
 export const orderHandlers: Handlers<keyof typeof staffOrderRequests> = {
-  async 'staff.order.list'(call, { operatorId, search, after }) {
-    let query = scopeQuery(purchases.in(call.server.db), call.caller, operatorId);
-    if (search) {
-      const match = await resolveSearchFilter(call, search);
-      if (!match) return { items: [], next: null };
-      query = query.where(match.field, '==', match.value);
-    }
-    const { items, next } = await readPage(query, 'createdAt', 'desc', after);
-    return { items: items.map(toStaffOrder), next };
-  },
-
   async 'staff.order.get'(call, { purchaseId }) {
     const { db } = call.server;
     const purchase = await readManagedOrder(call, purchaseId);
@@ -84,7 +55,7 @@ export const orderHandlers: Handlers<keyof typeof staffOrderRequests> = {
     return {
       order: toStaffOrder(purchase),
       payments: attempts
-        .map(({ checkoutUrl, checkoutForm, ...payment }) => payment)
+        .map(({ checkoutUrl, checkoutForm, funding, userId, ...payment }) => payment)
         .sort((a, b) => a.createdAt - b.createdAt),
       ledger: entries.sort(
         (a, b) => a.at - b.at || LEDGER_ORDER.indexOf(a.kind) - LEDGER_ORDER.indexOf(b.kind),
@@ -107,8 +78,15 @@ export const orderHandlers: Handlers<keyof typeof staffOrderRequests> = {
     return null;
   },
 
-  'staff.order.refund': (call, { purchaseId, amountPaise }) =>
-    changeOrder(call, purchaseId, (work) => refundDebtFirst(work, purchaseId, amountPaise)),
+  'staff.order.refund': (call, { purchaseId, amountPaise, shown }) =>
+    changeOrder(call, purchaseId, async (work) => {
+      const { refundedPaise, lossPaise } = await work.need(purchases, purchaseId);
+      // A refund that reduces a ride's debt is recorded as a loss.
+      if (shown && (shown.refundedPaise !== refundedPaise || shown.lossPaise !== lossPaise)) {
+        throw new Refusal('order_changed', { refundedPaise });
+      }
+      return refundDebtFirst(work, purchaseId, amountPaise);
+    }),
 
   'staff.session.stop': (call, { purchaseId }) =>
     changeOrder(call, purchaseId, async (work) =>

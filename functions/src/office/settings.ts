@@ -1,3 +1,4 @@
+import { brandKey } from '@urjapath/domain/brands';
 import { Refusal } from '@urjapath/domain/errors';
 import {
   newOperator,
@@ -6,13 +7,14 @@ import {
   type PlatformSettings,
 } from '@urjapath/domain/flags';
 import type { settingsRequests } from '@urjapath/domain/requests';
-import { requireManager } from '../access/scope';
+import { isAdmin, requireManager } from '../access/scope';
 import type { Call, Handlers } from '../core/call';
 import { newId } from '../core/ids';
 import { readPage } from '../core/paging';
 import { settings } from '../core/settings';
+import type { Work } from '../core/work';
 import { operators } from '../settings/flags';
-import { syncBookingSwitch } from './booking-switch';
+import { syncOperatorStations } from './operator-sync';
 
 // A new deployment has neither of the platform's documents until an admin first saves it.
 const DEFAULT_SETTINGS: PlatformSettings = {
@@ -25,6 +27,14 @@ const DEFAULT_SETTINGS: PlatformSettings = {
 function requireOperator(operatorId: string, stored: Operator | null): Operator {
   if (!stored && operatorId !== PLATFORM) throw new Refusal('not_found');
   return stored ?? newOperator(PLATFORM, 'Urjapath');
+}
+
+/** Names that differ only in case, spacing, punctuation or a legal suffix count as the same. */
+async function requireUnusedName(work: Work, name: string, ownId?: string): Promise<void> {
+  const all = await work.find(operators, (query) => query);
+  if (all.some((other) => other.id !== ownId && brandKey(other.name) === brandKey(name))) {
+    throw new Refusal('operator_name_taken');
+  }
 }
 
 function updatePlatformSettings(
@@ -58,10 +68,7 @@ export const settingsHandlers: Handlers<keyof typeof settingsRequests> = {
 
   'staff.operator.create': ({ commit }, { name }) =>
     commit(async (work) => {
-      const [duplicate] = await work.find(operators, (all) =>
-        all.where('name', '==', name).limit(1),
-      );
-      if (duplicate) throw new Refusal('operator_name_taken');
+      await requireUnusedName(work, name);
       return work.create(operators, newOperator(newId(), name));
     }),
 
@@ -69,10 +76,14 @@ export const settingsHandlers: Handlers<keyof typeof settingsRequests> = {
     commit(async (work) => {
       requireManager(caller, operatorId);
       const before = requireOperator(operatorId, await work.get(operators, operatorId));
+      if (rest.name) {
+        if (!isAdmin(caller)) throw new Refusal('forbidden');
+        await requireUnusedName(work, rest.name, operatorId);
+      }
       const others = before.servicesOff.filter((off) => off !== service?.service);
       const servicesOff = service && !service.on ? [...others, service.service] : others;
-      if (service?.service === 'booking' || service?.service === 'swap') {
-        syncBookingSwitch.enqueue(work, { operatorId }, { operatorId });
+      if (rest.name || service?.service === 'booking' || service?.service === 'swap') {
+        syncOperatorStations.enqueue(work, { operatorId }, { operatorId });
       }
       return work.put(operators, { ...before, ...rest, servicesOff });
     }),

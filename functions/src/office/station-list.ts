@@ -11,57 +11,69 @@ import { stations } from '../stations/records';
 
 type StationFilter = ParsedInputOf<'staff.station.list'>;
 
-/** The search index needs an origin, to break ties by distance. */
-const INDIA_CENTROID = { lat: 21.15, lng: 79.08 };
+const SEARCH_PAGE_SIZE = 20;
 
-/** The drivers' index knows no operator ids, so the operator's name brings its own sites forward. */
+/** Every match, best first. */
 async function searchStationIds(
   { server }: Call,
   operatorId: string | null,
   filter: StationFilter,
 ) {
-  const { search = '', kind } = filter;
-  const operator = operatorId && (await operators.read(server.db, operatorId));
-  const texts = operator ? [`${operator.name} ${search}`, search] : [search];
+  const { search = '', kind, isListed } = filter;
   const indexes = await Promise.all(
     (kind ? [modeOf(kind)] : modes).map((mode) => currentIndex(server, mode)),
   );
-  const found = indexes.flatMap((index) =>
-    texts.flatMap((text) => index.search(text, INDIA_CENTROID)),
-  );
-  return [...new Set(found.map(({ id }) => id))];
+  const ids = indexes
+    .flatMap((index) => index.findAll(search))
+    .filter((entry) => entry.listed === isListed && (!kind || entry.kind === kind))
+    .map(({ id }) => id);
+  if (!operatorId) return ids;
+  // The drivers' index holds no operator ids.
+  const { docs } = await stations
+    .in(server.db)
+    .where('operatorId', '==', operatorId)
+    .select()
+    .get();
+  const ownIds = new Set(docs.map(({ id }) => id));
+  return ids.filter((id) => ownIds.has(id));
 }
 
 export async function listStations(call: Call, filter: StationFilter): Promise<Page<Station>> {
   const { server, caller } = call;
-  const { kind, search, after } = filter;
+  const { kind, search, isListed, after } = filter;
 
-  async function readStationPage(ids: string[], matches: (station: Station) => boolean) {
-    const read = await Promise.all(ids.map((id) => stations.read(server.db, id)));
-    const items = read
+  async function readStations(ids: string[]): Promise<Station[]> {
+    const found = await Promise.all(ids.map((id) => stations.read(server.db, id)));
+    return found
       .filter((station) => station !== null)
-      .filter(
-        (station) =>
-          mayServe(caller, station) && (!kind || station.kind === kind) && matches(station),
-      );
-    return { items, next: null };
+      .filter((station) => mayServe(caller, station) && (!kind || station.kind === kind));
   }
 
   if (!isAdmin(caller) && !caller.roles.includes('operator')) {
     if (filter.operatorId && filter.operatorId !== caller.operatorId)
       throw new Refusal('forbidden');
     const substring = search?.toLowerCase() ?? '';
-    return readStationPage(caller.stationIds, ({ name }) => name.toLowerCase().includes(substring));
+    const assigned = await readStations(caller.stationIds);
+    return {
+      items: assigned.filter(({ name }) => name.toLowerCase().includes(substring)),
+      next: null,
+    };
   }
 
-  const operatorId = resolveOperatorId(caller, filter.operatorId);
+  const scopeId = resolveOperatorId(caller, filter.operatorId);
+  if (isListed && !isAdmin(caller)) throw new Refusal('forbidden');
+  const operatorId = isListed ? null : scopeId;
   if (search) {
     const ids = await searchStationIds(call, operatorId, filter);
-    return readStationPage(ids, (station) => !operatorId || station.operatorId === operatorId);
+    const start = typeof after?.[0] === 'number' ? after[0] : 0;
+    const end = start + SEARCH_PAGE_SIZE;
+    const items = await readStations(ids.slice(start, end));
+    const nextId = ids[end];
+    return { items, next: nextId ? [end, nextId] : null };
   }
   const all = stations.in(server.db);
   const own = operatorId
     ? all.where('operatorId', '==', operatorId)
-    : all.where('source', 'in', ['network', 'staff']);
+    : all.where('source', 'in', isListed ? ['listed'] : ['network', 'staff']);
   return readPage(kind ? own.where('kind', '==', kind) : own, 'name', 'asc', after);
 }

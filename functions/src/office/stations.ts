@@ -18,6 +18,7 @@ import { newId } from '../core/ids';
 import type { Server } from '../core/server';
 import { hubs } from '../hubs/records';
 import { locationSources } from '../ingest/records';
+import { recordAdminEdit } from '../lists/inventory';
 import { operators } from '../settings/flags';
 import { connectorsOf, stations } from '../stations/records';
 import { markStation, publishStations } from '../tiles/changes';
@@ -58,11 +59,15 @@ export const stationHandlers: Handlers<keyof typeof staffStationRequests> = {
     return { stationName: station.name, labels: await readLabels(server, station) };
   },
 
-  'staff.station.create': ({ caller, commit }, { operatorId, kind, location }) =>
+  'staff.station.create': ({ caller, commit }, { operatorId, kind, location, slotCapacity }) =>
     commit(async (work) => {
       requireManager(caller, operatorId);
       const operator = await work.need(operators, operatorId);
-      const station = createStaffedStation({ id: newId(), kind, ...location }, operator, work.now);
+      const station = createStaffedStation(
+        { id: newId(), kind, slotCapacity, ...location },
+        operator,
+        work.now,
+      );
       markStation(work, work.create(stations, station));
       return { id: station.id };
     }),
@@ -71,6 +76,7 @@ export const stationHandlers: Handlers<keyof typeof staffStationRequests> = {
     commit(async (work) => {
       const before = requireManaged(caller, await work.get(stations, stationId));
       markStation(work, work.put(stations, applyStationChanges(before, changes, work.now)), before);
+      if (before.source === 'listed') await recordAdminEdit(work, before, 'corrected');
       reviewBookings(work, stationId);
       return null;
     }, stationId),
@@ -86,7 +92,8 @@ export const stationHandlers: Handlers<keyof typeof staffStationRequests> = {
   'staff.station.remove': ({ caller, commit }, { stationId }) =>
     commit(async (work) => {
       const before = requireManaged(caller, await work.get(stations, stationId));
-      if (before.source !== 'staff') throw new Refusal('station_not_editable');
+      if (before.source === 'network') throw new Refusal('station_not_editable');
+      if (before.source === 'listed') await recordAdminEdit(work, before, 'removed');
       const hub = before.kind === 'hub' ? await work.get(hubs, stationId) : null;
       if (hub && hub.supportVehicles.length + hub.sharedVehicles.length > 0) {
         throw new Refusal('hub_has_vehicles');

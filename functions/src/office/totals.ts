@@ -5,7 +5,7 @@ import {
   splitDowntimeByDay,
 } from '@urjapath/domain/office';
 import { officePolicy } from '@urjapath/domain/policy';
-import type { Purchase } from '@urjapath/domain/purchases';
+import { isSale, type Purchase } from '@urjapath/domain/purchases';
 import type { Cursor } from '@urjapath/domain/requests';
 import { istDate, type Instant } from '@urjapath/domain/time';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
@@ -60,7 +60,7 @@ function createAggregator<Doc extends Stored>(source: Source<Doc>) {
         const contributions = await Promise.all(
           batch.map(async (record) => getContributions(record, istDate(getTime(record)), work)),
         );
-        await addToTotals(work, contributions.flat());
+        await addToTotals(work, contributions.flat().filter(isSale));
         work.put(totalsProgress, {
           id: records.path,
           after: last ? [getTime(last), last.id] : from,

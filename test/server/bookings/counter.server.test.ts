@@ -165,3 +165,62 @@ test('staff act only at their own stations', async () => {
   const owner = await world().staff('operator', { operatorId: 'operator' });
   expect((await owner.call('staff.booking.lookUp', typed)).id).toBe(purchaseId);
 });
+
+test.each([4_86, 5000_00])(
+  'an unconfirmed fill of %i paise on a ₹500 booking is refused',
+  async (finalPaise) => {
+    const booked = await redeemed();
+    expect(await refusalOf(booked.fill(finalPaise))).toBe('fill_unconfirmed');
+    expect(await booked.purchase()).toMatchObject({ state: 'paid', refundedPaise: 0 });
+  },
+);
+
+test('a confirmed unusual fill is settled', async () => {
+  const { attendant, purchaseId } = await redeemed();
+  const input = { purchaseId, finalPaise: 4_86, isConfirmed: true };
+  expect(await attendant.call('staff.booking.recordFill', input)).toMatchObject({
+    refundPaise: 495_14,
+  });
+});
+
+test('a fill entered as a quantity is charged at the booked price', async () => {
+  const { attendant, purchaseId } = await redeemed();
+  expect(await attendant.call('staff.booking.recordFill', { purchaseId, quantity: 4.86 })).toEqual({
+    refundPaise: 14_00,
+    duePaise: 0,
+  });
+});
+
+test('shift totals sum each attendant’s fills, with what was due at the pump', async () => {
+  const { stationId, slotStart, ...site } = await pump();
+  const [first, second] = [await site.attendant(), await site.attendant()];
+  const fills = [
+    { attendant: first, finalPaise: 420_00, booked: await site.book() },
+    { attendant: first, finalPaise: 550_00, booked: await site.book() },
+    {
+      attendant: second,
+      finalPaise: 500_00,
+      booked: await site.book({ slotStart: slotStart + 15 * MINUTE }),
+    },
+  ];
+  await reach(slotStart + 10 * MINUTE);
+  for (const { attendant, finalPaise, booked } of fills) {
+    await attendant.call('staff.booking.redeem', { stationId, code: booked.code });
+    await attendant.call('staff.booking.recordFill', { purchaseId: booked.purchaseId, finalPaise });
+  }
+  const readShift = (startAt: number) =>
+    second.call('staff.shift.totals', { stationId, startAt, endAt: startAt + HOUR });
+
+  expect((await readShift(slotStart)).toSorted((a, b) => b.saleCount - a.saleCount)).toMatchObject([
+    {
+      logins: [first.phone],
+      product: 'petrol',
+      quantity: 9.7,
+      totalPaise: 970_00,
+      duePaise: 50_00,
+      refundPaise: 80_00,
+    },
+    { logins: [second.phone], quantity: 5, totalPaise: 500_00, duePaise: 0 },
+  ]);
+  expect(await readShift(slotStart + HOUR)).toEqual([]);
+});

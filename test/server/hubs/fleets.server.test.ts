@@ -29,30 +29,45 @@ test('only its operator or an admin reads and changes a hub', async () => {
   });
 });
 
-test('a plate or a code names one vehicle, however it is typed', async () => {
-  const { hubId, ...hub } = await newHub();
-  const manager = await hub.manager();
-  for (const plate of ['ka 05 mv-1234', 'KA05MV1234']) {
-    await manager.call('staff.hub.saveSupportVehicle', {
+test('a plate that is in use cannot be added at any of the operator’s hubs', async () => {
+  const hub = await newHub();
+  const [manager, secondHub] = [await hub.manager(), await newHub({ operatorId: hub.operatorId })];
+  const addVan = (hubId: string, plate: string) =>
+    manager.call('staff.hub.saveSupportVehicle', {
       hubId,
       vehicle: { ...van, plate },
       reason: 'Test',
     });
-  }
-  expect((await hub.read()).supportVehicles).toHaveLength(3);
+  await addVan(hub.hubId, 'ka 05 mv-1234');
+  expect(await refusalOf(addVan(hub.hubId, 'KA05MV1234'))).toBe('hub_vehicle_exists');
+  expect(await refusalOf(addVan(secondHub.hubId, 'KA05MV1234'))).toBe('hub_vehicle_exists');
+});
 
+test('a code that is in use cannot be added at any of the operator’s hubs', async () => {
+  const hub = await newHub();
+  const [manager, secondHub] = [await hub.manager(), await newHub({ operatorId: hub.operatorId })];
   const vehicle = { ...bike, code: hub.bikes[0].toLowerCase() };
-  const [ours, rivals] = [await newHub({ operatorId: hub.operatorId }), await newHub()];
-  const rival = await rivals.manager();
-  const claim = rival.call('staff.hub.saveSharedVehicle', {
-    hubId: rivals.hubId,
-    vehicle,
-    reason: 'Test',
-  });
-  expect(await refusalOf(claim)).toBe('hub_code_taken');
-  await manager.call('staff.hub.saveSharedVehicle', { hubId: ours.hubId, vehicle, reason: 'Test' });
+  for (const { hubId } of [hub, secondHub]) {
+    const request = manager.call('staff.hub.saveSharedVehicle', { hubId, vehicle, reason: 'Test' });
+    expect(await refusalOf(request)).toBe('hub_vehicle_exists');
+  }
+});
+
+test('a shared vehicle moves only between its own operator’s hubs', async () => {
+  const hub = await newHub();
+  const [ownHub, otherHub] = [await newHub({ operatorId: hub.operatorId }), await newHub()];
+  const vehicle = { ...bike, code: hub.bikes[0] };
+  const moveTo = async ({ hubId, manager }: typeof hub) =>
+    (await manager()).call('staff.hub.saveSharedVehicle', {
+      hubId,
+      vehicle,
+      intent: 'move',
+      reason: 'Test',
+    });
+  expect(await refusalOf(moveTo(otherHub))).toBe('hub_code_taken');
+  await moveTo(ownHub);
   expect((await hub.read()).sharedIds).toEqual([hub.bikes[1]]);
-  expect((await ours.read()).sharedIds).toContain(hub.bikes[0]);
+  expect((await ownHub.read()).sharedIds).toContain(hub.bikes[0]);
 });
 
 test('a hub’s status follows its vehicles, and one that is out cannot be removed', async () => {

@@ -8,8 +8,9 @@ import { stations } from '@urjapath/functions/stations/records';
 import { markStation } from '@urjapath/functions/tiles/changes';
 import { layerPins } from '@urjapath/functions/tiles/pins';
 import { writeTiles } from '@urjapath/functions/tiles/writer';
-import { afterEach, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { metered } from '../../support/meter';
+import { runOpsCommand } from '../../support/ops';
 import { startWorld, type World } from '../../support/world';
 
 let world: World;
@@ -138,5 +139,87 @@ it('follows a station that staff rename and move, reading only its shard again',
   expect(await metered(() => search('banian cort'))).toMatchObject({
     reads: 2,
     result: ['Banyan Court'],
+  });
+});
+
+describe('a list that is imported again', () => {
+  const HUNDRED_METRES = 0.0009;
+  const importRows = async (...rows: [name: string, latOffset: number][]) =>
+    importList(
+      world.server,
+      await listOf(
+        'name,operator,address,lat,lng,connector',
+        ...rows.map(([name, offset]) => `${name},EESL,Janpath,${28.6 + offset},77.2,CCS2`),
+      ),
+    );
+
+  let original: Station;
+  beforeEach(async () => {
+    world = await startWorld();
+    await importRows(['Depot', 0]);
+    [original] = await world.list('stations');
+  });
+
+  async function listPinPositions() {
+    await writeTiles(world.server);
+    return (await layerPins(world.db, 'electric')).map(({ id, lat }) => ({ id, lat }));
+  }
+
+  it.each([
+    ['100 m and renames it', 'New Depot', HUNDRED_METRES],
+    ['2 km under the same name and address', 'Depot', 20 * HUNDRED_METRES],
+  ])('keeps one station when it moves a site %s', async (_description, name, offset) => {
+    await writeTiles(world.server);
+    expect(await importRows([name, offset])).toMatchObject({ added: 0, changed: 1 });
+    expect(await listPinPositions()).toEqual([
+      { id: original.id, lat: expect.closeTo(28.6 + offset, 4) },
+    ]);
+  });
+
+  it('finds a moved site unchanged the next time', async () => {
+    await importRows(['Depot', HUNDRED_METRES]);
+    expect(await importRows(['Depot', HUNDRED_METRES])).toMatchObject({ unchanged: 1 });
+  });
+
+  it('adds a neighbour of a site that it still has', async () => {
+    expect(await importRows(['Depot', 0], ['Annexe', HUNDRED_METRES])).toMatchObject({
+      added: 1,
+      unchanged: 1,
+    });
+  });
+
+  it('recognises a moved site that release 1.0.0 imported', async () => {
+    const [inventory] = await world.list('listInventories');
+    const sites = JSON.stringify({ [original.id]: ['content', null] });
+    await world.db.doc(`listInventories/${inventory.id}`).update({ sites });
+    await runOpsCommand(world.server, 'migrate', '--rescan');
+    expect(await importRows(['Depot', HUNDRED_METRES])).toMatchObject({ added: 0, changed: 1 });
+  });
+
+  it('retains an admin’s correction', async () => {
+    const admin = await world.staff('admin');
+    const location = {
+      name: 'Bus Depot',
+      address: 'Gate 2',
+      city: 'Delhi',
+      lat: 28.61,
+      lng: 77.21,
+    };
+    await admin.call('staff.station.update', {
+      stationId: original.id,
+      changes: { location },
+      reason: 'Visited',
+    });
+    await importRows(['Depot', HUNDRED_METRES]);
+    expect((await admin.call('staff.station.list', { isListed: true })).items).toMatchObject([
+      location,
+    ]);
+  });
+
+  it('does not restore a station that an admin removed', async () => {
+    const admin = await world.staff('admin');
+    await admin.call('staff.station.remove', { stationId: original.id, reason: 'Demolished' });
+    await importRows(['Depot', HUNDRED_METRES]);
+    expect(await listPinPositions()).toEqual([]);
   });
 });

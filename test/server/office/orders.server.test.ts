@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { getRecentDays, ORDER_CSV_HEADER } from '@urjapath/domain/office';
 import { bookingPolicy } from '@urjapath/domain/policy';
-import { afterAll, expect, test } from 'vitest';
-import { bookFuel, completeCharge, startCharge } from '../../support/examples/fixtures';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { bookFuel, bookSwap, completeCharge, startCharge } from '../../support/examples/fixtures';
 import { reason } from '../../support/examples/staff-example';
 import { reportFault, stallCharge } from '../../support/examples/staff-orders';
 import { startExampleWorld } from '../../support/examples/world';
@@ -33,8 +34,8 @@ test('an order is found by a reference or a phone number, however it is typed', 
   }
 });
 
-test('a search that is neither a reference nor a phone number is refused', async () => {
-  await expect(admin.call('staff.order.list', { search: 'Asha' })).rejects.toThrow(
+test('a search that can match no field is refused', async () => {
+  await expect(admin.call('staff.order.list', { search: 'asha@example.com' })).rejects.toThrow(
     'search_invalid',
   );
 });
@@ -56,6 +57,76 @@ test('a refund is limited to what is left', async () => {
   await expect(
     admin.call('staff.order.refund', { purchaseId, amountPaise: 18_01, reason }),
   ).rejects.toMatchObject({ code: 'refund_out_of_range', values: { maxPaise: 18_00 } });
+});
+
+test('of two refunds from dialogs that were open together, the second is refused', async () => {
+  const { purchaseId } = await completeCharge(world);
+  const input = {
+    purchaseId,
+    amountPaise: 40_00,
+    shown: { refundedPaise: 82_00, lossPaise: 0 },
+    reason,
+  };
+  await admin.call('staff.order.refund', input);
+  await expect(
+    (await world.staff('admin')).call('staff.order.refund', input),
+  ).rejects.toMatchObject({
+    code: 'order_changed',
+    values: { refundedPaise: 122_00 },
+  });
+});
+
+test('a swap that takes and gives the same pack is refused', async () => {
+  const { purchaseId, stationId, code } = await bookSwap(world);
+  await admin.call('staff.booking.redeem', { stationId, code });
+  const oldPacks = [{ packId: 'LFP-100', chargePercent: 10 }];
+  const newPacks = [{ packId: 'lfp 100', chargePercent: 100 }];
+  await expect(
+    admin.call('staff.booking.recordSwap', { purchaseId, oldPacks, newPacks }),
+  ).rejects.toThrow('pack_repeated');
+});
+
+describe('the order list', () => {
+  let booking: Awaited<ReturnType<typeof bookFuel>>;
+  beforeAll(async () => {
+    booking = await bookFuel(world);
+  });
+
+  async function listIds(filter: object) {
+    const { items } = await admin.call('staff.order.list', {
+      operatorId: booking.operatorId,
+      ...filter,
+    });
+    return items.map(({ id }) => id);
+  }
+
+  test.each([
+    ['plate', () => ({ search: 'ka 01 ab-1234' }), { search: 'KA01AB9999' }],
+    ['booking code', () => ({ search: booking.code.toLowerCase() }), { search: '000000' }],
+    ['station', () => ({ stationId: booking.stationId }), { stationId: 'other' }],
+    ['status', () => ({ status: 'confirmed' }), { status: 'completed' }],
+    [
+      'date',
+      () => ({ range: getRecentDays(1, world.now()) }),
+      { range: { from: '2030-01-01', to: '2030-01-06' } },
+    ],
+  ])('filters by %s', async (_name, getMatchingFilter, otherFilter) => {
+    expect(await listIds(getMatchingFilter())).toEqual([booking.purchaseId]);
+    expect(await listIds(otherFilter)).toEqual([]);
+  });
+
+  test('exports a failed refund as owed', async () => {
+    world.upi.faults.failRefunds = true;
+    const { stationId } = await completeCharge(world);
+    world.upi.faults.failRefunds = false;
+    const { items } = await admin.call('staff.order.export', { stationId });
+    const records = items.map((row) =>
+      Object.fromEntries(ORDER_CSV_HEADER.map((name, index) => [name, row[index]])),
+    );
+    expect(records).toMatchObject([
+      { Quantity: 5, 'Kept (INR)': 118, 'Refunded (INR)': 0, 'Owed to driver (INR)': 82 },
+    ]);
+  });
 });
 
 test('a repeated refund request is applied and logged once', async () => {

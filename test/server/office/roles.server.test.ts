@@ -8,7 +8,7 @@ import { metered } from '../../support/meter';
 // This file pins which role that is, and covers the roles above it.
 
 const ATTENDANT_REQUESTS =
-  /^staff\.(me|fuel\.\w+|station\.(list|get|confirm)|booking\.(lookUp|today|redeem|recordFill|recordSwap|fail))$/;
+  /^staff\.(me|shift\.totals|fuel\.\w+|station\.(list|get|confirm)|booking\.(lookUp|today|redeem|recordFill|recordSwap|fail))$/;
 const OPERATOR_REQUESTS =
   /^staff\.(totals(\.\w+)?|platform\.get|operator\.(get|update)|(attention|audit|booking|hub|job|member|order|ride|session|station)\.\w+)$/;
 

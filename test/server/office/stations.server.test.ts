@@ -1,10 +1,21 @@
-import type { InputOf } from '@urjapath/domain/requests';
-import { HOUR } from '@urjapath/domain/time';
+import { newOperator } from '@urjapath/domain/flags';
+import type { Cursor, InputOf } from '@urjapath/domain/requests';
+import { HOUR, MINUTE } from '@urjapath/domain/time';
+import { Work } from '@urjapath/functions/core/work';
+import { stations } from '@urjapath/functions/stations/records';
+import { markStation } from '@urjapath/functions/tiles/changes';
 import { afterAll, expect, test } from 'vitest';
-import { bookFuel, bookSwap, createCharger, createHub } from '../../support/examples/fixtures';
+import {
+  bookFuel,
+  bookSwap,
+  createCharger,
+  createHub,
+  getBookingOrder,
+} from '../../support/examples/fixtures';
 import { reason } from '../../support/examples/staff-example';
 import { createFuelStation, createNetworkInput } from '../../support/examples/staff-setup';
 import { startExampleWorld } from '../../support/examples/world';
+import { stationFacts } from '../../support/stations';
 
 const world = await startExampleWorld();
 afterAll(world.close);
@@ -92,4 +103,92 @@ test('a network’s tokens reach neither the console nor the log', async () => {
   expect(exposed).toContain(input.name);
   for (const secret of [input.token, token, ...acceptedTokens])
     expect(exposed).not.toContain(secret);
+});
+
+test('a new station is listed as not bookable until it has a price', async () => {
+  const { operatorId } = await createFuelStation(world);
+  expect((await admin.call('staff.station.list', { operatorId })).items).toMatchObject([
+    { health: 'not_bookable' },
+  ]);
+});
+
+test('a new station can be booked as soon as it has a price', async () => {
+  const { stationId } = await createFuelStation(world);
+  await updateStation(stationId, { fuel: { fuel: 'petrol', pricePaise: 102_86 } });
+  const driver = await world.driver({ vehicles: [{ kind: 'petrol', connectorTypes: [] }] });
+  const order = getBookingOrder(world, stationId, {
+    type: 'fuel',
+    fuel: 'petrol',
+    amount: { paise: 500_00 },
+  });
+  expect(await driver.call('booking.buy', order)).toMatchObject({ status: 'pending_payment' });
+});
+
+test.each(['neem  fuels', 'Neem Fuels Pvt. Ltd.'])(
+  'an operator cannot be duplicated as “%s”',
+  async (name) => {
+    await world.db.doc('operators/neem').set(newOperator('neem', 'Neem Fuels'));
+    await expect(admin.call('staff.operator.create', { name, reason })).rejects.toThrow(
+      'operator_name_taken',
+    );
+  },
+);
+
+test('renaming an operator renames it on its stations', async () => {
+  const { operatorId, stationId } = await createFuelStation(world);
+  await admin.call('staff.operator.update', {
+    operatorId,
+    changes: { name: 'Teak Fuels' },
+    reason,
+  });
+  expect(await world.read(`stations/${stationId}`)).toMatchObject({ operatorName: 'Teak Fuels' });
+});
+
+test('an operator cannot rename itself', async () => {
+  const { operatorId } = await createFuelStation(world);
+  const manager = await world.staff('operator', { operatorId });
+  await expect(
+    manager.call('staff.operator.update', { operatorId, changes: { name: 'Sal Fuels' }, reason }),
+  ).rejects.toThrow('forbidden');
+});
+
+test('editing an attendant’s stations applies at once', async () => {
+  const { operatorId, stationId } = await createFuelStation(world);
+  const location = { name: 'Second', address: 'Ring Road', city: 'Pune', lat: 18.6, lng: 73.9 };
+  const { id: secondId } = await admin.call('staff.station.create', {
+    operatorId,
+    kind: 'fuel',
+    location,
+    reason,
+  });
+  const attendant = await world.staff('attendant', { operatorId, stationIds: [stationId] });
+  const appointment = { grant: 'attendant' as const, operatorId, stationIds: [secondId] };
+  await admin.call('staff.member.update', { userId: attendant.userId, appointment, reason });
+  expect((await attendant.call('staff.station.list', {})).items).toMatchObject([{ id: secondId }]);
+});
+
+test('a search pages through every match', async () => {
+  const { operatorId } = await createFuelStation(world);
+  const stationCount = 65;
+  await Work.run(world.server, async (work) => {
+    for (let index = 0; index < stationCount; index++) {
+      const fields = {
+        id: `guntur-${index}`,
+        operatorId,
+        address: 'Guntur',
+        lat: 16 + index / 100,
+      };
+      markStation(work, work.put(stations, stationFacts(fields, []).station));
+    }
+  });
+  for (let step = 0; step < 2; step++) await world.advance(MINUTE, { jobs: true });
+
+  const ids = new Set<string>();
+  let after: Cursor | undefined;
+  do {
+    const page = await admin.call('staff.station.list', { search: 'Guntur', after });
+    for (const { id } of page.items) ids.add(id);
+    after = page.next ?? undefined;
+  } while (after);
+  expect(ids.size).toBe(stationCount);
 });

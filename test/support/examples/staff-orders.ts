@@ -104,6 +104,11 @@ export const staffOrderExamples = {
     failure: 'out_of_fuel',
   })),
   'staff.booking.waiveNoShow': createStaffExample('operator', missBooking, getOrderInput),
+  'staff.shift.totals': createStaffExample('attendant', bookFuel, ({ stationId, slotStart }) => ({
+    stationId,
+    startAt: slotStart,
+    endAt: slotStart + 1,
+  })),
   'staff.fuel.setAvailable': createStaffExample('attendant', bookFuel, ({ stationId }) => ({
     stationId,
     fuel: 'petrol',
@@ -111,6 +116,9 @@ export const staffOrderExamples = {
   })),
 
   'staff.order.list': createStaffExample('operator', bookFuel, ({ operatorId }) => ({
+    operatorId,
+  })),
+  'staff.order.export': createStaffExample('operator', bookFuel, ({ operatorId }) => ({
     operatorId,
   })),
   'staff.order.get': createStaffExample('operator', bookFuel, ({ purchaseId }) => ({ purchaseId })),

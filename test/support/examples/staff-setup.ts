@@ -123,6 +123,7 @@ export const staffSetupExamples = {
     createHub,
     ({ hubId, bikeCode }) => ({
       hubId,
+      intent: 'edit',
       vehicle: {
         code: bikeCode,
         kind: 'bike',
@@ -177,6 +178,15 @@ export const staffSetupExamples = {
     createCrewMember,
     ({ operatorId, hubId, phone }) => ({
       contact: phone,
+      appointment: { grant: 'crew', operatorId, hubId },
+      reason,
+    }),
+  ),
+  'staff.member.update': createStaffExample(
+    'operator',
+    createCrewMember,
+    ({ operatorId, hubId, userId }) => ({
+      userId,
       appointment: { grant: 'crew', operatorId, hubId },
       reason,
     }),

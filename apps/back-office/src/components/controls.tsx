@@ -8,7 +8,7 @@ import { Icon } from './icon';
 interface FilterChipsProps<Value> {
   label: string;
   options: readonly Value[];
-  value: Value;
+  value: NoInfer<Value> | undefined;
   getLabel(value: Value): string;
   onChange(value: NoInfer<Value>): void;
 }

@@ -3,6 +3,7 @@ import { alertCircleOutline, cloudOfflineOutline, fileTrayOutline } from 'ionico
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatError } from '../i18n/format';
+import { isAccessError } from '../services/query-client';
 import { Button } from './button';
 import { Icon } from './icon';
 import { Notice } from './notice';
@@ -50,10 +51,10 @@ interface QueryStateProps<Data> {
   children(data: Data): ReactNode;
 }
 
-/** Renders the loading, offline and error states. Cached data stays visible if a refetch fails. */
+/** Renders the loading, offline and error states. A failed refetch keeps its data, unless it was denied. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>) {
   const { t } = useTranslation();
-  if (query.data !== undefined) {
+  if (query.data !== undefined && !isAccessError(query.error)) {
     return (
       <>
         {query.error && <Notice tone="amber">{t('common.refreshFailed')}</Notice>}

@@ -64,6 +64,11 @@ export function formatPackType(packType: string): string {
   return i18n.t(`terms.packTypes.${packType}`, { defaultValue: packType });
 }
 
+/** `product` is a fuel or a pack type. */
+export function formatProductName(product: string): string {
+  return i18n.t(`terms.fuels.${product}`, { defaultValue: formatPackType(product) });
+}
+
 export function formatFuelPrice({ pricePerUnit, unit }: FuelOffer): string | null {
   return pricePerUnit && i18n.t(`common.units.${unit}`, { value: pricePerUnit });
 }

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import {
   ticketStatuses,
   type TicketMessage,
@@ -5,23 +6,27 @@ import {
   type TicketSummary,
 } from '@urjapath/domain/support';
 import { chatbubblesOutline } from 'ionicons/icons';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router-dom';
 import { Badge } from '../components/badge';
+import { Button } from '../components/button';
 import { FilterChips } from '../components/controls';
 import { Page, Section } from '../components/layout';
 import { ItemText, Property, PropertyList } from '../components/lists';
 import { Drawer } from '../components/modal';
+import { Notice } from '../components/notice';
 import { Photos } from '../components/photos';
 import { QueryState } from '../components/query-state';
 import { PagedTable, type Column } from '../components/table';
+import { useShowToast } from '../components/toast';
 import { ActionButton } from '../forms/action';
 import { RequestForm } from '../forms/request-form';
 import { TextField } from '../forms/text-fields';
-import { useRequestQuery } from '../hooks/requests';
+import { useRequestMutation, useRequestQuery } from '../hooks/requests';
 import { useSearchParam } from '../hooks/search-param';
-import { formatContact, formatDateTime, joinParts } from '../i18n/format';
+import { formatContact, formatDateTime, formatError, joinParts } from '../i18n/format';
 import { getOrderLink } from './links';
 
 const STATUS_TONES = { open: 'amber', answered: 'blue', closed: 'grey' } as const;
@@ -46,12 +51,31 @@ function MessageBubble({ message }: { message: TicketMessage }) {
   );
 }
 
+function ReplyField({ onChange }: { onChange(text: string): void }) {
+  const { t } = useTranslation();
+  const text: string = useWatch({ name: 'text' });
+  useEffect(() => onChange(text), [onChange, text]);
+  return <TextField name="text" isMultiline label={t('tickets.reply')} />;
+}
+
 function ReplyForm({ ticketId }: { ticketId: string }) {
   const { t } = useTranslation();
+  const showToast = useShowToast();
   // Keys the form, so that it is emptied after each reply.
   const [replyCount, setReplyCount] = useState(0);
+  const [draft, setDraft] = useState('');
+  const reply = useRequestMutation('staff.ticket.reply');
+  const close = useRequestMutation('staff.ticket.close');
+  const replyAndClose = useMutation({
+    async mutationFn() {
+      await reply.mutateAsync({ ticketId, text: draft });
+      setReplyCount(replyCount + 1);
+      await close.mutateAsync({ ticketId });
+      showToast(t('tickets.sentAndClosed'));
+    },
+  });
   return (
-    <div className="card grid gap-2 p-4">
+    <fieldset disabled={replyAndClose.isPending} className="card grid min-w-0 gap-2 p-4">
       <RequestForm
         key={replyCount}
         request="staff.ticket.reply"
@@ -59,16 +83,21 @@ function ReplyForm({ ticketId }: { ticketId: string }) {
         submitLabel={t('tickets.send')}
         onSuccess={() => setReplyCount(replyCount + 1)}
       >
-        <TextField name="text" isMultiline label={t('tickets.reply')} />
+        <ReplyField onChange={setDraft} />
       </RequestForm>
-      <ActionButton
-        request="staff.ticket.close"
-        isRoutine
-        title={t('tickets.close')}
-        description={t('tickets.closeDescription')}
-        defaultValues={{ ticketId }}
-      />
-    </div>
+      {replyAndClose.error && <Notice tone="red">{formatError(replyAndClose.error)}</Notice>}
+      {draft.trim() ? (
+        <Button onClick={() => replyAndClose.mutate()}>{t('tickets.sendAndClose')}</Button>
+      ) : (
+        <ActionButton
+          request="staff.ticket.close"
+          isRoutine
+          title={t('tickets.close')}
+          description={t('tickets.closeDescription')}
+          defaultValues={{ ticketId }}
+        />
+      )}
+    </fieldset>
   );
 }
 

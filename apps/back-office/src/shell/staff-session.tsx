@@ -1,23 +1,18 @@
 import { useQuery } from '@tanstack/react-query';
 import { isDefinite, toFailure } from '@urjapath/api';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, Navigate } from 'react-router-dom';
 import { Button } from '../components/button';
 import { PublicPage, Toolbar } from '../components/layout';
 import { LoadingState, QueryState } from '../components/query-state';
 import { ToastProvider } from '../components/toast';
-import {
-  hasPrivilege,
-  StaffContext,
-  staffRoles,
-  useStaff,
-  type OperatorRef,
-  type StaffRole,
-} from '../hooks/staff';
+import { useOperatorFilter } from '../hooks/operator-filter';
+import { hasPrivilege, StaffContext, staffRoles, useStaff, type StaffRole } from '../hooks/staff';
 import { useUser } from '../hooks/user';
 import { refreshIdToken, signOutUser, type User } from '../services/auth';
 import { sendRequest } from '../services/api';
+import { PROFILE_QUERY_KEY } from '../services/query-client';
 import { Shell } from './shell';
 import { EmailVerification } from '../pages/email-verification';
 import { SignIn } from '../pages/sign-in';
@@ -29,9 +24,9 @@ async function fetchStaffProfile() {
 
 function SignedInSession({ user }: { user: User }) {
   const { t } = useTranslation();
-  const [operatorFilter, selectOperator] = useState<OperatorRef | null>(null);
+  const [operatorFilter, selectOperator] = useOperatorFilter(user.id);
   const query = useQuery({
-    queryKey: ['staff.me', user.id],
+    queryKey: [PROFILE_QUERY_KEY, user.id],
     queryFn: fetchStaffProfile,
     staleTime: 'static',
   });

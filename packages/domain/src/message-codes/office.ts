@@ -2,6 +2,13 @@ import type { AttentionTable } from './remedy';
 
 export type OfficeErrorCode =
   | 'too_many_stations'
+  | 'too_many_orders'
+  /** With the `refundedPaise` that the order now has. */
+  | 'order_changed'
+  | 'fill_unconfirmed'
+  | 'pack_repeated'
+  /** With the name of the `hub` that has the vehicle. */
+  | 'hub_vehicle_exists'
   | 'station_not_editable'
   | 'packs_held'
   | 'hub_has_vehicles'

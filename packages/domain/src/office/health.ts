@@ -25,7 +25,7 @@ export interface OpenOutage extends Pick<Outage, 'id' | 'operatorId' | 'stationN
 export const isSiteDown = ({ chargers, chargerCount }: OpenOutage) =>
   chargers.length > 0 && chargers.length === chargerCount;
 
-type SetupStep = 'prices' | 'stock' | 'capacity' | 'vehicles';
+type SetupStep = 'prices' | 'stock' | 'capacity' | 'service' | 'vehicles';
 
 /** What staff must still enter before a driver can buy anything at their station. */
 export function listMissingSetup(station: Station): SetupStep[] {
@@ -36,6 +36,7 @@ export function listMissingSetup(station: Station): SetupStep[] {
   if (fuels.length + packs.length === 0) missing.push('prices');
   if (kind === 'swap' && packs.every(({ ready }) => ready === 0)) missing.push('stock');
   if (slotCapacity === 0) missing.push('capacity');
+  if (station.bookingDisabled) missing.push('service');
   return missing;
 }
 

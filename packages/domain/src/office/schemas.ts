@@ -57,6 +57,8 @@ export const helplineSchema = z
 
 export const operatorChangesSchema = z
   .strictObject({
+    /** Only an admin may change it. */
+    name: text(100),
     message: localText(officePolicy.maxMessageLength).nullable(),
     helpline: helplineSchema.nullable(),
     service: z.object({ service: z.enum(siteServices), on: z.boolean() }),

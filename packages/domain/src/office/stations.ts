@@ -8,7 +8,7 @@ type Change<Part extends keyof StationChanges> = NonNullable<StationChanges[Part
 
 /** Open round the clock, with nothing on sale yet. */
 export function createStaffedStation(
-  site: Pick<Station, 'id' | 'kind'> & Change<'location'>,
+  site: Pick<Station, 'id' | 'kind' | 'slotCapacity'> & Change<'location'>,
   operator: Operator,
   now: Instant,
 ): Station {
@@ -22,6 +22,7 @@ export function createStaffedStation(
     timeZone: IST_ZONE,
     hours: { weekly: null, openings: [], closings: [] },
     ...createStationDefaults(),
+    slotCapacity: site.kind === 'hub' ? 0 : site.slotCapacity,
     updatedAt: now,
   };
 }
@@ -59,8 +60,9 @@ function applyPackStock(packs: PackStock[], { packType, ready }: Change<'stock'>
   return replaceItem(packs, old, { ...old, ready });
 }
 
-/** A feed or a list would overwrite any other edit. */
+/** A feed would overwrite any other edit, and a listed station sells nothing. */
 export function isEditable({ source, kind }: Station, part: keyof StationChanges): boolean {
+  if (source === 'listed') return part === 'location' || part === 'amenities';
   if (source !== 'staff') return source === 'network' && part === 'parking';
   if (part === 'fuel') return kind === 'fuel';
   if (part === 'pack' || part === 'stock') return kind === 'swap';

@@ -10,22 +10,20 @@ import type { Instant } from '../time';
 
 // Staff projections of records that clients cannot read directly.
 
-/** A purchase without its owner or checkout URL. */
-export type StaffOrder = Omit<Purchase, 'userId' | 'guestKey' | 'payment' | 'paymentIds'>;
+/** A purchase without its owner, its fleet's records or its checkout URL. */
+export type StaffOrder = Omit<
+  Purchase,
+  'userId' | 'guestKey' | 'funding' | 'payment' | 'paymentIds'
+>;
 
-export function toStaffOrder({
-  userId,
-  guestKey,
-  payment,
-  paymentIds,
-  ...order
-}: Purchase): StaffOrder {
+export function toStaffOrder(purchase: Purchase): StaffOrder {
+  const { userId, guestKey, funding, payment, paymentIds, ...order } = purchase;
   return order;
 }
 
 export interface OrderDetail {
   order: StaffOrder;
-  payments: Omit<Payment, 'checkoutUrl' | 'checkoutForm'>[];
+  payments: Omit<Payment, 'checkoutUrl' | 'checkoutForm' | 'funding' | 'userId'>[];
   ledger: LedgerEntry[];
   session: Pick<Session, 'status' | 'energyWh' | 'costPaise' | 'readingAt'> | null;
   booking: CounterBooking | null;
@@ -58,8 +56,9 @@ export interface Member extends Access {
   /** The account's phone number and e-mail address, where it has them. */
   logins: string[];
   operatorName: string | null;
-  /** An attendant's stations and a crew member's hub. */
-  stationNames: string[];
+  /** An attendant's stations, less any that have been removed. */
+  stations: { id: string; name: string }[];
+  hubName: string | null;
 }
 
 export interface ListImportCounts {

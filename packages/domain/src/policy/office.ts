@@ -11,6 +11,14 @@ export const officePolicy = {
   /** A site needs attention once all of its chargers have been out of order for this long. */
   siteDownDelay: 15 * MINUTE,
   maxRangeDays: 366,
+  exportPageSize: 500,
+  maxExportRows: 25_000,
+  /** Bookings per 15 minutes at a new fuel or swap station. */
+  defaultSlotCapacity: 2,
+  /** A fill that differs from the prepaid amount by more than this share must be confirmed. */
+  unusualFillRatio: 0.5,
+  /** How far a list may move a site whose name and address are unchanged. */
+  maxSiteMoveKm: 5,
   maxMessageLength: 300,
   maxStationsPerAttendant: 20,
   /** Of an import's sites, skipped rows and doubts, a preview shows this many each. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { roles, type Access, type Role } from '../access';
+import type { CsvCell } from '../csv';
 import { flagNames, type Operator, type PlatformSettings } from '../flags';
 import { listedKinds, listFields } from '../lists';
 import type { Paise } from '../money';
@@ -22,14 +23,15 @@ import {
   type NetworkSummary,
   type OrderDetail,
   type QrLabel,
+  type ShiftRow,
   type StaffOrder,
   type StationHealth,
   type TotalsRow,
 } from '../office';
-import { listPolicy, requestPolicy, searchPolicy } from '../policy';
-import { id, paise, text } from '../schemas';
+import { listPolicy, officePolicy, requestPolicy, searchPolicy } from '../policy';
+import { id, instant, paise, text } from '../schemas';
 import { fuels, stationKinds, type Connector, type Station } from '../stations';
-import type { Instant } from '../time';
+import { DAY, type Instant } from '../time';
 import { paged, type Page } from './paging';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { admin, allStaff, managers, reason } from './staff';
@@ -61,6 +63,16 @@ export const totalsRequests = {
 } as const satisfies RequestTable;
 
 const overviewRequests = {
+  /** The fills and swaps that staff recorded in up to 24 hours. `endAt` is exclusive. */
+  'staff.shift.totals': {
+    who: allStaff,
+    input: stationInput
+      .extend({ startAt: instant, endAt: instant })
+      .refine(({ startAt, endAt }) => endAt > startAt && endAt <= startAt + DAY, {
+        path: ['endAt'],
+      }),
+    result: returns<(ShiftRow & { logins: string[] })[]>(),
+  },
   'staff.me': {
     who: allStaff,
     input: emptyInput,
@@ -85,13 +97,23 @@ const overviewRequests = {
   },
 } as const satisfies RequestTable;
 
+/** `search` is a reference, a plate, a booking code or, for an admin, a driver's phone number. */
+const orderFilter = paged.extend({
+  ...operatorFilter,
+  stationId: id.optional(),
+  status: text(40).optional(),
+  range: boundedRangeSchema.optional(),
+  search: text(searchPolicy.longestText).optional(),
+});
+
+export const orderListRequests = {
+  /** Newest first. */
+  'staff.order.list': { who: managers, input: orderFilter, result: returns<Page<StaffOrder>>() },
+  /** The same orders in larger pages, as rows under `ORDER_CSV_HEADER`. */
+  'staff.order.export': { who: managers, input: orderFilter, result: returns<Page<CsvCell[]>>() },
+} as const satisfies RequestTable;
+
 export const staffOrderRequests = {
-  /** Newest first. `search` is a reference or, for an admin, a driver's phone number. */
-  'staff.order.list': {
-    who: managers,
-    input: paged.extend({ ...operatorFilter, search: text(searchPolicy.longestText).optional() }),
-    result: returns<Page<StaffOrder>>(),
-  },
   /** Only an admin gets the driver's `contact`. */
   'staff.order.get': {
     who: managers,
@@ -105,7 +127,12 @@ export const staffOrderRequests = {
   },
   'staff.order.refund': {
     who: managers,
-    input: purchaseInput.extend({ amountPaise: paise, reason }),
+    input: purchaseInput.extend({
+      amountPaise: paise,
+      /** What staff were shown. The request is refused if the order has been refunded since. */
+      shown: z.object({ refundedPaise: paise, lossPaise: paise }).optional(),
+      reason,
+    }),
     result: noResult,
   },
   'staff.session.stop': {
@@ -122,12 +149,14 @@ export const staffOrderRequests = {
 } as const satisfies RequestTable;
 
 export const staffStationRequests = {
-  /** Partners' stations by name, or the best matches for `search`. */
+  /** Partners' stations by name, or every match for `search`, best first. */
   'staff.station.list': {
     who: allStaff,
     input: paged.extend({
       ...operatorFilter,
       kind: z.enum(stationKinds).optional(),
+      /** For an admin: stations from public lists, in place of partners' stations. */
+      isListed: z.boolean().default(false),
       search: text(searchPolicy.longestText).optional(),
     }),
     result: returns<Page<Station & { health: StationHealth }>>(),
@@ -149,6 +178,8 @@ export const staffStationRequests = {
       operatorId: id,
       kind: z.enum(staffedStationKinds),
       location: stationLocationSchema,
+      /** Ignored for a hub, which takes no bookings. */
+      slotCapacity: z.int().min(0).max(1000).default(officePolicy.defaultSlotCapacity),
       reason,
     }),
     result: returns<{ id: string }>(),
@@ -270,6 +301,12 @@ export const memberRequests = {
     input: z.object({ contact: contactSchema, appointment: appointmentSchema, reason }),
     result: returns<Pick<Access, 'id'>>(),
   },
+  /** Replaces the stations or hub of a role that the member already has. */
+  'staff.member.update': {
+    who: managers,
+    input: z.object({ userId: id, appointment: appointmentSchema, reason }),
+    result: noResult,
+  },
   'staff.member.revoke': {
     who: managers,
     input: z.object({ userId: id, role: z.enum(roles), reason }),
@@ -280,6 +317,7 @@ export const memberRequests = {
 export const officeRequests = {
   ...totalsRequests,
   ...overviewRequests,
+  ...orderListRequests,
   ...staffOrderRequests,
   ...staffStationRequests,
   ...importRequests,

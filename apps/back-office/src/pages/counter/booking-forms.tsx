@@ -1,40 +1,16 @@
 import type { CounterBooking } from '@urjapath/domain/bookings';
-import { formatRupees, type Paise } from '@urjapath/domain/money';
 import { requests } from '@urjapath/domain/requests';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../../forms/action';
 import { SelectField } from '../../forms/choice-fields';
 import { FieldRow } from '../../forms/field';
-import { NumberField, RupeesField, TextField } from '../../forms/text-fields';
+import { NumberField, TextField } from '../../forms/text-fields';
 
 const FAILURES = requests['staff.booking.fail'].input.shape.failure.options;
 const PACK_LISTS = ['oldPacks', 'newPacks'] as const;
 
 export function isBookingOpen({ state }: CounterBooking): boolean {
   return state === 'confirmed' || state === 'checked_in';
-}
-
-/** Previews the refund, so that a mistyped amount is noticed before it is settled. */
-export function FillField({ limitPaise }: { limitPaise: Paise }) {
-  const { t } = useTranslation();
-  const finalPaise: unknown = useWatch({ name: 'finalPaise' });
-
-  function formatPreview(): string | undefined {
-    if (typeof finalPaise !== 'number' || finalPaise === limitPaise) return undefined;
-    const amount = formatRupees(Math.abs(limitPaise - finalPaise));
-    return t(finalPaise < limitPaise ? 'counter.refundPreview' : 'counter.duePreview', { amount });
-  }
-
-  return (
-    <RupeesField
-      name="finalPaise"
-      className="text-xl! font-bold"
-      label={t('counter.pumpAmount')}
-      hint={formatPreview()}
-      error={t('counter.pumpAmountError')}
-    />
-  );
 }
 
 export function SwapFields({ packCount }: { packCount: number }) {

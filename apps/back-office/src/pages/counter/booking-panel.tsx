@@ -8,8 +8,9 @@ import { Button } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { RequestForm } from '../../forms/request-form';
 import { formatShortDate, joinParts } from '../../i18n/format';
-import { FailBookingButton, FillField, isBookingOpen, SwapFields } from './booking-forms';
+import { FailBookingButton, isBookingOpen, SwapFields } from './booking-forms';
 import { formatInstruction, formatProduct, formatSlot } from './booking-text';
+import { FillFields } from './fill-fields';
 
 type FillResult = ResultOf<'staff.booking.recordFill'>;
 
@@ -58,7 +59,7 @@ export function BookingPanel({ stationId, code, initialBooking, onClose }: Booki
           submitLabel={t('counter.recordFill')}
           onSuccess={handleFillRecorded}
         >
-          <FillField limitPaise={fill.limitPaise} />
+          <FillFields fill={fill} />
         </RequestForm>
       );
     }

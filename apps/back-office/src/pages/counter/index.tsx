@@ -13,6 +13,7 @@ import { useSearchParam } from '../../hooks/search-param';
 import { useStaff } from '../../hooks/staff';
 import { Availability } from './availability';
 import { BookingPanel } from './booking-panel';
+import { ShiftTotalsButton } from './shift-totals';
 import { TodaysBookings } from './todays-bookings';
 
 /** `code` is null for a booking opened from the list, because only the driver knows it. */
@@ -86,7 +87,14 @@ export default function CounterPage() {
       title={t('counter.title')}
       subtitle={stationId ? query.data?.station.name : t('counter.chooseStation')}
       actions={
-        selectedId && <Button onClick={() => selectId(null)}>{t('counter.changeStation')}</Button>
+        <>
+          {stationId && query.data?.station.source === 'staff' && (
+            <ShiftTotalsButton stationId={stationId} />
+          )}
+          {selectedId && (
+            <Button onClick={() => selectId(null)}>{t('counter.changeStation')}</Button>
+          )}
+        </>
       }
     >
       {stationId ? (

@@ -1,16 +1,15 @@
 import { roles, type Role } from '@urjapath/domain/access';
+import type { Member } from '@urjapath/domain/office';
 import { officePolicy } from '@urjapath/domain/policy';
-import type { Station } from '@urjapath/domain/stations';
-import { closeOutline, personAddOutline } from 'ionicons/icons';
+import { personAddOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '../../components/button';
-import { List, ListItem } from '../../components/lists';
 import { StationPicker } from '../../components/pickers';
-import { CreateButton } from '../../forms/action';
+import { CreateButton, EditButton } from '../../forms/action';
 import { SelectField } from '../../forms/choice-fields';
 import { OperatorField, PickerField } from '../../forms/picker-field';
+import { StationsField } from '../../forms/stations-field';
 import { TextField } from '../../forms/text-fields';
 import { useStaff, type StaffRole } from '../../hooks/staff';
 
@@ -42,53 +41,6 @@ function HubField({ operatorId }: { operatorId: string }) {
   );
 }
 
-function StationsField({ operatorId }: { operatorId: string }) {
-  const { t } = useTranslation();
-  const {
-    field: { onChange },
-    fieldState,
-  } = useController({ name: 'appointment.stationIds', shouldUnregister: true });
-  const [stations, setStations] = useState<Station[]>([]);
-  const excludeStation = (stationId: string) => stations.filter(({ id }) => id !== stationId);
-
-  function updateStations(nextStations: Station[]): void {
-    setStations(nextStations);
-    onChange(nextStations.map(({ id }) => id));
-  }
-
-  return (
-    <div>
-      <PickerField
-        label={t('stations.title')}
-        text={t('members.addStation')}
-        error={t('members.stationsError', { limit: officePolicy.maxStationsPerAttendant })}
-        isInvalid={fieldState.invalid}
-      >
-        {(close) => (
-          <StationPicker
-            operatorId={operatorId}
-            onSelect={(station) => {
-              updateStations([...excludeStation(station.id), station]);
-              close();
-            }}
-          />
-        )}
-      </PickerField>
-      <List>
-        {stations.map(({ id, name }) => (
-          <ListItem key={id} title={name}>
-            <IconButton
-              icon={closeOutline}
-              label={t('common.removeNamed', { name })}
-              onClick={() => updateStations(excludeStation(id))}
-            />
-          </ListItem>
-        ))}
-      </List>
-    </div>
-  );
-}
-
 function AppointmentFields() {
   const { t } = useTranslation();
   const staff = useStaff();
@@ -106,7 +58,12 @@ function AppointmentFields() {
       {role !== 'admin' && <OperatorField name="appointment.operatorId" />}
       {operatorId && role === 'crew' && <HubField key={operatorId} operatorId={operatorId} />}
       {operatorId && role === 'attendant' && (
-        <StationsField key={operatorId} operatorId={operatorId} />
+        <StationsField
+          key={operatorId}
+          name="appointment.stationIds"
+          operatorId={operatorId}
+          maxCount={officePolicy.maxStationsPerAttendant}
+        />
       )}
     </>
   );
@@ -132,5 +89,41 @@ export function AppointButton() {
       />
       <AppointmentFields />
     </CreateButton>
+  );
+}
+
+export function EditWorkplaceButtons({ member }: { member: Member }) {
+  const { t } = useTranslation();
+  const { id: userId, operatorId, stations, logins } = member;
+  if (!operatorId) return null;
+  const stationIds = stations.map(({ id }) => id);
+  return (
+    <>
+      {member.roles.includes('attendant') && (
+        <EditButton
+          request="staff.member.update"
+          label={t('stations.title')}
+          title={t('members.editStations', { login: logins[0] })}
+          defaultValues={{ userId, appointment: { grant: 'attendant', operatorId, stationIds } }}
+        >
+          <StationsField
+            name="appointment.stationIds"
+            operatorId={operatorId}
+            maxCount={officePolicy.maxStationsPerAttendant}
+            initialStations={stations}
+          />
+        </EditButton>
+      )}
+      {member.roles.includes('crew') && (
+        <EditButton
+          request="staff.member.update"
+          label={t('terms.stationKinds.hub')}
+          title={t('members.editHub', { login: logins[0] })}
+          defaultValues={{ userId, appointment: { grant: 'crew', operatorId } }}
+        >
+          <HubField operatorId={operatorId} />
+        </EditButton>
+      )}
+    </>
   );
 }

@@ -9,7 +9,7 @@ import { ActionButton } from '../../forms/action';
 import { SelectField } from '../../forms/choice-fields';
 import { useStaff } from '../../hooks/staff';
 import { joinParts } from '../../i18n/format';
-import { AppointButton, getGrantableRoles } from './appoint-button';
+import { AppointButton, EditWorkplaceButtons, getGrantableRoles } from './appoint-button';
 
 function RevokeButton({ member }: { member: Member }) {
   const { t } = useTranslation();
@@ -61,17 +61,22 @@ export default function MembersPage() {
     {
       header: t('members.workplace'),
       isSecondary: true,
-      render: ({ operatorName, stationNames }) => (
+      render: ({ operatorName, stations, hubName }) => (
         <ItemText
           title={operatorName ?? t('shell.allOperators')}
-          subtitle={joinParts(...stationNames)}
+          subtitle={joinParts(...stations.map(({ name }) => name), hubName)}
         />
       ),
     },
     {
       header: t('common.actions'),
       isNumeric: true,
-      render: (member) => <RevokeButton key={member.id} member={member} />,
+      render: (member) => (
+        <div key={member.id} className="flex flex-wrap justify-end">
+          <EditWorkplaceButtons member={member} />
+          <RevokeButton member={member} />
+        </div>
+      ),
     },
   ];
   return (

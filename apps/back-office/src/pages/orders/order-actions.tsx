@@ -7,7 +7,8 @@ import { Toolbar } from '../../components/layout';
 import { ActionButton } from '../../forms/action';
 import { EnergyField, NumberField, RupeesField } from '../../forms/text-fields';
 import { getAuditLink } from '../links';
-import { FailBookingButton, FillField, isBookingOpen, SwapFields } from '../counter/booking-forms';
+import { FailBookingButton, isBookingOpen, SwapFields } from '../counter/booking-forms';
+import { FillFields } from '../counter/fill-fields';
 
 function SessionAction({ order: { id: purchaseId }, session }: OrderDetail) {
   const { t } = useTranslation();
@@ -65,7 +66,7 @@ function BookingActions({ order, booking }: OrderDetail) {
           title={t('counter.recordFill')}
           defaultValues={defaultValues}
         >
-          <FillField limitPaise={booking.fill.limitPaise} />
+          <FillFields fill={booking.fill} />
         </ActionButton>
       )}
       {booking.redeemed && booking.packs && (
@@ -131,7 +132,7 @@ function HubOrderAction({ order: { id: purchaseId, product, kind, state, status 
 
 export function OrderActions(detail: OrderDetail) {
   const { t } = useTranslation();
-  const { id: purchaseId, keptPaise } = detail.order;
+  const { id: purchaseId, keptPaise, refundedPaise, lossPaise } = detail.order;
   const refundLimit = t('orders.refund.limit', { amount: formatRupees(keptPaise) });
   return (
     <Toolbar>
@@ -142,7 +143,7 @@ export function OrderActions(detail: OrderDetail) {
           title={t('orders.refund.title')}
           description={t('orders.refund.description')}
           successMessage={t('common.refundStarted')}
-          defaultValues={{ purchaseId }}
+          defaultValues={{ purchaseId, shown: { refundedPaise, lossPaise } }}
         >
           <RupeesField
             name="amountPaise"

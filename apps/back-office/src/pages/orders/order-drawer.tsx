@@ -1,5 +1,5 @@
 import { formatRupees } from '@urjapath/domain/money';
-import type { OrderDetail } from '@urjapath/domain/office';
+import { getRefundAmounts, type OrderDetail } from '@urjapath/domain/office';
 import { useTranslation } from 'react-i18next';
 import { Badge, OrderStatusBadge } from '../../components/badge';
 import { MetricTile, Section } from '../../components/layout';
@@ -113,16 +113,21 @@ export function OrderDrawer({ purchaseId, onClose }: { purchaseId: string; onClo
       <QueryState query={query}>
         {({ contact, ...detail }) => {
           const { order, session, booking } = detail;
+          const { refundedPaise, owedPaise } = getRefundAmounts(order);
           return (
             <>
               <OrderActions {...detail} />
-              <div className="grid gap-3 sm:grid-cols-3">
+              <div className="grid gap-3 sm:auto-cols-fr sm:grid-flow-col">
                 <MetricTile label={t('orders.paid')} value={formatRupees(order.paidPaise)} />
                 <MetricTile label={t('orders.kept')} value={formatRupees(order.keptPaise)} />
-                <MetricTile
-                  label={t('orders.refunded')}
-                  value={formatRupees(order.refundedPaise)}
-                />
+                <MetricTile label={t('orders.refunded')} value={formatRupees(refundedPaise)} />
+                {owedPaise > 0 && (
+                  <MetricTile
+                    label={t('orders.owed')}
+                    value={formatRupees(owedPaise)}
+                    note={t('orders.owedNote')}
+                  />
+                )}
               </div>
               <Section
                 title={t(`terms.orderKinds.${order.kind}`)}

@@ -14,6 +14,7 @@ import {
   HelplineSection,
   LegalSection,
   MessageSection,
+  NameSection,
   ServiceSection,
 } from './operator-sections';
 
@@ -144,6 +145,7 @@ export default function SettingsPage() {
           <QueryState query={operatorQuery}>
             {(operator) => (
               <>
+                {!isPlatform && role === 'admin' && <NameSection operator={operator} />}
                 {!isPlatform && <MessageSection operator={operator} />}
                 {!isPlatform && <HelplineSection operator={operator} />}
                 <LegalSection operator={operator} />

@@ -14,9 +14,33 @@ import { List, ListItem, Property, PropertyList } from '../../components/lists';
 import { Notice } from '../../components/notice';
 import { ActionButton, ActionSwitch, EditButton } from '../../forms/action';
 import { LocalTextField, TextField } from '../../forms/text-fields';
+import { useStaff } from '../../hooks/staff';
 
 interface OperatorProps {
   operator: Operator;
+}
+
+export function NameSection({ operator: { id: operatorId, name } }: OperatorProps) {
+  const { t } = useTranslation();
+  const { selectOperator } = useStaff();
+  return (
+    <Section
+      title={t('common.name')}
+      actions={
+        <EditButton
+          request="staff.operator.update"
+          title={t('settings.rename')}
+          description={t('settings.renameDescription')}
+          defaultValues={{ operatorId, changes: { name } }}
+          onSuccess={(renamed) => selectOperator(renamed)}
+        >
+          <TextField name="changes.name" label={t('common.name')} />
+        </EditButton>
+      }
+    >
+      <p>{name}</p>
+    </Section>
+  );
 }
 
 export function ServiceSection({

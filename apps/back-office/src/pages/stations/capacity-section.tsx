@@ -8,6 +8,18 @@ import { ActionButton, EditButton } from '../../forms/action';
 import { FieldRow } from '../../forms/field';
 import { NumberField, RupeesField } from '../../forms/text-fields';
 
+export function SlotCapacityField({ name }: { name: string }) {
+  const { t } = useTranslation();
+  return (
+    <NumberField
+      name={name}
+      label={t('stations.capacity.label')}
+      hint={t('stations.capacity.hint')}
+      error={t('stations.countError')}
+    />
+  );
+}
+
 export function CapacitySection({ station }: { station: Station }) {
   const { t } = useTranslation();
   const { id: stationId, slotCapacity, parking } = station;
@@ -26,12 +38,7 @@ export function CapacitySection({ station }: { station: Station }) {
               title={t('stations.capacity.edit')}
               defaultValues={{ stationId, changes: { slotCapacity } }}
             >
-              <NumberField
-                name="changes.slotCapacity"
-                label={t('stations.capacity.label')}
-                hint={t('stations.capacity.hint')}
-                error={t('stations.countError')}
-              />
+              <SlotCapacityField name="changes.slotCapacity" />
             </EditButton>
           </ListItem>
         )}

@@ -1,8 +1,10 @@
 import { staffedStationKinds, type StationHealth } from '@urjapath/domain/office';
+import { officePolicy } from '@urjapath/domain/policy';
 import { stationKinds, type StationKind } from '@urjapath/domain/stations';
 import type { Tone } from '@urjapath/tokens';
 import { cloudUploadOutline } from 'ionicons/icons';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badge';
 import { LinkButton } from '../../components/button';
@@ -16,6 +18,7 @@ import { OperatorField } from '../../forms/picker-field';
 import { useSearchParam } from '../../hooks/search-param';
 import { useStaff } from '../../hooks/staff';
 import { joinParts } from '../../i18n/format';
+import { SlotCapacityField } from './capacity-section';
 import { LocationFields } from './location-fields';
 import { StationDrawer } from './station-drawer';
 
@@ -29,6 +32,11 @@ const HEALTH_TONES: Record<StationHealth, Tone> = {
   current: 'green',
 };
 
+function CapacityField() {
+  const kind: StationKind | undefined = useWatch({ name: 'kind' });
+  return kind !== 'hub' && <SlotCapacityField name="slotCapacity" />;
+}
+
 function AddStationButton({ onCreated }: { onCreated(stationId: string): void }) {
   const { t } = useTranslation();
   const { operator } = useStaff();
@@ -37,7 +45,7 @@ function AddStationButton({ onCreated }: { onCreated(stationId: string): void })
       request="staff.station.create"
       title={t('stations.add')}
       description={t('stations.addDescription')}
-      defaultValues={{ operatorId: operator?.id }}
+      defaultValues={{ operatorId: operator?.id, slotCapacity: officePolicy.defaultSlotCapacity }}
       onSuccess={({ id }) => onCreated(id)}
     >
       <OperatorField name="operatorId" />
@@ -48,6 +56,7 @@ function AddStationButton({ onCreated }: { onCreated(stationId: string): void })
         getLabel={(kind) => t(`terms.stationKinds.${kind}`)}
       />
       <LocationFields name="location" />
+      <CapacityField />
     </CreateButton>
   );
 }
@@ -58,6 +67,7 @@ export default function StationsPage() {
   const [stationId, selectId] = useSearchParam('id');
   const [search, setSearch] = useSearchParam('search');
   const [kind, setKind] = useState<StationKind>();
+  const [isListed, setIsListed] = useState(false);
   const columns: Column<RowOf<'staff.station.list'>>[] = [
     {
       header: t('common.station'),
@@ -102,10 +112,19 @@ export default function StationsPage() {
           getLabel={(option) => (option ? t(`terms.stationKinds.${option}`) : t('common.all'))}
           onChange={setKind}
         />
+        {role === 'admin' && (
+          <FilterChips
+            label={t('stations.source')}
+            options={[false, true]}
+            value={isListed}
+            getLabel={(option) => t(option ? 'stations.health.listed' : 'stations.partners')}
+            onChange={setIsListed}
+          />
+        )}
       </Toolbar>
       <PagedTable
         request="staff.station.list"
-        input={{ operatorId: operator?.id, kind, search }}
+        input={{ operatorId: operator?.id, kind, search, isListed }}
         label={t('stations.title')}
         emptyMessage={t('stations.empty')}
         columns={columns}

@@ -1,10 +1,11 @@
 import { sharedVehicleKinds, type Hub } from '@urjapath/domain/hubs';
 import { formatRupees } from '@urjapath/domain/money';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../components/layout';
 import { List, ListItem } from '../../components/lists';
 import { AddButton, EditButton } from '../../forms/action';
-import { CheckboxField, SelectField } from '../../forms/choice-fields';
+import { Checkbox, CheckboxField, SelectField } from '../../forms/choice-fields';
 import { FieldRow } from '../../forms/field';
 import { RupeesField, TextField } from '../../forms/text-fields';
 import { joinParts } from '../../i18n/format';
@@ -34,6 +35,15 @@ function SharedVehicleFields() {
   );
 }
 
+function MoveField() {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+  } = useController({ name: 'intent' });
+  const handleChange = (isMove: boolean) => onChange(isMove ? 'move' : 'add');
+  return <Checkbox label={t('hubs.move')} isChecked={value === 'move'} onChange={handleChange} />;
+}
+
 export function SharedVehicleSection({ hub: { id: hubId, sharedVehicles } }: { hub: Hub }) {
   const { t } = useTranslation();
   return (
@@ -52,6 +62,7 @@ export function SharedVehicleSection({ hub: { id: hubId, sharedVehicles } }: { h
             error={t('hubs.lockCodeError')}
           />
           <SharedVehicleFields />
+          <MoveField />
         </AddButton>
       }
     >
@@ -79,6 +90,7 @@ export function SharedVehicleSection({ hub: { id: hubId, sharedVehicles } }: { h
                 title={t('common.editNamed', { name: code })}
                 defaultValues={{
                   hubId,
+                  intent: 'edit',
                   vehicle: { code, kind, label, ratePaise, depositPaise, inService },
                 }}
               >

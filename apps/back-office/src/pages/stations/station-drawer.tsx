@@ -1,3 +1,4 @@
+import { isEditable, listMissingSetup } from '@urjapath/domain/office';
 import {
   amenities,
   type Connector,
@@ -12,6 +13,7 @@ import { LinkButton } from '../../components/button';
 import { Section, Toolbar } from '../../components/layout';
 import { List, ListItem, Property, PropertyList } from '../../components/lists';
 import { Drawer } from '../../components/modal';
+import { Notice } from '../../components/notice';
 import { QueryState } from '../../components/query-state';
 import { ActionButton, EditButton } from '../../forms/action';
 import { CheckboxGroupField } from '../../forms/choice-fields';
@@ -33,16 +35,34 @@ const CONNECTOR_TONES: Record<ConnectorStatus, Tone> = {
   unknown: 'grey',
 };
 
+function SetupNotice({ station }: { station: Station }) {
+  const { t } = useTranslation();
+  const steps = listMissingSetup(station);
+  if (steps.length === 0) return null;
+  return (
+    <Notice tone="amber">
+      <p className="font-bold">{t('stations.setup.title')}</p>
+      <ul className="list-inside list-disc">
+        {steps.map((step) => (
+          <li key={step}>{t(`stations.setup.${step}`)}</li>
+        ))}
+      </ul>
+    </Notice>
+  );
+}
+
 function DetailsSection({ station }: { station: Station }) {
   const { t } = useTranslation();
   const { id: stationId, name, address, city, lat, lng } = station;
-  const isStaffManaged = station.source === 'staff';
+  const canEdit = isEditable(station, 'location');
   return (
     <Section
       title={t('common.details')}
-      subtitle={isStaffManaged ? undefined : t('stations.fromNetwork')}
+      subtitle={
+        station.source === 'staff' ? undefined : t(`stations.sourceNotes.${station.source}`)
+      }
       actions={
-        isStaffManaged && (
+        canEdit && (
           <EditButton
             request="staff.station.update"
             title={t('stations.editDetails')}
@@ -116,7 +136,7 @@ export function StationDrawer({ stationId, onClose }: { stationId: string; onClo
               <LinkButton icon={timeOutline} to={getAuditLink(stationId)}>
                 {t('audit.title')}
               </LinkButton>
-              {station.source === 'staff' && (
+              {station.source !== 'network' && (
                 <ActionButton
                   request="staff.station.remove"
                   isDestructive
@@ -128,6 +148,7 @@ export function StationDrawer({ stationId, onClose }: { stationId: string; onClo
                 />
               )}
             </Toolbar>
+            <SetupNotice station={station} />
             <DetailsSection station={station} />
             <FuelSection station={station} />
             <PackSection station={station} />

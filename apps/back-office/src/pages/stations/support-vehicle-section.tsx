@@ -66,7 +66,7 @@ export function SupportVehicleSection({ hub: { id: hubId, supportVehicles } }: {
             <EditButton
               request="staff.hub.saveSupportVehicle"
               title={t('common.editNamed', { name: plate })}
-              defaultValues={{ hubId, vehicle: { ...vehicle, plate } }}
+              defaultValues={{ hubId, intent: 'edit', vehicle: { ...vehicle, plate } }}
             >
               <SupportVehicleFields />
             </EditButton>

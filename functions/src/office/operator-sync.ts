@@ -16,14 +16,20 @@ async function updateStations(work: Work, operatorId: string, stationIds: string
   ]);
   for (const station of found.filter((candidate) => candidate !== null)) {
     const bookingDisabled = isBookingDisabled(operator, station.kind);
-    if (bookingDisabled !== (station.bookingDisabled ?? false)) {
-      markStation(work, work.put(stations, { ...station, bookingDisabled }));
+    // A network's feed names the operator of its own stations.
+    const operatorName =
+      operator && station.source === 'staff' ? operator.name : station.operatorName;
+    if (
+      bookingDisabled !== (station.bookingDisabled ?? false) ||
+      operatorName !== station.operatorName
+    ) {
+      markStation(work, work.put(stations, { ...station, bookingDisabled, operatorName }));
     }
   }
 }
 
-/** Copies an operator's booking and swap switches to `bookingDisabled` on each of its stations. */
-export const syncBookingSwitch = task<{ operatorId: string }>({
+/** Copies an operator's name, and its booking and swap switches, to each of its stations. */
+export const syncOperatorStations = task<{ operatorId: string }>({
   name: 'office.syncBookingSwitch',
   retry: true,
   async run(server, { operatorId }) {
