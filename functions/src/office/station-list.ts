@@ -6,7 +6,6 @@ import { isAdmin, resolveOperatorId } from '../access/scope';
 import type { Call } from '../core/call';
 import { readPage } from '../core/paging';
 import { currentIndex } from '../search/reader';
-import { operators } from '../settings/flags';
 import { stations } from '../stations/records';
 
 type StationFilter = ParsedInputOf<'staff.station.list'>;

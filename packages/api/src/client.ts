@@ -50,8 +50,9 @@ export function createApiClient(options: ClientOptions) {
     newId = options.createId(),
   ): Promise<string> {
     const { user, guestSecret } = await options.getCaller();
-    // Staff give a `reason` only for the audit log, so a reworded one is still the same change.
-    const change = routerOf(name) === 'staff' ? { ...input, reason: undefined } : input;
+    // A staff change is the same with a reworded `reason`, or with figures `shown` after it applied.
+    const change =
+      routerOf(name) === 'staff' ? { ...input, reason: undefined, shown: undefined } : input;
     const digest = await options.hashText(
       stableStringify([user?.uid ?? guestSecret, name, change]),
     );

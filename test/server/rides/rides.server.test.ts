@@ -127,7 +127,12 @@ test.each([
   const vehicle = { ...(await hub.read()).sharedVehicles[0]!, inService: true };
   await (
     await hub.manager()
-  ).call('staff.hub.saveSharedVehicle', { hubId: hub.hubId, vehicle, reason: 'Test' });
+  ).call('staff.hub.saveSharedVehicle', {
+    hubId: hub.hubId,
+    vehicle,
+    intent: 'edit',
+    reason: 'Test',
+  });
   expect(await attentionTo(ride.id)).toEqual([]);
 });
 

@@ -29,7 +29,7 @@ const returnBikesToService: Scenario = async (context) => {
   const hub = await scheduler.scheduleOperation(() => world.read<Hub>(`hubs/${hubId}`));
   for (const bike of hub.sharedVehicles.filter(({ inService }) => !inService)) {
     world.locks.set(bike.id, { locked: true });
-    const input = { hubId, vehicle: { ...bike, inService: true }, reason };
+    const input = { hubId, vehicle: { ...bike, inService: true }, intent: 'edit' as const, reason };
     await sendRequest(context, fixtures.admin, 'staff.hub.saveSharedVehicle', input);
   }
 };

@@ -81,7 +81,11 @@ export const bookFuel: Scenario = async (context) => {
     await sendRequest(context, fixtures.admin, 'staff.booking.fail', input);
   } else {
     // 499_50 leaves less than the providers' minimum refund.
-    const input = { purchaseId, finalPaise: random.pick([120_35, 499_50, 500_00, 620_00]) };
+    const input = {
+      purchaseId,
+      finalPaise: random.pick([120_35, 499_50, 500_00, 620_00]),
+      isConfirmed: true,
+    };
     await sendRequest(context, fixtures.admin, 'staff.booking.recordFill', input);
   }
 };

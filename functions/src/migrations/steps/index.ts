@@ -1,5 +1,6 @@
 import type { MigrationStep } from '../step';
 import { nameAuditSubjects } from './audit-subjects';
+import { addListIdentities } from './list-identities';
 import { overviewSteps } from './overview';
 import { addSearchSupplies } from './search-supplies';
 import { offSaleExpiryStep, sessionPaceStep } from './session-pace';
@@ -9,6 +10,7 @@ export const migrationSteps: MigrationStep[] = [
   sessionPaceStep,
   offSaleExpiryStep,
   nameAuditSubjects,
+  addListIdentities,
   ...overviewSteps,
   // It reads the tiles, so it follows the steps that convert them.
   addSearchSupplies,

@@ -16,7 +16,6 @@ export const addListIdentities: MigrationStep<Inventory> = {
       oldEntries.map(async ([id, [content, cover]]) => {
         const station = await work.getUnlocked(stations, id);
         if (station) holdings[id] = [content, cover, getSiteIdentity(station)];
-        else delete holdings[id];
       }),
     );
     work.put(inventories, { ...inventory, sites: JSON.stringify(holdings) });

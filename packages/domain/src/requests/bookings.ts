@@ -98,7 +98,17 @@ export const bookingRequests = {
   /** The amount on the pump. `duePaise` is what the driver still has to pay there. */
   'staff.booking.recordFill': {
     who: allStaff,
-    input: purchaseInput.extend({ finalPaise: paise.min(1), reason: reason.optional() }),
+    input: purchaseInput
+      .extend({
+        finalPaise: paise.min(1).optional(),
+        /** Litres or kilograms, in place of `finalPaise`. */
+        quantity: z.number().min(0.01).max(10_000).optional(),
+        /** Required for an amount that is far from the prepaid one. */
+        isConfirmed: z.boolean().default(false),
+        reason: reason.optional(),
+      })
+      .refine(({ finalPaise, quantity }) => !finalPaise !== !quantity, { path: ['finalPaise'] })
+      .refine(({ finalPaise, quantity }) => finalPaise ?? quantity, { path: ['quantity'] }),
     result: returns<{ refundPaise: Paise; duePaise: Paise }>(),
   },
   'staff.booking.recordSwap': {

@@ -46,16 +46,21 @@ export const hubRequests = {
     input: hubChange.extend({ prices: hubPricesSchema }),
     result: returns<Hub>(),
   },
-  /** Adds one, or changes the one with this plate. */
   'staff.hub.saveSupportVehicle': {
     who: managers,
-    input: hubChange.extend({ vehicle: supportVehicleSchema }),
+    input: hubChange.extend({
+      vehicle: supportVehicleSchema,
+      intent: z.enum(['add', 'edit']).default('add'),
+    }),
     result: returns<Hub>(),
   },
-  /** Adds one, changes the one with this code, or moves it from another of the operator's hubs. */
+  /** `move` takes it from another of the operator's hubs. */
   'staff.hub.saveSharedVehicle': {
     who: managers,
-    input: hubChange.extend({ vehicle: sharedVehicleSchema }),
+    input: hubChange.extend({
+      vehicle: sharedVehicleSchema,
+      intent: z.enum(['add', 'edit', 'move']).default('add'),
+    }),
     result: returns<Hub>(),
   },
   /** Refused while the vehicle is out. */
