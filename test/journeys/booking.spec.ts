@@ -163,9 +163,13 @@ test(
     await expect(shown(page, /₹80/).first()).toBeVisible();
 
     await button(page, 'Done').click();
-    await button(page, 'Book again').click();
-    await expect(page.getByRole('radio', { name: /Petrol/ })).toBeChecked();
-    await expect(visible(page, 'bill-total')).toContainText('₹530');
+    const taps = await tapsToCheckout(page, async () => {
+      await button(page, 'Book again').click();
+      await expect(factRow(page, 'Time')).toContainText('10:00 am');
+      await checkpoint(page, 'book again');
+      await button(page, 'Pay ₹530').click();
+    });
+    expect(taps).toBe(2);
     await backend.expectBooksToBalance();
   },
 );

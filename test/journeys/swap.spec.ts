@@ -23,7 +23,7 @@ test(
     test.slow();
     const page = await openApp({ as: await backend.driver({ vehicles: [scooter] }) });
     showToCamera(cabinet.code);
-    await stationCard(page, cabinet.name).click();
+    await page.getByRole('tab', { name: 'Scan' }).click();
     await button(page, 'Book slot').click();
     await expect(button(page, 'Continue')).toBeEnabled();
     await checkpoint(page, 'swap picker');
@@ -49,6 +49,9 @@ test(
     await expect(factRow(page, 'New pack')).toContainText(/PK-.*97%/);
     await checkpoint(page, 'swap receipt');
     await button(page, 'Done').click();
+    await button(page, 'Back').click();
+    await page.getByRole('tab', { name: 'Scan' }).click();
+    await expect(figure(page, 'New pack')).toContainText('97%');
     await button(page, 'Back').click();
 
     await backend.setFaults('cabinets', { waitForDriver: false, keepPack: true });

@@ -40,8 +40,8 @@ export function bookingWorld(options?: WorldOptions) {
         return all.filter((entry) => entry.purchaseId === purchaseId);
       },
       checkIn: () => driver.call('booking.checkIn', input),
-      async start() {
-        await driver.call('booking.startCharge', input);
+      async start(options: { pluggedIn?: boolean } = {}) {
+        await driver.call('booking.startCharge', { ...input, ...options });
         await world.hub.settled();
       },
       refund: async () => (await driver.call('booking.cancelTerms', input)).refundPaise,
@@ -99,10 +99,17 @@ export function bookingWorld(options?: WorldOptions) {
     charger(version?: '2.2.1' | '2.3.0') {
       const { buy: walkUp, ...charger } = freshCharger(world, version);
       const { stationId, connectorId, network, locationId, evseUid } = charger;
+      const bay = site(stationId, { type: 'charge', connectorId, amountPaise: 200_00 }, {});
       return {
         ...charger,
-        ...site(stationId, { type: 'charge', connectorId, amountPaise: 200_00 }, {}),
+        ...bay,
         walkUp,
+        /** Books as if no other bay at the site had the same plug. */
+        async bookOnlyBay(order?: Order) {
+          const booked = await bay.book(order);
+          await world.db.doc(`bookings/${booked.purchaseId}`).update('connector.standard', 'gbt');
+          return booked;
+        },
         report: (status: Parameters<typeof network.setEvse>[2]) =>
           network.setEvse(locationId, evseUid, status),
       };

@@ -8,6 +8,7 @@ import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
 import { stations } from '../stations/records';
 import { markStation } from '../tiles/changes';
+import { isLowStock } from './packs';
 import { reviewBookings } from './trouble';
 
 const MAX_CONCURRENT_TRANSACTIONS = 8;
@@ -29,7 +30,7 @@ async function applyStockReport(work: Work, report: StockReport): Promise<void> 
     work,
     work.put(stations, { ...station, packs, unseen: false, updatedAt: report.countedAt }),
   );
-  if (hasChanged && packs.some(({ held }) => held > 0)) reviewBookings(work, station.id);
+  if (hasChanged && [...station.packs, ...packs].some(isLowStock)) reviewBookings(work, station.id);
 }
 
 export const cabinetStockJob: Job = {

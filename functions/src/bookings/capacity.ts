@@ -1,6 +1,8 @@
 import {
   countSlot,
   datesOf,
+  getRemainingSlot,
+  isShortOfPacks,
   resourcesOf,
   shortageIn,
   slotEnd,
@@ -8,14 +10,13 @@ import {
   type Slot,
   type SlotDay,
 } from '@urjapath/domain/bookings';
-import { Refusal } from '@urjapath/domain/errors';
-import type { Station } from '@urjapath/domain/stations';
+import type { Shortage } from '@urjapath/domain/message-codes';
 import { DAY, istMidnight } from '@urjapath/domain/time';
+import { readExpectedEnd } from '../charging/handover';
+import { holdOf } from '../charging/holds';
 import type { Work } from '../core/work';
 import { stations } from '../stations/records';
-import { markStation } from '../tiles/changes';
 import { slotDaysOf } from './records';
-import { reviewBookings } from './trouble';
 
 export function readSlotDays(
   work: Work,
@@ -27,7 +28,40 @@ export function readSlotDays(
   );
 }
 
+/** Only a swap locks the station, on which its packs are counted. */
+export function readStation(work: Work, { type, stationId }: Pick<Booking, 'type' | 'stationId'>) {
+  return type === 'swap' ? work.get(stations, stationId) : work.getUnlocked(stations, stationId);
+}
+
+async function overlapsRunningCharge(work: Work, booking: Booking<'charge'>): Promise<boolean> {
+  const expectedEnd = await readExpectedEnd(work, await holdOf(work, booking.connector.evseKey));
+  return expectedEnd !== null && expectedEnd > booking.slotStart;
+}
+
+/** Why `booking` cannot have its slot. For a move, what `previous` holds counts as free. */
+export async function findBookingShortage(
+  work: Work,
+  booking: Booking,
+  previous?: Booking,
+): Promise<Shortage | 'packs_unavailable' | 'not_bookable' | null> {
+  const [station, storedDays] = await Promise.all([
+    readStation(work, booking),
+    readSlotDays(work, booking),
+  ]);
+  if (!station) return 'not_bookable';
+  const needsPacks = booking.type === 'swap' && booking.packHold === 'none';
+  if (needsPacks && isShortOfPacks(station, booking, work.now)) return 'packs_unavailable';
+  if (booking.type === 'charge' && (await overlapsRunningCharge(work, booking)))
+    return 'slot_taken';
+
+  const days = previous
+    ? storedDays.map((day) => countSlot(day, resourcesOf(previous), previous, -1))
+    : storedDays;
+  return shortageIn(days, station, resourcesOf(booking), getRemainingSlot(booking, work.now));
+}
+
 async function count(work: Work, booking: Booking, resources: string[], change: 1 | -1) {
+  if (slotEnd(booking) <= work.now) return;
   for (const day of await readSlotDays(work, booking)) {
     work.put(slotDaysOf(booking.stationId), {
       ...countSlot(day, resources, booking, change),
@@ -36,37 +70,11 @@ async function count(work: Work, booking: Booking, resources: string[], change: 
   }
 }
 
-export async function takeSlot(work: Work, booking: Booking, station: Station): Promise<void> {
-  const resources = resourcesOf(booking);
-  const shortage = shortageIn(await readSlotDays(work, booking), station, resources, booking);
-  if (shortage) throw new Refusal(shortage);
-  await count(work, booking, resources, 1);
+/** The caller has checked `findBookingShortage`. */
+export function takeSlot(work: Work, booking: Booking): Promise<void> {
+  return count(work, booking, resourcesOf(booking), 1);
 }
 
-export async function freeSlot(work: Work, booking: Booking, resources = resourcesOf(booking)) {
-  if (slotEnd(booking) > work.now) await count(work, booking, resources, -1);
-}
-
-const stockChanges = {
-  hold: { held: 1, ready: 0 },
-  release: { held: -1, ready: 0 },
-  handOver: { held: -1, ready: -1 },
-};
-
-export async function countPacks(
-  work: Work,
-  { stationId, packType, packCount }: Booking<'swap'>,
-  change: keyof typeof stockChanges,
-): Promise<void> {
-  const station = await work.get(stations, stationId);
-  if (!station) return;
-  const packs = station.packs.map((stock) => {
-    const after = (column: 'held' | 'ready') =>
-      Math.max(0, stock[column] + stockChanges[change][column] * packCount);
-    if (stock.packType !== packType) return stock;
-    return { ...stock, held: after('held'), ready: after('ready') };
-  });
-  markStation(work, work.put(stations, { ...station, packs }));
-  const isOverbooked = packs.some(({ ready, held }) => ready < held);
-  if (change === 'handOver' && isOverbooked) reviewBookings(work, stationId);
+export function freeSlot(work: Work, booking: Booking, resources = resourcesOf(booking)) {
+  return count(work, booking, resources, -1);
 }

@@ -7,6 +7,7 @@ import {
   type Booking,
   type NetworkHold,
 } from '@urjapath/domain/bookings';
+import { bookingPolicy } from '@urjapath/domain/policy';
 import { holdOf, reserveCharger, unreserveCharger } from '../charging/holds';
 import type { Work } from '../core/work';
 import {
@@ -16,6 +17,7 @@ import {
   requestReservation,
 } from '../networks/reservations';
 import { warnDriver } from './alerts';
+import { excuseBooking } from './excuses';
 import { bookings } from './records';
 
 type Charge = Booking<'charge'>;
@@ -30,6 +32,7 @@ function unheld(work: Work, booking: Charge): NetworkHold {
 export async function reserveAtNetwork(work: Work, booking: Charge): Promise<void> {
   const { id, connector, networkHold } = booking;
   if (!connector.reservable || networkHold === 'held' || work.now < checkInOpens(booking)) return;
+  if (work.now >= owedSpan(booking).until) return;
   // A reservation made during the previous driver's slot would lock that driver out.
   const hold = await holdOf(work, connector.evseKey);
   const mustWait = work.now < booking.slotStart && isNeededByOthers(hold, booking, work.now);
@@ -45,9 +48,12 @@ export async function claimCharger(work: Work, booking: Charge): Promise<void> {
     bookingId: id,
     userId,
     from: checkInOpens(booking),
-    until: owedSpan(booking).until,
+    // A driver who gets another bay at the end of their slot needs time to reach it.
+    until: Math.max(owedSpan(booking).until, work.now + bookingPolicy.startGrace),
   });
-  const asked = await requestAdvanceBooking(work, { ...tokenOrder(booking), ...spanOf(booking) });
+  const asked =
+    booking.slotStart >= work.now &&
+    (await requestAdvanceBooking(work, { ...tokenOrder(booking), ...spanOf(booking) }));
   const networkHold = asked ? 'asked' : unheld(work, booking);
   await work.patch(bookings, id, { networkHold });
   if (!asked) await reserveAtNetwork(work, { ...booking, networkHold });
@@ -64,7 +70,8 @@ export const followNetworkHold = holdChanged.listen(async (work, { purchaseId, s
   work.put(bookings, {
     ...booking,
     networkHold: status === 'held' ? status : unheld(work, booking),
-    excused: booking.excused || withdrawn,
   });
-  if (withdrawn && !booking.trouble) await warnDriver(work, booking, 'booking_hold_lost');
+  if (!withdrawn) return;
+  await excuseBooking(work, purchaseId, null);
+  if (!booking.trouble) await warnDriver(work, booking, 'booking_hold_lost');
 });

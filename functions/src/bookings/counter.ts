@@ -2,11 +2,10 @@ import { mayManage, mayServe } from '@urjapath/domain/access';
 import {
   findRepeatedPackId,
   forCounter,
-  fuelBill,
   getFillPaise,
+  getFuelQuantity,
   isUnusualFill,
   openStates,
-  parkingBill,
   parseBookingCode,
   requireAwaitingService,
   requireOpen,
@@ -14,7 +13,6 @@ import {
   type CounterSale,
 } from '@urjapath/domain/bookings';
 import { Refusal } from '@urjapath/domain/errors';
-import { joinBills } from '@urjapath/domain/money';
 import { bookingPolicy } from '@urjapath/domain/policy';
 import type { bookingRequests } from '@urjapath/domain/requests';
 import { DAY, istDate, istMidnight } from '@urjapath/domain/time';
@@ -29,10 +27,11 @@ import { stations } from '../stations/records';
 import { markStation } from '../tiles/changes';
 import { beginService, checkIn } from './arrive';
 import { bookingDeadline } from './deadline';
-import { completeBooking, failBooking } from './end';
+import { completeFill, failBooking } from './end';
 import { bookings } from './records';
 import { completeSwap } from './swaps';
 import { reviewBookings } from './trouble';
+import { addCurrentPlate } from './vehicle';
 
 export const counterSales = collection<CounterSale>('counterSales');
 
@@ -74,7 +73,8 @@ async function redeemedBooking(work: Work, caller: Caller, id: string): Promise<
 }
 
 async function counterView(work: Work, id: string) {
-  return forCounter(await bookingDeadline.current(work, id), await work.get(purchases, id));
+  const booking = await bookingDeadline.current(work, id);
+  return forCounter(booking, await addCurrentPlate(work.server, await work.get(purchases, id)));
 }
 
 export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${string}`> = {
@@ -100,7 +100,12 @@ export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${s
     const found = await readAll(last ? today.startAfter(last) : today);
     const rows = found
       .slice(0, counterPageSize)
-      .map(async (booking) => forCounter(booking, await purchases.read(db, booking.id)));
+      .map(async (booking) =>
+        forCounter(
+          booking,
+          await addCurrentPlate(call.server, await purchases.read(db, booking.id)),
+        ),
+      );
     return { bookings: await Promise.all(rows), more: found.length > counterPageSize };
   },
 
@@ -128,15 +133,12 @@ export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${s
       recordSale(work, caller.userId, booking, {
         product: booking.fuel,
         unit: booking.unit,
-        quantity: reading.quantity ?? Math.round((finalPaise * 100) / booking.pricePaise) / 100,
+        quantity: reading.quantity ?? getFuelQuantity(booking, finalPaise),
         totalPaise: finalPaise,
         duePaise: Math.max(0, finalPaise - booking.prepaidPaise),
         refundPaise: Math.max(0, booking.prepaidPaise - finalPaise),
       });
-      const covered = Math.min(finalPaise, booking.prepaidPaise);
-      const bill = joinBills(fuelBill(booking, covered), parkingBill(booking.parkingPaise));
-      const { refundPaise } = await completeBooking(work, booking, bill);
-      return { refundPaise, duePaise: finalPaise - covered };
+      return completeFill(work, booking, finalPaise);
     }, purchaseId),
 
   'staff.booking.recordSwap': ({ caller, commit }, { purchaseId, oldPacks, newPacks }) =>

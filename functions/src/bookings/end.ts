@@ -1,21 +1,25 @@
 import {
   bookingTransitions,
+  fuelBill,
   noShowFee,
+  parkingBill,
   resourcesOf,
   withoutParking,
   type Booking,
   type BookingFailure,
   type BookingState,
 } from '@urjapath/domain/bookings';
-import { emptyBill, type Bill } from '@urjapath/domain/money';
+import { emptyBill, joinBills, type Bill, type Paise } from '@urjapath/domain/money';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { move } from '@urjapath/domain/states';
 import { clearAttention } from '../core/attention';
 import type { Work } from '../core/work';
 import { settle, type Settlement } from '../purchases/settle';
 import { tellDriver } from './alerts';
-import { countPacks, freeSlot } from './capacity';
+import { freeSlot } from './capacity';
 import { releaseCharger } from './charger';
+import { excuseLaterStops } from './excuses';
+import { releasePacks } from './packs';
 import { bookings } from './records';
 
 function endStateOf({ status }: Purchase): BookingState {
@@ -38,10 +42,11 @@ export async function closeBooking(work: Work, purchase: Purchase): Promise<Book
   const resources = resourcesOf(booking);
   const wasPaid = before.state !== 'pending_payment';
   await Promise.all([
-    freeSlot(work, booking, served ? withoutParking(resources) : resources),
+    !purchase.isUnheld && freeSlot(work, booking, served ? withoutParking(resources) : resources),
     booking.type === 'charge' && wasPaid && releaseCharger(work, booking),
-    booking.type === 'swap' && countPacks(work, booking, served ? 'handOver' : 'release'),
+    booking.type === 'swap' && releasePacks(work, booking, { isHandedOver: served }),
   ]);
+  if (booking.failure && !booking.excused) await excuseLaterStops(work, booking);
   if ((booking.type === 'fuel' || booking.type === 'swap') && booking.servedFrom !== null) {
     clearAttention(work, `${booking.type}_unsettled`, booking.id);
   }
@@ -63,6 +68,21 @@ export function completeBooking(work: Work, booking: Booking, bill: Bill = booki
   return settleAndTell(work, booking, { bill, status: 'completed', reason: 'unused' });
 }
 
+/** Bills a fill up to what was prepaid. `duePaise` is what the driver pays at the pump. */
+export async function completeFill(work: Work, booking: Booking<'fuel'>, pumpPaise: Paise) {
+  const coveredPaise = Math.min(pumpPaise, booking.prepaidPaise);
+  const bill = joinBills(fuelBill(booking, coveredPaise), parkingBill(booking.parkingPaise));
+  await work.patch(bookings, booking.id, { pumpPaise });
+  const duePaise = pumpPaise - coveredPaise;
+  if (duePaise === 0) {
+    const { refundPaise } = await completeBooking(work, booking, bill);
+    return { refundPaise, duePaise };
+  }
+  await settle(work, booking.id, { bill, status: 'completed', reason: 'unused' });
+  await tellDriver(work, booking, 'booking_pay_at_pump', { pumpPaise, duePaise });
+  return { refundPaise: 0, duePaise };
+}
+
 export async function failBooking(work: Work, { id }: Booking, failure: BookingFailure) {
   return settleAndTell(work, await work.patch(bookings, id, { failure }), {
     bill: emptyBill,
@@ -72,8 +92,15 @@ export async function failBooking(work: Work, { id }: Booking, failure: BookingF
 }
 
 /** Nobody was served. Whose fault that was decides the money. */
-export function lapseBooking(work: Work, booking: Booking) {
-  if (booking.excused) return failBooking(work, booking, booking.trouble ?? 'other');
+export async function lapseBooking(work: Work, booking: Booking): Promise<unknown> {
+  const { id, excused, excuseReason, trouble } = booking;
+  const isStationBlameless =
+    excuseReason === 'earlier_stop' || excuseReason === 'served_separately';
+  if (isStationBlameless && !trouble) {
+    await settle(work, id, { bill: emptyBill, status: 'cancelled', reason: 'cancelled' });
+    return tellDriver(work, booking, 'booking_fee_waived');
+  }
+  if (excused) return failBooking(work, booking, trouble ?? 'other');
   const bill = noShowFee(booking);
   return settleAndTell(work, booking, { bill, status: 'no_show', reason: 'no_show' });
 }

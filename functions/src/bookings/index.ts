@@ -3,15 +3,20 @@ import type { bookingRequests } from '@urjapath/domain/requests';
 import type { Call, Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import { Work } from '../core/work';
-import { checkIn, startCharge } from './arrive';
+import { checkIn } from './arrive';
+import { changeBay } from './bays';
 import { cabinetStockJob } from './cabinet-stock';
-import { cancelBooking, moveBooking, termsNow } from './change';
+import { cancelBooking, termsNow } from './cancel';
 import { followNetworkHold } from './charger';
 import { counterHandlers } from './counter';
 import { bookingDeadline, ownBooking } from './deadline';
+import { moveBooking } from './move';
+import { followCompletedServices } from './same-service';
 import { buyBooking } from './sell';
+import { followAbandonedStarts, startCharge } from './start-charge';
 import { cabinetTask, swapDeadline, swapHandlers } from './swaps';
-import { followAvailability, followChargers, reviewTask } from './trouble';
+import { moveTrip } from './trip-moves';
+import { followAvailability, followChargers, followSessionEnds, reviewTask } from './trouble';
 
 function changeOwn(
   { caller, commit }: Call,
@@ -26,7 +31,11 @@ const handlers: Handlers<keyof typeof bookingRequests> = {
 
   'booking.checkIn': (call, { purchaseId }) => changeOwn(call, purchaseId, checkIn),
 
-  'booking.startCharge': (call, { purchaseId }) => changeOwn(call, purchaseId, startCharge),
+  'booking.startCharge': (call, { purchaseId, pluggedIn }) =>
+    changeOwn(call, purchaseId, (work, booking) => startCharge(work, booking, pluggedIn)),
+
+  'booking.changeBay': (call, input) =>
+    changeOwn(call, input.purchaseId, (work, booking) => changeBay(work, booking, input)),
 
   'booking.cancelTerms': ({ server, caller }, { purchaseId: id }) =>
     Work.run(server, async (work) => termsNow(work, await ownBooking(work, caller, id)), id),
@@ -37,6 +46,8 @@ const handlers: Handlers<keyof typeof bookingRequests> = {
   'booking.move': (call, { purchaseId, slotStart }) =>
     changeOwn(call, purchaseId, (work, booking) => moveBooking(work, booking, slotStart)),
 
+  'booking.moveTrip': moveTrip,
+
   ...swapHandlers,
   ...counterHandlers,
 };
@@ -46,5 +57,12 @@ export const slotBooking: Feature = {
   deadlines: [bookingDeadline, swapDeadline],
   tasks: [reviewTask, cabinetTask],
   jobs: [cabinetStockJob],
-  listeners: [followNetworkHold, followChargers, followAvailability],
+  listeners: [
+    followNetworkHold,
+    followChargers,
+    followAvailability,
+    followSessionEnds,
+    followAbandonedStarts,
+    followCompletedServices,
+  ],
 };

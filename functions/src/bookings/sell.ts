@@ -1,11 +1,16 @@
 import {
   BOOKING_CODE_LENGTH,
+  awaitsService,
   cellAt,
+  getPackHoldStart,
+  getPackResourceKey,
   isBroken,
   isReliable,
   nextLook,
   quoteBooking,
+  resourcesOf,
   slotProblem,
+  spanOf,
   switchFor,
   bookingTransitions,
   type Booking,
@@ -14,7 +19,8 @@ import {
   type Slot,
 } from '@urjapath/domain/bookings';
 import { Refusal } from '@urjapath/domain/errors';
-import { bookingPolicy, paymentPolicy } from '@urjapath/domain/policy';
+import { bookingPolicy } from '@urjapath/domain/policy';
+import { getSlotResourceKey, isOverlapping, type Resource } from '@urjapath/domain/purchases';
 import type { ParsedInputOf } from '@urjapath/domain/requests';
 import { move } from '@urjapath/domain/states';
 import { fullAddress } from '@urjapath/domain/stations';
@@ -34,10 +40,12 @@ import { setOrderStatus } from '../purchases/status';
 import { requireService } from '../settings/flags';
 import { stations } from '../stations/records';
 import { tellDriver } from './alerts';
-import { countPacks, readSlotDays, takeSlot } from './capacity';
+import { findBookingShortage, readSlotDays, readStation, takeSlot } from './capacity';
 import { claimCharger } from './charger';
 import { bookingDeadline } from './deadline';
 import { closeBooking } from './end';
+import { findTripBookings } from './excuses';
+import { holdDuePacks } from './packs';
 import { bookings } from './records';
 import { closeSwapRecord, swapDeadline } from './swaps';
 import { review } from './trouble';
@@ -61,21 +69,47 @@ async function readOffer(server: Server, order: Order): Promise<Omit<QuoteFacts,
   return { station, connector: null, tariffs: [] };
 }
 
-async function limitHolds(work: Work, userId: string, previousBookingAt: Instant | null) {
-  const { maxUnpaid } = bookingPolicy;
-  const isInUnpaidWindow = (createdAt: Instant) =>
-    createdAt + paymentPolicy.unpaidWindow > work.now;
-  // If even the latest booking is too old to be awaiting payment, no query is needed.
-  if (previousBookingAt === null || !isInUnpaidWindow(previousBookingAt)) return;
-  const unpaid = await work.find(bookings, (all) =>
-    all.where('userId', '==', userId).where('state', '==', 'pending_payment'),
+function getOrderSlot({ slotStart, slotMinutes }: Order, now: Instant): Slot {
+  return { slotStart: slotStart === 'now' ? cellAt(now) : slotStart, slotMinutes };
+}
+
+/** Whether `order` is the driver's second try at `unpaid`, with changed details. */
+function isRevisionOf(order: Order, unpaid: Booking, now: Instant): boolean {
+  return (
+    unpaid.stationId === order.stationId &&
+    unpaid.type === order.wanted.type &&
+    unpaid.vehicleId === order.vehicleId &&
+    isOverlapping(spanOf(unpaid), spanOf(getOrderSlot(order, now)))
   );
-  const holding = unpaid.filter(({ createdAt }) => isInUnpaidWindow(createdAt));
-  if (holding.length >= maxUnpaid) throw new Refusal('too_many_unpaid', { count: maxUnpaid });
+}
+
+async function requireUnbookedStop(work: Work, userId: string, order: Order): Promise<void> {
+  if (!order.tripId) return;
+  const { slotStart } = getOrderSlot(order, work.now);
+  const booked = (await findTripBookings(work, userId, order.tripId)).find(
+    (stop) =>
+      awaitsService(stop) &&
+      !stop.trouble &&
+      stop.stationId === order.stationId &&
+      Math.abs(stop.slotStart - slotStart) <= bookingPolicy.sameStopWindow,
+  );
+  if (booked) throw new Refusal('stop_already_booked', { slotAt: booked.slotStart });
+}
+
+function listResources(booking: Booking, now: Instant): Resource[] {
+  const { stationId } = booking;
+  const span = spanOf(booking);
+  const slots = resourcesOf(booking).map((name) => ({
+    key: getSlotResourceKey(stationId, name),
+    span,
+  }));
+  if (booking.type !== 'swap' || now < getPackHoldStart(booking)) return slots;
+  const key = getPackResourceKey(stationId, booking.packType);
+  return [...slots, { key, quantity: booking.packCount }];
 }
 
 function newBooking(
-  own: Pick<Booking, 'id' | 'userId' | 'createdAt'> & Slot,
+  own: Pick<Booking, 'id' | 'userId' | 'tripId' | 'createdAt'> & Slot,
   { station, vehicle }: QuoteFacts,
   { service, bill, parkingPaise }: BookingQuote,
 ): Booking {
@@ -93,10 +127,15 @@ function newBooking(
     state: 'pending_payment',
     checkInUntil: own.slotStart + bookingPolicy.checkInClosesAfter,
     networkHold: 'none',
+    packHold: 'none',
     moved: 'no',
+    moveCount: 0,
     wasReliable: isReliable(station),
     trouble: null,
     excused: false,
+    excuseReason: null,
+    handoverAt: null,
+    pumpPaise: null,
     failure: null,
     checkedInAt: null,
     servedFrom: null,
@@ -106,38 +145,43 @@ function newBooking(
 
 export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
   const { userId } = call.caller;
-  const { stationId, wanted, shown } = order;
+  const { stationId, wanted, shown, tripId = null } = order;
   const offer = await readOffer(call.server, order);
+  const { station, connector } = offer;
 
-  async function holdAndQuote(work: Work, id: string) {
-    const immediate = order.slotStart === 'now';
-    const slotStart = order.slotStart === 'now' ? cellAt(work.now) : order.slotStart;
-    const slot = { slotStart, slotMinutes: order.slotMinutes };
-    const [vehicle, station, { previousUseAt }] = await Promise.all([
+  async function validate(work: Work): Promise<void> {
+    await requireUnbookedStop(work, userId, order);
+    if (!connector) return;
+    const hold = await holdOf(work, connector.evseKey);
+    if (isBroken(station, { connector, hold }, work.now)) throw new Refusal('charger_broken');
+  }
+
+  async function createOffer(work: Work, id: string) {
+    const slot = getOrderSlot(order, work.now);
+    const [vehicle] = await Promise.all([
       ownVehicle(work, userId, order.vehicleId),
-      // Packs are counted on the station itself.
-      wanted.type === 'swap' ? work.need(stations, stationId) : offer.station,
       spend(work, `bookings ${userId}`, bookingPolicy.bookingsPerDriver),
-      offer.connector && holdOf(work, offer.connector.evseKey),
+      // Prefetched for `inventory`.
+      readStation(work, { stationId, type: wanted.type }),
       readSlotDays(work, { stationId, ...slot }),
     ]);
-    const facts = { ...offer, station, vehicle };
-    const quote = quoteBooking(facts, { ...order, ...slot });
-    const problem = slotProblem(station, slot, immediate ? slotStart : work.now);
+    const context = { ...offer, vehicle };
+    const quote = quoteBooking(context, { ...order, ...slot });
+    const problem = slotProblem(
+      station,
+      slot,
+      order.slotStart === 'now' ? slot.slotStart : work.now,
+    );
     if (problem) throw new Refusal(problem);
     if (shown && (quote.bill.totalPaise > shown.totalPaise || quote.unitPaise > shown.unitPaise)) {
       throw new Refusal('booking_price_changed');
     }
 
-    const booking = newBooking({ id, userId, createdAt: work.now, ...slot }, facts, quote);
-    await takeSlot(work, booking, station);
-    if (booking.type === 'swap') await countPacks(work, booking, 'hold');
-    if (booking.type === 'charge') {
-      const { connector } = booking;
-      const hold = await holdOf(work, connector.evseKey);
-      if (isBroken(station, { connector, hold }, work.now)) throw new Refusal('charger_broken');
-    }
-    await limitHolds(work, userId, previousUseAt);
+    const booking = newBooking(
+      { id, userId, tripId, createdAt: work.now, ...slot },
+      context,
+      quote,
+    );
     work.create(bookings, booking);
     return {
       product: 'booking',
@@ -147,14 +191,17 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
       title: station.name,
       quote: quote.bill,
       vehicle,
-      serviceAt: slotStart,
+      serviceAt: slot.slotStart,
+      resources: listResources(booking, work.now),
     } as const;
   }
 
-  return buy(call, order, holdAndQuote, {
+  return buy(call, order, createOffer, {
     product: 'booking',
     lockKey: stationId,
-    replaces: () => false,
+    maxUnpaid: bookingPolicy.maxUnpaid,
+    validate,
+    replaces: async ({ id }, work) => isRevisionOf(order, await work.need(bookings, id), work.now),
   });
 };
 
@@ -186,4 +233,16 @@ export const bookedSlot: Product = {
   },
 
   deadlines: [bookingDeadline, sessionDeadline, swapDeadline],
+
+  inventory: {
+    async findShortage(work, { id }) {
+      const shortage = await findBookingShortage(work, await work.need(bookings, id));
+      return shortage && new Refusal(shortage);
+    },
+    async acquire(work, { id }) {
+      const booking = await work.need(bookings, id);
+      await takeSlot(work, booking);
+      await holdDuePacks(work, booking);
+    },
+  },
 };

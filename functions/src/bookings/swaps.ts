@@ -1,4 +1,6 @@
 import {
+  awaitsService,
+  isDueSwap,
   requireAwaitingService,
   requireCheckInOpen,
   requireOpen,
@@ -13,7 +15,8 @@ import { move } from '@urjapath/domain/states';
 import type { Cabinet, SwapCabinet, SwapOrder, SwapProgress } from '../adapters/swap-cabinet';
 import { readPushTokens } from '../alerts/push-tokens';
 import { raiseAttention } from '../core/attention';
-import type { Handlers } from '../core/call';
+import type { Call, Handlers } from '../core/call';
+import { readAll } from '../core/collection';
 import { deadline } from '../core/deadlines';
 import { task } from '../core/outbox';
 import { describeError, type Server } from '../core/server';
@@ -27,6 +30,8 @@ import { beginService, checkIn } from './arrive';
 import { readSlotDays } from './capacity';
 import { ownBooking } from './deadline';
 import { completeBooking, failBooking } from './end';
+import { excuseBooking } from './excuses';
+import { holdDuePacks } from './packs';
 import { bookings, swaps } from './records';
 
 type Exchange = Pick<SwapRecord, 'oldPacks' | 'newPacks'>;
@@ -153,18 +158,60 @@ function requireCabinetOf(booking: Booking, cabinet: Cabinet): void {
   }
 }
 
-export const swapHandlers: Handlers<'swap.lookUp' | 'swap.start'> = {
-  async 'swap.lookUp'({ server, caller }, { purchaseId, code }) {
+/** Like `identify`. A rider who is on time when the cabinet cannot be reached pays no fee. */
+async function identifyForBooking({ server, caller }: Call, purchaseId: string, code: string) {
+  try {
+    return await identify(server, code);
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'cabinet_unreachable') {
+      await Work.run(server, async (work) => {
+        const booking = await ownBooking(work, caller, purchaseId);
+        if (isDueSwap(booking, work.now)) await excuseBooking(work, purchaseId, 'turned_away');
+      });
+    }
+    throw error;
+  }
+}
+
+/** The swap that a rider at a cabinet means: one that is due, else about to be, else just made. */
+async function findSwapAtStation({ db, clock }: Server, userId: string, stationId: string) {
+  const now = clock.now();
+  const { serviceWait, visitWindow } = bookingPolicy;
+  const recent = await readAll(
+    bookings
+      .in(db)
+      .where('userId', '==', userId)
+      .where('stationId', '==', stationId)
+      .where('slotStart', '>=', now - serviceWait - visitWindow)
+      .where('slotStart', '<=', now + visitWindow),
+  );
+  const swapBookings = recent.filter(({ type }) => type === 'swap');
+  const served = swapBookings.filter(({ servedFrom }) => servedFrom !== null).at(-1);
+  return swapBookings.find(awaitsService) ?? served ?? null;
+}
+
+export const swapHandlers: Handlers<'swap.findCabinet' | 'swap.lookUp' | 'swap.start'> = {
+  async 'swap.findCabinet'({ server, caller }, { code }) {
+    const { stationId } = await identify(server, code);
+    const booking = caller.userId
+      ? await findSwapAtStation(server, caller.userId, stationId)
+      : null;
+    return { stationId, bookingId: booking?.id ?? null };
+  },
+
+  async 'swap.lookUp'(call, { purchaseId, code }) {
+    const { server, caller } = call;
     const booking = await Work.run(server, (work) => ownBooking(work, caller, purchaseId));
     requireOpen(booking);
-    const cabinet = await identify(server, code);
+    const cabinet = await identifyForBooking(call, purchaseId, code);
     requireCabinetOf(booking, cabinet);
     requireCheckInOpen(booking, server.clock.now());
     return { label: cabinet.label };
   },
 
-  async 'swap.start'({ server, caller, commit }, { purchaseId, code }) {
-    const cabinet = await identify(server, code);
+  async 'swap.start'(call, { purchaseId, code }) {
+    const { server, caller, commit } = call;
+    const cabinet = await identifyForBooking(call, purchaseId, code);
     const opened = await commit(async (work) => {
       const [booking, earlier] = await Promise.all([
         ownBooking(work, caller, purchaseId),
@@ -173,7 +220,10 @@ export const swapHandlers: Handlers<'swap.lookUp' | 'swap.start'> = {
       if (earlier) return earlier;
       requireCabinetOf(booking, cabinet);
       requireAwaitingService(booking);
-      await beginService(work, await checkIn(work, booking), null);
+      const arrived = await holdDuePacks(work, await checkIn(work, booking));
+      // Any packs in the cabinet are then held for other riders.
+      if (arrived.packHold === 'none') throw new Refusal('packs_unavailable');
+      await beginService(work, arrived, null);
       const record = openSwap(work, booking, cabinet.cabinetId);
       await sendToCabinet(work, record);
       return record;

@@ -1,22 +1,27 @@
 import {
+  applyPlugConfirmation,
   awaitsService,
+  isChargerTaken,
   openStates,
   reviewed,
   type Booking,
   type SiteReport,
 } from '@urjapath/domain/bookings';
-import { noHold } from '@urjapath/domain/charging';
+import { noHold, type ChargerReservation } from '@urjapath/domain/charging';
 import type { Station } from '@urjapath/domain/stations';
 import pLimit from 'p-limit';
 import { isDeepStrictEqual } from 'node:util';
-import { chargerHolds } from '../charging/records';
+import { holdOf } from '../charging/holds';
+import { chargerHolds, sessionEnded } from '../charging/records';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { networks } from '../networks/records';
 import { availabilityChanged, evseChanged } from '../stations/events';
 import { connectorsOf, stations } from '../stations/records';
-import { warnDriver } from './alerts';
+import { tellDriver, warnDriver } from './alerts';
+import { excuseLaterStops } from './excuses';
+import { holdDuePacks } from './packs';
 import { bookings } from './records';
 
 /** A disconnected network's stations are all unseen, so other stations cost no read. */
@@ -37,21 +42,34 @@ export async function readSite(work: Work, booking: Booking): Promise<SiteReport
   return { station, charger: connector && { connector, hold: hold ?? noHold(connector.evseKey) } };
 }
 
-/** The booking as its station now leaves it. Nothing is stored. */
-export async function inspect(work: Work, booking: Booking): Promise<Booking> {
-  return reviewed(booking, await readSite(work, booking), work.now);
+/** Stores what `site` means for a booking that awaits its service. */
+export async function saveReview<Kind extends Booking>(work: Work, before: Kind, site: SiteReport) {
+  const booking = reviewed(before, site, work.now);
+  if (!isDeepStrictEqual(booking, before)) work.put(bookings, booking);
+  if (booking.excused && !before.excused) await excuseLaterStops(work, booking);
+  return booking;
 }
 
-/** Stores what `inspect` finds, and alerts the driver to trouble that is new. */
-export async function review(work: Work, id: string): Promise<void> {
-  const before = await work.get(bookings, id);
-  if (!before || !awaitsService(before)) return;
-  const booking = await inspect(work, before);
-  if (isDeepStrictEqual(booking, before)) return;
-  work.put(bookings, booking);
-  if (booking.trouble && booking.trouble !== before.trouble) {
-    await warnDriver(work, booking, `booking_${booking.trouble}`);
-  }
+export interface ReviewOptions {
+  /** A vehicle that the network reports on the gun is the driver's own. */
+  pluggedIn?: boolean;
+}
+
+/** Brings a booking up to date with its station, and alerts the driver to what has changed. */
+export async function review(work: Work, id: string, { pluggedIn }: ReviewOptions = {}) {
+  const stored = await work.get(bookings, id);
+  if (!stored || !awaitsService(stored)) return;
+  const [before, reported] = await Promise.all([
+    holdDuePacks(work, stored),
+    readSite(work, stored),
+  ]);
+  const site = pluggedIn ? applyPlugConfirmation(before, reported) : reported;
+  const booking = await saveReview(work, before, site);
+  if (booking.trouble === before.trouble) return;
+  if (booking.trouble) return warnDriver(work, booking, `booking_${booking.trouble}`);
+  const isFree = site.charger !== null && !isChargerTaken(booking, site.charger, work.now);
+  if (before.trouble === 'occupied' && isFree)
+    await tellDriver(work, booking, 'booking_charger_free');
 }
 
 async function openBookingIds({ db }: Server, stationId: string): Promise<string[]> {
@@ -86,15 +104,26 @@ export const followAvailability = availabilityChanged.listen((work, { stationId 
   reviewBookings(work, stationId),
 );
 
+function reviewReservations(work: Work, stationId: string, reservations: ChargerReservation[]) {
+  const only = reservations.map(({ bookingId }) => bookingId);
+  if (only.length > 0) reviewTask.enqueue(work, { stationId, only });
+}
+
 export const followChargers = evseChanged.listen(async (work, { stationId, evseKey, from, to }) => {
   const mayHaveMended = from === 'outoforder' || from === 'unknown';
   const mayHaveFailed = to === 'outoforder' || to === 'retired' || to === 'unknown';
   const concernsAll = mayHaveFailed || mayHaveMended;
-  if (!concernsAll && to !== 'charging') return;
+  if (!concernsAll && from !== 'charging' && to !== 'charging') return;
   const hold = await chargerHolds.read(work.server.db, evseKey);
-  const only = (hold?.reservations ?? [])
+  const affected = (hold?.reservations ?? [])
     .filter((reservation) => concernsAll || reservation.from <= work.now)
-    .map(({ bookingId }) => bookingId)
-    .filter((id) => id !== hold?.holder?.purchaseId);
-  if (only.length > 0) reviewTask.enqueue(work, { stationId, only });
+    .filter(({ bookingId }) => bookingId !== hold?.holder?.purchaseId);
+  reviewReservations(work, stationId, affected);
+});
+
+/** A network can report the gun free before or after it ends our session, and a booker needs both. */
+export const followSessionEnds = sessionEnded.listen(async (work, { stationId, connector }) => {
+  const { reservations } = await holdOf(work, connector.evseKey);
+  const current = reservations.filter(({ from }) => from <= work.now);
+  reviewReservations(work, stationId, current);
 });

@@ -10,7 +10,6 @@ interface LimitCounter {
   id: string;
   used: number;
   until: Instant;
-  lastUsedAt: Instant;
   /** For Firestore's time-to-live policy. */
   deleteAt: Date;
 }
@@ -21,10 +20,7 @@ function tooMany(until: Instant, now: Instant): Refusal {
   return new Refusal('too_many_requests', { seconds: Math.ceil((until - now) / SECOND) });
 }
 
-/**
- * Counts one use against a limit that all instances share. It costs a read and a write.
- * `previousUseAt` is null only if there was no use within the last `rate.per`.
- */
+/** Counts one use against a limit that all instances share. It costs a read and a write. */
 export async function spend(work: Work, key: string, rate: Rate) {
   const id = digest(key, rate.per);
   const last = await work.get(limits, id);
@@ -32,8 +28,7 @@ export async function spend(work: Work, key: string, rate: Rate) {
     last && last.until > work.now ? last : { used: 0, until: work.now + rate.per };
   if (used >= rate.count) throw tooMany(until, work.now);
   const deleteAt = new Date(work.now + rate.per);
-  work.put(limits, { id, used: used + 1, until, lastUsedAt: work.now, deleteAt });
-  return { previousUseAt: last?.lastUsedAt ?? null };
+  work.put(limits, { id, used: used + 1, until, deleteAt });
 }
 
 /** Reverses one `spend`, for an action that then failed through no fault of the caller. */

@@ -1,7 +1,7 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { canManageRole, type FleetMember, type FleetMembership } from '@urjapath/domain/fleets';
 import { sendAlert } from '../alerts/send';
-import { cancelBooking, termsNow } from '../bookings/change';
+import { cancelBooking, termsNow } from '../bookings/cancel';
 import { bookingDeadline } from '../bookings/deadline';
 import { raiseAttention } from '../core/attention';
 import type { Handlers } from '../core/call';

@@ -1,3 +1,4 @@
+import { createFillCode } from '@urjapath/domain/bookings';
 import type { CodeClaim } from '@urjapath/domain/codes';
 import { Refusal } from '@urjapath/domain/errors';
 import {
@@ -26,6 +27,7 @@ import { openOutages } from './outages';
 import { listStations } from './station-list';
 
 async function readLabels({ db }: Server, { id, kind }: Station): Promise<QrLabel[]> {
+  if (kind === 'fuel') return [{ title: 'Fill now', ...createFillCode(id) }];
   if (kind === 'hub') {
     const vehicles = (await hubs.read(db, id))?.sharedVehicles ?? [];
     return vehicles.map(({ label, code }) => ({ title: label, code, content: code }));

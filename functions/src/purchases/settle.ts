@@ -24,7 +24,7 @@ export interface Settlement {
   reason: RefundReason;
 }
 
-function minRefund(work: Work, { payment }: Purchase): Paise {
+export function minRefund(work: Work, { payment }: Purchase): Paise {
   return findProvider(work.server, payment?.providerId)?.minRefundPaise ?? 1;
 }
 

@@ -101,7 +101,9 @@ export async function checkPacks(snapshot: Snapshot, station: Station) {
   );
   const allocations = station.packs.map(({ packType, held, ready }) => ({
     resource: packType,
-    sold: sumBy(swaps, (swap) => (swap.packType === packType ? swap.packCount : 0)),
+    sold: sumBy(swaps, (swap) =>
+      swap.packType === packType && swap.packHold !== 'none' ? swap.packCount : 0,
+    ),
     held,
     capacity: ready,
   }));

@@ -160,7 +160,7 @@ describe('a station that fails the driver', () => {
 
   test('by an occupied charger lets the driver wait, or leave with everything', async () => {
     const [waits, leaves] = [charger(), charger()];
-    const [waiting, leaving] = [await waits.book(), await leaves.book({ slotMinutes: 15 })];
+    const [waiting, leaving] = [await waits.bookOnlyBay(), await leaves.book({ slotMinutes: 15 })];
     await waits.report('CHARGING');
     await reach(waits.slotStart - 1);
     expect(await waiting.refund()).toBe(100_00);

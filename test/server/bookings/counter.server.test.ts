@@ -91,6 +91,7 @@ test('marking a fuel out stops its sale and excuses only its own bookings', asyn
   const mark = (available: boolean) =>
     attendant.call('staff.fuel.setAvailable', { stationId, fuel: 'petrol', available });
   const later = { slotStart: site.slotStart + HOUR };
+  await reach(site.slotStart - 2 * HOUR);
   await mark(false);
   await mark(false);
   expect(await petrol.alerts('reliability')).toEqual(['booking_out_of_fuel']);

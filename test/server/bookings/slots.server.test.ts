@@ -17,7 +17,11 @@ test('a slot must be on the grid, ahead of us, and at most 7 days away', async (
   expect(await refusalOf(site.buy({ slotStart: now }))).toBe('won');
   skipTo(now + 1);
   expect(await refusalOf(site.buy({ slotStart: now }))).toBe('slot_past');
-  const odd = [{ slotStart: now + MINUTE }, { slotStart: 'now' as const }, { slotMinutes: 20 }];
+  const odd = [
+    { slotStart: now + MINUTE },
+    { slotStart: 'now', wanted: { type: 'parking' } } as const,
+    { slotMinutes: 20 },
+  ];
   for (const order of odd) expect(await refusalOf(site.buy(order))).toBe('invalid_input');
 });
 

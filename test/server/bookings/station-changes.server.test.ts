@@ -66,7 +66,7 @@ test('taking the booked charger off sale alerts the driver', async () => {
 test('handing over the last pack alerts another driver who holds one', async () => {
   const site = await swapSite(2);
   const first = await site.book({ slotStart: 'now', slotMinutes: 15 });
-  const second = await site.book();
+  const second = await site.book({ slotStart: 'now', slotMinutes: 15 });
   // Reconciliation reports a held pack that is not in stock.
   onTestFinished(async () => void (await second.cancel(90_00)));
   await site.change({ packs: [{ packType: PACK, pricePaise: 90_00, ready: 1, held: 2 }] });

@@ -1,9 +1,9 @@
 import { sampleCabinets } from '@urjapath/dev-server/stand-ins/cabinets';
 import { cellAt } from '@urjapath/domain/bookings';
 import { newOperator } from '@urjapath/domain/flags';
-import { HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
 import { cabinetStockJob } from '@urjapath/functions/bookings/cabinet-stock';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { bookingWorld, refusalOf } from '../../support/bookings';
 
 const { world, swapSite, reach, skipTo } = bookingWorld();
@@ -23,6 +23,7 @@ async function atCabinet(fault?: keyof ReturnType<typeof world>['cabinets']['fau
   return {
     ...booked,
     site,
+    cabinetCode: cabinet.code,
     scan: (code = cabinet.code) => driver.call('swap.start', { purchaseId, code }),
     record: () => world().read(`swaps/${purchaseId}`),
     stock: async () => (await site.station()).packs[0],
@@ -48,11 +49,61 @@ test('a scan swaps once, with the charge levels that the cabinet reports', async
 
 test('the last pack returns when its hold expires', async () => {
   const site = await swapSite(1);
-  await site.buy();
+  await site.buy(now);
   await world().advance(10 * MINUTE);
   const twoPacks = await site.newDriver({ swapPackCount: 2 });
-  expect(await refusalOf(site.buy({}, twoPacks))).toBe('packs_unavailable');
-  expect(await refusalOf(site.buy())).toBe('won');
+  expect(await refusalOf(site.buy(now, twoPacks))).toBe('packs_unavailable');
+  expect(await refusalOf(site.buy(now))).toBe('won');
+});
+
+describe('a later swap', () => {
+  test("leaves today's last pack on sale", async () => {
+    const site = await swapSite(1);
+    await site.book({ slotStart: site.slotStart + 6 * DAY });
+    expect(await refusalOf(site.buy(now))).toBe('won');
+  });
+
+  test('holds its pack from 60 minutes before its slot', async () => {
+    const site = await swapSite(1);
+    await site.book();
+    await reach(site.slotStart - HOUR - 1);
+    expect((await site.station()).packs).toMatchObject([{ held: 0 }]);
+    await reach(site.slotStart - HOUR);
+    expect(await refusalOf(site.buy(now))).toBe('packs_unavailable');
+  });
+
+  test('releases its pack when it moves more than 60 minutes away', async () => {
+    const site = await swapSite(1);
+    const booked = await site.book(now);
+    await booked.move(site.slotStart);
+    expect((await site.station()).packs).toMatchObject([{ held: 0 }]);
+  });
+
+  test('is excused when no pack is free to hold, and takes the next one that is', async () => {
+    const site = await swapSite(1);
+    const later = await site.book();
+    await reach(site.slotStart - 65 * MINUTE);
+    const immediate = await site.book(now);
+    await reach(site.slotStart - HOUR);
+    expect(await later.booking()).toMatchObject({ trouble: 'out_of_packs', excused: true });
+    await immediate.cancel(45_00);
+    expect(await later.booking()).toMatchObject({ trouble: null, packHold: 'held' });
+  });
+});
+
+describe("a cabinet's code", () => {
+  test('leads to its station without a booking', async () => {
+    const { code, stationId } = sampleCabinets[0]!;
+    const found = await world().guest().call('swap.findCabinet', { code });
+    expect(found).toEqual({ stationId, bookingId: null });
+  });
+
+  test('leads to the record after the swap', async () => {
+    const swap = await atCabinet();
+    await swap.scan();
+    const found = await swap.driver.call('swap.findCabinet', { code: swap.cabinetCode });
+    expect(found.bookingId).toBe(swap.purchaseId);
+  });
 });
 
 test('"Swap now" late in a slot still gives 15 minutes to arrive', async () => {
@@ -76,6 +127,17 @@ describe('a cabinet', () => {
     ]);
     expect(await swap.purchase()).toMatchObject({ status: 'failed', refundedPaise: 90_00 });
     expect(await swap.stock()).toMatchObject({ ready: 3, held: 0 });
+  });
+
+  test('that cannot be reached costs a punctual rider no fee', async () => {
+    const booked = await (await swapSite()).book(now);
+    const identify = vi
+      .spyOn(world().server.cabinets!, 'identify')
+      .mockRejectedValue(new Error('Down'));
+    onTestFinished(() => identify.mockRestore());
+    const input = { purchaseId: booked.purchaseId, code: 'SWAP-101' };
+    expect(await refusalOf(booked.driver.call('swap.lookUp', input))).toBe('cabinet_unreachable');
+    expect(await booked.refund()).toBe(90_00);
   });
 
   test('that waits for the rider is followed with the app closed', async () => {

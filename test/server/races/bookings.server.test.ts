@@ -48,7 +48,7 @@ test('a pump slot with a capacity of two has two winners', async () => {
 test('the last pack has one winner', async () => {
   const site = await swapSite(1);
   const riders = await createRivals(world(), 3, site.newDriver);
-  const requests = riders.map((rider) => site.buy({}, rider));
+  const requests = riders.map((rider) => site.buy({ slotStart: 'now' }, rider));
   expect(await outcomesOf(requests)).toEqual(['packs_unavailable', 'packs_unavailable', 'won']);
   expect((await site.station()).packs).toMatchObject([{ ready: 1, held: 1 }]);
 });

@@ -40,7 +40,31 @@ export const bookingExamples = {
       return { caller: driver, input: { purchaseId, slotStart: slotStart + 3 * HOUR } };
     },
   },
+  'booking.changeBay': {
+    isScoped: true,
+    async prepare(world) {
+      const { driver, purchaseId } = await bookCharge(world);
+      const { connector } = await world.read(`bookings/${purchaseId}`);
+      return { caller: driver, input: { purchaseId, connectorId: connector.id } };
+    },
+  },
+  'booking.moveTrip': {
+    isScoped: true,
+    async prepare(world) {
+      const { driver, purchaseId, slotStart } = await bookCharge(world);
+      await world.db.doc(`bookings/${purchaseId}`).update({ tripId: 'trip' });
+      const moves = [{ purchaseId, arriveAt: slotStart + 3 * HOUR }];
+      return { caller: driver, input: { tripId: 'trip', moves } };
+    },
+  },
   'station.alternatives': createPurchaseExample(bookCharge),
+  'swap.findCabinet': {
+    isScoped: false,
+    async prepare(world) {
+      const { driver, cabinetCode } = await bookSwap(world);
+      return { caller: driver, input: { code: cabinetCode } };
+    },
+  },
   'swap.lookUp': cabinetScan,
   'swap.start': cabinetScan,
 } satisfies ExampleTable;

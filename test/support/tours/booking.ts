@@ -1,4 +1,5 @@
 import { showcase } from '@urjapath/dev-server/sample/index';
+import { bayIds } from '@urjapath/dev-server/sample/locations';
 import { sampleCabinets } from '@urjapath/dev-server/stand-ins/cabinets';
 import { vehiclePresets } from '@urjapath/domain/vehicles';
 import { payAtCheckout } from '../journeys';
@@ -10,8 +11,9 @@ const scooter = vehiclePresets.find(({ label }) => label === '48 V swap scooter'
 const FUEL_STATION_NAME = 'Palash Fuels Residency Road';
 
 export const tourBooking: Tour = async ({ backend, launchApp }) => {
-  await backend.advanceTo('08:00', { jobs: true });
-  const app = await launchApp({ as: await backend.driver({ vehicles: [{}] }) });
+  await backend.advanceTo('08:06', { jobs: true });
+  const driver = await backend.driver({ vehicles: [{}] });
+  const app = await launchApp({ as: driver });
   await app.getCard(plaza.stationName).click();
   await app.inspectScreen('Station', app.getButton('booking.actions.book'));
   await app.pressButton('booking.actions.book');
@@ -37,9 +39,27 @@ export const tourBooking: Tour = async ({ backend, launchApp }) => {
   await app.inspectSheet('booking/cancel-sheet');
   await app.closeSheet();
 
+  await app.pressButton('booking.actions.scan');
+  await app.pressButton('scanner.type');
+  await app.fillField('scan.codeLabel', bayIds(plaza.sketches[0]!, 2).code);
+  await app.pressButton('scanner.submit');
+  await app.inspectSheet('booking/bay-change-sheet');
+  await app.closeSheet();
+  await app.pressButton('booking.actions.checkIn');
+  await backend.networks['2.2.1'].setEvse(plaza.locationId, plaza.evseUid, 'CHARGING');
+  await app.inspectScreen('Booking, checked in', app.getText('booking.countdown.starts'));
+  await app.pressButton('booking.actions.start');
+  await app.inspectSheet('booking/start-footer');
+  await app.closeSheet();
+
   await backend.networks['2.2.1'].setEvse(plaza.locationId, plaza.evseUid, 'OUTOFORDER');
   await app.getText('booking.troubles.broken').scrollIntoViewIfNeeded();
   await app.inspectScreen('Booking, broken charger', app.getText('alternatives.title'));
+
+  const [{ id: purchaseId, quote }] = await backend.list('bookings');
+  await driver.call('booking.cancel', { purchaseId, refundPaise: quote.totalPaise });
+  await app.pressButton('booking.actions.again');
+  await app.inspectScreen('BookAgain', app.getPayButton('₹590'));
 };
 
 export const tourSwapAndFuel: Tour = async ({ backend, launchApp }) => {
@@ -69,6 +89,9 @@ export const tourSwapAndFuel: Tour = async ({ backend, launchApp }) => {
   await app.inspectScreen('Station, fuel', app.getButton('booking.actions.book'));
   await app.pressButton('booking.actions.book');
   await app.inspectScreen('SlotPicker, fuel', app.getText('booking.policy.title'));
+  await app.goBack();
+  await app.pressButton('fill.now');
+  await app.inspectScreen('FillNow', app.getPayButton('₹500'));
 };
 
 async function selectTown(app: TourApp, fieldKey: string, town: string): Promise<void> {

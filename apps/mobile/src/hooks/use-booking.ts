@@ -1,6 +1,9 @@
-import type { Booking, SwapRecord } from '@urjapath/domain/bookings';
+import { spanOf, type Booking, type Slot, type SwapRecord } from '@urjapath/domain/bookings';
+import { isOverlapping } from '@urjapath/domain/purchases';
+import type { Connector } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
-import { getBookingPath, getSwapPath } from '@/services/paths';
+import type { Vehicle } from '@urjapath/domain/vehicles';
+import { getBookingPath, getConnectorPath, getSwapPath } from '@/services/paths';
 import { getOpenBookingsQuery } from '@/services/queries';
 import { useLiveDoc, useLiveQuery } from './use-live';
 import { useCountdown } from './use-now';
@@ -20,6 +23,18 @@ export function useBooking(id: string | null) {
   const saved = useOpenBookings().data?.find((booking) => booking.id === id);
   if (live.fresh || !saved) return live;
   return { ...live, data: saved, error: null, stale: live.stale || live.error !== null };
+}
+
+/** A paid booking that `vehicle` already has during `slot`. */
+export function useOverlappingBooking(vehicle: Vehicle | null, slot: Slot): Booking | undefined {
+  return useOpenBookings().data?.find(
+    (booking) => booking.vehicleId === vehicle?.id && isOverlapping(spanOf(booking), spanOf(slot)),
+  );
+}
+
+/** The booked connector with its current status. */
+export function useBookedConnector({ stationId, connector }: Booking<'charge'>) {
+  return useLiveDoc<Connector>(getConnectorPath(stationId, connector.id));
 }
 
 export function useSwapRecord(id: string | null) {

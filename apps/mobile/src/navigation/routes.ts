@@ -8,9 +8,11 @@ import { AlertsScreen } from '@/screens/alerts/alerts-screen';
 import { BillingScreen } from '@/screens/billing/billing-screen';
 import { InvoiceScreen } from '@/screens/billing/invoice-screen';
 import { SpendingScreen } from '@/screens/billing/spending-screen';
+import { BookAgainScreen } from '@/screens/booking/book-again-screen';
 import { BookedScreen } from '@/screens/booking/booked-screen';
 import { BookingScreen } from '@/screens/booking/booking-screen';
 import { ConfirmScreen } from '@/screens/booking/confirm-screen';
+import { FillNowScreen } from '@/screens/booking/fill-now-screen';
 import { MoveScreen } from '@/screens/booking/move-screen';
 import { PickerScreen } from '@/screens/booking/picker-screen';
 import { CareFormScreen } from '@/screens/care/care-form-screen';
@@ -81,6 +83,8 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
 
   SlotPicker: { getComponent: () => PickerScreen },
   ConfirmBooking: { getComponent: () => ConfirmScreen },
+  BookAgain: { getComponent: () => BookAgainScreen },
+  FillNow: { getComponent: () => FillNowScreen, link: 'fill/:stationId' },
   Booked: { getComponent: () => BookedScreen },
   Booking: { getComponent: () => BookingScreen },
   MoveBooking: { getComponent: () => MoveScreen },

@@ -11,6 +11,8 @@ export const getRewardEntryPath = (userId: string, purchaseId: string) =>
 
 export const getStationPath = (stationId: string) => `stations/${stationId}`;
 export const getConnectorsPath = (stationId: string) => `stations/${stationId}/connectors`;
+export const getConnectorPath = (stationId: string, connectorId: string) =>
+  `${getConnectorsPath(stationId)}/${connectorId}`;
 export const getSlotDayPath = (stationId: string, date: string) =>
   `stations/${stationId}/slots/${date}`;
 export const getTariffPath = (tariffId: string) => `tariffs/${tariffId}`;

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '@urjapath/domain/languages';
-import type { Mode } from '@urjapath/domain/stations';
+import type { Paise } from '@urjapath/domain/money';
+import type { Fuel, Mode } from '@urjapath/domain/stations';
 import { signedOut } from './auth';
 
 export interface Preferences {
@@ -10,6 +11,7 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   onboarded: boolean;
   lastProviderId: string | null;
+  lastFill: { fuel: Fuel; amountPaise: Paise } | null;
 }
 
 const initialState: Preferences = {
@@ -18,6 +20,7 @@ const initialState: Preferences = {
   theme: 'system',
   onboarded: false,
   lastProviderId: null,
+  lastFill: null,
 };
 
 export const preferencesSlice = createSlice({
@@ -30,7 +33,7 @@ export const preferencesSlice = createSlice({
     }),
   },
   extraReducers: (builder) =>
-    builder.addCase(signedOut, (state) => ({ ...state, lastProviderId: null })),
+    builder.addCase(signedOut, (state) => ({ ...state, lastProviderId: null, lastFill: null })),
 });
 
 export const { preferencesChanged } = preferencesSlice.actions;

@@ -40,15 +40,27 @@ export type StackParams = {
     minutes?: number;
     amountPaise?: Paise;
     parking?: boolean;
+    /** For a planned stop. `costPaise` is the plan's figure, and `amountPaise` adds a margin to it. */
+    trip?: { id: string; arriveAt: Instant; costPaise: Paise | null };
   };
+  /** Skips the picker, and confirms what it would have started with. */
+  BookAgain: StackParams['SlotPicker'];
+  /** Whatever is left out is as in the last fill. */
+  FillNow: { stationId: string; fuel?: Fuel; amountPaise?: Paise };
   /** For the vehicle that was chosen last. */
   ConfirmBooking: Omit<BookingOrder, 'slotStart'> & {
     stationId: string;
     slotStart: Instant | 'now';
+    tripId?: string;
   };
   Booked: { purchaseId: string };
   /** `scanned` means that the driver is at the charger, which checks them in. */
-  Booking: { purchaseId: string; scanned?: boolean };
+  Booking: {
+    purchaseId: string;
+    scanned?: boolean;
+    /** Another bay that the driver has scanned, to which the booking can move. */
+    scannedConnectorId?: string;
+  };
   MoveBooking: { purchaseId: string };
   CabinetScan: { purchaseId: string; code?: string };
 

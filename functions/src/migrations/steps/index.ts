@@ -1,6 +1,7 @@
 import type { MigrationStep } from '../step';
 import { nameAuditSubjects } from './audit-subjects';
 import { addListIdentities } from './list-identities';
+import { addBookingFields } from './booking-fields';
 import { overviewSteps } from './overview';
 import { addSearchSupplies } from './search-supplies';
 import { offSaleExpiryStep, sessionPaceStep } from './session-pace';
@@ -9,6 +10,7 @@ import { offSaleExpiryStep, sessionPaceStep } from './session-pace';
 export const migrationSteps: MigrationStep[] = [
   sessionPaceStep,
   offSaleExpiryStep,
+  addBookingFields,
   nameAuditSubjects,
   addListIdentities,
   ...overviewSteps,

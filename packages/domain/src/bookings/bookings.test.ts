@@ -3,8 +3,15 @@ import {
   cancelTerms,
   chargePlan,
   countSlot,
+  createFillCode,
   datesOf,
+  findSlotAtTimeOfDay,
+  fitsArrival,
+  getRepeatStart,
+  getStartDeadline,
+  listArrivalSlotStarts,
   noShowFee,
+  parseFillCode,
   quoteBooking,
   remindersFor,
   shortageIn,
@@ -17,7 +24,7 @@ import {
 } from '@urjapath/domain/bookings';
 import { flatBill, joinBills } from '@urjapath/domain/money';
 import { fuels, plugs, type Connector, type Station } from '@urjapath/domain/stations';
-import { HOUR, istClock, MINUTE } from '@urjapath/domain/time';
+import { DAY, HOUR, istClock, MINUTE } from '@urjapath/domain/time';
 import { vehicleKinds, type Vehicle } from '@urjapath/domain/vehicles';
 import fc from 'fast-check';
 import { afterEach, describe, expect, test, vi } from 'vitest';
@@ -140,6 +147,11 @@ describe('the estimate', () => {
     expect(quote({ type: 'swap' }, twoPacks).totalPaise).toBe(180_00);
   });
 
+  test('is refused for a connector that we cannot start', () => {
+    const connector = { startBlocker: 'charger_needs_card' } as const;
+    expect(() => quote(charge, {}, connector)).toThrow('charger_needs_card');
+  });
+
   test('is refused with no price, and where nobody vouches for the station', () => {
     const { station, connectors } = stationFacts({}, [{ ocpi: {} as never }]);
     const unpriced = { station, connector: connectors[0]!, tariffs: [], vehicle: car };
@@ -210,4 +222,48 @@ test('reminders come before the fee does and when check-in opens, and only while
   expect(times({}, at('08:50'))).toEqual([at('09:50')]);
   expect(times({ slotStart: slot.slotStart + HOUR, moved: 'late' })).toEqual([at('10:50')]);
   expect(times({ state: 'cancelled' })).toEqual([]);
+});
+
+test.each([
+  ['10:00', '10:30'],
+  ['10:28', '10:33'],
+])('a check-in at %s for 10:00 to 10:30 must start by %s', (checkIn, expected) => {
+  expect(getStartDeadline({ ...booking, checkedInAt: at(checkIn) })).toBe(at(expected));
+});
+
+test.each([
+  ['16:05', '16:15'],
+  ['00:05', '07:00'],
+  ['23:50', '23:45'],
+])('at %s, a future day preselects %s', (time, expected) => {
+  const slots = slotsOn(stationFacts({ hours: null }).station, MONDAY, 15, at('00:00'));
+  expect(findSlotAtTimeOfDay(slots, at(time) - 2 * DAY)?.slotStart).toBe(at(expected));
+});
+
+test.each([
+  ['09:00', 0],
+  ['09:58', DAY],
+])("at %s, last week's 10:00 booking repeats at the next bookable 10:00", (time, offset) => {
+  const past = { ...slot, slotStart: slot.slotStart - 7 * DAY };
+  expect(getRepeatStart(past, at(time))).toBe(at('10:00') + offset);
+});
+
+test('the first slot that a late stop is offered fits its arrival', () => {
+  const property = fc.property(fc.nat(DAY), (offset) => {
+    const arriveAt = at('00:00') + offset;
+    return fitsArrival({ slotStart: listArrivalSlotStarts(arriveAt)[0]! }, arriveAt);
+  });
+  fc.assert(property, { seed: 7 });
+});
+
+describe('a Fill now code', () => {
+  const { code, content } = createFillCode('sample-Fuel_1');
+
+  test.each([code, content, ` ${content}?from=sticker\n`])('%j names its station', (text) => {
+    expect(parseFillCode(text)).toBe('sample-Fuel_1');
+  });
+
+  test.each(['IN*ABC*E100', 'urjapath://fill/', 'urjapath://fill/a/b'])('is not %j', (text) => {
+    expect(parseFillCode(text)).toBeNull();
+  });
 });

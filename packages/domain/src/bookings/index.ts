@@ -1,5 +1,7 @@
 export * from './counter';
+export * from './fill-code';
 export * from './model';
+export * from './moves';
 export * from './quote';
 export * from './slots';
 export * from './terms';

@@ -50,6 +50,9 @@ export type Trouble =
 /** Why a booking ended unserved, with a full refund. */
 export type BookingFailure = Trouble | 'start_failed' | 'cabinet_failed' | 'other';
 
+/** Why no fee applies although the booking's own station reported no fault. */
+export type ExcuseReason = 'turned_away' | 'earlier_stop' | 'served_separately';
+
 interface BookingFacts extends Slot {
   id: string;
   userId: string;
@@ -59,19 +62,30 @@ interface BookingFacts extends Slot {
   operatorId: string;
   place: Pick<Station, 'name' | 'address' | 'lat' | 'lng' | 'timeZone'>;
   vehicleId: string;
+  /** The trip that it is a stop of. It cannot be set after payment. */
+  tripId: string | null;
   /** Null without parking. */
   parkingPaise: Paise | null;
   quote: Bill;
   state: BookingState;
   checkInUntil: Instant;
   networkHold: NetworkHold;
-  /** `late` is a move made after free cancellation had ended. */
+  /** Whether the station's `held` count includes this booking's packs. */
+  packHold: 'none' | 'held';
+  /** `late` means that a move was made after free cancellation had ended. */
   moved: 'no' | 'early' | 'late';
+  /** Changes of time. A change of bay alone does not count. */
+  moveCount: number;
   /** Whether the station's reliability was acceptable when we last looked. */
   wasReliable: boolean;
   trouble: Trouble | null;
-  /** The station has let the driver down, so no fee applies. It outlasts the trouble. */
+  /** No fee applies. It outlasts the trouble. */
   excused: boolean;
+  excuseReason: ExcuseReason | null;
+  /** When we stopped an earlier charge for this booking. Null again once the gun is reported free. */
+  handoverAt: Instant | null;
+  /** A recorded fill's amount on the pump, which can exceed what was prepaid. */
+  pumpPaise: Paise | null;
   failure: BookingFailure | null;
   checkedInAt: Instant | null;
   /** The charger or cabinet was started, the code redeemed, or the parking space taken. */

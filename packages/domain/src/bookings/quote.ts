@@ -12,11 +12,19 @@ import {
   type Paise,
 } from '../money';
 import { bookingPolicy, chargingPolicy } from '../policy';
-import type { Connector, Fuel, PackStock, Station } from '../stations';
+import {
+  getStartBlocker,
+  type Connector,
+  type Fuel,
+  type PackStock,
+  type Station,
+} from '../stations';
 import { estimateBill, pickTariff, priceSummary, type Tariff } from '../tariffs';
+import type { Instant } from '../time';
 import { powerTakenKw, takesFuel, takesPack, takesPlug, type Vehicle } from '../vehicles';
 import type { BookingType, Service, Slot } from './model';
 import { fitMinutes } from './slots';
+import { getPackHoldStart } from './terms';
 
 export type FuelAmount = { paise: Paise } | { quantity: number };
 
@@ -74,7 +82,9 @@ function suggestedPrepaid({ totalPaise }: Bill): Paise {
 
 function quoteCharge(facts: QuoteFacts, slot: Slot, amountPaise?: Paise): ServiceQuote {
   const { station, vehicle, connector, tariffs } = facts;
-  if (!connector?.ocpi) throw new Refusal('not_bookable');
+  if (!connector) throw new Refusal('not_bookable');
+  const blocker = getStartBlocker(connector);
+  if (blocker) throw new Refusal(blocker);
   if (!takesPlug(vehicle, connector.standard)) throw new Refusal('vehicle_incompatible');
   const tariff = pickTariff(tariffs, slot.slotStart);
   if (!tariff) throw new Refusal('charger_unpriced');
@@ -91,12 +101,18 @@ function quoteCharge(facts: QuoteFacts, slot: Slot, amountPaise?: Paise): Servic
 
 type FuelService = Extract<Service, { type: 'fuel' }>;
 
-export function fuelBill({ fuel, unit, pricePaise }: FuelService, amount: Paise): Bill {
+/** Litres or kilograms, to two decimals. */
+export function getFuelQuantity({ pricePaise }: FuelService, amount: Paise): number {
+  return Math.round((amount * 100) / pricePaise) / 100;
+}
+
+export function fuelBill(service: FuelService, amount: Paise): Bill {
+  const { fuel, unit, pricePaise } = service;
   return makeBill([
     {
       code: 'fuel',
       unit,
-      quantity: Math.round((amount * 100) / pricePaise) / 100,
+      quantity: getFuelQuantity(service, amount),
       unitPrice: toRupees(pricePaise).toFixed(),
       gstPercent: bookingPolicy.fuelGstPercent[fuel],
       rupees: toRupees(amount),
@@ -133,10 +149,25 @@ export function freePacks({ ready, held }: PackStock): number {
   return Math.max(0, ready - held);
 }
 
+export const getPackResourceKey = (stationId: string, packType: string) =>
+  `packs ${stationId} ${packType}`;
+
+type SwapService = Extract<Service, { type: 'swap' }>;
+
+/** Whether a swap is due to hold its packs and too few are free. A later swap needs none yet. */
+export function isShortOfPacks(
+  station: Pick<Station, 'packs'>,
+  swap: Slot & Omit<SwapService, 'type'>,
+  now: Instant,
+): boolean {
+  if (now < getPackHoldStart(swap)) return false;
+  const stock = station.packs.find(({ packType }) => packType === swap.packType);
+  return !stock || freePacks(stock) < swap.packCount;
+}
+
 function quoteSwap({ station, vehicle }: QuoteFacts): ServiceQuote {
   const packs = packsFor(station, vehicle);
   if (!packs) throw new Refusal('vehicle_incompatible');
-  if (!packs.enough) throw new Refusal('packs_unavailable');
   const { packType, packCount, pricePaise } = packs;
   const bill = makeBill([
     {

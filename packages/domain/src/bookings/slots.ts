@@ -21,12 +21,23 @@ export function cellAt(at: Instant): Instant {
   return at - (at % CELL);
 }
 
+/** The slot of Swap now and Fill now. */
+export function getCurrentSlot(now: Instant): Slot {
+  return { slotStart: cellAt(now), slotMinutes: bookingPolicy.cellMinutes };
+}
+
 export function slotEnd({ slotStart, slotMinutes }: Slot): Instant {
   return slotStart + slotMinutes * MINUTE;
 }
 
 export function spanOf(slot: Slot): Span {
   return { from: slot.slotStart, until: slotEnd(slot) };
+}
+
+/** The part of a slot from the current cell on. It has no minutes once the slot has ended. */
+export function getRemainingSlot(slot: Slot, now: Instant): Slot {
+  const slotStart = Math.max(slot.slotStart, cellAt(now));
+  return { slotStart, slotMinutes: Math.max(0, slotEnd(slot) - slotStart) / MINUTE };
 }
 
 function cellsOf({ slotStart, slotMinutes }: Slot): Instant[] {
@@ -106,6 +117,18 @@ export function slotsOn(station: Hours, date: string, slotMinutes: number, now: 
   return cellsOf({ slotStart: istMidnight(date), slotMinutes: DAY / MINUTE })
     .map((slotStart) => ({ slotStart, slotMinutes }))
     .filter((slot) => !slotProblem(station, slot, now));
+}
+
+/** Of another day's slots in order, the first from the time of day of `at` on, but not at night. */
+export function findSlotAtTimeOfDay(slots: Slot[], at: Instant): Slot | undefined {
+  const getTimeOfDay = (instant: Instant) => instant - istMidnight(istDate(instant));
+  const timeOfDay = Math.max(getTimeOfDay(at), bookingPolicy.earliestDefaultTimeOfDay);
+  return slots.find(({ slotStart }) => getTimeOfDay(slotStart) >= timeOfDay) ?? slots.at(-1);
+}
+
+/** The next time that can be booked with the time of day of `slot`. */
+export function getRepeatStart({ slotStart }: Slot, now: Instant): Instant {
+  return slotStart + Math.ceil((now + bookingPolicy.defaultLead - slotStart) / DAY) * DAY;
 }
 
 /** The shortest length that can be booked and covers these minutes, or else the longest. */

@@ -5,6 +5,7 @@ import { isFinal } from '../states';
 import type { Span } from '../stations';
 import type { Instant } from '../time';
 import { bookingTransitions, openStates, type Booking, type Slot } from './model';
+import { getMoveOfferTime } from './moves';
 import { slotEnd } from './slots';
 
 /** Paid for, with its service yet to begin. */
@@ -25,6 +26,10 @@ export function requireAwaitingService(booking: Booking): void {
 
 export function checkInOpens({ slotStart }: Slot): Instant {
   return slotStart - bookingPolicy.checkInOpensBefore;
+}
+
+export function isDueSwap(booking: Booking, now: Instant): boolean {
+  return booking.type === 'swap' && awaitsService(booking) && checkInOpens(booking) <= now;
 }
 
 /** A booking whose window has closed has lapsed, so only the opening needs a check. */
@@ -48,9 +53,36 @@ export function lapsesAt({ checkedInAt, checkInUntil }: Booking): Instant {
   return checkedInAt === null ? checkInUntil + 1 : checkedInAt + bookingPolicy.serviceWait;
 }
 
-/** The station is looked at as check-in opens, as the slot starts, and as the booking lapses. */
+/** Until then, a start that the charger fails is refunded in full. */
+export function getStartDeadline(booking: Booking): Instant {
+  return Math.max(slotEnd(booking), (booking.checkedInAt ?? 0) + bookingPolicy.startGrace);
+}
+
+export function isInVisitWindow(slot: Slot, at: Instant): boolean {
+  const { visitWindow } = bookingPolicy;
+  return slot.slotStart - visitWindow <= at && at <= slotEnd(slot) + visitWindow;
+}
+
+export function getPackHoldStart({ slotStart }: Slot): Instant {
+  return slotStart - bookingPolicy.packHoldLead;
+}
+
+/** From then on, a station that has run out fails the booking. */
+export function getStockCheckStart({ slotStart }: Slot): Instant {
+  return slotStart - bookingPolicy.stockOutWindow;
+}
+
+/** The next time at which the deadline of a booking that awaits its service has work to do. */
 export function nextLook(booking: Booking, now: Instant): Instant {
-  return [checkInOpens(booking), booking.slotStart].find((at) => at > now) ?? lapsesAt(booking);
+  const { type, state } = booking;
+  const times = [
+    ...(type === 'fuel' || type === 'swap' ? [getStockCheckStart(booking)] : []),
+    ...(type === 'swap' ? [getPackHoldStart(booking)] : []),
+    checkInOpens(booking),
+    booking.slotStart,
+    ...(state === 'confirmed' ? [getMoveOfferTime(booking)] : []),
+  ];
+  return times.find((at) => at > now) ?? lapsesAt(booking);
 }
 
 /** From this moment on, cancelling is late. */
@@ -81,10 +113,6 @@ export function cancelTerms(booking: Booking, now: Instant): CancelTerms {
 
 export function noShowFee(booking: Booking): Bill {
   return fee(booking, 'no_show_fee', bookingPolicy.noShowFeePercent);
-}
-
-export function mayMove({ state, moved }: Booking): boolean {
-  return state === 'confirmed' && moved === 'no';
 }
 
 /** The reminders that are still to come. */

@@ -1,11 +1,12 @@
 import { isCharging, type ChargerHold } from '../charging';
 import { isOpenAt, isOpenThroughout } from '../hours';
 import { bookingPolicy } from '../policy';
-import { reliabilityGrade, type Connector, type Station } from '../stations';
+import { getStartBlocker, reliabilityGrade, type Connector, type Station } from '../stations';
 import type { Instant } from '../time';
 import type { Booking, Trouble } from './model';
+import { isShortOfPacks } from './quote';
 import { spanOf } from './slots';
-import { isOwedAt } from './terms';
+import { getStockCheckStart, isOwedAt } from './terms';
 
 export interface Charger {
   connector: Connector;
@@ -39,27 +40,60 @@ export function isNeededByOthers(hold: ChargerHold, { id }: Booking, now: Instan
   );
 }
 
+/** After we stop an earlier charge, that driver's vehicle stays on the gun until it reads free. */
+function isHandoverPending({ handoverAt }: Booking, charger: Charger): boolean {
+  if (!handoverAt) return false;
+  const { status, statusAt } = charger.connector;
+  if (status !== 'available' && status !== 'reserved') return true;
+  return statusAt < handoverAt && isCharging(charger.hold);
+}
+
+function isOccupied(booking: Booking, charger: Charger): boolean {
+  const isHeldForOthers = charger.connector.status === 'reserved' && booking.networkHold === 'none';
+  return isInUse(charger) || isHeldForOthers || isHandoverPending(booking, charger);
+}
+
+/** Outside their own slot, a driver may have the charger only if no other booking needs it. */
+export function isChargerTaken(booking: Booking, charger: Charger, now: Instant): boolean {
+  if (isOccupied(booking, charger)) return true;
+  return !isOwedAt(booking, now) && isNeededByOthers(charger.hold, booking, now);
+}
+
+/** Many networks report a plugged-in vehicle as busy. The driver has said that it is their own. */
+export function applyPlugConfirmation(booking: Booking, site: SiteReport): SiteReport {
+  const { charger } = site;
+  if (charger?.connector.status !== 'charging') return site;
+  const isAnotherVehicle = isCharging(charger.hold) || isHandoverPending(booking, charger);
+  if (isAnotherVehicle) return site;
+  const connector = { ...charger.connector, status: 'available' } as const;
+  return { ...site, charger: { ...charger, connector } };
+}
+
 function chargerTrouble(booking: Booking, station: Station, charger: Charger, now: Instant) {
   const { status } = charger.connector;
   // Neither closing time nor silence mends a charger.
   const unmended =
     booking.trouble === 'broken' && (status === 'outoforder' || status === 'unknown');
   if (unmended || isBroken(station, charger, now)) return 'broken';
-  const heldForOthers = status === 'reserved' && booking.networkHold === 'none';
-  return (isInUse(charger) || heldForOthers) && isOwedAt(booking, now) ? 'occupied' : null;
+  return isOccupied(booking, charger) && isOwedAt(booking, now) ? 'occupied' : null;
 }
 
 function serviceTrouble(booking: Booking, station: Station, charger: Charger | null, now: Instant) {
   switch (booking.type) {
     case 'charge':
-      return charger ? chargerTrouble(booking, station, charger, now) : 'removed';
+      if (!charger || getStartBlocker(charger.connector)) return 'removed';
+      return chargerTrouble(booking, station, charger, now);
     case 'fuel': {
       const offer = station.fuels.find(({ fuel }) => fuel === booking.fuel);
-      return offer?.available ? null : 'out_of_fuel';
+      if (!offer) return 'removed';
+      return offer.available || now < getStockCheckStart(booking) ? null : 'out_of_fuel';
     }
     case 'swap': {
       const stock = station.packs.find(({ packType }) => packType === booking.packType);
-      return (stock?.ready ?? 0) < booking.packCount ? 'out_of_packs' : null;
+      if (!stock) return 'removed';
+      if (now < getStockCheckStart(booking)) return null;
+      const cannotHold = booking.packHold === 'none' && isShortOfPacks(station, booking, now);
+      return cannotHold || stock.ready < booking.packCount ? 'out_of_packs' : null;
     }
     case 'parking':
       return null;
@@ -92,6 +126,8 @@ export function reviewed<Kind extends Booking>(
     ...booking,
     trouble,
     excused: booking.excused || trouble !== null,
+    handoverAt:
+      report.charger && isHandoverPending(booking, report.charger) ? booking.handoverAt : null,
     wasReliable: booking.wasReliable || (report.station !== null && isReliable(report.station)),
   };
 }

@@ -20,6 +20,7 @@ export type BookingErrorCode =
   | 'refund_changed'
   | 'already_moved'
   | 'same_slot'
+  | 'stop_already_booked'
   | 'booking_code_unknown'
   | 'booking_not_redeemed'
   | 'wrong_pack_count'
@@ -38,8 +39,12 @@ export type BookingAlertCode =
   | 'booking_unreliable'
   | 'booking_hold_lost'
   | 'booking_confirmed'
+  | 'booking_move_offer'
+  | 'booking_charger_free'
+  | 'booking_fee_waived'
   | 'booking_expired'
   | 'booking_completed'
+  | 'booking_pay_at_pump'
   | 'booking_no_show'
   | 'booking_failed';
 

@@ -8,6 +8,7 @@ export const bookingPolicy = {
   maxMinutes: { charge: 240, fuel: 30, parking: 240, swap: 30 },
   /** The slot that starts out chosen leaves at least this long to pay. */
   defaultLead: 3 * MINUTE,
+  earliestDefaultTimeOfDay: 7 * HOUR,
   maxUnpaid: 3,
   bookingsPerDriver: { count: 20, per: HOUR },
   checkInOpensBefore: 10 * MINUTE,
@@ -16,6 +17,23 @@ export const bookingPolicy = {
   freeCancelBefore: 60 * MINUTE,
   lateCancelFeePercent: 50,
   noShowFeePercent: 20,
+  maxMoves: 1,
+  maxTripMoves: 3,
+  /** How long before check-in closes an absent driver is offered a move. */
+  moveOfferLead: 10 * MINUTE,
+  /** A moved trip stop starts at most this long after the driver's arrival. */
+  maxArrivalWait: 45 * MINUTE,
+  /** One trip's bookings at one station are the same stop if they start within this of each other. */
+  sameStopWindow: 2 * HOUR,
+  /** After check-in, the driver has at least this long to start, even past the slot's end. */
+  startGrace: 5 * MINUTE,
+  /** Being turned away, or served under another order, this close to the slot waives any fee. */
+  visitWindow: HOUR,
+  /** Running out of fuel or packs excuses only slots that start within this time. */
+  stockOutWindow: 2 * HOUR,
+  packHoldLead: 60 * MINUTE,
+  /** The most packs that one vehicle takes. With fewer free, a swap may be short of them. */
+  lowPackCount: 4,
   /** How long a check-in waits for its service, and a redeemed code for its final amount. */
   serviceWait: 2 * HOUR,
   /** How long before free cancellation ends the driver is reminded. */

@@ -73,6 +73,7 @@ export type RefundReason =
   | 'duplicate_payment'
   | 'wrong_amount'
   | 'meter_correction'
+  | 'fee_waived'
   | 'support';
 
 /** `refunds/{id}` */

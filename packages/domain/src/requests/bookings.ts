@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Booking, CancelTerms, CounterBooking, SwapRecord } from '../bookings';
+import type { ErrorCode } from '../message-codes';
 import type { Paise } from '../money';
 import { bookingPolicy } from '../policy';
 import type { Purchase } from '../purchases';
@@ -42,25 +43,50 @@ export const bookingRequests = {
         stationId: id,
         vehicleId: id,
         wanted,
-        /** `now` is the slot that is under way, which only a swap may take. */
+        /** `now` is the slot that is under way, which only a swap or a fill may take. */
         slotStart: slotStart.or(z.literal('now')),
         slotMinutes: z
           .int()
           .min(cellMinutes)
           .max(24 * 60),
         parking: z.boolean().default(false),
+        /** Links the booking to the driver's other bookings with the same id. */
+        tripId: id.optional(),
         /** The prices that the driver was shown. Dearer ones are refused. */
         shown: z.object({ totalPaise: paise, unitPaise: paise }).optional(),
         pay: payChoice,
       })
-      .refine((order) => order.slotStart !== 'now' || order.wanted.type === 'swap', {
-        path: ['slotStart'],
-      }),
+      .refine(
+        (order) => order.slotStart !== 'now' || ['swap', 'fuel'].includes(order.wanted.type),
+        {
+          path: ['slotStart'],
+        },
+      ),
     result: returns<Purchase>(),
   },
   'booking.checkIn': { who: 'driver', input: purchaseInput, result: returns<Booking>() },
-  /** Checks in too. Where the charger is broken or in use, nothing starts and `trouble` says why. */
-  'booking.startCharge': { who: 'driver', input: purchaseInput, result: returns<Booking>() },
+  /**
+   * Checks in too. Nothing has started while `servedFrom` is null: the booking then has another
+   * `connector` to plug into, or is excused.
+   */
+  'booking.startCharge': {
+    who: 'driver',
+    input: purchaseInput.extend({
+      /** The driver confirms that the vehicle on a busy gun is their own. */
+      pluggedIn: z.boolean().default(false),
+    }),
+    result: returns<Booking>(),
+  },
+  /** Moves a charge to another connector of its station, for the same slot. */
+  'booking.changeBay': {
+    who: 'driver',
+    input: purchaseInput.extend({
+      connectorId: id,
+      /** The price that the driver was shown, for a bay with another tariff. Dearer is refused. */
+      shownPerKwhPaise: paise.optional(),
+    }),
+    result: returns<Booking>(),
+  },
   'booking.cancelTerms': { who: 'driver', input: purchaseInput, result: returns<CancelTerms>() },
   /** Refused unless the refund is the one that the driver agreed to. */
   'booking.cancel': {
@@ -72,6 +98,24 @@ export const bookingRequests = {
     who: 'driver',
     input: purchaseInput.extend({ slotStart }),
     result: returns<Booking>(),
+  },
+  /**
+   * Moves each of a trip's bookings to the first free slot from `arriveAt` on, at an equivalent bay
+   * if necessary. One that needs no move is in neither list.
+   */
+  'booking.moveTrip': {
+    who: 'driver',
+    input: z.object({
+      tripId: id,
+      moves: z.array(purchaseInput.extend({ arriveAt: instant })).max(30),
+    }),
+    result: returns<{ moved: Booking[]; unmoved: { purchaseId: string; code: ErrorCode }[] }>(),
+  },
+  /** The station of the cabinet that a code is on, and the caller's current or recent swap there. */
+  'swap.findCabinet': {
+    who: 'anyone',
+    input: z.object({ code: text(2000) }),
+    result: returns<{ stationId: string; bookingId: string | null }>(),
   },
   /** Names the cabinet that a code is on, for the driver to confirm. */
   'swap.lookUp': { who: 'driver', input: atCabinet, result: returns<{ label: string }>() },

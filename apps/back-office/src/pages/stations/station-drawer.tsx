@@ -128,7 +128,7 @@ export function StationDrawer({ stationId, onClose }: { stationId: string; onClo
         {({ station, connectors }) => (
           <>
             <Toolbar>
-              {(connectors.length > 0 || station.kind === 'hub') && (
+              {(connectors.length > 0 || station.kind === 'hub' || station.kind === 'fuel') && (
                 <LinkButton icon={qrCodeOutline} to={getLabelsLink(stationId)}>
                   {t('stations.labels.title')}
                 </LinkButton>

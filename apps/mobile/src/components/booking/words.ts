@@ -1,5 +1,13 @@
-import { slotEnd, type Service, type Slot } from '@urjapath/domain/bookings';
+import {
+  getFuelQuantity,
+  slotEnd,
+  type Booking,
+  type Service,
+  type Slot,
+} from '@urjapath/domain/bookings';
+import { formatRupees } from '@urjapath/domain/money';
 import type { Instant } from '@urjapath/domain/time';
+import type { Fact } from '@/components/fact-rows';
 import type { ItemProps } from '@/components/item-row';
 import { connectorWords } from '@/components/station/words';
 import { packName } from '@/components/vehicle-words';
@@ -35,4 +43,17 @@ export function serviceItem(service: Service): ItemProps {
     case 'parking':
       return { icon: 'car', title: i18n.t('booking.parkingSpace') };
   }
+}
+
+/** Empty unless a fill exceeded its prepayment, which is all that the bill covers. */
+export function getOverfillRows(booking: Booking): Fact[] {
+  const { type, pumpPaise } = booking;
+  if (type !== 'fuel' || !pumpPaise || pumpPaise <= booking.prepaidPaise) return [];
+  const count = getFuelQuantity(booking, pumpPaise);
+  const quantity = i18n.t(`components.bill.units.${booking.unit}`, { count });
+  return [
+    { label: i18n.t('fill.total'), value: joinFacts([quantity, formatRupees(pumpPaise)]) },
+    { label: i18n.t('fill.prepaid'), value: formatRupees(booking.prepaidPaise) },
+    { label: i18n.t('fill.atPump'), value: formatRupees(pumpPaise - booking.prepaidPaise) },
+  ];
 }

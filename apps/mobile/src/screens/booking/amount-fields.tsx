@@ -1,16 +1,22 @@
 import { chargePlan, type BookingQuote, type Slot } from '@urjapath/domain/bookings';
-import { toPaise, toRupees } from '@urjapath/domain/money';
+import { toPaise, toRupees, type Paise } from '@urjapath/domain/money';
 import { estimateBill, priceSummary } from '@urjapath/domain/tariffs';
 import { MINUTE } from '@urjapath/domain/time';
+import type { Failure } from '@urjapath/domain/wire';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FactRows } from '@/components/fact-rows';
 import { Field } from '@/components/field';
 import { Segments } from '@/components/segments';
-import { formatDuration, formatEnergy, formatPower, sentence } from '@/i18n';
+import { describeFailure, formatDuration, formatEnergy, formatPower, i18n, sentence } from '@/i18n';
 import type { Draft } from './use-draft';
 
 const amountInput = { inputMode: 'decimal', maxLength: 16, selectTextOnFocus: true } as const;
+
+export function describeAmountError(draft: Draft, refusal: Failure | undefined) {
+  if (draft.unreadable) return i18n.t('booking.estimate.unreadable');
+  return refusal?.code.startsWith('amount_') ? describeFailure(refusal) : undefined;
+}
 
 interface Props {
   draft: Draft;
@@ -22,16 +28,18 @@ interface ChargeProps extends Props {
   slot: Slot | null;
   quote: BookingQuote | undefined;
   zone: string;
+  /** What a trip's plan says that this stop costs. It replaces the slot's own estimate. */
+  plannedPaise: Paise | null;
 }
 
-function ChargeEstimate({ draft, slot, quote, zone }: ChargeProps) {
+function ChargeEstimate({ draft, slot, quote, zone, plannedPaise }: ChargeProps) {
   const { t } = useTranslation();
   const vehicle = draft.vehicles.chosen;
   if (quote?.service.type !== 'charge' || !vehicle || !slot) return null;
   const { connector, tariff } = quote.service;
   const plan = chargePlan(vehicle, connector, slot);
   const { perKwh, perKwhPaise, idlePerMinutePaise } = priceSummary(tariff, plan, zone);
-  const { totalPaise } = estimateBill(tariff, plan, zone);
+  const totalPaise = plannedPaise ?? estimateBill(tariff, plan, zone).totalPaise;
   return (
     <FactRows
       facts={[
@@ -41,7 +49,7 @@ function ChargeEstimate({ draft, slot, quote, zone }: ChargeProps) {
             power: formatPower(plan.powerKw),
             length: formatDuration(slot.slotMinutes * MINUTE),
           }),
-          value: formatEnergy(plan.energyWh),
+          value: plannedPaise === null ? formatEnergy(plan.energyWh) : null,
         },
         {
           label: t('booking.estimate.price'),
@@ -57,7 +65,7 @@ function ChargeEstimate({ draft, slot, quote, zone }: ChargeProps) {
             : null,
         },
         {
-          label: t('booking.estimate.cost'),
+          label: t(plannedPaise === null ? 'booking.estimate.cost' : 'booking.trip.cost'),
           value: sentence('booking.estimate.about', { totalPaise }),
         },
       ]}
@@ -67,7 +75,7 @@ function ChargeEstimate({ draft, slot, quote, zone }: ChargeProps) {
 
 export function ChargeAmountFields(props: ChargeProps) {
   const { t } = useTranslation();
-  const { draft, quote, mistake } = props;
+  const { draft, quote, mistake, plannedPaise } = props;
   const { rupees } = draft.typed;
   const prepaid = quote?.service.type === 'charge' ? quote.service.prepaidPaise : null;
   return (
@@ -76,13 +84,13 @@ export function ChargeAmountFields(props: ChargeProps) {
       <Field
         {...amountInput}
         label={t('booking.estimate.prepay')}
-        hint={t('booking.estimate.chargeHint')}
+        hint={t(plannedPaise === null ? 'booking.estimate.chargeHint' : 'booking.trip.prepayHint')}
         prefix="₹"
         value={rupees ?? (prepaid === null ? '' : toRupees(prepaid).toFixed())}
         onChangeText={(text) => draft.retype({ rupees: text })}
         error={mistake}
       />
-      {rupees !== null && (
+      {rupees !== null && plannedPaise === null && (
         <Button
           kind="link"
           label={t('booking.estimate.reset')}

@@ -64,19 +64,26 @@ function Summary({ booking }: { booking: Booking }) {
 export function BookedScreen({ navigation, route }: ScreenProps<'Booked'>) {
   const { t } = useTranslation();
   const query = useBooking(route.params.purchaseId);
+  const isTripStop = Boolean(query.data?.tripId);
   return (
     <Page
       footer={
         <Footer>
+          {isTripStop && (
+            <Button label={t('booking.trip.back')} onPress={() => navigation.popTo('TripPlan')} />
+          )}
           <Button
+            kind={isTripStop ? 'link' : 'main'}
             label={t('booking.booked.view')}
             onPress={() => navigation.replace('Booking', route.params)}
           />
-          <Button
-            kind="link"
-            label={t('booking.booked.home')}
-            onPress={() => navigation.popTo('Tabs')}
-          />
+          {!isTripStop && (
+            <Button
+              kind="link"
+              label={t('booking.booked.home')}
+              onPress={() => navigation.popTo('Tabs')}
+            />
+          )}
         </Footer>
       }
     >

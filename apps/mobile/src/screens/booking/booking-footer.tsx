@@ -11,8 +11,8 @@ import { useAction } from '@/hooks/use-action';
 import { useCountdown } from '@/hooks/use-now';
 import { useOnline } from '@/hooks/use-online';
 import { describeFailure, sentence } from '@/i18n';
-import { buzz } from '@/utils/haptics';
 import { BookAgainButton } from './book-again';
+import { StartFooter } from './start-footer';
 
 interface Props {
   booking: Booking;
@@ -24,7 +24,6 @@ function ArrivalFooter({ booking, scanned }: Props) {
   const navigation = useNavigation();
   const online = useOnline();
   const checkIn = useAction('booking.checkIn');
-  const start = useAction('booking.startCharge');
   const { id: purchaseId, type, state } = booking;
   const opensAt = checkInOpens(booking);
   const early = useCountdown(opensAt) > 0 && state === 'confirmed';
@@ -38,18 +37,10 @@ function ArrivalFooter({ booking, scanned }: Props) {
     if (arrivedByScan) void sendCheckIn({ purchaseId });
   }, [arrivedByScan, sendCheckIn, purchaseId]);
 
-  async function startCharge() {
-    const outcome = await start.run({ purchaseId });
-    if ('result' in outcome && outcome.result.servedFrom !== null) {
-      navigation.navigate('Session', { purchaseId });
-    } else buzz('failure');
-  }
-
   if (type === 'fuel' && state === 'checked_in') return null;
-  const error = start.error ?? checkIn.error;
   return (
     <Footer reason={reason}>
-      {error && <Note tone="red" message={describeFailure(error)} />}
+      {checkIn.error && <Note tone="red" message={describeFailure(checkIn.error)} />}
       <Row wrap>
         {type === 'charge' && state === 'confirmed' && (
           <Button
@@ -68,16 +59,6 @@ function ArrivalFooter({ booking, scanned }: Props) {
             busy={checkIn.busy}
             disabled={disabled}
             onPress={() => void sendCheckIn({ purchaseId })}
-          />
-        )}
-        {type === 'charge' && state === 'checked_in' && (
-          <Button
-            grow
-            icon="flash"
-            label={t('booking.actions.start')}
-            busy={start.busy}
-            disabled={disabled}
-            onPress={startCharge}
           />
         )}
         {type === 'swap' && (
@@ -100,7 +81,10 @@ export function BookingFooter({ purchase, ...props }: Props & { purchase?: Purch
   const open = (screen: 'Payment' | 'Session' | 'Receipt') => () =>
     navigation.navigate(screen, { purchaseId: booking.id });
 
-  if (awaitsService(booking)) return <ArrivalFooter {...props} />;
+  if (awaitsService(booking)) {
+    const canStart = booking.type === 'charge' && booking.state === 'checked_in';
+    return canStart ? <StartFooter {...props} booking={booking} /> : <ArrivalFooter {...props} />;
+  }
   if (booking.state === 'pending_payment') {
     return (
       <Footer>

@@ -1,4 +1,11 @@
-import { awaitsService, mayMove, type Booking } from '@urjapath/domain/bookings';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  awaitsService,
+  getMoveOfferTime,
+  mayMove,
+  slotEnd,
+  type Booking,
+} from '@urjapath/domain/bookings';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,9 +23,12 @@ import { Row } from '@/components/stack';
 import { NavigateButton } from '@/components/station/navigate-button';
 import { GetHelp } from '@/components/support/get-help';
 import { useBooking } from '@/hooks/use-booking';
+import { useNow } from '@/hooks/use-now';
 import { usePurchase } from '@/hooks/use-purchase';
+import { useVehicles } from '@/hooks/use-vehicles';
 import type { ScreenProps } from '@/types/navigation';
 import { Alternatives } from './alternatives';
+import { BayChangeSheet } from './bay-change-sheet';
 import { BookingFooter } from './booking-footer';
 import { CancelSheet } from './cancel-sheet';
 import { CountdownCard } from './countdown-card';
@@ -39,28 +49,40 @@ interface Props {
 
 function Details({ booking, purchase, onMove }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const currentVehicle = useVehicles().data?.find(({ id }) => id === booking.vehicleId);
   const [cancelling, setCancelling] = useState(false);
   const cancel = () => setCancelling(true);
   const { state, type, place, networkHold } = booking;
   const open = state === 'confirmed' || state === 'checked_in';
   const unserved = awaitsService(booking);
   const bill = open ? booking.quote : purchase?.bill;
+  const isRunningLate = mayMove(booking) && now >= getMoveOfferTime(booking);
+  const moveButton = (
+    <Button grow small kind="outline" label={t('booking.move.action')} onPress={onMove} />
+  );
 
   return (
     <>
       {unserved && booking.excused && <TroubleNote booking={booking} onCancel={cancel} />}
       {open && <CountdownCard booking={booking} />}
+      {isRunningLate && (
+        <Note tone="amber" icon="time-outline" message={t('booking.move.offer')}>
+          {moveButton}
+        </Note>
+      )}
       {unserved && booking.trouble && <Alternatives booking={booking} />}
       <Ending booking={booking} purchase={purchase} />
       {type === 'swap' && booking.servedFrom !== null && <SwapProgress booking={booking} />}
-      {unserved && type === 'charge' && !booking.trouble && (
+      {unserved && type === 'charge' && !booking.trouble && now < slotEnd(booking) && (
         <Note tone={holdTones[networkHold]} message={t(`booking.holds.${networkHold}`)} />
       )}
       <PlaceCard
         place={place}
         slot={open ? undefined : booking}
         service={booking}
-        vehicle={purchase?.vehicle}
+        vehicle={open && currentVehicle ? currentVehicle : purchase?.vehicle}
         parking={booking.parkingPaise !== null}
       >
         {open && <NavigateButton kind="outline" small to={place} />}
@@ -68,9 +90,7 @@ function Details({ booking, purchase, onMove }: Props) {
       </PlaceCard>
       {unserved && (
         <Row wrap>
-          {mayMove(booking) && (
-            <Button grow small kind="outline" label={t('booking.move.action')} onPress={onMove} />
-          )}
+          {mayMove(booking) && !isRunningLate && moveButton}
           <Button
             grow
             small
@@ -79,6 +99,13 @@ function Details({ booking, purchase, onMove }: Props) {
             onPress={cancel}
           />
         </Row>
+      )}
+      {open && !!booking.tripId && (
+        <Button
+          kind="link"
+          label={t('booking.trip.back')}
+          onPress={() => navigation.dispatch(StackActions.popTo('TripPlan'))}
+        />
       )}
       {unserved && !booking.excused && <PolicyNote slot={booking} />}
       {bill && bill.lines.length > 0 && (
@@ -98,7 +125,7 @@ function Details({ booking, purchase, onMove }: Props) {
 
 export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
   const { t } = useTranslation();
-  const { purchaseId, scanned = false } = route.params;
+  const { purchaseId, scanned = false, scannedConnectorId } = route.params;
   const query = useBooking(purchaseId);
   const purchase = usePurchase(purchaseId).data;
 
@@ -120,6 +147,14 @@ export function BookingScreen({ navigation, route }: ScreenProps<'Booking'>) {
       <QueryView query={query} skeletons={3}>
         {(booking) => <Details booking={booking} purchase={purchase} onMove={move} />}
       </QueryView>
+      {!!scannedConnectorId && query.data?.type === 'charge' && (
+        <BayChangeSheet
+          booking={query.data}
+          connectorId={scannedConnectorId}
+          onChanged={() => navigation.setParams({ scanned: true, scannedConnectorId: undefined })}
+          onClose={() => navigation.setParams({ scannedConnectorId: undefined })}
+        />
+      )}
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { cellAt } from '@urjapath/domain/bookings';
 import { bookingPolicy, paymentPolicy } from '@urjapath/domain/policy';
 import { fullAddress } from '@urjapath/domain/stations';
 import { MINUTE } from '@urjapath/domain/time';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';
 import { slotTimes } from '@/components/booking/words';
@@ -16,26 +17,33 @@ import { ProviderChoice } from '@/components/provider-choice';
 import { SectionHeading } from '@/components/section-heading';
 import { AccountGate } from '@/components/sign-in/account-gate';
 import { VehicleChooser } from '@/components/vehicle-chooser';
-import { shownPrices, useBookingQuote } from '@/hooks/use-booking-quote';
-import { useBuy } from '@/hooks/use-buy';
+import { useBookingCheckout } from '@/hooks/use-booking-checkout';
+import { useBookingQuote } from '@/hooks/use-booking-quote';
 import { usePayChoice } from '@/hooks/use-pay-choice';
 import type { StationDetails } from '@/hooks/use-station';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { describeFailure, formatDay, formatDuration } from '@/i18n';
-import type { ScreenProps } from '@/types/navigation';
+import type { ScreenProps, StackParams } from '@/types/navigation';
 import { fitsBooking } from '@/utils/booking-fit';
 import { AtStation } from './at-station';
+import { OverlapNote } from './overlap-note';
 import { PlaceCard } from './place-card';
 import { PolicyNote } from './policy-note';
 
-type Props = ScreenProps<'ConfirmBooking'>;
+interface Props {
+  details: StationDetails;
+  order: StackParams['ConfirmBooking'];
+  onChangeTime: () => void;
+  /** Shown under the Pay button. */
+  children?: ReactNode;
+}
 
-function Confirmation({ navigation, route, details }: Props & { details: StationDetails }) {
+export function Confirmation({ details, order, onChangeTime, children }: Props) {
   const { t } = useTranslation();
   const choice = usePayChoice();
-  const buying = useBuy('booking.buy');
+  const buying = useBookingCheckout();
   const { station, choices, now } = details;
-  const { wanted, slotStart, slotMinutes, parking } = route.params;
+  const { wanted, slotStart, slotMinutes, parking } = order;
   const immediate = slotStart === 'now';
   const slot = { slotStart: immediate ? cellAt(now) : slotStart, slotMinutes };
 
@@ -56,19 +64,20 @@ function Confirmation({ navigation, route, details }: Props & { details: Station
       choice={choice}
       buying={buying}
       onPay={(pay) =>
-        quote &&
-        vehicle &&
-        buying.buy({ ...route.params, vehicleId: vehicle.id, shown: shownPrices(quote), pay })
+        quote && vehicle && buying.buy({ ...order, vehicleId: vehicle.id, pay }, quote)
       }
     >
-      {timeIsGone && (
-        <Button kind="outline" label={t('booking.confirm.otherTime')} onPress={navigation.goBack} />
+      {timeIsGone ? (
+        <Button kind="outline" label={t('booking.confirm.otherTime')} onPress={onChangeTime} />
+      ) : (
+        children
       )}
     </PayFooter>
   );
   const grace = formatDuration(bookingPolicy.checkInClosesAfter);
   return (
     <Page title={t('booking.confirm.title')} footer={footer}>
+      <OverlapNote vehicle={vehicle} slot={slot} />
       <PlaceCard
         place={{ name: station.name, address: fullAddress(station) }}
         service={quote?.service}
@@ -117,12 +126,14 @@ function Confirmation({ navigation, route, details }: Props & { details: Station
   );
 }
 
-export function ConfirmScreen(props: Props) {
+export function ConfirmScreen({ navigation, route }: ScreenProps<'ConfirmBooking'>) {
   const { t } = useTranslation();
   return (
     <AccountGate vehicle>
-      <AtStation stationId={props.route.params.stationId} title={t('booking.confirm.title')}>
-        {(details) => <Confirmation {...props} details={details} />}
+      <AtStation stationId={route.params.stationId} title={t('booking.confirm.title')}>
+        {(details) => (
+          <Confirmation details={details} order={route.params} onChangeTime={navigation.goBack} />
+        )}
       </AtStation>
     </AccountGate>
   );

@@ -1,4 +1,10 @@
-import { checkInOpens, lapsesAt, slotEnd, type Booking } from '@urjapath/domain/bookings';
+import {
+  checkInOpens,
+  getStartDeadline,
+  lapsesAt,
+  slotEnd,
+  type Booking,
+} from '@urjapath/domain/bookings';
 import { DAY, SECOND, type Instant } from '@urjapath/domain/time';
 import { useTranslation } from 'react-i18next';
 import { slotWords } from '@/components/booking/words';
@@ -18,13 +24,19 @@ function nextMoment(booking: Booking, now: Instant) {
     return booking.type === 'parking' ? ({ name: 'parked', at: slotEnd(booking) } as const) : null;
   }
   if (now < checkInOpens(booking)) return { name: 'opens', at: checkInOpens(booking) } as const;
+  if (booking.type === 'charge' && booking.state === 'checked_in') {
+    const at = getStartDeadline(booking);
+    if (now <= at) return { name: 'starts', at } as const;
+  }
   const name = booking.state === 'checked_in' ? 'waits' : 'closes';
   return { name, at: lapsesAt(booking) } as const;
 }
 
-function nextStep({ type, state, servedFrom }: Booking) {
+function nextStep(booking: Booking, now: Instant) {
+  const { type, state, servedFrom } = booking;
   if (state === 'confirmed') return `${type}.checkIn` as const;
   if (servedFrom !== null || type === 'parking') return `${type}.underWay` as const;
+  if (type === 'charge' && now > slotEnd(booking)) return 'charge.overdue';
   return `${type}.checkedIn` as const;
 }
 
@@ -54,7 +66,7 @@ export function CountdownCard({ booking }: { booking: Booking }) {
         </Stack>
       )}
       <Divider />
-      <Text>{t(`booking.steps.${nextStep(booking)}`)}</Text>
+      <Text>{t(`booking.steps.${nextStep(booking, now)}`)}</Text>
     </FeatureCard>
   );
 }

@@ -1,6 +1,9 @@
 import type { Booking } from '@urjapath/domain/bookings';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { useTranslation } from 'react-i18next';
+import { getOverfillRows } from '@/components/booking/words';
+import { Card } from '@/components/card';
+import { FactRows } from '@/components/fact-rows';
 import { Outcome } from '@/components/outcome';
 import { sentence } from '@/i18n';
 
@@ -24,6 +27,21 @@ export function Ending({ booking, purchase }: { booking: Booking; purchase?: Pur
   const { t } = useTranslation();
   const { state, failure } = booking;
   if (state === 'confirmed' || state === 'checked_in') return null;
+  const overfillRows = getOverfillRows(booking);
+  if (overfillRows.length > 0) {
+    return (
+      <>
+        <Outcome
+          {...marks.completed}
+          title={t('booking.ending.completed')}
+          message={t('fill.overfilled')}
+        />
+        <Card>
+          <FactRows facts={overfillRows} />
+        </Card>
+      </>
+    );
+  }
   const message = purchase?.closedAt ? moneyWords(purchase) : undefined;
   return failure ? (
     <Outcome tone="red" icon="close" title={t(`booking.failures.${failure}`)} message={message} />

@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { cancelsFree, resourcesOf, slotEnd, type Booking } from '@urjapath/domain/bookings';
+import {
+  cancelsFree,
+  getMovesLeft,
+  resourcesOf,
+  slotEnd,
+  type Booking,
+} from '@urjapath/domain/bookings';
 import { bookingPolicy } from '@urjapath/domain/policy';
-import type { Station } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
 import { slotWords } from '@/components/booking/words';
 import { Note } from '@/components/note';
@@ -11,6 +16,7 @@ import { TaskFooter } from '@/components/task-footer';
 import { Text } from '@/components/text';
 import { useAction } from '@/hooks/use-action';
 import { useBooking } from '@/hooks/use-booking';
+import type { StationDetails } from '@/hooks/use-station';
 import { formatTime } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
 import { AtStation } from './at-station';
@@ -18,12 +24,16 @@ import { DayStrip } from './day-strip';
 import { TimeGrid } from './time-grid';
 import { useSlotChoice } from './use-slot-choice';
 
-function MovePage({ booking, station }: { booking: Booking; station: Station }) {
+function MovePage({ booking, details }: { booking: Booking; details: StationDetails }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const task = useAction('booking.move');
+  const { station, choices } = details;
+  const connectorId = booking.type === 'charge' ? booking.connector.id : null;
+  const movesLeft = getMovesLeft(booking);
   const choice = useSlotChoice({
     station,
+    connector: choices.find(({ connector }) => connector.id === connectorId)?.connector ?? null,
     resources: resourcesOf(booking),
     minutes: booking.slotMinutes,
     startAt: booking.slotStart,
@@ -53,7 +63,11 @@ function MovePage({ booking, station }: { booking: Booking; station: Station }) 
     >
       <Note
         title={t('booking.move.from', { slot: slotWords(booking, now) })}
-        message={t('booking.move.once')}
+        message={
+          movesLeft === Infinity
+            ? t('booking.move.unlimited')
+            : t('booking.move.left', { movesLeft })
+        }
       >
         {!cancelsFree(booking, now) && (
           <Text>
@@ -77,7 +91,7 @@ export function MoveScreen({ route }: ScreenProps<'MoveBooking'>) {
   const title = t('booking.move.title');
   return booking ? (
     <AtStation stationId={booking.stationId} title={title}>
-      {({ station }) => <MovePage booking={booking} station={station} />}
+      {(details) => <MovePage booking={booking} details={details} />}
     </AtStation>
   ) : (
     <Page title={title}>

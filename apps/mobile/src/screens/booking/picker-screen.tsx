@@ -9,6 +9,7 @@ import { slotWords } from '@/components/booking/words';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Footer } from '@/components/footer';
+import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { SectionHeading } from '@/components/section-heading';
 import { AccountGate } from '@/components/sign-in/account-gate';
@@ -23,7 +24,7 @@ import { useOnline } from '@/hooks/use-online';
 import type { StationDetails } from '@/hooks/use-station';
 import { describeFailure, formatDuration, sentence } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
-import { ChargeAmountFields, FuelAmountFields } from './amount-fields';
+import { ChargeAmountFields, describeAmountError, FuelAmountFields } from './amount-fields';
 import { AtStation } from './at-station';
 import { DayStrip } from './day-strip';
 import { PolicyNote } from './policy-note';
@@ -41,16 +42,17 @@ function Picker({ navigation, route, details }: Props & { details: StationDetail
   const draft = useDraft(details, route.params);
   const { type, wanted, connector, vehicles, parking, minutes } = draft;
   const resources = resourcesFor(type, connector?.evseKey, parking);
-  const choice = useSlotChoice({ station, resources, minutes, startAt: route.params.startAt });
-  const { chosen, now } = choice;
+  const { startAt, trip } = route.params;
+  const choice = useSlotChoice({ station, connector, resources, minutes, startAt });
+  const { chosen, now, opensAt } = choice;
+  const notOpenYet = opensAt === null ? null : sentence('booking.trip.opens', { opensAt });
 
   const quoteFor = useBookingQuote(station, connector, vehicles.chosen);
   const price = (slot: Slot | null): Pricing =>
     slot && wanted ? quoteFor({ ...slot, wanted, parking }) : {};
   const { quote, refusal } = price(chosen);
   const refused = refusal && describeFailure(refusal);
-  const amountRefused = refusal?.code.startsWith('amount_') ? refused : undefined;
-  const mistake = draft.unreadable ? t('booking.estimate.unreadable') : amountRefused;
+  const mistake = describeAmountError(draft, refusal);
 
   function priceTag(slot: Slot): string | null {
     const priced = price(slot).quote;
@@ -67,14 +69,15 @@ function Picker({ navigation, route, details }: Props & { details: StationDetail
     if (connector && isBroken(station, { connector, hold: noHold(connector.evseKey) }, now)) {
       return t('errors.charger_broken');
     }
-    return chosen ? (mistake ?? refused) : t('booking.picker.needsTime');
+    return chosen ? (mistake ?? refused) : (notOpenYet ?? t('booking.picker.needsTime'));
   }
   const obstacle = findObstacle();
 
   function proceed() {
     if (!chosen || !wanted || !vehicles.chosen) return;
     vehicles.choose(vehicles.chosen.id);
-    navigation.navigate('ConfirmBooking', { stationId: station.id, ...chosen, wanted, parking });
+    const order = { stationId: station.id, ...chosen, wanted, parking };
+    navigation.navigate('ConfirmBooking', { ...order, tripId: trip?.id });
   }
 
   return (
@@ -95,22 +98,32 @@ function Picker({ navigation, route, details }: Props & { details: StationDetail
         </Footer>
       }
     >
+      {trip && (
+        <Note
+          tone={notOpenYet ? 'amber' : 'blue'}
+          icon="navigate-outline"
+          title={notOpenYet ?? undefined}
+          message={sentence('booking.trip.arrival', { arriveAt: trip.arriveAt })}
+        />
+      )}
       <DayStrip choice={choice} />
       <ServiceChoice details={details} draft={draft} />
       <VehicleChooser vehicles={vehicles} />
       <TimeGrid choice={choice} describe={priceTag}>
-        <Row spread wrap>
-          <Text bold>{t('booking.picker.length')}</Text>
-          <Stepper
-            label={t('booking.picker.length')}
-            value={minutes}
-            min={bookingPolicy.cellMinutes}
-            max={bookingPolicy.maxMinutes[type]}
-            step={bookingPolicy.cellMinutes}
-            format={(value) => formatDuration(value * MINUTE)}
-            onChange={draft.setMinutes}
-          />
-        </Row>
+        {draft.hasLength && (
+          <Row spread wrap>
+            <Text bold>{t('booking.picker.length')}</Text>
+            <Stepper
+              label={t('booking.picker.length')}
+              value={minutes}
+              min={bookingPolicy.cellMinutes}
+              max={bookingPolicy.maxMinutes[type]}
+              step={bookingPolicy.cellMinutes}
+              format={(value) => formatDuration(value * MINUTE)}
+              onChange={draft.setMinutes}
+            />
+          </Row>
+        )}
       </TimeGrid>
       {station.parking && type !== 'parking' && (
         <Card>
@@ -132,6 +145,7 @@ function Picker({ navigation, route, details }: Props & { details: StationDetail
             slot={chosen}
             quote={quote}
             zone={station.timeZone}
+            plannedPaise={trip?.costPaise ?? null}
           />
         )}
         {type === 'fuel' && <FuelAmountFields draft={draft} mistake={mistake} />}

@@ -11,7 +11,8 @@ export function PolicyNote({ slot }: { slot: Slot & Partial<Pick<Booking, 'moved
   const { t } = useTranslation();
   const freeUntilAt = lateFrom(slot);
   const stillFree = useNow() < freeUntilAt && slot.moved !== 'late';
-  const { lateCancelFeePercent, noShowFeePercent, checkInClosesAfter } = bookingPolicy;
+  const { lateCancelFeePercent, noShowFeePercent, checkInClosesAfter, serviceWait } = bookingPolicy;
+  const isCheckedIn = slot.state === 'checked_in';
   return (
     <Note
       tone="amber"
@@ -22,14 +23,12 @@ export function PolicyNote({ slot }: { slot: Slot & Partial<Pick<Booking, 'moved
         percent: 100 - lateCancelFeePercent,
       })}
     >
-      {slot.state !== 'checked_in' && (
-        <Text>
-          {t('booking.policy.noShow', {
-            grace: formatDuration(checkInClosesAfter),
-            percent: noShowFeePercent,
-          })}
-        </Text>
-      )}
+      <Text>
+        {t(isCheckedIn ? 'booking.policy.unused' : 'booking.policy.noShow', {
+          grace: formatDuration(isCheckedIn ? serviceWait : checkInClosesAfter),
+          percent: noShowFeePercent,
+        })}
+      </Text>
       <Text>{t('booking.policy.stationFails')}</Text>
     </Note>
   );

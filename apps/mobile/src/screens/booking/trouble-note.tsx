@@ -3,15 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Note } from '@/components/note';
 
-/** Says how the station is failing the driver, or that it did, and that no fee applies. */
+function getAdviceKey({ trouble, handoverAt }: Booking) {
+  if (handoverAt) return 'handover';
+  return trouble === 'occupied' ? 'wait' : 'noFee';
+}
+
+/** Says why an excused booking costs no fee, and what the driver can do. */
 export function TroubleNote({ booking, onCancel }: { booking: Booking; onCancel: () => void }) {
   const { t } = useTranslation();
-  const { trouble } = booking;
+  const { trouble, excuseReason } = booking;
   return (
     <Note
       tone={trouble ? 'red' : 'blue'}
-      title={t(`booking.troubles.${trouble ?? 'earlier'}`)}
-      message={t(trouble === 'occupied' ? 'booking.troubles.wait' : 'booking.troubles.noFee')}
+      title={t(`booking.troubles.${trouble ?? excuseReason ?? 'earlier'}`)}
+      message={t(`booking.troubles.${getAdviceKey(booking)}`)}
     >
       <Button kind="outline" small label={t('booking.cancel.freeAction')} onPress={onCancel} />
     </Note>

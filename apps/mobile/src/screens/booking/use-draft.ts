@@ -9,12 +9,13 @@ import type { StationDetails } from '@/hooks/use-station';
 import { useVehicles } from '@/hooks/use-vehicles';
 import type { StackParams } from '@/types/navigation';
 import { fitsBooking, fuelsFor } from '@/utils/booking-fit';
+import { isBookable, useFreeBay } from './use-free-bay';
 
 function defaultConnector({ choices }: StationDetails, vehicle: Vehicle | null): Connector | null {
   const fitting = choices.filter(
     ({ connector }) => vehicle && takesPlug(vehicle, connector.standard),
   );
-  const working = fitting.find(({ status, price }) => price && status !== 'outoforder');
+  const working = fitting.find(isBookable);
   return (working ?? fitting[0] ?? choices[0])?.connector ?? null;
 }
 
@@ -41,11 +42,14 @@ function readAmount({ by, rupees, quantity }: TypedAmount): FuelAmount | null {
 export function useDraft(details: StationDetails, given: StackParams['SlotPicker']) {
   const { station, choices } = details;
   const { type = 'charge', vehicleId } = given;
-  const [connectorId, setConnectorId] = useState(given.connectorId);
+  const [pickedConnectorId, setConnectorId] = useState<string>();
   const [pickedFuel, setFuel] = useState(given.fuel);
   const [parks, setParking] = useState(given.parking ?? false);
+  // A fill or a swap takes minutes, so its driver is not asked how long.
+  const hasLength = type === 'charge' || type === 'parking';
+  const givenMinutes = hasLength ? given.minutes : undefined;
   const [minutes, setMinutes] = useState(
-    fitMinutes(type, given.minutes ?? bookingPolicy.defaultMinutes[type]),
+    fitMinutes(type, givenMinutes ?? bookingPolicy.defaultMinutes[type]),
   );
   const firstPaise = given.amountPaise ?? (type === 'fuel' ? bookingPolicy.defaultFuelPaise : null);
   const [typed, setTyped] = useState<TypedAmount>({
@@ -57,8 +61,15 @@ export function useDraft(details: StationDetails, given: StackParams['SlotPicker
   const usual = useVehicles((vehicle) =>
     choices.some(({ connector }) => takesPlug(vehicle, connector.standard)),
   );
+  const connectorId = pickedConnectorId ?? given.connectorId;
   const named = choices.find((choice) => choice.connector.id === connectorId)?.connector;
-  const connector = type === 'charge' ? (named ?? defaultConnector(details, usual.chosen)) : null;
+  const connector = useFreeBay(details, {
+    preferred: type === 'charge' ? (named ?? defaultConnector(details, usual.chosen)) : null,
+    vehicle: usual.chosen,
+    // A bay that the driver picked is never replaced by another.
+    startAt: pickedConnectorId ? undefined : given.startAt,
+    slotMinutes: minutes,
+  });
   const vehicles = useVehicles(fitsBooking(type, station, connector));
   const chooseVehicle = useEffectEvent(vehicles.choose);
   useEffect(() => {
@@ -86,6 +97,7 @@ export function useDraft(details: StationDetails, given: StackParams['SlotPicker
     setFuel,
     parking: parks && station.parking !== null,
     setParking,
+    hasLength,
     minutes,
     setMinutes,
     typed,

@@ -1,6 +1,6 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import { useTranslation } from 'react-i18next';
-import { slotTimes } from '@/components/booking/words';
+import { getOverfillRows, slotTimes } from '@/components/booking/words';
 import { FactRows } from '@/components/fact-rows';
 import { packFacts } from '@/components/swap/words';
 import { useBooking, useSwapRecord } from '@/hooks/use-booking';
@@ -24,6 +24,7 @@ export function BookingFacts({ purchase }: { purchase: Purchase }) {
           label: t('purchase.kinds.fuel'),
           value: booking.type === 'fuel' ? t(`fuels.${booking.fuel}`) : null,
         },
+        ...getOverfillRows(booking),
         ...(swap ? packFacts(swap) : []),
       ]}
     />

@@ -4,26 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { CodeScanner } from '@/components/scanner/code-scanner';
 import { ScanProblemSheet } from '@/components/scanner/scan-problem-sheet';
 import { useAction } from '@/hooks/use-action';
+import { useBookingScan } from '@/hooks/use-booking-scan';
 import { useFlags } from '@/hooks/use-flags';
 import { useLocation } from '@/hooks/use-location';
 import type { CodeSource } from '@/hooks/use-scan-gate';
+import { useSetting } from '@/hooks/use-setting';
 import { isUnmatchedCode, useVehicleLookup } from '@/hooks/use-vehicle-lookup';
 import { describeFailure } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
 import { canUse, MatchSheet } from './match-sheet';
-import { useCabinetHandover } from './use-cabinet-handover';
 
 export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   const { t } = useTranslation();
   const { position } = useLocation();
   const { isOn } = useFlags();
+  const [mode] = useSetting('mode');
   const chargerLookup = useAction('charge.lookUp');
   const vehicleLookup = useVehicleLookup();
-  const tryAsCabinet = useCabinetHandover();
+  const bookingScan = useBookingScan();
   const [match, setMatch] = useState<ChargerMatch | null>(null);
 
   function proceed({ connector, bookingId }: ChargerOffer) {
     setMatch(null);
+    if (bookingScan.openBayChange(connector)) return;
     if (bookingId) navigation.popTo('Booking', { purchaseId: bookingId, scanned: true });
     else
       navigation.navigate('ChargeAmount', {
@@ -35,10 +38,11 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   async function lookUpNonCharger(code: string) {
     const isVehicle = isOn('sharedMobility') && (await vehicleLookup.lookUpVehicle(code));
     if (isVehicle) chargerLookup.reset();
-    else tryAsCabinet(code);
+    else await bookingScan.openCabinet(code);
   }
 
   function lookUp(code: string, source: CodeSource | 'link') {
+    if (bookingScan.openFill(code)) return Promise.resolve();
     return chargerLookup.run({ code, near: position ?? undefined }).then(async (outcome) => {
       if ('error' in outcome) {
         if (outcome.error.code === 'charger_not_registered') await lookUpNonCharger(code);
@@ -63,7 +67,8 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
   }, [linked]);
 
   const vehicleError = isUnmatchedCode(vehicleLookup.error) ? null : vehicleLookup.error;
-  const error = vehicleLookup.busy ? null : (vehicleError ?? chargerLookup.error);
+  const error =
+    vehicleLookup.busy || bookingScan.busy ? null : (vehicleError ?? chargerLookup.error);
 
   function clearErrors() {
     chargerLookup.reset();
@@ -74,8 +79,8 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
     <>
       <CodeScanner
         title={t('scan.title')}
-        hint={t('scan.hint')}
-        label={t('scan.codeLabel')}
+        hint={t(mode === 'fuel' ? 'fill.scanHint' : 'scan.hint')}
+        label={t(mode === 'fuel' ? 'fill.codeLabel' : 'scan.codeLabel')}
         onCode={lookUp}
         paused={match !== null || error !== null}
       />

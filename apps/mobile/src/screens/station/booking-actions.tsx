@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { switchFor, takesBookings, type BookingType } from '@urjapath/domain/bookings';
 import { offers } from '@urjapath/domain/flags';
+import { getStartBlocker } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '@/components/button';
 import { useOnline } from '@/hooks/use-online';
@@ -9,7 +10,7 @@ import type { SectionProps } from './sections/props';
 /** Whether a station has something of this type, takes bookings for it and has them switched on. */
 export function canBook({ station, operator, selected }: SectionProps, type: BookingType): boolean {
   const sold = {
-    charge: Boolean(selected?.price),
+    charge: Boolean(selected?.price && !getStartBlocker(selected.connector)),
     fuel: station.fuels.length > 0,
     swap: station.packs.length > 0,
     parking: true,

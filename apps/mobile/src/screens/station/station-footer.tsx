@@ -10,8 +10,8 @@ import { useOnline } from '@/hooks/use-online';
 import type { ConnectorChoice } from '@/hooks/use-station';
 import { useTheme } from '@/theme';
 import { BookButton, canBook } from './booking-actions';
+import { ImmediateFooter } from './immediate-footer';
 import type { SectionProps } from './sections/props';
-import { SwapFooter } from './swap-footer';
 
 function obstacleTo({ status, price }: ConnectorChoice, closed: boolean) {
   if (closed) return 'closed';
@@ -27,11 +27,11 @@ export function StationFooter(at: SectionProps) {
   const { compact } = useTheme();
 
   if (!selected) {
-    if (canBook(at, 'swap')) return <SwapFooter {...at} />;
-    const bookable = canBook(at, 'fuel');
+    if (canBook(at, 'swap')) return <ImmediateFooter at={at} type="swap" />;
+    if (canBook(at, 'fuel')) return <ImmediateFooter at={at} type="fuel" />;
     return (
-      <Footer reason={bookable && !online ? t('components.needsConnection') : null}>
-        {bookable ? <BookButton at={at} type="fuel" /> : <NavigateButton to={station} />}
+      <Footer>
+        <NavigateButton to={station} />
       </Footer>
     );
   }

@@ -1,0 +1,33 @@
+import {
+  cancelsFree,
+  cancelTerms,
+  requireAwaitingService,
+  type Booking,
+  type CancelTerms,
+} from '@urjapath/domain/bookings';
+import { Refusal } from '@urjapath/domain/errors';
+import type { Paise } from '@urjapath/domain/money';
+import type { Work } from '../core/work';
+import { readInvoiceParties } from '../invoices/issue';
+import { settle } from '../purchases/settle';
+import { bookings } from './records';
+import { excuseIfChargingSeparately } from './same-service';
+import { readSite, saveReview } from './trouble';
+
+export async function termsNow(work: Work, before: Booking): Promise<CancelTerms> {
+  requireAwaitingService(before);
+  const booking = await saveReview(work, before, await readSite(work, before));
+  if (!cancelsFree(booking, work.now)) await excuseIfChargingSeparately(work, booking);
+  return cancelTerms(await work.need(bookings, booking.id), work.now);
+}
+
+export async function cancelBooking(work: Work, booking: Booking, agreedRefund: Paise) {
+  const [{ fee, refundPaise }] = await Promise.all([
+    termsNow(work, booking),
+    // Prefetched for `settle`.
+    readInvoiceParties(work, booking),
+  ]);
+  if (refundPaise !== agreedRefund) throw new Refusal('refund_changed', { refundPaise });
+  await settle(work, booking.id, { bill: fee, status: 'cancelled', reason: 'cancelled' });
+  return work.need(bookings, booking.id);
+}
