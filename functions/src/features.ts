@@ -2,6 +2,7 @@ import { accessControl } from './access';
 import { accounts } from './accounts';
 import { pushAlerts } from './alerts';
 import { slotBooking } from './bookings';
+import { bookkeeping } from './books';
 import { batteryCare } from './care';
 import { charging } from './charging';
 import type { Feature } from './core/feature';
@@ -47,6 +48,7 @@ export const features: Feature[] = [
   rewards,
   invoicing,
   fleetAccounts,
+  bookkeeping,
   reconciliation,
   spending,
   privacy,

@@ -79,7 +79,8 @@ test(
     const page = await openApp({ as: driver });
     await openLatestReceipt(page);
     await button(page, /^Tax invoice/).click();
-    await expect(factRow(page, 'IGST 18%')).toContainText('₹18.00');
+    await expect(factRow(page, 'SGST 9%')).toContainText('₹9.00');
+    await expect(factRow(page, 'Place of supply')).toContainText('Karnataka');
     await expect(group(page, 'Total')).toContainText('₹118.00');
     await checkpoint(page, 'tax invoice');
 

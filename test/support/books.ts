@@ -2,6 +2,12 @@ import type { Server } from '@urjapath/functions/core/server';
 import { formatDiscrepancy, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
 import { reconcilePages } from '@urjapath/functions/reconcile/run';
 
+export const BANK_ACCOUNT = {
+  holderName: 'Sample Energy Private Limited',
+  accountNumber: '000123456789',
+  ifsc: 'ZZZZ0000001',
+};
+
 /** Runs the product's reconciliation over the whole history. */
 export async function findDiscrepancies(server: Server): Promise<Discrepancy[]> {
   const discrepancies: Discrepancy[] = [];

@@ -33,7 +33,14 @@ export function buildInvoice(overrides: SaleOverrides = {}): Invoice {
     ]),
     ...overrides.purchase,
   } as Sale['purchase'];
-  const sale = { seller: KARNATAKA_SELLER, billing: null, delivery: null, ...overrides, purchase };
+  const sale = {
+    seller: KARNATAKA_SELLER,
+    billing: null,
+    delivery: null,
+    stationStateCode: '29',
+    ...overrides,
+    purchase,
+  };
   const draft = draftInvoice(sale, Date.parse('2030-01-07T10:00:00+05:30'));
   return { ...draft, number: invoiceNumber(draft, 1) };
 }

@@ -8,8 +8,10 @@ import { ownedBy } from '../purchases/owner';
 import { purchases } from '../purchases/records';
 import { assignVehicle } from './assign-vehicle';
 import { adoptInvoices, issueInvoice, issueNote } from './issue';
+import { lateInvoicing } from './missing-gstin';
 import { invoiceNumbering, invoicesOf, withNumbers } from './numbering';
 import { billingDetails, invoices } from './records';
+import { sellerHandlers } from './seller-requests';
 
 const handlers: Handlers<keyof typeof invoiceRequests> = {
   'billing.get': async ({ server, caller }) => ({
@@ -42,7 +44,8 @@ const handlers: Handlers<keyof typeof invoiceRequests> = {
 };
 
 export const invoicing: Feature = {
-  handlers,
+  handlers: { ...handlers, ...sellerHandlers },
+  jobs: [lateInvoicing],
   deadlines: [invoiceNumbering],
   listeners: [issueInvoice, issueNote, adoptInvoices],
 };

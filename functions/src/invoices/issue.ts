@@ -1,55 +1,74 @@
-import { PLATFORM, type LegalDetails, type Operator } from '@urjapath/domain/flags';
-import { draftInvoice, draftNote, energyOf } from '@urjapath/domain/invoices';
-import type { Purchase } from '@urjapath/domain/purchases';
+import { newOperator, PLATFORM } from '@urjapath/domain/flags';
+import {
+  draftInvoice,
+  draftNote,
+  energyOf,
+  getLateInvoiceId,
+  getSeller,
+  type StoredInvoice,
+} from '@urjapath/domain/invoices';
+import { isSale, type Purchase } from '@urjapath/domain/purchases';
+import { inferStateCode } from '@urjapath/domain/station-state';
 import type { Work } from '../core/work';
 import { purchaseAdopted } from '../purchases/adopt';
 import { purchaseCredited, purchaseSettled } from '../purchases/records';
 import { operators } from '../settings/flags';
 import { goodsOrders } from '../shop/records';
 import { recordSpending } from '../spending/months';
+import { stations } from '../stations/records';
 import { billingDetails, invoices } from './records';
 
 /** Takes no locks, so that a seller's sales do not contend. Calling it early prefetches. */
 export async function readInvoiceParties(
   work: Work,
-  { operatorId, userId }: Pick<Purchase, 'operatorId' | 'userId'>,
+  { operatorId, userId, stationId }: Pick<Purchase, 'operatorId' | 'userId' | 'stationId'>,
 ) {
-  const [operator, billing] = await Promise.all([
+  const [operator, billing, station] = await Promise.all([
     work.getUnlocked(operators, operatorId),
     userId ? work.getUnlocked(billingDetails, userId) : null,
+    stationId ? work.getUnlocked(stations, stationId) : null,
   ]);
-  return { operator, billing };
+  return { operator, billing, station };
 }
 
-function getSeller(operator: Operator | null, { operatorId, title }: Purchase): LegalDetails {
-  const name = operator?.name ?? (operatorId === PLATFORM ? 'Urjapath' : title);
-  return operator?.legal ?? { name, address: '', gstin: null };
+export function storeInvoice(work: Work, invoice: StoredInvoice): void {
+  recordSpending(work, work.create(invoices, invoice));
 }
 
 export const issueInvoice = purchaseSettled.listen(async (work, purchase) => {
-  const { id, product, paidPaise } = purchase;
-  if (paidPaise === 0) return;
-  const [{ operator, billing }, goods] = await Promise.all([
+  const { id, product, operatorId, title, funding } = purchase;
+  if (purchase.bill.totalPaise === 0 || !isSale(purchase)) return;
+  const [{ operator, billing, station }, goods] = await Promise.all([
     readInvoiceParties(work, purchase),
     product === 'goods' ? work.get(goodsOrders, id) : null,
   ]);
+  const stationStateCode =
+    station && (operator?.stationStates?.[station.id] ?? inferStateCode(station));
+  const defaultName = operatorId === PLATFORM ? 'Urjapath' : title;
   const sale = {
     purchase,
-    seller: getSeller(operator, purchase),
-    billing: billing?.details ?? null,
+    seller: getSeller(operator ?? newOperator(operatorId, defaultName), stationStateCode),
+    billing: funding?.billing ?? billing?.details ?? null,
     delivery: goods?.address ?? null,
+    stationStateCode,
   };
-  recordSpending(work, work.create(invoices, draftInvoice(sale, work.now)));
+  storeInvoice(work, draftInvoice(sale, work.now));
 });
+
+/** The purchase's first document, or the tax invoice that has replaced it. */
+async function readCurrentInvoice(work: Work, purchaseId: string) {
+  const first = await work.get(invoices, purchaseId);
+  const isReplaced = first?.missingGstin === null;
+  return isReplaced ? work.get(invoices, getLateInvoiceId(purchaseId)) : first;
+}
 
 export const issueNote = purchaseCredited.listen(
   async (work, { purchase, refund, credit, before }) => {
-    const invoice = await work.get(invoices, purchase.id);
+    const invoice = await readCurrentInvoice(work, purchase.id);
     // Paperwork must never hold up a refund.
     if (!invoice) return;
     const energyWh = energyOf(before) - energyOf(purchase.bill ?? before);
-    const note = draftNote(invoice, { id: refund.id, bill: credit, energyWh }, work.now);
-    recordSpending(work, work.create(invoices, note));
+    storeInvoice(work, draftNote(invoice, { id: refund.id, bill: credit, energyWh }, work.now));
   },
 );
 

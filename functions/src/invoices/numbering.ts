@@ -1,4 +1,9 @@
-import { invoiceNumber, isNote, type Invoice, type StoredInvoice } from '@urjapath/domain/invoices';
+import {
+  invoiceForms,
+  invoiceNumber,
+  type Invoice,
+  type StoredInvoice,
+} from '@urjapath/domain/invoices';
 import { invoicePolicy } from '@urjapath/domain/policy';
 import { readAll } from '../core/collection';
 import type { Deadline, Server } from '../core/server';
@@ -49,9 +54,10 @@ export async function withNumbers(server: Server, found: StoredInvoice[]): Promi
   return (await Promise.all(latest)).filter(hasNumber);
 }
 
-/** A purchase's invoice, and then its notes. */
+/** A purchase's documents, in the order of their issue. */
 export async function invoicesOf(server: Server, purchaseId: string): Promise<Invoice[]> {
   const found = await readAll(invoices.in(server.db).where('purchaseId', '==', purchaseId));
-  found.sort((a, b) => Number(isNote(a)) - Number(isNote(b)) || a.issuedAt - b.issuedAt);
+  const getRank = ({ form }: StoredInvoice) => invoiceForms.indexOf(form);
+  found.sort((a, b) => getRank(a) - getRank(b) || a.issuedAt - b.issuedAt);
   return withNumbers(server, found);
 }

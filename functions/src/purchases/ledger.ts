@@ -10,6 +10,7 @@ const totalOfKind = {
   refunded: 'refundedPaise',
   loss: 'lossPaise',
   returned: null,
+  difference: null,
 } as const satisfies Record<LedgerEntry['kind'], keyof Purchase | null>;
 
 /** The only way that a purchase's totals change, so they always equal the sums of its entries. */

@@ -1,14 +1,20 @@
 import { sumBy } from '@urjapath/domain/groups';
 import { isNote } from '@urjapath/domain/invoices';
+import { isSale } from '@urjapath/domain/purchases';
 import { invoices as invoiceCollection } from '../invoices/records';
 import { type Discrepancy } from './discrepancy';
 import type { PurchaseRecords } from './purchase-records';
 import type { Snapshot } from './snapshot';
 
-/** A paid, settled purchase has one invoice. Its total minus its notes equals `keptPaise`. */
-export function checkInvoices({ purchase, invoices }: PurchaseRecords): Discrepancy[] {
-  const expectedCount = purchase.state === 'settled' && purchase.paidPaise > 0 ? 1 : 0;
-  const count = invoices.filter((invoice) => !isNote(invoice)).length;
+/** A sale that kept money has one uncancelled invoice. Its total minus its notes equals `keptPaise`. */
+export function checkInvoices(records: PurchaseRecords): Discrepancy[] {
+  const { purchase, invoices, ledgerEntries } = records;
+  if (!isSale(purchase)) return [];
+  const expectedCount = ledgerEntries.some(({ kind }) => kind === 'kept') ? 1 : 0;
+  // Format 1 also numbered receipts for ₹0, and they stay as issued.
+  const count =
+    invoices.filter((invoice) => !isNote(invoice) && invoice.bill.totalPaise > 0).length -
+    invoices.filter(({ form }) => form === 'cancellation_note').length;
   const netPaise = sumBy(
     invoices,
     (invoice) => invoice.bill.totalPaise * (isNote(invoice) ? -1 : 1),

@@ -9,6 +9,7 @@ import type {
   Query,
   QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
+import { operatorAccounts, platformBooks, statements } from '../books/records';
 import { chargerHolds, sessions } from '../charging/records';
 import type { Stored } from '../core/collection';
 import { fleets } from '../fleets/records';
@@ -17,6 +18,7 @@ import { invoiceSeries } from '../invoices/records';
 import { purchases, refunds } from '../purchases/records';
 import { products } from '../shop/records';
 import { stations } from '../stations/records';
+import { checkAccount, checkPlatformBooks, checkStatement } from './books';
 import type { Discrepancy } from './discrepancy';
 import { checkFleet } from './fleets';
 import {
@@ -149,6 +151,15 @@ function createInvoiceSeriesScan(db: Firestore, { since }: Period): Scan {
   );
 }
 
+function listBookScans(db: Firestore, { since, until }: Period): Scan[] {
+  const closed = selectRange(statements.in(db), 'closedAt', since ?? 0, until);
+  return [
+    createDocumentScan({ name: 'platformBooks', query: platformBooks.in(db) }, checkPlatformBooks),
+    createDocumentScan({ name: 'accounts', query: operatorAccounts.in(db) }, checkAccount),
+    createDocumentScan({ name: 'statements', ...closed }, checkStatement),
+  ];
+}
+
 export function listScans(db: Firestore, period: Period): Scan[] {
   const { since, until } = period;
   return [
@@ -164,5 +175,6 @@ export function listScans(db: Firestore, period: Period): Scan[] {
     ...listInventoryScans(db),
     createInvoiceSeriesScan(db, period),
     createDocumentScan({ name: 'fleets', query: fleets.in(db) }, checkFleet),
+    ...listBookScans(db, period),
   ];
 }

@@ -46,7 +46,7 @@ async function applyLockReport(work: Work, question: LockQuestion, report: LockR
     work.get(hubs, hubId),
     work.get(stations, hubId),
     readPushTokens(work, question.userId),
-    awaited === 'locking' && readInvoiceParties(work, question),
+    awaited === 'locking' && readInvoiceParties(work, { ...question, stationId: hubId }),
   ]);
   if (ride.status !== awaited || ride.askedAt !== askedAt) return ride;
   if (awaited === 'locking') await takeLocking(work, ride, askedAt, report);

@@ -54,14 +54,25 @@ describe('an invoice', () => {
     ]);
   });
 
-  test('charges IGST to a business in another state', async () => {
+  test('names the station’s state as the place of supply, for a business in another state', async () => {
     const driver = await world().driver();
     await driver.call('billing.save', { details: MAHARASHTRA_BUSINESS });
     const purchaseId = await completeCharge(driver);
 
     const [invoice] = await driver.call('invoice.ofPurchase', { purchaseId });
 
-    expect(taxesOf(invoice!)).toMatchObject([{ name: 'IGST', amountPaise: 18_00 }]);
+    expect(invoice).toMatchObject({ placeOfSupply: '29', buyer: MAHARASHTRA_BUSINESS });
+  });
+
+  test('is not issued when nothing is kept', async () => {
+    const guest = world().guest();
+    const charger = freshCharger(world());
+    const { id: purchaseId, purchase } = await charger.start(guest);
+
+    await charger.network.end(charger.atNetwork().id, 'INVALID');
+
+    expect(await purchase()).toMatchObject({ state: 'settled', keptPaise: 0 });
+    expect(await guest.call('invoice.ofPurchase', { purchaseId })).toEqual([]);
   });
 
   test('is not issued before settlement', async () => {

@@ -11,9 +11,12 @@ const ATTENDANT_REQUESTS =
   /^staff\.(me|shift\.totals|fuel\.\w+|station\.(list|get|confirm)|booking\.(lookUp|today|redeem|recordFill|recordSwap|fail))$/;
 const OPERATOR_REQUESTS =
   /^staff\.(totals(\.\w+)?|platform\.get|operator\.(get|update)|(attention|audit|booking|hub|job|member|order|ride|session|station)\.\w+)$/;
+const OPERATOR_BOOKS_REQUESTS =
+  /^staff\.(account\.get|books\.withholdings|difference\.list|(gstin|invoice|statement)\.\w+)$/;
 
 function getExpectedRoles(name: string): string[] {
   if (ATTENDANT_REQUESTS.test(name)) return ['attendant', 'operator', 'admin'];
+  if (OPERATOR_BOOKS_REQUESTS.test(name)) return ['operator', 'admin'];
   return OPERATOR_REQUESTS.test(name) ? ['operator', 'admin'] : ['admin'];
 }
 

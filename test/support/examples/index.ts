@@ -1,6 +1,7 @@
 import { requests, type RequestName } from '@urjapath/domain/requests';
 import { accountExamples } from './accounts';
 import { bookingExamples } from './bookings';
+import { booksExamples } from './books';
 import { chargingExamples } from './charging';
 import type { Example, ExampleTable } from './example';
 import { fleetExamples } from './fleets';
@@ -12,6 +13,7 @@ import { staffSetupExamples } from './staff-setup';
 const examples: ExampleTable = {
   ...accountExamples,
   ...bookingExamples,
+  ...booksExamples,
   ...chargingExamples,
   ...fleetExamples,
   ...hubExamples,

@@ -1,10 +1,49 @@
 import { newOperator, PLATFORM, type Operator } from '@urjapath/domain/flags';
+import { gstStates, parseGstin } from '@urjapath/domain/input';
 import { brands } from './brands';
 import { showcase } from './showcase';
 
+/** The states of the sample world's cities and highways. */
+const STATE_CODES = [
+  '03',
+  '04',
+  '06',
+  '07',
+  '08',
+  '09',
+  '19',
+  '24',
+  '27',
+  '29',
+  '32',
+  '33',
+  '36',
+  '37',
+];
+
+/** The GSTIN of the same company in another state. */
+function deriveGstin(mainGstin: string, stateCode: string): string {
+  const stem = stateCode + mainGstin.slice(2, -1);
+  const candidates = Array.from({ length: 36 }, (_, digit) =>
+    parseGstin(stem + digit.toString(36)),
+  );
+  const gstin = candidates.find(Boolean);
+  if (!gstin) throw new Error(`No check character completes the GSTIN ${stem}`);
+  return gstin;
+}
+
 /** The companies, addresses and GSTINs are made up. Each GSTIN passes its checksum. */
 function registered(id: string, name: string, address: string, gstin: string): Operator {
-  return { ...newOperator(id, name), legal: { name: `${name} Private Limited`, address, gstin } };
+  const otherStates = STATE_CODES.filter((code) => id !== PLATFORM && !gstin.startsWith(code));
+  const registrations = otherStates.map((code) => [
+    code,
+    { gstin: deriveGstin(gstin, code), address: `2 Sample Road, ${gstStates[code]}` },
+  ]);
+  return {
+    ...newOperator(id, name),
+    legal: { name: `${name} Private Limited`, address, gstin },
+    registrations: Object.fromEntries(registrations),
+  };
 }
 
 export const staffOperators = {

@@ -2,6 +2,7 @@ import type { MigrationStep } from '../step';
 import { nameAuditSubjects } from './audit-subjects';
 import { addListIdentities } from './list-identities';
 import { addBookingFields } from './booking-fields';
+import { compareStoredCdrs } from './compare-cdrs';
 import { overviewSteps } from './overview';
 import { addSearchSupplies } from './search-supplies';
 import { offSaleExpiryStep, sessionPaceStep } from './session-pace';
@@ -13,6 +14,7 @@ export const migrationSteps: MigrationStep[] = [
   addBookingFields,
   nameAuditSubjects,
   addListIdentities,
+  compareStoredCdrs,
   ...overviewSteps,
   // It reads the tiles, so it follows the steps that convert them.
   addSearchSupplies,

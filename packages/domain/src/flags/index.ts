@@ -42,6 +42,10 @@ export interface Operator {
   helpline: string | null;
   servicesOff: SiteService[];
   legal: LegalDetails | null;
+  /** By GST state code: its registrations outside the state of `legal`. */
+  registrations?: Record<string, { gstin: string; address: string }>;
+  /** By station id: the GST state code, where staff have overridden the inferred one. */
+  stationStates?: Record<string, string>;
 }
 
 export function newOperator(id: string, name: string): Operator {

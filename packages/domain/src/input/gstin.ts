@@ -1,7 +1,14 @@
 import { compactText } from './text';
 
-/** State, PAN, the holder's registration in that state, one more letter and a check character. */
-const GSTIN = /^(0[1-9]|[12]\d|3[0-8]|97|99)[A-Z]{5}\d{4}[A-Z][1-9A-Z][A-Z][0-9A-Z]$/;
+const STATE_CODE = /^(0[1-9]|[12]\d|3[0-8]|97|99)/;
+
+/** The twelve characters between the state code and the check character. */
+const HOLDER_PATTERNS = [
+  // A PAN, or the TAN of a government department or tax deductor; then a serial and a type.
+  /^[A-Z]{4}[A-Z\d]\d{4}[A-Z][A-Z\d][1-9A-Z]$/,
+  // A year, country and serial; then UN or ON (a UIN), NR (non-resident) or OS (online services).
+  /^\d{2}[A-Z]{3}\d{5}(UN|ON|NR|OS)$/,
+];
 
 const BASE = 36;
 
@@ -17,7 +24,9 @@ function hasRightChecksum(gstin: string): boolean {
 /** A GSTIN in capitals, or null where its shape or check character is wrong. */
 export function parseGstin(text: string): string | null {
   const gstin = compactText(text);
-  return GSTIN.test(gstin) && hasRightChecksum(gstin) ? gstin : null;
+  const hasKnownShape =
+    STATE_CODE.test(gstin) && HOLDER_PATTERNS.some((pattern) => pattern.test(gstin.slice(2, -1)));
+  return hasKnownShape && hasRightChecksum(gstin) ? gstin : null;
 }
 
 /** The two digits that name the state of registration, such as 29 for Karnataka. */

@@ -14,6 +14,8 @@ export interface Sale {
   billing: BillingDetails | null;
   /** Where goods went. Null for a service. */
   delivery: DeliveryAddress | null;
+  /** The GST code of the state of the station or hub that delivered it, if one did. */
+  stationStateCode: string | null;
 }
 
 export function energyOf({ lines }: Bill): number {
@@ -25,7 +27,12 @@ export function energyOf({ lines }: Bill): number {
 }
 
 export function isNote({ form }: Pick<StoredInvoice, 'form'>): boolean {
-  return form === 'credit_note' || form === 'refund_note';
+  return form !== 'tax_invoice' && form !== 'receipt';
+}
+
+/** Whether the buyer can claim, or must give back, GST with it. */
+export function isGstDocument({ form }: Pick<StoredInvoice, 'form'>): boolean {
+  return form === 'tax_invoice' || form === 'credit_note';
 }
 
 /** Fees and delivery follow the main supply, so they take its code. */
@@ -51,19 +58,23 @@ function awaitingNumber(facts: Omit<StoredInvoice, 'series' | 'number' | 'dueAt'
   return { ...facts, series: seriesOf(facts), number: null, dueAt: facts.issuedAt };
 }
 
+function getPlaceOfSupply({ seller, billing, delivery, stationStateCode }: Sale): string | null {
+  const sellerStateCode = seller.gstin && gstinStateCode(seller.gstin);
+  return delivery?.stateCode ?? stationStateCode ?? billing?.stateCode ?? sellerStateCode;
+}
+
 /** A tax invoice, or a receipt where the seller has no GSTIN or nothing sold bears GST. */
 export function draftInvoice(sale: Sale, now: Instant): StoredInvoice {
-  const { purchase, seller, billing, delivery } = sale;
-  const { id, userId, reference, operatorId, kind, title, vehicle, bill } = purchase;
-  const placeOfSupply =
-    seller.gstin && bill.taxPaise > 0
-      ? ((delivery ?? billing)?.stateCode ?? gstinStateCode(seller.gstin))
-      : null;
+  const { purchase, seller, stationStateCode: stateCode } = sale;
+  const { id, userId, funding, reference, operatorId, kind, title, vehicle, bill } = purchase;
+  const placeOfSupply = bill.taxPaise > 0 ? getPlaceOfSupply(sale) : null;
+  const isGstinMissing = placeOfSupply !== null && !seller.gstin;
   return awaitingNumber({
     id,
-    form: placeOfSupply ? 'tax_invoice' : 'receipt',
+    form: placeOfSupply && seller.gstin ? 'tax_invoice' : 'receipt',
     issuedAt: now,
-    userId,
+    ...(funding ? { userId: null, fleetId: funding.fleetId } : { userId }),
+    ...(isGstinMissing && { missingGstin: { key: [operatorId, stateCode].join('~'), stateCode } }),
     purchaseId: id,
     reference,
     operatorId,
@@ -81,7 +92,7 @@ export function draftInvoice(sale: Sale, now: Instant): StoredInvoice {
 
 /** A note repeats the parties of the invoice that it lowers, whatever has changed since. */
 export function draftNote(
-  invoice: StoredInvoice,
+  { missingGstin, ...invoice }: StoredInvoice,
   credit: Pick<StoredInvoice, 'id' | 'bill' | 'energyWh'>,
   now: Instant,
 ): StoredInvoice {
@@ -97,4 +108,38 @@ export function draftNote(
     issuedAt: now,
     prepaidPaise: 0,
   });
+}
+
+export const getLateInvoiceId = (purchaseId: string) => `${purchaseId}~invoice`;
+
+/**
+ * The note that cancels a receipt, and the tax invoice that replaces it. Both are for `bill`, which
+ * is what the purchase keeps after any refunds, so sums over its documents stay the same.
+ */
+export function draftReplacement(
+  { missingGstin, ...receipt }: StoredInvoice,
+  seller: LegalDetails,
+  bill: Bill,
+  now: Instant,
+): StoredInvoice[] {
+  const current = {
+    ...receipt,
+    issuedAt: now,
+    bill: withCodes(bill, receipt.kind),
+    energyWh: energyOf(bill),
+  };
+  const noteId = `${receipt.id}~cancellation`;
+  return [
+    awaitingNumber({ ...current, id: noteId, form: 'cancellation_note', prepaidPaise: 0 }),
+    awaitingNumber({ ...current, id: getLateInvoiceId(receipt.id), form: 'tax_invoice', seller }),
+  ];
+}
+
+/** Among a purchase's documents: the one that `invoice` lowers or replaces, or else itself. */
+export function findOriginal<Document extends Pick<StoredInvoice, 'form'>>(
+  documents: Document[],
+  invoice: Document,
+): Document {
+  const originalForm = invoice.form === 'credit_note' ? 'tax_invoice' : 'receipt';
+  return documents.find(({ form }) => form === originalForm) ?? invoice;
 }

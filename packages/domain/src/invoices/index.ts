@@ -2,4 +2,5 @@ export * from './billing';
 export * from './draft';
 export * from './model';
 export * from './numbers';
+export * from './seller';
 export * from './tax';

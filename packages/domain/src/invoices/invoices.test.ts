@@ -26,13 +26,20 @@ describe('GST', () => {
     ]);
   });
 
-  test('is IGST for a buyer in another state', () => {
-    const invoice = buildInvoice({ billing: MAHARASHTRA_BUSINESS });
+  test('at a station follows its state, not the buyer’s', () => {
+    expect(buildInvoice({ billing: MAHARASHTRA_BUSINESS }).placeOfSupply).toBe('29');
+  });
+
+  test('is IGST on goods sent to another state', () => {
+    const invoice = buildInvoice({ delivery: CHENNAI_ADDRESS, stationStateCode: null });
     expect(taxesOf(invoice)).toEqual([{ name: 'IGST', percent: 18, amountPaise: 18_00 }]);
   });
 
   test('is split into CGST and UTGST within Chandigarh', () => {
-    const invoice = buildInvoice({ seller: { ...KARNATAKA_SELLER, gstin: '04ZZZCN0003Z1ZI' } });
+    const invoice = buildInvoice({
+      seller: { ...KARNATAKA_SELLER, gstin: '04ZZZCN0003Z1ZI' },
+      stationStateCode: '04',
+    });
     expect(taxesOf(invoice).map(({ name }) => name)).toEqual(['CGST', 'UTGST']);
   });
 
@@ -43,13 +50,13 @@ describe('GST', () => {
 
   test('components sum to the tax charged, for any mix of rates', () => {
     const line = fc.tuple(fc.integer({ min: 1, max: 50_000_00 }), fc.constantFrom(0, 5, 18, 28));
-    const billing = fc.constantFrom(null, MAHARASHTRA_BUSINESS);
+    const address = fc.constantFrom(null, CHENNAI_ADDRESS);
     fc.assert(
-      fc.property(fc.array(line, { minLength: 1 }), billing, (lines, details) => {
+      fc.property(fc.array(line, { minLength: 1 }), address, (lines, delivery) => {
         const bill = joinBills(
           ...lines.map(([paise, percent]) => flatBill('goods', paise, percent)),
         );
-        const taxes = taxesOf(buildInvoice({ purchase: { bill }, billing: details }));
+        const taxes = taxesOf(buildInvoice({ purchase: { bill }, delivery }));
         expect(taxes.reduce((sum, tax) => sum + tax.amountPaise, 0)).toBe(bill.taxPaise);
       }),
       { seed: 1 },
@@ -103,6 +110,17 @@ describe('billing details', () => {
   test('normalise a GSTIN typed in lower case with spaces', () => {
     const gstin = ` ${MAHARASHTRA_BUSINESS.gstin.toLowerCase()} `;
     expect(typedBilling.parse({ ...MAHARASHTRA_BUSINESS, gstin })).toEqual(MAHARASHTRA_BUSINESS);
+  });
+
+  test.each([
+    ['a government department', '29BLRZ00000Z1Z9'],
+    ['a tax deductor', '29BLRZ00000Z1DI'],
+    ['a UN body', '0717ZZZ00001UN3'],
+    ['an embassy', '0717ZZZ00002ON7'],
+    ['a non-resident', '2717ZZZ00003NRW'],
+  ])('accept the GSTIN of %s', (_holder, gstin) => {
+    const details = { ...MAHARASHTRA_BUSINESS, gstin, stateCode: gstin.slice(0, 2) };
+    expect(typedBilling.parse(details)).toEqual(details);
   });
 
   test('store an empty GSTIN as null', () => {

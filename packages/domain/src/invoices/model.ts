@@ -1,5 +1,5 @@
 import type { LegalDetails } from '../flags';
-import type { Bill, Paise } from '../money';
+import type { Bill, Paise, TaxedBill } from '../money';
 import type { OrderKind, Purchase } from '../purchases';
 import type { Instant } from '../time';
 
@@ -8,12 +8,22 @@ export interface BillingDetails extends LegalDetails {
   stateCode: string;
 }
 
-/** A credit note lowers a tax invoice, and a refund note lowers a receipt. */
-export type InvoiceForm = 'tax_invoice' | 'receipt' | 'credit_note' | 'refund_note';
+/**
+ * In the order in which one purchase can get them. A refund note lowers a receipt, a cancellation
+ * note withdraws a receipt that a tax invoice replaces, and a credit note lowers a tax invoice.
+ */
+export const invoiceForms = [
+  'receipt',
+  'refund_note',
+  'cancellation_note',
+  'tax_invoice',
+  'credit_note',
+] as const;
+export type InvoiceForm = (typeof invoiceForms)[number];
 
 /**
  * `invoices/{id}`, under the purchase's id or, for a note, the refund's. What it says is fixed
- * when the money is kept or given back. Only its number and its owner are written later.
+ * when the money is kept or given back. Only its number, its owner and `missingGstin` change.
  */
 export interface StoredInvoice {
   id: string;
@@ -24,8 +34,10 @@ export interface StoredInvoice {
   /** Set until it has its number. */
   dueAt: Instant | null;
   issuedAt: Instant;
-  /** Null for a guest, and once the account is deleted. */
+  /** Null for a guest or a fleet, and once the account is deleted. */
   userId: string | null;
+  /** The fleet that paid. */
+  fleetId?: string;
   purchaseId: string;
   reference: string;
   operatorId: string;
@@ -38,6 +50,11 @@ export interface StoredInvoice {
   buyer: BillingDetails | null;
   /** A GST state code. Null where no GST is shown. */
   placeOfSupply: string | null;
+  /**
+   * Only on a receipt that charged GST without the seller's GSTIN. Null once that has been entered.
+   * `key` joins the operator's id and `stateCode`, which is null for the main registration.
+   */
+  missingGstin?: { key: string; stateCode: string | null } | null;
   /** On a note these two are what was taken off, as positive amounts. */
   bill: Bill;
   energyWh: number;
@@ -47,4 +64,16 @@ export interface StoredInvoice {
 
 export interface Invoice extends StoredInvoice {
   number: string;
+}
+
+/** An invoice as its seller sees it. */
+export type SellerInvoice = Omit<Invoice, 'userId' | 'fleetId' | 'vehicle' | 'assignedVehicle'>;
+
+/** What registers and GST returns need from an invoice or note, a commission invoice included. */
+export interface TaxDocument extends Pick<
+  Invoice,
+  'form' | 'number' | 'issuedAt' | 'reference' | 'seller' | 'placeOfSupply'
+> {
+  buyer: LegalDetails | null;
+  bill: TaxedBill;
 }

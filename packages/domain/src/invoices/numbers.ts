@@ -9,6 +9,7 @@ const prefixes: Record<InvoiceForm, string> = {
   receipt: 'UR',
   credit_note: 'UC',
   refund_note: 'UN',
+  cancellation_note: 'UX',
 };
 
 /** 2627 for the year from 1 April 2026 to 31 March 2027, in India. */
@@ -27,9 +28,13 @@ export function seriesOf(
 }
 
 /** UT/2627/000123. It stays within the law's 16 characters up to 99,999,999 a year. */
+export function formatDocumentNumber(prefix: string, issuedAt: Instant, position: number): string {
+  return [prefix, financialYear(issuedAt), String(position).padStart(6, '0')].join('/');
+}
+
 export function invoiceNumber(
   { form, issuedAt }: Pick<StoredInvoice, 'form' | 'issuedAt'>,
   position: number,
 ): string {
-  return [prefixes[form], financialYear(issuedAt), String(position).padStart(6, '0')].join('/');
+  return formatDocumentNumber(prefixes[form], issuedAt, position);
 }

@@ -1,6 +1,6 @@
 import { gstinStateCode } from '../input';
-import { sumTaxByRate, type Paise } from '../money';
-import type { StoredInvoice } from './model';
+import { sumTaxByRate, type Paise, type TaxedBill } from '../money';
+import type { TaxDocument } from './model';
 
 /** Union territories with no legislature levy UTGST in place of SGST. */
 const UNION_TERRITORIES = ['04', '26', '31', '35', '38'];
@@ -13,7 +13,7 @@ export interface Tax {
   amountPaise: Paise;
 }
 
-type Taxed = Pick<StoredInvoice, 'bill' | 'seller' | 'placeOfSupply'>;
+type Taxed = Pick<TaxDocument, 'seller' | 'placeOfSupply'> & { bill: Pick<TaxedBill, 'lines'> };
 
 /**
  * The bill's GST by rate: in halves within the seller's state, and as IGST beyond it. The parts

@@ -1,5 +1,6 @@
 import type { AccountErrorCode } from './accounts';
 import { bookingAttention, type BookingAlertCode, type BookingErrorCode } from './bookings';
+import { booksAttention, type BooksErrorCode } from './books';
 import type { CareAlertCode, CareErrorCode } from './care';
 import { chargingAttention, type ChargingAlertCode, type ChargingErrorCode } from './charging';
 import { coreAttention, type CoreErrorCode } from './core';
@@ -34,6 +35,7 @@ export type { SupportAlertCode } from './support';
 export type ErrorCode =
   | AccountErrorCode
   | BookingErrorCode
+  | BooksErrorCode
   | CareErrorCode
   | ChargingErrorCode
   | CoreErrorCode
@@ -64,6 +66,7 @@ export type AlertCode =
 
 export const remedyByKind = {
   ...bookingAttention,
+  ...booksAttention,
   ...chargingAttention,
   ...coreAttention,
   ...fleetAttention,

@@ -55,6 +55,11 @@ export interface Bill {
   totalPaise: Paise;
 }
 
+/** The part of a bill that tax is worked out from. */
+export interface TaxedBill extends Omit<Bill, 'lines'> {
+  lines: Pick<BillLine, 'gstPercent' | 'hsn' | 'quantity' | 'unit' | 'netPaise' | 'taxPaise'>[];
+}
+
 export function toPaise(rupees: BigSource): Paise {
   // Adding zero turns -0 into 0.
   return new Big(rupees).times(100).round(0, Big.roundHalfUp).toNumber() + 0;
@@ -115,8 +120,13 @@ export function joinBills(...bills: Bill[]): Bill {
   return sumLines(bills.flatMap((bill) => bill.lines));
 }
 
+/** The value before tax of the lines that bear GST. */
+export function getTaxableValue({ lines }: Pick<TaxedBill, 'lines'>): Paise {
+  return lines.reduce((sum, line) => sum + (line.gstPercent > 0 ? line.netPaise : 0), 0);
+}
+
 /** The GST charged at each rate. */
-export function sumTaxByRate({ lines }: Bill): [percent: number, tax: Paise][] {
+export function sumTaxByRate({ lines }: Pick<TaxedBill, 'lines'>): [percent: number, tax: Paise][] {
   const rates = new Map<number, Paise>();
   for (const { gstPercent, taxPaise } of lines) {
     if (gstPercent > 0) rates.set(gstPercent, (rates.get(gstPercent) ?? 0) + taxPaise);

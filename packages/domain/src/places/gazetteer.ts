@@ -53,7 +53,7 @@ function states(): Known[] {
   });
 }
 
-function towns(): Known[] {
+export function listTowns(): Known[] {
   const renamed = new Map(
     townNames().flatMap(({ state, names }) => names.map((name) => [state + name, names])),
   );
@@ -82,7 +82,7 @@ function spellingsOf({ place, people, names }: Known): Spelling[] {
 }
 
 export function buildGazetteer() {
-  const spellings = [...states(), ...towns()].flatMap(spellingsOf);
+  const spellings = [...states(), ...listTowns()].flatMap(spellingsOf);
   const bySound = groupBy(spellings, ({ letters }) => soundOf(letters));
   return { bySound, vocabulary: new Vocabulary().add(bySound.keys()) };
 }

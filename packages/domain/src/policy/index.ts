@@ -1,5 +1,6 @@
 export { accountPolicy } from './accounts';
 export { bookingPolicy } from './bookings';
+export { booksPolicy } from './books';
 export { chargingPolicy } from './charging';
 export { fleetPolicy } from './fleets';
 export { hubPolicy, mobilityPolicy, ridePolicy } from './hubs';

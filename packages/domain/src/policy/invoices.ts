@@ -1,3 +1,5 @@
+import { MINUTE } from '../time';
+
 const CHARGING = '998714';
 const RENTAL = '997311';
 const OTHER_SERVICE = '999799';
@@ -22,6 +24,11 @@ export const invoicePolicy = {
   nameBuyerFromPaise: 50_000_00,
   /** How many invoices one transaction numbers. */
   numberedAtOnce: 200,
+  /** A station's address may name the state of any town this much farther than the nearest. */
+  stateSearchRadiusKm: 40,
+  lateInvoiceInterval: MINUTE,
+  /** How many receipts one transaction replaces with tax invoices. */
+  replacementPageSize: 25,
   monthsInChart: 6,
   rowsPerPage: 200,
 } as const;

@@ -192,13 +192,13 @@ export interface Purchase {
 
 /**
  * `ledger/{id}`, append-only. `refunded` is a refund decided and `returned` one that the provider
- * confirmed. A later refund writes a negative `kept`.
+ * confirmed. A later refund writes a negative `kept`. `difference` is an accepted CDR difference.
  */
 export interface LedgerEntry {
   id: string;
   purchaseId: string;
   operatorId: string;
-  kind: 'paid' | 'kept' | 'refunded' | 'returned' | 'loss';
+  kind: 'paid' | 'kept' | 'refunded' | 'returned' | 'loss' | 'difference';
   amountPaise: Paise;
   paymentId: string | null;
   at: Instant;

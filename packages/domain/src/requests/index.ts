@@ -1,11 +1,12 @@
 import type { z } from 'zod';
 import { accountRequests } from './accounts';
 import { bookingRequests } from './bookings';
+import { booksRequests } from './books';
 import { careRequests } from './care';
 import { chargingRequests } from './charging';
 import { fleetRequests, staffFleetRequests } from './fleets';
 import { hubRequests } from './hubs';
-import { invoiceRequests, spendingRequests } from './invoices';
+import { invoiceRequests, sellerRequests, spendingRequests } from './invoices';
 import { mobilityRequests } from './mobility';
 import { officeRequests } from './office';
 import { photoRequests } from './photos';
@@ -21,6 +22,7 @@ import { tripRequests } from './trips';
 
 export * from './accounts';
 export * from './bookings';
+export * from './books';
 export * from './care';
 export * from './charging';
 export * from './fleets';
@@ -43,6 +45,8 @@ export type { RequestSpec } from './spec';
 export const requests = {
   ...accountRequests,
   ...bookingRequests,
+  ...booksRequests,
+  ...sellerRequests,
   ...chargingRequests,
   ...fleetRequests,
   ...staffFleetRequests,

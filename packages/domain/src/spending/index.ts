@@ -53,11 +53,12 @@ export function getSignedAmount(invoice: StoredInvoice, amount: number): number 
 /** What one invoice or note adds to its month. */
 export function spendingOf(invoice: StoredInvoice): Spending {
   const gstPaise = taxesOf(invoice).reduce((sum, tax) => sum + tax.amountPaise, 0);
+  const isRefund = invoice.form === 'credit_note' || invoice.form === 'refund_note';
   return {
     spentPaise: getSignedAmount(invoice, invoice.bill.totalPaise),
     gstPaise: getSignedAmount(invoice, gstPaise),
     energyWh: getSignedAmount(invoice, invoice.energyWh),
-    orders: isNote(invoice) ? 0 : 1,
+    orders: isRefund ? 0 : getSignedAmount(invoice, 1),
   };
 }
 

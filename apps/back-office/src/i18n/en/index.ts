@@ -1,4 +1,5 @@
 import audit from './audit.json';
+import books from './books.json';
 import care from './care.json';
 import common from './common.json';
 import counter from './counter.json';
@@ -23,6 +24,7 @@ import tickets from './tickets.json';
 
 export const en = {
   audit,
+  books,
   care,
   common,
   counter,

@@ -60,12 +60,21 @@ describe('the printed invoice', () => {
     expect(renderInvoiceHtml(invoice, invoice)).toContain('<td>=1+1');
   });
 
-  test('of a seller with no GSTIN itemises no tax', () => {
+  test('of a seller with no GSTIN shows the GST that was charged', () => {
     const receipt = buildInvoice({ seller: { ...KARNATAKA_SELLER, gstin: null } });
 
     const html = renderInvoiceHtml(receipt, receipt);
 
-    expect(html).toContain('<td>5 kWh</td><td>₹118.00</td>');
-    expect(html).not.toMatch(/[CSI]GST/);
+    expect(html).toContain('<th>GST 18%</th><td>₹18.00</td>');
+    expect(html).toContain('A tax invoice follows');
+  });
+
+  test('of a format-1 receipt, which has no place of supply, stays without tax rows', () => {
+    const { missingGstin, ...fields } = buildInvoice({
+      seller: { ...KARNATAKA_SELLER, gstin: null },
+    });
+    const receipt = { ...fields, placeOfSupply: null };
+
+    expect(renderInvoiceHtml(receipt, receipt)).toContain('<td>5 kWh</td><td>₹118.00</td>');
   });
 });

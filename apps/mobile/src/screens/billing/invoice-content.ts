@@ -1,8 +1,8 @@
 import type { DocumentParty, LabelledValue } from '@urjapath/domain/documents';
 import type { LegalDetails } from '@urjapath/domain/flags';
 import { gstStates } from '@urjapath/domain/input';
-import { isNote, taxesOf, type Invoice } from '@urjapath/domain/invoices';
-import { formatAmount, type BillLine } from '@urjapath/domain/money';
+import { isGstDocument, isNote, taxesOf, type Invoice } from '@urjapath/domain/invoices';
+import { formatAmount, getTaxableValue, sumTaxByRate, type BillLine } from '@urjapath/domain/money';
 import type { ParseKeys } from 'i18next';
 import { formatFullDate, formatStateName, joinFacts } from '@/i18n';
 import { formatQuantity } from '@/i18n/bill-lines';
@@ -57,18 +57,23 @@ function buildMetadata(translate: Translate, invoice: Invoice, original: Invoice
     ['invoice.number', invoice.number],
     ['invoice.date', formatFullDate(invoice.issuedAt)],
     ['invoice.against', isNote(invoice) && originalReference],
+    ['invoice.replaces', !isNote(invoice) && invoice.id !== original.id && originalReference],
     ['invoice.order', joinFacts([translate(`purchase.kinds.${invoice.kind}`), invoice.title])],
     ['invoice.reference', invoice.reference],
     ['invoice.vehicle', vehicle && joinFacts([vehicle.label, vehicle.plate])],
     ['invoice.placeOfSupply', placeOfSupply && formatPlaceOfSupply(placeOfSupply)],
-    ['invoice.reverseCharge', placeOfSupply && translate('invoice.no')],
+    ['invoice.reverseCharge', isGstDocument(invoice) && translate('invoice.no')],
   ]);
 }
 
 function buildLineItem(translate: Translate, invoice: Invoice, line: BillLine): LineItem {
   const description =
     line.label?.en ??
-    translate(isNote(invoice) ? 'invoice.credited' : `components.bill.lines.${line.code}`);
+    translate(
+      isNote(invoice) && line.code === 'waived'
+        ? 'invoice.credited'
+        : `components.bill.lines.${line.code}`,
+    );
   if (invoice.placeOfSupply) {
     return {
       description,
@@ -78,7 +83,7 @@ function buildLineItem(translate: Translate, invoice: Invoice, line: BillLine): 
       amount: formatAmount(line.netPaise),
     };
   }
-  // A receipt must not itemise GST. Its amounts include tax, so a pre-tax unit price is omitted.
+  // With no tax rows the amounts include any tax, so a pre-tax unit price is omitted.
   const unitPrice = line.taxIncluded || line.taxPaise === 0 ? line.unitPrice : undefined;
   return {
     description,
@@ -89,14 +94,21 @@ function buildLineItem(translate: Translate, invoice: Invoice, line: BillLine): 
 
 function buildTaxRows(translate: Translate, invoice: Invoice): LabelledValue[] {
   if (!invoice.placeOfSupply) return [];
-  const untaxedPaise = invoice.bill.lines
-    .filter((line) => line.gstPercent === 0)
-    .reduce((sum, line) => sum + line.netPaise, 0);
+  const taxablePaise = getTaxableValue(invoice.bill);
+  const untaxedPaise = invoice.bill.netPaise - taxablePaise;
   const subtotals = buildRows(translate, [
     ['invoice.outsideGst', untaxedPaise !== 0 && formatAmount(untaxedPaise)],
-    ['invoice.taxable', formatAmount(invoice.bill.netPaise - untaxedPaise)],
+    ['invoice.taxable', formatAmount(taxablePaise)],
   ]);
-  const taxes = taxesOf(invoice).map(({ name, percent, amountPaise }) => ({
+  // Without the seller's GSTIN, the tax that was charged cannot be split into its components.
+  const components = isGstDocument(invoice)
+    ? taxesOf(invoice)
+    : sumTaxByRate(invoice.bill).map(([percent, amountPaise]) => ({
+        name: 'GST',
+        percent,
+        amountPaise,
+      }));
+  const taxes = components.map(({ name, percent, amountPaise }) => ({
     label: `${name} ${percent}%`,
     value: formatAmount(amountPaise),
   }));
@@ -109,12 +121,13 @@ export function buildInvoiceContent(
   invoice: Invoice,
   original: Invoice,
 ): InvoiceContent {
-  const { bill, prepaidPaise, seller, buyer, placeOfSupply } = invoice;
+  const { bill, prepaidPaise, seller, buyer, missingGstin } = invoice;
   const refundedPaise = prepaidPaise - bill.totalPaise;
   const parties = [buildParty(translate, 'invoice.seller', seller)];
   if (buyer) parties.push(buildParty(translate, 'invoice.buyer', buyer));
   const remarks = [translate('invoice.electronic')];
-  if (!placeOfSupply) remarks.unshift(translate('invoice.notForCredit'));
+  if (missingGstin) remarks.unshift(translate('invoice.follows'));
+  if (!isGstDocument(invoice)) remarks.unshift(translate('invoice.notForCredit'));
   return {
     title: translate(`invoice.forms.${invoice.form}`),
     parties,

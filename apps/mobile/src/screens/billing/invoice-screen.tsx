@@ -1,4 +1,4 @@
-import type { Invoice } from '@urjapath/domain/invoices';
+import { findOriginal, type Invoice } from '@urjapath/domain/invoices';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -54,8 +54,8 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
   const { t } = useTranslation();
   const { purchaseId, invoiceId = purchaseId } = route.params;
   const query = useRequest('invoice.ofPurchase', { purchaseId });
-  const original = query.data?.[0];
   const invoice = query.data?.find(({ id }) => id === invoiceId);
+  const original = query.data && invoice && findOriginal(query.data, invoice);
   return (
     <Page
       inset

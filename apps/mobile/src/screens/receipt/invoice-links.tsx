@@ -14,6 +14,7 @@ function InvoiceMenu({ purchaseId }: { purchaseId: string }) {
   const { data } = useRequest('invoice.ofPurchase', { purchaseId });
   const openInvoice = (invoiceId?: string) =>
     navigation.navigate('Invoice', { purchaseId, invoiceId });
+  if (data?.length === 0) return null;
   return (
     <MenuGroup>
       {data?.map((invoice) => (
@@ -39,10 +40,8 @@ function InvoiceMenu({ purchaseId }: { purchaseId: string }) {
 }
 
 /** Links to a settled purchase's invoice and notes. A change to `keptPaise` refetches them. */
-export function InvoiceLinks({
-  purchase: { id, state, paidPaise, keptPaise },
-}: {
-  purchase: Purchase;
-}) {
-  return state === 'settled' && paidPaise > 0 && <InvoiceMenu key={keptPaise} purchaseId={id} />;
+export function InvoiceLinks({ purchase: { id, bill, keptPaise } }: { purchase: Purchase }) {
+  // A bill that was refunded in full later still has its lines, and its documents.
+  const wasBilled = bill?.lines.some(({ netPaise }) => netPaise > 0);
+  return wasBilled && <InvoiceMenu key={keptPaise} purchaseId={id} />;
 }
