@@ -4,11 +4,13 @@ import { onRequest, type HttpsOptions, type Request } from 'firebase-functions/h
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { getClientAddress } from './core/client-address';
-import { sweep } from './core/deadlines';
 import type { HttpRequest } from './core/http';
-import { runJobs } from './core/jobs';
+import { runJob } from './core/jobs';
+import type { Job } from './core/server';
 import { createServer, type ServerParts } from './create-server';
 import { endpoints, type EndpointName } from './endpoints';
+import { features } from './features';
+import { getJobPeriodMinutes, runScheduledSweep } from './schedule';
 
 /**
  * Each timeout covers the longest chain of outside calls that time out one after another, such as
@@ -52,7 +54,6 @@ export function createFunctions(
 ) {
   const server = lazily(() => createServer({ ...parts(), app: initializeApp(), log: logger }));
   const shared = { region: FUNCTIONS_REGION, memory: '512MiB', secrets } as const;
-  const everyMinute = { ...shared, schedule: 'every 1 minutes' };
 
   function serve(name: EndpointName) {
     const endpoint = lazily(() => endpoints[name](server()));
@@ -66,6 +67,14 @@ export function createFunctions(
     });
   }
 
+  /** Cloud Scheduler does not overlap a function's runs, so jobs that shared one would queue. */
+  function scheduleJob(job: Job) {
+    const schedule = `*/${getJobPeriodMinutes(job)} * * * *`;
+    const options = { ...shared, schedule, memory: '1GiB', timeoutSeconds: 540 } as const;
+    const handler = onSchedule({ ...options, maxInstances: 1 }, () => runJob(server(), job));
+    return [job.name.replace(/\W/g, '_'), handler] as const;
+  }
+
   return {
     server,
     functions: {
@@ -74,12 +83,13 @@ export function createFunctions(
       atlas: serve('atlas'),
       payments: serve('payments'),
       ocpi: serve('ocpi'),
-      sweep: onSchedule({ ...everyMinute, timeoutSeconds: 300 }, async () => {
-        logger.info('Swept', await sweep(server()));
-      }),
-      jobs: onSchedule({ ...everyMinute, memory: '1GiB', timeoutSeconds: 540 }, () =>
-        runJobs(server()),
+      sweep: onSchedule(
+        { ...shared, schedule: '* * * * *', timeoutSeconds: 120, maxInstances: 1 },
+        async () => {
+          logger.info('Swept', await runScheduledSweep(server()));
+        },
       ),
+      jobs: Object.fromEntries(features.flatMap(({ jobs = [] }) => jobs).map(scheduleJob)),
     },
   };
 }

@@ -1,13 +1,9 @@
-import { SECOND, type Instant } from '@urjapath/domain/time';
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import pLimit from 'p-limit';
-import { attention, clearAttention, raiseAttention } from './attention';
-import { readAll, type Collection, type Stored } from './collection';
-import { describeError, type Deadline, type Server } from './server';
+import type { Instant } from '@urjapath/domain/time';
+import type { Collection, Stored } from './collection';
+import type { Server } from './server';
 import { Work } from './work';
 
-const PAGE_SIZE = 100;
-const STEPS_AT_ONCE = 16;
+export { sweep } from './sweep';
 
 export interface Due extends Stored {
   dueAt: Instant | null;
@@ -41,60 +37,4 @@ export function deadline<Doc extends Due>(
   }
 
   return { path: records.path, current, advance };
-}
-
-export interface SweepReport {
-  advanced: number;
-  failed: number;
-  /** False when time ran out. What is left stays due, so the next sweep starts with it. */
-  finished: boolean;
-}
-
-/** Moves on everything that is due, oldest first. Sweeps may overlap. */
-export async function sweep(server: Server, timeLimit = 50 * SECOND): Promise<SweepReport> {
-  const stopAt = performance.now() + timeLimit;
-  const now = server.clock.now();
-  const report: SweepReport = { advanced: 0, failed: 0, finished: true };
-  const raised = await readAll(attention.in(server.db).where('kind', '==', 'deadline_failing'));
-  const failing = new Set(raised.map((entry) => entry.subjectId));
-
-  async function advanceOne({ path, advance }: Deadline, id: string): Promise<void> {
-    if (performance.now() >= stopAt) {
-      report.finished = false;
-      return;
-    }
-    const subjectId = `${path}~${id}`;
-    try {
-      await advance(server, id);
-      report.advanced += 1;
-      if (!failing.has(subjectId)) return;
-      await Work.run(server, async (work) => clearAttention(work, 'deadline_failing', subjectId));
-    } catch (error) {
-      const detail = describeError(error);
-      report.failed += 1;
-      server.log.error('A deadline step failed', { path, id, detail });
-      await Work.run(server, async (work) =>
-        raiseAttention(work, 'deadline_failing', subjectId, { detail }),
-      );
-    }
-  }
-
-  async function drain(deadline: Deadline): Promise<void> {
-    const limit = pLimit(STEPS_AT_ONCE);
-    const due = server.db
-      .collection(deadline.path)
-      .where('dueAt', '<=', now)
-      .orderBy('dueAt')
-      .select('dueAt')
-      .limit(PAGE_SIZE);
-    let last: QueryDocumentSnapshot | undefined;
-    do {
-      const { docs } = await (last ? due.startAfter(last) : due).get();
-      await Promise.all(docs.map((doc) => limit(advanceOne, deadline, doc.id)));
-      last = docs[PAGE_SIZE - 1];
-    } while (last && report.finished);
-  }
-
-  await Promise.all(server.registry.deadlines.map(drain));
-  return report;
 }

@@ -5,8 +5,8 @@ import type { Job, Server } from '../core/server';
 import { arrivalOf } from './arrival';
 import { takeBooking } from './bookings';
 import { takeCdr } from './cdrs';
-import { openClient } from './client';
-import { noteHealth } from './health';
+import { createClient, type Client } from './client';
+import { noteHealth, noteSuccess } from './health';
 import { fetchPage, firstPage, type PageCursor } from './paging';
 import { connectedNetworks, type Network } from './records';
 import { takePulledSession } from './sessions';
@@ -25,12 +25,12 @@ interface CatchUp {
 const catchUps = collection<CatchUp>('networkCatchUps');
 
 /** Returns whether it reached the last page. */
-async function pull(server: Server, network: Network, module: Pulled, hasTime: () => boolean) {
+async function pull(server: Server, client: Client, module: Pulled, hasTime: () => boolean) {
+  const { network } = client;
   const id = `${network.id}~${module}`;
   const last = await catchUps.read(server.db, id);
   const startedAt = last?.underWay?.startedAt ?? server.clock.now();
   const coveredUntil = last?.coveredUntil ?? network.connectedAt ?? startedAt;
-  const client = await openClient(server, network.id);
   const from = coveredUntil - networkPolicy.windowOverlap;
   let cursor: PageCursor | null = last?.underWay?.cursor ?? firstPage(client, module, { from });
   // After a failure the same window is read again from its start, since a stored link may be stale.
@@ -58,16 +58,17 @@ async function pull(server: Server, network: Network, module: Pulled, hasTime: (
 async function catchUpWith(server: Server, network: Network, jobHasTime: () => boolean) {
   const turnEnd = performance.now() + networkPolicy.catchUpTurn;
   const hasTime = () => jobHasTime() && performance.now() < turnEnd;
+  const client = await createClient(server, network);
+  if (!client) return true;
   let finished = true;
   for (const module of Object.keys(takers) as Pulled[]) {
     if (!network.modules.includes(module)) continue;
-    let failure: unknown = null;
     try {
-      if (!(await pull(server, network, module, hasTime))) finished = false;
+      if (!(await pull(server, client, module, hasTime))) finished = false;
+      await noteSuccess(server, network, module);
     } catch (error) {
-      failure = error;
+      await noteHealth(server, network.id, module, error);
     }
-    await noteHealth(server, network.id, module, failure);
   }
   return finished;
 }

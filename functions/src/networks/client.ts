@@ -14,12 +14,9 @@ export interface Client {
 }
 
 /** Null once the network is disconnected. */
-export async function findClient(server: Server, networkId: string): Promise<Client | null> {
-  const [network, credentials] = await Promise.all([
-    networks.read(server.db, networkId),
-    networkCredentials.read(server.db, networkId),
-  ]);
-  if (network?.status !== 'connected' || !credentials) return null;
+export async function createClient(server: Server, network: Network): Promise<Client | null> {
+  const credentials = await networkCredentials.read(server.db, network.id);
+  if (network.status !== 'connected' || !credentials) return null;
   const { token, endpoints } = credentials;
 
   return {
@@ -44,6 +41,11 @@ export async function findClient(server: Server, networkId: string): Promise<Cli
       return exchange({ token, plainToken: network.plainToken }, { ...call, headers });
     },
   };
+}
+
+export async function findClient(server: Server, networkId: string): Promise<Client | null> {
+  const network = await networks.read(server.db, networkId);
+  return network && createClient(server, network);
 }
 
 export async function openClient(server: Server, networkId: string): Promise<Client> {

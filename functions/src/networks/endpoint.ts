@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '@urjapath/domain/errors';
 import { ocpiVersions, writeDateTime } from '@urjapath/domain/ocpi';
 import { networkPolicy } from '@urjapath/domain/policy';
-import { readAll } from '../core/collection';
 import { json, jsonBody, type Endpoint, type HttpRequest } from '../core/http';
 import { throttle } from '../core/limits';
 import { describeError, type Server } from '../core/server';
+import { createAuthenticator, type NetworkCaller } from './authenticate';
 import { answerCredentials } from './credentials';
-import { hashOfToken, ourUrl, ourVersionDetails } from './identity';
+import { ourUrl, ourVersionDetails } from './identity';
 import { nestsTooDeep } from './json';
 import {
   accepted,
@@ -17,23 +17,11 @@ import {
   type Push,
   type Receivers,
 } from './receiver';
-import { modules, networks } from './records';
+import { modules } from './records';
+import { createRefusalRecorder } from './refused-pushes';
 
 const unknownToken = turnedAway(401, 'Unknown token');
 const unknownPath = turnedAway(404, 'Unknown path');
-
-async function authenticate(server: Server, header = '') {
-  const sent = /^Token +(\S{1,512})$/i.exec(header.trim())?.[1];
-  if (!sent) return null;
-  // Trimmed, because the specification's own sample encodes a newline after the token.
-  const decoded = Buffer.from(sent, 'base64').toString().trim();
-  const hashes = [decoded, sent].map(hashOfToken);
-  const [network] = await readAll(
-    networks.in(server.db).where('acceptedTokens', 'array-contains-any', hashes).limit(1),
-  );
-  if (network?.acceptedTokens.includes(hashOfToken(decoded))) return { network, token: decoded };
-  return network?.plainToken ? { network, token: sent } : null;
-}
 
 function segmentsOf(path: string): string[] {
   try {
@@ -57,13 +45,12 @@ function answerVersions({ server, network, method, ids: [asked] }: Push): Answer
   return version ? accepted(ourVersionDetails(server, version)) : unknownPath;
 }
 
-async function route(server: Server, receivers: Receivers, request: HttpRequest): Promise<Answer> {
-  if (request.rawBody.length > networkPolicy.maxPushBytes) {
-    return turnedAway(413, `The body is over ${networkPolicy.maxPushBytes} bytes`);
-  }
-  const caller = await authenticate(server, request.headers.authorization);
-  if (!caller) return unknownToken;
-
+async function route(
+  server: Server,
+  receivers: Receivers,
+  request: HttpRequest,
+  caller: NetworkCaller,
+): Promise<Answer> {
   const { method, query } = request;
   const body = ['POST', 'PUT', 'PATCH'].includes(method) ? jsonBody(request) : null;
   if (body === undefined && request.rawBody.length > 0) {
@@ -101,11 +88,19 @@ function replyHeaders({ path, headers }: HttpRequest): Record<string, string> {
 /** Everything that networks call: versions, credentials and the receivers. */
 export function ocpiEndpoint(server: Server, receivers: Receivers): Endpoint {
   const limitAddress = throttle(networkPolicy.pushesPerAddress);
+  const authenticate = createAuthenticator(server);
+  const recordRefusal = createRefusalRecorder(server);
 
   async function answer(request: HttpRequest): Promise<Answer> {
     try {
       if (request.address) limitAddress(request.address, server.clock.now());
-      return await route(server, receivers, request);
+      if (request.rawBody.length > networkPolicy.maxPushBytes) {
+        return turnedAway(413, `The body is over ${networkPolicy.maxPushBytes} bytes`);
+      }
+      const caller = await authenticate(request);
+      const response = caller ? await route(server, receivers, request, caller) : unknownToken;
+      await recordRefusal(request, response, caller?.network);
+      return response;
     } catch (error) {
       if (error instanceof Refusal && error.code === 'too_many_requests') {
         return turnedAway(429, 'Too many requests');

@@ -2,12 +2,19 @@ import { networkPolicy } from '@urjapath/domain/policy';
 import { clearAttention, raiseAttention } from '../core/attention';
 import { describeError, type Server } from '../core/server';
 import { Work } from '../core/work';
-import { networks, type Health, type Module } from './records';
+import { networks, type Health, type Module, type Network } from './records';
 
 const subjectOf = (networkId: string, module: Module) => `${networkId}~${module}`;
 
 export function clearFailing(work: Work, networkId: string, module: Module): void {
   clearAttention(work, 'network_failing', subjectOf(networkId, module));
+}
+
+/** Like `noteHealth` for a success, without a read if `network` was already healthy. */
+export async function noteSuccess(server: Server, network: Network, module: Module): Promise<void> {
+  if (network.health[module]?.error !== null) return noteHealth(server, network.id, module, null);
+  const health: Health = { okAt: server.clock.now(), failingSince: null, error: null };
+  await networks.in(server.db).doc(network.id).update(`health.${module}`, health);
 }
 
 /** Records how a pull went; `error` is null for a success. A lasting failure raises attention. */

@@ -1,7 +1,8 @@
 import { Refusal } from '@urjapath/domain/errors';
 import type { NetworkSummary } from '@urjapath/domain/office';
+import { networkPolicy } from '@urjapath/domain/policy';
 import type { staffNetworkRequests } from '@urjapath/domain/requests';
-import { MINUTE } from '@urjapath/domain/time';
+import { MINUTE, type Instant } from '@urjapath/domain/time';
 import type { Call, Handlers } from '../core/call';
 import { readPage } from '../core/paging';
 import { syncIdOf, syncs } from '../ingest/lease';
@@ -20,13 +21,17 @@ import { logAttempt } from './audit';
 const SYNC_TIMEOUT = MINUTE;
 
 /** Names each field, so that no token or hash of one can follow. */
-function toNetworkSummary(network: Network): NetworkSummary {
+function toNetworkSummary(network: Network, now: Instant): NetworkSummary {
   const { id, name, versionsUrl, version, status, plainToken, parties, connectedAt } = network;
   const health = Object.entries(network.health).map(([module, { okAt, error }]) => ({
     module,
     okAt,
     error,
   }));
+  const { lastRefusedPush } = network;
+  if (lastRefusedPush && now < lastRefusedPush.at + networkPolicy.refusedPushShownFor) {
+    health.push({ module: 'pushes', okAt: null, error: lastRefusedPush.detail });
+  }
   return { id, name, versionsUrl, version, status, plainToken, parties, connectedAt, health };
 }
 
@@ -44,11 +49,14 @@ async function requireNetwork({ server }: Call, networkId: string): Promise<Netw
 export const networkHandlers: Handlers<keyof typeof staffNetworkRequests> = {
   async 'staff.network.list'({ server }, { after }) {
     const { items, next } = await readPage(networks.in(server.db), 'name', 'asc', after);
-    return { items: items.map(toNetworkSummary), next };
+    return { items: items.map((network) => toNetworkSummary(network, server.clock.now())), next };
   },
 
   async 'staff.network.get'(call, { networkId }) {
-    const network = toNetworkSummary(await requireNetwork(call, networkId));
+    const network = toNetworkSummary(
+      await requireNetwork(call, networkId),
+      call.server.clock.now(),
+    );
     const pulls = ['locations', 'tariffs'].map(async (module) => {
       const sync = await syncs.read(call.server.db, syncIdOf(networkId, module));
       return [sync?.lastFull, sync?.lastDelta].flatMap((pull) => (pull ? { ...pull, module } : []));

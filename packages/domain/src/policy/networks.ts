@@ -1,4 +1,4 @@
-import { DAY, MINUTE, SECOND } from '../time';
+import { DAY, HOUR, MINUTE, SECOND } from '../time';
 
 export const networkPolicy = {
   /** A driver may be waiting on a command, but not on a page of a list. */
@@ -14,6 +14,11 @@ export const networkPolicy = {
   maxStoredBytes: 800 * 1024,
   /** Counted by each function instance. A large network pushes from a few addresses. */
   pushesPerAddress: { count: 30_000, per: MINUTE },
+  /** How long an instance accepts session updates on a token without checking it again. */
+  sessionAuthCacheDuration: 5 * MINUTE,
+  /** Each instance records a network's refused pushes at most this often. */
+  refusedPushWriteInterval: MINUTE,
+  refusedPushShownFor: HOUR,
   pageSize: 200,
   maxPages: 10_000,
   /** How far to page for one session, CDR or booking location. */
