@@ -3,14 +3,21 @@ import { sessionDeadline } from './charging/deadline';
 import { offSaleExpiry } from './charging/holds';
 import type { Deadline, Job, Server } from './core/server';
 import { sweepWindow, type SweepReport } from './core/sweep';
-import { erasure } from './privacy/erase';
+import { siteDownDeadline } from './office/outages';
+import { erasure } from './privacy/deletion';
 import { rescoring } from './reliability/score';
 import { stuckOrders } from './shop/orders';
 
 // Production's timing. Cloud Scheduler starts the sweep on each minute of the clock.
 
 /** A query costs a read even if it is empty, so these deadlines of hours or days are polled less. */
-const infrequentDeadlines: Deadline[] = [erasure, offSaleExpiry, rescoring, stuckOrders];
+const infrequentDeadlines: Deadline[] = [
+  erasure,
+  offSaleExpiry,
+  rescoring,
+  siteDownDeadline,
+  stuckOrders,
+];
 const INFREQUENT_PERIOD_MINUTES = 10;
 
 /** A job with a longer period still runs this often, to retry or to resume its work. */

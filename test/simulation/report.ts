@@ -1,3 +1,6 @@
+import type { Attention } from '@urjapath/domain/attention';
+import { sumBy } from '@urjapath/domain/groups';
+import { chargingPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { digest } from '@urjapath/functions/core/ids';
 import { formatDiscrepancy, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
@@ -14,6 +17,7 @@ export interface SimulationReport {
   outcomes: Record<string, number>;
   faultCounts: Record<string, number>;
   discrepancies: Discrepancy[];
+  losses: ReturnType<typeof summarizeLosses>;
   /** Errors that the server logged, other than injected crashes. */
   serverErrors: string[];
   /** A hash of every purchase's history. A replay has the same one. */
@@ -29,6 +33,20 @@ export function summarizePurchases(purchases: Purchase[]) {
   return { purchaseCount: purchases.length, outcomes, checksum };
 }
 
+/** What the platform wrote off, and what it left for staff, once everything has settled. */
+export function summarizeLosses(purchases: Purchase[], attention: Attention[]) {
+  const reportedIds = new Set(attention.map(({ purchaseId }) => purchaseId));
+  const unreported = purchases.filter(
+    ({ id, lossPaise }) => lossPaise > chargingPolicy.reportedLossPaise && !reportedIds.has(id),
+  );
+  return {
+    paidPaise: sumBy(purchases, ({ paidPaise }) => paidPaise),
+    writtenOffPaise: sumBy(purchases, ({ lossPaise }) => lossPaise),
+    unreportedLossPaise: sumBy(unreported, ({ lossPaise }) => lossPaise),
+    leftForStaff: attention.length,
+  };
+}
+
 /** A lasting discrepancy is found by every check after it arose. */
 export function removeDuplicates(discrepancies: Discrepancy[]): Discrepancy[] {
   const byText = new Map(discrepancies.map((item) => [formatDiscrepancy(item), item]));
@@ -42,6 +60,8 @@ export function formatReplayCommand({ seed, purchases }: SimulationOptions): str
 /** Null if the run passed. */
 export function formatFailure(report: SimulationReport): string | null {
   const failures = [...report.discrepancies.map(formatDiscrepancy), ...report.serverErrors];
+  const { unreportedLossPaise } = report.losses;
+  if (unreportedLossPaise > 0) failures.push(`unreportedLossPaise is ${unreportedLossPaise}`);
   return failures.length === 0
     ? null
     : [...failures, formatReplayCommand(report.options)].join('\n');

@@ -21,6 +21,7 @@ import { runOracles } from './oracles';
 import {
   formatReplayCommand,
   removeDuplicates,
+  summarizeLosses,
   summarizePurchases,
   type SimulationOptions,
   type SimulationReport,
@@ -99,6 +100,7 @@ export class Simulation {
     return {
       options: this.options,
       ...summarizePurchases(purchases),
+      losses: summarizeLosses(purchases, await this.world.list('attention')),
       faultCounts: this.context.faults.counts,
       discrepancies: removeDuplicates([
         ...this.liveDiscrepancies,

@@ -28,8 +28,8 @@ export function freshCharger(world: World, version: keyof typeof showcase = '2.2
   const atNetwork = () => network.sessions().findLast((one) => one.evse_uid === charger.evseUid)!;
 
   /** Buys and pays. Whether the charger then starts is up to the network's faults. */
-  async function start(who: TestCaller = world.guest()) {
-    const { id } = await world.pay(await buy(who));
+  async function start(who: TestCaller = world.guest(), changes?: Partial<InputOf<'charge.buy'>>) {
+    const { id } = await world.pay(await buy(who, changes));
     return {
       id,
       session: () => world.read<Session>(`sessions/${id}`),

@@ -1,5 +1,7 @@
 import type { Paise } from '@urjapath/domain/money';
+import { chargingPolicy } from '@urjapath/domain/policy';
 import type { LedgerEntry, Purchase } from '@urjapath/domain/purchases';
+import { raiseAttention } from '../core/attention';
 import { newId } from '../core/ids';
 import type { Work } from '../core/work';
 import { ledger, purchases } from './records';
@@ -33,6 +35,9 @@ export async function post(
 
 /** Sets what a purchase has cost us in all. A later meter record can move it either way. */
 export async function setLoss(work: Work, purchaseId: string, loss: Paise): Promise<void> {
-  const { lossPaise } = await work.need(purchases, purchaseId);
+  const { lossPaise, operatorId, title } = await work.need(purchases, purchaseId);
+  if (loss > Math.max(lossPaise, chargingPolicy.reportedLossPaise)) {
+    raiseAttention(work, 'large_loss', purchaseId, { purchaseId, operatorId, detail: title });
+  }
   await post(work, purchaseId, 'loss', Math.max(0, loss) - lossPaise);
 }

@@ -37,7 +37,8 @@ async function saveRefund(work: Work, refund: Refund): Promise<Refund> {
 async function send(work: Work, refund: Omit<Refund, 'key' | 'accepted' | 'status'>) {
   const { id, purchaseId, paymentId, operatorId } = refund;
   const key = newId();
-  followRefund.enqueue(work, { id, key, paymentId }, { purchaseId, operatorId });
+  const partnerId = (await work.get(payments, paymentId))?.providerId;
+  followRefund.enqueue(work, { id, key, paymentId }, { purchaseId, operatorId, partnerId });
   return saveRefund(work, { ...refund, key, accepted: false, status: 'started' });
 }
 

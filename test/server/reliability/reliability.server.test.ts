@@ -1,5 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@urjapath/domain/time';
 import { afterEach, beforeEach, expect, test } from 'vitest';
+import type { TestCaller } from '../../support/callers';
 import { freshCharger } from '../../support/charges';
 import { startWorld, type World } from '../../support/world';
 
@@ -80,4 +81,30 @@ test('a fault report reaches the operator, and counts once for a signed-in drive
     { kind: 'fault_reported', operatorId: charger.operatorId },
   ]);
   expect((await world.read(`siteTallies/${charger.stationId}`)).tally.reports).toBe(1);
+});
+
+async function abandonStarts(
+  caller: TestCaller,
+  fault: 'neverStart' | 'neverPlugIn',
+  count: number,
+) {
+  charger.network.setFaults({ [fault]: true });
+  for (let round = 0; round < count; round += 1) {
+    await charger.start(caller);
+    await world.advance(3 * MINUTE);
+  }
+  await world.advance(MINUTE);
+  return (await world.read(`siteTallies/${charger.stationId}`)).tally;
+}
+
+test('a guest who pays and never plugs in has no effect on the score', async () => {
+  const tally = await abandonStarts(world.guest(), 'neverPlugIn', 5);
+  expect(tally).toMatchObject({ failedStarts: 0, reports: 0 });
+  expect((await station()).reliabilityScore).toBeNull();
+});
+
+test('a driver whose starts time out counts as one fault report', async () => {
+  const tally = await abandonStarts(await world.driver(), 'neverStart', 2);
+  expect(tally.failedStarts).toBe(0);
+  expect(tally.reports).toBeCloseTo(1);
 });

@@ -10,6 +10,7 @@ it.each(['2.2.1', '2.3.0'] as const)(
     onTestFinished(world.close);
     const network = world.networks[version];
     network.meter = 'demo';
+    delete network.plan.readingInterval;
     const guest = world.guest();
     const { stationId, connectorId } = showcase[version];
     const pay = { providerId: world.upi.id };

@@ -57,9 +57,18 @@ export const buyWalkUpCharge: Scenario = async (context) => {
   const driver = random.pick(fixtures.drivers);
   const buyer = random.chance(0.5) ? driver : world.guest();
   const { stationId, connectorId } = charger;
-  const order = { stationId, connectorId, amount: { paise: random.between(50_00, 150_00) } };
+  const { network, locationId, evseUid } = charger;
+  await context.scheduler.scheduleOperation(() => network.plugIn(locationId, evseUid));
+  const order = {
+    stationId,
+    connectorId,
+    pluggedIn: random.chance(0.8),
+    amount: { paise: random.between(50_00, 150_00) },
+  };
   const purchaseId = await buyAndPay(context, buyer, 'charge.buy', order);
   if (!purchaseId) return;
+  // It changes nothing unless the payment arrived late.
+  if (random.chance(0.7)) await sendRequest(context, buyer, 'charge.confirmStart', { purchaseId });
   await finishCharging(context, buyer, charger, purchaseId);
 
   if (buyer !== driver && random.chance(0.3)) {

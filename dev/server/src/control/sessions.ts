@@ -11,6 +11,7 @@ const MOST_ACTIVE = 20;
 const MOST_ENDED = 2;
 
 function stateOf(charge: Charge) {
+  if (charge.session.status === 'PENDING') return pill('grey', 'Pending');
   if (charge.session.status !== 'ACTIVE') return pill('grey', 'Ended');
   if (charge.idle) return pill('amber', 'Idle');
   return isFlowing(charge) ? pill('blue', 'Charging') : pill('green', 'Meter held');

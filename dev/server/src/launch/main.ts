@@ -40,7 +40,7 @@ async function develop(base: number, fresh: boolean): Promise<void> {
   ]);
 
   const { hub, networks, functions, schedule, time } = backend;
-  for (const network of networks) network.meter = 'demo';
+  for (const network of networks) network.meter = network.plan.readingInterval ? 'running' : 'demo';
   const advance = (duration: number) => time.advance(duration, { jobs: true });
   hub.host('control', (at) => ({ app: controlPage({ ...at, hosted: hub.hosted, advance }) }));
   void life.repeat(SECOND, hub.tick);

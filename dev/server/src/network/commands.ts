@@ -12,6 +12,8 @@ import { fold, instantOf } from './wire';
 
 const RESULT_WITHIN_SECONDS = 30;
 const LATE_START = 90 * SECOND;
+const START_DELAY = 5 * SECOND;
+const PLUG_IN_DELAY = 75 * SECOND;
 
 type CommandResponse = 'ACCEPTED' | 'REJECTED' | 'NOT_SUPPORTED' | 'UNKNOWN_SESSION';
 
@@ -59,7 +61,11 @@ function start(cpo: Cpo, body: z.output<typeof startSession>): CommandResponse {
     method: 'COMMAND',
     reference: body.authorization_reference,
   };
-  if (faults.startLate) state.lateStarts.push({ at: clock.now() + LATE_START, start: wanted });
+  if (faults.startPending) wanted.pending = { plugInAt: clock.now() + PLUG_IN_DELAY };
+  if (faults.neverPlugIn) wanted.pending = {};
+  const isDelayed = faults.startLate || faults.startAfterDelay || faults.startPending;
+  const at = clock.now() + (faults.startLate ? LATE_START : START_DELAY);
+  if (isDelayed) state.lateStarts.push({ at, start: wanted });
   else beginCharge(cpo, wanted);
   return 'ACCEPTED';
 }
@@ -67,9 +73,12 @@ function start(cpo: Cpo, body: z.output<typeof startSession>): CommandResponse {
 function stop(cpo: Cpo, body: z.output<typeof stopSession>): CommandResponse {
   const charge = cpo.state.charges[fold(body.session_id)];
   if (!charge?.session) return 'UNKNOWN_SESSION';
-  if (charge.session.status !== 'ACTIVE') return 'REJECTED';
+  const { status } = charge.session;
+  if (status !== 'ACTIVE' && status !== 'PENDING') return 'REJECTED';
   sendResult(cpo, body.response_url, evseOf(charge), 'ACCEPTED');
-  if (!cpo.faults.ignoreStop) finishCharge(cpo, charge, 'COMPLETED');
+  const { ignoreStop, ignoreFirstStop } = cpo.faults;
+  if (ignoreStop || (ignoreFirstStop && !charge.hasIgnoredStop)) charge.hasIgnoredStop = true;
+  else finishCharge(cpo, charge, status === 'PENDING' ? 'INVALID' : 'COMPLETED');
   return 'ACCEPTED';
 }
 

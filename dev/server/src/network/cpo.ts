@@ -24,6 +24,8 @@ export interface Start extends EvseRef {
   token: CdrToken;
   method: WireSession['auth_method'];
   reference?: string;
+  /** The session is PENDING at first. */
+  pending?: Pick<Charge, 'plugInAt'>;
 }
 
 export interface Charge {
@@ -36,6 +38,11 @@ export interface Charge {
   powerKw: number;
   meter: MeterMode;
   idle: boolean;
+  /** What a faulty meter makes the network publish in place of the session's own values. */
+  distortion?: Pick<WireSession, 'kwh' | 'charging_periods'>;
+  /** When a PENDING session turns ACTIVE. Absent if nobody plugs in. */
+  plugInAt?: Instant;
+  hasIgnoredStop?: boolean;
 }
 
 export interface Reservation extends EvseRef {
@@ -66,6 +73,8 @@ export interface NetworkState {
   charges: Record<string, Charge>;
   cdrs: WireCdr[];
   lateStarts: { at: Instant; start: Start }[];
+  /** EVSEs that are BLOCKED only by a vehicle that waits to charge. */
+  pluggedIn: EvseRef[];
   reservations: Reservation[];
   bookings: WireBooking[];
 }
@@ -79,6 +88,7 @@ export function freshState(): NetworkState {
     charges: {},
     cdrs: [],
     lateStarts: [],
+    pluggedIn: [],
     reservations: [],
     bookings: [],
   };
@@ -92,6 +102,7 @@ export interface Cpo {
   state: NetworkState;
   faults: NetworkFaults;
   meter: MeterMode;
+  vehicleKw: number;
   catalogue: Catalogue;
   sender: Sender;
 }

@@ -2,6 +2,7 @@ import { Hono, type Context } from 'hono';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Cpo } from './cpo';
+import { HUB_PARTY } from './plan';
 import { address, authorization, OcpiError, partyFields, readBody, success } from './transport';
 
 const credentials = z.object({
@@ -25,14 +26,21 @@ export function standingOf(cpo: Cpo, c: Context): 'registered' | 'invited' | nul
 }
 
 export function credentialsModule(cpo: Cpo): Hono {
+  const { routing, version } = cpo.plan;
+  const hubRole = { ...HUB_PARTY, role: 'HUB', business_details: { name: cpo.plan.name } };
+  const hubRoles = routing === 'hub' && version === '2.2.1' ? [hubRole] : [];
   const ours = (token?: string | null) => ({
     token,
     url: `${cpo.baseUrl}/versions`,
-    roles: cpo.catalogue.parties.map(({ name, ...party }) => ({
-      ...party,
-      role: 'CPO',
-      business_details: { name },
-    })),
+    ...(routing === 'hub' &&
+      version === '2.3.0' && { hub_party_id: HUB_PARTY.country_code + HUB_PARTY.party_id }),
+    roles: cpo.catalogue.parties
+      .map(({ name, ...party }) => ({
+        ...party,
+        role: 'CPO',
+        business_details: { name },
+      }))
+      .concat(hubRoles),
   });
 
   async function ask<Shape>(url: string, token: string, schema: z.ZodType<Shape>): Promise<Shape> {

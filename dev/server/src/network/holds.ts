@@ -17,6 +17,7 @@ export function obstacleTo(cpo: Cpo, spot: Spot, tokenUid: string) {
   }
   const held = cpo.state.reservations.find((reservation) => sameEvse(reservation, spot));
   if (status === 'RESERVED' && held && fold(held.tokenUid) === fold(tokenUid)) return null;
+  if (status === 'BLOCKED' && cpo.state.pluggedIn.some((evse) => sameEvse(evse, spot))) return null;
   return IN_USE.includes(status) ? 'EVSE_OCCUPIED' : null;
 }
 
@@ -25,6 +26,7 @@ export function takeUpHolds(cpo: Cpo, spot: Spot, tokenUid: string): void {
   const { state } = cpo;
   const now = cpo.clock.now();
   state.reservations = state.reservations.filter((reservation) => !sameEvse(reservation, spot));
+  state.pluggedIn = state.pluggedIn.filter((evse) => !sameEvse(evse, spot));
   for (const booking of bookingsAt(cpo, spot, now, now + TERMS.early_start_time * MINUTE + 1)) {
     if (isFor(booking, tokenUid)) moveBooking(cpo, booking, 'FULFILLED');
   }

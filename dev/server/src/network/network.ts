@@ -20,7 +20,14 @@ import { dropReservation } from './holds';
 import { ocpiApp, type ReceivedRequest } from './ocpi-app';
 import type { NetworkPlan } from './plan';
 import { Sender, type Courier } from './sender';
-import { beginCharge, finishCharge, goIdle, reportMeter, runMeter } from './sessions';
+import {
+  advancePending,
+  beginCharge,
+  finishCharge,
+  goIdle,
+  reportMeter,
+  runMeter,
+} from './sessions';
 import {
   fold,
   type EvseStatus,
@@ -58,6 +65,8 @@ export class SimulatedNetwork implements Cpo {
   faults = noFaults();
   /** The mode that new sessions begin in. */
   meter: MeterMode = 'manual';
+  /** The most power that the vehicles of new sessions take. */
+  vehicleKw = Infinity;
   /** The delay of the `slow` fault, in real time. */
   slowBy = 5 * SECOND;
   courier: Courier = (_push, send) => send();
@@ -93,6 +102,7 @@ export class SimulatedNetwork implements Cpo {
     for (const { start } of due) beginCharge(this, start);
     for (const charge of Object.values(state.charges)) {
       if (charge.session.status === 'ACTIVE') runMeter(this, charge);
+      if (charge.session.status === 'PENDING') advancePending(this, charge);
     }
     for (const reservation of state.reservations) {
       if (reservation.until <= now) dropReservation(this, reservation);
@@ -131,6 +141,14 @@ export class SimulatedNetwork implements Cpo {
   async idle(sessionId: string): Promise<void> {
     goIdle(this, this.activeCharge(sessionId));
     await this.settled();
+  }
+
+  /** A driver plugs in before any start. It shows only with the `busyWhenPlugged` fault. */
+  async plugIn(locationId: string, evseUid: string): Promise<void> {
+    const spot = this.catalogue.needSpot({ locationId, evseUid });
+    if (!this.faults.busyWhenPlugged || spot.evse.status !== 'AVAILABLE') return;
+    this.state.pluggedIn.push({ locationId, evseUid });
+    await this.setEvse(locationId, evseUid, 'BLOCKED');
   }
 
   /** The driver pulls the plug. OCPI shows this just as it shows a stop at the charger. */

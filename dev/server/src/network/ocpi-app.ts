@@ -4,7 +4,7 @@ import { bookingsModule } from './bookings';
 import { commandsModule } from './commands';
 import type { Cpo } from './cpo';
 import { credentialsModule, standingOf } from './credentials';
-import { connectorAt } from './sessions';
+import { connectorAt, getPublishedSession } from './sessions';
 import { OcpiError, page, remember, success } from './transport';
 import { dateTime } from './wire';
 
@@ -29,7 +29,7 @@ export function ocpiApp(cpo: Cpo & { received: ReceivedRequest[]; slowBy: number
     tariffs: 'SENDER',
     sessions: 'SENDER',
     cdrs: 'SENDER',
-    commands: 'RECEIVER',
+    ...(!cpo.plan.withoutCommands && { commands: 'RECEIVER' }),
     ...(version === '2.3.0' && { bookings: 'SENDER' }),
   };
   const app = new Hono();
@@ -81,7 +81,7 @@ export function ocpiApp(cpo: Cpo & { received: ReceivedRequest[]; slowBy: number
     .get('/tariffs', (c) => page(cpo, c, 'tariffs', catalogue.tariffs()))
     .get('/sessions', (c) => {
       if (!c.req.query('date_from')) throw new OcpiError(2001, 'date_from is required');
-      const sessions = Object.values(cpo.state.charges).map(({ session }) => session);
+      const sessions = Object.values(cpo.state.charges).map(getPublishedSession);
       return page(cpo, c, 'sessions', sessions);
     })
     .get('/cdrs', (c) => page(cpo, c, 'cdrs', cpo.state.cdrs))

@@ -15,8 +15,14 @@ export interface NetworkPlan {
   plainTokens?: boolean;
   /** The most objects that it puts on a page. */
   pageSize?: number;
+  /** The time between a meter's own readings, in milliseconds. By default, a few seconds. */
+  readingInterval?: number;
+  withoutCommands?: boolean;
+  /** Lists need the `OCPI-to` headers: of one party, whose objects they hold, or of the hub. */
+  routing?: 'party' | 'hub';
 }
 
+export const HUB_PARTY: Party = { country_code: 'IN', party_id: 'HUB' };
 export const PLANNED_AT = '2025-01-01T00:00:00Z';
 export const STANDARD_TARIFF = 'STANDARD';
 

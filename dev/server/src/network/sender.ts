@@ -99,13 +99,15 @@ export class Sender {
       throw new Error('The simulator calls only this machine');
     }
     const to = this.cpo.state.link?.party;
+    const { plan, faults } = this.cpo;
+    const plainTokens = (plan.plainTokens ?? false) !== faults.otherEncoding;
     const response = await fetch(url, {
       method,
       body: JSON.stringify(body),
       redirect: 'error',
       signal: AbortSignal.timeout(ANSWER_WITHIN),
       headers: {
-        Authorization: authorization(this.cpo.plan, token),
+        Authorization: authorization({ ...plan, plainTokens }, token),
         'X-Request-ID': randomUUID(),
         'X-Correlation-ID': randomUUID(),
         ...(body !== undefined && { 'Content-Type': 'application/json' }),

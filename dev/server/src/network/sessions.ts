@@ -1,11 +1,19 @@
-import { HOUR, SECOND } from '@urjapath/domain/time';
+import { HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
 import { randomUUID } from 'node:crypto';
 import { powerKwOf, type Spot } from './catalogue';
 import { cdrLocation, evseOf, issueCdr } from './cdrs';
 import { rounded, totalCost } from './cost';
 import type { Charge, Cpo, Start } from './cpo';
 import { obstacleTo, takeUpHolds } from './holds';
-import { dateTime, fold, instantOf, objectsIn, stampAfter, type ChargingPeriod } from './wire';
+import {
+  dateTime,
+  fold,
+  instantOf,
+  objectsIn,
+  stampAfter,
+  type ChargingPeriod,
+  type WireSession,
+} from './wire';
 
 const BATTERY = { wh: 60_000, percentAtStart: 20 };
 const ROOM_WH = (BATTERY.wh * (100 - BATTERY.percentAtStart)) / 100;
@@ -13,6 +21,8 @@ const DEMO = { stepWh: 250, every: 1.5 * SECOND, untilWh: 5000 };
 const RUNNING_READING_GAP = 5 * SECOND;
 /** A healthy meter reports even when no energy flows, or the eMSP would take it for a silent one. */
 const RESTING_READING_GAP = 30 * SECOND;
+const RARE_READING_INTERVAL = 5 * MINUTE;
+const PLUG_IN_TIMEOUT = 10 * MINUTE;
 
 export function connectorAt({ evse }: Spot, id?: string) {
   return objectsIn(evse.connectors).find((one) => id === undefined || fold(one.id) === fold(id));
@@ -40,16 +50,17 @@ export function beginCharge(cpo: Cpo, start: Start): Charge | null {
       connector_id: String(connector.id),
       currency: tariff?.currency ?? 'INR',
       charging_periods: [],
-      status: 'ACTIVE',
+      status: start.pending ? 'PENDING' : 'ACTIVE',
       last_updated: dateTime(now),
     },
     tariff,
     cdrLocation: cdrLocation(spot, connector),
     wh: 0,
     meteredAt: now,
-    powerKw: powerKwOf(connector),
+    powerKw: Math.min(powerKwOf(connector), cpo.vehicleKw),
     meter: cpo.meter,
     idle: false,
+    ...start.pending,
   };
   cpo.state.charges[id] = charge;
   takeUpHolds(cpo, spot, start.token.uid);
@@ -60,7 +71,28 @@ export function beginCharge(cpo: Cpo, start: Start): Charge | null {
 
 function pushSession(cpo: Cpo, charge: Charge, method: 'PUT' | 'PATCH', body: object): void {
   const { country_code, party_id, id } = charge.session;
-  cpo.sender.pushObject(method, 'sessions', { country_code, party_id }, [id], evseOf(charge), body);
+  cpo.sender.pushObject(method, 'sessions', { country_code, party_id }, [id], evseOf(charge), {
+    ...body,
+    ...charge.distortion,
+  });
+}
+
+export function getPublishedSession({ session, distortion }: Charge): WireSession {
+  return { ...session, ...distortion };
+}
+
+/** Activates a PENDING session once its vehicle is plugged in, or withdraws it. */
+export function advancePending(cpo: Cpo, charge: Charge): void {
+  const { session, plugInAt = Infinity } = charge;
+  const now = cpo.clock.now();
+  if (now >= plugInAt) {
+    const update = { status: 'ACTIVE', last_updated: stampAfter(session.last_updated, now) };
+    Object.assign(session, update);
+    charge.meteredAt = now;
+    pushSession(cpo, charge, 'PATCH', update);
+  } else if (now >= charge.meteredAt + PLUG_IN_TIMEOUT) {
+    finishCharge(cpo, charge, 'INVALID');
+  }
 }
 
 /** Brings the session up to the meter, with one period for the time since the last reading. */
@@ -70,14 +102,18 @@ function takeReading(cpo: Cpo, charge: Charge): ChargingPeriod {
   const hours = (instantOf(last_updated) - instantOf(session.last_updated)) / HOUR;
   const kwh = Math.round(wh) / 1000;
   const percent = Math.min(100, Math.round(BATTERY.percentAtStart + (100 * wh) / BATTERY.wh));
+  const details = [
+    { type: 'POWER', volume: kwh > session.kwh ? charge.powerKw : 0 },
+    { type: 'STATE_OF_CHARGE', volume: percent },
+  ];
+  charge.distortion = cpo.faults.meterResets ? { kwh: 0, charging_periods: [] } : undefined;
   const period = {
     start_date_time: session.last_updated,
     tariff_id: charge.tariff?.id,
     dimensions: [
       { type: 'ENERGY', volume: rounded(kwh - session.kwh) },
       { type: charge.idle ? 'PARKING_TIME' : 'TIME', volume: rounded(hours) },
-      { type: 'POWER', volume: kwh > session.kwh ? charge.powerKw : 0 },
-      { type: 'STATE_OF_CHARGE', volume: percent },
+      ...(cpo.faults.totalsOnly ? [] : details),
     ],
   };
   session.charging_periods.push(period);
@@ -114,7 +150,8 @@ export function runMeter(cpo: Cpo, charge: Charge): void {
   const wh = meterNow(cpo, charge);
   if (isFlowing(charge) && wh >= ROOM_WH) return goIdle(cpo, charge);
   const flowingGap = charge.meter === 'running' ? RUNNING_READING_GAP : 0;
-  const gap = wh > charge.wh ? flowingGap : RESTING_READING_GAP;
+  const interval = cpo.faults.rareReadings ? RARE_READING_INTERVAL : cpo.plan.readingInterval;
+  const gap = interval ?? (wh > charge.wh ? flowingGap : RESTING_READING_GAP);
   if (cpo.clock.now() - charge.meteredAt < gap) return;
   charge.wh = wh;
   reportMeter(cpo, charge);
@@ -131,8 +168,10 @@ export function goIdle(cpo: Cpo, charge: Charge): void {
 
 export function finishCharge(cpo: Cpo, charge: Charge, status: 'COMPLETED' | 'INVALID'): void {
   const { session } = charge;
-  if (charge.meter === 'running') charge.wh = meterNow(cpo, charge);
+  if (charge.meter === 'running' && session.status === 'ACTIVE') charge.wh = meterNow(cpo, charge);
+  const lastReading = { kwh: session.kwh, charging_periods: [...session.charging_periods] };
   takeReading(cpo, charge);
+  if (cpo.faults.staleClose) charge.distortion = lastReading;
   Object.assign(session, { status, end_date_time: session.last_updated });
   pushSession(cpo, charge, 'PUT', session);
   cpo.catalogue.release(evseOf(charge), 'CHARGING');

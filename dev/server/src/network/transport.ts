@@ -2,7 +2,7 @@ import type { Context } from 'hono';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import { z } from 'zod';
 import type { Cpo } from './cpo';
-import type { NetworkPlan } from './plan';
+import { HUB_PARTY, type NetworkPlan } from './plan';
 import { dateTime, instantOf, isObject } from './wire';
 
 const DEFAULT_PAGE_SIZE = 100;
@@ -61,8 +61,17 @@ const pageQuery = z.object({
   date_to: timestamp.optional(),
 });
 
+function routeRows({ plan }: Cpo, c: Context, rows: unknown[]): unknown[] {
+  if (!plan.routing) return rows;
+  const partyId = c.req.header('OCPI-to-country-code') && c.req.header('OCPI-to-party-id');
+  if (!partyId) throw new OcpiError(2001, 'A list needs the OCPI-to headers');
+  if (plan.routing === 'hub' && partyId === HUB_PARTY.party_id) return rows;
+  return rows.filter((row) => isObject(row) && row.party_id === partyId);
+}
+
 /** One page of a list. A row with no readable `last_updated` counts as unchanged since 1970. */
-export function page(cpo: Cpo, c: Context, path: string, rows: unknown[]): Response {
+export function page(cpo: Cpo, c: Context, path: string, allRows: unknown[]): Response {
+  const rows = routeRows(cpo, c, allRows);
   const query = pageQuery.safeParse(c.req.query());
   if (!query.success) throw new OcpiError(2001, z.prettifyError(query.error));
   const { offset, limit = Infinity, date_from, date_to } = query.data;

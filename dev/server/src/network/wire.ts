@@ -96,7 +96,7 @@ export interface WireSession extends Party {
   currency: string;
   charging_periods: ChargingPeriod[];
   total_cost?: object;
-  status: 'ACTIVE' | 'COMPLETED' | 'INVALID';
+  status: 'PENDING' | 'ACTIVE' | 'COMPLETED' | 'INVALID';
   last_updated: string;
 }
 

@@ -1,4 +1,5 @@
 import { liesInIndia } from '@urjapath/domain/india';
+import { MINUTE } from '@urjapath/domain/time';
 import type { NetworkPlan } from '../network';
 import type { EvseStatus, Version, WireLocation } from '../network/wire';
 import { brands, sampleIdentities } from './brands';
@@ -116,7 +117,7 @@ function countrywide(): LocationSketch[] {
 
 const partyOf = ({ partyId }: Brand) => ({ country_code: 'IN', party_id: partyId });
 
-/** The 2.2.1 network, then the 2.3.0 one. */
+/** The 2.2.1 network, then the 2.3.0 one, whose meters report only every 5 minutes. */
 export function sampleNetworks(size: WorldSize = 'full'): NetworkPlan[] {
   const others = size === 'full' ? countrywide() : [];
   return (['2.2.1', '2.3.0'] as const).map((version) => {
@@ -127,6 +128,7 @@ export function sampleNetworks(size: WorldSize = 'full'): NetworkPlan[] {
       ...own,
       id,
       version,
+      ...(version === '2.3.0' && { readingInterval: 5 * MINUTE }),
       locations: sketches.filter(({ brand }) => parties.includes(brand)).map(locationFrom),
       tariffs: parties.flatMap((brand) => tariffsOf(partyOf(brand), version)),
     };

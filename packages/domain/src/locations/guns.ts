@@ -1,4 +1,4 @@
-import { readEnum, readList, readText, type Fields } from '../ocpi';
+import { isFields, readEnum, readList, readText, type Fields } from '../ocpi';
 import type { Connector } from '../stations';
 
 /** Longer connector ids are database keys, which are not printed on the charger. */
@@ -6,8 +6,8 @@ const MAX_PRINTED_ID_LENGTH = 8;
 
 /** An EVSE's guns share its label, so each also gets its own number: "Bay 1 #2". */
 export function formatGunLabel(evseLabel: string, evse: Fields, connector: Fields): string {
-  const connectors = readList(evse.connectors);
-  if (connectors.length <= 1) return evseLabel;
+  const connectors = readList(evse.connectors).filter(isFields);
+  if (new Set(connectors.map((each) => readText(each.id) ?? each)).size <= 1) return evseLabel;
   const id = readText(connector.id);
   const isPrinted = id !== null && id.length <= MAX_PRINTED_ID_LENGTH;
   return `${evseLabel} #${isPrinted ? id : connectors.indexOf(connector) + 1}`;

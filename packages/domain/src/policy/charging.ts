@@ -33,7 +33,8 @@ export const chargingPolicy = {
   /** For a network that does, in case a push was lost. */
   lostPushPollInterval: 2 * MINUTE,
   showEstimateAfter: MINUTE,
-  typicalVehicleKw: { AC: 7.2, DC: 45 },
+  /** On the high side, since stopping early is refunded and stopping late is a loss. */
+  typicalVehicleKw: { AC: 7.2, DC: 60 },
   /** For a connector whose rating is unknown. */
   maxChargerKw: { AC: 22, DC: 240 },
   /** Bounds the expected end of a charge whose battery size is unknown. */
