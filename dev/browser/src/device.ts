@@ -22,6 +22,12 @@ async function download(name: string, href: string): Promise<void> {
 }
 
 export const files: Files = {
+  pickFile: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), { type: 'file' });
+      input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null);
+      input.click();
+    }),
   shareText: ({ name, mimeType, text }) =>
     download(name, URL.createObjectURL(new Blob([text], { type: mimeType }))),
   shareImage: ({ name, base64 }) => download(name, `data:image/png;base64,${base64}`),

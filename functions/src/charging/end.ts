@@ -67,7 +67,7 @@ export async function completeSession(work: Work, running: Session): Promise<Ses
   const stopReason = running.stopReason ?? 'charger';
   const { id, metered, extras } = await close(work, { ...running, stopReason }, 'completed');
   const bill = joinBills(metered, extras);
-  const { keptPaise, quote } = await settle(work, id, {
+  const { keptPaise, quote, funding } = await settle(work, id, {
     bill,
     status: 'completed',
     reason: 'unused',
@@ -76,7 +76,7 @@ export async function completeSession(work: Work, running: Session): Promise<Ses
   const session = await work.patch(sessions, id, { costPaise });
   await alertDriver(work, session, 'session_completed', {
     costPaise: keptPaise,
-    refundPaise: quote.totalPaise - keptPaise,
+    refundPaise: funding ? 0 : quote.totalPaise - keptPaise,
   });
   await work.emit(sessionEnded, session);
   return session;

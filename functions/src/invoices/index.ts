@@ -6,6 +6,7 @@ import type { Feature } from '../core/feature';
 import { readPage } from '../core/paging';
 import { ownedBy } from '../purchases/owner';
 import { purchases } from '../purchases/records';
+import { managesPurchase } from '../roster/access';
 import { assignVehicle } from './assign-vehicle';
 import { adoptInvoices, issueInvoice, issueNote } from './issue';
 import { lateInvoicing } from './missing-gstin';
@@ -26,7 +27,8 @@ const handlers: Handlers<keyof typeof invoiceRequests> = {
     }),
 
   async 'invoice.ofPurchase'({ server, caller }, { purchaseId }) {
-    ownedBy(caller, await purchases.read(server.db, purchaseId));
+    const purchase = await purchases.read(server.db, purchaseId);
+    if (!(await managesPurchase(server, caller.userId, purchase))) ownedBy(caller, purchase);
     return invoicesOf(server, purchaseId);
   },
 

@@ -27,8 +27,19 @@ import { payments, purchases, refunds } from './records';
 /** Stores a refund, and keeps its copy on the purchase in step. */
 async function saveRefund(work: Work, refund: Refund): Promise<Refund> {
   const { id, amountPaise, reason, status, bankReference, createdAt, completedAt } = refund;
-  const progress = { id, amountPaise, reason, status, bankReference, createdAt, completedAt };
   const purchase = await work.need(purchases, refund.purchaseId);
+  const progress: RefundProgress = {
+    id,
+    amountPaise,
+    reason,
+    status,
+    bankReference,
+    createdAt,
+    completedAt,
+  };
+  if (purchase.funding && (await work.need(payments, refund.paymentId)).funding) {
+    progress.isForFleet = true;
+  }
   const byId = new Map(purchase.refunds.map((each) => [each.id, each])).set(id, progress);
   work.put(purchases, { ...purchase, refunds: [...byId.values()] });
   return work.put(refunds, refund);
@@ -75,6 +86,7 @@ async function releaseCredit(
     bankReference: null,
     createdAt: work.now,
     completedAt: work.now,
+    isForFleet: true,
   };
   const purchase = await work.need(purchases, purchaseId);
   work.put(purchases, { ...purchase, refunds: [...purchase.refunds, release] });

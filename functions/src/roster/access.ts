@@ -5,6 +5,8 @@ import {
   type FleetMembership,
   type FleetVehicle,
 } from '@urjapath/domain/fleets';
+import type { Purchase } from '@urjapath/domain/purchases';
+import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { getMembershipId, memberships, readFleetVehicle } from './records';
 
@@ -22,6 +24,17 @@ export function requireManager(membership: FleetMembership | null): FleetMembers
 
 export function getMembership(work: Work, fleetId: string, userId: string) {
   return work.get(memberships, getMembershipId(fleetId, userId));
+}
+
+/** Whether `userId` manages the fleet that funds `purchase`. */
+export async function managesPurchase(
+  { db }: Server,
+  userId: string | null,
+  purchase: Purchase | null,
+) {
+  if (!userId || !purchase?.funding) return false;
+  const membership = await memberships.read(db, getMembershipId(purchase.funding.fleetId, userId));
+  return isManager(membership?.role ?? null);
 }
 
 export async function getDrivableVehicle(

@@ -51,6 +51,8 @@ export interface Files {
   /** A PNG. */
   shareImage(file: { name: string; base64: string }): Promise<void>;
   sharePdf(file: { name: string; html: string }): Promise<void>;
+  /** Asks the user for a file. Null if they cancel. */
+  pickFile(): Promise<{ size: number; text(): Promise<string> } | null>;
 }
 
 export interface Secrets {

@@ -2,7 +2,10 @@ import type { Alert } from '@urjapath/domain/alerts';
 import type { Instant } from '@urjapath/domain/time';
 
 /** What tapping a notice opens. */
-export type NoticeTarget = Pick<Alert, 'purchaseId' | 'stationId' | 'ticketId' | 'jobId'>;
+export type NoticeTarget = Pick<
+  Alert,
+  'purchaseId' | 'stationId' | 'ticketId' | 'jobId' | 'fleetId'
+>;
 
 export interface Notice {
   /** A notice replaces an earlier one with the same id. */

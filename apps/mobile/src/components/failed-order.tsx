@@ -23,7 +23,9 @@ export function FailedOrder({ purchaseId, title, message }: Props) {
           <Note
             tone="green"
             icon="shield-checkmark-outline"
-            message={sentence('receipt.allBack', { refundedPaise: purchase.paidPaise })}
+            message={sentence(purchase.funding ? 'fleets.pay.notCharged' : 'receipt.allBack', {
+              refundedPaise: purchase.paidPaise,
+            })}
           />
           <RefundList refunds={purchase.refunds} />
           <HelplineButton operatorId={purchase.operatorId} />

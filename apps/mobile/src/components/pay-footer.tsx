@@ -6,6 +6,8 @@ import { useOnline } from '@/hooks/use-online';
 import type { PayChoiceForm } from '@/hooks/use-pay-choice';
 import { describeFailure } from '@/i18n';
 import { Button } from './button';
+import { FleetPayerFields } from './fleet-payer-fields';
+import { summarizeFleetPayer } from './fleet-payer-text';
 import { Footer, type FooterProps } from './footer';
 import { Note } from './note';
 
@@ -37,23 +39,30 @@ export function PayFooter({
 }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
-  const unpayable = choice.providers.empty ? t('errors.payments_unavailable') : blocker;
+  const { fleet } = choice;
+  const unpayable = choice.providers.empty && !fleet ? t('errors.payments_unavailable') : blocker;
   const reason = online ? unpayable : t('components.needsConnection');
-  const label =
-    amountPaise === null
-      ? t('payment.pay')
-      : t('payment.payAmount', { amount: formatRupees(amountPaise) });
+
+  function getButtonLabel(): string {
+    if (fleet?.creditRefusal) return t('fleets.pay.askManager');
+    if (action) return action;
+    if (amountPaise === null) return t('payment.pay');
+    const amount = formatRupees(amountPaise);
+    return t(fleet ? 'fleets.pay.confirm' : 'payment.payAmount', { amount });
+  }
+
   return (
-    <Footer {...summary} reason={reason}>
+    <Footer {...summary} reason={reason ?? (fleet && summarizeFleetPayer(fleet))}>
+      <FleetPayerFields choice={choice} />
       {buying.checking && (
         <Note tone="amber" icon="time-outline" message={t('payment.checking.title')} />
       )}
       {buying.error && !reason && <Note tone="red" message={describeFailure(buying.error)} />}
       {!!formError && <Note tone="red" message={formError} />}
       <Button
-        label={action ?? label}
+        label={getButtonLabel()}
         busy={buying.busy || buying.checking}
-        disabled={!!reason || amountPaise === null || !choice.provider}
+        disabled={!!reason || amountPaise === null || !choice.isReady}
         onPress={() => void choice.submit(onPay)}
       />
       {children}

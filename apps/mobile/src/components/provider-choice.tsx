@@ -3,6 +3,7 @@ import type { PayChoiceForm } from '@/hooks/use-pay-choice';
 import { describeFailure } from '@/i18n';
 import { Button } from './button';
 import { ChoiceRow } from './choice-row';
+import { describeFleetPayer } from './fleet-payer-text';
 import { FormField } from './form-field';
 import { Note } from './note';
 import { SectionHeading } from './section-heading';
@@ -26,10 +27,10 @@ const inputs = {
   },
 } as const;
 
-/** The payment providers, and whatever the chosen one needs to know. */
+/** The driver's fleet and the payment providers, and whatever the chosen one needs to know. */
 export function ProviderChoice({ choice }: { choice: PayChoiceForm }) {
   const { t } = useTranslation();
-  const { providers, provider, choose, control } = choice;
+  const { providers, provider, fleetOption, choose, control } = choice;
   return (
     <Stack gap="md">
       <SectionHeading icon="shield-checkmark-outline" title={t('payment.payWith')} />
@@ -40,15 +41,25 @@ export function ProviderChoice({ choice }: { choice: PayChoiceForm }) {
           <Button kind="outline" small label={t('components.retry')} onPress={providers.retry} />
         </Note>
       )}
-      {provider && (
+      {(provider ?? fleetOption) && (
         <Stack gap="sm" role="radiogroup" aria-label={t('payment.payWith')}>
+          {fleetOption && (
+            <ChoiceRow
+              icon="business-outline"
+              title={t('fleets.pay.paidBy', { firm: fleetOption.firm })}
+              detail={describeFleetPayer(fleetOption)}
+              selected={choice.fleet !== null}
+              disabled={fleetOption.blocker !== null}
+              onPress={() => choose(null)}
+            />
+          )}
           {providers.data?.map(({ id, name, methods }) => (
             <ChoiceRow
               key={id}
               icon={methodIcons[methods[0] ?? 'card']}
               title={name}
               detail={methods.map((method) => t(`payment.methods.${method}`)).join(' · ')}
-              selected={id === provider.id}
+              selected={id === provider?.id}
               onPress={() => choose(id)}
             />
           ))}

@@ -8,10 +8,17 @@ import { RefundPill } from './refund-pill';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
+interface Props {
+  refunds: RefundProgress[];
+  /** A fleet's manager sees the fleet's refunds, and the buyer sees the others. */
+  isForManager?: boolean;
+}
+
 /** A card for each refund of a purchase: how much, why, and how far it has come. */
-export function RefundList({ refunds }: { refunds: RefundProgress[] }) {
+export function RefundList({ refunds, isForManager = false }: Props) {
   const { t } = useTranslation();
-  return refunds.map(
+  const visibleRefunds = refunds.filter(({ isForFleet = false }) => isForFleet === isForManager);
+  return visibleRefunds.map(
     ({ id, amountPaise, reason, status, bankReference, createdAt, completedAt }) => (
       <Card key={id} flat>
         <Stack gap="sm" role="group" aria-label={t('refund.title')}>

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Vehicle } from '@urjapath/domain/vehicles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { MAX_SHEET_ROWS, useListFilter } from '@/hooks/use-list-filter';
 import type { Vehicles } from '@/hooks/use-vehicles';
-import { describeFailure } from '@/i18n';
+import { describeFailure, joinFacts } from '@/i18n';
 import { Button } from './button';
 import { Card } from './card';
 import { ChoiceRow } from './choice-row';
 import { ItemRow } from './item-row';
+import { ListFilter } from './list-filter';
 import { Note } from './note';
 import { Sheet } from './sheet';
 import { CardSkeletons } from './skeleton';
@@ -20,6 +23,12 @@ export function VehicleChooser({ vehicles }: { vehicles: Vehicles }) {
   const navigation = useNavigation();
   const [open, setOpen] = useState(false);
   const { data, error, chosen, fits, choose } = vehicles;
+  const filter = useListFilter(data ?? [], ({ label, plate }) => label + plate);
+
+  function describeVehicle(vehicle: Vehicle) {
+    const item = vehicleItem(vehicle);
+    return { ...item, detail: joinFacts([item.detail, vehicles.getFleetName(vehicle)]) };
+  }
 
   if (error) {
     return (
@@ -47,7 +56,7 @@ export function VehicleChooser({ vehicles }: { vehicles: Vehicles }) {
   return (
     <>
       <Card label={t('vehicles.changeFrom', { label: chosen.label })} onPress={() => setOpen(true)}>
-        <ItemRow {...vehicleItem(chosen)}>
+        <ItemRow {...describeVehicle(chosen)}>
           <Text bold color="green">
             {t('vehicles.change')}
           </Text>
@@ -59,11 +68,12 @@ export function VehicleChooser({ vehicles }: { vehicles: Vehicles }) {
         footer={addButton}
         onClose={() => setOpen(false)}
       >
+        <ListFilter filter={filter} />
         <Stack gap="sm" role="radiogroup" aria-label={t('vehicles.choose')}>
-          {data.map((vehicle) => (
+          {filter.matches.slice(0, MAX_SHEET_ROWS).map((vehicle) => (
             <ChoiceRow
               key={vehicle.id}
-              {...vehicleItem(vehicle)}
+              {...describeVehicle(vehicle)}
               {...(!fits(vehicle) && { disabled: true, detail: t('vehicles.doesNotFit') })}
               selected={vehicle.id === chosen.id}
               onPress={() => {

@@ -50,7 +50,7 @@ export function useBuy<Name extends BuyRequest>(
     if (!isFleetChoice(input.pay)) rememberProvider(input.pay.providerId);
     navigation.navigate('Payment', { purchaseId: purchase.id });
     if (name !== 'purchase.pay') setPlacedId(purchase.id);
-    void openCheckout(purchase);
+    if (!purchase.funding) void openCheckout(purchase);
     return purchase;
   });
 

@@ -19,6 +19,20 @@ import { CareFormScreen } from '@/screens/care/care-form-screen';
 import { CareRequestScreen } from '@/screens/care/care-request-screen';
 import { CrewJobScreen } from '@/screens/crew/job-screen';
 import { CrewJobsScreen } from '@/screens/crew/jobs-screen';
+import { FleetScreen } from '@/screens/fleets/fleet-screen';
+import { FleetsScreen } from '@/screens/fleets/fleets-screen';
+import { FleetImportScreen } from '@/screens/fleets/import-screen';
+import { FleetInviteScreen } from '@/screens/fleets/invite-screen';
+import { FleetLimitsScreen } from '@/screens/fleets/limits-screen';
+import { FleetMembersScreen } from '@/screens/fleets/members-screen';
+import { FleetOrderScreen } from '@/screens/fleets/order-screen';
+import { FleetOrdersScreen } from '@/screens/fleets/orders-screen';
+import { FleetRepayScreen } from '@/screens/fleets/repay-screen';
+import { FleetReportScreen } from '@/screens/fleets/report-screen';
+import { FleetSettingsScreen } from '@/screens/fleets/settings-screen';
+import { FleetStatementScreen } from '@/screens/fleets/statement-screen';
+import { FleetVehicleScreen } from '@/screens/fleets/vehicle-screen';
+import { FleetVehiclesScreen } from '@/screens/fleets/vehicles-screen';
 import { MobilityLocationScreen } from '@/screens/mobility/location-screen';
 import { MobilityOrderScreen } from '@/screens/mobility/order-screen';
 import { MobilityTrackingScreen } from '@/screens/mobility/tracking-screen';
@@ -96,6 +110,22 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
   CrewJobs: { getComponent: () => CrewJobsScreen, role: 'crew', flag: 'crew' },
   // No flag: a paid job can be finished after the feature is switched off.
   CrewJob: { getComponent: () => CrewJobScreen, role: 'crew' },
+
+  // No flag: a fleet can pay what it owes after the feature is switched off.
+  Fleets: { getComponent: () => FleetsScreen },
+  Fleet: { getComponent: () => FleetScreen },
+  FleetSettings: { getComponent: () => FleetSettingsScreen },
+  FleetMembers: { getComponent: () => FleetMembersScreen },
+  FleetInvite: { getComponent: () => FleetInviteScreen },
+  FleetVehicles: { getComponent: () => FleetVehiclesScreen },
+  FleetVehicle: { getComponent: () => FleetVehicleScreen },
+  FleetImport: { getComponent: () => FleetImportScreen },
+  FleetLimits: { getComponent: () => FleetLimitsScreen },
+  FleetOrders: { getComponent: () => FleetOrdersScreen },
+  FleetOrder: { getComponent: () => FleetOrderScreen },
+  FleetReport: { getComponent: () => FleetReportScreen },
+  FleetStatement: { getComponent: () => FleetStatementScreen },
+  FleetRepay: { getComponent: () => FleetRepayScreen },
 
   MobilityLocation: { getComponent: () => MobilityLocationScreen, flag: 'crew' },
   MobilityOrder: { getComponent: () => MobilityOrderScreen, flag: 'crew' },

@@ -18,6 +18,10 @@ export function fetchMonthInvoices(month: string): Promise<Invoice[]> {
   return fetchAllPages((after?: Cursor) => send('invoice.ofMonth', { month, after }));
 }
 
+export function fetchFleetInvoices(fleetId: string, month: string): Promise<Invoice[]> {
+  return fetchAllPages((after?: Cursor) => send('fleet.invoices', { fleetId, month, after }));
+}
+
 /** Returns every record that the server stores about the user, keyed by section. */
 export async function fetchPersonalData(): Promise<Record<string, object[]>> {
   const parts = await fetchAllPages((after?: ExportCursor) => send('privacy.export', { after }));

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BookingOrder, BookingType } from '@urjapath/domain/bookings';
+import type { FleetLimits } from '@urjapath/domain/fleets';
 import type { Position } from '@urjapath/domain/geo';
 import type { HubPlace, SharedVehicle } from '@urjapath/domain/hubs';
 import type { Paise } from '@urjapath/domain/money';
@@ -69,6 +70,21 @@ export type StackParams = {
 
   CrewJobs: undefined;
   CrewJob: { jobId: string };
+
+  Fleets: undefined;
+  Fleet: { fleetId: string };
+  FleetSettings: { fleetId: string } | undefined;
+  FleetMembers: { fleetId: string };
+  FleetInvite: { fleetId: string };
+  FleetVehicles: { fleetId: string };
+  FleetVehicle: { fleetId: string; vehicleId?: string };
+  FleetImport: { fleetId: string };
+  FleetLimits: { fleetId: string; subjectId: string; name: string; limits: FleetLimits };
+  FleetOrders: { fleetId: string; list?: 'open' | 'settled' | 'flagged' };
+  FleetOrder: { purchaseId: string };
+  FleetReport: { fleetId: string };
+  FleetStatement: { fleetId: string };
+  FleetRepay: { fleetId: string };
 
   MobilityLocation: { hub: HubPlace } | undefined;
   /** `near` is where hubs were searched, and on call also the vehicle's position. */

@@ -36,6 +36,10 @@ export function getDelivery({ lines }: Bill): Delivery | null {
   return null;
 }
 
+export function calculateReportTotal(report: FleetReport | null): Paise {
+  return sumBy(Object.values(report?.days ?? {}), (spentPaise) => spentPaise);
+}
+
 export function calculateCostPerKm({ measuredPaise, distanceKm }: ReportRow): Paise | null {
   return distanceKm > 0 && measuredPaise > 0 ? Math.round(measuredPaise / distanceKm) : null;
 }

@@ -99,7 +99,10 @@ export interface Refund {
 export type RefundProgress = Pick<
   Refund,
   'id' | 'amountPaise' | 'reason' | 'status' | 'bankReference' | 'createdAt' | 'completedAt'
->;
+> & {
+  /** It goes to the fleet's credit or to its manager, not to the buyer. */
+  isForFleet?: boolean;
+};
 
 /** `payments/{id}`: one attempt to pay. Its id is our reference at the provider. */
 export interface Payment {

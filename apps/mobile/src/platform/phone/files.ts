@@ -22,6 +22,8 @@ async function share(name: string, mimeType: string, content: string, encoding: 
 export const files: Files = {
   shareText: ({ name, mimeType, text }) => share(name, mimeType, text, 'utf8'),
   shareImage: ({ name, base64 }) => share(name, 'image/png', base64, 'base64'),
+  // No type filter: Android reports a CSV file under several types, depending on its source.
+  pickFile: async () => (await File.pickFileAsync({ multipleFiles: false })).result,
 
   async sharePdf({ name, html }) {
     const printed = await printToFileAsync({ html, ...A4_POINTS });

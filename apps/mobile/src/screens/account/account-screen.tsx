@@ -5,6 +5,7 @@ import { Text } from '@/components/text';
 import { useUser } from '@/hooks/use-user';
 import { AccountMenu } from './account-menu';
 import { DeletionNotice } from './deletion-notice';
+import { FleetNotices } from './fleet-notices';
 import { GuestCard, IdentityCard } from './identity-card';
 import { LanguageRow, ModeRow, ThemeRow } from './preference-rows';
 import { SignOutButton } from './sign-out-button';
@@ -17,6 +18,7 @@ export function AccountScreen() {
     <Page tab inset title={t('tabs.Account')} subtitle={t('account.subtitle')}>
       {user ? <IdentityCard user={user} /> : <GuestCard />}
       <DeletionNotice />
+      <FleetNotices />
       <AccountMenu name="driving" />
       <AccountMenu name="services" />
       <AccountMenu name="money" />

@@ -43,6 +43,14 @@ export const menus: Record<MenuName, MenuEntry[]> = {
       detail: 'vehicles.menu',
     },
     {
+      route: 'Fleets',
+      icon: 'business-outline',
+      tone: 'amber',
+      title: 'fleets.title',
+      detail: 'fleets.menu',
+      flag: 'fleets',
+    },
+    {
       route: 'Sessions',
       icon: 'flash-outline',
       tone: 'blue',

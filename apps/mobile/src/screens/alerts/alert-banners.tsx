@@ -26,14 +26,14 @@ export function AlertBanners() {
 
   const onAlert = useEffectEvent((alert: Alert) => {
     if (wanted?.[alert.type] === false) return;
-    const { id, purchaseId, stationId, ticketId, jobId } = alert;
+    const { id, purchaseId, stationId, ticketId, jobId, fleetId } = alert;
     const { title, body } = alertWords(alert);
     if (AppState.currentState !== 'active') {
       void notifications.show({
         id,
         title,
         body,
-        target: { purchaseId, stationId, ticketId, jobId },
+        target: { purchaseId, stationId, ticketId, jobId, fleetId },
       });
       return;
     }

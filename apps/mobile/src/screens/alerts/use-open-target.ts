@@ -6,9 +6,11 @@ import { useUser } from '@/hooks/use-user';
 export function useOpenTarget() {
   const navigation = useNavigation();
   const isCrew = useUser()?.roles.includes('crew');
-  return ({ ticketId, jobId, purchaseId, stationId }: NoticeTarget) => {
+  return ({ ticketId, jobId, fleetId, purchaseId, stationId }: NoticeTarget) => {
     if (ticketId) navigation.navigate('Ticket', { ticketId });
     else if (jobId && isCrew) navigation.navigate('CrewJob', { jobId });
+    else if (fleetId && purchaseId) navigation.navigate('FleetOrder', { purchaseId });
+    else if (fleetId) navigation.navigate('Fleets');
     else if (purchaseId) navigation.navigate('Purchase', { purchaseId });
     else if (stationId) navigation.navigate('Station', { stationId });
     else navigation.navigate('Alerts');

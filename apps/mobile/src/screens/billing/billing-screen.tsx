@@ -1,15 +1,14 @@
 import type { BillingDetails } from '@urjapath/domain/invoices';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BillingFields } from '@/components/billing/billing-fields';
 import { Button } from '@/components/button';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { DiscardGuard } from '@/components/discard-guard';
-import { FormField } from '@/components/form-field';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { AccountGate } from '@/components/sign-in/account-gate';
-import { StateField } from '@/components/state-field';
 import { TaskFooter } from '@/components/task-footer';
 import { useRequest } from '@/hooks/use-request';
 import { useToast } from '@/hooks/use-toast';
@@ -34,32 +33,7 @@ function BillingForm({ storedDetails }: { storedDetails: BillingDetails | null }
       footer={<TaskFooter label={t('billing.save')} task={saveTask} onPress={submitForm} />}
     >
       <Note icon="document-text-outline" message={t('billing.intro')} />
-      <FormField
-        control={control}
-        name="gstin"
-        label={t('billing.gstin.label')}
-        invalid={t('billing.gstin.invalid')}
-        hint={t('billing.gstin.hint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <FormField
-        control={control}
-        name="name"
-        label={t('billing.name.label')}
-        invalid={t('billing.name.invalid')}
-        autoCapitalize="words"
-      />
-      <FormField
-        control={control}
-        name="address"
-        label={t('billing.address.label')}
-        invalid={t('billing.address.invalid')}
-        autoCapitalize="words"
-        autoComplete="street-address"
-        multiline
-      />
-      <StateField control={control} name="stateCode" invalid={t('billing.stateInvalid')} />
+      <BillingFields control={control} />
       {storedDetails && (
         <Button
           kind="dangerOutline"

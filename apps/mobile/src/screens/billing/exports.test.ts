@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
+import { buildSpendingCsv } from '@/components/billing/spending-csv';
 import { renderInvoiceHtml } from '@/screens/billing/invoice-html';
-import { buildSpendingCsv } from '@/screens/billing/spending-csv';
 import {
   buildInvoice,
   KARNATAKA_SELLER,

@@ -1,21 +1,19 @@
 import { monthStart, monthTotal, type MonthSpending } from '@urjapath/domain/spending';
 import { formatRupees } from '@urjapath/domain/money';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card } from '@/components/card';
 import { EmptyState } from '@/components/empty-state';
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
 import { ItemRow } from '@/components/item-row';
 import { SectionHeading } from '@/components/section-heading';
+import { ShareBar } from '@/components/share-bar';
 import { Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { formatEnergy, formatMonth, joinFacts, sentence } from '@/i18n';
-import { makeStyles } from '@/theme';
-import { getBarLength, metricFormatters, type Metric } from './month-chart';
+import { metricFormatters, type Metric } from './month-chart';
 
 export function MonthFigures({ month, metric }: { month: MonthSpending; metric: Metric }) {
   const { t } = useTranslation();
-  const styles = useStyles();
   const vehicles = Object.entries(month.vehicles).sort(([, a], [, b]) => b[metric] - a[metric]);
   const maxValue = vehicles[0]?.[1][metric];
   if (maxValue === undefined) {
@@ -54,13 +52,11 @@ export function MonthFigures({ month, metric }: { month: MonthSpending; metric: 
                     metricFormatters[otherMetric](spending[otherMetric]),
                 ])}
               >
-                <Text variant="lead" bold style={styles.figure}>
+                <Text variant="lead" bold style={{ flexShrink: 0 }}>
                   {metricFormatters[metric](spending[metric])}
                 </Text>
               </ItemRow>
-              <View style={styles.track}>
-                <View style={[styles.fill, { width: getBarLength(spending[metric], maxValue) }]} />
-              </View>
+              <ShareBar value={spending[metric]} maxValue={maxValue} />
             </Stack>
           ))}
         </Stack>
@@ -71,9 +67,3 @@ export function MonthFigures({ month, metric }: { month: MonthSpending; metric: 
     </>
   );
 }
-
-const useStyles = makeStyles(({ tones, radius }) => ({
-  figure: { flexShrink: 0 },
-  track: { borderRadius: radius.pill, backgroundColor: tones.grey.wash },
-  fill: { height: 6, borderRadius: radius.pill, backgroundColor: tones.green.fill },
-}));

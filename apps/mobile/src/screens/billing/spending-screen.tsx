@@ -1,5 +1,4 @@
 import {
-  addMonths,
   getChartEndMonth,
   monthOf,
   monthStart,
@@ -7,21 +6,19 @@ import {
 } from '@urjapath/domain/spending';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { buildSpendingCsv } from '@/components/billing/spending-csv';
+import { MonthStepper } from '@/components/month-stepper';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
-import { RoundControl } from '@/components/round-control';
 import { Segments } from '@/components/segments';
 import { AccountGate } from '@/components/sign-in/account-gate';
-import { Row } from '@/components/stack';
 import { TaskFooter } from '@/components/task-footer';
-import { Text } from '@/components/text';
 import { useMonthExport } from '@/hooks/use-exports';
 import { useNow } from '@/hooks/use-now';
 import { useRequest } from '@/hooks/use-request';
 import { formatMonth } from '@/i18n';
 import { MonthChart, type Metric } from './month-chart';
 import { MonthFigures } from './month-figures';
-import { buildSpendingCsv } from './spending-csv';
 
 function hasSpending({ vehicles }: MonthSpending): boolean {
   return Object.keys(vehicles).length > 0;
@@ -47,22 +44,7 @@ function SpendingPage() {
 
   return (
     <Page title={t('spending.title')} stale={query.stale} footer={footer}>
-      <Row gap="xs">
-        <Text variant="title" grow aria-live="polite">
-          {monthName}
-        </Text>
-        <RoundControl
-          icon="chevron-back"
-          label={t('spending.earlier')}
-          onPress={() => setMonth(addMonths(month, -1))}
-        />
-        <RoundControl
-          icon="chevron-forward"
-          label={t('spending.later')}
-          disabled={month >= currentMonth}
-          onPress={() => setMonth(addMonths(month, 1))}
-        />
-      </Row>
+      <MonthStepper month={month} maxMonth={currentMonth} onChange={setMonth} />
       <QueryView query={query} skeletons={3}>
         {(months) =>
           months.some(hasSpending) && (

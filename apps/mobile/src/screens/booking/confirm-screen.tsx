@@ -25,6 +25,7 @@ import { useVehicles } from '@/hooks/use-vehicles';
 import { describeFailure, formatDay, formatDuration } from '@/i18n';
 import type { ScreenProps, StackParams } from '@/types/navigation';
 import { fitsBooking } from '@/utils/booking-fit';
+import { toFundableBooking } from '@/utils/fundable-booking';
 import { AtStation } from './at-station';
 import { OverlapNote } from './overlap-note';
 import { PlaceCard } from './place-card';
@@ -40,7 +41,6 @@ interface Props {
 
 export function Confirmation({ details, order, onChangeTime, children }: Props) {
   const { t } = useTranslation();
-  const choice = usePayChoice();
   const buying = useBookingCheckout();
   const { station, choices, now } = details;
   const { wanted, slotStart, slotMinutes, parking } = order;
@@ -53,12 +53,13 @@ export function Confirmation({ details, order, onChangeTime, children }: Props) 
   const vehicle = vehicles.chosen;
   const quoteFor = useBookingQuote(station, connector, vehicle);
   const { quote, refusal } = quoteFor({ ...slot, wanted, parking });
+  const choice = usePayChoice({ order: toFundableBooking(vehicle, quote, slot.slotStart) });
   const timeIsGone = buying.error && /^(slot_|parking_full)/.test(buying.error.code);
 
   const footer = (
     <PayFooter
-      label={choice.provider && t('payment.payWith')}
-      value={choice.provider?.name}
+      label={choice.payerName && t('payment.payWith')}
+      value={choice.payerName}
       amountPaise={quote?.bill.totalPaise ?? null}
       blocker={refusal && !buying.busy && !buying.checking ? describeFailure(refusal) : null}
       choice={choice}

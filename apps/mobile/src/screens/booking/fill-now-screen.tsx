@@ -14,6 +14,7 @@ import { useSetting } from '@/hooks/use-setting';
 import type { StationDetails } from '@/hooks/use-station';
 import { describeFailure } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
+import { toFundableBooking } from '@/utils/fundable-booking';
 import { describeAmountError, FuelAmountFields } from './amount-fields';
 import { AtStation } from './at-station';
 import { OverlapNote } from './overlap-note';
@@ -36,7 +37,7 @@ function FillNowPage({ route, details }: Props & { details: StationDetails }) {
 
   const quoteFor = useBookingQuote(station, null, vehicle);
   const { quote, refusal }: Pricing = order ? quoteFor(order) : {};
-  const choice = usePayChoice();
+  const choice = usePayChoice({ order: toFundableBooking(vehicle, quote) });
   const amountError = describeAmountError(draft, refusal);
 
   function findBlocker(): string | undefined {

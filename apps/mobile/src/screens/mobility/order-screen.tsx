@@ -32,7 +32,13 @@ export function MobilityOrderScreen({ route: { params } }: ScreenProps<'Mobility
   const user = useUser();
   const { sites, vehicles, order, serviceFields, hubChoice, refusal, quote } =
     useMobilityQuote(params);
-  const payChoice = usePayChoice();
+  const payChoice = usePayChoice({
+    order: {
+      kind: `mobility_${order.wanted.type}`,
+      vehicle: vehicles.chosen,
+      amountPaise: quote?.bill.totalPaise,
+    },
+  });
   const buying = useBuy('mobility.buy');
   const { control, handleSubmit } = useForm({
     defaultValues: { landmark: '', phone: formatPhone(user?.phone ?? '') },

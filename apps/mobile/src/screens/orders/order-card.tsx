@@ -3,6 +3,7 @@ import type { Purchase } from '@urjapath/domain/purchases';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
+import { formatPaidBy } from '@/components/fleet-payer-text';
 import { Icon } from '@/components/icon';
 import { IconLine } from '@/components/icon-line';
 import { ItemRow } from '@/components/item-row';
@@ -25,8 +26,9 @@ export function OrderCard({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const open = useOpenPurchase();
   const { kind, state, vehicle, refunds, refundedPaise } = purchase;
+  const paidBy = formatPaidBy(purchase);
   const refundStatus = leastAdvancedFirst.find((status) =>
-    refunds.some((refund) => refund.status === status),
+    refunds.some((refund) => refund.status === status && !refund.isForFleet),
   );
 
   return (
@@ -42,6 +44,7 @@ export function OrderCard({ purchase }: { purchase: Purchase }) {
           <OrderStatusPill status={purchase.status} />
         </Row>
         {vehicle && <IconLine icon="car-outline" text={vehicleName(vehicle)} />}
+        {!!paidBy && <IconLine icon="business-outline" text={paidBy} />}
         {refundStatus && (
           <Row spread wrap>
             <IconLine

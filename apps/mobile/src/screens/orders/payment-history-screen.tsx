@@ -4,6 +4,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
+import { formatPaidBy } from '@/components/fleet-payer-text';
 import { ItemRow } from '@/components/item-row';
 import { orderIcons } from '@/components/orders/order-icons';
 import { useFindStation } from '@/components/orders/use-find-station';
@@ -48,16 +49,21 @@ function PaymentCard({ purchase, onPress }: { purchase: Purchase; onPress: () =>
       <ItemRow
         icon={orderIcons[kind]}
         title={formatPurchaseTitle(purchase)}
-        detail={joinFacts([formatDateTime(paidAtOf(purchase)), payment?.providerName])}
+        detail={joinFacts([
+          formatDateTime(paidAtOf(purchase)),
+          formatPaidBy(purchase) ?? payment?.providerName,
+        ])}
       >
         <Text variant="section">{formatRupees(paidPaise)}</Text>
       </ItemRow>
-      {refunds.map((refund) => (
-        <Fragment key={refund.id}>
-          <Divider />
-          <RefundLine refund={refund} />
-        </Fragment>
-      ))}
+      {refunds
+        .filter(({ isForFleet }) => !isForFleet)
+        .map((refund) => (
+          <Fragment key={refund.id}>
+            <Divider />
+            <RefundLine refund={refund} />
+          </Fragment>
+        ))}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { Centered } from '@/components/centered';
+import { formatPaidBy } from '@/components/fleet-payer-text';
 import { Footer } from '@/components/footer';
 import { Outcome } from '@/components/outcome';
 import { Page } from '@/components/page';
@@ -63,7 +64,11 @@ export function PaymentScreen({ navigation, route }: ScreenProps<'Payment'>) {
         {(purchase) => (
           <Centered>
             {paid ? (
-              <Outcome tone="green" icon="checkmark" title={t('payment.received')} />
+              <Outcome
+                tone="green"
+                icon="checkmark"
+                title={formatPaidBy(purchase) ?? t('payment.received')}
+              />
             ) : (
               <Outcome
                 tone="grey"

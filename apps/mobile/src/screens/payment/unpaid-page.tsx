@@ -1,3 +1,4 @@
+import { getVehicleFleetId } from '@urjapath/domain/fleets';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,13 +23,15 @@ import { UnheldNote } from './unheld-note';
 
 const marks = {
   waiting: { tone: 'blue' },
+  asked: { tone: 'blue' },
   checking: { tone: 'amber' },
   failed: { tone: 'red', icon: 'close' },
   unopened: { tone: 'amber', icon: 'cloud-offline-outline' },
 } as const;
 
 /** A payment is called failed only when the server has just said so. */
-function stageOf({ payment }: Purchase, unreachable: boolean): keyof typeof marks {
+function stageOf({ payment, funding }: Purchase, unreachable: boolean): keyof typeof marks {
+  if (funding) return 'asked';
   if (unreachable || payment?.status === 'pending') return 'checking';
   if (payment?.status === 'failed') return 'failed';
   return payment?.checkoutUrl ? 'waiting' : 'unopened';
@@ -44,13 +47,20 @@ export function UnpaidPage({
   const { t } = useTranslation();
   const online = useOnline();
   const openCheckout = useCheckout();
-  const choice = usePayChoice(purchaseKinds[purchase.kind].method);
+  const choice = usePayChoice({
+    method: purchaseKinds[purchase.kind].method,
+    order:
+      purchase.vehicle && getVehicleFleetId(purchase.vehicle.id)
+        ? { ...purchase, amountPaise: purchase.quote.totalPaise }
+        : undefined,
+  });
   const buying = useBuy('purchase.pay');
   const [givenUpOn, giveUpOn] = useState<string | null | undefined>(null);
 
   const { id: purchaseId, payment, quote } = purchase;
   const stage = stageOf(purchase, unreachable);
-  const choosing = stage === 'waiting' ? givenUpOn === payment?.id : stage !== 'checking';
+  const isWaiting = stage === 'waiting' || stage === 'asked';
+  const choosing = isWaiting ? givenUpOn === payment?.id : stage !== 'checking';
   useEffect(() => {
     if (stage === 'failed') buzz('failure');
   }, [stage]);
@@ -59,7 +69,7 @@ export function UnpaidPage({
   const footer = choosing ? (
     <PayFooter
       amountPaise={quote.totalPaise}
-      action={stage === 'waiting' ? undefined : t('components.retry')}
+      action={isWaiting ? undefined : t('components.retry')}
       choice={choice}
       buying={buying}
       onPay={(pay) => buying.buy({ purchaseId, pay })}
@@ -76,7 +86,7 @@ export function UnpaidPage({
         />
       )}
       <Row center>
-        {stage === 'waiting' && (
+        {isWaiting && (
           <Button
             kind="link"
             grow

@@ -1,5 +1,6 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { ComponentType } from 'react';
+import { AssignVehicle } from './assign-vehicle';
 import { BookingFacts } from './booking-facts';
 import { InvoiceLinks } from './invoice-links';
 import { MobilityFacts } from './mobility-facts';
@@ -14,4 +15,4 @@ type Extra = ComponentType<{ purchase: Purchase }>;
 export const receiptFacts: Extra[] = [BookingFacts, SessionFacts, MobilityFacts, RideFacts];
 
 /** Offered under the receipt, and left out of its picture. */
-export const receiptActions: Extra[] = [RideDebtNotice, InvoiceLinks, PointsEarned];
+export const receiptActions: Extra[] = [RideDebtNotice, InvoiceLinks, AssignVehicle, PointsEarned];

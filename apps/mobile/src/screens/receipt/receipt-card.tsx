@@ -5,6 +5,7 @@ import { BillView } from '@/components/bill';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { FactRows } from '@/components/fact-rows';
+import { formatPaidBy } from '@/components/fleet-payer-text';
 import { Logo } from '@/components/logo';
 import { OrderStatusPill } from '@/components/order-status-pill';
 import { Row, Stack } from '@/components/stack';
@@ -16,6 +17,7 @@ import { receiptFacts } from './extras';
 export function ReceiptCard({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const { bill, quote, state, vehicle, paidPaise, keptPaise, refundedPaise } = purchase;
+  const paidBy = formatPaidBy(purchase);
   return (
     <Card flat>
       <Row gap="md">
@@ -58,21 +60,25 @@ export function ReceiptCard({ purchase }: { purchase: Purchase }) {
         />
       )}
       <Divider />
-      <FactRows
-        facts={[
-          {
-            label: t('receipt.paid'),
-            detail: paidPaise > 0 ? purchase.payment?.providerName : undefined,
-            value: formatRupees(paidPaise),
-          },
-          { label: t('receipt.kept'), value: bill && formatRupees(keptPaise) },
-          {
-            label: t('refund.title'),
-            value: refundedPaise > 0 ? formatRupees(refundedPaise) : null,
-            color: 'green',
-          },
-        ]}
-      />
+      {paidBy ? (
+        <Text bold>{paidBy}</Text>
+      ) : (
+        <FactRows
+          facts={[
+            {
+              label: t('receipt.paid'),
+              detail: paidPaise > 0 ? purchase.payment?.providerName : undefined,
+              value: formatRupees(paidPaise),
+            },
+            { label: t('receipt.kept'), value: bill && formatRupees(keptPaise) },
+            {
+              label: t('refund.title'),
+              value: refundedPaise > 0 ? formatRupees(refundedPaise) : null,
+              color: 'green',
+            },
+          ]}
+        />
+      )}
     </Card>
   );
 }

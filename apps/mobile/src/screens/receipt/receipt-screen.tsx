@@ -21,7 +21,7 @@ import { useSharePicture } from './use-share-picture';
 /** Where every rupee went, in one sentence. */
 function MoneyNote({ purchase }: { purchase: Purchase }) {
   const { paidPaise, keptPaise, refundedPaise, closedAt } = purchase;
-  if (closedAt === null || refundedPaise === 0) return null;
+  if (closedAt === null || refundedPaise === 0 || purchase.funding) return null;
   const key = keptPaise > 0 ? 'receipt.partBack' : 'receipt.allBack';
   return (
     <Note

@@ -46,7 +46,6 @@ interface Props {
 
 export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
   const { t } = useTranslation();
-  const choice = usePayChoice();
   const buying = useBuy('charge.buy');
   const [draft, setDraft] = useState(initialDraft);
   const [pluggedIn, setPluggedIn] = useState(false);
@@ -59,6 +58,9 @@ export function AmountPage({ station, offer, tariff, onRecheck }: Props) {
   const prices = priceSummary(tariff, plan, station.timeZone);
   const reading = readAmount({ ...draft, batteryKwh }, tariff, plan, station.timeZone);
   const { order } = reading;
+  const choice = usePayChoice({
+    order: { kind: 'charge', vehicle: vehicles.chosen, amountPaise: order?.bill.totalPaise },
+  });
 
   function getBlocker(): string | null {
     if (problem && !needsPlugConfirmation) return t('scan.unusable');

@@ -20,7 +20,7 @@ export function FailedStart({ session }: { session: Session }) {
   const { t } = useTranslation();
   const { data: purchase } = usePurchase(session.id);
   const failure = session.failure ?? 'rejected';
-  const allBack = sentence('receipt.allBack', {
+  const allBack = sentence(purchase?.funding ? 'fleets.pay.notCharged' : 'receipt.allBack', {
     refundedPaise: session.prepaidPaise + session.extras.totalPaise,
   });
   return (

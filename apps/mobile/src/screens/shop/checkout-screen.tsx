@@ -22,7 +22,7 @@ export function CheckoutScreen({ navigation }: ScreenProps<'Checkout'>) {
   const { items, bill, short, prices } = usePricedCart();
   const { control, handleSubmit } = useAddressForm();
   const { errors } = useFormState({ control });
-  const choice = usePayChoice('card');
+  const choice = usePayChoice({ method: 'card' });
   const buying = useBuy('shop.buy');
 
   const order = (pay: PayChoice) =>

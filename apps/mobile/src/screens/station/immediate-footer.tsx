@@ -16,6 +16,7 @@ import { useUser } from '@/hooks/use-user';
 import { useVehicles } from '@/hooks/use-vehicles';
 import { describeFailure, joinFacts, sentence } from '@/i18n';
 import { fitsBooking } from '@/utils/booking-fit';
+import { toFundableBooking } from '@/utils/fundable-booking';
 import { BookButton } from './booking-actions';
 import type { SectionProps } from './sections/props';
 
@@ -46,7 +47,7 @@ export function ImmediateFooter({ at, type }: { at: SectionProps; type: 'swap' |
   } as const;
   const quoteFor = useBookingQuote(station, null, vehicle);
   const { quote, refusal }: Pricing = wanted ? quoteFor({ ...order, ...slot, wanted }) : {};
-  const choice = usePayChoice();
+  const choice = usePayChoice({ order: toFundableBooking(vehicle, quote) });
   const isBuying = buying.busy || buying.checking;
   // A fill that is refused may be possible with another fuel, which its own screen offers.
   const refused = refusal && type === 'swap' && !isBuying ? describeFailure(refusal) : null;
@@ -62,13 +63,18 @@ export function ImmediateFooter({ at, type }: { at: SectionProps; type: 'swap' |
   const hasPayerDetails =
     provider?.id === lastProviderId &&
     provider.requiredCustomerFields.every((field) => field !== 'name' && user?.[field]);
-  if (vehicle && wanted && hasPayerDetails && (isBuying || (quote && !overlapping))) {
+  if (
+    vehicle &&
+    wanted &&
+    (choice.fleet || hasPayerDetails) &&
+    (isBuying || (quote && !overlapping))
+  ) {
     const totalPaise = quote?.bill.totalPaise;
     return (
       <PayFooter
         label={joinFacts([
           fill && t(`fuels.${fill.fuel}`),
-          t('swap.usual', { vehicle: vehicle.label, provider: provider.name }),
+          t('swap.usual', { vehicle: vehicle.label, provider: choice.payerName }),
         ])}
         amountPaise={totalPaise ?? null}
         action={

@@ -8,13 +8,13 @@ import { QueryView } from '@/components/query-view';
 import { SignInPage } from '@/components/sign-in/sign-in-page';
 import { VehiclePage } from '@/components/vehicles/vehicle-page';
 import { useUser } from '@/hooks/use-user';
-import { useVehicles } from '@/hooks/use-vehicles';
+import { useOwnVehicles } from '@/hooks/use-vehicles';
 import type { ScreenProps } from '@/types/navigation';
 
 export function VehicleScreen({ navigation, route }: ScreenProps<'Vehicle'>) {
   const { t } = useTranslation();
   const user = useUser();
-  const vehicles = useVehicles();
+  const vehicles = useOwnVehicles();
   // The list as it first stood: saving or removing changes it while this screen is still showing.
   const [atFirst, setAtFirst] = useState<Vehicle[]>();
   if (!user) return <SignInPage />;

@@ -10,7 +10,7 @@ import { QueryView } from '@/components/query-view';
 import { Row } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { packName, vehicleItem } from '@/components/vehicle-words';
-import { useVehicles } from '@/hooks/use-vehicles';
+import { useOwnVehicles } from '@/hooks/use-vehicles';
 import type { ScreenProps } from '@/types/navigation';
 
 function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => void }) {
@@ -37,7 +37,7 @@ function VehicleCard({ vehicle, onPress }: { vehicle: Vehicle; onPress: () => vo
 
 export function VehiclesScreen({ navigation }: ScreenProps<'Vehicles'>) {
   const { t } = useTranslation();
-  const vehicles = useVehicles();
+  const vehicles = useOwnVehicles();
   return (
     <Page
       title={t('vehicles.title')}

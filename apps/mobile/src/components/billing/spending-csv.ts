@@ -1,5 +1,5 @@
 import { writeCsv, type CsvCell } from '@urjapath/domain/csv';
-import { getSignedAmount, spendingOf } from '@urjapath/domain/spending';
+import { getSignedAmount, getSpendingVehicle, spendingOf } from '@urjapath/domain/spending';
 import { taxesOf, type Invoice, type TaxName } from '@urjapath/domain/invoices';
 import { istDate } from '@urjapath/domain/time';
 import { i18n } from '@/i18n';
@@ -22,8 +22,8 @@ function toCsvRow(invoice: Invoice) {
     reference: invoice.reference,
     kind: i18n.t(`purchase.kinds.${invoice.kind}`),
     title: invoice.title,
-    vehicle: invoice.vehicle?.label,
-    plate: invoice.vehicle?.plate,
+    vehicle: getSpendingVehicle(invoice)?.label,
+    plate: getSpendingVehicle(invoice)?.plate,
     seller: invoice.seller.name,
     sellerGstin: invoice.seller.gstin,
     buyerGstin: invoice.buyer?.gstin,
