@@ -135,6 +135,7 @@ const SUBJECT_TYPES: Record<string, keyof typeof snapshotReaders> = {
   revoke: 'member',
   network: 'network',
   operator: 'operator',
+  prices: 'operator',
   platform: 'platform',
   product: 'product',
   ticket: 'ticket',

@@ -1,4 +1,5 @@
 import type { Feature } from '../core/feature';
+import { announcementHandlers, deliverAnnouncement } from './announcements';
 import { attentionHandlers } from './attention';
 import { auditHandlers, logStaffRequests } from './audit';
 import { importHandlers } from './imports';
@@ -9,6 +10,7 @@ import { orderListHandlers } from './order-list';
 import { orderHandlers } from './orders';
 import { siteDownDeadline, trackOutages } from './outages';
 import { overviewHandlers } from './overview';
+import { priceHandlers, priceScheduleDeadline } from './prices';
 import { settingsHandlers } from './settings';
 import { shiftHandlers } from './shifts';
 import { stationHandlers } from './stations';
@@ -16,6 +18,7 @@ import { aggregateTotals } from './totals';
 
 export const backOffice: Feature = {
   handlers: {
+    ...announcementHandlers,
     ...attentionHandlers,
     ...auditHandlers,
     ...importHandlers,
@@ -24,12 +27,13 @@ export const backOffice: Feature = {
     ...orderHandlers,
     ...orderListHandlers,
     ...overviewHandlers,
+    ...priceHandlers,
     ...settingsHandlers,
     ...shiftHandlers,
     ...stationHandlers,
   },
-  deadlines: [siteDownDeadline],
+  deadlines: [priceScheduleDeadline, siteDownDeadline],
   listeners: [logStaffRequests, trackOutages],
-  tasks: [syncOperatorStations],
+  tasks: [deliverAnnouncement, syncOperatorStations],
   jobs: [aggregateTotals],
 };

@@ -19,7 +19,7 @@ import { readAll } from '../core/collection';
 import { refunds } from '../purchases/records';
 import { connectorsOf, stations } from '../stations/records';
 import { buildOpenOutage, listChargers, openOutages } from './outages';
-import { totalsProgress } from './totals';
+import { readTotalsProgress } from './totals';
 import {
   getOperatorTotalsId,
   operatorTotals,
@@ -76,7 +76,7 @@ export const overviewHandlers: Handlers<keyof typeof totalsRequests> = {
     );
     const [stored, progress, failedRefunds] = await Promise.all([
       db.getAll(...references),
-      readAll(totalsProgress.in(db)),
+      readTotalsProgress(db),
       scopeQuery(refunds.in(db), caller, requestedId)
         .where('status', '==', 'failed')
         .aggregate({ owedPaise: AggregateField.sum('amountPaise') })
@@ -85,7 +85,7 @@ export const overviewHandlers: Handlers<keyof typeof totalsRequests> = {
     return {
       days: dates.map((date, index) => ({ date, ...sumTotals([stored[index]?.data() ?? {}]) })),
       owedPaise: failedRefunds.data().owedPaise,
-      aggregatedUntil: progress.length > 0 ? Math.min(...progress.map(({ until }) => until)) : null,
+      aggregatedUntil: progress?.aggregatedUntil ?? null,
     };
   },
 

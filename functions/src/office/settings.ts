@@ -17,7 +17,7 @@ import { operators } from '../settings/flags';
 import { syncOperatorStations } from './operator-sync';
 
 // A new deployment has neither of the platform's documents until an admin first saves it.
-const DEFAULT_SETTINGS: PlatformSettings = {
+export const DEFAULT_SETTINGS: PlatformSettings = {
   id: PLATFORM,
   flags: {},
   helpline: null,

@@ -8,7 +8,7 @@ import { officePolicy } from '@urjapath/domain/policy';
 import { isSale, type Purchase } from '@urjapath/domain/purchases';
 import type { Cursor } from '@urjapath/domain/requests';
 import { istDate, type Instant } from '@urjapath/domain/time';
-import { FieldPath, type Query } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
 import { sessions } from '../charging/records';
 import { collection, readAll, type Collection, type Stored } from '../core/collection';
@@ -20,10 +20,18 @@ import { addToTotals, type Contribution } from './totals-store';
 
 const BATCH_SIZE = 400;
 
-/** The aggregation cursor of each source collection. */
-export const totalsProgress = collection<{ id: string; after: Cursor | null; until: Instant }>(
-  'totalsProgress',
-);
+interface Progress {
+  id: string;
+  /** The last counted record of each source collection. */
+  cursors: Record<string, Cursor>;
+  /** Every record up to this time has been counted. */
+  aggregatedUntil: Instant;
+}
+
+const PROGRESS_ID = 'all';
+const totalsProgress = collection<Progress>('totalsProgress');
+
+export const readTotalsProgress = (db: Firestore) => totalsProgress.read(db, PROGRESS_ID);
 
 interface Source<Doc extends Stored> {
   records: Collection<Doc>;
@@ -33,43 +41,30 @@ interface Source<Doc extends Stored> {
   getContributions(record: Doc, date: string, work: Work): Contribution[] | Promise<Contribution[]>;
 }
 
-/** Returns a function that adds the source's next batch to the totals, and resolves to whether more remain. */
-function createAggregator<Doc extends Stored>(source: Source<Doc>) {
-  const { records, timeField, filter = (query) => query, getContributions } = source;
+/** Returns a function that reads the source's next batch outside any transaction, so it locks no purchase. */
+function createBatchReader<Doc extends Stored>(source: Source<Doc>) {
+  const { records, timeField, filter = (query) => query } = source;
   const getTime = (record: Doc) => record[timeField] as Instant;
 
-  return async (server: Server): Promise<boolean> => {
-    const settledBy = server.clock.now() - officePolicy.aggregationLag;
-    const from = (await totalsProgress.read(server.db, records.path))?.after ?? null;
-    const query = filter(records.in(server.db))
+  return async (db: Firestore, cursors: Progress['cursors'], settledBy: Instant) => {
+    const query = filter(records.in(db))
       .where(timeField, '<=', settledBy)
       .orderBy(timeField)
       .orderBy(FieldPath.documentId())
       .limit(BATCH_SIZE);
-    // Read outside the transaction, so that counting locks nothing that a purchase needs.
-    const batch = await readAll(from ? query.startAfter(...from) : query);
+    const cursor = cursors[records.path];
+    const batch = await readAll(cursor ? query.startAfter(...cursor) : query);
     const last = batch.at(-1);
     const hasMore = batch.length === BATCH_SIZE;
-
-    await Work.run(
-      server,
-      async (work) => {
-        // A run that overlapped this one has counted them already.
-        const progress = await work.get(totalsProgress, records.path);
-        if (!isDeepStrictEqual(progress?.after ?? null, from)) return;
-        const contributions = await Promise.all(
-          batch.map(async (record) => getContributions(record, istDate(getTime(record)), work)),
-        );
-        await addToTotals(work, contributions.flat().filter(isSale));
-        work.put(totalsProgress, {
-          id: records.path,
-          after: last ? [getTime(last), last.id] : from,
-          until: last && hasMore ? getTime(last) : settledBy,
-        });
-      },
-      totalsProgress.path,
-    );
-    return hasMore;
+    return {
+      hasMore,
+      cursors: last ? { [records.path]: [getTime(last), last.id] } : {},
+      completeUntil: last && hasMore ? getTime(last) : settledBy,
+      getContributions: (work: Work) =>
+        batch.map(async (record) =>
+          source.getContributions(record, istDate(getTime(record)), work),
+        ),
+    };
   };
 }
 
@@ -77,8 +72,8 @@ function getOrderStation(purchase: Purchase | null): Contribution['station'] {
   return purchase?.stationId ? { id: purchase.stationId, name: purchase.title } : null;
 }
 
-const aggregators = [
-  createAggregator({
+const batchReaders = [
+  createBatchReader({
     records: ledger,
     timeField: 'at',
     filter: (query) => query.where('kind', '==', 'kept'),
@@ -90,7 +85,7 @@ const aggregators = [
       return [{ date, operatorId, station, charger, totals: { revenuePaise: amountPaise } }];
     },
   }),
-  createAggregator({
+  createBatchReader({
     records: purchases,
     timeField: 'closedAt',
     getContributions(purchase, date) {
@@ -99,7 +94,7 @@ const aggregators = [
       return [{ date, operatorId, station, charger: null, totals: getOrderTotals(purchase) }];
     },
   }),
-  createAggregator({
+  createBatchReader({
     records: sessions,
     timeField: 'endedAt',
     getContributions(session, date) {
@@ -108,7 +103,7 @@ const aggregators = [
       return [{ date, operatorId, station, charger, totals: getSessionTotals(session) }];
     },
   }),
-  createAggregator({
+  createBatchReader({
     records: refunds,
     timeField: 'completedAt',
     getContributions(refund, date) {
@@ -116,7 +111,7 @@ const aggregators = [
       return [{ date, operatorId, station: null, charger: null, totals: getRefundTotals(refund) }];
     },
   }),
-  createAggregator({
+  createBatchReader({
     records: outages,
     timeField: 'endedAt',
     getContributions: (outage) =>
@@ -130,14 +125,39 @@ const aggregators = [
   }),
 ];
 
+/** Adds the next batch of every source in one transaction. Resolves to whether more remain. */
+async function aggregateBatches(server: Server): Promise<boolean> {
+  const settledBy = server.clock.now() - officePolicy.aggregationLag;
+  const cursors = (await readTotalsProgress(server.db))?.cursors ?? {};
+  const batches = await Promise.all(
+    batchReaders.map((readBatch) => readBatch(server.db, cursors, settledBy)),
+  );
+
+  async function applyBatches(work: Work): Promise<void> {
+    // A run that overlapped this one has counted them already.
+    const progress = await work.get(totalsProgress, PROGRESS_ID);
+    if (!isDeepStrictEqual(progress?.cursors ?? {}, cursors)) return;
+    const contributions = await Promise.all(
+      batches.flatMap((batch) => batch.getContributions(work)),
+    );
+    await addToTotals(work, contributions.flat().filter(isSale));
+    work.put(totalsProgress, {
+      id: PROGRESS_ID,
+      cursors: Object.assign({}, cursors, ...batches.map((batch) => batch.cursors)),
+      aggregatedUntil: Math.min(...batches.map((batch) => batch.completeUntil)),
+    });
+  }
+
+  await Work.run(server, applyBatches, totalsProgress.path);
+  return batches.some((batch) => batch.hasMore);
+}
+
 /** The one writer of totals. Purchases write none, so they never queue on a shared document. */
 export const aggregateTotals: Job = {
   name: 'totals',
   every: officePolicy.aggregationInterval,
   async run(server, hasTime) {
-    for (const aggregateBatch of aggregators) {
-      while (await aggregateBatch(server)) if (!hasTime()) return 'later';
-    }
+    while (await aggregateBatches(server)) if (!hasTime()) return 'later';
     return 'done';
   },
 };

@@ -10,7 +10,7 @@ import { metered } from '../../support/meter';
 const ATTENDANT_REQUESTS =
   /^staff\.(me|shift\.totals|fuel\.\w+|station\.(list|get|confirm)|booking\.(lookUp|today|redeem|recordFill|recordSwap|fail))$/;
 const OPERATOR_REQUESTS =
-  /^staff\.(totals(\.\w+)?|platform\.get|operator\.(get|update)|(attention|audit|booking|hub|job|member|order|ride|session|station)\.\w+)$/;
+  /^staff\.(totals(\.\w+)?|platform\.get|operator\.(get|update)|(announcement|prices|attention|audit|booking|hub|job|member|order|ride|session|station)\.\w+)$/;
 const OPERATOR_BOOKS_REQUESTS =
   /^staff\.(account\.get|books\.withholdings|difference\.list|(gstin|invoice|statement)\.\w+)$/;
 

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { getNextRevisionAt } from '@urjapath/domain/office';
+import { DAY } from '@urjapath/domain/time';
 import { aLocation } from '../locations';
 import { stockProduct } from '../shop';
 import type { World } from '../world';
@@ -28,6 +30,31 @@ export async function createFuelStation(world: World) {
     reason,
   });
   return { operatorId, stationId };
+}
+
+function getPriceInput({ operatorId, stationId }: { operatorId: string; stationId: string }) {
+  const changes = [{ stationId, product: 'petrol', pricePaise: 102_86, previousPaise: null }];
+  return { operatorId, changes, effectiveAt: null, reason };
+}
+
+async function schedulePrice(world: World) {
+  const [station, admin] = await Promise.all([createFuelStation(world), world.staff('admin')]);
+  const effectiveAt = getNextRevisionAt(world.now());
+  await admin.call('staff.prices.apply', { ...getPriceInput(station), effectiveAt });
+  return station;
+}
+
+async function postAnnouncement(world: World) {
+  const [{ operatorId }, admin] = await Promise.all([createHub(world), world.staff('admin')]);
+  const input = {
+    operatorId,
+    message: { en: 'Use the rear gate.' },
+    stationIds: null,
+    expiresAt: world.now() + DAY,
+  };
+  await admin.call('staff.announcement.post', input);
+  const [announcement] = await admin.call('staff.announcement.list', { operatorId });
+  return { operatorId, input, announcementId: announcement!.id };
 }
 
 export async function createCrewMember(world: World) {
@@ -100,6 +127,23 @@ export const staffSetupExamples = {
     stationId,
     reason,
   })),
+  'staff.prices.get': createStaffExample('operator', createFuelStation, ({ operatorId }) => ({
+    operatorId,
+  })),
+  'staff.prices.apply': createStaffExample('operator', createFuelStation, getPriceInput),
+  'staff.prices.cancel': createStaffExample('operator', schedulePrice, ({ operatorId }) => ({
+    operatorId,
+    reason,
+  })),
+  'staff.announcement.list': createStaffExample('operator', postAnnouncement, ({ operatorId }) => ({
+    operatorId,
+  })),
+  'staff.announcement.post': createStaffExample('operator', postAnnouncement, ({ input }) => input),
+  'staff.announcement.remove': createStaffExample(
+    'operator',
+    postAnnouncement,
+    ({ operatorId, announcementId }) => ({ operatorId, announcementId }),
+  ),
   'staff.list.preview': createAdminExample(createListInput),
   'staff.list.import': createAdminExample(() => ({
     ...createListInput(),

@@ -65,6 +65,26 @@ export function Table<Row>({ label, columns, rows, onSelect }: TableProps<Row>) 
   );
 }
 
+interface ShowMoreFooterProps {
+  shownCount: number;
+  totalCount: number;
+  onClick(): void;
+}
+
+/** For a table whose rows are all loaded, but not all rendered. */
+export function ShowMoreFooter({ shownCount, totalCount, onClick }: ShowMoreFooterProps) {
+  const { t } = useTranslation();
+  if (shownCount >= totalCount) return null;
+  return (
+    <div className="flex items-center gap-2 border-t px-4 py-3">
+      <span className="grow text-quiet">
+        {t('common.showing', { shown: shownCount, total: totalCount })}
+      </span>
+      <Button onClick={onClick}>{t('common.showMore')}</Button>
+    </div>
+  );
+}
+
 type PagedRequestName = {
   [Name in RequestName]: ResultOf<Name> extends Page<unknown> ? Name : never;
 }[RequestName];

@@ -10,7 +10,7 @@ import { Modal } from '../components/modal';
 import { OperatorPicker } from '../components/pickers';
 import { LoadingState } from '../components/query-state';
 import { hasPrivilege, useStaff, type OperatorRef } from '../hooks/staff';
-import { useUnsavedChangesGuard } from '../hooks/unsaved-changes';
+import { confirmDiscard, hasUnsavedPage, useUnsavedChangesGuard } from '../hooks/unsaved-changes';
 import { signOutUser } from '../services/auth';
 import { navigationGroups } from './navigation';
 
@@ -53,6 +53,7 @@ function OperatorFilter() {
     return <p className="truncate font-semibold text-heading">{operator?.name}</p>;
 
   function handleSelect(selected: OperatorRef | null): void {
+    if (hasUnsavedPage() && !confirmDiscard()) return;
     selectOperator(selected);
     setIsOpen(false);
   }

@@ -3,6 +3,9 @@ import type { AttentionTable } from './remedy';
 export type OfficeErrorCode =
   | 'too_many_stations'
   | 'too_many_orders'
+  | 'too_many_prices'
+  | 'too_many_announcements'
+  | 'station_price_changed'
   /** With the `refundedPaise` that the order now has. */
   | 'order_changed'
   | 'fill_unconfirmed'
@@ -19,6 +22,9 @@ export type OfficeErrorCode =
   | 'operator_name_taken'
   /** With the `problem`, and the `detail` that the network's client gave. */
   | 'network_error';
+
+/** With the `station` of the driver's booking, and the `message` in their language. */
+export type OfficeAlertCode = 'station_announcement';
 
 export const officeAttention = {
   site_down: 'dismiss',

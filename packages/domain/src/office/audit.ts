@@ -66,6 +66,8 @@ const SUBJECT_FIELDS = [
 
 function redactField(field: string, value: unknown): unknown {
   if (REDACTED_FIELDS.test(field)) return undefined;
+  // A batch is logged as an entry for each record, and each would otherwise repeat all of it.
+  if (field === 'changes' && Array.isArray(value)) return undefined;
   // A URL can carry credentials in its query string or userinfo.
   const isUrl = /url$/i.test(field) && typeof value === 'string';
   return isUrl ? value.replace(/[?#].*/, '').replace(/\/\/[^/]*@/, '//') : value;

@@ -4,6 +4,7 @@ export * from './date-range';
 export * from './health';
 export * from './labels';
 export * from './orders';
+export * from './prices';
 export * from './reference';
 export * from './schemas';
 export * from './shifts';

@@ -4,10 +4,11 @@ import { siteServices } from '../flags';
 import { parseGstin } from '../input';
 import { plainText } from '../input/text';
 import { liesInIndia } from '../india';
-import { listPolicy, officePolicy } from '../policy';
+import { officePolicy } from '../policy';
 import { id, instant, paise, position, text } from '../schemas';
 import { localText } from '../shop';
 import { amenities, fuels } from '../stations';
+import { isValidPrice } from './prices';
 
 export const staffedStationKinds = ['fuel', 'swap', 'hub'] as const;
 
@@ -16,7 +17,7 @@ const minuteOfDay = z
   .min(0)
   .max(24 * 60);
 const count = z.int().min(0).max(1000);
-const price = paise.min(1_00).max(10_000_00);
+const price = paise.min(officePolicy.priceLimits.minPaise).max(officePolicy.priceLimits.maxPaise);
 
 export const stationLocationSchema = position
   .extend({ name: text(100), address: text(200), city: text(60) })
@@ -36,13 +37,11 @@ export const stationChangesSchema = z
     closedUntil: instant.nullable(),
     slotCapacity: count,
     parking: z.object({ feePaise: price, capacity: count.min(1) }).nullable(),
-    fuel: z.object({ fuel: z.enum(fuels), pricePaise: paise.nullable() }).refine(
-      ({ fuel, pricePaise }) => {
-        const { least, most } = listPolicy.pumpPrices[fuel];
-        return pricePaise === null || (pricePaise >= least * 100 && pricePaise <= most * 100);
-      },
-      { path: ['pricePaise'] },
-    ),
+    fuel: z
+      .object({ fuel: z.enum(fuels), pricePaise: paise.nullable() })
+      .refine(({ fuel, pricePaise }) => pricePaise === null || isValidPrice(fuel, pricePaise), {
+        path: ['pricePaise'],
+      }),
     pack: z.object({ packType: text(40), pricePaise: price.nullable() }),
     stock: z.object({ packType: text(40), ready: count }),
   })

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '../time';
+import { DAY, HOUR, MINUTE, SECOND } from '../time';
 
 export const officePolicy = {
   /** A transaction may commit up to 270 seconds after the time that it stamps on its records. */
@@ -20,6 +20,20 @@ export const officePolicy = {
   /** How far a list may move a site whose name and address are unchanged. */
   maxSiteMoveKm: 5,
   maxMessageLength: 300,
+  /** Active at once, for one operator or for the platform. */
+  maxAnnouncements: 20,
+  maxStationsPerAnnouncement: 100,
+  maxAnnouncementDuration: 90 * DAY,
+  /** For a pack or for parking. Fuels have their own, in `listPolicy`. */
+  priceLimits: { minPaise: 1_00, maxPaise: 10_000_00 },
+  /** After midnight in India: when oil companies revise pump prices. */
+  priceRevisionTime: 6 * HOUR,
+  maxPriceChanges: 1000,
+  maxScheduledPrices: 4000,
+  /** The preview warns of a price that moves by more than this share. */
+  largePriceChangeRatio: 0.1,
+  /** Characters pasted into the price grid. */
+  maxPasteLength: 200_000,
   maxStationsPerAttendant: 20,
   /** Of an import's sites, skipped rows and doubts, a preview shows this many each. */
   previewRows: 50,

@@ -32,6 +32,7 @@ import { listPolicy, officePolicy, requestPolicy, searchPolicy } from '../policy
 import { id, instant, paise, text } from '../schemas';
 import { fuels, stationKinds, type Connector, type Station } from '../stations';
 import { DAY, type Instant } from '../time';
+import { announcementRequests, priceRequests } from './operations';
 import { paged, type Page } from './paging';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { admin, allStaff, managers, reason } from './staff';
@@ -324,4 +325,6 @@ export const officeRequests = {
   ...staffNetworkRequests,
   ...settingsRequests,
   ...memberRequests,
+  ...priceRequests,
+  ...announcementRequests,
 };

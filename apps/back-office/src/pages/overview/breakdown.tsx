@@ -5,13 +5,13 @@ import { locationOutline, receiptOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../components/badge';
-import { Button, LinkButton } from '../../components/button';
+import { LinkButton } from '../../components/button';
 import { FilterChips } from '../../components/controls';
 import { MetricTile, Toolbar } from '../../components/layout';
 import { ItemText } from '../../components/lists';
 import { Drawer } from '../../components/modal';
 import { EmptyState, QueryState } from '../../components/query-state';
-import { Table, type Column } from '../../components/table';
+import { ShowMoreFooter, Table, type Column } from '../../components/table';
 import { useRequestQuery } from '../../hooks/requests';
 import { useStaff } from '../../hooks/staff';
 import { formatDateRange, formatDuration, formatNumber, formatPercent } from '../../i18n/format';
@@ -161,16 +161,11 @@ export function StationBreakdown({ range }: { range: DateRange }) {
                 rows={rows.toSorted(COMPARATORS[sortKey]).slice(0, rowCount)}
                 onSelect={setSelected}
               />
-              {rows.length > rowCount && (
-                <div className="flex items-center gap-2 border-t px-4 py-3">
-                  <span className="grow text-quiet">
-                    {t('common.showing', { shown: rowCount, total: rows.length })}
-                  </span>
-                  <Button onClick={() => setRowCount(rowCount + ROW_COUNT_STEP)}>
-                    {t('common.showMore')}
-                  </Button>
-                </div>
-              )}
+              <ShowMoreFooter
+                shownCount={rowCount}
+                totalCount={rows.length}
+                onClick={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+              />
             </>
           )
         }

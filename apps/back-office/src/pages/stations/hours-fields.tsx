@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/button';
 import { Notice } from '../../components/notice';
 import { Checkbox } from '../../forms/choice-fields';
-import { FieldLayout } from '../../forms/field';
+import { DateTimeField } from '../../forms/date-time-field';
 import { formatMinuteOfDay, formatWeekday } from '../../i18n/format';
 
 type Period = NonNullable<OpeningHours['weekly']>[number];
@@ -100,24 +100,11 @@ export function WeeklyHoursField({ name }: { name: string }) {
 
 export function ReopeningField({ name }: { name: string }) {
   const { t } = useTranslation();
-  const {
-    field: { onChange },
-    fieldState,
-  } = useController({ name });
   return (
-    <FieldLayout
+    <DateTimeField
+      name={name}
       label={t('stations.hours.reopening')}
       error={t('stations.hours.reopeningError')}
-      isInvalid={fieldState.invalid}
-    >
-      {(controlProps) => (
-        <input
-          type="datetime-local"
-          {...controlProps}
-          onChange={({ target }) => onChange(Date.parse(`${target.value}+05:30`) || '')}
-          className="input"
-        />
-      )}
-    </FieldLayout>
+    />
   );
 }
