@@ -4,6 +4,7 @@ import { checkpoint, expect, relaunch, type Backend } from '../support/journeys'
 import { submitDialog, test } from '../support/journeys/back-office';
 import { stationCard } from '../support/journeys/booking';
 import { button, group, heading, shown } from '../support/journeys/charging';
+import { downloadText } from '../support/journeys/downloads';
 import { BENGALURU, PHONE } from '../support/journeys/settings';
 import { menuEntry, openMenuEntry } from '../support/journeys/shop';
 import { aLocation } from '../support/locations';
@@ -79,10 +80,21 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     await expect(heading(page, 'Fill up to ₹500')).toBeVisible();
     await expect(page.getByText('KA01AB1234').first()).toBeVisible();
     await button(page, 'Check in').click();
-    await page.getByLabel('Amount on the pump').fill('Rs. 420');
+    await test.step('litres typed as rupees are not settled', async () => {
+      await page.getByLabel('Amount on the pump').fill('4.2');
+      await button(page, 'Record fill').click();
+      await expect(page.getByRole('alert')).toContainText('Nothing was recorded');
+      await checkpoint(page, 'office unusual fill');
+    });
+    await button(page, 'Litres').click();
+    await page.getByLabel('Litres on the pump').fill('4.2');
     await checkpoint(page, 'office counter');
     await button(page, 'Record fill').click();
     await expect(page.getByText('We are refunding ₹80')).toBeVisible();
+
+    await button(page, 'Shift totals').click();
+    await expect(page.getByRole('region', { name: 'attendant@' })).toContainText(/4.2 L.*₹420/);
+    await checkpoint(page, 'office shift totals');
 
     await button(app, 'View receipt').click();
     await expect(group(app, 'Refund').last()).toContainText('₹80');
@@ -134,6 +146,13 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     await checkpoint(page, 'office ticket');
 
     await expect(shown(app, 'Unlock the car with its key.')).toBeVisible();
+
+    await test.step('closing the ticket sends a typed reply', async () => {
+      await page.getByLabel('Your reply').fill('Glad that it worked.');
+      await button(page, 'Send and close ticket').click();
+      await expect(page.getByLabel('Your reply')).toHaveCount(0);
+      await expect(shown(app, 'Glad that it worked.')).toBeVisible();
+    });
   });
 
   test('a new crew member gets jobs', async ({ openApp, openConsole, backend }) => {
@@ -250,7 +269,30 @@ test.describe('the back office', { tag: '@back-office' }, () => {
     await button(page, 'Close').click();
     await page.getByRole('link', { name: 'Overview' }).click();
     await expect(group(page, 'Revenue')).toContainText('₹460');
+    await expect(group(page, 'Petrol and biodiesel')).toContainText('5 L');
+    await expect(group(page, 'Start success')).toHaveCount(0);
     await checkpoint(page, 'office overview');
+
+    await test.step('a station’s row leads to its orders, and their export', async () => {
+      await button(page, 'Most revenue').click();
+      await button(page, /Palash Fuels Residency Road/).click();
+      await page.getByRole('dialog').getByRole('link', { name: 'Orders' }).click();
+      await page.getByLabel('Status').selectOption('Completed');
+      await page.getByRole('searchbox').fill(code);
+      await button(page, 'Search').click();
+      expect(await downloadText(button(page, 'Export CSV'))).toContain(
+        'KA01AB1234,completed,5,litre,500,460,0,40,0',
+      );
+      await checkpoint(page, 'office order filters');
+    });
+
+    await test.step('the change log names the order and its amounts', async () => {
+      await page.getByRole('link', { name: 'Change log' }).click();
+      const row = page.getByRole('row', { name: 'Kept: ₹480 → ₹460' });
+      await expect(row.getByRole('link')).toHaveText(`Order ${purchase.reference}`);
+      await row.getByRole('button').click();
+      await checkpoint(page, 'office change log entry');
+    });
     await backend.expectBooksToBalance();
   });
 

@@ -1,3 +1,4 @@
+import type { AnnouncementOwner } from '../announcements';
 import type { LocalText } from '../languages';
 import type { StationKind } from '../stations';
 
@@ -27,7 +28,7 @@ export interface LegalDetails {
 export const PLATFORM = 'platform';
 
 /** `settings/platform`, readable by everyone. It decides the menus. */
-export interface PlatformSettings {
+export interface PlatformSettings extends AnnouncementOwner {
   id: string;
   flags: Flags;
   helpline: string | null;
@@ -35,7 +36,7 @@ export interface PlatformSettings {
 }
 
 /** `operators/{id}`, readable by everyone. Each OCPI party is one operator. */
-export interface Operator {
+export interface Operator extends AnnouncementOwner {
   id: string;
   name: string;
   message: LocalText | null;

@@ -9,7 +9,7 @@ import type { HubErrorCode } from './hubs';
 import type { ListErrorCode } from './lists';
 import { mobilityAttention, type MobilityAlertCode, type MobilityErrorCode } from './mobility';
 import { networkAttention } from './networks';
-import { officeAttention, type OfficeErrorCode } from './office';
+import { officeAttention, type OfficeAlertCode, type OfficeErrorCode } from './office';
 import type { PhotoErrorCode } from './photos';
 import { privacyAttention, type PrivacyAlertCode } from './privacy';
 import { purchaseAttention, type PurchaseAlertCode, type PurchaseErrorCode } from './purchases';
@@ -57,6 +57,7 @@ export type AlertCode =
   | ChargingAlertCode
   | FleetAlertCode
   | MobilityAlertCode
+  | OfficeAlertCode
   | PrivacyAlertCode
   | PurchaseAlertCode
   | RewardAlertCode

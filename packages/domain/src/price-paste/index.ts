@@ -55,7 +55,8 @@ function parseRows(text: string, delimiter: string): Row[] {
     .replace(/\r\n?/g, '\n')
     .replace(new RegExp(`([${delimiter}]) +"`, 'g'), '$1"');
   const { data } = Papa.parse<Row>(normalized, { delimiter, newline: '\n' });
-  return data.map((row) => row.map(tidyCell));
+  // `tidyCell` empties an error such as #N/A, which would silently leave yesterday's price.
+  return data.map((row) => row.map((cell) => /^\s*(#\S+)\s*$/.exec(cell)?.[1] ?? tidyCell(cell)));
 }
 
 /** Sheets often leave out the brand, so "Residency Road" matches "Palash Fuels Residency Road". */

@@ -60,6 +60,7 @@ test('reads pack prices under the titles that the grid shows', () => {
 test.each([
   ['unknown_station', 2, 'Hosur', 'Station\tPetrol\nHosur\t101'],
   ['ambiguous_station', 2, 'MG Road', 'Station\tPetrol\nMG Road\t101'],
+  ['bad_price', 2, '#N/A', 'Station\tPetrol\nResidency Road\t#N/A'],
   ['bad_price', 2, '1O2', 'Station\tPetrol\nResidency Road\t1O2'],
   [
     'conflicting_prices',

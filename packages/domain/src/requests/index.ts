@@ -30,6 +30,7 @@ export * from './hubs';
 export * from './invoices';
 export * from './mobility';
 export * from './office';
+export * from './operations';
 export * from './paging';
 export * from './photos';
 export * from './privacy';

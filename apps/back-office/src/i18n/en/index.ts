@@ -9,9 +9,11 @@ import errors from './errors.json';
 import fleets from './fleets.json';
 import hubs from './hubs.json';
 import members from './members.json';
+import messages from './messages.json';
 import networks from './networks.json';
 import orders from './orders.json';
 import overview from './overview.json';
+import prices from './prices.json';
 import products from './products.json';
 import rideDebts from './ride-debts.json';
 import settings from './settings.json';
@@ -34,9 +36,11 @@ export const en = {
   fleets,
   hubs,
   members,
+  messages,
   networks,
   orders,
   overview,
+  prices,
   products,
   rideDebts,
   settings,

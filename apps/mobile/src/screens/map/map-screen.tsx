@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapMarker } from '@/adapters/map-view';
+import { PlatformAnnouncement } from '@/components/announcements';
 import { ChipRow } from '@/components/chips';
 import { LocateControl } from '@/components/map/locate-control';
 import { StaleBanner } from '@/components/stale-banner';
@@ -159,6 +160,7 @@ export function MapScreen() {
             <FavouritesChip from={position} onOpen={open} />
           </ChipRow>
           {!stations.unreachable && <StaleBanner stale={stations.stale} />}
+          <PlatformAnnouncement />
           {!listed && needsPins(filter) && total > inView.length && (
             <StatusPill
               tone="blue"

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { StationAnnouncements } from '@/components/announcements';
 import { BookParking, BookSwap } from '@/screens/station/booking-actions';
 import { CompactAmenities } from './amenities';
 import { Connectors } from './connectors';
@@ -19,6 +20,7 @@ import { TariffDetails } from './tariff-details';
 /** From the top. Each draws nothing at a station where it has nothing to say. */
 export const sections: ComponentType<SectionProps>[] = [
   Summary,
+  StationAnnouncements,
   OperatorMessage,
   Listed,
   Connectors,
