@@ -3,6 +3,9 @@ import { sessionDeadline } from './charging/deadline';
 import { offSaleExpiry } from './charging/holds';
 import type { Deadline, Job, Server } from './core/server';
 import { sweepWindow, type SweepReport } from './core/sweep';
+import { fleetReview } from './fleets/deadline';
+import { lateInvoicing } from './invoices/missing-gstin';
+import { stationLists } from './lists';
 import { siteDownDeadline } from './office/outages';
 import { erasure } from './privacy/deletion';
 import { rescoring } from './reliability/score';
@@ -13,6 +16,7 @@ import { stuckOrders } from './shop/orders';
 /** A query costs a read even if it is empty, so these deadlines of hours or days are polled less. */
 const infrequentDeadlines: Deadline[] = [
   erasure,
+  fleetReview,
   offSaleExpiry,
   rescoring,
   siteDownDeadline,
@@ -23,8 +27,12 @@ const INFREQUENT_PERIOD_MINUTES = 10;
 /** A job with a longer period still runs this often, to retry or to resume its work. */
 const MAX_JOB_PERIOD_MINUTES = 5;
 
-export function getJobPeriodMinutes({ every }: Job): number {
-  return Math.min(Math.ceil(every / MINUTE), MAX_JOB_PERIOD_MINUTES);
+/** Nobody waits for these, so they run at the longest period. */
+const infrequentJobs: Job[] = [lateInvoicing, ...(stationLists.jobs ?? [])];
+
+export function getJobPeriodMinutes(job: Job): number {
+  if (infrequentJobs.includes(job)) return MAX_JOB_PERIOD_MINUTES;
+  return Math.min(Math.ceil(job.every / MINUTE), MAX_JOB_PERIOD_MINUTES);
 }
 
 /** A run that outlasted its minute would make Cloud Scheduler skip the next one. */

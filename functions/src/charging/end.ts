@@ -29,7 +29,7 @@ export async function askStop(work: Work, session: Session, reason: StopReason):
     expectedEndAt: work.now,
     dueAt: work.now + wait,
   });
-  await requestStop(work, { purchaseId: session.id });
+  await requestStop(work, { purchaseId: session.id, retry: false });
   await setOrderStatus(work, session.id, 'stopping');
   return stopping;
 }
@@ -38,7 +38,7 @@ export async function askStop(work: Work, session: Session, reason: StopReason):
 export async function repeatStop(work: Work, session: Session) {
   const { resendStopAfter, reportToStaffAfter } = chargingPolicy;
   const elapsed = work.now - (session.stopAskedAt ?? work.now);
-  await requestStop(work, { purchaseId: session.id });
+  await requestStop(work, { purchaseId: session.id, retry: false });
   const incident = elapsed >= reportToStaffAfter ? 'stop_unanswered' : session.incident;
   // Every minute until staff have been told, and then less and less often.
   const wait = Math.round(resendStopAfter * Math.max(1, elapsed / reportToStaffAfter));

@@ -107,6 +107,12 @@ async function finish(server: Server, entry: OutboxEntry): Promise<void> {
   });
 }
 
+function findRunner({ registry }: Server, entry: OutboxEntry): TaskRunner {
+  const runner = registry.tasks.find(({ name }) => name === entry.task);
+  if (!runner) throw new Error(`No task is called ${entry.task}`);
+  return runner;
+}
+
 export const outboxRetries: Deadline = {
   path: outbox.path,
   async advance(server, id) {
@@ -116,16 +122,19 @@ export const outboxRetries: Deadline = {
       async (work) => {
         const found = await work.get(outbox, id);
         if (!found || !isDue(found, work.now)) return null;
+        if (!findRunner(server, found).retry) {
+          work.remove(outbox, id);
+          return found.attempts === 0 ? found : null;
+        }
         const wait = Math.min(MINUTE * 2 ** found.attempts, LONGEST_WAIT);
         return work.put(outbox, { ...found, attempts: found.attempts + 1, dueAt: work.now + wait });
       },
       id,
     );
     if (!entry) return;
-    const runner = server.registry.tasks.find(({ name }) => name === entry.task);
-    if (!runner) throw new Error(`No task is called ${entry.task}`);
-    if (runner.retry) return attempt(server, runner, entry);
-    if (entry.attempts === 1) await runOnce(server, runner, entry.payload as never);
-    await finish(server, entry);
+    const runner = findRunner(server, entry);
+    await (runner.retry
+      ? attempt(server, runner, entry)
+      : runOnce(server, runner, entry.payload as never));
   },
 };

@@ -30,7 +30,7 @@ export const syncs = collection<Sync>('syncs');
 
 export const syncIdOf = (networkId: string, module: string) => `${networkId}~${module}`;
 
-const NEVER_SYNCED: Omit<Sync, 'id'> = {
+export const NEVER_SYNCED: Omit<Sync, 'id'> = {
   dueAt: 0,
   fullDueAt: 0,
   coveredAt: null,

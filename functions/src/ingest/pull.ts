@@ -46,6 +46,8 @@ export async function advancePull<Content extends object, Doc extends SourceReco
 
   while (pull.cursor) {
     const page = await fetchPage(client, pull.cursor);
+    // Most deltas are empty, and opening the inventory costs reads.
+    if (!report.full && page.items.length === 0 && !page.next) return true;
     const inventory = await turn.inventory();
     if (report.full && report.pages === 0) awaitAll(inventory);
     const { items, skipped } = readPage(catalogue, page.items, client.network, server.clock.now());

@@ -6,7 +6,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { readAll } from '../core/collection';
 import { describeError, type Job, type Server } from '../core/server';
 import { networkConnected, networkDisconnected, networks, type Network } from '../networks/records';
-import { syncIdOf, syncs, withLease, type Sync } from './lease';
+import { NEVER_SYNCED, syncIdOf, syncs, withLease, type Sync } from './lease';
 import { locationCatalogue } from './locations';
 import { feeds } from './records';
 import { tariffCatalogue } from './tariffs';
@@ -104,7 +104,11 @@ export const scheduledSyncs: Job = {
   name: 'ingest',
   every: MINUTE,
   async run(server, hasTime) {
-    const all = await readAll(networks.in(server.db));
+    const due = await syncs.in(server.db).where('dueAt', '<=', server.clock.now()).select().get();
+    if (due.empty) return 'done';
+    const hasDueSync = ({ id }: Network) =>
+      due.docs.some((doc) => doc.id.startsWith(syncIdOf(id, '')));
+    const all = (await readAll(networks.in(server.db))).filter(hasDueSync);
     await Promise.all(
       all.map((network) =>
         syncIfDue(server, network, hasTime).catch((error: unknown) =>
@@ -119,8 +123,9 @@ export const scheduledSyncs: Job = {
 /** A network that connects again may have changed in any way meanwhile. */
 export const pullAfterConnecting = networkConnected.listen(async (work, { networkId }) => {
   for (const module of MODULES) {
-    const sync = await work.get(syncs, syncIdOf(networkId, module));
-    if (sync) work.put(syncs, { ...sync, dueAt: work.now, needsFull: true, pull: null });
+    const id = syncIdOf(networkId, module);
+    const sync = (await work.get(syncs, id)) ?? { ...NEVER_SYNCED, id };
+    work.put(syncs, { ...sync, dueAt: work.now, needsFull: true, pull: null });
   }
 });
 

@@ -68,6 +68,8 @@ export async function takeTurn<Content extends object, Doc extends SourceRecord>
   if (report.outcome !== 'paused') {
     conclude(sync, report);
     await noteHealth(server, networkId, catalogue.module, report.error);
+  } else {
+    sync.dueAt = Math.min(sync.dueAt, now);
   }
   return report;
 }

@@ -25,7 +25,9 @@ async function findCaller(server: Server, header: string): Promise<NetworkCaller
   return { network, token: network.acceptedTokens.includes(hashOfToken(decoded)) ? decoded : sent };
 }
 
-/** Only session updates use the cache, where it saves a read for every meter reading. */
+const CACHED_PATH = /^\/receiver\/(sessions|cdrs|commands)\//;
+
+/** Only pushes about charges use the cache, where it saves a read for every meter reading. */
 export function createAuthenticator(server: Server) {
   const cache = new Map<string, { caller: NetworkCaller; expiresAt: Instant }>();
 
@@ -33,15 +35,15 @@ export function createAuthenticator(server: Server) {
     const header = headers.authorization ?? '';
     const now = server.clock.now();
     const cached = cache.get(header);
-    const isSessionUpdate = method !== 'GET' && path.startsWith('/receiver/sessions/');
-    if (isSessionUpdate && cached && now < cached.expiresAt) return cached.caller;
+    const isCacheable = method !== 'GET' && CACHED_PATH.test(path);
+    if (isCacheable && cached && now < cached.expiresAt) return cached.caller;
 
     const caller = await findCaller(server, header);
     for (const [key, entry] of cache) {
       if (key === header || entry.caller.network.id === caller?.network.id) cache.delete(key);
     }
     if (caller?.network.status === 'connected') {
-      cache.set(header, { caller, expiresAt: now + networkPolicy.sessionAuthCacheDuration });
+      cache.set(header, { caller, expiresAt: now + networkPolicy.authCacheDuration });
     }
     return caller;
   };

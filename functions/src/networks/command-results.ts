@@ -5,12 +5,14 @@ import { takeReservationStatus } from './reserve-now';
 import { takeStartResult } from './start';
 import { tokenByReference } from './tokens';
 
-/** Answers at each command's `response_url`. A stop's result proves nothing: its session tells. */
+/** Answers at each command's `response_url`. Only the session shows that a start or stop worked. */
 export const commandResultsReceiver: Receiver = async ({ server, network, method, ids, body }) => {
   if (method !== 'POST') return notAllowed;
   const [type, reference = '', commandId] = ids;
   const result = readEnum(readFields(body).result);
   if (!result) return invalid('A command result needs its result');
+  if (type === 'STOP_SESSION' || (type === 'START_SESSION' && result === 'ACCEPTED'))
+    return accepted();
 
   const token = await tokenByReference(server, network.id, reference);
   if (!token || !commandId) return unknownObject('Unknown command');

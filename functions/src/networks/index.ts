@@ -4,9 +4,17 @@ import { cancelBookingTask } from './bookings';
 import { catchUpJob } from './catch-up';
 import { cancelReservationTask, reserveTask } from './reserve-now';
 import { startTask } from './start';
-import { stopTask } from './stop';
+import { singleStopTask, stopTask } from './stop';
 
 export const networking: Feature = {
-  tasks: [startTask, stopTask, reserveTask, cancelReservationTask, bookTask, cancelBookingTask],
+  tasks: [
+    startTask,
+    stopTask,
+    singleStopTask,
+    reserveTask,
+    cancelReservationTask,
+    bookTask,
+    cancelBookingTask,
+  ],
   jobs: [catchUpJob],
 };

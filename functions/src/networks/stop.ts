@@ -4,7 +4,7 @@ import { newId } from '../core/ids';
 import { task } from '../core/outbox';
 import type { Work } from '../core/work';
 import { sendCommand, type CommandRef } from './send-command';
-import { chargeTokens, referenceOf } from './tokens';
+import { chargeTokens, referenceOf, type ChargeToken } from './tokens';
 
 export const stopTask = task<CommandRef & { sessionId: string; giveUpAt: Instant }>({
   name: 'network.stop',
@@ -35,11 +35,31 @@ export async function stopSession(work: Work, tokenId: string, sessionId: string
     );
 }
 
-/** Sends STOP_SESSION, unless the session has ended. It may be called again at any time. */
+/** It needs no outbox entry, because its caller's deadline repeats it. */
+export const singleStopTask = task<{
+  token: Pick<ChargeToken, 'id' | 'charger'>;
+  sessionId: string;
+}>({
+  name: 'network.stopOnce',
+  retry: false,
+  async run(server, { token, sessionId }) {
+    const fields = { session_id: sessionId };
+    await sendCommand(server, token, { type: 'STOP_SESSION', commandId: newId(), fields });
+    return 'done';
+  },
+});
+
+/**
+ * Sends STOP_SESSION, unless the session has ended. It may be called again at any time. A caller
+ * that does so until the session ends passes `retry: false`.
+ */
 export async function requestStop(
   work: Work,
-  { purchaseId }: { purchaseId: string },
+  { purchaseId, retry = true }: { purchaseId: string; retry?: boolean },
 ): Promise<void> {
   const token = await work.get(chargeTokens, referenceOf(purchaseId));
-  if (token && !token.session?.ended) await stopSession(work, token.id, token.session?.id ?? null);
+  if (!token || token.session?.ended) return;
+  if (!retry && token.session?.begun)
+    singleStopTask.enqueue(work, { token, sessionId: token.session.id });
+  else await stopSession(work, token.id, token.session?.id ?? null);
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import type { Connector } from '../stations';
 import { simpleTariff } from '../tariffs';
-import { HOUR, IST_ZONE, MINUTE, SECOND } from '../time';
+import { IST_ZONE, MINUTE, SECOND } from '../time';
 import {
   createSession,
   estimateProgress,

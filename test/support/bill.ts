@@ -1,0 +1,67 @@
+import { MINUTE, SECOND } from '@urjapath/domain/time';
+import { sweep } from '@urjapath/functions/core/deadlines';
+import { runJob } from '@urjapath/functions/core/jobs';
+import { getJobPeriodMinutes, getSweepWindow, selectDeadlines } from '@urjapath/functions/schedule';
+import { showcase } from '@urjapath/dev-server/sample/showcase';
+import { metered } from './meter';
+import type { World } from './world';
+
+/** A multiple of every period in production's schedule, except the hourly and daily jobs. */
+const CYCLE_MINUTES = 10;
+const CHARGE_MINUTES = 45;
+
+/** What production runs in the present minute. The sessions' listener is billed like their query. */
+async function runSchedules({ server, hub }: World): Promise<void> {
+  const { minute } = getSweepWindow(server.clock.now());
+  await sweep(server, undefined, selectDeadlines(server, minute));
+  const jobs = server.registry.jobs.filter((job) => minute % getJobPeriodMinutes(job) === 0);
+  await Promise.all(jobs.map((job) => runJob(server, job)));
+  await hub.settled();
+}
+
+function countCycleOperations(world: World) {
+  return metered(async () => {
+    for (let minute = 0; minute < CYCLE_MINUTES; minute += 1) {
+      world.clock.advance(MINUTE);
+      await runSchedules(world);
+    }
+  });
+}
+
+async function runCharge(world: World, driver: Awaited<ReturnType<World['driver']>>) {
+  const { stationId, connectorId, code } = showcase['2.2.1'];
+  const network = world.networks['2.2.1'];
+  await driver.call('charge.lookUp', { code });
+  const order = { stationId, connectorId, amount: { paise: 1000_00 } };
+  const purchase = await driver.call('charge.buy', { ...order, pay: { providerId: world.upi.id } });
+  await world.pay(purchase);
+  const sessionId = network.sessions().at(-1)!.id;
+  for (let index = 0; index < 2 * CHARGE_MINUTES; index += 1) {
+    world.clock.advance(30 * SECOND);
+    await network.deliver(sessionId, 0.25);
+  }
+  await driver.call('charge.stop', { purchaseId: purchase.id });
+  await world.settle();
+}
+
+/**
+ * Firestore operations of an idle minute, and of a 45-minute charge with a reading every 30 s,
+ * including what it adds to the next cycle of sweeps and jobs.
+ */
+export async function measureBill(world: World) {
+  const driver = await world.driver();
+  for (let round = 0; round < 3; round += 1) await world.advance(MINUTE, { jobs: true });
+  const idle = await countCycleOperations(world);
+
+  // The same jump precedes both cycles, and each of them includes the hourly full pull.
+  world.clock.advance(60 * MINUTE);
+  const baseline = await countCycleOperations(world);
+  world.clock.advance((60 - CHARGE_MINUTES) * MINUTE);
+  const charge = await metered(() => runCharge(world, driver));
+  const afterwards = await countCycleOperations(world);
+  return {
+    idleMinuteReads: (5 * idle.reads + baseline.reads) / 60,
+    chargeReads: charge.reads + afterwards.reads - baseline.reads,
+    chargeWrites: charge.writes + afterwards.writes - baseline.writes,
+  };
+}
