@@ -137,7 +137,7 @@ describe('inventory', () => {
     [{ ready: 3, held: 2 }, 'leaked_hold'],
   ])('one booked pack with a stock of %o is %s', async (stock, expectedKind) => {
     const site = await sites.swapSite();
-    await site.book();
+    await site.book({ slotStart: 'now' });
     await corruptDocument(`stations/${site.stationId}`, { packs: [{ packType: PACK, ...stock }] });
     expect(await findKinds()).toEqual([expectedKind]);
   });

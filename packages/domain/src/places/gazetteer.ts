@@ -3,7 +3,7 @@ import { groupBy } from '../groups';
 import { soundOf, Vocabulary, wordsOf } from '../spelling';
 import { STATES } from './states';
 import { townNames } from './town-names';
-import generated from './towns.generated.json';
+import generated from './towns.generated.json' with { type: 'json' };
 
 export interface Place extends Position {
   name: string;
