@@ -137,8 +137,31 @@ service cloud.firestore {
           return value is int && value >= 0 && value <= 100;
         }
 
+        function areVias(vias) {
+          return vias is list && vias.size() <= 5
+            && (vias.size() < 1 || isPlace(vias[0])) && (vias.size() < 2 || isPlace(vias[1]))
+            && (vias.size() < 3 || isPlace(vias[2])) && (vias.size() < 4 || isPlace(vias[3]))
+            && (vias.size() < 5 || isPlace(vias[4]));
+        }
+
+        function isTank(tank) {
+          return tank is map && tank.size() == 3
+            && tank.rangeKm is int && tank.kmPerUnit is int && tank.petrolKm is int;
+        }
+
+        function hasValidOptions(data) {
+          return areVias(data.get('vias', []))
+            && (data.get('tank', null) == null || isTank(data.tank))
+            && (data.get('endPercent', null) == null || isPercent(data.endPercent))
+            && (data.get('breakHours', null) == null || data.breakHours is int)
+            && data.get('prefersAmenities', false) is bool;
+        }
+
         function isTrip(data) {
-          return data.size() == 8
+          return data.keys().hasOnly(['id', 'origin', 'vias', 'destination', 'vehicleId', 'tank',
+              'startPercent', 'minPercent', 'endPercent', 'marginPercent', 'breakHours',
+              'prefersAmenities', 'savedAt'])
+            && hasValidOptions(data)
             && data.id == tripId
             && isPlace(data.origin) && isPlace(data.destination)
             && data.vehicleId is string && data.vehicleId.size() <= 300

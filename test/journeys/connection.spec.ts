@@ -68,6 +68,6 @@ test(
 
     await relaunch(page);
     await expect(page.getByRole('tab', { name: 'Map', selected: true })).toBeVisible();
-    await expect(page.getByRole('tab', { name: 'Scan' })).toBeHidden();
+    await expect(page.getByRole('list', { name: 'Stations in view' })).toContainText('Palash');
   },
 );

@@ -1,30 +1,22 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
+import { inRepository } from '@urjapath/dev-server/launch/paths';
 import { MINUTE } from '@urjapath/domain/time';
-import type { TripPlan } from '@urjapath/domain/trips';
 import { vehiclePresets } from '@urjapath/domain/vehicles';
 import { checkpoint, expect, goOffline, payAtCheckout, relaunch, test } from '../support/journeys';
-import { button, shown } from '../support/journeys/charging';
+import { button, group, shown } from '../support/journeys/charging';
+import {
+  capturePlan,
+  getField,
+  getStopButton,
+  openTrips,
+  pickPlace,
+  planTrip,
+} from '../support/journeys/trips';
 
 const scooter = vehiclePresets.find(({ label }) => label === '48 V swap scooter')!;
 
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
-const openTrips = (page: Page) => page.getByRole('tab', { name: 'Trips' }).click();
-const bookFirstStop = (page: Page) =>
-  group(page, 'Stop 1').getByRole('button', { name: 'Book this stop' });
-
-async function pickTown(page: Page, end: 'From' | 'To', town: string) {
-  await field(page, end).fill(town);
-  await group(page, 'Places').getByRole('button').first().click();
-}
-
-async function planTrip(page: Page): Promise<TripPlan> {
-  const reply = page.waitForResponse(
-    (response) => response.url().endsWith('/trip.plan') && response.request().method() === 'POST',
-  );
-  await button(page, 'Plan trip').click();
-  return (await (await reply).json()).result.plan;
-}
+const bookFirstStop = (page: Page) => getStopButton(page, 1, 'Book this stop');
 
 test(
   'a 300 km trip on 40 kWh, from 80% and keeping 20%, has a stop that can be booked and seen offline',
@@ -35,8 +27,8 @@ test(
     const page = await openApp({ as: driver });
     await openTrips(page);
     await expect(button(page, 'Plan trip')).toBeDisabled();
-    await pickTown(page, 'From', 'Hosur');
-    await pickTown(page, 'To', 'Chennai');
+    await pickPlace(page, 'From', 'Hosur');
+    await pickPlace(page, 'To', 'Chennai');
     await expect(group(page, 'Starting charge')).toContainText('80%');
     await expect(group(page, 'Minimum charge')).toContainText('20%');
     await checkpoint(page, 'trip form');
@@ -95,7 +87,7 @@ test(
       await button(page, 'Saved trips').click();
       await checkpoint(page, 'saved trips');
       await button(page, /Start at 80%/).click();
-      await expect(field(page, 'To')).toHaveValue('Chennai');
+      await expect(getField(page, 'To')).toHaveValue('Chennai');
       await button(page, /Last plan/).click();
       await expect(group(page, 'Stop 1')).toContainText(stop.station.name);
       await expect(bookFirstStop(page)).toBeDisabled();
@@ -116,13 +108,25 @@ test(
     await openTrips(page);
     await button(page, 'Start from here').click();
 
-    await pickTown(page, 'To', 'Port Blair');
+    await button(page, 'To: choose on the map').click();
+    await expect(async () => {
+      await page
+        .getByRole('dialog')
+        .locator('canvas')
+        .click({ position: { x: 80, y: 120 } });
+      await expect(button(page, 'Use this point')).toBeEnabled({ timeout: 1000 });
+    }).toPass();
+    await checkpoint(page, 'trip map point');
+    await button(page, 'Use this point').click();
+    await expect(getField(page, 'To')).toHaveValue(/^Map point 1[23]\.\d\d, 77\.\d\d$/);
+
+    await pickPlace(page, 'To', 'Port Blair');
     await button(page, 'Plan trip').click();
     await expect(shown(page, /no road between .* and (Port Blair|Sri Vijaya Puram)/)).toBeVisible();
     await checkpoint(page, 'trip with no road');
     await button(page, 'Change the trip').click();
 
-    await pickTown(page, 'To', 'Vellore');
+    await pickPlace(page, 'To', 'Vellore');
     await button(page, 'Plan trip').click();
     await expect(
       shown(page, /No working station fits your vehicle between Jugnu .* and Vellore/),
@@ -131,7 +135,7 @@ test(
     await checkpoint(page, 'trip beyond range');
     await button(page, 'Change the trip').click();
 
-    await pickTown(page, 'To', 'Mysore');
+    await pickPlace(page, 'To', 'Mysore');
     const { stops } = await planTrip(page);
     expect(stops.length).toBeGreaterThanOrEqual(3);
     await expect(shown(page, /^Stop \d · Battery swap$/)).toHaveCount(stops.length);
@@ -139,5 +143,79 @@ test(
     await bookFirstStop(page).click();
     await button(page, 'Continue').click();
     await expect(button(page, 'Pay ₹90')).toBeEnabled();
+  },
+);
+
+test(
+  'a plan and a saved trip from release 1.0.0 open, and stops can be changed',
+  { tag: '@trip' },
+  async ({ openApp, backend }) => {
+    test.slow();
+    const driver = await backend.driver({
+      vehicles: [scooter, { label: 'Nexon', batteryKwh: 45 }],
+    });
+    // In the format of release 1.0.0, without any options.
+    await backend.db.doc(`users/${driver.userId}/trips/old`).set({
+      id: 'old',
+      origin: { name: 'Bengaluru', lat: 12.97, lng: 77.59 },
+      destination: { name: 'Hyderabad', lat: 17.39, lng: 78.48 },
+      vehicleId: 'sold',
+      startPercent: 90,
+      minPercent: 15,
+      marginPercent: 10,
+      savedAt: 1,
+    });
+    const page = await openApp({ as: driver });
+
+    await test.step('the released plan opens', async () => {
+      const lastPlan = readFileSync(inRepository('test/support/trips/released-plan.json'), 'utf8');
+      const slice = JSON.stringify({ lastPlan, _persist: '{"version":1,"rehydrated":true}' });
+      await openTrips(page);
+      await expect(button(page, 'Saved trips')).toBeVisible();
+      await page.evaluate((value) => localStorage.setItem('persist:trips', value), slice);
+      await relaunch(page);
+      await openTrips(page);
+      await button(page, /Last plan/).click();
+      await expect(group(page, 'Stop 1')).toContainText(
+        /Half Way.*Backup: Spare.*before this stop/,
+      );
+      await button(page, 'Back').click();
+    });
+
+    await button(page, 'Saved trips').click();
+    await button(page, /Start at 90%/).click();
+    await expect(button(page, 'Plan trip')).toBeDisabled();
+    await checkpoint(page, 'trip vehicle gone');
+    await page.getByRole('radio', { name: /Nexon/ }).click();
+    await group(page, 'Longest drive')
+      .getByRole('button')
+      .last()
+      .click({ clickCount: 3, delay: 30 });
+    const { stops, end } = await planTrip(page);
+    expect(Math.max(...[...stops, end].map(({ leg }) => leg.minutes))).toBeLessThanOrEqual(180);
+
+    await test.step('the cheapest plan is beside the fastest', async () => {
+      await page.getByRole('radio', { name: /^Cheapest/ }).check();
+      await checkpoint(page, 'trip choices');
+      await page.getByRole('radio', { name: /^Fastest/ }).check();
+    });
+
+    await test.step('an avoided stop leaves the plan', async () => {
+      const next = await capturePlan(page, () => getStopButton(page, 1, 'Avoid this stop').click());
+      expect(next.stops.map(({ station }) => station.id)).not.toContain(stops[0]!.station.id);
+      await expect(group(page, 'Stop 1')).toContainText(next.stops[0]!.station.name);
+    });
+
+    await test.step('a station along the route takes the place of a stop', async () => {
+      await button(page, /Stations along the route/).click();
+      await expect(button(page, /After \d+ km/).first()).toBeVisible();
+      const next = await capturePlan(page, () =>
+        button(page, 'Charge here instead').first().click(),
+      );
+      expect(next.stops.map(({ station }) => station.id)).toContain(
+        next.trip.requiredStops[0]!.stationId,
+      );
+      await expect(button(page, 'Start trip')).toBeVisible();
+    });
   },
 );

@@ -98,6 +98,11 @@ test.each([
   { startPercent: 101 },
   { vehicleId: 7 },
   { origin: 'Pune' },
+  { vias: Array(6).fill(trip.origin) },
+  { vias: [trip.origin, 'Pune'] },
+  { tank: { rangeKm: 200 } },
+  { endPercent: 101 },
+  { bookingId: 'booking' },
   { origin: { ...trip.origin, note: 'more' } },
   { destination: { ...trip.destination, name: 'x'.repeat(101) } },
 ])('a saved trip with invalid field %# is denied', async (fields) => {

@@ -10,5 +10,10 @@ export const validDocuments = {
   },
   vehicle: { ...vehiclePresets[0]!, plate: 'KA01AB1234' },
   favourite: { name: 'Site', kind: 'fuel', lat: 12, lng: 77, createdAt: 1 },
-  trip: { ...settingsOf(tripTo([300, 0])), savedAt: 1 },
+  trip: {
+    ...settingsOf(tripTo([300, 0])),
+    vias: Array(5).fill({ name: 'Via', lat: 15, lng: 76 }),
+    tank: { rangeKm: 225, kmPerUnit: 25, petrolKm: 300 },
+    savedAt: 1,
+  },
 };

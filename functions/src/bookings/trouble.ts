@@ -19,6 +19,7 @@ import { Work } from '../core/work';
 import { networks } from '../networks/records';
 import { availabilityChanged, evseChanged } from '../stations/events';
 import { connectorsOf, stations } from '../stations/records';
+import { reviewTrips, reviewTripStop } from '../trips/watch';
 import { tellDriver, warnDriver } from './alerts';
 import { excuseLaterStops } from './excuses';
 import { holdDuePacks } from './packs';
@@ -66,6 +67,8 @@ export async function review(work: Work, id: string, { pluggedIn }: ReviewOption
   const site = pluggedIn ? applyPlugConfirmation(before, reported) : reported;
   const booking = await saveReview(work, before, site);
   if (booking.trouble === before.trouble) return;
+  // A running trip has its own alert, which leads to a replacement.
+  if (booking.tripId && (await reviewTripStop(work, booking.userId, booking.stationId))) return;
   if (booking.trouble) return warnDriver(work, booking, `booking_${booking.trouble}`);
   const isFree = site.charger !== null && !isChargerTaken(booking, site.charger, work.now);
   if (before.trouble === 'occupied' && isFree)
@@ -87,6 +90,7 @@ export const reviewTask = task<{ stationId: string; only: string[] | null }>({
     await Promise.all(
       ids.map((id) => limit(() => Work.run(server, (work) => review(work, id), id))),
     );
+    if (!only) await reviewTrips(server, stationId);
     return 'done';
   },
 });

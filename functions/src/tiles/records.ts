@@ -5,7 +5,9 @@ import type { FieldValue, Timestamp } from 'firebase-admin/firestore';
 import { collection } from '../core/collection';
 
 /** `writtenAt` lets server code that keeps pins in memory ask for only the tiles that changed. */
-export const tiles = collection<TileDocument & { writtenAt: Instant }>('tiles');
+export type StoredTile = TileDocument & { writtenAt: Instant };
+
+export const tiles = collection<StoredTile>('tiles');
 
 export interface Place {
   layer: Mode;

@@ -2,6 +2,7 @@ import { splitIntoChunks } from '@urjapath/domain/groups';
 import type { Pin } from '@urjapath/domain/pins';
 import { Atlas } from '@urjapath/domain/planner';
 import { tripPolicy } from '@urjapath/domain/policy';
+import type { Mode } from '@urjapath/domain/stations';
 import { decodeOutline, decodeTile, outlineId, tileId } from '@urjapath/domain/tiles';
 import { MINUTE, type Instant } from '@urjapath/domain/time';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -17,21 +18,21 @@ const TILES_AT_ONCE = 200;
 interface Held {
   atlas: Atlas;
   roadsVersion: string | undefined;
-  /** The pins of the electric map, by tile. */
+  /** The pins of one mode's map, by tile. */
   leaves: Map<string, Pin[]>;
   loadedAt: Instant;
   checkedAt: Instant;
 }
 
-const inMemory = new WeakMap<Firestore, Held>();
+const inMemory = new WeakMap<Firestore, Partial<Record<Mode, Held>>>();
 
 /** Reads only the tiles that are new or have changed, all as they stood at one moment. */
-function readLeaves(db: Firestore, held: Held | undefined): Promise<Held['leaves']> {
+function readLeaves(db: Firestore, mode: Mode, held: Held | undefined): Promise<Held['leaves']> {
   return db.runTransaction(
     async (reader) => {
-      const outline = await reader.get(tiles.in(db).doc(outlineId('electric')));
+      const outline = await reader.get(tiles.in(db).doc(outlineId(mode)));
       const ids = [...decodeOutline(outline.data()?.content)].flatMap(([key, sort]) =>
-        sort === 'leaf' ? tileId('electric', key) : [],
+        sort === 'leaf' ? tileId(mode, key) : [],
       );
       const known = new Map(held?.leaves);
       const learn = (tile?: { id: string; content: string }) => {
@@ -52,19 +53,19 @@ function readLeaves(db: Firestore, held: Held | undefined): Promise<Held['leaves
 }
 
 /** An instance keeps the roads and stations in memory, so most plans read neither. */
-export function currentAtlas({ db, clock }: Server): Promise<Atlas> {
+export function currentAtlas({ db, clock }: Server, mode: Mode): Promise<Atlas> {
   return inTurn(db, 'trip-atlas', async () => {
     const now = clock.now();
-    const last = inMemory.get(db);
+    const cached = inMemory.get(db) ?? {};
+    const last = cached[mode];
     const held = last && Math.abs(now - last.loadedAt) < tripPolicy.reloadAfter ? last : undefined;
     if (held && Math.abs(now - held.checkedAt) < tripPolicy.recheckAfter) return held.atlas;
 
-    const [edition, leaves] = await Promise.all([currentEdition(db), readLeaves(db, held)]);
+    const [edition, leaves] = await Promise.all([currentEdition(db), readLeaves(db, mode, held)]);
     const roadsVersion = edition?.partIds[0];
-    const roads =
-      last && last.roadsVersion === roadsVersion
-        ? last.atlas.roads
-        : edition && (await loadRoads(db, edition));
+    // Both modes share one graph.
+    const loaded = Object.values(cached).find((entry) => entry.roadsVersion === roadsVersion);
+    const roads = loaded ? loaded.atlas.roads : edition && (await loadRoads(db, edition));
     const unchanged =
       held?.atlas.roads === roads &&
       held.leaves.size === leaves.size &&
@@ -72,13 +73,8 @@ export function currentAtlas({ db, clock }: Server): Promise<Atlas> {
     const atlas = unchanged
       ? held.atlas
       : new Atlas(roads, [...leaves.values()].flat(), last?.atlas);
-    inMemory.set(db, {
-      atlas,
-      roadsVersion,
-      leaves,
-      loadedAt: held?.loadedAt ?? now,
-      checkedAt: now,
-    });
+    const entry = { atlas, roadsVersion, leaves, loadedAt: held?.loadedAt ?? now, checkedAt: now };
+    inMemory.set(db, { ...cached, [mode]: entry });
     return atlas;
   });
 }

@@ -23,6 +23,7 @@ export const chargingExamples = {
     destination: { name: 'Mysuru', lat: 12.2958, lng: 76.6394 },
     vehicleId: 'vehicle-1',
   }),
+  'trip.watch': createDriverExample({ tripId: 'trip', stops: [] }),
   'station.reportFault': createGuestExample({ stationId, connectorId }),
 
   'charge.lookUp': createGuestExample({ code, near: position }),

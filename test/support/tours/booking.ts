@@ -3,7 +3,7 @@ import { bayIds } from '@urjapath/dev-server/sample/locations';
 import { sampleCabinets } from '@urjapath/dev-server/stand-ins/cabinets';
 import { vehiclePresets } from '@urjapath/domain/vehicles';
 import { payAtCheckout } from '../journeys';
-import type { Tour, TourApp } from './tour';
+import type { Tour } from './tour';
 
 const plaza = showcase['2.2.1'];
 const cabinet = sampleCabinets[0]!;
@@ -92,34 +92,4 @@ export const tourSwapAndFuel: Tour = async ({ backend, launchApp }) => {
   await app.goBack();
   await app.pressButton('fill.now');
   await app.inspectScreen('FillNow', app.getPayButton('₹500'));
-};
-
-async function selectTown(app: TourApp, fieldKey: string, town: string): Promise<void> {
-  await app.fillField(fieldKey, town);
-  await app.getByRole('group', 'search.places').getByRole('button').first().click();
-}
-
-export const tourTrips: Tour = async ({ backend, launchApp }) => {
-  const app = await launchApp({ as: await backend.driver({ vehicles: [{}] }) });
-  await app.openTab('Trips');
-  await selectTown(app, 'trips.form.from', 'Hosur');
-  await selectTown(app, 'trips.form.to', 'Chennai');
-  await app.inspectScreen('Trips', app.getButton('trips.form.plan'));
-  await app.pressButton('trips.departure.change');
-  await app.inspectSheet('trips/departure-field');
-  await app.closeSheet();
-
-  await app.pressButton('trips.form.plan');
-  await app.inspectScreen('TripPlan', app.getText('trips.plan.itinerary'));
-  await app.pressButton('trips.saved.save');
-  await app.getRow('trips.along.title').click();
-  await app.inspectScreen('RouteStations', app.getRow('trips.along.at'));
-  await app.goBack(2);
-  await app.pressButton('trips.saved.title');
-  await app.inspectSheet('trips/saved-trips');
-  await app.closeSheet();
-
-  await selectTown(app, 'trips.form.to', 'Port Blair');
-  await app.pressButton('trips.form.plan');
-  await app.inspectScreen('TripGap', app.getText('trips.gap.title'));
 };

@@ -1,11 +1,12 @@
 import type { Language } from '@urjapath/domain/languages';
 import { test, type AppOptions } from '../journeys';
 import { tourAccount, tourFirstLaunch } from './account';
-import { tourBooking, tourSwapAndFuel, tourTrips } from './booking';
+import { tourBooking, tourSwapAndFuel } from './booking';
 import { tourCharging } from './charging';
 import { tourCrew, tourMobility, tourRide } from './mobility';
 import { tourShop } from './shop';
 import { TourApp, type Inspector, type Tour } from './tour';
+import { tourTrips } from './trips';
 
 /** Together these open every route and sheet, which a11y.spec.ts enforces. */
 const tours: Record<string, Tour> = {

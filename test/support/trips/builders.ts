@@ -1,11 +1,11 @@
 import type { Position } from '@urjapath/domain/geo';
-import type { Pin, PinGun } from '@urjapath/domain/pins';
-import { Atlas } from '@urjapath/domain/planner';
+import type { Pin, PinFuel, PinGun } from '@urjapath/domain/pins';
+import { Atlas, type PlanResult } from '@urjapath/domain/planner';
 import { RoadGraph } from '@urjapath/domain/roads';
-import type { OpeningHours } from '@urjapath/domain/stations';
+import type { Fuel, OpeningHours } from '@urjapath/domain/stations';
 import { IST_ZONE } from '@urjapath/domain/time';
-import type { Trip, TripAnswer, TripVehicle } from '@urjapath/domain/trips';
-import { plainVehicle } from '@urjapath/domain/vehicles';
+import type { Trip } from '@urjapath/domain/trips';
+import { plainVehicle, type Vehicle } from '@urjapath/domain/vehicles';
 import { roadsFrom } from '@urjapath/functions/roads/file';
 
 /** Kilometres east and north of a point in the Deccan. */
@@ -60,6 +60,7 @@ export function station(
     ],
     fuels: [],
     packs: [],
+    amenities: [],
     ...fields,
   };
 }
@@ -69,6 +70,12 @@ export const swaps = (free = 4): Partial<Pin> => ({
   packs: [{ packType: 'pack', free, status: 'available', pricePaise: 90_00 }],
 });
 
+export const sellFuel = (fuel: Fuel, fields: Partial<PinFuel> = {}): Partial<Pin> => ({
+  kind: 'fuel',
+  chargers: [],
+  fuels: [{ fuel, unit: 'kg', status: 'available', pricePaise: 80_00, ...fields }],
+});
+
 export const daily = (opens: number, closes: number): OpeningHours => ({
   weekly: [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, opens: opens * 60, closes: closes * 60 })),
   openings: [],
@@ -76,7 +83,7 @@ export const daily = (opens: number, closes: number): OpeningHours => ({
 });
 
 /** It goes 160 km from 80% to 20%, and 213 km from full. */
-export const car: TripVehicle = {
+export const car: Vehicle = {
   ...plainVehicle('Car', 'ev', 'car'),
   id: 'car',
   plate: '',
@@ -92,11 +99,19 @@ export const tripTo = (end: Km, fields: Partial<Trip> = {}): Trip => ({
   startPercent: 80,
   minPercent: 20,
   marginPercent: 0,
+  vias: [],
+  endPercent: null,
+  breakHours: null,
+  prefersAmenities: false,
+  tank: null,
+  avoidedStationIds: [],
+  requiredStops: [],
+  isUnderWay: false,
   departAt: Date.parse('2030-01-07T06:00:00+05:30'),
   ...fields,
 });
 
-export function planOf(answer: TripAnswer) {
+export function planOf(answer: PlanResult) {
   if ('gap' in answer) throw new Error(`No plan: ${JSON.stringify(answer.gap)}`);
   return answer.plan;
 }

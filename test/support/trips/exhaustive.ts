@@ -3,7 +3,8 @@ import type { Pin } from '@urjapath/domain/pins';
 import type { Atlas } from '@urjapath/domain/planner';
 import { minutesPerKm, type Access, type RoadGraph } from '@urjapath/domain/roads';
 import { DAY, MINUTE } from '@urjapath/domain/time';
-import type { Trip, TripVehicle } from '@urjapath/domain/trips';
+import type { Trip } from '@urjapath/domain/trips';
+import type { Vehicle } from '@urjapath/domain/vehicles';
 import { chargingMinutes } from './replay';
 
 const PERCENT_STEP = 0.5;
@@ -42,9 +43,9 @@ function allDrives(graph: RoadGraph, from: Access, to: Access) {
 }
 
 /** The least time and penalties over every path, order of stops and level of charge. */
-export function exhaustiveMinutes(atlas: Atlas, trip: Trip, vehicle: TripVehicle): number {
+export function exhaustiveMinutes(atlas: Atlas, trip: Trip, vehicle: Vehicle): number {
   const map = atlas.onRoads!;
-  const percentPerKm = (0.15 * (100 + trip.marginPercent)) / vehicle.batteryKwh;
+  const percentPerKm = (0.15 * (100 + trip.marginPercent)) / vehicle.batteryKwh!;
   const month = { from: trip.departAt, until: trip.departAt + 30 * DAY };
   const stops = atlas.pins.flatMap((pin) =>
     map.stationSpot(pin).accesses.map((door) => ({

@@ -4,7 +4,7 @@ import type { Instant } from '@urjapath/domain/time';
 /** What tapping a notice opens. */
 export type NoticeTarget = Pick<
   Alert,
-  'purchaseId' | 'stationId' | 'ticketId' | 'jobId' | 'fleetId'
+  'purchaseId' | 'stationId' | 'ticketId' | 'jobId' | 'fleetId' | 'tripId'
 >;
 
 export interface Notice {

@@ -8,7 +8,7 @@ import { makeStyles, useTheme } from '@/theme';
 /** About 200 m, so that one marker, or several at one position, still shows its streets. */
 const MARGIN_DEGREES = 0.002;
 
-interface Props extends Pick<MapViewProps, 'label' | 'route' | 'onMarkerPress'> {
+interface Props extends Pick<MapViewProps, 'label' | 'route' | 'userPosition' | 'onMarkerPress'> {
   markers: MapMarker[];
 }
 

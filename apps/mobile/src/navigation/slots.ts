@@ -11,6 +11,8 @@ import { ResumePurchase } from '@/screens/payment/resume-purchase';
 import { RideBar } from '@/screens/rides/ride-bar';
 import { ChargingNow } from '@/screens/session/charging-now';
 import { CartClearing } from '@/screens/shop/cart-clearing';
+import { TripBar } from '@/screens/trips/trip-bar';
+import { TripSync } from '@/screens/trips/trip-sync';
 
 /** Bars that sit above the tab bar on every tab. Each draws nothing when it has nothing to say. */
 export const aboveTabBar: ComponentType[] = [
@@ -19,6 +21,7 @@ export const aboveTabBar: ComponentType[] = [
   MobilityRequestBar,
   RideBar,
   CrewJobBar,
+  TripBar,
 ];
 
 /** Mounted over every screen once navigation is ready, for banners and work that never stops. */
@@ -30,4 +33,5 @@ export const companions: ComponentType[] = [
   ResumePurchase,
   CartClearing,
   CrewSync,
+  TripSync,
 ];

@@ -1,8 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
-import type { Mode } from '@urjapath/domain/stations';
 import { TabBar, type Tab } from '@/components/tab-bar';
-import { useSetting } from '@/hooks/use-setting';
 import type { TabName, TabParams } from '@/types/navigation';
 import { aboveTabBar } from './slots';
 import { tabRoutes } from './tabs';
@@ -10,10 +8,7 @@ import { tabRoutes } from './tabs';
 /** Scan has a button in the bar, but opens over the tabs. */
 type BarItem = TabName | 'Scan';
 
-const bars: Record<Mode, { items: BarItem[]; raised: BarItem }> = {
-  electric: { items: ['Map', 'Trips', 'Scan', 'Orders', 'Account'], raised: 'Scan' },
-  fuel: { items: ['Map', 'Orders', 'Account'], raised: 'Orders' },
-};
+const items: BarItem[] = ['Map', 'Trips', 'Scan', 'Orders', 'Account'];
 
 const icons: Record<BarItem, Tab['icon']> = {
   Map: 'map',
@@ -27,11 +22,12 @@ const Tabs = createBottomTabNavigator<TabParams>();
 
 function Bar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
-  const [mode] = useSetting('mode');
-  const { items, raised } = bars[mode];
-  const tabs = items
-    .filter((key) => key === 'Scan' || state.routeNames.includes(key))
-    .map((key) => ({ key, label: t(`tabs.${key}`), icon: icons[key], raised: key === raised }));
+  const tabs = items.map((key) => ({
+    key,
+    label: t(`tabs.${key}`),
+    icon: icons[key],
+    raised: key === 'Scan',
+  }));
 
   function select(name: BarItem) {
     // Lists listen for this, to scroll back to their top.
@@ -53,10 +49,9 @@ function Bar({ state, navigation }: BottomTabBarProps) {
 }
 
 export function TabNavigator() {
-  const [mode] = useSetting('mode');
   return (
     <Tabs.Navigator tabBar={(props) => <Bar {...props} />} screenOptions={{ headerShown: false }}>
-      {bars[mode].items.map((name) => {
+      {items.map((name) => {
         if (name === 'Scan') return null;
         return <Tabs.Screen key={name} name={name} getComponent={tabRoutes[name].getComponent} />;
       })}

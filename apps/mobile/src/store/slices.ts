@@ -10,6 +10,7 @@ import { preferencesSlice } from './preferences';
 import { purchasesSlice } from './purchases';
 import { pushSlice } from './push';
 import { tripsSlice } from './trips';
+import { tripsMigrations } from './trips-migrations';
 
 export const slices = {
   account: persisted(accountSlice),
@@ -22,5 +23,5 @@ export const slices = {
   preferences: persisted(preferencesSlice),
   purchases: persisted(purchasesSlice),
   push: persisted(pushSlice),
-  trips: persisted(tripsSlice),
+  trips: persisted(tripsSlice, tripsMigrations),
 };

@@ -5,7 +5,7 @@ import type { FleetLimits } from '@urjapath/domain/fleets';
 import type { Position } from '@urjapath/domain/geo';
 import type { HubPlace, SharedVehicle } from '@urjapath/domain/hubs';
 import type { Paise } from '@urjapath/domain/money';
-import type { Fuel } from '@urjapath/domain/stations';
+import type { Fuel, Mode } from '@urjapath/domain/stations';
 import type { TicketCategory } from '@urjapath/domain/support';
 import type { Instant } from '@urjapath/domain/time';
 import type { TripGap } from '@urjapath/domain/trips';
@@ -134,7 +134,7 @@ export type StackParams = {
   /** This and the next show the last plan that was made. */
   TripPlan: undefined;
   RouteStations: undefined;
-  TripGap: TripGap;
+  TripGap: TripGap & { mode: Mode };
 
   Vehicles: undefined;
   /** Without an id, it adds one. */

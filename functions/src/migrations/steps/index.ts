@@ -1,4 +1,5 @@
 import type { MigrationStep } from '../step';
+import { addPinAmenities } from './add-pin-amenities';
 import { nameAuditSubjects } from './audit-subjects';
 import { addListIdentities } from './list-identities';
 import { addBookingFields } from './booking-fields';
@@ -16,6 +17,7 @@ export const migrationSteps: MigrationStep[] = [
   addListIdentities,
   compareStoredCdrs,
   ...overviewSteps,
+  addPinAmenities,
   // It reads the tiles, so it follows the steps that convert them.
   addSearchSupplies,
 ];

@@ -16,6 +16,7 @@ export interface Alert {
   purchaseId?: string;
   stationId?: string;
   ticketId?: string;
+  tripId?: string;
   /** A job, for its crew. */
   jobId?: string;
   /** For a fleet's manager or invitee. With it, `purchaseId` is an order of that fleet. */

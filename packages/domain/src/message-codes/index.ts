@@ -19,7 +19,7 @@ import type { RewardAlertCode } from './rewards';
 import { rideAttention, type RideAlertCode, type RideErrorCode } from './rides';
 import { shopAttention, type ShopAlertCode, type ShopErrorCode } from './shop';
 import type { SupportAlertCode, SupportErrorCode } from './support';
-import type { TripErrorCode } from './trips';
+import type { TripAlertCode, TripErrorCode } from './trips';
 
 // The server sends stable codes, and the interfaces translate them. Every subject depends on this
 // directory, so it imports nothing from outside.
@@ -63,7 +63,8 @@ export type AlertCode =
   | RewardAlertCode
   | RideAlertCode
   | ShopAlertCode
-  | SupportAlertCode;
+  | SupportAlertCode
+  | TripAlertCode;
 
 export const remedyByKind = {
   ...bookingAttention,

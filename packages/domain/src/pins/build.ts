@@ -1,6 +1,7 @@
 import { roundPosition } from '../geo';
 import { toPaise } from '../money';
 import {
+  amenities,
   fullAddress,
   shownStatus,
   type Connector,
@@ -106,6 +107,7 @@ export function pinOf(facts: StationFacts, now: Instant): Pin {
     statusAt: listed ? null : latestReport(facts),
     feedId: station.unseen ? null : station.networkId,
     ...(station.fleet && { fleet: reported(station.fleet) }),
+    amenities: amenities.filter((amenity) => station.amenities.includes(amenity)),
     chargers,
     fuels: station.fuels.map(({ fuel, unit, available, pricePerUnit }) => ({
       fuel,

@@ -1,6 +1,14 @@
 import type { Position } from '../geo';
 import type { Paise } from '../money';
-import type { Fuel, FuelOffer, OpeningHours, Plug, SiteStatus, StationKind } from '../stations';
+import type {
+  Amenity,
+  Fuel,
+  FuelOffer,
+  OpeningHours,
+  Plug,
+  SiteStatus,
+  StationKind,
+} from '../stations';
 import type { Instant } from '../time';
 
 export type OfferStatus = Exclude<SiteStatus, 'closed'>;
@@ -58,6 +66,7 @@ export interface Pin extends Position {
   chargers: PinChargers[];
   fuels: PinFuel[];
   packs: PinPack[];
+  amenities: Amenity[];
   /** A hub's vehicles, taken together. */
   fleet?: OfferStatus;
 }

@@ -23,19 +23,17 @@ export interface Roads {
 
 /** A graph with the stations joined to it. */
 export class RoadMap {
-  /** A plan runs to its end without a pause, so all plans can share these. */
-  readonly trees: Record<'outward' | 'homeward' | 'bound' | 'local', RoadTree>;
   /** The stations on each edge, nearest to it first. */
   readonly doors: Map<number, { pin: Pin; access: Access }[]>;
   private readonly spots = new Map<string, Spot>();
+  private readonly trees: Map<string, RoadTree>;
 
   constructor(
     readonly graph: RoadGraph,
     pins: Pin[],
     earlier?: RoadMap | null,
   ) {
-    const tree = () => new RoadTree(graph);
-    this.trees = { outward: tree(), homeward: tree(), bound: tree(), local: tree() };
+    this.trees = earlier?.graph === graph ? earlier.trees : new Map<string, RoadTree>();
     const known = earlier?.graph === graph ? earlier : this;
     const doors = pins.flatMap((pin) => {
       const spot = known.stationSpot(pin);
@@ -44,6 +42,13 @@ export class RoadMap {
     });
     doors.sort((a, b) => a.access.streetKm - b.access.streetKm);
     this.doors = groupBy(doors, ({ access }) => access.edge);
+  }
+
+  /** A plan runs to its end without a pause, so all plans share the tree of each `purpose`. */
+  getTree(purpose: string): RoadTree {
+    const tree = this.trees.get(purpose) ?? new RoadTree(this.graph);
+    this.trees.set(purpose, tree);
+    return tree;
   }
 
   /** A station joins its nearest roads, and the nearest of any bigger roads close by. */

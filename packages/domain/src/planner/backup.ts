@@ -1,13 +1,12 @@
 import { distanceKm } from '../geo';
 import { isOpenThroughout } from '../hours';
-import type { Pin } from '../pins';
 import { tripPolicy } from '../policy';
 import { measureWay, straightWay } from '../roads';
 import { MINUTE } from '../time';
 import type { Backup, TripStop } from '../trips';
-import type { Course } from './course';
+import type { Course, Section } from './course';
 import { leastBy, type Passed } from './nearby';
-import { leastMinutesPerKm, stationOf, type Offer } from './offers';
+import { leastMinutesPerKm, toTripStation, type Offer } from './offers';
 
 const MOST_TRIED = 12;
 /** A station this close may be the same one listed twice, and shares its power cuts. */
@@ -21,15 +20,17 @@ const NEXT_DOOR_KM = 2;
  */
 export function backupFor(
   course: Course,
-  pin: Pin,
+  { offer: { pin }, onwardSection }: { offer: Offer; onwardSection: Section },
   stop: Omit<TripStop, 'backup'>,
   passed: Passed[],
 ): Backup | null {
-  const { map, graph, pace, battery } = course;
+  const { map, graph, pace, battery, trip } = course;
   const rangeKm = battery.rangeAt(stop.arrivePercent);
-  const reachKm = rangeKm - battery.rangeAt(tripPolicy.backupPercent);
+  // However much petrol the plan uses, it leaves the driver's minimum.
+  const petrolKm = Math.min(trip.tank?.petrolKm ?? 0, trip.minPercent * battery.kmPerPercent);
+  const reachKm = Math.max(0, rangeKm + petrolKm - battery.rangeAt(tripPolicy.backupPercent));
   const neededKm = battery.rangeAt(stop.leavePercent) - rangeKm;
-  const byDistance = map.trees.local.plant(
+  const byDistance = map.getTree('local').plant(
     map.stationSpot(pin),
     pace.map(() => 1),
   );
@@ -52,20 +53,26 @@ export function backupFor(
     const { km, minutes } = measureWay(graph, way, pace);
     return km <= reachKm && serves(offer, stop.waitMinutes + minutes) ? { offer, km, minutes } : [];
   });
+  function getOnwardMinutes(offer: Offer): number {
+    const doors = map.stationSpot(offer.pin).accesses;
+    return Math.min(...doors.map((door) => onwardSection.homeward.arrival(door).cost));
+  }
   const best = leastBy(
     inReach,
-    ({ offer, minutes }) => 2 * minutes + neededKm * leastMinutesPerKm(offer),
+    ({ offer, minutes }) => minutes + getOnwardMinutes(offer) + neededKm * leastMinutesPerKm(offer),
   );
   if (best) {
     const { offer, km } = best;
-    return { station: stationOf(offer), km, arrivePercent: battery.percentAt(rangeKm - km) };
+    const arrivePercent = Math.max(0, battery.percentAt(rangeKm - km));
+    return { station: toTripStation(offer, stop.arriveAt), km, arrivePercent };
   }
 
   const { leg } = stop;
   const last = passed
-    .filter(({ offer, atKm }) => serves(offer, (atKm / leg.km - 1) * leg.minutes))
+    .filter(({ offer, atKm }) => serves(offer, ((atKm - stop.atKm) / leg.km) * leg.minutes))
     .at(-1);
   // One at the very start of the leg would add nothing to the charge.
-  if (!last || last.atKm < tripPolicy.joinEndsKm) return null;
-  return { station: stationOf(last.offer), km: leg.km - last.atKm, arrivePercent: null };
+  if (!last || last.atKm < stop.atKm - leg.km + tripPolicy.joinEndsKm) return null;
+  const station = toTripStation(last.offer, stop.arriveAt);
+  return { station, km: stop.atKm - last.atKm, arrivePercent: null };
 }

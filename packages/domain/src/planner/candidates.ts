@@ -1,9 +1,10 @@
+import { distanceKm } from '../geo';
 import { openSpans } from '../hours';
 import type { Pin } from '../pins';
 import { tripPolicy } from '../policy';
 import type { Access } from '../roads';
 import { DAY, MINUTE } from '../time';
-import type { Course } from './course';
+import type { Course, Section } from './course';
 import type { Offer } from './offers';
 
 /** Long enough for a scooter to cross the country. */
@@ -21,13 +22,18 @@ export interface Candidate {
   access: Access;
   penalty: number;
   windows: Windows;
+  minGainKm: number;
+  /** The section that the vehicle leaves in: after a required stop, the next one. */
+  onwardSection: Section;
 }
 
 /** Whether `a` is as good as `b` in every way, from whichever side the vehicle comes. */
 function outdoes(a: Candidate, b: Candidate): boolean {
   return (
     a.access.streetKm + Math.abs(a.access.atKm - b.access.atKm) <= b.access.streetKm &&
-    !a.offer.gun === !b.offer.gun &&
+    a.onwardSection === b.onwardSection &&
+    a.offer.supply.type === b.offer.supply.type &&
+    a.offer.priceMinutesPerKm <= b.offer.priceMinutesPerKm &&
     a.offer.kw >= b.offer.kw &&
     a.penalty <= b.penalty &&
     (a.windows === ALWAYS_OPEN || a.windows === b.windows)
@@ -36,7 +42,7 @@ function outdoes(a: Candidate, b: Candidate): boolean {
 
 /** Finds the stops worth trying, only on the edges that the search comes to. */
 export function candidatesOf(course: Course) {
-  const { graph, map, trip, outward, homeward } = course;
+  const { graph, map, trip } = course;
   const byEdge = new Map<number, Candidate[]>();
   const byHours = new Map<string, Windows>();
 
@@ -55,7 +61,7 @@ export function candidatesOf(course: Course) {
   }
 
   /** The route is not chosen yet, so this asks whether the fastest trip by a door doubles back. */
-  function isOffRoute(door: Access): boolean {
+  function isOffRoute({ outward, homeward }: Section, door: Access): boolean {
     let km = door.streetKm;
     let { node } = outward.arrival(door);
     if (node >= 0 && node === homeward.arrival(door).node) {
@@ -70,34 +76,43 @@ export function candidatesOf(course: Course) {
     return km > tripPolicy.nearRouteKm;
   }
 
-  const candidate = (offer: Offer, access: Access): Candidate => ({
-    offer,
-    access,
-    penalty: offer.penalty + (isOffRoute(access) ? course.penalties.offRoute : 0),
-    windows: windowsOf(offer.pin),
-  });
-
-  function on(edge: number): Candidate[] {
-    const known = byEdge.get(edge);
-    if (known) return known;
-    const kept: Candidate[] = [];
-    for (const { pin, access } of map.doors.get(edge) ?? []) {
-      for (const offer of course.offersAt(pin)) {
-        const next = candidate(offer, access);
-        if (!kept.some((other) => outdoes(other, next))) kept.push(next);
-      }
+  function createCandidate(section: Section, offer: Offer, access: Access): Candidate {
+    const { required, next } = section;
+    const windows = windowsOf(offer.pin);
+    if (next && required?.offers[0]?.pin === offer.pin) {
+      const { minGainKm } = required;
+      return { offer, access, penalty: offer.penalty, windows, minGainKm, onwardSection: next };
     }
-    byEdge.set(edge, kept);
-    return kept;
+    const offRoute = isOffRoute(section, access) ? course.options.penalties.offRoute : 0;
+    const penalty = offer.penalty + offRoute;
+    return { offer, access, penalty, windows, minGainKm: 0, onwardSection: section };
   }
 
+  function listOnEdge(section: Section, edge: number): Candidate[] {
+    const key = section.index * graph.km.length + edge;
+    const cached = byEdge.get(key);
+    if (cached) return cached;
+    const candidates: Candidate[] = [];
+    for (const { pin, access } of map.doors.get(edge) ?? []) {
+      for (const offer of course.offersAt(pin)) {
+        const next = createCandidate(section, offer, access);
+        if (!candidates.some((other) => outdoes(other, next))) candidates.push(next);
+      }
+    }
+    byEdge.set(key, candidates);
+    return candidates;
+  }
+
+  const [first] = course.sections;
+  const isFirstStopNear = distanceKm(trip.origin, first.place) <= tripPolicy.nearRouteKm;
   return {
-    on,
+    listOnEdge,
     /** A nearly empty vehicle may reach these by streets, though it could not reach a main road. */
     nearOrigin: course
       .offersNear(trip.origin, tripPolicy.nearRouteKm, NEAR_ORIGIN)
+      .concat((isFirstStopNear && first.required?.offers) || [])
       .flatMap((offer) =>
-        map.stationSpot(offer.pin).accesses.map((door) => candidate(offer, door)),
+        map.stationSpot(offer.pin).accesses.map((door) => createCandidate(first, offer, door)),
       ),
   };
 }

@@ -1,4 +1,7 @@
+export { planWithAlternatives } from './alternatives';
 export { Atlas, type Roads } from './atlas';
 export { minutesTo } from './battery';
-export { courseOf, type Course } from './course';
-export { planTrip } from './plan';
+export { createCourse, type Course } from './course';
+export { getFinalCost } from './labels';
+export { planTrip, type PlanResult } from './plan';
+export { search } from './search';

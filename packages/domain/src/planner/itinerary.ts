@@ -1,107 +1,161 @@
 import { roundPosition, type Position } from '../geo';
-import { measureWay, retracedKm, shapeOfWay, simplify, wayThrough, type Way } from '../roads';
+import { tripPolicy } from '../policy';
+import { measureWay, retracedKm, simplify, wayThrough, type Way } from '../roads';
 import { MINUTE } from '../time';
-import type { Arrival, TripPlan, TripStop } from '../trips';
+import { extendRoute, type Arrival, type RoutePoint, type TripPlan, type TripStop } from '../trips';
 import { backupFor } from './backup';
 import { minutesTo } from './battery';
-import type { Course } from './course';
+import type { Course, Section } from './course';
 import { leastToLeave, type Label } from './labels';
-import { stationsBeside, worthBrowsing, type Passed } from './nearby';
-import { costOf, stationOf, warningsOf, type Offer } from './offers';
+import { selectAlongRoute, stationsBeside, type Passed } from './nearby';
+import { calculateCost, toTripStation, warningsOf, type Offer } from './offers';
 
 /** The drawn route strays by at most this share of its length, which keeps any plan small. */
 const ROUTE_TOLERANCE = 1 / 10_000;
 
-/** What the search chose: the way out, then each stop with the way onward. */
+/** What the search chose: the first leg, then each stop with its onward leg. Via points split a leg into ways. */
 export interface Choices {
-  first: Way;
-  stops: { offer: Offer; waitMinutes: number; leaveWithKm: number; onward: Way }[];
+  first: Way[];
+  stops: {
+    offer: Offer;
+    waitMinutes: number;
+    leaveWithKm: number;
+    onward: Way[];
+    onwardSection: Section;
+  }[];
 }
 
-function wayOf({ graph }: Course, last: Label): Way {
-  const labels: Label[] = [];
-  for (let label = last; label.previous; label = label.previous) labels.push(label);
-  const leave = labels.reverse()[0]?.leave;
-  if (!leave || !last.enter) return { firstStreetKm: last.km, pieces: [], lastStreetKm: 0 };
-  return wayThrough(graph, leave, labels.slice(0, -1), last.enter);
+/** The ways from the visit of `last` to `last` itself. */
+function listWays(course: Course, last: Label): Way[] {
+  const steps: Label[] = [];
+  let start = last;
+  for (; start.edge >= 0 && start.previous; start = start.previous) steps.push(start);
+  const leave = steps.reverse()[0]?.leave;
+  if (!leave || !last.enter) return [{ firstStreetKm: last.km, pieces: [], lastStreetKm: 0 }];
+  const way = wayThrough(course.graph, leave, steps.slice(0, -1), last.enter);
+  return start.previous ? [...listWays(course, start.previous), way] : [way];
 }
 
 export function choicesOf(course: Course, arrived: Label): Choices {
   const stops: Choices['stops'] = [];
   let label = arrived;
-  let leaveWithKm = leastToLeave(arrived);
+  let leaveWithKm = leastToLeave(arrived, arrived.visit.reserves.end.minKm);
   for (let { stop } = label.visit; stop; { stop } = label.visit) {
-    const { candidate, waitMinutes } = stop;
+    const { offer, onwardSection } = stop.candidate;
+    const { waitMinutes } = stop;
     stops.unshift({
-      offer: candidate.offer,
+      offer,
       waitMinutes,
       leaveWithKm,
-      onward: wayOf(course, label),
+      onward: listWays(course, label),
+      onwardSection,
     });
     label = stop.label;
     leaveWithKm = stop.leftWithKm;
   }
-  return { first: wayOf(course, label), stops };
+  return { first: listWays(course, label), stops };
 }
+
+/** The points of `way` after `from`, each with its distance and driving time. */
+function traceWay({ graph, pace }: Course, from: RoutePoint, way: Way, to: Position): RoutePoint[] {
+  const route = [from];
+  function addPart(points: Position[], firstStreetKm: number, pieces: Way['pieces']) {
+    const length = measureWay(graph, { firstStreetKm, pieces, lastStreetKm: 0 }, pace);
+    for (const point of extendRoute(route.at(-1) ?? from, points, length)) route.push(point);
+  }
+  const [first] = way.pieces;
+  addPart([first ? graph.shapes.positionAt(first.edge, first.fromKm) : to], way.firstStreetKm, []);
+  for (const piece of way.pieces) {
+    addPart(graph.shapes.slice(piece.edge, piece.fromKm, piece.toKm), 0, [piece]);
+  }
+  addPart([to], way.lastStreetKm, []);
+  return route.slice(1);
+}
+
+const roundPoint = (point: RoutePoint): RoutePoint => ({
+  ...roundPosition(point),
+  km: Math.round(point.km * 100) / 100,
+  minutes: Math.round(point.minutes * 100) / 100,
+});
 
 /** Drives the choices from start to end, and notes all that the driver is shown. */
 export function itineraryOf(course: Course, choices: Choices): TripPlan {
   const { atlas, graph, trip, battery, pace } = course;
-  const lines: Position[][] = [];
+  const emptyKm = battery.rangeAt(0);
+  const lines: RoutePoint[][] = [];
   const passed: Passed[] = [];
+  const viaKm: number[] = [];
   const now = {
-    place: trip.origin as Position,
-    way: choices.first,
-    km: 0,
+    point: { lat: trip.origin.lat, lng: trip.origin.lng, km: 0, minutes: 0 },
+    ways: choices.first,
     minutes: 0,
     rangeKm: course.startKm,
   };
   const clock = () => Math.round(trip.departAt + now.minutes * MINUTE);
 
   function driveTo(place: Position): { arrival: Arrival; beside: Passed[] } {
-    const leg = measureWay(graph, now.way, pace);
-    const line = shapeOfWay(graph, now.place, now.way, place);
-    const beside = stationsBeside(course, line, leg.km);
-    lines.push(line);
-    passed.push(...beside.map(({ offer, atKm }) => ({ offer, atKm: now.km + atKm })));
-    now.place = place;
-    now.km += leg.km;
-    now.minutes += leg.minutes;
+    const start = now.point;
+    const beside: Passed[] = [];
+    let estimatedKm = 0;
+    now.ways.forEach((way, index) => {
+      const via = index < now.ways.length - 1 ? trip.vias[viaKm.length] : undefined;
+      const from = now.point;
+      const line = [from, ...traceWay(course, from, way, via ?? place)];
+      now.point = line.at(-1) ?? from;
+      lines.push(line);
+      estimatedKm += measureWay(graph, way, pace).estimatedKm;
+      for (const { offer, atKm } of stationsBeside(course, line, now.point.km - from.km)) {
+        beside.push({ offer, atKm: from.km + atKm });
+      }
+      if (via) viaKm.push(now.point.km);
+    });
+    passed.push(...beside);
+
+    const [km, minutes] = [now.point.km - start.km, now.point.minutes - start.minutes];
+    const breakCount = Math.floor(minutes / course.maxDrivingMinutes);
+    now.minutes += minutes + breakCount * tripPolicy.breakMinutes;
     // The search added the same distances in another order, which can differ in the last digit.
-    now.rangeKm = Math.round((now.rangeKm - leg.km) * 1e6) / 1e6;
+    const rangeKm = Math.round((now.rangeKm - km) * 1e6) / 1e6;
+    now.rangeKm = Math.max(rangeKm, emptyKm);
+    const leg = { km, minutes, estimatedKm, breakCount, petrolKm: now.rangeKm - rangeKm };
     const arrivePercent = battery.percentAt(now.rangeKm);
-    return { arrival: { leg, atKm: now.km, arriveAt: clock(), arrivePercent }, beside };
+    return { arrival: { leg, atKm: now.point.km, arriveAt: clock(), arrivePercent }, beside };
   }
 
-  const stops = choices.stops.map(({ offer, waitMinutes, leaveWithKm, onward }): TripStop => {
+  const stops = choices.stops.map((choice): TripStop => {
+    const { offer, waitMinutes, leaveWithKm, onward } = choice;
     const { arrival, beside } = driveTo(offer.pin);
-    const detourKm = retracedKm(now.way, onward);
-    const kwh = (leaveWithKm - now.rangeKm) * battery.meteredKwhPerKm;
+    const [wayIn, wayOut] = [now.ways.at(-1), onward[0]];
+    const detourKm = wayIn && wayOut ? retracedKm(wayIn, wayOut) : 0;
+    const charging =
+      minutesTo(offer.timeCurve, leaveWithKm) - minutesTo(offer.timeCurve, now.rangeKm);
     now.minutes += waitMinutes;
     const stop = {
       ...arrival,
-      station: stationOf(offer),
+      station: toTripStation(offer, clock()),
       waitMinutes,
-      minutes:
-        offer.minutes + minutesTo(offer.curve, leaveWithKm) - minutesTo(offer.curve, now.rangeKm),
+      minutes: offer.minutes + charging,
       leavePercent: Math.min(battery.percentAt(leaveWithKm), 100),
-      costPaise: costOf(offer, course.vehicle, kwh, clock()),
+      costPaise: calculateCost(offer, battery, leaveWithKm - now.rangeKm, clock()),
       detourKm,
       warnings: warningsOf(offer, detourKm),
     };
     now.minutes += stop.minutes;
     now.rangeKm = leaveWithKm;
-    now.way = onward;
-    return { ...stop, backup: backupFor(course, offer.pin, stop, beside) };
+    now.ways = onward;
+    return { ...stop, backup: backupFor(course, choice, stop, beside) };
   });
   const end = driveTo(trip.destination).arrival;
 
   return {
     trip,
+    goals: [course.options.goal],
     stops,
     end,
-    route: lines.flatMap((line) => simplify(line, end.atKm * ROUTE_TOLERANCE)).map(roundPosition),
-    alongRoute: worthBrowsing(passed, end.atKm),
+    viaKm,
+    kmPerPercent: battery.kmPerPercent,
+    route: lines.flatMap((line) => simplify(line, end.atKm * ROUTE_TOLERANCE)).map(roundPoint),
+    alongRoute: selectAlongRoute(course, passed, stops, end),
     credit: graph === atlas.roads?.graph ? atlas.roads.credit : null,
   };
 }

@@ -2,12 +2,13 @@ import { distanceKm, type Position } from '../geo';
 import { groupBy } from '../groups';
 import type { Pin } from '../pins';
 import { tripPolicy } from '../policy';
-import type { TripPlan } from '../trips';
+import type { Arrival, TripPlan, TripStop } from '../trips';
 import type { Course } from './course';
-import { leastMinutesPerKm, stationOf, type Offer } from './offers';
+import { leastMinutesPerKm, toTripStation, type Offer } from './offers';
 
 const LOOK_EVERY_KM = 4;
 const STATIONS_PER_LOOK = 4;
+const MAX_END_TOWN_SHARE = 0.1;
 
 export interface Passed {
   offer: Offer;
@@ -46,15 +47,25 @@ export function stationsBeside(course: Course, line: Position[], km: number): Pa
   return [...nearest.values()].sort((a, b) => a.atKm - b.atKm);
 }
 
-/** All of them if they are few, or else the best of each stretch, so that no city fills the list. */
-export function worthBrowsing(passed: Passed[], km: number): TripPlan['alongRoute'] {
-  const { mostAlongRoute } = tripPolicy;
-  const once = [...new Map(passed.map((one) => [one.offer.pin, one])).values()];
-  const stretches = groupBy(once, (one) =>
-    once.length > mostAlongRoute ? Math.floor((one.atKm / km) * mostAlongRoute) : one,
+/** The plan's stops, and the best station of every other stretch outside the towns at its ends. */
+export function selectAlongRoute(
+  { trip }: Course,
+  passed: Passed[],
+  stops: TripStop[],
+  end: Arrival,
+): TripPlan['alongRoute'] {
+  const { maxCount, minSpacingKm, endTownKm } = tripPolicy.alongRoute;
+  const townKm = Math.min(endTownKm, end.atKm * MAX_END_TOWN_SHARE);
+  const stretchKm = Math.max(minSpacingKm, end.atKm / maxCount);
+  const stopIds = new Set(stops.map(({ station }) => station.id));
+  const others = [...new Map(passed.map((item) => [item.offer.pin, item])).values()].filter(
+    ({ offer, atKm }) => !stopIds.has(offer.pin.id) && atKm > townKm && atKm < end.atKm - townKm,
   );
-  return [...stretches.values()]
+  const getPassingTime = (atKm: number) =>
+    Math.round(trip.departAt + (atKm / end.atKm) * (end.arriveAt - trip.departAt));
+  return [...groupBy(others, ({ atKm }) => Math.floor(atKm / stretchKm)).values()]
     .flatMap((stretch) => leastBy(stretch, ({ offer }) => leastMinutesPerKm(offer)) ?? [])
-    .sort((a, b) => a.atKm - b.atKm)
-    .map(({ offer, atKm }) => ({ station: stationOf(offer), atKm }));
+    .map(({ offer, atKm }) => ({ station: toTripStation(offer, getPassingTime(atKm)), atKm }))
+    .concat(stops.map(({ station, atKm }) => ({ station, atKm })))
+    .sort((a, b) => a.atKm - b.atKm);
 }

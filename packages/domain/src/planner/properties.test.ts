@@ -101,7 +101,7 @@ test(
       fc.property(worlds(4, 12), ({ roads, pins, trip, vehicle }) => {
         const atlas = atlasOf(roads, pins);
         const best = exhaustiveMinutes(atlas, trip, vehicle);
-        const answer = planTrip(atlas, trip, vehicle, penalties);
+        const answer = planTrip(atlas, trip, vehicle, { penalties });
         if ('gap' in answer) return void expect(best).toBe(Infinity);
         const { stops, end } = answer.plan;
         const cost = stops.reduce(

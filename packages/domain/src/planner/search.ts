@@ -1,43 +1,68 @@
 import type { RoadTree } from '../roads';
 import { candidatesOf, type Candidate } from './candidates';
-import type { Course } from './course';
-import { explore, type Strategy } from './explore';
-import { costIfLeftWith, covers, leastToLeave, mostRange, type Label } from './labels';
+import type { Course, Section } from './course';
+import { explore, getCurrentStop, type Strategy } from './explore';
+import {
+  costIfLeftWith,
+  covers,
+  leastToLeave,
+  mostRange,
+  ROADSIDE_BREAK_COST,
+  type Label,
+} from './labels';
 import { leastMinutesPerKm } from './offers';
 
-/** Each label already tried at a place widens what counts there as no better. */
-const SLACK = { minutes: 0.1, shareOfRange: 0.001 };
+/** How far the search may stray from the optimum, to bound its time and memory. */
+export interface Loosening {
+  /** Each label already tried at a place widens by this much what counts there as no better. */
+  slack: { minutes: number; shareOfRange: number; minutesSinceBreak: number };
+  maxLabels: number;
+}
+
+const DEFAULT_LOOSENING: Loosening = {
+  slack: { minutes: 0.1, shareOfRange: 0.001, minutesSinceBreak: 0.5 },
+  maxLabels: 150_000,
+};
 /**
  * At a closed gate, time and penalties cannot be traded for each other. So until a place has this
  * many labels, a rival must be as good in each.
  */
 const ROOMY = 8;
-const ROUNDING = 1e-6;
-/** This bounds a plan's time and memory. */
-const MOST_LABELS = 150_000;
+const ROUNDING = 1e-7;
 /** A search that runs out of labels starts again, leaning this much harder towards the end. */
 const HASTE = [0, 0.15, 0.5, 2];
 
 const leastCost = (label: Label) => costIfLeftWith(label, leastToLeave(label));
 
-/** A tree's cost from wherever a label is. */
-function costAhead(tree: RoadTree): (label: Label) => number {
+/** The least cost from a label to the destination, given a tree from each section's waypoint. */
+function createCostBound({ sections }: Course, getTree: (section: Section) => RoadTree) {
+  const bounds = new Map<Section | null, { tree: RoadTree; fromStart: number; fromEnd: number }>();
+  for (const section of [...sections].reverse()) {
+    const tree = getTree(section);
+    const fromEnd = bounds.get(section.next)?.fromStart ?? 0;
+    // No label is ranked at the origin, and finding its cost would grow the tree for nothing.
+    const doors = section.index > 0 ? section.from.accesses : [];
+    const fromStart = fromEnd + Math.min(...doors.map((door) => tree.arrival(door).cost));
+    bounds.set(section, { tree, fromStart, fromEnd });
+  }
+
   const atStops = new Map<Candidate, number>();
-  return ({ node, visit: { stop } }) => {
-    if (node >= 0 || !stop) return tree.costTo(node);
-    let cost = atStops.get(stop.candidate);
-    if (cost === undefined) {
-      cost = tree.arrival(stop.candidate.access).cost;
-      atStops.set(stop.candidate, cost);
-    }
+  return (label: Label): number => {
+    const bound = bounds.get(label.section);
+    if (!bound) return Infinity;
+    if (label.node >= 0) return bound.tree.costTo(label.node) + bound.fromEnd;
+    const stop = getCurrentStop(label);
+    if (!stop) return bound.fromStart;
+    const cost = atStops.get(stop) ?? bound.tree.arrival(stop.access).cost + bound.fromEnd;
+    atStops.set(stop, cost);
     return cost;
   };
 }
 
 /** Cares only for range, so it soon finds some way through, or every stop that can be reached. */
-function anyWay({ homeward, pace }: Course): Strategy {
-  const driving = costAhead(homeward);
-  const slowest = Math.max(...pace);
+function anyWay(course: Course): Strategy {
+  const driving = createCostBound(course, ({ homeward }) => homeward);
+  const slowest = Math.max(...course.pace);
   return {
     rank: (label) => driving(label) - mostRange(label) * slowest,
     rankArrived: () => -Infinity,
@@ -47,36 +72,42 @@ function anyWay({ homeward, pace }: Course): Strategy {
 }
 
 /**
- * A* on time and penalties. What is left of a trip costs at least its driving. It also costs at
- * least its driving with all the missing range bought at the best rate of any station.
+ * A* on time, penalties and price. What is left of a trip costs at least its driving. It also costs
+ * at least its driving with all the missing range bought at the best rate of any station.
  */
-function quickest(course: Course): (haste: number) => Strategy {
-  const { atlas, map, pace, origin, destination, battery } = course;
-  const rate = atlas.sorts
-    .flatMap(course.offersAt)
-    .reduce((least, offer) => Math.min(least, leastMinutesPerKm(offer)), Infinity);
-  const perKm = Number.isFinite(rate) ? rate : 0;
-  const driving = costAhead(course.homeward);
-  const withCharging = costAhead(
-    map.trees.bound.plant(
-      destination,
-      pace.map((minutes) => minutes + perKm),
-      origin,
-    ),
+function quickest(course: Course, { slack, maxLabels }: Loosening): (haste: number) => Strategy {
+  const { map, pace, battery, maxDrivingMinutes } = course;
+  const rate = course.representativeOffers.reduce(
+    (least, offer) => Math.min(least, leastMinutesPerKm(offer)),
+    Infinity,
   );
-  const slackKm = battery.rangeAt(100) * SLACK.shareOfRange;
+  const perKm = Number.isFinite(rate) ? rate : 0;
+  const paceWithCharging = pace.map((minutes) => minutes + perKm);
+  const driving = createCostBound(course, ({ homeward }) => homeward);
+  const withCharging = createCostBound(course, ({ index, spot, from }) =>
+    map.getTree(`bound ${index}`).plant(spot, paceWithCharging, from),
+  );
+  const slackKm = battery.rangeAt(100) * slack.shareOfRange;
 
   const lessRange = (label: Label, leftWithKm: number) =>
-    costIfLeftWith(label, leftWithKm) - (leftWithKm - label.km) * perKm;
+    costIfLeftWith(label, leftWithKm) -
+    (leftWithKm - label.km - label.visit.reserves.end.minKm) * perKm;
 
   function leastLessRange(label: Label): number {
-    const { curve, mostKm } = label.visit;
+    const { costCurve, mostKm } = label.visit;
     const leastKm = leastToLeave(label);
     let least = Math.min(lessRange(label, leastKm), lessRange(label, mostKm));
-    for (const { kneeKm } of curve) {
+    for (const { kneeKm } of costCurve) {
       if (kneeKm > leastKm && kneeKm < mostKm) least = Math.min(least, lessRange(label, kneeKm));
     }
     return least;
+  }
+
+  /** A rival whose break is due sooner may need one more at the roadside. */
+  function getBreakRisk(rival: Label, label: Label, slackMinutes: number): number {
+    if (maxDrivingMinutes === Infinity) return 0;
+    const lead = (rival.minutes % maxDrivingMinutes) - (label.minutes % maxDrivingMinutes);
+    return lead > slackMinutes ? ROADSIDE_BREAK_COST : 0;
   }
 
   return (haste) => ({
@@ -85,26 +116,28 @@ function quickest(course: Course): (haste: number) => Strategy {
       const bound = Math.max(leastCost(label) + driving(label), leastLessRange(label) + ahead);
       return haste > 0 ? bound + haste * ahead : bound;
     },
-    rankArrived: leastCost,
+    rankArrived: (cost) => cost,
     isNeedless(label, tried) {
-      const crowd = tried.length - 1 + ROUNDING;
+      const crowd = tried.length - 1;
       for (const rival of tried) {
         const spared = crowd < ROOMY ? label.visit.penalties - rival.visit.penalties : 0;
         if (spared < 0) continue;
-        if (covers(rival, label, crowd * SLACK.minutes - spared, crowd * slackKm)) return true;
+        const risk = getBreakRisk(rival, label, crowd * slack.minutesSinceBreak + ROUNDING);
+        const slackMinutes = crowd * slack.minutes + ROUNDING - spared - risk;
+        if (covers(rival, label, slackMinutes, crowd * slackKm + ROUNDING)) return true;
       }
       return false;
     },
-    mostLabels: MOST_LABELS,
+    mostLabels: maxLabels,
   });
 }
 
-/** The label that arrives soonest. Where none can, `reached` has every stop within reach. */
-export function search(course: Course): ReturnType<typeof explore> {
+/** The label that arrives at the least cost. Where none can, `reached` has every stop within reach. */
+export function search(course: Course, loosening = DEFAULT_LOOSENING): ReturnType<typeof explore> {
   const candidates = candidatesOf(course);
   const possible = explore(course, candidates, anyWay(course));
   if (!possible.arrived) return possible;
-  const strategy = quickest(course);
+  const strategy = quickest(course, loosening);
   for (const haste of HASTE) {
     const found = explore(course, candidates, strategy(haste));
     if (found.arrived) return found;

@@ -20,4 +20,4 @@ export { searchPolicy } from './search';
 export { carePolicy, rewardPolicy, shopPolicy } from './shop';
 export { photoPolicy, supportPolicy } from './support';
 export { tariffPolicy } from './tariffs';
-export { tripPolicy } from './trips';
+export { liveTripPolicy, tripPolicy } from './trips';

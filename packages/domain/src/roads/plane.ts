@@ -19,7 +19,7 @@ export function nearestShare(x: number, y: number, dx: number, dy: number): numb
 }
 
 /** Douglas and Peucker's method: drops the points that move a line by less than the tolerance. */
-export function simplify(points: Position[], toleranceKm: number): Position[] {
+export function simplify<Point extends Position>(points: Point[], toleranceKm: number): Point[] {
   const kept = new Set([0, points.length - 1]);
   const spans: [number, number][] = [[0, points.length - 1]];
   for (const [first, last] of spans) {

@@ -1,6 +1,6 @@
 export { arrange, dpPerDegree, zoomToOpen } from './arrange';
 export { countIn, type Cell } from './cells';
-export { decodeTile, type Tile } from './content';
+export { decodeTile, encodeTile, type Tile } from './content';
 export { outlineId, pathOf, tileBounds, tileId, type TileDocument, type TileKey } from './grid';
 export { decodeOutline, EMPTY_OUTLINE, encodeOutline, leafOf, type Outline } from './outline';
 export { patchTiles, type PinEdit } from './patch';

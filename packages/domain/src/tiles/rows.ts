@@ -1,5 +1,5 @@
 import type { Pin } from '../pins';
-import type { OpeningHours, Span } from '../stations';
+import { amenities, type OpeningHours, type Span } from '../stations';
 import { IST_ZONE } from '../time';
 
 // Pins are stored as arrays without field names, which halves their size.
@@ -59,7 +59,8 @@ export function pinRow(pin: Pin) {
     pin.fuels.map((offer) => [offer.fuel, offer.unit, offer.status, offer.pricePaise] as const),
     pin.packs.map((pack) => [pack.packType, pack.free, pack.status, pack.pricePaise] as const),
     pin.feedId,
-    ...(pin.fleet ? [pin.fleet] : []),
+    pin.fleet ?? null,
+    pin.amenities.reduce((bits, amenity) => bits | (1 << amenities.indexOf(amenity)), 0),
   ] as const;
 }
 
@@ -67,7 +68,9 @@ export type PinRow = ReturnType<typeof pinRow>;
 
 export function readPin(row: PinRow): Pin {
   const [id, lat, lng, kind, listed, bookable, name, operatorName, address, ...rest] = row;
-  const [timeZone, hours, reliability, statusAt, chargers, fuels, packs, feedId, fleet] = rest;
+  const [timeZone, hours, reliability, statusAt, chargers, fuels, packs, feedId, ...extras] = rest;
+  // A phone's saved tile can end before these, which reads as neither.
+  const [fleet, amenityBits] = extras;
   return {
     id,
     lat,
@@ -84,6 +87,7 @@ export function readPin(row: PinRow): Pin {
     statusAt,
     feedId,
     ...(fleet && { fleet }),
+    amenities: amenities.filter((_, index) => amenityBits & (1 << index)),
     chargers: chargers.map(([count, guns]) => ({
       count,
       guns: guns.map(([plug, powerKw, status, prices]) => ({ plug, powerKw, status, prices })),

@@ -3,46 +3,72 @@ import { distanceKm } from '../geo';
 import { sumBy } from '../groups';
 import type { Paise } from '../money';
 import { bookingPolicy, chargingPolicy, tripPolicy } from '../policy';
-import type { Connector } from '../stations';
+import type { Connector, Mode } from '../stations';
 import { MINUTE } from '../time';
-import type { Vehicle } from '../vehicles';
-import type { TripPlace, TripPlan, TripSettings, TripStation, TripStop } from './model';
+import { fitOf, type Vehicle } from '../vehicles';
+import { getReadyTime } from './forecast';
+import type {
+  SavedTrip,
+  StopService,
+  Tank,
+  TripOptions,
+  TripPlace,
+  TripPlan,
+  TripSettings,
+  TripStation,
+  TripStop,
+} from './model';
 
 const PREPAY_STEP: Paise = 10_00;
 
-export type TripVehicle = Vehicle & { batteryKwh: number };
+export const getTripMode = ({ tank }: Partial<TripOptions>): Mode => (tank ? 'fuel' : 'electric');
 
-/** A hybrid carries on with fuel, so it needs no plan. */
-export function canPlanFor(vehicle: Vehicle): vehicle is TripVehicle {
-  return vehicle.kind === 'ev' && vehicle.batteryKwh !== null;
+/** A hybrid carries on with fuel, so it is planned by its tank. */
+export function canPlanFor({ kind, batteryKwh }: Vehicle, mode: Mode): boolean {
+  return mode === 'fuel' ? kind !== 'ev' : kind === 'ev' && batteryKwh !== null;
+}
+
+export function getTypicalTank(vehicle: Vehicle): Tank {
+  const [fuel = 'petrol'] = fitOf(vehicle).fuels;
+  return { ...tripPolicy.typicalTanks[vehicle.body === 'car' ? fuel : vehicle.body], petrolKm: 0 };
+}
+
+export function getStopType({ gun, fuel }: StopService) {
+  if (gun) return 'charge';
+  return fuel ? 'fuel' : 'swap';
 }
 
 export function totalsOf({ stops, end }: TripPlan) {
   return {
     estimatedKm: sumBy([...stops, end], ({ leg }) => leg.estimatedKm),
+    petrolKm: sumBy([...stops, end], ({ leg }) => leg.petrolKm),
     stoppedMinutes: sumBy(stops, (stop) => stop.waitMinutes + stop.minutes),
     costPaise: sumBy(stops, (stop) => stop.costPaise ?? 0),
     unpricedStops: stops.filter((stop) => stop.costPaise === null).length,
   };
 }
 
-/** A charge stops when its money runs out, so a booking prepays more than the estimate. */
-function prepayFor(costPaise: Paise): Paise {
+/** A charge or a fill stops when its money runs out, so a booking prepays more than the estimate. */
+function calculatePrepayment({ station, costPaise }: TripStop): Paise | undefined {
+  if (!costPaise || getStopType(station) === 'swap') return undefined;
+  const [min, max] = station.gun
+    ? [chargingPolicy.minPrepaidPaise, chargingPolicy.maxPrepaidPaise]
+    : [bookingPolicy.minFuelPaise, bookingPolicy.maxFuelPaise];
   const padded = costPaise * (1 + tripPolicy.prepayExtraPercent / 100);
-  const paise = Math.ceil(padded / PREPAY_STEP) * PREPAY_STEP;
-  return Math.min(Math.max(paise, chargingPolicy.minPrepaidPaise), chargingPolicy.maxPrepaidPaise);
+  return Math.min(Math.max(Math.ceil(padded / PREPAY_STEP) * PREPAY_STEP, min), max);
 }
 
 /** The first slot to start once the driver is there. An earlier one could lapse as they arrive. */
-export function bookingFor({ station, arriveAt, waitMinutes, minutes, costPaise }: TripStop) {
-  const readyAt = Math.round(arriveAt + waitMinutes * MINUTE);
+export function bookingFor(stop: TripStop) {
+  const { station } = stop;
   return {
     stationId: station.id,
-    type: station.gun ? ('charge' as const) : ('swap' as const),
-    startAt: cellAt(readyAt + (bookingPolicy.cellMinutes - 1) * MINUTE),
-    minutes: Math.ceil(minutes),
-    amountPaise: station.gun && costPaise ? prepayFor(costPaise) : undefined,
-  };
+    type: getStopType(station),
+    fuel: station.fuel ?? undefined,
+    startAt: cellAt(getReadyTime(stop) + (bookingPolicy.cellMinutes - 1) * MINUTE),
+    minutes: Math.ceil(stop.minutes),
+    amountPaise: calculatePrepayment(stop),
+  } as const;
 }
 
 /** The working, priced connector that is most like the one that the plan counted on. */
@@ -56,24 +82,44 @@ export function connectorFor({ gun }: TripStation, connectors: Connector[]): Con
 
 const SAME_PLACE_KM = 0.1;
 
-/** What stops a trip from being planned at all. */
+/** What stops a trip from being planned at all. It may end where it began if it has a via point. */
 export function tripProblem(trip: TripSettings) {
-  if (distanceKm(trip.origin, trip.destination) < SAME_PLACE_KM) return 'trip_same_place';
-  return trip.startPercent <= trip.minPercent ? 'trip_starts_too_low' : null;
+  const { origin, vias, destination } = trip;
+  const hasRepeat = [...vias, destination].some(
+    (place, index) => distanceKm(vias[index - 1] ?? origin, place) < SAME_PLACE_KM,
+  );
+  if (hasRepeat) return 'trip_same_place';
+  const hasReserve = trip.startPercent > trip.minPercent || !!trip.tank?.petrolKm;
+  return hasReserve ? null : 'trip_starts_too_low';
 }
 
-export const placeOf = ({ name, lat, lng }: TripPlace): TripPlace => ({ name, lat, lng });
+export const placeOf = ({ name, lat, lng }: TripPlace): TripPlace => ({
+  name: name.slice(0, tripPolicy.longestName),
+  lat,
+  lng,
+});
 
-/** Without any other fields, which the rules for a saved trip would refuse. */
-export function settingsOf(trip: TripSettings): TripSettings {
-  const { vehicleId, startPercent, minPercent, marginPercent } = trip;
-  const ends = { origin: placeOf(trip.origin), destination: placeOf(trip.destination) };
-  return { ...ends, vehicleId, startPercent, minPercent, marginPercent };
+/** With default options, and without any other fields, which the rules for a saved trip would refuse. */
+export function settingsOf(trip: Omit<SavedTrip, 'id' | 'savedAt'>): TripSettings {
+  return {
+    origin: placeOf(trip.origin),
+    vias: trip.vias?.map(placeOf) ?? [],
+    destination: placeOf(trip.destination),
+    vehicleId: trip.vehicleId,
+    tank: trip.tank ?? null,
+    startPercent: trip.startPercent,
+    minPercent: trip.minPercent,
+    endPercent: trip.endPercent ?? null,
+    marginPercent: trip.marginPercent,
+    breakHours: trip.breakHours ?? null,
+    prefersAmenities: trip.prefersAmenities ?? false,
+  };
 }
 
-/** Saving a trip between the same two places replaces the earlier one. */
-export function savedTripId({ origin, destination }: TripSettings): string {
-  return [origin.lat, origin.lng, destination.lat, destination.lng]
-    .map((degrees) => Math.round(degrees * 100))
-    .join('_');
+/** Saving a trip through the same places, in the same mode, replaces the earlier one. */
+export function savedTripId({ origin, vias, destination, tank }: TripSettings): string {
+  const coordinates = [origin, ...vias, destination]
+    .flatMap(({ lat, lng }) => [lat, lng])
+    .map((degrees) => Math.round(degrees * 100));
+  return [...coordinates, ...(tank ? ['fuel'] : [])].join('_');
 }

@@ -26,14 +26,14 @@ export function AlertBanners() {
 
   const onAlert = useEffectEvent((alert: Alert) => {
     if (wanted?.[alert.type] === false) return;
-    const { id, purchaseId, stationId, ticketId, jobId, fleetId } = alert;
+    const { id, purchaseId, stationId, ticketId, jobId, fleetId, tripId } = alert;
     const { title, body } = alertWords(alert);
     if (AppState.currentState !== 'active') {
       void notifications.show({
         id,
         title,
         body,
-        target: { purchaseId, stationId, ticketId, jobId, fleetId },
+        target: { purchaseId, stationId, ticketId, jobId, fleetId, tripId },
       });
       return;
     }
@@ -41,6 +41,7 @@ export function AlertBanners() {
     const shown: unknown[] = Object.values(container?.getCurrentRoute()?.params ?? {});
     const subject = ticketId ?? jobId ?? purchaseId;
     if (subject && shown.includes(subject)) return;
+    if (tripId && container?.getCurrentRoute()?.name === 'TripPlan') return;
     toast({
       title,
       message: body,

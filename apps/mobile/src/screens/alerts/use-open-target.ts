@@ -6,9 +6,10 @@ import { useUser } from '@/hooks/use-user';
 export function useOpenTarget() {
   const navigation = useNavigation();
   const isCrew = useUser()?.roles.includes('crew');
-  return ({ ticketId, jobId, fleetId, purchaseId, stationId }: NoticeTarget) => {
+  return ({ ticketId, jobId, fleetId, purchaseId, stationId, tripId }: NoticeTarget) => {
     if (ticketId) navigation.navigate('Ticket', { ticketId });
     else if (jobId && isCrew) navigation.navigate('CrewJob', { jobId });
+    else if (tripId) navigation.navigate('TripPlan', undefined, { pop: true });
     else if (fleetId && purchaseId) navigation.navigate('FleetOrder', { purchaseId });
     else if (fleetId) navigation.navigate('Fleets');
     else if (purchaseId) navigation.navigate('Purchase', { purchaseId });

@@ -22,6 +22,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { Row } from '@/components/stack';
 import { NavigateButton } from '@/components/station/navigate-button';
 import { GetHelp } from '@/components/support/get-help';
+import { ReplacementOffer } from '@/components/trips/replacement-offer';
 import { useBooking } from '@/hooks/use-booking';
 import { useNow } from '@/hooks/use-now';
 import { usePurchase } from '@/hooks/use-purchase';
@@ -72,7 +73,9 @@ function Details({ booking, purchase, onMove }: Props) {
           {moveButton}
         </Note>
       )}
-      {unserved && booking.trouble && <Alternatives booking={booking} />}
+      {unserved && booking.trouble && (
+        <ReplacementOffer booking={booking} fallback={<Alternatives booking={booking} />} />
+      )}
       <Ending booking={booking} purchase={purchase} />
       {type === 'swap' && booking.servedFrom !== null && <SwapProgress booking={booking} />}
       {unserved && type === 'charge' && !booking.trouble && now < slotEnd(booking) && (

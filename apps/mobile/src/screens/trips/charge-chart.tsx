@@ -1,4 +1,4 @@
-import type { TripPlan } from '@urjapath/domain/trips';
+import { getTripMode, type TripPlan } from '@urjapath/domain/trips';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import { IconLine } from '@/components/icon-line';
 import { SectionHeading } from '@/components/section-heading';
 import { formatDistance } from '@/i18n';
 import { useTheme } from '@/theme';
-import { percentWords } from './words';
+import { percentWords } from '@/components/trips/words';
 
 const HEIGHT = 168;
 /** Room for the axes' labels. */
@@ -17,6 +17,7 @@ const MARGIN = { left: 42, right: 8, top: 10, bottom: 26 };
 export function ChargeChart({ plan: { trip, stops, end } }: { plan: TripPlan }) {
   const { t } = useTranslation();
   const { colors, tones, font } = useTheme();
+  const mode = getTripMode(trip);
   const [width, setWidth] = useState(0);
   const x = (km: number) => MARGIN.left + (km / end.atKm) * (width - MARGIN.left - MARGIN.right);
   const y = (percent: number) =>
@@ -39,7 +40,7 @@ export function ChargeChart({ plan: { trip, stops, end } }: { plan: TripPlan }) 
   ].join(' ');
   const { fontFamily, fontSize } = font('note');
   const lettering = { fontFamily, fontSize, fill: colors.quiet };
-  const summary = t('trips.chart.summary', {
+  const summary = t(`trips.modes.${mode}.chartSummary`, {
     start: percentWords(trip.startPercent),
     lowest: percentWords(Math.min(...[...stops, end].map((arrival) => arrival.arrivePercent))),
     end: percentWords(end.arrivePercent),
@@ -47,7 +48,10 @@ export function ChargeChart({ plan: { trip, stops, end } }: { plan: TripPlan }) 
 
   return (
     <Card>
-      <SectionHeading icon="battery-half-outline" title={t('trips.chart.title')} />
+      <SectionHeading
+        icon={mode === 'fuel' ? 'water-outline' : 'battery-half-outline'}
+        title={t(`trips.modes.${mode}.chartTitle`)}
+      />
       <View
         accessible
         role="img"

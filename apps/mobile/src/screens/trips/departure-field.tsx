@@ -1,3 +1,4 @@
+import { bookableDates } from '@urjapath/domain/bookings';
 import { tripPolicy } from '@urjapath/domain/policy';
 import { DAY, HOUR, istDate, istMidnight, MINUTE, type Instant } from '@urjapath/domain/time';
 import { useState } from 'react';
@@ -30,6 +31,9 @@ export function DepartureField({ departAt, onChange }: Props) {
   const [open, setOpen] = useState(false);
   const [pickedDay, setDay] = useState(0);
   const firstDay = dayOf(now + TIME_STEP);
+  const days = bookableDates(now)
+    .map(istMidnight)
+    .filter((at) => at >= firstDay);
   const day = Math.max(pickedDay, firstDay);
   const when =
     departAt && departAt > now ? formatDateTime(departAt, now) : t('trips.departure.now');
@@ -61,7 +65,7 @@ export function DepartureField({ departAt, onChange }: Props) {
         }
       >
         <ChipRow>
-          {steps(firstDay, tripPolicy.departWithin, DAY).map((at) => (
+          {days.map((at) => (
             <Chip
               key={at}
               label={formatDay(at, now)}
@@ -73,7 +77,7 @@ export function DepartureField({ departAt, onChange }: Props) {
         <Divider />
         <ChipRow wrap>
           {steps(day, DAY, TIME_STEP)
-            .filter((at) => at > now)
+            .filter((at) => at > now && at <= now + tripPolicy.departWithin)
             .map((at) => (
               <Chip
                 key={at}

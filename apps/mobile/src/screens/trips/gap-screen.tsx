@@ -2,17 +2,19 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker } from '@/adapters/map-view';
 import { Button } from '@/components/button';
+import { Card } from '@/components/card';
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
 import { Footer } from '@/components/footer';
 import { InlineMap } from '@/components/inline-map';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
+import { NearestStation } from '@/components/trips/replacement-card';
 import { formatDistance } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
 
 export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
   const { t } = useTranslation();
-  const { cause, from, to, km, rangeKm } = route.params;
+  const { cause, from, to, km, rangeKm, nearest, mode } = route.params;
   const markers = useMemo(
     (): MapMarker[] => [
       { ...from, id: 'from', look: 'origin' },
@@ -35,6 +37,11 @@ export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
         title={t('trips.gap.title')}
         message={t(`trips.gap.${cause}`, { from: from.name, to: to.name })}
       />
+      {nearest && (
+        <Card>
+          <NearestStation nearest={nearest} />
+        </Card>
+      )}
       <InlineMap label={t('trips.map')} markers={markers} />
       <FigureGrid>
         <FigureTile
@@ -49,7 +56,12 @@ export function GapScreen({ navigation, route }: ScreenProps<'TripGap'>) {
           value={formatDistance(Math.floor(rangeKm))}
         />
       </FigureGrid>
-      <Note icon="bulb-outline" message={t(`trips.gap.advice.${cause}`)} />
+      <Note
+        icon="bulb-outline"
+        message={t(
+          cause === 'no_road' ? 'trips.gap.advice.no_road' : `trips.modes.${mode}.advice.${cause}`,
+        )}
+      />
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import { Icon } from '@/components/icon';
 import { ItemRow } from '@/components/item-row';
 import { formatDistance, joinFacts } from '@/i18n';
 import { useLastPlan } from './use-trips';
-import { tripWords } from './words';
+import { tripWords } from '@/components/trips/words';
 
 export function LastPlanCard() {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function LastPlanCard() {
     <Card tone="green" onPress={() => navigation.navigate('TripPlan')}>
       <ItemRow
         icon="map"
-        title={tripWords(plan.trip)}
+        title={tripWords(plan.settings)}
         detail={joinFacts([t('trips.lastPlan'), formatDistance(plan.end.atKm), stops])}
       >
         <Icon name="chevron-forward" size={18} color="green" />

@@ -2,7 +2,7 @@ import { totalsOf, type TripPlan } from '@urjapath/domain/trips';
 import { useTranslation } from 'react-i18next';
 import { FigureGrid, FigureTile } from '@/components/figure-tile';
 import { formatDistance, formatDuration } from '@/i18n';
-import { costWords, minutesWords } from './words';
+import { costWords, minutesWords } from '@/components/trips/words';
 
 export function PlanFigures({ plan }: { plan: TripPlan }) {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function PlanFigures({ plan }: { plan: TripPlan }) {
         value={formatDuration(end.arriveAt - trip.departAt)}
       />
       <FigureTile
-        icon="flash-outline"
+        icon={trip.tank ? 'water-outline' : 'flash-outline'}
         label={t('trips.plan.stops')}
         value={String(stops.length)}
         unit={stops.length > 0 ? `· ${minutesWords(stoppedMinutes)}` : undefined}

@@ -1,40 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Position } from '@urjapath/domain/geo';
+import { boundsOf, distanceKm, type Position } from '@urjapath/domain/geo';
 import type { TripPlan } from '@urjapath/domain/trips';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MapMarker, MarkerLook } from '@/adapters/map-view';
 import { InlineMap } from '@/components/inline-map';
 
-const ENDS = ['origin', 'destination'] as const;
+/** About this many markers fit along the diagonal of the map without overlapping. */
+const MARKERS_PER_DIAGONAL = 7;
 
-const marker = (
+const createMarker = (
   id: string,
   { lat, lng }: Position,
   look: MarkerLook,
   caption?: string,
 ): MapMarker => ({ id, lat, lng, look, caption });
 
-/** `browsing` adds the stations that the plan passes by. */
-export function PlanMap({ plan, browsing }: { plan: TripPlan; browsing?: boolean }) {
+function listMarkers(plan: TripPlan, showsOtherStations: boolean): MapMarker[] {
+  const { trip, stops, alongRoute, route } = plan;
+  const markers = [
+    createMarker('origin', trip.origin, 'origin'),
+    createMarker('destination', trip.destination, 'destination'),
+    ...trip.vias.map((via, index) => createMarker(`via ${index}`, via, 'place')),
+    ...stops.map(({ station }, index) =>
+      createMarker(station.id, station, 'stop', String(index + 1)),
+    ),
+  ];
+  if (!showsOtherStations) return markers;
+
+  const { south, west, north, east } = boundsOf(route);
+  const spacingKm =
+    distanceKm({ lat: south, lng: west }, { lat: north, lng: east }) / MARKERS_PER_DIAGONAL;
+  for (const { station } of alongRoute) {
+    if (markers.some((marker) => distanceKm(marker, station) < spacingKm)) continue;
+    markers.unshift(createMarker(station.id, station, station.status));
+  }
+  return markers;
+}
+
+interface Props {
+  plan: TripPlan;
+  position?: Position;
+  /** Adds those of the stations along the route that there is room for. */
+  showsOtherStations?: boolean;
+}
+
+export function PlanMap({ plan, position, showsOtherStations = false }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const markers = useMemo(() => {
-    const { trip, alongRoute } = plan;
-    const stops = plan.stops.map(({ station }, index) =>
-      marker(station.id, station, 'stop', String(index + 1)),
-    );
-    const passed = alongRoute
-      .filter(({ station }) => browsing && stops.every(({ id }) => id !== station.id))
-      .map(({ station }) => marker(station.id, station, 'place'));
-    return [...passed, ...ENDS.map((end) => marker(end, trip[end], end)), ...stops];
-  }, [plan, browsing]);
+  // A round trip can call at one station twice, and marker ids must be unique.
+  const markers = useMemo(
+    () => [
+      ...new Map(
+        listMarkers(plan, showsOtherStations).map((marker) => [marker.id, marker]),
+      ).values(),
+    ],
+    [plan, showsOtherStations],
+  );
 
   function open(stationId: string) {
-    if (ENDS.every((end) => end !== stationId)) navigation.navigate('Station', { stationId });
+    const isStation = plan.alongRoute
+      .concat(plan.stops)
+      .some(({ station }) => station.id === stationId);
+    if (isStation) navigation.navigate('Station', { stationId });
   }
 
   return (
-    <InlineMap label={t('trips.map')} route={plan.route} markers={markers} onMarkerPress={open} />
+    <InlineMap
+      label={t('trips.map')}
+      route={plan.route}
+      markers={markers}
+      userPosition={position}
+      onMarkerPress={open}
+    />
   );
 }

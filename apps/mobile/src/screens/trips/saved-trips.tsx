@@ -1,4 +1,11 @@
-import { savedTripId, type TripSettings } from '@urjapath/domain/trips';
+import type { Mode } from '@urjapath/domain/stations';
+import {
+  getTripMode,
+  savedTripId,
+  settingsOf,
+  type SavedTrip,
+  type TripSettings,
+} from '@urjapath/domain/trips';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/menu-row';
@@ -9,17 +16,18 @@ import { Sheet } from '@/components/sheet';
 import { Row, Stack } from '@/components/stack';
 import { useToast } from '@/hooks/use-toast';
 import { describeFailure } from '@/i18n';
-import { useSavedTrips, useSaveTrip } from './use-trips';
-import { tripWords } from './words';
+import { useRemoveSavedTrip, useSavedTrips, useSaveTrip } from './use-trips';
+import { tripWords } from '@/components/trips/words';
 
 export function SaveTripControl({ trip }: { trip: TripSettings }) {
   const { t } = useTranslation();
   const toast = useToast();
   const saving = useSaveTrip();
+  const removing = useRemoveSavedTrip();
   const saved = useSavedTrips().data?.some(({ id }) => id === savedTripId(trip));
 
   async function toggle() {
-    const outcome = await saving.run(trip, !saved);
+    const outcome = await (saved ? removing.run(savedTripId(trip)) : saving.run(trip));
     if ('error' in outcome) toast({ tone: 'red', message: describeFailure(outcome.error) });
   }
 
@@ -32,14 +40,21 @@ export function SaveTripControl({ trip }: { trip: TripSettings }) {
   );
 }
 
-export function SavedTripsControl({ onPick }: { onPick: (trip: TripSettings) => void }) {
+interface ListProps {
+  mode: Mode;
+  onPick: (trip: TripSettings) => void;
+}
+
+export function SavedTripsControl({ mode, onPick }: ListProps) {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const trips = useSavedTrips();
-  const saving = useSaveTrip();
+  const allTrips = useSavedTrips();
+  const data = allTrips.data?.filter((trip) => getTripMode(trip) === mode);
+  const trips = { ...allTrips, data, empty: data?.length === 0 };
+  const removing = useRemoveSavedTrip();
 
-  function pick(trip: TripSettings) {
-    onPick(trip);
+  function pick(trip: SavedTrip) {
+    onPick(settingsOf(trip));
     setOpen(false);
   }
 
@@ -51,7 +66,7 @@ export function SavedTripsControl({ onPick }: { onPick: (trip: TripSettings) => 
         onPress={() => setOpen(true)}
       />
       <Sheet open={open} title={t('trips.saved.title')} onClose={() => setOpen(false)}>
-        {saving.error && <Note tone="red" message={describeFailure(saving.error)} />}
+        {removing.error && <Note tone="red" message={describeFailure(removing.error)} />}
         <QueryView
           query={trips}
           skeletons={2}
@@ -74,7 +89,7 @@ export function SavedTripsControl({ onPick }: { onPick: (trip: TripSettings) => 
                 <RoundControl
                   icon="trash-outline"
                   label={t('trips.saved.remove', { trip: tripWords(trip) })}
-                  onPress={() => saving.run(trip, false)}
+                  onPress={() => removing.run(trip.id)}
                 />
               </Row>
             ))

@@ -1,56 +1,52 @@
 import { useNavigation } from '@react-navigation/native';
-import { tripPolicy } from '@urjapath/domain/policy';
+import type { Mode } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
-import { canPlanFor, settingsOf, tripProblem, type TripSettings } from '@urjapath/domain/trips';
+import { tripProblem } from '@urjapath/domain/trips';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
 import { TaskFooter } from '@/components/task-footer';
+import { useIsTripRunning } from '@/components/trips/use-current-trip';
 import { VehicleChooser } from '@/components/vehicle-chooser';
+import { useSetting } from '@/hooks/use-setting';
 import { useUser } from '@/hooks/use-user';
-import { useVehicles } from '@/hooks/use-vehicles';
-import { ChargeFields, type Levels } from './charge-fields';
 import { DepartureField } from './departure-field';
-import { EndFields, type Ends } from './end-fields';
+import { EndFields } from './end-fields';
 import { LastPlanCard } from './last-plan-card';
 import { SavedTripsControl } from './saved-trips';
+import { ComfortFields, LevelFields, TankFields } from './setting-fields';
+import { useTripForm } from './use-trip-form';
 import { usePlanTrip } from './use-trips';
+import { VehicleQuestion } from './vehicle-question';
 
-function TripForm() {
+function TripForm({ mode }: { mode: Mode }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const vehicles = useVehicles(canPlanFor);
   const planning = usePlanTrip();
-  const [ends, setEnds] = useState<Ends>({ origin: null, destination: null });
+  const isRunning = useIsTripRunning();
+  const form = useTripForm(mode);
   const [departAt, setDepartAt] = useState<Instant | null>(null);
-  const [levels, setLevels] = useState<Levels>({
-    startPercent: tripPolicy.startPercent.usual,
-    minPercent: tripPolicy.minPercent.usual,
-    marginPercent: tripPolicy.marginPercent.usual,
-  });
+  const { settings, vehicle, tank, preferences } = form;
 
-  const { origin, destination } = ends;
-  const vehicleId = vehicles.chosen?.id;
-  const trip =
-    origin && destination && vehicleId
-      ? settingsOf({ ...levels, origin, destination, vehicleId })
-      : null;
-  const problem = trip && tripProblem(trip);
-  const missing = t(origin && destination ? 'trips.form.needsVehicle' : 'trips.form.needsPlaces');
-
-  async function plan() {
-    if (!trip) return;
-    const outcome = await planning.run({ ...trip, departAt });
-    if ('error' in outcome) return;
-    if ('gap' in outcome.result) navigation.navigate('TripGap', outcome.result.gap);
-    else navigation.navigate('TripPlan');
+  function getBlocker(): string | null {
+    if (isRunning) return t('trips.form.running');
+    if (!form.hasPlaces) {
+      const { origin, destination } = form.ends;
+      return t(origin && destination ? 'trips.form.needsVias' : 'trips.form.needsPlaces');
+    }
+    if (form.isVehicleGone) return t('vehicles.choose');
+    if (!settings) return t(`trips.modes.${mode}.needsVehicle`);
+    const problem = tripProblem(settings);
+    return problem && t(`errors.${problem}`);
   }
 
-  function fillIn(saved: TripSettings) {
-    setEnds(saved);
-    setLevels(saved);
-    vehicles.choose(saved.vehicleId);
+  async function plan() {
+    if (!settings) return;
+    const outcome = await planning.run(settings, departAt);
+    if ('error' in outcome) return;
+    if ('gap' in outcome.result) navigation.navigate('TripGap', { ...outcome.result.gap, mode });
+    else navigation.navigate('TripPlan');
   }
 
   return (
@@ -58,20 +54,31 @@ function TripForm() {
       tab
       title={t('tabs.Trips')}
       subtitle={t('trips.subtitle')}
-      action={<SavedTripsControl onPick={fillIn} />}
+      action={<SavedTripsControl mode={mode} onPick={form.fillIn} />}
       footer={
         <TaskFooter
           label={t('trips.form.plan')}
           task={planning}
-          blocker={trip ? problem && t(`errors.${problem}`) : missing}
+          blocker={getBlocker()}
           onPress={plan}
         />
       }
     >
+      {form.isVehicleGone && (
+        <VehicleQuestion vehicles={form.vehicles} onChoose={form.chooseVehicle} />
+      )}
       <LastPlanCard />
-      <EndFields ends={ends} onChange={(change) => setEnds((last) => ({ ...last, ...change }))} />
-      <VehicleChooser vehicles={vehicles} />
-      <ChargeFields levels={levels} onChange={setLevels} />
+      <EndFields ends={form.ends} onChange={form.changeEnds} />
+      {!form.isVehicleGone && <VehicleChooser vehicles={form.vehicles} />}
+      {vehicle && tank && (
+        <TankFields
+          vehicle={vehicle}
+          tank={tank}
+          onChange={(next) => form.setTank(vehicle.id, next)}
+        />
+      )}
+      <LevelFields mode={mode} preferences={preferences} onChange={form.setPreferences} />
+      <ComfortFields preferences={preferences} onChange={form.setPreferences} />
       <DepartureField departAt={departAt} onChange={setDepartAt} />
     </Page>
   );
@@ -81,7 +88,8 @@ export function TripsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  if (user) return <TripForm key={user.id} />;
+  const [mode] = useSetting('mode');
+  if (user) return <TripForm key={user.id} mode={mode} />;
   return (
     <Page tab title={t('tabs.Trips')} subtitle={t('trips.subtitle')}>
       <EmptyState
