@@ -231,8 +231,15 @@ test(
     });
 
     await test.step('a second tap on the step button is ignored', async () => {
+      // Runs in the page, so the second tap follows the new label at once even under load.
+      const secondTap = page.waitForFunction(() => {
+        const buttons = [...document.querySelectorAll<HTMLElement>('[role=button]')];
+        const arrivedButton = buttons.find(({ textContent }) => textContent === 'Arrived');
+        arrivedButton?.click();
+        return arrivedButton !== undefined;
+      });
       await button(page, 'On my way').click();
-      await button(page, 'Arrived').click({ force: true });
+      await secondTap;
       await expect(button(page, 'Undo “On my way”')).toBeEnabled();
       await checkpoint(page, 'crew en route');
     });

@@ -43,20 +43,28 @@ async function makeWay(work: Work, userId: string, vehicleId: string): Promise<v
 }
 
 export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
+  const { userId } = call.caller;
+  const { hubId, pin, landmark, phone, shownPaise = Infinity } = order;
+
+  /** Runs for a resumed order too, since the crew may have gone off duty meanwhile. */
+  async function requireCrew(work: Work): Promise<void> {
+    const [{ station }, crewIds] = await Promise.all([
+      siteOf(work, hubId),
+      listCrewOnDuty(call.server, hubId, userId),
+    ]);
+    await requireService(call.server, station.operatorId, 'crew');
+    if (crewIds.length === 0) throw new Refusal('no_crew_on_duty', { hub: station.name });
+  }
+
   async function quoteHelp(work: Work, id: string): Promise<Offer> {
-    const { userId } = call.caller;
-    const { hubId, pin, landmark, phone, shownPaise = Infinity } = order;
     const [vehicle, site] = await Promise.all([
       ownVehicle(work, userId, order.vehicleId),
       siteOf(work, hubId),
     ]);
     const { operatorId, name: title } = site.station;
-    await requireService(call.server, operatorId, 'crew');
     const terms = quoteMobility(site, vehicle, order, work.now);
     const quote = mobilityBill(terms);
     if (quote.totalPaise > shownPaise) throw new Refusal('help_price_changed');
-    const crewIds = await listCrewOnDuty(call.server, hubId, userId);
-    if (crewIds.length === 0) throw new Refusal('no_crew_on_duty', { hub: title });
     await makeWay(work, userId, vehicle.id);
 
     work.create(jobContacts, { id, userId, phone });
@@ -85,7 +93,7 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
     return { product: 'mobility', kind, operatorId, stationId: hubId, title, quote, vehicle };
   }
 
-  return buy(call, order, quoteHelp, { product: 'mobility' });
+  return buy(call, order, quoteHelp, { product: 'mobility', validate: requireCrew });
 };
 
 export const cancelHelp: Handlers['mobility.cancel'] = (call, { purchaseId, feePaise }) =>

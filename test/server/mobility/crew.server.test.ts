@@ -154,6 +154,13 @@ test('a hub with no crew on duty sells nothing', async () => {
   expect(await refusalOf(ask(hub))).toBe('no_crew_on_duty');
 });
 
+test('an unpaid request is not resumed once the crew has gone off duty', async () => {
+  const [hub, driver] = [await newHub(), await newDriver()];
+  await ask(hub, {}, driver);
+  await hub.firstCrew.call('crew.setDuty', { onDuty: false });
+  expect(await refusalOf(ask(hub, {}, driver))).toBe('no_crew_on_duty');
+});
+
 test('a hub’s only crew member cannot buy help there', async () => {
   const hub = await newHub();
   expect(await refusalOf(ask(hub, {}, hub.firstCrew))).toBe('no_crew_on_duty');

@@ -72,7 +72,7 @@ export const rideRequests = {
     result: returns<Ride[]>(),
   },
   /**
-   * Bills `minutes`, or the time ridden if that is less. It sends the lock nothing, and takes the
+   * Bills `minutes`, or the billable time if that is less. It sends the lock nothing, and takes the
    * vehicle out of service until staff have found it.
    */
   'staff.ride.close': {

@@ -14,7 +14,7 @@ export function DutySwitch({ isOnDuty }: { isOnDuty: boolean }) {
         icon="radio-outline"
         tone={isOnDuty ? 'green' : 'grey'}
         title={t('crew.duty.title')}
-        detail={t(isOnDuty ? 'crew.duty.on' : 'crew.duty.off')}
+        detail={isOnDuty ? t('crew.duty.on') : undefined}
         value={isOnDuty}
         disabled={busy}
         onChange={(onDuty) => void run({ onDuty })}

@@ -1,5 +1,6 @@
 import { isWorking } from '@urjapath/domain/mobility';
 import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/empty-state';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { SectionHeading } from '@/components/section-heading';
@@ -34,7 +35,9 @@ function JobsPage() {
           <JobCard job={activeJob} crewPosition={position} />
         </>
       )}
-      {isOnDuty !== false && (
+      {isOnDuty === false ? (
+        <EmptyState drawing="route" title={t('crew.duty.offTitle')} message={t('crew.duty.off')} />
+      ) : (
         <QueryView
           query={offers}
           skeletons={2}
