@@ -13,6 +13,8 @@ import {
 } from '../support/journeys';
 import { openTab, selectOption } from '../support/journeys/account';
 import { button, heading, shown } from '../support/journeys/charging';
+import { openMenuEntry } from '../support/journeys/shop';
+import { deliverGoods, stockProduct } from '../support/shop';
 
 const { stationId, connectorId } = showcase['2.2.1'];
 
@@ -100,3 +102,43 @@ test.describe('Orders', { tag: '@orders' }, () => {
     await expect(heading(page, 'Receipt')).toBeVisible();
   });
 });
+
+test(
+  'open lists and the bell follow the server',
+  { tag: '@alerts' },
+  async ({ openApp, backend }) => {
+    const [driver, admin] = [await backend.driver(), await backend.staff('admin')];
+    const { ticketId } = await driver.call('ticket.open', { category: 'other', text: 'Any news?' });
+    const page = await openApp({ as: driver });
+
+    await test.step('a reply reaches the open list of tickets', async () => {
+      await openMenuEntry(page, 'Support');
+      await expect(button(page, /Any news/)).toBeVisible();
+      await admin.call('staff.ticket.reply', { ticketId, text: 'It is on its way' });
+      await expect(button(page, /Answered/)).toBeVisible();
+      await button(page, 'Back').click();
+    });
+
+    await test.step('points reach the open list of rewards', async () => {
+      await openMenuEntry(page, 'Rewards');
+      await expect(button(page, 'Find station')).toBeVisible();
+      const { id, payment } = await (await stockProduct(backend.db)).buy(driver);
+      await backend.cards.pay(payment!.id);
+      await backend.settle();
+      await deliverGoods(admin, id);
+      await expect(button(page, /\+118/)).toBeVisible();
+    });
+
+    await test.step('the bell keeps its dot until every alert is read', async () => {
+      const alerts = backend.db.collection(`users/${driver.userId}/alerts`);
+      const newest = await alerts.orderBy('createdAt', 'desc').limit(1).get();
+      await relaunch(page, () => newest.docs[0]!.ref.update({ read: true }));
+      await button(page, 'Alerts, with something new').click();
+      await expect(button(page, /^Order shipped/)).toBeVisible();
+      await checkpoint(page, 'alerts with titles');
+      await button(page, 'Mark all as read').click();
+      await button(page, 'Back').click();
+      await expect(button(page, 'Alerts')).toBeVisible();
+    });
+  },
+);

@@ -3,10 +3,12 @@ import type { InputOf, PayChoice, RequestName } from '@urjapath/domain/requests'
 import type { TestCaller } from '../support/callers';
 import { sendRequest, waitMinutes } from './client';
 import type { SimulationContext } from './context';
+import { createVariation } from './second-thoughts';
 
 type BuyRequest = Extract<RequestName, `${string}.buy` | 'ride.payDebt'>;
 
 const UNUSUAL_PAYMENT_RATE = 0.25;
+const REBUY_RATE = 0.2;
 const MAX_STATUS_CHECKS = 3;
 
 export function choosePayment(
@@ -72,6 +74,28 @@ async function payForPurchase(context: SimulationContext, buyer: TestCaller, pur
   await random.pick(Object.values(behaviors))();
 }
 
+/** Abandons an equal or changed order, then places `order`. The first payment lands afterwards. */
+async function abandonAndRebuy(
+  context: SimulationContext,
+  buyer: TestCaller,
+  name: BuyRequest,
+  order: InputOf<BuyRequest>,
+): Promise<Purchase | null> {
+  const { random, scheduler, replacedIds } = context;
+  const variation = random.chance(0.7) ? createVariation(context, name) : undefined;
+  const abandoned = await sendRequest(context, buyer, name, { ...order, ...variation });
+  const checkout = findCheckout(context, abandoned);
+  checkout?.[random.pick(['fail', 'leavePending'] as const)]();
+
+  const created = await sendRequest(context, buyer, name, order);
+  if (abandoned && created && variation) replacedIds.add(abandoned.id);
+  scheduler.spawnTask(async () => {
+    await waitMinutes(context, 0, 12);
+    checkout?.pay();
+  });
+  return created;
+}
+
 /** Buys and pays. Resolves to the purchase's id if it is now paid and open, and otherwise to null. */
 export async function buyAndPay<Name extends BuyRequest>(
   context: SimulationContext,
@@ -83,7 +107,8 @@ export async function buyAndPay<Name extends BuyRequest>(
   if (context.remainingPurchases === 0) return null;
   context.remainingPurchases -= 1;
   const order = { ...input, pay } as InputOf<Name>;
-  const created = (await sendRequest(context, buyer, name, order)) as Purchase | null;
+  const placeOrder = context.random.chance(REBUY_RATE) ? abandonAndRebuy : sendRequest<BuyRequest>;
+  const created = await placeOrder(context, buyer, name, order);
   if (!created) {
     context.remainingPurchases += 1;
     return null;

@@ -23,6 +23,8 @@ export interface SimulationContext {
   remainingPurchases: number;
   /** The purchases that belonged to a guest when they were settled. */
   guestSettledIds: Set<string>;
+  /** The purchases that a customer left unpaid and then replaced. */
+  replacedIds: Set<string>;
   /** Invokes the HTTP function at `message.url`. Resolves to null if it crashed. */
   sendMessage(message: Message): Promise<HttpReply | null>;
 }

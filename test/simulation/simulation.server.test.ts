@@ -52,6 +52,16 @@ describe('a short simulation', () => {
     expect(purchases.map(({ product }) => product)).toEqual(expect.arrayContaining(expected));
   });
 
+  test('catches a bill for an order that its buyer replaced', async () => {
+    const replaced = purchases.filter(({ voidReason }) => voidReason === 'replaced');
+    const setState = (state: string) =>
+      Promise.all(replaced.map(({ id }) => world.db.doc(`purchases/${id}`).update({ state })));
+    onTestFinished(async () => void (await setState('void')));
+
+    await setState('paid');
+    expect(formatFailure(await simulation.createReport())).toContain('its buyer replaced it');
+  });
+
   test('catches a missing reward on a walk-up charge', async () => {
     const { docs } = await world.db.collectionGroup('rewards').get();
     const reward = docs.find((doc) => doc.get('kind') === 'charge')!;

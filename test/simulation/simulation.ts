@@ -74,6 +74,7 @@ export class Simulation {
       faults,
       remainingPurchases: options.purchases,
       guestSettledIds: new Set(),
+      replacedIds: new Set(),
       sendMessage: (message) => this.invokeEndpoint(message),
     };
   }

@@ -38,6 +38,13 @@ const handlers: Handlers<keyof typeof chargingRequests> = {
         : session;
     }, purchaseId),
 
+  async 'charge.get'({ server, caller }, { purchaseId }) {
+    ownedBy(caller, await purchases.read(server.db, purchaseId));
+    const session = await sessions.read(server.db, purchaseId);
+    if (!session) throw new Refusal('not_found');
+    return session;
+  },
+
   'charge.stop': (call, { purchaseId }) =>
     call.commit(async (work) => {
       const session = await sessionDeadline.current(work, purchaseId);

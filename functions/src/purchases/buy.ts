@@ -31,7 +31,7 @@ type Quote = (work: Work, purchaseId: string) => Promise<Offer & { resources?: R
 
 interface BuyOptions {
   product: ProductName;
-  /** Names what buyers compete for. */
+  /** Names what buyers compete for. By default, only one buyer's own orders queue. */
   lockKey?: string;
   /** Whether this order takes the place of an unpaid one of `product`. By default, of any. */
   replaces?(unpaid: Purchase, work: Work): boolean | Promise<boolean>;
@@ -100,7 +100,7 @@ export async function buy(
 ): Promise<Purchase> {
   const { server, caller } = call;
   const { pay, ...terms } = request;
-  const { product, lockKey, validate, maxUnpaid = Infinity } = options;
+  const { product, lockKey = digest(ownerOf(caller)), validate, maxUnpaid = Infinity } = options;
   const funder = chooseFunder(server, pay);
   const fingerprint = digest(terms);
 

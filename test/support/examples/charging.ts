@@ -36,6 +36,7 @@ export const chargingExamples = {
     }),
   },
   'charge.confirmStart': createPurchaseExample(startCharge),
+  'charge.get': createPurchaseExample(buyCharge),
   'charge.stop': createPurchaseExample(startCharge),
 
   'purchase.providers': createGuestExample({}),

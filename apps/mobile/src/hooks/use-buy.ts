@@ -49,8 +49,11 @@ export function useBuy<Name extends BuyRequest>(
     const purchase = await placeOrder(name, input);
     if (!isFleetChoice(input.pay)) rememberProvider(input.pay.providerId);
     navigation.navigate('Payment', { purchaseId: purchase.id });
-    if (name !== 'purchase.pay') setPlacedId(purchase.id);
-    if (!purchase.funding) void openCheckout(purchase);
+    const isRetry = name === 'purchase.pay';
+    if (!isRetry) setPlacedId(purchase.id);
+    // The checkout would cover the warning that nothing is held.
+    const needsWarning = purchase.isUnheld && !isRetry;
+    if (!purchase.funding && !needsWarning) void openCheckout(purchase);
     return purchase;
   });
 

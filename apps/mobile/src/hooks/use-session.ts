@@ -1,3 +1,4 @@
+import { isDefinite } from '@urjapath/api';
 import type { Session, SessionStatus } from '@urjapath/domain/charging';
 import { useEffect } from 'react';
 import { getSessionPath } from '@/services/paths';
@@ -5,6 +6,7 @@ import { getSessionsQuery } from '@/services/queries';
 import { useLiveDoc, useLiveQuery } from './use-live';
 import { useOnline } from './use-online';
 import { useGuestPurchases, usePurchaseRequest } from './use-purchase';
+import { useRequest } from './use-request';
 import { useUser } from './use-user';
 
 const RUNNING = ['starting', 'active', 'stopping'] as const satisfies SessionStatus[];
@@ -17,7 +19,11 @@ export function isRunning(session: Session | null | undefined): session is Runni
 }
 
 export function useSession(purchaseId: string | null) {
-  return useLiveDoc<Session>(purchaseId && getSessionPath(purchaseId), { keep: 'personal' });
+  const live = useLiveDoc<Session>(purchaseId && getSessionPath(purchaseId), { keep: 'personal' });
+  // The rules refuse a guest after `guestViewUntil`. Their secret still opens the session.
+  const isRefused = purchaseId !== null && live.error !== null && isDefinite(live.error);
+  const requested = useRequest('charge.get', isRefused ? { purchaseId } : null);
+  return isRefused ? { ...live, ...requested } : live;
 }
 
 /** The signed-in driver's charges that are under way. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { DAY, MINUTE } from '../time';
-import { amountToKeep, nextPaymentPoll } from '.';
+import { amountToKeep, getReceiptTime, nextPaymentPoll, type Purchase } from '.';
 
 test.each([
   [118_00, 118_00],
@@ -32,4 +32,13 @@ test('an open payment is polled each minute while it can pay, and last after thr
   expect(polls.filter((at) => at <= 10 * MINUTE)).toHaveLength(10);
   expect(polls.at(-1)).toBe(3 * DAY);
   expect(polls.length).toBeLessThan(20);
+});
+
+test.each([
+  ['a charge by its start', { timeline: [{ status: 'charging', at: 3 }], closedAt: 4 }, 3],
+  ['a fill by when it was recorded', { closedAt: 4 }, 4],
+  ['an open order by its payment', { closedAt: null }, 2],
+])('a receipt dates %s, not by its slot', (_name, fields, expected) => {
+  const purchase = { createdAt: 1, paidAt: 2, serviceAt: 9, timeline: [], ...fields };
+  expect(getReceiptTime(purchase as unknown as Purchase)).toBe(expected);
 });

@@ -47,5 +47,7 @@ export const chargingRequests = {
   /** Starts a charge that is `awaiting_confirmation`. */
   'charge.confirmStart': { who: 'buyer', input: purchaseInput, result: returns<Session>() },
   /** Also cancels a start that is waiting for the driver to confirm or to plug in. */
+  /** For a guest, who can read the document only until its `guestViewUntil`. */
+  'charge.get': { who: 'buyer', input: purchaseInput, result: returns<Session>() },
   'charge.stop': { who: 'buyer', input: purchaseInput, result: returns<Session>() },
 } as const satisfies RequestTable;
