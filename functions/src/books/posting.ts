@@ -42,7 +42,7 @@ import { loadPostingSources, type PostingSource } from './sources';
 type LedgerCursor = PlatformBooks['cursor'];
 
 /** Returns the platform's books, which open at the first call. */
-export function openBooks(server: Server): Promise<PlatformBooks> {
+function openBooks(server: Server): Promise<PlatformBooks> {
   return Work.run(server, async (work) => {
     const stored = await work.get(platformBooks, PLATFORM);
     const empty = { cursor: null, postedUntil: null, totals: sumPlatformTotals() };

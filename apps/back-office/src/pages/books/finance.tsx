@@ -45,7 +45,7 @@ function PositionSummary({ position }: { position: ResultOf<'staff.books.get'> }
   const tiles: Figure[] = [...shares, ['writtenOff', position.writtenOffPaise]];
   return (
     <>
-      <div className="grid grid-cols-2 gap-4 lg:grid-cols-3 xl:grid-cols-5">
+      <div className="grid gap-4 min-[24rem]:grid-cols-2 lg:grid-cols-3 xl:grid-cols-5">
         {tiles.map(([name, amountPaise]) => (
           <MetricTile
             key={name}

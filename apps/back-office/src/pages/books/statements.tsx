@@ -81,7 +81,7 @@ function AccountSummary({ account }: { account: OperatorAccount }) {
   ] as const;
   return (
     <>
-      <div className="grid grid-cols-2 gap-4 xl:grid-cols-4">
+      <div className="grid gap-4 min-[24rem]:grid-cols-2 xl:grid-cols-4">
         {tiles.map(([name, amountPaise]) => (
           <MetricTile
             key={name}
