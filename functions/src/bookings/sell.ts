@@ -108,7 +108,7 @@ function listResources(booking: Booking, now: Instant): Resource[] {
   return [...slots, { key, quantity: booking.packCount }];
 }
 
-function newBooking(
+export function newBooking(
   own: Pick<Booking, 'id' | 'userId' | 'tripId' | 'createdAt'> & Slot,
   { station, vehicle }: QuoteFacts,
   { service, bill, parkingPaise }: BookingQuote,

@@ -4,6 +4,7 @@ import type { Work } from '../core/work';
 import type { SessionReport } from '../networks/reports';
 import { setLoss } from '../purchases/ledger';
 import { purchases } from '../purchases/records';
+import { getBilledAmount } from '../purchases/settle';
 import { repeatStop } from './end';
 import { noteLateStart } from './holds';
 import { setIncident } from './incidents';
@@ -30,8 +31,9 @@ export async function stopOverrun(work: Work, session: Session): Promise<Session
 /** Readings only raise a loss. Lowering it is left to the CDR. */
 async function recordLoss(work: Work, session: Session, { usage }: SessionReport): Promise<void> {
   if (usage.energyWh <= session.energyWh) return;
-  const lossPaise = withUsage(session, usage).metered.totalPaise - session.costPaise;
   const purchase = await work.need(purchases, session.id);
+  const billedPaise = Math.max(0, getBilledAmount(purchase) - session.extras.totalPaise);
+  const lossPaise = withUsage(session, usage).metered.totalPaise - billedPaise;
   if (lossPaise > purchase.lossPaise) await setLoss(work, session.id, lossPaise);
 }
 

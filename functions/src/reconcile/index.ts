@@ -8,7 +8,7 @@ import { formatDiscrepancy, type Discrepancy } from './discrepancy';
 import { reconcilePages, type ReconcileCursor } from './run';
 import type { Period } from './scans';
 
-const RUN_ID = 'daily';
+export const DAILY_RUN_ID = 'daily';
 
 /** `reconcileRuns/daily`: the checkpoint of the current run, or the last finished one. */
 interface ReconcileRun {
@@ -18,14 +18,14 @@ interface ReconcileRun {
   finished: boolean;
 }
 
-const reconcileRuns = collection<ReconcileRun>('reconcileRuns');
+export const reconcileRuns = collection<ReconcileRun>('reconcileRuns');
 
 /** Each period starts where the previous one ended, so an outage leaves no gap. */
 async function loadRun(server: Server): Promise<ReconcileRun> {
-  const previous = await reconcileRuns.read(server.db, RUN_ID);
+  const previous = await reconcileRuns.read(server.db, DAILY_RUN_ID);
   if (previous && !previous.finished) return previous;
   const period = { since: previous?.period.until ?? null, until: server.clock.now() };
-  return { id: RUN_ID, period, cursor: null, finished: false };
+  return { id: DAILY_RUN_ID, period, cursor: null, finished: false };
 }
 
 function reportDiscrepancy(work: Work, discrepancy: Discrepancy): void {

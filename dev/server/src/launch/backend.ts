@@ -1,8 +1,9 @@
 import { runMigrations } from '@urjapath/functions/migrations/run';
 import { DevClock } from '../clock';
-import { seedLogins } from '../logins';
+import { logins, seedLogins } from '../logins';
 import { HOST, portsFrom, PROJECT_ID } from '../ports';
-import { seedWorld } from '../sample';
+import { seedWorld, staffedShowcase } from '../sample';
+import { seedHistory } from '../sample/history';
 import { loadRules } from './emulator-admin';
 import { pointAtEmulators, startEmulators } from './emulators';
 import { buildFunctions } from './functions';
@@ -50,6 +51,13 @@ export async function startBackend(life: Lifetime, { base, fresh, heapMb }: Back
     await seedWorld(server, { networks, size: 'full' });
     await seedLogins(server);
   });
+  if (!run.saved) {
+    await life.step('Adding 90 days of history', async () => {
+      const attendant = await server.auth.getUserByEmail(logins.attendant.email);
+      const attendantIds = { [staffedShowcase.fuel]: attendant.uid };
+      await seedHistory(server, { providers: hub.providers, attendantIds });
+    });
+  }
   started = true;
   run.markStarted();
 

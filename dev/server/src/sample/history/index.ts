@@ -5,6 +5,7 @@ import { sessions } from '@urjapath/functions/charging/records';
 import { readAll } from '@urjapath/functions/core/collection';
 import type { Server } from '@urjapath/functions/core/server';
 import { payments, refunds } from '@urjapath/functions/purchases/records';
+import { DAILY_RUN_ID, reconcileRuns } from '@urjapath/functions/reconcile/index';
 import { operators } from '@urjapath/functions/settings/flags';
 import { stations } from '@urjapath/functions/stations/records';
 import type { Gateway } from '../../stand-ins/payments/gateway';
@@ -96,6 +97,9 @@ export async function seedHistory(
   addOrders(context, sites, listDates(range));
   numberInvoices(documents);
   await scoreStations(server, documents, allStations, startAt);
+  // Otherwise the first run of the jobs would reconcile all of it, and slow the first minute.
+  const period = { since: null, until: now };
+  documents.put(reconcileRuns, { id: DAILY_RUN_ID, period, cursor: null, finished: true });
   await documents.write(server.db);
   for (const provider of providers) restoreProviderRecords(provider, documents);
 
