@@ -7,11 +7,15 @@ import type { Operator } from '@urjapath/domain/flags';
 import { textIn } from '@urjapath/domain/languages';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useFlags } from '@/hooks/use-flags';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { Button } from './button';
 import { Note } from './note';
+
+/** Of the window. A longer message scrolls, so that it cannot cover a small phone's map. */
+const MAX_HEIGHT_RATIO = 0.3;
 
 interface AnnouncementNoteProps {
   title: string;
@@ -62,19 +66,22 @@ export function PlatformAnnouncement() {
   const { t } = useTranslation();
   const { settings } = useFlags();
   const now = useNow();
+  const { height } = useWindowDimensions();
   const [closedIds, setClosedIds] = useState<string[]>([]);
   const announcement = listActiveAnnouncements(settings, now).find(
     ({ id }) => !closedIds.includes(id),
   );
   if (!announcement) return null;
   return (
-    <AnnouncementNote title={t('station.platformMessage')} announcement={announcement}>
-      <Button
-        kind="outline"
-        small
-        label={t('components.close')}
-        onPress={() => setClosedIds([...closedIds, announcement.id])}
-      />
-    </AnnouncementNote>
+    <ScrollView style={{ flexGrow: 0, maxHeight: height * MAX_HEIGHT_RATIO }}>
+      <AnnouncementNote title={t('station.platformMessage')} announcement={announcement}>
+        <Button
+          kind="outline"
+          small
+          label={t('components.close')}
+          onPress={() => setClosedIds([...closedIds, announcement.id])}
+        />
+      </AnnouncementNote>
+    </ScrollView>
   );
 }

@@ -78,7 +78,7 @@ export function extractAuditFields(
   input: unknown,
   result: unknown,
 ): Pick<AuditEntry, 'subjectId' | 'reason' | 'details'> {
-  const { reason, code, ...rest } = input as Record<string, unknown>;
+  const { reason, code, shown, ...rest } = input as Record<string, unknown>;
   const resultId = (result as { id?: unknown } | null | undefined)?.id;
   // `resultId` is the most specific: redeeming a code takes a station and returns the booking.
   const subjects = [resultId, ...SUBJECT_FIELDS.map((field) => rest[field])];

@@ -13,9 +13,11 @@ import { getServerTime } from '../../services/api';
 import { AttentionList } from './attention-list';
 import { StationBreakdown } from './breakdown';
 import { DailyChart } from './daily-chart';
-import { listVisibleMetrics, NO_VALUE } from './metrics';
+import { listVisibleMetrics, NO_VALUE, type Metric } from './metrics';
 
 const DEFAULT_DAY_COUNT = 7;
+/** The charts above the table of stations. */
+const TOP_CHART_COUNT = 2;
 
 function MetricTiles({ days }: { days: DayTotals[] }) {
   const { t } = useTranslation();
@@ -37,10 +39,10 @@ function MetricTiles({ days }: { days: DayTotals[] }) {
   );
 }
 
-function MetricCharts({ days }: { days: DayTotals[] }) {
+function MetricCharts({ metrics, days }: { metrics: Metric[]; days: DayTotals[] }) {
   return (
-    <div className="grid gap-4 sm:grid-cols-2 sm:*:last:odd:col-span-2">
-      {listVisibleMetrics(sumTotals(days)).map((metric) => (
+    <div className="grid gap-4 empty:hidden sm:grid-cols-2 sm:*:last:odd:col-span-2">
+      {metrics.map((metric) => (
         <DailyChart key={metric.name} metric={metric} days={days} />
       ))}
     </div>
@@ -53,6 +55,8 @@ export default function OverviewPage() {
   const [selectedRange, setRange] = useDateRangeParam();
   const range = selectedRange ?? getRecentDays(DEFAULT_DAY_COUNT, getServerTime());
   const query = useRequestQuery('staff.totals', { operatorId: operator?.id, range });
+  const days = query.data?.days ?? [];
+  const metrics = query.data ? listVisibleMetrics(sumTotals(days)) : [];
   const aggregatedUntil = query.data?.aggregatedUntil;
   const freshness = aggregatedUntil
     ? t('overview.until', { time: formatDateTime(aggregatedUntil) })
@@ -64,7 +68,7 @@ export default function OverviewPage() {
       actions={<DateRangeControl value={range} onChange={setRange} />}
     >
       <QueryState query={query}>
-        {({ days, owedPaise }) => (
+        {({ owedPaise }) => (
           <>
             {owedPaise > 0 && (
               <Notice tone="amber">
@@ -78,8 +82,9 @@ export default function OverviewPage() {
       <div className="grid items-start gap-4 xl:grid-cols-3">
         <AttentionList />
         <div className="min-w-0 space-y-4 xl:col-span-2">
+          <MetricCharts metrics={metrics.slice(0, TOP_CHART_COUNT)} days={days} />
           <StationBreakdown range={range} />
-          {query.data && <MetricCharts days={query.data.days} />}
+          <MetricCharts metrics={metrics.slice(TOP_CHART_COUNT)} days={days} />
         </div>
       </div>
     </Page>
