@@ -74,7 +74,7 @@ async function redeemedBooking(work: Work, caller: Caller, id: string): Promise<
 
 async function counterView(work: Work, id: string) {
   const booking = await bookingDeadline.current(work, id);
-  return forCounter(booking, await addCurrentPlate(work.server, await work.get(purchases, id)));
+  return forCounter(booking, await addCurrentPlate(work, booking, await work.get(purchases, id)));
 }
 
 export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${string}`> = {
@@ -98,15 +98,15 @@ export const counterHandlers: Handlers<keyof typeof bookingRequests & `staff.${s
     const last = after ? await bookings.in(db).doc(after).get() : null;
     if (last && !last.exists) throw new Refusal('invalid_input', { field: 'after' });
     const found = await readAll(last ? today.startAfter(last) : today);
-    const rows = found
-      .slice(0, counterPageSize)
-      .map(async (booking) =>
-        forCounter(
-          booking,
-          await addCurrentPlate(call.server, await purchases.read(db, booking.id)),
-        ),
-      );
-    return { bookings: await Promise.all(rows), more: found.length > counterPageSize };
+    const rows = await Work.run(call.server, (work) =>
+      Promise.all(
+        found.slice(0, counterPageSize).map(async (booking) => {
+          const purchase = await work.getUnlocked(purchases, booking.id);
+          return forCounter(booking, await addCurrentPlate(work, booking, purchase));
+        }),
+      ),
+    );
+    return { bookings: rows, more: found.length > counterPageSize };
   },
 
   async 'staff.booking.redeem'(call, input) {

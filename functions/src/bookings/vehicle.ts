@@ -2,8 +2,7 @@ import type { Booking } from '@urjapath/domain/bookings';
 import { Refusal } from '@urjapath/domain/errors';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Vehicle } from '@urjapath/domain/vehicles';
-import { ownVehicle, vehiclesOf } from '../accounts/records';
-import type { Server } from '../core/server';
+import { ownVehicle } from '../accounts/records';
 import type { Work } from '../core/work';
 import { purchases } from '../purchases/records';
 
@@ -26,9 +25,8 @@ export async function refreshPurchaseVehicle(work: Work, booking: Booking): Prom
 }
 
 /** Drivers write their vehicles directly, so an open purchase's copy of the plate can be stale. */
-export async function addCurrentPlate({ db }: Server, purchase: Purchase | null) {
-  if (purchase?.state !== 'paid' || !purchase.userId || !purchase.vehicle) return purchase;
-  const current = await vehiclesOf(purchase.userId).read(db, purchase.vehicle.id);
-  if (!current) return purchase;
-  return { ...purchase, vehicle: { ...purchase.vehicle, plate: current.plate } };
+export async function addCurrentPlate(work: Work, booking: Booking, purchase: Purchase | null) {
+  if (purchase?.state !== 'paid' || !purchase.vehicle) return purchase;
+  const { plate } = (await findVehicle(work, booking)) ?? purchase.vehicle;
+  return { ...purchase, vehicle: { ...purchase.vehicle, plate } };
 }

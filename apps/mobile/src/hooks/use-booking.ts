@@ -1,5 +1,5 @@
 import { spanOf, type Booking, type Slot, type SwapRecord } from '@urjapath/domain/bookings';
-import { isOverlapping } from '@urjapath/domain/purchases';
+import { isOverlapping, type Purchase } from '@urjapath/domain/purchases';
 import type { Connector } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import type { Vehicle } from '@urjapath/domain/vehicles';
@@ -9,6 +9,7 @@ import { useLiveDoc, useLiveQuery } from './use-live';
 import { useCountdown } from './use-now';
 import { usePurchaseRequest } from './use-purchase';
 import { useUser } from './use-user';
+import { useVehicles } from './use-vehicles';
 
 const kept = { keep: 'personal' } as const;
 
@@ -30,6 +31,14 @@ export function useOverlappingBooking(vehicle: Vehicle | null, slot: Slot): Book
   return useOpenBookings().data?.find(
     (booking) => booking.vehicleId === vehicle?.id && isOverlapping(spanOf(booking), spanOf(slot)),
   );
+}
+
+/** An order's vehicle. An open booking follows corrections to its name and plate. */
+export function useOrderVehicle(purchase: Purchase | null | undefined): Purchase['vehicle'] {
+  const vehicles = useVehicles().data;
+  const stored = purchase?.vehicle ?? null;
+  if (purchase?.product !== 'booking' || purchase.state !== 'paid') return stored;
+  return vehicles?.find(({ id }) => id === stored?.id) ?? stored;
 }
 
 /** The booked connector with its current status. */

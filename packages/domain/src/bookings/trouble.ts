@@ -29,7 +29,7 @@ export function isBroken(station: Station, { connector, hold }: Charger, now: In
   return connector.status === 'outoforder' && isOpenAt(station.hours, now, station.timeZone);
 }
 
-export function isInUse({ connector, hold }: Charger): boolean {
+function isInUse({ connector, hold }: Charger): boolean {
   return connector.status === 'charging' || isCharging(hold);
 }
 

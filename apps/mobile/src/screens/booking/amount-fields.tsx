@@ -8,6 +8,7 @@ import { Button } from '@/components/button';
 import { FactRows } from '@/components/fact-rows';
 import { Field } from '@/components/field';
 import { Segments } from '@/components/segments';
+import { costWords } from '@/components/trips/words';
 import { describeFailure, formatDuration, formatEnergy, formatPower, i18n, sentence } from '@/i18n';
 import type { Draft } from './use-draft';
 
@@ -39,7 +40,7 @@ function ChargeEstimate({ draft, slot, quote, zone, plannedPaise }: ChargeProps)
   const { connector, tariff } = quote.service;
   const plan = chargePlan(vehicle, connector, slot);
   const { perKwh, perKwhPaise, idlePerMinutePaise } = priceSummary(tariff, plan, zone);
-  const totalPaise = plannedPaise ?? estimateBill(tariff, plan, zone).totalPaise;
+  const { totalPaise } = estimateBill(tariff, plan, zone);
   return (
     <FactRows
       facts={[
@@ -64,10 +65,12 @@ function ChargeEstimate({ draft, slot, quote, zone, plannedPaise }: ChargeProps)
             ? sentence('booking.estimate.idle', { idlePerMinutePaise })
             : null,
         },
-        {
-          label: t(plannedPaise === null ? 'booking.estimate.cost' : 'booking.trip.cost'),
-          value: sentence('booking.estimate.about', { totalPaise }),
-        },
+        plannedPaise === null
+          ? {
+              label: t('booking.estimate.cost'),
+              value: sentence('booking.estimate.about', { totalPaise }),
+            }
+          : { label: t('booking.trip.cost'), value: costWords(plannedPaise) },
       ]}
     />
   );

@@ -23,10 +23,9 @@ import { Row } from '@/components/stack';
 import { NavigateButton } from '@/components/station/navigate-button';
 import { GetHelp } from '@/components/support/get-help';
 import { ReplacementOffer } from '@/components/trips/replacement-offer';
-import { useBooking } from '@/hooks/use-booking';
+import { useBooking, useOrderVehicle } from '@/hooks/use-booking';
 import { useNow } from '@/hooks/use-now';
 import { usePurchase } from '@/hooks/use-purchase';
-import { useVehicles } from '@/hooks/use-vehicles';
 import type { ScreenProps } from '@/types/navigation';
 import { Alternatives } from './alternatives';
 import { BayChangeSheet } from './bay-change-sheet';
@@ -52,7 +51,7 @@ function Details({ booking, purchase, onMove }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const currentVehicle = useVehicles().data?.find(({ id }) => id === booking.vehicleId);
+  const vehicle = useOrderVehicle(purchase);
   const [cancelling, setCancelling] = useState(false);
   const cancel = () => setCancelling(true);
   const { state, type, place, networkHold } = booking;
@@ -85,7 +84,7 @@ function Details({ booking, purchase, onMove }: Props) {
         place={place}
         slot={open ? undefined : booking}
         service={booking}
-        vehicle={open && currentVehicle ? currentVehicle : purchase?.vehicle}
+        vehicle={vehicle}
         parking={booking.parkingPaise !== null}
       >
         {open && <NavigateButton kind="outline" small to={place} />}

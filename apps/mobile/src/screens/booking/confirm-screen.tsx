@@ -5,7 +5,7 @@ import { MINUTE } from '@urjapath/domain/time';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';
-import { slotTimes } from '@/components/booking/words';
+import { slotTimes, slotWords } from '@/components/booking/words';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FactRows } from '@/components/fact-rows';
@@ -77,7 +77,11 @@ export function Confirmation({ details, order, onChangeTime, children }: Props) 
   );
   const grace = formatDuration(bookingPolicy.checkInClosesAfter);
   return (
-    <Page title={t('booking.confirm.title')} footer={footer}>
+    <Page
+      title={t('booking.confirm.title')}
+      subtitle={immediate ? undefined : slotWords(slot, now)}
+      footer={footer}
+    >
       <OverlapNote vehicle={vehicle} slot={slot} />
       <PlaceCard
         place={{ name: station.name, address: fullAddress(station) }}

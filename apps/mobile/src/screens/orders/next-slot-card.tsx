@@ -1,6 +1,7 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import { DAY } from '@urjapath/domain/time';
 import { useTranslation } from 'react-i18next';
+import { OrderVehicleLine } from '@/components/booking/order-vehicle-line';
 import { Divider } from '@/components/divider';
 import { FeatureCard } from '@/components/feature-card';
 import { Icon } from '@/components/icon';
@@ -9,7 +10,6 @@ import { OrderStatusPill } from '@/components/order-status-pill';
 import { orderIcons } from '@/components/orders/order-icons';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { vehicleName } from '@/components/vehicle-words';
 import { useCountdown } from '@/hooks/use-now';
 import { useOpenPurchase } from '@/hooks/use-open-purchase';
 import { formatDateTime, formatTimer, joinFacts } from '@/i18n';
@@ -31,7 +31,7 @@ function Countdown({ to }: { to: number }) {
 export function NextSlotCard({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const open = useOpenPurchase();
-  const { kind, serviceAt, vehicle } = purchase;
+  const { kind, serviceAt } = purchase;
   return (
     <FeatureCard onPress={() => open(purchase)}>
       <Row spread wrap>
@@ -46,7 +46,7 @@ export function NextSlotCard({ purchase }: { purchase: Purchase }) {
           icon={orderIcons[kind]}
           text={joinFacts([t(`purchase.kinds.${kind}`), formatDateTime(serviceAt)])}
         />
-        {vehicle && <IconLine icon="car-outline" text={vehicleName(vehicle)} />}
+        <OrderVehicleLine purchase={purchase} />
       </Stack>
       <Countdown to={serviceAt} />
       <Divider />

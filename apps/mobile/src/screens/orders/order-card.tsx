@@ -1,6 +1,7 @@
 import { formatRupees } from '@urjapath/domain/money';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { useTranslation } from 'react-i18next';
+import { OrderVehicleLine } from '@/components/booking/order-vehicle-line';
 import { Card } from '@/components/card';
 import { Divider } from '@/components/divider';
 import { formatPaidBy } from '@/components/fleet-payer-text';
@@ -12,7 +13,6 @@ import { orderIcons } from '@/components/orders/order-icons';
 import { RefundPill } from '@/components/refund-pill';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { vehicleName } from '@/components/vehicle-words';
 import { useOpenPurchase } from '@/hooks/use-open-purchase';
 import { formatDateTime, formatPurchaseTitle, joinFacts, sentence } from '@/i18n';
 
@@ -25,7 +25,7 @@ function amountOf({ state, quote, keptPaise }: Purchase) {
 export function OrderCard({ purchase }: { purchase: Purchase }) {
   const { t } = useTranslation();
   const open = useOpenPurchase();
-  const { kind, state, vehicle, refunds, refundedPaise } = purchase;
+  const { kind, state, refunds, refundedPaise } = purchase;
   const paidBy = formatPaidBy(purchase);
   const refundStatus = leastAdvancedFirst.find((status) =>
     refunds.some((refund) => refund.status === status && !refund.isForFleet),
@@ -43,7 +43,7 @@ export function OrderCard({ purchase }: { purchase: Purchase }) {
           <IconLine icon="calendar-outline" text={formatDateTime(purchase.serviceAt)} />
           <OrderStatusPill status={purchase.status} />
         </Row>
-        {vehicle && <IconLine icon="car-outline" text={vehicleName(vehicle)} />}
+        <OrderVehicleLine purchase={purchase} />
         {!!paidBy && <IconLine icon="business-outline" text={paidBy} />}
         {refundStatus && (
           <Row spread wrap>

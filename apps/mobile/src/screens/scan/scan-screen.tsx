@@ -54,9 +54,10 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
       if (purchaseId && others.every(({ ownSessionId }) => ownSessionId === purchaseId)) {
         return navigation.navigate('Session', { purchaseId });
       }
+      if (!only || others.length > 0 || !canUse(only)) return setMatch(outcome.result);
       // A camera can catch the next charger's sticker, so what it finds is confirmed first.
-      if (only && others.length === 0 && canUse(only) && source !== 'camera') proceed(only);
-      else setMatch(outcome.result);
+      if (source !== 'camera') proceed(only);
+      else if (!bookingScan.openBayChange(only.connector)) setMatch(outcome.result);
     });
   }
 
