@@ -62,10 +62,18 @@ export function getOrderTotals({ status, hasSession, bill }: Purchase): Partial<
   };
 }
 
-/** A session that nobody paid for never tried to start. */
+/** These say nothing about the charger, so they are not failed starts. */
+const DRIVER_FAILURES: Session['failure'][] = [
+  'unpaid',
+  'not_plugged_in',
+  'cancelled',
+  'unconfirmed',
+];
+
 export function getSessionTotals(session: Session): Partial<Totals> {
   const { status, failure, energyWh, startedAt, endedAt } = session;
-  if (status !== 'completed') return failure === 'unpaid' ? {} : { failedStartCount: 1 };
+  if (status !== 'completed')
+    return DRIVER_FAILURES.includes(failure) ? {} : { failedStartCount: 1 };
   const chargingMs = startedAt && endedAt ? Math.max(0, endedAt - startedAt) : 0;
   return { sessionCount: 1, energyWh, chargingMs };
 }
