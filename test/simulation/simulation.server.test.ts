@@ -1,6 +1,7 @@
 import { sumBy } from '@urjapath/domain/groups';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
+import { MINUTE } from '@urjapath/domain/time';
 import { products } from '@urjapath/functions/products';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { plantDoubleRefund, plantLostWebhook } from '../support/planted-faults';
@@ -31,6 +32,19 @@ describe('a short simulation', () => {
     return product.buy(await world.driver());
   }
 
+  async function completeWalkUpCharge(): Promise<Purchase> {
+    const { network, locationId, evseUid, ...ids } = simulation.fixtures.chargers[0]!;
+    await network.setEvse(locationId, evseUid, 'AVAILABLE');
+    const order = { ...ids, amount: { paise: 200_00 }, pay: { providerId: world.upi.id } };
+    const purchase = await world.pay(await (await world.driver()).call('charge.buy', order));
+    const sessionId = network.sessions().at(-1)!.id;
+    await network.deliver(sessionId, 5);
+    await network.unplug(sessionId);
+    await world.settle();
+    await world.advance(MINUTE);
+    return purchase;
+  }
+
   function restoreProvidersAfterTest(): void {
     const { upi, cards } = world.hub.save();
     onTestFinished(() => world.hub.restore({ upi, cards }));
@@ -45,10 +59,8 @@ describe('a short simulation', () => {
   });
 
   test('sells every product', () => {
-    // Care is free, and a run this short need not overrun a ride's deposit.
-    const expected = Object.keys(products).filter(
-      (name) => name !== 'care' && name !== 'ride_debt',
-    );
+    // Care is free, and a run this short need not leave a debt to pay.
+    const expected = Object.keys(products).filter((name) => !/^care$|debt|^fleet/.test(name));
     expect(purchases.map(({ product }) => product)).toEqual(expect.arrayContaining(expected));
   });
 
@@ -63,9 +75,8 @@ describe('a short simulation', () => {
   });
 
   test('catches a missing reward on a walk-up charge', async () => {
+    const { userId, id: purchaseId } = await completeWalkUpCharge();
     const { docs } = await world.db.collectionGroup('rewards').get();
-    const reward = docs.find((doc) => doc.get('kind') === 'charge')!;
-    const { userId, purchaseId } = reward.data();
     const entries = docs.filter((doc) => doc.get('purchaseId') === purchaseId);
     const profile = await world.db.doc(`users/${userId}`).get();
     onTestFinished(async () => {

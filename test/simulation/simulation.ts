@@ -58,7 +58,7 @@ export class Simulation {
 
   private constructor(
     private readonly world: World,
-    fixtures: Fixtures,
+    readonly fixtures: Fixtures,
     private readonly options: SimulationOptions,
   ) {
     const random = diceFor(`simulation ${options.seed}`);
