@@ -9,6 +9,7 @@ import { stationLists } from './lists';
 import { siteDownDeadline } from './office/outages';
 import { erasure } from './privacy/deletion';
 import { rescoring } from './reliability/score';
+import { stationSearch } from './search';
 import { stuckOrders } from './shop/orders';
 
 // Production's timing. Cloud Scheduler starts the sweep on each minute of the clock.
@@ -28,7 +29,11 @@ const INFREQUENT_PERIOD_MINUTES = 10;
 const MAX_JOB_PERIOD_MINUTES = 5;
 
 /** Nobody waits for these, so they run at the longest period. */
-const infrequentJobs: Job[] = [lateInvoicing, ...(stationLists.jobs ?? [])];
+const infrequentJobs: Job[] = [
+  lateInvoicing,
+  ...(stationLists.jobs ?? []),
+  ...(stationSearch.jobs ?? []),
+];
 
 export function getJobPeriodMinutes(job: Job): number {
   if (infrequentJobs.includes(job)) return MAX_JOB_PERIOD_MINUTES;

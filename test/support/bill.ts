@@ -28,7 +28,11 @@ function countCycleOperations(world: World) {
   });
 }
 
-async function runCharge(world: World, driver: Awaited<ReturnType<World['driver']>>) {
+async function runCharge(
+  world: World,
+  driver: Awaited<ReturnType<World['driver']>>,
+  minutes: number,
+) {
   const { stationId, connectorId, code } = showcase['2.2.1'];
   const network = world.networks['2.2.1'];
   await driver.call('charge.lookUp', { code });
@@ -36,7 +40,7 @@ async function runCharge(world: World, driver: Awaited<ReturnType<World['driver'
   const purchase = await driver.call('charge.buy', { ...order, pay: { providerId: world.upi.id } });
   await world.pay(purchase);
   const sessionId = network.sessions().at(-1)!.id;
-  for (let index = 0; index < 2 * CHARGE_MINUTES; index += 1) {
+  for (let index = 0; index < 2 * minutes; index += 1) {
     world.clock.advance(30 * SECOND);
     await network.deliver(sessionId, 0.25);
   }
@@ -50,14 +54,17 @@ async function runCharge(world: World, driver: Awaited<ReturnType<World['driver'
  */
 export async function measureBill(world: World) {
   const driver = await world.driver();
-  for (let round = 0; round < 3; round += 1) await world.advance(MINUTE, { jobs: true });
+  // A site's first charge also creates its score and its operator's accounts.
+  await runCharge(world, driver, 1);
+  for (let round = 0; round < 3; round += 1)
+    await world.advance(CYCLE_MINUTES * MINUTE, { jobs: true });
   const idle = await countCycleOperations(world);
 
   // The same jump precedes both cycles, and each of them includes the hourly full pull.
   world.clock.advance(60 * MINUTE);
   const baseline = await countCycleOperations(world);
   world.clock.advance((60 - CHARGE_MINUTES) * MINUTE);
-  const charge = await metered(() => runCharge(world, driver));
+  const charge = await metered(() => runCharge(world, driver, CHARGE_MINUTES));
   const afterwards = await countCycleOperations(world);
   return {
     idleMinuteReads: (5 * idle.reads + baseline.reads) / 60,

@@ -48,19 +48,26 @@ export class Work {
    */
   static async run<Result>(server: Server, steps: (work: Work) => Promise<Result>, turn?: string) {
     const transact = () =>
-      server.db.runTransaction(async (transaction) => {
-        const work = new Work(server, transaction);
-        try {
-          const result = await steps(work);
-          work.flush();
-          return { result, followUps: work.followUps };
-        } finally {
-          work.isClosed = true;
-        }
-      });
+      server.db.runTransaction((transaction) => Work.attempt(server, transaction, steps));
     const { result, followUps } = await (turn ? inTurn(server.db, turn, transact) : transact());
     await Promise.all(followUps.map((followUp) => followUp()));
     return result;
+  }
+
+  /** Runs `steps` once, and hands their writes to `transaction`. The caller commits it. */
+  static async attempt<Result>(
+    server: Server,
+    transaction: Transaction,
+    steps: (work: Work) => Promise<Result>,
+  ) {
+    const work = new Work(server, transaction);
+    try {
+      const result = await steps(work);
+      work.flush();
+      return { result, followUps: work.followUps };
+    } finally {
+      work.isClosed = true;
+    }
   }
 
   /** A document is read once per transaction, and concurrent reads share a round trip. */

@@ -2,8 +2,8 @@ import { newSyncReport, type SyncReport } from '@urjapath/domain/locations';
 import { ingestPolicy, networkPolicy } from '@urjapath/domain/policy';
 import { SECOND } from '@urjapath/domain/time';
 import { describeError, type Server } from '../core/server';
-import { openClient } from '../networks/client';
-import { noteHealth } from '../networks/health';
+import { openClient, type Client } from '../networks/client';
+import { noteHealth, noteSuccess } from '../networks/health';
 import { firstPage } from '../networks/paging';
 import type { Catalogue } from './catalogue';
 import { openInventory, type Inventory } from './inventory';
@@ -51,8 +51,9 @@ export async function takeTurn<Content extends object, Doc extends SourceRecord>
     hasTime: () => performance.now() < stopAt && hasTime(),
   };
 
+  let client: Client | undefined;
   try {
-    const client = await openClient(server, networkId);
+    client = await openClient(server, networkId);
     const window = report.full ? {} : { from: (sync.coveredAt ?? 0) - networkPolicy.windowOverlap };
     sync.pull ??= { report, cursor: firstPage(client, catalogue.module, window), complete: false };
     const ended = await advancePull(server, catalogue, client, sync.pull, turn);
@@ -67,7 +68,9 @@ export async function takeTurn<Content extends object, Doc extends SourceRecord>
   }
   if (report.outcome !== 'paused') {
     conclude(sync, report);
-    await noteHealth(server, networkId, catalogue.module, report.error);
+    if (client && report.error === null)
+      await noteSuccess(server, client.network, catalogue.module);
+    else await noteHealth(server, networkId, catalogue.module, report.error);
   } else {
     sync.dueAt = Math.min(sync.dueAt, now);
   }

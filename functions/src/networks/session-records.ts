@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { patchSession, readList, type Fields } from '@urjapath/domain/ocpi';
 import { collection } from '../core/collection';
 import { digest } from '../core/ids';
@@ -7,10 +8,10 @@ import type { Work } from '../core/work';
 
 // A network's session is stored as a private checkpoint, plus a patch with the meter readings
 // since. The patch is a field of the driver's session document, which each reading rewrites anyway.
-// With the checkpoint cached, a reading therefore costs one read and one write.
+// With the checkpoint cached, a reading therefore touches one document.
 
 /** Phones download the patch with every reading, so a longer one becomes a new checkpoint. */
-const MAX_PATCH_LENGTH = 8000;
+const MAX_PATCH_LENGTH = 4000;
 const MAX_CACHED_CHARACTERS = 32_000_000;
 
 /** `networkSessions/{objectKey}`. It is never deleted, and its `purchaseId` never changes. */
@@ -22,10 +23,11 @@ interface Checkpoint {
   json: string;
 }
 
-/** Guests can read it, so `json` holds only meter values: no token and no id. */
+/** Guests can read it, so it holds only the meter and status: no token and no id. */
 interface MeterPatch {
   checkpointDigest: string;
-  json: string;
+  /** JSON, deflated and in Base64, because charging periods are very repetitive. */
+  content: string;
 }
 
 interface StoredSession {
@@ -35,7 +37,7 @@ interface StoredSession {
 }
 
 export const networkSessions = collection<Checkpoint>('networkSessions');
-const meterPatches = collection<{ id: string; meterPatch?: MeterPatch }>('sessions');
+export const meterPatches = collection<{ id: string; meterPatch?: MeterPatch }>('sessions');
 
 const caches = new WeakMap<Server, { checkpoints: Map<string, Checkpoint>; characters: number }>();
 
@@ -49,6 +51,14 @@ function cacheCheckpoint(server: Server, checkpoint: Checkpoint): void {
   const replacedLength = cache.checkpoints.get(checkpoint.id)?.json.length ?? 0;
   cache.characters += checkpoint.json.length - replacedLength;
   cache.checkpoints.set(checkpoint.id, checkpoint);
+}
+
+function encodePatch(patch: Fields): string {
+  return deflateRawSync(JSON.stringify(patch)).toString('base64');
+}
+
+function decodePatch(content: string): Fields {
+  return JSON.parse(inflateRawSync(Buffer.from(content, 'base64')).toString()) as Fields;
 }
 
 function getDigest({ id, paid, json }: Checkpoint): string {
@@ -66,7 +76,7 @@ export async function findPurchaseId(server: Server, key: string): Promise<strin
 async function readPatch(work: Work, checkpoint: Checkpoint): Promise<Fields | null> {
   const patch = (await work.get(meterPatches, checkpoint.purchaseId))?.meterPatch;
   const applies = patch?.checkpointDigest === getDigest(checkpoint);
-  return applies ? (JSON.parse(patch.json) as Fields) : null;
+  return applies ? decodePatch(patch.content) : null;
 }
 
 export async function readStoredSession(work: Work, key: string): Promise<StoredSession | null> {
@@ -80,34 +90,44 @@ export async function readStoredSession(work: Work, key: string): Promise<Stored
 }
 
 /** Null if `fields` differs from the checkpoint in more than a short patch of meter values. */
-function createPatchJson(checkpoint: Checkpoint, fields: Fields): string | null {
+function createPatchContent(checkpoint: Checkpoint, fields: Fields): string | null {
   const base = JSON.parse(checkpoint.json) as Fields;
   const basePeriods = readList(base.charging_periods);
-  const { kwh, total_cost, last_updated } = fields;
+  const { kwh, total_cost, status, end_date_time, last_updated } = fields;
   const charging_periods = readList(fields.charging_periods).filter(
     (period, index) => !isDeepStrictEqual(period, basePeriods[index]),
   );
-  const json = JSON.stringify({ kwh, total_cost, last_updated, charging_periods });
-  if (json.length > MAX_PATCH_LENGTH) return null;
-  const restored = patchSession(base, JSON.parse(json) as Fields);
-  return isDeepStrictEqual(restored, patchSession(fields, {})) ? json : null;
+  const content = encodePatch({
+    kwh,
+    total_cost,
+    status,
+    end_date_time,
+    last_updated,
+    charging_periods,
+  });
+  if (content.length > MAX_PATCH_LENGTH) return null;
+  const restored = patchSession(base, decodePatch(content));
+  return isDeepStrictEqual(restored, patchSession(fields, {})) ? content : null;
 }
 
 export async function storeSession(work: Work, stored: StoredSession | null, updated: Checkpoint) {
   const { purchaseId, paid, json } = updated;
-  const setPatch = (checkpoint: Checkpoint, patchJson: string) =>
+  const setPatch = (checkpoint: Checkpoint, content: string) =>
     work.patch(meterPatches, purchaseId, {
-      meterPatch: { checkpointDigest: getDigest(checkpoint), json: patchJson },
+      meterPatch: { checkpointDigest: getDigest(checkpoint), content },
     });
 
   const hasPatch = stored !== null && (await readPatch(work, stored.checkpoint)) !== null;
   if (hasPatch && stored.checkpoint.paid === paid) {
-    const patchJson = createPatchJson(stored.checkpoint, JSON.parse(json) as Fields);
-    if (patchJson) return void (await setPatch(stored.checkpoint, patchJson));
+    const content = createPatchContent(stored.checkpoint, JSON.parse(json) as Fields);
+    if (content) {
+      await setPatch(stored.checkpoint, content);
+      return;
+    }
   }
   work.put(networkSessions, updated);
   work.afterCommit(async () => cacheCheckpoint(work.server, updated));
   if (hasPatch || (paid && (await work.get(meterPatches, purchaseId)))) {
-    await setPatch(updated, '{}');
+    await setPatch(updated, encodePatch({}));
   }
 }

@@ -4,11 +4,13 @@ import {
   isOlder,
   objectKey,
   patchSession,
+  readEnum,
   readSession,
   readTokenClaim,
   type Fields,
   type NetworkSession,
 } from '@urjapath/domain/ocpi';
+import { runOptimistically } from '../core/optimistic-work';
 import { Work } from '../core/work';
 import type { Arrival } from './arrival';
 import { storable } from './json';
@@ -24,7 +26,7 @@ import {
   type Receiver,
 } from './receiver';
 import { sessionReported } from './reports';
-import { findPurchaseId, readStoredSession, storeSession } from './session-records';
+import { findPurchaseId, meterPatches, readStoredSession, storeSession } from './session-records';
 import { stopSession } from './stop';
 import {
   chargeTokens,
@@ -125,7 +127,11 @@ async function takeSession(arrival: Arrival, source: 'PUT' | 'PATCH' | 'pull'): 
       await report(work, purchaseId, session, before, source === 'pull');
     return accepted();
   };
-  return Work.run(server, take, purchaseId);
+  const isMeterReading = storedPurchaseId && readEnum(fields.status ?? 'ACTIVE') === 'ACTIVE';
+  // A pull usually repeats the stored reading, and so has no write to verify a cached session with.
+  return isMeterReading && source !== 'pull'
+    ? runOptimistically(server, `${meterPatches.path}/${purchaseId}`, take, purchaseId)
+    : Work.run(server, take, purchaseId);
 }
 
 export function takePulledSession(arrival: Arrival): Promise<Answer> {
