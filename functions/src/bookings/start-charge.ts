@@ -80,8 +80,10 @@ export async function startCharge(work: Work, before: Booking, pluggedIn: boolea
   const { charger } = site;
   const { trouble } = booking;
   // This is evidence in the driver's favour, and a refusal would undo the record of it.
-  if (!charger || (trouble && trouble !== 'unreliable' && trouble !== 'occupied')) return booking;
-  if (isChargerTaken(booking, charger, work.now)) await resolveTakenCharger(work, booking, charger);
+  if (!charger || trouble === 'closed' || trouble === 'removed') return booking;
+  if (trouble === 'broken') await moveToFreeBay(work, booking);
+  else if (isChargerTaken(booking, charger, work.now))
+    await resolveTakenCharger(work, booking, charger);
   else await startBookedSession(work, booking, charger.connector);
   return work.need(bookings, booking.id);
 }

@@ -21,6 +21,7 @@ const PUBLIC_REQUESTS: RequestName[] = [
   'ride.lookUp',
   'search.localities',
   'search.stations',
+  'swap.findCabinet',
 ];
 const GUEST_REQUESTS: RequestName[] = [
   'account.sendCode',

@@ -70,6 +70,33 @@ describe('a start that fails 115 minutes after check-in', () => {
   });
 });
 
+describe('a start that is never plugged in leaves the booking checked in and unexcused', () => {
+  const expected = { state: 'checked_in', servedFrom: null, excused: false };
+
+  async function startUnplugged() {
+    const site = charger();
+    const booked = await site.book();
+    await reach(site.slotStart);
+    site.network.setFaults({ neverPlugIn: true });
+    onTestFinished(() => site.network.setFaults({ neverPlugIn: false }));
+    await booked.start();
+    return booked;
+  }
+
+  test('when it lapses', async () => {
+    const booked = await startUnplugged();
+    await world().advance(3 * MINUTE);
+    expect(await booked.booking()).toMatchObject(expected);
+  });
+
+  test('when the driver cancels it', async () => {
+    const { driver, purchaseId, booking } = await startUnplugged();
+    await driver.call('charge.stop', { purchaseId });
+    await world().settle();
+    expect(await booking()).toMatchObject(expected);
+  });
+});
+
 describe('running out of fuel', () => {
   async function bookAndRunOut(delay: number) {
     const site = await pump();

@@ -36,6 +36,17 @@ test('a driver who plugged in first starts on confirming it', async () => {
   expect((await booked.purchase()).status).toBe('charging');
 });
 
+test('a driver whose charger is broken gets an equivalent bay', async () => {
+  const site = createSite();
+  const booked = await site.book();
+  await site.report('OUTOFORDER');
+  await reach(site.slotStart);
+  await booked.start();
+  expect((await world().read(`bookings/${booked.purchaseId}`)).connector.id).not.toBe(
+    site.connectorId,
+  );
+});
+
 describe("a start just after the slot, when the next driver's has begun,", () => {
   async function startLate(site: Site, booked: Awaited<ReturnType<Site['book']>>) {
     await site.book({ slotStart: site.slotStart + 15 * MINUTE });
@@ -129,6 +140,14 @@ describe('a change of bay', () => {
     await booked.start();
     expect(other.atNetwork().status).toBe('ACTIVE');
     expect(await refusalOf(site.buy({ slotStart: site.slotStart + 15 * MINUTE }))).toBe('won');
+  });
+
+  test('to a dearer tariff than the driver was shown is refused', async () => {
+    const [site, other] = [createSite(), createSite()];
+    const { driver, purchaseId } = await site.book();
+    await world().db.doc(`bookings/${purchaseId}`).update('connector.tariffIds', ['cheaper']);
+    const input = { purchaseId, connectorId: other.connectorId, shownPerKwhPaise: 20_00 };
+    expect(await refusalOf(driver.call('booking.changeBay', input))).toBe('price_changed');
   });
 
   test("is refused during another driver's booking of that bay", async () => {
