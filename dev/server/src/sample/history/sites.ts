@@ -1,3 +1,4 @@
+import { takesBookings } from '@urjapath/domain/bookings';
 import type { Operator } from '@urjapath/domain/flags';
 import { distanceKm } from '@urjapath/domain/geo';
 import { groupBy } from '@urjapath/domain/groups';
@@ -43,10 +44,15 @@ async function readPricedChargers(server: Server, station: Station): Promise<Pri
   return chargers;
 }
 
+function canSell(station: Station): boolean {
+  if (station.kind === 'hub') return false;
+  return station.kind === 'charging' || takesBookings(station, station.kind);
+}
+
 /** Its stations nearest to where the app opens and, if it has GSTINs, some in other cities. */
 function selectStations(operator: Operator, allStations: Station[]): Station[] {
   const byDistance = allStations
-    .filter(({ operatorId, kind }) => operatorId === operator.id && kind !== 'hub')
+    .filter((station) => station.operatorId === operator.id && canSell(station))
     .sort((a, b) => distanceKm(a, CENTRAL_BENGALURU) - distanceKm(b, CENTRAL_BENGALURU));
   if (!operator.legal) return byDistance.slice(0, CENTRAL_STATION_COUNT / 2);
   const otherCities = [...groupBy(byDistance, ({ city }) => city).values()]
