@@ -1,6 +1,6 @@
 import { privacyPolicy } from '@urjapath/domain/policy';
 import { DAY } from '@urjapath/domain/time';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import type { TestUser } from '../../support/callers';
 import { PHOTO } from '../../support/photos';
 import { stockProduct } from '../../support/shop';
@@ -117,6 +117,13 @@ test('the last admin cannot request deletion', async () => {
 
 test('an admin who awaits deletion does not count as a successor', async () => {
   const colleague = await world.staff('admin');
+  onTestFinished(async () => {
+    await admin.call('staff.member.revoke', {
+      userId: colleague.userId,
+      role: 'admin',
+      reason: 'Left',
+    });
+  });
   await colleague.call('privacy.requestDeletion', {});
   await expect(admin.call('privacy.requestDeletion', {})).rejects.toThrow('last_admin');
 });
