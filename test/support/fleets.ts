@@ -1,12 +1,13 @@
+import { randomInt } from 'node:crypto';
 import type { Fleet, FleetLimits, FleetVehicleDetails } from '@urjapath/domain/fleets';
 import { plainVehicle, vehiclePresets } from '@urjapath/domain/vehicles';
-import type { DriverOptions } from './callers';
+import type { DriverOptions, TestUser } from './callers';
 import type { World } from './world';
 
 export const FLEET_BILLING = {
   name: 'Kaveri Cabs',
   address: '12 Lavelle Road, Bengaluru',
-  gstin: '29AAGCB7383J1Z4',
+  gstin: '29ZZZCK0007Z1Z5',
   stateCode: '29',
 };
 
@@ -24,6 +25,8 @@ export const cngCab: FleetVehicleDetails = {
   memberId: null,
 };
 
+export const createPhone = () => `+918${randomInt(1e8, 1e9)}`;
+
 export interface FleetOptions {
   creditLimitPaise?: number;
   asksOdometer?: boolean;
@@ -34,7 +37,7 @@ export async function createFleet(
   world: Pick<World, 'driver' | 'db'>,
   { creditLimitPaise = 10_000_00, asksOdometer = false }: FleetOptions = {},
 ) {
-  const owner = await world.driver({ name: 'Meera Rao' });
+  const owner = await world.driver({ name: 'Meera Rao', phone: createPhone() });
   const { fleetId } = await owner.call('fleet.create', { billing: FLEET_BILLING, asksOdometer });
   const fleetDocument = world.db.doc(`fleets/${fleetId}`);
   await fleetDocument.update({ creditLimitPaise });
@@ -43,9 +46,8 @@ export async function createFleet(
     return (await owner.call('fleet.addVehicles', { fleetId, vehicles })).vehicleIds;
   }
 
-  async function addMember(role: 'driver' | 'manager' = 'driver', options: DriverOptions = {}) {
-    const user = await world.driver(options);
-    const invitation = { fleetId, name: options.name ?? 'Ravi Kumar', phone: user.phone!, role };
+  async function enrolUser(user: TestUser, role: 'driver' | 'manager' = 'driver') {
+    const invitation = { fleetId, name: 'Ravi Kumar', phone: user.phone!, role };
     const { memberId } = await owner.call('fleet.invite', invitation);
     await user.call('fleet.respond', { invitationId: memberId, accepts: true });
     return { ...user, memberId };
@@ -60,7 +62,9 @@ export async function createFleet(
     onCredit: { fleetId, source: 'credit' } as const,
     askManager: { fleetId, source: 'manager' } as const,
     addVehicles,
-    addMember,
+    enrolUser,
+    addMember: async (role?: 'driver' | 'manager', options?: DriverOptions) =>
+      enrolUser(await world.driver({ phone: createPhone(), ...options }), role),
     setLimits: (subjectId: string, limits: FleetLimits) =>
       owner.call('fleet.setLimits', { fleetId, subjectId, limits }),
     readFleet: async () => (await fleetDocument.get()).data() as Fleet,

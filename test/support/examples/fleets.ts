@@ -1,8 +1,8 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { monthOf } from '@urjapath/domain/spending';
 import { istDate } from '@urjapath/domain/time';
 import type { TestCaller } from '../callers';
-import { cngCab, createFleet, FLEET_BILLING, type TestFleet } from '../fleets';
+import { cngCab, createFleet, createPhone, FLEET_BILLING, type TestFleet } from '../fleets';
 import type { World } from '../world';
 import { createDriverExample, type ExampleTable } from './example';
 import { completeCharge, createCharger, getPayChoice } from './fixtures';
@@ -77,7 +77,6 @@ export const creditChargeExample = createFleetExample('driver', async (fleet, wo
 }));
 
 const settings = { billing: FLEET_BILLING, asksOdometer: true };
-const createPhone = () => `+918${randomInt(1e8, 1e9)}`;
 const createFleetId = async (world: World) => (await createExampleFleet(world)).fleetId;
 
 export const fleetExamples = {

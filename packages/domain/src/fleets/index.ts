@@ -5,4 +5,3 @@ export * from './model';
 export * from './reports';
 export * from './roster';
 export * from './schemas';
-export * from './sheet';

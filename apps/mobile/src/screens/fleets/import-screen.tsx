@@ -1,5 +1,5 @@
 import { Refusal } from '@urjapath/domain/errors';
-import { parseVehicleSheet, type VehicleSheet } from '@urjapath/domain/fleets';
+import { parseVehicleSheet, type VehicleSheet } from '@urjapath/domain/vehicle-sheets';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';

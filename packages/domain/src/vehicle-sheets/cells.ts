@@ -1,9 +1,9 @@
+import type { FleetMember } from '../fleets';
 import { parsePhone, parsePlate } from '../input';
 import { labelOf, readFigure } from '../lists/cells';
 import { readPlug } from '../locations/plugs';
 import type { Plug } from '../stations';
 import { vehiclePresets, type VehicleBody, type VehicleKind } from '../vehicles';
-import type { FleetMember } from './model';
 
 // Each parser returns null for text that it cannot read with certainty.
 
@@ -36,7 +36,7 @@ export function parseBody(text: string): VehicleBody | null {
   return matchPattern(bodyPatterns, text);
 }
 
-/** Every plate has a digit, which tells it from the "Total" below a table. */
+/** Every plate has a digit, which tells it from a remark. */
 export function parseSheetPlate(text: string): string | null {
   const plate = parsePlate(text.replace(/^'/, ''));
   return plate && /\d/.test(plate) ? plate : null;

@@ -57,7 +57,14 @@ function findHeader(text: string) {
     .sort((a, b) => b.matchCount - a.matchCount || b.columns.length - a.columns.length)[0];
 }
 
-/** Splits a CSV file or pasted cells into rows, without titles, blank rows or repeated headers. */
+/** False for a blank row, a repeated header and a row of totals. */
+function isDataRow(cells: SheetRow['cells']): boolean {
+  const { plate = '' } = cells;
+  const hasText = Object.values(cells).some((text) => labelOf(text) !== '');
+  return hasText && matchColumn(plate) !== 'plate' && !/^(grand |sub ?)?total\b/i.test(plate);
+}
+
+/** Splits a CSV file or pasted cells into the data rows below its header. */
 export function parseSheetTable(sheetText: string): SheetRow[] {
   const tooLarge = new Refusal('fleet_sheet_too_large', { maxCount: fleetPolicy.maxVehicles });
   if (sheetText.length > fleetPolicy.maxSheetLength) throw tooLarge;
@@ -81,7 +88,7 @@ export function parseSheetTable(sheetText: string): SheetRow[] {
       const column = header.columns[columnIndex];
       if (column && value) cells[column] ??= value;
     }
-    if (Object.keys(cells).length === 0 || matchColumn(cells.plate ?? '') === 'plate') continue;
+    if (!isDataRow(cells)) continue;
     const hasExtraCells = values.slice(header.columns.length).some(Boolean);
     rows.push({ rowNumber: rowIndex + 1, cells, hasExtraCells });
     if (rows.length > fleetPolicy.maxVehicles) throw tooLarge;

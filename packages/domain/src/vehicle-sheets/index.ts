@@ -1,3 +1,4 @@
+import { tankCapacityRange, type FleetMember, type FleetVehicleDetails } from '../fleets';
 import type { Plug } from '../stations';
 import {
   LONGEST_VEHICLE_LABEL,
@@ -7,8 +8,6 @@ import {
   type VehicleBody,
   type VehiclePreset,
 } from '../vehicles';
-import type { FleetMember, FleetVehicleDetails } from './model';
-import { tankCapacityRange } from './schemas';
 import {
   findMemberId,
   findPreset,
@@ -18,8 +17,8 @@ import {
   parseKind,
   parsePlugs,
   parseSheetPlate,
-} from './sheet-cells';
-import { parseSheetTable, type SheetRow } from './sheet-table';
+} from './cells';
+import { parseSheetTable, type SheetRow } from './table';
 
 type RowProblem =
   | 'extra_cells'
