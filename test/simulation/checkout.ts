@@ -1,20 +1,21 @@
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { InputOf, PayChoice, RequestName } from '@urjapath/domain/requests';
+import type { InputOf, ProviderChoice, RequestName } from '@urjapath/domain/requests';
 import type { TestCaller } from '../support/callers';
 import { sendRequest, waitMinutes } from './client';
 import type { SimulationContext } from './context';
 import { createVariation } from './second-thoughts';
 
-type BuyRequest = Extract<RequestName, `${string}.buy` | 'ride.payDebt'>;
+type BuyRequest = Extract<RequestName, `${string}.buy` | 'ride.payDebt' | 'fleet.repay'>;
 
 const UNUSUAL_PAYMENT_RATE = 0.25;
 const REBUY_RATE = 0.2;
+const FLEET_ORDER_RATE = 0.6;
 const MAX_STATUS_CHECKS = 3;
 
 export function choosePayment(
   { random, world }: SimulationContext,
   providerId?: string,
-): PayChoice {
+): ProviderChoice {
   return {
     providerId: providerId ?? random.pick(world.hub.providers).id,
     customer: { phone: '+919876543210' },
@@ -38,7 +39,10 @@ async function payForPurchase(context: SimulationContext, buyer: TestCaller, pur
   const purchaseId = purchase.id;
   async function openAnotherCheckout() {
     const input = { purchaseId, pay: choosePayment(context) };
-    return findCheckout(context, await sendRequest(context, buyer, 'purchase.pay', input));
+    const reopened = purchase.funding
+      ? sendRequest(context, random.pick(context.fixtures.fleet.managers), 'fleet.payOrder', input)
+      : sendRequest(context, buyer, 'purchase.pay', input);
+    return findCheckout(context, await reopened);
   }
 
   const checkout = findCheckout(context, purchase) ?? (await openAnotherCheckout());
@@ -96,6 +100,18 @@ async function abandonAndRebuy(
   return created;
 }
 
+/** For some orders of a fleet's driver, the fields that make them the fleet's. */
+function switchToFleet({ random, fixtures }: SimulationContext, buyer: TestCaller, input: object) {
+  const { fleetId, vehicleIds } = fixtures.fleet;
+  const ownVehicleId =
+    'vehicleId' in input ? String(input.vehicleId) : 'connectorId' in input && 'car';
+  const vehicleId =
+    ownVehicleId && 'userId' in buyer && vehicleIds[String(buyer.userId)]?.[ownVehicleId];
+  if (!vehicleId || !random.chance(FLEET_ORDER_RATE)) return null;
+  const source = random.chance(0.7) ? 'credit' : 'manager';
+  return { vehicleId, pay: { fleetId, source, odometerKm: random.between(1000, 2000) } };
+}
+
 /** Buys and pays. Resolves to the purchase's id if it is now paid and open, and otherwise to null. */
 export async function buyAndPay<Name extends BuyRequest>(
   context: SimulationContext,
@@ -106,14 +122,17 @@ export async function buyAndPay<Name extends BuyRequest>(
 ): Promise<string | null> {
   if (context.remainingPurchases === 0) return null;
   context.remainingPurchases -= 1;
-  const order = { ...input, pay } as InputOf<Name>;
-  const placeOrder = context.random.chance(REBUY_RATE) ? abandonAndRebuy : sendRequest<BuyRequest>;
+  const fleetFields = switchToFleet(context, buyer, input);
+  const order = { ...input, pay, ...fleetFields } as InputOf<Name>;
+  // An order on credit is paid at once, so it cannot be abandoned.
+  const isRebought = !fleetFields && context.random.chance(REBUY_RATE);
+  const placeOrder = isRebought ? abandonAndRebuy : sendRequest<BuyRequest>;
   const created = await placeOrder(context, buyer, name, order);
   if (!created) {
     context.remainingPurchases += 1;
     return null;
   }
-  await payForPurchase(context, buyer, created);
+  if (created.state === 'unpaid') await payForPurchase(context, buyer, created);
 
   for (let attempt = 0; attempt < MAX_STATUS_CHECKS; attempt += 1) {
     // The wait leaves the webhook and the sweep to find the payment first.

@@ -7,6 +7,7 @@ import { addChargerNetwork } from '../support/charger-network';
 import { setFlags, stockProduct } from '../support/shop';
 import { stationFacts } from '../support/stations';
 import type { World } from '../support/world';
+import { createFleetFixture } from './fleet';
 
 const PACK_TYPE = 'lfp-48v-2kwh';
 const CHARGERS_PER_NETWORK = 14;
@@ -53,6 +54,9 @@ export async function createFixtures(world: World, purchaseCount: number) {
   for (const { network } of chargerNetworks) network.meter = 'running';
   const initialStock = 2 + Math.ceil(purchaseCount / 18);
   const cabinet = sampleCabinets[0]!;
+  const drivers = await createMany(5 + Math.ceil(purchaseCount / 6), () =>
+    world.driver({ vehicles }),
+  );
 
   return {
     initialStock,
@@ -74,7 +78,8 @@ export async function createFixtures(world: World, purchaseCount: number) {
     hub: await addHub(world),
     products: await createMany(2, () => stockProduct(world.db, { stock: initialStock })),
     admin: await world.staff('admin'),
-    drivers: await createMany(5 + Math.ceil(purchaseCount / 6), () => world.driver({ vehicles })),
+    drivers,
+    fleet: await createFleetFixture(world, drivers.slice(0, drivers.length / 2)),
   };
 }
 

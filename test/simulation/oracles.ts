@@ -9,6 +9,7 @@ import type { Station } from '@urjapath/domain/stations';
 import { referenceOf } from '@urjapath/functions/networks/tokens';
 import { sumAmounts, type Discrepancy } from '@urjapath/functions/reconcile/discrepancy';
 import type { SimulationContext } from './context';
+import { checkFleetLimits } from './fleet';
 import { checkReplacedOrders } from './second-thoughts';
 
 // Checks that need what only the simulation knows: the initial stock, the flags' history and the
@@ -134,6 +135,7 @@ export async function runOracles(context: SimulationContext, purchases: Purchase
     ...(await checkPointBalances(context, purchases)),
     ...(await checkDebts(context, purchases)),
     ...(await checkCabinetSwaps(context, purchases)),
+    ...(await checkFleetLimits(context.world, context.fixtures.fleet.fleetId)),
     ...checkNoOvercharge(context, purchases),
     ...checkReplacedOrders(context, purchases),
     ...checkUnknownPayments(context, purchases),

@@ -13,6 +13,7 @@ export interface SimulationOptions {
 export interface SimulationReport {
   options: SimulationOptions;
   purchaseCount: number;
+  fleetPurchaseCount: number;
   /** Counts by `kind:status`. */
   outcomes: Record<string, number>;
   faultCounts: Record<string, number>;
@@ -30,7 +31,8 @@ export function summarizePurchases(purchases: Purchase[]) {
     outcomes[key] = (outcomes[key] ?? 0) + 1;
   }
   const checksum = digest(purchases.map(({ id, timeline, refunds }) => [id, timeline, refunds]));
-  return { purchaseCount: purchases.length, outcomes, checksum };
+  const fleetPurchaseCount = purchases.filter(({ funding }) => funding).length;
+  return { purchaseCount: purchases.length, fleetPurchaseCount, outcomes, checksum };
 }
 
 /** What the platform wrote off, and what it left for staff, once everything has settled. */

@@ -64,6 +64,10 @@ describe('a short simulation', () => {
     expect(purchases.map(({ product }) => product)).toEqual(expect.arrayContaining(expected));
   });
 
+  test('includes fleet orders', () => {
+    expect(report.fleetPurchaseCount).toBeGreaterThan(0);
+  });
+
   test('catches a bill for an order that its buyer replaced', async () => {
     const replaced = purchases.filter(({ voidReason }) => voidReason === 'replaced');
     const setState = (state: string) =>

@@ -45,6 +45,8 @@ export const logins = {
   }),
   operator: login('operator', 4, { roles: ['operator'], operatorId }),
   admin: login('admin', 5, { roles: ['admin'] }),
+  owner: login('owner', 6, {}),
+  cabbie: login('cabbie', 7, {}),
 };
 
 /** Creates those that are missing, and leaves alone what a developer has changed. */

@@ -109,10 +109,11 @@ export const fundPurchase = fleetFundingRequested.listen(async (work, { purchase
   await work.patch(purchases, purchase.id, { funding });
   if (source === 'credit') return reserveCredit(work, purchase, funding);
 
-  const driver = member.name || member.phone;
+  // It names the vehicle, because a manager's alerts outlive the driver's account.
+  const vehicle = spender.vehicle.plate || spender.vehicle.label;
   await alertManagers(work, fleetId, {
     code: 'fleet_payment_requested',
-    values: { driver, amountPaise: purchase.quote.totalPaise, title: purchase.title },
+    values: { vehicle, amountPaise: purchase.quote.totalPaise, title: purchase.title },
     purchaseId: purchase.id,
   });
 });

@@ -10,6 +10,7 @@ import { Work } from '@urjapath/functions/core/work';
 import { PACK } from '../../support/bookings';
 import type { TestUser } from '../../support/callers';
 import { freshCharger } from '../../support/charges';
+import { electricCab, FLEET_BILLING } from '../../support/fleets';
 import { MAHARASHTRA_BUSINESS } from '../../support/invoices';
 import { PHOTO } from '../../support/photos';
 import { ADDRESS, stockProduct } from '../../support/shop';
@@ -177,6 +178,30 @@ async function requestBatteryCare({ user, admin }: Context) {
   }
 }
 
+/** The user owns a fleet, opens a checkout as its manager, and repays a charge on credit. */
+async function runFleet({ world, user, admin }: Context) {
+  const { fleetId } = await user.call('fleet.create', {
+    billing: FLEET_BILLING,
+    asksOdometer: false,
+  });
+  await admin.call('staff.fleet.setCredit', {
+    fleetId,
+    creditLimitPaise: 1000_00,
+    reason: 'Trial',
+  });
+  const { vehicleIds } = await user.call('fleet.addVehicles', { fleetId, vehicles: [electricCab] });
+  const charger = freshCharger(world);
+  const order = { vehicleId: vehicleIds[0], pay: { fleetId, source: 'manager' } } as const;
+  const { id: purchaseId } = await charger.buy(user, order);
+  await user.call('fleet.payOrder', { purchaseId, pay });
+  await user.call('purchase.pay', { purchaseId, pay: { fleetId, source: 'credit' } });
+  await world.settle();
+  await charger.network.deliver(charger.atNetwork().id, 5);
+  await user.call('charge.stop', { purchaseId });
+  await world.settle();
+  await world.pay(await user.call('fleet.repay', { fleetId, amountPaise: 118_00, pay }));
+}
+
 async function contactSupport({ user, admin }: Context) {
   const { ticketId } = await user.call('ticket.open', {
     category: 'account',
@@ -214,6 +239,7 @@ export async function createActiveUser(world: World): Promise<TestUser> {
   const context = { world, user, admin };
   await fillProfile(context);
   await scanAndPay(context);
+  await runFleet(context);
   await bookCharge(context);
   await buyFuel(context);
   await swapBattery(context);

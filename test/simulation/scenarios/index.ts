@@ -1,6 +1,7 @@
 import type { Scenario } from '../context';
 import { bookCharger, bookFuel, bookParking, bookSwap } from './bookings';
 import { buyWalkUpCharge } from './charging';
+import { repayFleet } from './fleets';
 import { rentBike, requestMobileCharge, requestMobileSwap } from './hubs';
 import { orderGoods } from './shop';
 
@@ -20,4 +21,5 @@ export const customerScenarios: Scenario[] = [
   bookParking,
   requestMobileSwap,
   buyWalkUpCharge,
+  repayFleet,
 ];

@@ -3,6 +3,7 @@ import { test, type AppOptions } from '../journeys';
 import { tourAccount, tourFirstLaunch } from './account';
 import { tourBooking, tourSwapAndFuel } from './booking';
 import { tourCharging } from './charging';
+import { tourFleetDriver, tourFleetOwner } from './fleets';
 import { tourCrew, tourMobility, tourRide } from './mobility';
 import { tourShop } from './shop';
 import { TourApp, type Inspector, type Tour } from './tour';
@@ -20,6 +21,8 @@ const tours: Record<string, Tour> = {
   mobility: tourMobility,
   ride: tourRide,
   crew: tourCrew,
+  'fleet owner': tourFleetOwner,
+  'fleet driver': tourFleetDriver,
 };
 
 interface TourOptions extends Pick<AppOptions, 'viewport' | 'webGl'> {

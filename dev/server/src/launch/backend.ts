@@ -3,6 +3,7 @@ import { DevClock } from '../clock';
 import { logins, seedLogins } from '../logins';
 import { HOST, portsFrom, PROJECT_ID } from '../ports';
 import { seedWorld, staffedShowcase } from '../sample';
+import { seedFleet } from '../sample/fleet';
 import { seedHistory } from '../sample/history';
 import { loadRules } from './emulator-admin';
 import { pointAtEmulators, startEmulators } from './emulators';
@@ -50,6 +51,7 @@ export async function startBackend(life: Lifetime, { base, fresh, heapMb }: Back
   await life.step(run.saved ? 'Checking the saved world' : 'Seeding the sample world', async () => {
     await seedWorld(server, { networks, size: 'full' });
     await seedLogins(server);
+    await seedFleet(server);
   });
   if (!run.saved) {
     await life.step('Adding 90 days of history', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getOverfillRows } from '@/components/booking/words';
 import { Card } from '@/components/card';
 import { FactRows } from '@/components/fact-rows';
+import { formatPaidBy } from '@/components/fleet-payer-text';
 import { Outcome } from '@/components/outcome';
 import { sentence } from '@/i18n';
 
@@ -15,7 +16,10 @@ const marks = {
   expired: { tone: 'grey', icon: 'hourglass-outline' },
 } as const;
 
-function moneyWords({ paidPaise, keptPaise, refundedPaise }: Purchase): string {
+function moneyWords(purchase: Purchase): string {
+  const { paidPaise, keptPaise, refundedPaise } = purchase;
+  const paidBy = formatPaidBy(purchase);
+  if (paidBy) return keptPaise > 0 ? paidBy : sentence('fleets.pay.notCharged');
   if (paidPaise === 0) return sentence('booking.ending.nothingPaid');
   const figures = { paidPaise, keptPaise, refundedPaise };
   if (refundedPaise === 0) return sentence('booking.ending.allUsed', figures);

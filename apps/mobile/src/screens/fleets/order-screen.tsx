@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { isFleetChoice, type PayChoice } from '@urjapath/domain/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ import { useAction } from '@/hooks/use-action';
 import { useCheckout } from '@/hooks/use-checkout';
 import { useCountdown } from '@/hooks/use-now';
 import { usePayChoice, type PayChoiceForm } from '@/hooks/use-pay-choice';
+import { useUser } from '@/hooks/use-user';
 import { formatDistance, formatFullDateTime, formatTimer, joinFacts } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
 import { formatMemberName } from './format';
@@ -68,6 +70,8 @@ function OrderDetails({ order }: { order: FleetOrder }) {
 
 function PaymentFooter({ order, choice }: { order: FleetOrder; choice: PayChoiceForm }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useUser();
   const openCheckout = useCheckout();
   const payTask = useAction('fleet.payOrder');
   const declineTask = useAction('fleet.declineOrder');
@@ -77,7 +81,11 @@ function PaymentFooter({ order, choice }: { order: FleetOrder; choice: PayChoice
   async function payOrder(pay: PayChoice) {
     if (isFleetChoice(pay)) return;
     const outcome = await payTask.run({ purchaseId, pay });
-    if ('result' in outcome) await openCheckout(outcome.result);
+    if ('error' in outcome) return;
+    // A manager who is also the order's driver continues on its own screens.
+    if (order.userId === user?.id)
+      navigation.dispatch(StackActions.popTo('Payment', { purchaseId }));
+    await openCheckout(outcome.result);
   }
 
   return (

@@ -18,6 +18,7 @@ import { purchaseKinds } from '@/hooks/use-open-purchase';
 import { usePayChoice } from '@/hooks/use-pay-choice';
 import { buzz } from '@/utils/haptics';
 import { CancelPayment } from './cancel-payment';
+import { ManagerPayButton } from './manager-pay-button';
 import { PaymentSummary } from './payment-summary';
 import { UnheldNote } from './unheld-note';
 
@@ -85,6 +86,7 @@ export function UnpaidPage({
           onPress={() => void openCheckout(purchase)}
         />
       )}
+      <ManagerPayButton purchase={purchase} />
       <Row center>
         {isWaiting && (
           <Button
