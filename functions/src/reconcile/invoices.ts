@@ -10,7 +10,8 @@ import type { Snapshot } from './snapshot';
 export function checkInvoices(records: PurchaseRecords): Discrepancy[] {
   const { purchase, invoices, ledgerEntries } = records;
   if (!isSale(purchase)) return [];
-  const expectedCount = ledgerEntries.some(({ kind }) => kind === 'kept') ? 1 : 0;
+  const wasBilled = purchase.keptPaise > 0 || ledgerEntries.some(({ kind }) => kind === 'kept');
+  const expectedCount = wasBilled ? 1 : 0;
   // Format 1 also numbered receipts for ₹0, and they stay as issued.
   const count =
     invoices.filter((invoice) => !isNote(invoice) && invoice.bill.totalPaise > 0).length -

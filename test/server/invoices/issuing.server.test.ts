@@ -141,7 +141,7 @@ describe('monthly spending', () => {
       const { code, purchaseId } = await book({ vehicleId }, driver);
       world().clock.advance(slotStart - world().now());
       await admin.call('staff.booking.redeem', { stationId, code });
-      await admin.call('staff.booking.recordFill', { purchaseId, finalPaise });
+      await admin.call('staff.booking.recordFill', { purchaseId, finalPaise, isConfirmed: true });
     }
 
     expect((await getCurrentMonth(driver)).vehicles).toMatchObject({

@@ -18,8 +18,8 @@ import { selectBusySites, type BusySite } from './sites';
 import { buildAccount, claimOvershoots, replayStatements } from './statements';
 
 /** Business grows from the first count to the second, so the days that charts open on are the fullest. */
-const MIN_DAILY_ORDERS = 5;
-const MAX_DAILY_ORDERS = 26;
+const MIN_DAILY_ORDERS = 3;
+const MAX_DAILY_ORDERS = 21;
 
 interface HistoryOptions extends Partial<Pick<OrderContext, 'attendantIds'>> {
   providers: Gateway[];
