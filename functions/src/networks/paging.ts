@@ -1,7 +1,15 @@
-import { readNumber, readParty, sameParty, writeDateTime, type Party } from '@urjapath/domain/ocpi';
+import {
+  readFields,
+  readNumber,
+  readParty,
+  readText,
+  writeDateTime,
+  type Party,
+} from '@urjapath/domain/ocpi';
 import { networkPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import LinkHeader from 'http-link-header';
+import { digest } from '../core/ids';
 import type { Client } from './client';
 import { NetworkError } from './errors';
 import type { Module } from './records';
@@ -24,6 +32,7 @@ interface Route {
   parties: Party[];
   partyIndex: number;
   firstUrl: string;
+  firstPageDigest: string | null;
   /** No row of the earlier parties' lists can have been missed. */
   complete: boolean;
 }
@@ -55,7 +64,10 @@ export function routeCursor({ network }: Client, cursor: PageCursor, only?: Part
   if (network.hub || network.parties.length <= 1) return cursor;
   const addressed = only ? [only] : network.parties;
   const parties = addressed.map(({ countryCode, partyId }) => ({ countryCode, partyId }));
-  return { ...cursor, route: { parties, partyIndex: 0, firstUrl: cursor.url, complete: true } };
+  return {
+    ...cursor,
+    route: { parties, partyIndex: 0, firstUrl: cursor.url, firstPageDigest: null, complete: true },
+  };
 }
 
 export function firstPage(client: Client, module: Module, window?: Window, only?: Party) {
@@ -98,11 +110,10 @@ async function requestPage(client: Client, cursor: PageCursor, timeout: number):
   return { items, next: { url, pagesRead, itemsRead, total, shrank, landmark }, complete: false };
 }
 
-function hasOtherPartyItems(items: unknown[], { parties, partyIndex }: Route): boolean {
-  const others = parties.filter((_party, index) => index !== partyIndex);
-  return items
-    .map(readParty)
-    .some((owner) => owner && others.some((other) => sameParty(other, owner)));
+/** Identifies a page by its objects' ids. Null if it is empty. */
+function getPageDigest({ items }: Page): string | null {
+  const ids = items.map((item) => [readParty(item), readText(readFields(item).id)]);
+  return ids.length > 0 ? digest(ids) : null;
 }
 
 export async function fetchPage(
@@ -111,12 +122,13 @@ export async function fetchPage(
   timeout: number = networkPolicy.pageTimeout,
 ): Promise<Page> {
   const page = await requestPage(client, cursor, timeout);
-  const { route } = cursor;
-  if (!route) return page;
-  // Many platforms ignore the routing headers, so their first list already covers every party.
-  if (hasOtherPartyItems(page.items, route)) {
-    return route.partyIndex === 0 ? page : { items: [], next: null, complete: route.complete };
+  if (!cursor.route) return page;
+  const pageDigest = cursor.pagesRead === 0 ? getPageDigest(page) : null;
+  // Many platforms ignore the routing headers, and give every party the same list.
+  if (pageDigest !== null && pageDigest === cursor.route.firstPageDigest) {
+    return { items: [], next: null, complete: cursor.route.complete };
   }
+  const route = { ...cursor.route, firstPageDigest: cursor.route.firstPageDigest ?? pageDigest };
   if (page.next) return { ...page, next: { ...page.next, route } };
 
   const complete = route.complete && page.complete;

@@ -36,7 +36,7 @@ interface StoredSession {
   fields: Fields;
 }
 
-export const networkSessions = collection<Checkpoint>('networkSessions');
+const networkSessions = collection<Checkpoint>('networkSessions');
 export const meterPatches = collection<{ id: string; meterPatch?: MeterPatch }>('sessions');
 
 const caches = new WeakMap<Server, { checkpoints: Map<string, Checkpoint>; characters: number }>();

@@ -9,7 +9,12 @@ import { useGuestPurchases, usePurchaseRequest } from './use-purchase';
 import { useRequest } from './use-request';
 import { useUser } from './use-user';
 
-const RUNNING = ['starting', 'active', 'stopping'] as const satisfies SessionStatus[];
+const RUNNING = [
+  'awaiting_confirmation',
+  'starting',
+  'active',
+  'stopping',
+] as const satisfies SessionStatus[];
 const MAX_SHOWN = 2;
 
 export type RunningSession = Session & { status: (typeof RUNNING)[number] };

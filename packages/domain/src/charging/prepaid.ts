@@ -10,7 +10,7 @@ import {
 } from '../tariffs';
 import type { ChargeTarget } from './model';
 
-export interface LevelAmount {
+interface LevelAmount {
   batteryKwh: number;
   fromPercent: number;
   toPercent: number;
