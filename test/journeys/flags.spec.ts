@@ -20,6 +20,7 @@ const FEATURES: Record<FlagName, { menuTitles: string[]; requests: RequestName[]
     menuTitles: ['Shared bikes and cars'],
     requests: ['ride.hubs', 'ride.lookUp', 'ride.buy'],
   },
+  fleets: { menuTitles: ['Fleets'], requests: ['fleet.create', 'fleet.invite'] },
 };
 
 const ALL_MENU_TITLES = Object.values(FEATURES).flatMap((feature) => feature.menuTitles);

@@ -92,12 +92,14 @@ export async function failSession(work: Work, paid: Session, failure: SessionFai
     return session;
   }
   const isCancelled = isDriverFailure(failure) && failure !== 'not_plugged_in';
-  const { quote } = await settle(work, session.id, {
+  const { quote, funding } = await settle(work, session.id, {
     bill: emptyBill,
     status: isCancelled ? 'cancelled' : 'failed',
     reason: 'not_delivered',
   });
-  await alertDriver(work, session, 'session_failed', { refundPaise: quote.totalPaise });
+  await alertDriver(work, session, 'session_failed', {
+    refundPaise: funding ? 0 : quote.totalPaise,
+  });
   await work.emit(sessionEnded, session);
   return session;
 }

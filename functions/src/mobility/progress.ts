@@ -103,6 +103,7 @@ function lastWord({ status, failure }: MobilityRequest): MobilityAlertCode {
 export async function closeSettledJob(work: Work, purchase: Purchase): Promise<void> {
   const job = await closeJob(work, purchase);
   const { keptPaise, funding } = purchase;
-  const refundedPaise = funding && job.status === 'completed' ? 0 : purchase.refundedPaise;
+  // A fleet order's refund is not the driver's.
+  const refundedPaise = funding ? 0 : purchase.refundedPaise;
   await tellDriver(work, job, lastWord(job), { keptPaise, refundedPaise });
 }

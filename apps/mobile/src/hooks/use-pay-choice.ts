@@ -1,5 +1,5 @@
 import { parseDecimal, parseName, parsePhone } from '@urjapath/domain/input';
-import type { Customer, PaymentMethod } from '@urjapath/domain/purchases';
+import type { Customer, CustomerField, PaymentMethod } from '@urjapath/domain/purchases';
 import { fleetChoice, providerChoice, type PayChoice } from '@urjapath/domain/requests';
 import { useState } from 'react';
 import { useForm, type FieldErrors, type Resolver } from 'react-hook-form';
@@ -9,7 +9,7 @@ import { useSetting } from './use-setting';
 import { useUser } from './use-user';
 
 type PayerDetails = Customer & { odometerKm?: number };
-type DetailName = keyof PayerDetails;
+type DetailName = CustomerField | 'odometerKm';
 type TypedDetails = Record<DetailName, string>;
 
 function parseOdometer(text: string): number | undefined {

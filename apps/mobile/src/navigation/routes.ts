@@ -111,8 +111,8 @@ export const routes: { [Name in RouteName]: Route<Name> } = {
   // No flag: a paid job can be finished after the feature is switched off.
   CrewJob: { getComponent: () => CrewJobScreen, role: 'crew' },
 
+  Fleets: { getComponent: () => FleetsScreen, flag: 'fleets' },
   // No flag: a fleet can pay what it owes after the feature is switched off.
-  Fleets: { getComponent: () => FleetsScreen },
   Fleet: { getComponent: () => FleetScreen },
   FleetSettings: { getComponent: () => FleetSettingsScreen },
   FleetMembers: { getComponent: () => FleetMembersScreen },

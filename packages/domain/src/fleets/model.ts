@@ -5,7 +5,7 @@ import type { Instant } from '../time';
 import type { Vehicle } from '../vehicles';
 
 /** What changed a fleet's balance in one month. Both amounts are net of what was given back. */
-export interface BalanceChange {
+interface BalanceChange {
   chargedPaise?: Paise;
   paidPaise?: Paise;
 }

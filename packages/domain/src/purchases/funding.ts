@@ -2,7 +2,7 @@ import type { LegalDetails } from '../flags';
 
 /** `credit` is the fleet's credit line. `manager` is one manager's payment for one order. */
 export const fundingSources = ['credit', 'manager'] as const;
-export type FundingSource = (typeof fundingSources)[number];
+type FundingSource = (typeof fundingSources)[number];
 
 export type FleetAnomaly = 'over_capacity' | 'odometer_rollback' | 'unusual_mileage';
 

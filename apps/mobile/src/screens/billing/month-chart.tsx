@@ -13,7 +13,7 @@ export const metricFormatters = { spentPaise: formatRupees, energyWh: formatEner
 export type Metric = keyof typeof metricFormatters;
 
 /** A month with only refunds has a negative `value`, which gives a length of 0%. */
-export function getBarLength(value: number, maxValue: number): `${number}%` {
+function getBarLength(value: number, maxValue: number): `${number}%` {
   return `${value > 0 ? (100 * value) / maxValue : 0}%`;
 }
 

@@ -20,7 +20,6 @@ import { Row } from '@/components/stack';
 import { TaskSheet } from '@/components/task-sheet';
 import { vehicleName } from '@/components/vehicle-words';
 import { useAction } from '@/hooks/use-action';
-import { useFlags } from '@/hooks/use-flags';
 import { useFleetInvitations, useFleetMemberships } from '@/hooks/use-fleet-memberships';
 import { useFleetVehicles } from '@/hooks/use-vehicles';
 import { describeFailure, joinFacts } from '@/i18n';
@@ -122,7 +121,7 @@ function FleetsPage() {
   const memberships = useFleetMemberships();
   const invitations = useFleetInvitations();
   const isEmpty = !memberships.data?.length && invitations.length === 0;
-  const footer = useFlags().isOn('fleets') && (
+  const footer = (
     <Footer>
       <Button
         kind={isEmpty ? 'main' : 'outline'}
