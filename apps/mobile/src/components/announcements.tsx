@@ -11,6 +11,7 @@ import { ScrollView, useWindowDimensions } from 'react-native';
 import { useFlags } from '@/hooks/use-flags';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
+import { useTheme } from '@/theme';
 import { Button } from './button';
 import { Note } from './note';
 
@@ -66,6 +67,7 @@ export function PlatformAnnouncement() {
   const { t } = useTranslation();
   const { settings } = useFlags();
   const now = useNow();
+  const { radius } = useTheme();
   const { height } = useWindowDimensions();
   const [closedIds, setClosedIds] = useState<string[]>([]);
   const announcement = listActiveAnnouncements(settings, now).find(
@@ -73,7 +75,10 @@ export function PlatformAnnouncement() {
   );
   if (!announcement) return null;
   return (
-    <ScrollView style={{ flexGrow: 0, maxHeight: height * MAX_HEIGHT_RATIO }}>
+    <ScrollView
+      persistentScrollbar
+      style={{ flexGrow: 0, borderRadius: radius.control, maxHeight: height * MAX_HEIGHT_RATIO }}
+    >
       <AnnouncementNote title={t('station.platformMessage')} announcement={announcement}>
         <Button
           kind="outline"

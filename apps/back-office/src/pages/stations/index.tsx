@@ -113,13 +113,15 @@ export default function StationsPage() {
           onChange={setKind}
         />
         {role === 'admin' && (
-          <FilterChips
-            label={t('stations.source')}
-            options={[false, true]}
-            value={isListed}
-            getLabel={(option) => t(option ? 'stations.health.listed' : 'stations.partners')}
-            onChange={setIsListed}
-          />
+          <div className="md:border-l md:pl-2">
+            <FilterChips
+              label={t('stations.source')}
+              options={[false, true]}
+              value={isListed}
+              getLabel={(option) => t(option ? 'stations.health.listed' : 'stations.partners')}
+              onChange={setIsListed}
+            />
+          </div>
         )}
       </Toolbar>
       <PagedTable
