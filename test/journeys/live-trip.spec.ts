@@ -1,5 +1,10 @@
 import { MINUTE } from '@urjapath/domain/time';
-import { findReplacementStop, getRoutePoint } from '@urjapath/domain/trips';
+import {
+  bookingFor,
+  connectorFor,
+  findReplacementStop,
+  getRoutePoint,
+} from '@urjapath/domain/trips';
 import { checkpoint, expect, goOffline, goOnline, relaunch, test } from '../support/journeys';
 import { button, deliver, factRow, group, heading, shown } from '../support/journeys/charging';
 import {
@@ -34,11 +39,37 @@ test(
     const plan = await planTrip(page);
     const failed = plan.stops[0]!;
 
+    await test.step('a stop whose bay is taken books another, at the planned time and cost', async () => {
+      const { stationId, startAt } = bookingFor(failed);
+      const bay = connectorFor(
+        failed.station,
+        await backend.list(`stations/${stationId}/connectors`),
+      )!;
+      const rival = await backend.driver({ vehicles: [{}] });
+      await rival.call('booking.buy', {
+        stationId,
+        vehicleId: rival.vehicles[0]!.id,
+        wanted: { type: 'charge', connectorId: bay.id },
+        slotStart: startAt,
+        slotMinutes: 30,
+        pay: { providerId: 'koyal' },
+      });
+      await getStopButton(page, 1, 'Book this stop').click();
+      await expect(shown(page, /^Planned arrival/)).toBeVisible();
+      await expect(factRow(page, 'Cost in your plan')).toContainText(
+        `₹${Math.round(failed.costPaise! / 100)}`,
+      );
+      await payForStop(page);
+      const [booking] = await listBookings();
+      expect(booking.slotStart).toBe(startAt);
+      expect(booking.connector.evseKey).not.toBe(bay.evseKey);
+    });
+
     await test.step('a booked stop says so, and cannot be bought twice', async () => {
-      await bookStop(page, 1);
       await bookStop(page, 2);
       await expect(getStopButton(page, 1, 'Book this stop')).toBeHidden();
       await expect(getStopButton(page, 1, /^Booked, \d+:\d+ [ap]m.*network/)).toBeVisible();
+      await getStopButton(page, 1, /^Booked, /).scrollIntoViewIfNeeded();
       await checkpoint(page, 'trip stop booked');
     });
 
@@ -156,7 +187,9 @@ test(
   async ({ openApp, backend }) => {
     test.slow();
     await backend.advanceTo('07:00');
-    const driver = await backend.driver({ vehicles: [{ kind: 'cng', label: 'Ertiga' }] });
+    const driver = await backend.driver({
+      vehicles: [{ kind: 'cng', label: 'Ertiga', batteryKwh: null }],
+    });
     await backend.db.doc(`users/${driver.userId}`).set({ mode: 'fuel' }, { merge: true });
     const page = await openApp({ as: driver, preferences: { mode: 'fuel' } });
     await expect(page.getByRole('tab')).toHaveText([/Map/, /Trips/, /Scan/, /Orders/, /Account/]);
@@ -183,6 +216,7 @@ test(
     await test.step('a fill books with nothing to enter', async () => {
       const index = plan.stops.findLastIndex((stop) => stop.station.bookable);
       await bookStop(page, index + 1);
+      await getStopButton(page, index + 1, /^Booked, /).scrollIntoViewIfNeeded();
       await checkpoint(page, 'fuel trip stop');
       expect(await backend.list('bookings')).toContainEqual(
         expect.objectContaining({ userId: driver.userId, fuel: 'cng', tripId: expect.any(String) }),

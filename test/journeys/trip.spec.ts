@@ -90,7 +90,7 @@ test(
       await expect(getField(page, 'To')).toHaveValue('Chennai');
       await button(page, /Last plan/).click();
       await expect(group(page, 'Stop 1')).toContainText(stop.station.name);
-      await expect(bookFirstStop(page)).toBeDisabled();
+      await expect(getStopButton(page, 1, /^Booked, /)).toBeVisible();
       await shown(page, 'Your minimum, 20%').scrollIntoViewIfNeeded();
       await checkpoint(page, 'trip plan offline');
     });
@@ -191,7 +191,15 @@ test(
       .getByRole('button')
       .last()
       .click({ clickCount: 3, delay: 30 });
+    await button(page, /^Departure/).click();
+    const choices = page.getByRole('dialog').getByRole('checkbox');
+    await choices
+      .filter({ hasNotText: /\d:\d\d/ })
+      .last()
+      .click();
+    await choices.last().click();
     const { stops, end } = await planTrip(page);
+    await expect(group(page, 'Stop 2')).toContainText('Booking opens on');
     expect(Math.max(...[...stops, end].map(({ leg }) => leg.minutes))).toBeLessThanOrEqual(180);
 
     await test.step('the cheapest plan is beside the fastest', async () => {

@@ -1,4 +1,5 @@
 import { tripPolicy } from '../policy';
+import { MINUTE } from '../time';
 import { totalsOf, type Trip, type TripAnswer, type TripGoal, type TripPlan } from '../trips';
 import type { Vehicle } from '../vehicles';
 import type { Atlas } from './atlas';
@@ -19,16 +20,19 @@ export function planWithAlternatives(atlas: Atlas, trip: Trip, vehicle: Vehicle)
   if (trip.isUnderWay || fastest.stops.length === 0) return { plan: fastest, alternatives: [] };
 
   const plans = [fastest];
+  const maxPetrolKm = Math.ceil(totalsOf(fastest).petrolKm);
   function addPlan(goal: TripGoal): void {
     const other = planTrip(atlas, trip, vehicle, { goal });
-    if ('plan' in other) plans.push(other.plan);
+    // Petrol has no price in a plan, so burning more of it would pass for a saving.
+    if ('plan' in other && totalsOf(other.plan).petrolKm <= maxPetrolKm) plans.push(other.plan);
   }
   if (fastest.alongRoute.some(({ station }) => station.price)) addPlan('cheapest');
   if (fastest.stops.length > 1) addPlan('fewest_stops');
 
   const minSaving = (plan: TripPlan) => (plan === fastest ? 0 : tripPolicy.minSavingPaise);
   const winners: [TripGoal, TripPlan | undefined][] = [
-    ['fastest', fastest],
+    // Another plan can arrive sooner by using a station that the penalties weigh against.
+    ['fastest', leastBy(plans, ({ end }) => Math.round((end.arriveAt - trip.departAt) / MINUTE))],
     [
       'cheapest',
       leastBy(

@@ -4,6 +4,7 @@ import { MINUTE } from '@urjapath/domain/time';
 import {
   bookingFor,
   estimateLevel,
+  extrapolateProgress,
   findReplacementStop,
   forecastTrip,
   getNextTarget,
@@ -96,6 +97,13 @@ describe('progress', () => {
     const outward: [Km, number][] = [[[40, 0], 45]];
     expect(getNextTarget(roundTrip, drive(outward, [], roundTrip)).name).toBe('Turn');
     expect(drive([...outward, [[30, 0], 105]], [], roundTrip).atKm).toBeCloseTo(90, 0);
+  });
+
+  test.each([
+    [60, 52],
+    [600, 150],
+  ])('after %i minutes with no position, a replan starts at km %i', (minutes, expectedKm) => {
+    expect(extrapolateProgress(plan, drive([]), getTime(minutes)).atKm).toBeCloseTo(expectedKm, 0);
   });
 
   test('passing a failed stop adds no charge', () => {

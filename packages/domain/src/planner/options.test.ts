@@ -201,6 +201,12 @@ describe('fuel', () => {
     expect(totalsOf(plan).petrolKm).toBeCloseTo(30, 0);
   });
 
+  test('no alternative saves money or stops by burning more petrol', () => {
+    const trip = tripTo([600, 0], { tank: { rangeKm: 200, kmPerUnit: 25, petrolKm: 600 } });
+    const atlas = atlasOf([main], createPumps(140, 370, 500));
+    expect(planWithAlternatives(atlas, trip, cngCar)).toMatchObject({ alternatives: [] });
+  });
+
   test('petrol that covers each gap, but not both, makes no plan', () => {
     expect(planOnCng(createPumps(180), 70)).toHaveProperty('gap');
   });

@@ -106,7 +106,7 @@ export const liveTripPolicy = {
     minRatio: 0.5,
     maxRatio: 1.75,
   },
-  /** A shorter wait for a slot is not worth one of its few moves. */
+  /** A shorter wait, for a slot or for opening time, is not worth a move or another stop. */
   maxEarlyArrival: 30 * MINUTE,
   /** A booking's last move is offered only this close to its slot, while cancelling is still free. */
   lastMoveWithin: bookingPolicy.freeCancelBefore + 15 * MINUTE,

@@ -161,5 +161,5 @@ export interface TripGap {
   nearest?: { station: TripStation; km: number };
 }
 
-/** `plan` is the fastest. An alternative is cheaper, or has fewer stops. */
+/** `plan` is the best in time and penalties. An alternative is cheaper, or has fewer stops. */
 export type TripAnswer = { plan: TripPlan; alternatives: TripPlan[] } | { gap: TripGap };

@@ -151,6 +151,28 @@ export function recordPosition(
   return { ...progress, pace: samplePace(plan, progress.pace, atKm, now) };
 }
 
+export function isPositionStale({ locatedAt }: TripProgress, now: Instant): boolean {
+  return now - locatedAt >= liveTripPolicy.positionStaleAfter;
+}
+
+/** With a stale position, the driver is taken to have driven on at their pace, up to the next stop. */
+export function extrapolateProgress(
+  plan: TripPlan,
+  progress: TripProgress,
+  now: Instant,
+): TripProgress {
+  if (!isPositionStale(progress, now) || progress.arrivedAt !== null) return progress;
+  const drivenMinutes = (now - progress.locatedAt) / MINUTE / getPaceRatio(progress);
+  const reached = getRoutePoint(
+    plan,
+    getRoutePoint(plan, progress.atKm).minutes + drivenMinutes,
+    'minutes',
+  );
+  const next = plan.stops[progress.stopIndex] ?? plan.end;
+  const { lat, lng, km } = getRoutePoint(plan, Math.min(reached.km, next.atKm));
+  return { ...progress, position: { lat, lng }, atKm: km, locatedAt: now };
+}
+
 /** The next via point or stop, or else the destination. */
 export function getNextTarget(
   { trip, stops, end, viaKm }: TripPlan,

@@ -35,13 +35,17 @@ function interpolate(from: RoutePoint, to: RoutePoint, share: number): RoutePoin
   return { lat: mix('lat'), lng: mix('lng'), km: mix('km'), minutes: mix('minutes') };
 }
 
-/** `km` is clamped to the route. */
-export function getRoutePoint({ route }: TripPlan, km: number): RoutePoint {
-  const index = route.findIndex((point) => point.km > km);
+/** The point that is `value` km or minutes from the origin, or else the nearer end. */
+export function getRoutePoint(
+  { route }: TripPlan,
+  value: number,
+  unit: 'km' | 'minutes' = 'km',
+): RoutePoint {
+  const index = route.findIndex((point) => point[unit] > value);
   const to = route.at(index);
   if (!to) throw new Error('plan.route is empty.');
   const from = route[index - 1];
-  return from ? interpolate(from, to, (km - from.km) / (to.km - from.km)) : to;
+  return from ? interpolate(from, to, (value - from[unit]) / (to[unit] - from[unit])) : to;
 }
 
 /** The point between `fromKm` and `toKm` that is nearest to `position`. Of two passes, the first. */

@@ -3,7 +3,7 @@ import { distanceKm } from '../geo';
 import { sumBy } from '../groups';
 import type { Paise } from '../money';
 import { bookingPolicy, chargingPolicy, tripPolicy } from '../policy';
-import type { Connector, Mode } from '../stations';
+import { getStartBlocker, type Connector, type Mode } from '../stations';
 import { MINUTE } from '../time';
 import { fitOf, type Vehicle } from '../vehicles';
 import { getReadyTime } from './forecast';
@@ -75,7 +75,7 @@ export function bookingFor(stop: TripStop) {
 export function connectorFor({ gun }: TripStation, connectors: Connector[]): Connector | undefined {
   const unlike = ({ powerKw }: Connector) => Math.abs(powerKw - (gun?.powerKw ?? 0));
   return connectors
-    .filter(({ standard }) => standard === gun?.standard)
+    .filter((connector) => connector.standard === gun?.standard && !getStartBlocker(connector))
     .filter(({ status, tariffIds }) => status !== 'outoforder' && tariffIds.length > 0)
     .sort((a, b) => unlike(a) - unlike(b))[0];
 }

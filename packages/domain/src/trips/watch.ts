@@ -33,7 +33,8 @@ export function hasStopFailed(
   if (!station) return true;
   if (station.source === 'listed' || station.unseen) return false;
   const isOpen = (at: Instant) => isOpenAt(station.hours, at, station.timeZone);
-  if (!isOpen(Math.max(readyAt, now))) return true;
+  const arriveAt = Math.max(readyAt, now);
+  if (!isOpen(arriveAt) && !isOpen(arriveAt + liveTripPolicy.maxEarlyArrival)) return true;
   if (fuel) return !station.fuels.some((offer) => offer.fuel === fuel && offer.available);
   if (!gun) {
     return !station.packs.some(

@@ -11,6 +11,7 @@ import { NavigateButton } from '@/components/station/navigate-button';
 import { Text } from '@/components/text';
 import { useOnline } from '@/hooks/use-online';
 import { describeFailure, formatDateTime, formatDistance, joinFacts } from '@/i18n';
+import { StalePositionNote } from './stale-position-note';
 import type { CurrentTrip } from './use-current-trip';
 import type { Replacement } from './use-replacement';
 import { describeBackup, percentWords, serviceIcon, serviceWords } from './words';
@@ -56,6 +57,7 @@ function PlanOffer({ trip, replacement, plan }: Props & { plan: TripPlan }) {
           text={t('trips.replacement.level', { charge: percentWords(plan.trip.startPercent) })}
         />
       )}
+      <StalePositionNote trip={trip} />
       {trip.bookingsAhead.some((other) => other !== booking) && (
         <IconLine icon="time-outline" text={t('trips.replacement.moves')} />
       )}

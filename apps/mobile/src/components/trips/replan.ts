@@ -1,4 +1,9 @@
-import { estimateSafeLevel, listReplanAttempts, type PlanChange } from '@urjapath/domain/trips';
+import {
+  estimateSafeLevel,
+  extrapolateProgress,
+  listReplanAttempts,
+  type PlanChange,
+} from '@urjapath/domain/trips';
 import { i18n } from '@/i18n';
 import type { CurrentTrip } from './use-current-trip';
 
@@ -9,7 +14,8 @@ export type TripChange = Pick<PlanChange, 'avoidedStationIds' | 'substitute'> & 
 
 /** Every replan keeps the booked stops if it can, and avoids the failed ones. */
 export function listAttempts(trip: CurrentTrip, change: TripChange) {
-  const { plan, progress, bookingsAhead, failedStationIds } = trip;
+  const { plan, bookingsAhead, failedStationIds, now } = trip;
+  const progress = trip.progress && extrapolateProgress(plan, trip.progress, now);
   return listReplanAttempts(plan, {
     bookedStationIds: bookingsAhead.map(({ stationId }) => stationId),
     avoidedStationIds: [...failedStationIds, ...(change.avoidedStationIds ?? [])],

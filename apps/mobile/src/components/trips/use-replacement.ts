@@ -1,12 +1,18 @@
 import { liveTripPolicy } from '@urjapath/domain/policy';
 import { findReplacementStop, type TripAnswer } from '@urjapath/domain/trips';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useOnline } from '@/hooks/use-online';
 import { useTask } from '@/hooks/use-task';
 import { findReplan, replaceStop } from '@/services/trips';
 import { listAttempts } from './replan';
 import { useBookStop } from './use-book-stop';
 import type { CurrentTrip } from './use-current-trip';
+
+interface SearchKey {
+  failureKey: string;
+  /** Counts up as the driver goes, so that the offer is from where they are. */
+  stretch: number;
+}
 
 /** Searches for a plan without the stop `stopIndex`, and offers it. Null for an index of -1. */
 export function useReplacement(trip: CurrentTrip, stopIndex: number) {
@@ -15,24 +21,29 @@ export function useReplacement(trip: CurrentTrip, stopIndex: number) {
   const bookStop = useBookStop(plan);
   const failed = plan.stops[stopIndex];
   const booking = trip.bookings[stopIndex] ?? null;
-  const [response, setResponse] = useState<{ failureKey: string; answer: TripAnswer }>();
+  const [response, setResponse] = useState<SearchKey & { answer: TripAnswer }>();
+  const latestKey = useRef<SearchKey>(null);
 
   const failureKey = `${plan.plannedAt} ${failed?.station.id} ${failedStationIds.join()}`;
   const stretch = Math.floor((progress?.atKm ?? 0) / liveTripPolicy.replacementValidKm);
   // Where only the booked charger broke, another at the same station is the best replacement.
   const avoidedStationIds = failed && booking?.trouble !== 'broken' ? [failed.station.id] : [];
-  const search = useTask(async (key: string) => {
+  const search = useTask(async (key: SearchKey) => {
+    latestKey.current = key;
     const answer = await findReplan(listAttempts(trip, { avoidedStationIds }));
-    setResponse({ failureKey: key, answer });
+    // Responses can arrive out of order.
+    if (key === latestKey.current) setResponse({ ...key, answer });
   });
-  const startSearch = useEffectEvent(() => {
-    if (failed) void search.run(failureKey);
-  });
+  function runSearch() {
+    if (failed) void search.run({ failureKey, stretch });
+  }
+  const startSearch = useEffectEvent(runSearch);
   useEffect(() => {
     if (online) startSearch();
   }, [failureKey, stretch, online]);
 
-  const answer = online && response?.failureKey === failureKey ? response.answer : null;
+  const isCurrent = response?.failureKey === failureKey && stretch - response.stretch <= 1;
+  const answer = online && isCurrent ? response.answer : null;
   const found = answer && 'plan' in answer ? answer : null;
   const stop = failed && found ? findReplacementStop(plan, found.plan, failed) : null;
   const accept = useTask(async () => {
@@ -57,7 +68,7 @@ export function useReplacement(trip: CurrentTrip, stopIndex: number) {
     /** No search is possible, so the stop's stored backup is all there is. */
     isUnavailable: !online || (!answer && search.error !== null),
     error: accept.error ?? (answer ? null : search.error),
-    retry: () => void search.run(failureKey),
+    retry: runSearch,
     accept,
   };
 }

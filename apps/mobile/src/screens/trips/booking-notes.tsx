@@ -14,7 +14,10 @@ export function BookingNotes({ trip }: { trip: CurrentTrip }) {
   const navigation = useNavigation();
   const [isMoving, setMoving] = useState(false);
   const { plan, progress, bookings, bookingsAhead, unusedBookings, now } = trip;
-  const misfits = listMisfitBookings(plan, progress, bookings, now);
+  // From a failed stop on, its replacement decides the times.
+  const misfits = listMisfitBookings(plan, progress, bookings, now).filter(
+    ({ stopIndex }) => trip.failedIndex < 0 || stopIndex < trip.failedIndex,
+  );
   const misfit = findPressingMisfit(misfits, trip.stopIndex);
   const canMove = progress && bookingsAhead.some(({ state }) => state === 'confirmed');
   const openSheet = () => setMoving(true);

@@ -22,14 +22,15 @@ export function PlanChoices({ plan }: { plan: TripPlan }) {
         const isSelected = goals[0] === plan.goals[0];
         return (
           <Tappable
-            key={goals[0]}
+            key={goals.join()}
             role="radio"
             aria-checked={isSelected}
             style={[styles.tile, isSelected && styles.selected]}
             onPress={() => choose(choice)}
           >
             <Text variant="note" bold color={isSelected ? 'green' : 'quiet'}>
-              {joinFacts(goals.map((goal) => t(`trips.goals.${goal}`)))}
+              {joinFacts(goals.map((goal) => t(`trips.goals.${goal}`))) ||
+                t('trips.goals.recommended')}
             </Text>
             <Text bold>{formatDuration(end.arriveAt - trip.departAt)}</Text>
             <Text>{unpricedStops > 0 ? t('trips.plan.costUnknown') : costWords(costPaise)}</Text>

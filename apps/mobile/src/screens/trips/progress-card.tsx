@@ -1,5 +1,9 @@
-import { liveTripPolicy } from '@urjapath/domain/policy';
-import { estimateLevel, isRunningLow, type TripProgress } from '@urjapath/domain/trips';
+import {
+  estimateLevel,
+  isPositionStale,
+  isRunningLow,
+  type TripProgress,
+} from '@urjapath/domain/trips';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -27,11 +31,11 @@ function getAdviceKey({ trip: { plan, forecast }, progress }: Props) {
   return progress.level.isAssumed ? 'assumedLevel' : null;
 }
 
-function LocationNote({ trip: { now }, progress: { locatedAt } }: Props) {
+function LocationNote({ trip: { now }, progress }: Props) {
   const { t } = useTranslation();
   const { permission, locate, locating } = useLocation();
   const isDenied = permission !== 'granted' && permission !== 'unknown';
-  if (!isDenied && now - locatedAt < liveTripPolicy.positionStaleAfter) return null;
+  if (!isDenied && !isPositionStale(progress, now)) return null;
   return (
     <Note icon="locate" message={t('trips.live.noPosition')}>
       <Button

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/field';
 import { TaskSheet } from '@/components/task-sheet';
+import { StalePositionNote } from '@/components/trips/stale-position-note';
 import type { CurrentTrip } from '@/components/trips/use-current-trip';
 import { useChangePlan } from './use-trips';
 
@@ -44,6 +45,7 @@ export function ReplanSheet({ trip, estimate, onClose }: Props) {
         onChangeText={setText}
         onSubmitEditing={replan}
       />
+      <StalePositionNote trip={trip} />
     </TaskSheet>
   );
 }
