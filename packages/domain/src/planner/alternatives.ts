@@ -40,7 +40,7 @@ export function planWithAlternatives(atlas: Atlas, trip: Trip, vehicle: Vehicle)
         (plan) => getComparableCost(plan) + minSaving(plan),
       ),
     ],
-    ['fewest_stops', leastBy(plans, ({ stops }) => stops.length)],
+    ['fewest_stops', leastBy(plans, (plan) => totalsOf(plan).stopCount)],
   ];
   const addGoals = (plan: TripPlan): TripPlan => ({
     ...plan,

@@ -19,9 +19,14 @@ export interface Loosening {
   maxLabels: number;
 }
 
-const DEFAULT_LOOSENING: Loosening = {
+const FASTEST_LOOSENING: Loosening = {
   slack: { minutes: 0.1, shareOfRange: 0.001, minutesSinceBreak: 0.5 },
   maxLabels: 150_000,
+};
+/** The other goals have weaker bounds, and would take several times as long. */
+const ALTERNATIVE_LOOSENING: Loosening = {
+  slack: { minutes: 0.5, shareOfRange: 0.002, minutesSinceBreak: 2 },
+  maxLabels: 50_000,
 };
 /**
  * At a closed gate, time and penalties cannot be traded for each other. So until a place has this
@@ -133,7 +138,10 @@ function quickest(course: Course, { slack, maxLabels }: Loosening): (haste: numb
 }
 
 /** The label that arrives at the least cost. Where none can, `reached` has every stop within reach. */
-export function search(course: Course, loosening = DEFAULT_LOOSENING): ReturnType<typeof explore> {
+export function search(
+  course: Course,
+  loosening = course.options.goal === 'fastest' ? FASTEST_LOOSENING : ALTERNATIVE_LOOSENING,
+): ReturnType<typeof explore> {
   const candidates = candidatesOf(course);
   const possible = explore(course, candidates, anyWay(course));
   if (!possible.arrived) return possible;

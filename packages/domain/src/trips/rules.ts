@@ -41,6 +41,8 @@ export function getStopType({ gun, fuel }: StopService) {
 export function totalsOf({ stops, end }: TripPlan) {
   return {
     estimatedKm: sumBy([...stops, end], ({ leg }) => leg.estimatedKm),
+    /** Roadside breaks included. */
+    stopCount: stops.length + sumBy([...stops, end], ({ leg }) => leg.breakCount),
     petrolKm: sumBy([...stops, end], ({ leg }) => leg.petrolKm),
     stoppedMinutes: sumBy(stops, (stop) => stop.waitMinutes + stop.minutes),
     costPaise: sumBy(stops, (stop) => stop.costPaise ?? 0),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tappable } from '@/components/tappable';
 import { Text } from '@/components/text';
-import { costWords } from '@/components/trips/words';
+import { costWords, percentWords } from '@/components/trips/words';
 import { formatDuration, joinFacts } from '@/i18n';
 import { makeStyles } from '@/theme';
 import { usePlanChoices } from './use-trips';
@@ -17,8 +17,8 @@ export function PlanChoices({ plan }: { plan: TripPlan }) {
   return (
     <View role="radiogroup" aria-label={t('trips.goals.title')} style={styles.row}>
       {choices.map((choice) => {
-        const { goals, stops, end, trip } = choice;
-        const { costPaise, unpricedStops } = totalsOf(choice);
+        const { goals, end, trip } = choice;
+        const { costPaise, unpricedStops, stopCount } = totalsOf(choice);
         const isSelected = goals[0] === plan.goals[0];
         return (
           <Tappable
@@ -34,7 +34,13 @@ export function PlanChoices({ plan }: { plan: TripPlan }) {
             </Text>
             <Text bold>{formatDuration(end.arriveAt - trip.departAt)}</Text>
             <Text>{unpricedStops > 0 ? t('trips.plan.costUnknown') : costWords(costPaise)}</Text>
-            <Text>{t('trips.plan.stopCount', { count: stops.length })}</Text>
+            <Text>{t('trips.plan.stopCount', { count: stopCount })}</Text>
+            {/* Every stop fills the tank, so a plan can cost less by arriving emptier. */}
+            {trip.tank && (
+              <Text variant="note">
+                {joinFacts([t('trips.modes.fuel.endPercent'), percentWords(end.arrivePercent)])}
+              </Text>
+            )}
           </Tappable>
         );
       })}
