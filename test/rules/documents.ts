@@ -13,6 +13,8 @@ export const validDocuments = {
   trip: {
     ...settingsOf(tripTo([300, 0])),
     vias: Array(5).fill({ name: 'Via', lat: 15, lng: 76 }),
+    endPercent: 30,
+    breakHours: 2,
     tank: { rangeKm: 225, kmPerUnit: 25, petrolKm: 300 },
     savedAt: 1,
   },

@@ -10,6 +10,7 @@ import { cancelBooking, termsNow } from './cancel';
 import { followNetworkHold } from './charger';
 import { counterHandlers } from './counter';
 import { bookingDeadline, ownBooking } from './deadline';
+import { followTripFailures } from './excuses';
 import { moveBooking } from './move';
 import { followCompletedServices } from './same-service';
 import { buyBooking } from './sell';
@@ -64,5 +65,6 @@ export const slotBooking: Feature = {
     followSessionEnds,
     followAbandonedStarts,
     followCompletedServices,
+    followTripFailures,
   ],
 };

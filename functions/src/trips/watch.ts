@@ -5,6 +5,7 @@ import { sendAlert } from '../alerts/send';
 import { collection, readAll } from '../core/collection';
 import { task } from '../core/outbox';
 import type { Server } from '../core/server';
+import { topic } from '../core/topic';
 import { Work } from '../core/work';
 import { evseChanged } from '../stations/events';
 import { connectorsOf, stations } from '../stations/records';
@@ -26,6 +27,10 @@ interface TripWatch {
 }
 
 const tripWatches = collection<TripWatch>('tripWatches');
+
+export const tripStopFailed = topic<{ userId: string; tripId: string; laterStationIds: string[] }>(
+  'trip.stopFailed',
+);
 
 export async function watchTrip(work: Work, userId: string, tripId: string, stops: WatchedStop[]) {
   const last = stops.at(-1);
@@ -82,8 +87,11 @@ export async function reviewTripStop(work: Work, userId: string, stationId: stri
     ...watch,
     failedStationIds: hasFailed ? [...otherIds, stationId] : otherIds,
   });
-  if (hasFailed) await alertDriver(work, watch, stop);
-  return hasFailed;
+  if (!hasFailed) return false;
+  const laterStationIds = watch.stationIds.slice(watch.stationIds.indexOf(stationId) + 1);
+  await work.emit(tripStopFailed, { userId, tripId: watch.tripId, laterStationIds });
+  await alertDriver(work, watch, stop);
+  return true;
 }
 
 const queryWatches = ({ db }: Server, stationId: string) =>

@@ -19,16 +19,14 @@ beforeAll(async () => {
 
 const takeSite = () => unusedSites.pop()!;
 
-function watchStop(driver: TestUser, stationId: string, fields: Partial<WatchedStop> = {}) {
+function createStop(stationId: string, fields: Partial<WatchedStop> = {}): WatchedStop {
   const service = { gun: { standard: 'ccs2', powerKw: 60 }, fuel: null, packType: null } as const;
-  const stop = {
-    ...service,
-    stationId,
-    name: 'Dhaba',
-    readyAt: world().now() + 3 * HOUR,
-    backupId: null,
-  };
-  return driver.call('trip.watch', { tripId: 'trip', stops: [{ ...stop, ...fields }] });
+  const readyAt = world().now() + 3 * HOUR;
+  return { ...service, stationId, name: 'Dhaba', readyAt, backupId: null, ...fields };
+}
+
+function watchStop(driver: TestUser, stationId: string, fields?: Partial<WatchedStop>) {
+  return driver.call('trip.watch', { tripId: 'trip', stops: [createStop(stationId, fields)] });
 }
 
 async function listAlerts({ userId }: TestUser) {
@@ -108,4 +106,25 @@ test('a booked pump that runs out of CNG alerts the driver once', async () => {
     available: false,
   });
   expect(await listAlerts(driver)).toMatchObject([{ code: 'trip_stop_failed' }]);
+});
+
+test('a failed stop with no booking excuses the bookings after it, and not those before', async () => {
+  const [earlier, failing, later] = [await pump(), await pump(), await pump()];
+  const driver = await failing.newDriver();
+  const first = await earlier.book({ tripId: 'trip' }, driver);
+  const last = await later.book({ tripId: 'trip', slotStart: later.slotStart + 4 * HOUR }, driver);
+  const stops = [earlier, failing, later].map(({ stationId }) =>
+    createStop(stationId, { gun: null, fuel: 'petrol' }),
+  );
+  await driver.call('trip.watch', { tripId: 'trip', stops });
+  const attendant = await failing.attendant();
+  await attendant.call('staff.fuel.setAvailable', {
+    stationId: failing.stationId,
+    fuel: 'petrol',
+    available: false,
+  });
+  expect([await first.booking(), await last.booking()]).toMatchObject([
+    { excused: false },
+    { excused: true },
+  ]);
 });

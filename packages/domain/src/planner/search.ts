@@ -13,7 +13,7 @@ import {
 import { leastMinutesPerKm } from './offers';
 
 /** How far the search may stray from the optimum, to bound its time and memory. */
-export interface Loosening {
+interface Loosening {
   /** Each label already tried at a place widens by this much what counts there as no better. */
   slack: { minutes: number; shareOfRange: number; minutesSinceBreak: number };
   maxLabels: number;

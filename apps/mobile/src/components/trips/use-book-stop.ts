@@ -3,6 +3,7 @@ import { bookingFor, getReadyTime, type TripStop } from '@urjapath/domain/trips'
 import { useTask } from '@/hooks/use-task';
 import { findConnectorId } from '@/services/trips';
 import type { StoredPlan } from '@/store/trips';
+import { roundCost } from './words';
 
 /** Opens the slot picker with everything that the plan knows of a stop. */
 export function useBookStop({ id, trip }: StoredPlan) {
@@ -12,7 +13,11 @@ export function useBookStop({ id, trip }: StoredPlan) {
       ...bookingFor(stop),
       vehicleId: trip.vehicleId,
       connectorId: await findConnectorId(stop.station),
-      trip: { id, arriveAt: getReadyTime(stop), costPaise: stop.costPaise },
+      trip: {
+        id,
+        arriveAt: getReadyTime(stop),
+        costPaise: stop.costPaise && roundCost(stop.costPaise),
+      },
     });
   });
 }

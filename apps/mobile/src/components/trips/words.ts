@@ -21,7 +21,9 @@ export const minutesWords = (minutes: number) =>
   formatDuration(Math.max(1, Math.round(minutes)) * MINUTE);
 
 /** An estimate has no paise. */
-export const costWords = (paise: Paise) => formatRupees(Math.round(paise / 100) * 100);
+export const roundCost = (paise: Paise): Paise => Math.round(paise / 100) * 100;
+
+export const costWords = (paise: Paise) => formatRupees(roundCost(paise));
 
 export const tripWords = ({ origin, destination }: Pick<TripSettings, 'origin' | 'destination'>) =>
   i18n.t('trips.fromTo', { from: origin.name, to: destination.name });
