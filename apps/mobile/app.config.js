@@ -1,9 +1,12 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 const { version } = require('./package.json');
+const upiApps = require('./src/platform/phone/upi-apps.json');
 
 const APP_ID = 'com.urjapath.app';
 const BRAND_GREEN = '#047857';
+/** The NDEF application of NFC Forum Type 4 tags, in versions 2 and 1 of the specification. */
+const NDEF_APPLICATION_IDS = ['D2760000850101', 'D2760000850100'];
 
 const localesDirectory = path.dirname(require.resolve('./src/i18n/locales/en.json'));
 const languages = readdirSync(localesDirectory)
@@ -16,12 +19,13 @@ function readPermissionPrompts(language) {
 
 /** Builds a language's InfoPlist.strings. Android takes no prompt text from the app. */
 function buildNativeLocale(language) {
-  const { camera, photos, location, nfc } = readPermissionPrompts(language);
+  const { camera, photos, location, motion, nfc } = readPermissionPrompts(language);
   return {
     ios: {
       NSCameraUsageDescription: camera,
       NSPhotoLibraryUsageDescription: photos,
       NSLocationWhenInUseUsageDescription: location,
+      NSMotionUsageDescription: motion,
       NFCReaderUsageDescription: nfc,
     },
   };
@@ -44,7 +48,10 @@ module.exports = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: upiApps.map(({ payUrl }) => payUrl.split(':')[0]),
+    },
   },
   android: {
     package: APP_ID,
@@ -54,15 +61,17 @@ module.exports = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: BRAND_GREEN,
     },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker's camera requires it below Android 10.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
     '@rnmapbox/maps',
     '@react-native-community/datetimepicker',
+    // The iOS 27 SDK requires the scene life cycle. Expo enables it by default from SDK 58.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       {
@@ -79,7 +88,8 @@ module.exports = {
         locationWhenInUsePermission: defaultPrompts.location,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown, but the module links CoreMotion, so Apple rejects a build without it.
+        motionUsagePermission: defaultPrompts.motion,
         // Crew start tracking in the foreground, so the "always" permission is never needed.
         isAndroidForegroundServiceEnabled: true,
         androidForegroundServiceIcon: './assets/notification-icon.png',
@@ -99,7 +109,11 @@ module.exports = {
     ],
     [
       'react-native-nfc-manager',
-      { nfcPermission: defaultPrompts.nfc, includeNdefEntitlement: false },
+      {
+        nfcPermission: defaultPrompts.nfc,
+        includeNdefEntitlement: false,
+        selectIdentifiers: NDEF_APPLICATION_IDS,
+      },
     ],
   ],
 };

@@ -28,6 +28,8 @@ Object.assign(process.env, {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-native',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'native',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'native',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://urjapath.example/privacy',
+  EXPO_PUBLIC_TERMS_URL: 'https://urjapath.example/terms',
 });
 
 let App: ComponentType;

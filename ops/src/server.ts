@@ -47,6 +47,12 @@ export async function withServer<Result>(
     );
   }
 
+  // Firebase Auth rejects gcloud's user credentials with a 403 unless they name a quota project.
+  // A service account's key needs none, and may lack the permission to name one.
+  if (!process.env.GOOGLE_APPLICATION_CREDENTIALS) {
+    process.env.GOOGLE_CLOUD_QUOTA_PROJECT ??= projectId;
+  }
+
   const app = initializeApp({ projectId });
   const server = createServer({
     app,

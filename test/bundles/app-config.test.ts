@@ -11,14 +11,22 @@ const IOS_PROMPT_KEYS = [
   'NFCReaderUsageDescription',
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
-test('an export fails and names each setting that is empty or secret', async () => {
-  const invalidEnv = { EXPO_PUBLIC_FIREBASE_API_KEY: '', EXPO_PUBLIC_MAPBOX_TOKEN: 'sk.secret' };
+test('an export fails and names each setting that is empty, secret or not https', async () => {
+  const invalidEnv = {
+    EXPO_PUBLIC_FIREBASE_API_KEY: '',
+    EXPO_PUBLIC_MAPBOX_TOKEN: 'sk.secret',
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: '',
+    EXPO_PUBLIC_TERMS_URL: 'http://urjapath.example/terms',
+  };
   await expect(
     runExpo('apps/mobile', ['export', '--output-dir', 'dist/invalid'], invalidEnv),
-  ).rejects.toThrow(/EXPO_PUBLIC_FIREBASE_API_KEY[^]*EXPO_PUBLIC_MAPBOX_TOKEN/);
+  ).rejects.toThrow(
+    /EXPO_PUBLIC_FIREBASE_API_KEY[^]*EXPO_PUBLIC_MAPBOX_TOKEN[^]*PRIVACY_POLICY_URL[^]*TERMS_URL/,
+  );
 });
 
 test('the Android manifest requests only the expected permissions', () => {
@@ -34,6 +42,7 @@ test('the Android manifest requests only the expected permissions', () => {
     'INTERNET',
     'NFC',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
@@ -54,4 +63,21 @@ test.each(languages)('every iOS permission prompt has a valid text in %s', (lang
 test('both platforms open urjapath:// links', () => {
   expect(JSON.stringify(manifest.application[0].activity)).toContain('"android:scheme":"urjapath"');
   expect(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('urjapath');
+});
+
+test('Info.plist declares a scene delegate', () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+    { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+  ]);
+});
+
+test('Info.plist selects the NDEF application of ISO 7816 tags', () => {
+  const identifiers = infoPlist['com.apple.developer.nfc.readersession.iso7816.select-identifiers'];
+  expect(identifiers).toContain('D2760000850101');
+});
+
+test('Info.plist lets the app detect the UPI apps', () => {
+  const expected = ['phonepe', 'tez', 'paytmmp', 'bhim', 'credpay'];
+  expect(infoPlist.LSApplicationQueriesSchemes).toEqual(expected);
 });

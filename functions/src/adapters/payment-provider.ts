@@ -2,7 +2,10 @@ import type { Paise } from '@urjapath/domain/money';
 import type { Customer, ProviderOption } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
 
-/** How the driver reaches the checkout. A `url` may be a web address or a `upi://` intent. */
+/**
+ * How the driver reaches the checkout. A `url` is a web address, a `upi://pay` intent, for which
+ * the driver chooses an app, or one app's own link, such as `phonepe://pay`.
+ */
 export type CheckoutAction =
   { kind: 'url'; url: string } | { kind: 'form'; url: string; fields: Record<string, string> };
 
@@ -42,11 +45,15 @@ export type ProviderEvent =
 /** Any method may throw. That means "unknown", and the same call will be made again. */
 export interface PaymentProvider extends ProviderOption {
   minRefundPaise: Paise;
+  /** The shortest checkout lifetime that the provider accepts. `expiresAt` always exceeds it. */
+  minExpiryMs?: number;
   /** Repeating a `reference` must return the same checkout. `expiresAt` is advisory. */
   createPayment(order: {
     reference: string;
     amountPaise: Paise;
     customer: Customer;
+    /** Null if the client did not say. */
+    platform: 'android' | 'ios' | null;
     returnUrl: string;
     expiresAt: Instant;
   }): Promise<{ providerRef: string; action: CheckoutAction }>;
@@ -59,8 +66,11 @@ export interface PaymentProvider extends ProviderOption {
   /** Repeating a `refundId` must not refund twice. */
   refund(order: RefundOrder): Promise<ProviderRefund>;
   getRefund(order: RefundOrder): Promise<ProviderRefund>;
-  /** Every refund of a captured payment, whoever requested it. Reconciliation uses it. */
-  listRefunds(
+  /**
+   * Every refund of a captured payment, whoever requested it. Omit it if the provider has no such
+   * call. Reconciliation then uses `getRefund`, and cannot see refunds that we did not request.
+   */
+  listRefunds?(
     payment: Pick<RefundOrder, 'reference' | 'providerPaymentId'>,
   ): Promise<ListedRefund[]>;
 }

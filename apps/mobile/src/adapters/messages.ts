@@ -31,6 +31,9 @@ export interface Notifications {
 export interface PushChannel {
   /** This phone's token for the server's `send`, or null if it cannot be reached. */
   register(userId: string): Promise<string | null>;
-  /** Tells of alerts that arrive while the app is open. Returns a function that stops listening. */
+  /**
+   * Reports the alerts that the system has not shown itself, normally those that arrive in the
+   * foreground. Returns a function that stops listening.
+   */
   onMessage(listener: (alert: Alert) => void): () => void;
 }

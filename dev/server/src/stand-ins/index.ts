@@ -6,6 +6,7 @@ import { cardProvider, upiProvider } from './payments';
 import { localPush } from './push';
 import { smsInbox } from './sms';
 import type { StandIn } from './stand-in';
+import { website } from './website';
 
 /** A line here puts a stand-in in the hub, the dev functions, the test world and the journeys. */
 export const standIns = {
@@ -15,6 +16,7 @@ export const standIns = {
   push: localPush,
   cabinets: swapCabinets,
   locks: vehicleLocks,
+  website,
 };
 
 export type Services = {

@@ -5,6 +5,10 @@ import type { ProviderOption } from '@urjapath/domain/purchases';
 export interface Brand {
   option: ProviderOption;
   checkout: 'url' | 'form';
+  /** An earlier `expiresAt` is refused, as Razorpay's payment links do. */
+  minExpiryMs?: number;
+  /** False for a provider that, like PhonePe, reports a refund only by its id. */
+  canListRefunds: boolean;
   colour: string;
   secret: string;
 }

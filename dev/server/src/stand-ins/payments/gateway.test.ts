@@ -8,7 +8,13 @@ import { listen } from '../../hub/listen';
 import { FAULT_DELAY } from './gateway';
 
 const returnUrl = 'urjapath://payment';
-const order = { reference: 'P1', amountPaise: 20_000, customer: {}, returnUrl, expiresAt: 0 };
+const order = {
+  reference: 'P1',
+  amountPaise: 20_000,
+  customer: {},
+  returnUrl,
+  expiresAt: 15 * MINUTE,
+};
 
 async function start() {
   const clock = new DevClock(() => 0);
@@ -51,6 +57,12 @@ test('paying on the checkout page captures the money and sends a signed webhook'
   expect(receiver.heard).toEqual([{ kind: 'payment', reference: 'P1' }]);
   expect(await upi.getPayment('P1')).toMatchObject({ status: 'succeeded', amountPaise: 20_000 });
   expect(upi.parseWebhook({ rawBody: Buffer.from('{}'), headers: {} })).toBeNull();
+});
+
+test('the UPI provider refuses an expiry under 15 minutes', async () => {
+  const { upi } = await start();
+  const shortOrder = { ...order, reference: 'P2', expiresAt: 14 * MINUTE };
+  await expect(upi.createPayment(shortOrder)).rejects.toThrow('expiresAt');
 });
 
 test('the card provider needs a phone number and an unaltered form', async () => {

@@ -73,6 +73,10 @@ export class Gateway implements Hosted {
       if (this.payments.has(reference)) return;
       const missing = this.brand.option.requiredCustomerFields.find((key) => !order.customer[key]);
       if (missing) throw new Error(`${this.name} needs the customer's ${missing}`);
+      const { minExpiryMs } = this.brand;
+      if (minExpiryMs && order.expiresAt < this.surroundings.clock.now() + minExpiryMs) {
+        throw new Error(`expiresAt must be at least ${minExpiryMs} ms in the future`);
+      }
       this.payments.set(reference, {
         ...order,
         providerRef: `order_${randomBytes(5).toString('hex')}`,

@@ -1,3 +1,4 @@
+import { MINUTE } from '@urjapath/domain/time';
 import type { ProviderEvent } from '@urjapath/functions/adapters/payment-provider';
 import type { StandIn } from '../stand-in';
 import { isSigned, MIN_REFUND_PAISE, SIGNATURE_HEADER, type Brand } from './brand';
@@ -11,11 +12,12 @@ function provider(brand: Brand): StandIn<Gateway> {
         {
           ...brand.option,
           minRefundPaise: MIN_REFUND_PAISE,
+          minExpiryMs: brand.minExpiryMs,
           createPayment,
           getPayment,
           refund,
           getRefund,
-          listRefunds,
+          listRefunds: brand.canListRefunds ? listRefunds : undefined,
           parseWebhook: ({ rawBody, headers }) =>
             isSigned(brand, rawBody, headers[SIGNATURE_HEADER])
               ? [JSON.parse(rawBody.toString()) as ProviderEvent]
@@ -29,6 +31,8 @@ function provider(brand: Brand): StandIn<Gateway> {
 export const upiProvider = provider({
   option: { id: 'koyal', name: 'Koyal UPI', methods: ['upi'], requiredCustomerFields: [] },
   checkout: 'url',
+  minExpiryMs: 15 * MINUTE,
+  canListRefunds: true,
   colour: '#4338ca',
   secret: 'koyal-development-secret',
 });
@@ -41,6 +45,7 @@ export const cardProvider = provider({
     requiredCustomerFields: ['phone'],
   },
   checkout: 'form',
+  canListRefunds: false,
   colour: '#9f1239',
   secret: 'saras-development-secret',
 });

@@ -1,0 +1,44 @@
+import { groupDigits, type Language } from '@urjapath/domain/languages';
+import { createInstance, type i18n as I18n, type Module } from 'i18next';
+import english from '../../../apps/mobile/src/i18n/locales/en.json';
+
+export type English = typeof english;
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: English };
+  }
+}
+
+/** English is always loaded, as the fallback. Any other language loads when it is first used. */
+const localeLoaders: Record<Exclude<Language, 'en'>, () => Promise<{ default: object }>> = {
+  hi: () => import('../../../apps/mobile/src/i18n/locales/hi.json'),
+  ta: () => import('../../../apps/mobile/src/i18n/locales/ta.json'),
+  te: () => import('../../../apps/mobile/src/i18n/locales/te.json'),
+  kn: () => import('../../../apps/mobile/src/i18n/locales/kn.json'),
+  mr: () => import('../../../apps/mobile/src/i18n/locales/mr.json'),
+  bn: () => import('../../../apps/mobile/src/i18n/locales/bn.json'),
+};
+
+/** Returns an i18next instance that is ready to use in English. */
+export function createI18n(plugins: Module[] = []): I18n {
+  const i18n = createInstance();
+  for (const plugin of plugins) i18n.use(plugin);
+  void i18n.init({
+    lng: 'en',
+    fallbackLng: 'en',
+    resources: { en: { translation: english } },
+    initAsync: false,
+    // Screens and notifications show values as text. Whatever builds HTML escapes it itself.
+    interpolation: { escapeValue: false },
+  });
+  // The built-in `number` format uses Intl, which changes digits and grouping with the language.
+  i18n.services.formatter?.add('grouped', groupDigits);
+  return i18n;
+}
+
+export async function loadLocale(i18n: I18n, language: Language): Promise<void> {
+  if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;
+  const locale = await localeLoaders[language]();
+  i18n.addResourceBundle(language, 'translation', locale.default);
+}
