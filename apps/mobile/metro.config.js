@@ -2,6 +2,10 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { z } = require('zod');
 
 const setting = z.string('It is not set.').min(1, { error: 'It is empty.', abort: true });
+const httpsUrl = setting.pipe(
+  z.url({ protocol: /^https$/, error: 'It must be an https address.' }),
+);
+const optionalHttpsUrl = z.preprocess((value) => value || undefined, httpsUrl.optional());
 
 // These are built into the bundle, so a wrong one stops the build rather than the installed app.
 const settings = z
@@ -17,10 +21,10 @@ const settings = z
       /^[\da-f]{32}$/i,
       'It must be 32 hexadecimal digits.',
     ),
-    EXPO_PUBLIC_FUNCTIONS_URL: z
-      .string()
-      .regex(/^(https:\/\/\S+)?$/, 'It must be an https address.')
-      .optional(),
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: httpsUrl,
+    EXPO_PUBLIC_TERMS_URL: httpsUrl,
+    EXPO_PUBLIC_APP_STORE_URL: optionalHttpsUrl,
+    EXPO_PUBLIC_FUNCTIONS_URL: optionalHttpsUrl,
   })
   .safeParse(process.env);
 

@@ -12,18 +12,21 @@ import { endpoints, type EndpointName } from './endpoints';
 import { features } from './features';
 import { getJobPeriodMinutes, runScheduledSweep } from './schedule';
 
+/** Cloud Run refuses a deploy above the CPU quota, which in a new project can be 10 instances. */
+const DEFAULT_MAX_INSTANCES = 10;
+
 /**
  * Each timeout covers the longest chain of outside calls that time out one after another, such as
- * a check of every payment attempt. `maxInstances` bounds the bill and the per-instance limits.
+ * a check of every payment attempt.
  */
 const endpointOptions: Record<EndpointName, HttpsOptions> = {
-  driver: { cors: true, timeoutSeconds: 180, maxInstances: 50 },
+  driver: { cors: true, timeoutSeconds: 180 },
   // A station list is parsed in memory.
   staff: { cors: true, memory: '2GiB', concurrency: 20, timeoutSeconds: 540, maxInstances: 5 },
   // Trip planning is CPU-bound, so more concurrent requests would only queue.
-  atlas: { cors: true, memory: '1GiB', concurrency: 20, timeoutSeconds: 60, maxInstances: 20 },
-  payments: { timeoutSeconds: 120, maxInstances: 20 },
-  ocpi: { timeoutSeconds: 120, maxInstances: 50 },
+  atlas: { cors: true, memory: '1GiB', concurrency: 20, timeoutSeconds: 60 },
+  payments: { timeoutSeconds: 120 },
+  ocpi: { timeoutSeconds: 120 },
 };
 
 function lazily<Value>(make: () => Value): () => Value {
@@ -50,10 +53,13 @@ function toHttpRequest(request: Request): HttpRequest {
  */
 export function createFunctions(
   parts: () => Omit<ServerParts, 'app' | 'log'>,
-  { secrets = [] }: Pick<HttpsOptions, 'secrets'> = {},
+  {
+    secrets = [],
+    maxInstances = DEFAULT_MAX_INSTANCES,
+  }: Pick<HttpsOptions, 'secrets' | 'maxInstances'> = {},
 ) {
   const server = lazily(() => createServer({ ...parts(), app: initializeApp(), log: logger }));
-  const shared = { region: FUNCTIONS_REGION, memory: '512MiB', secrets } as const;
+  const shared = { region: FUNCTIONS_REGION, memory: '512MiB', secrets, maxInstances } as const;
 
   function serve(name: EndpointName) {
     const endpoint = lazily(() => endpoints[name](server()));

@@ -14,6 +14,8 @@ const baseEnv = {
   EXPO_PUBLIC_FIREBASE_APP_ID: 'bundle',
   EXPO_PUBLIC_MAPBOX_TOKEN: 'pk.bundle',
   EXPO_PUBLIC_BUGSNAG_API_KEY: '0'.repeat(32),
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://urjapath.example/privacy',
+  EXPO_PUBLIC_TERMS_URL: 'https://urjapath.example/terms',
 };
 
 /** Runs the Expo CLI in `workspace`, a path from the repository's root. */

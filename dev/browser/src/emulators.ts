@@ -1,5 +1,5 @@
 import { getPageBackend } from '@urjapath/dev-server/page-backend';
-import { HOST } from '@urjapath/dev-server/ports';
+import { HOST, origin, portsFrom } from '@urjapath/dev-server/ports';
 import { onLog } from 'firebase/app';
 import { connectAuthEmulator } from 'firebase/auth';
 import {
@@ -30,7 +30,13 @@ function flushSnapshotsAfterDenial(streamDb: Firestore): void {
 /** Points the app at the emulators of the stack with this port base. */
 export function emulatorsAt(base: number) {
   const { firebase, functionsUrl, authUrl, firestorePort } = getPageBackend(base);
-  const config: AppConfig = { firebase, functionsUrl };
+  const websiteUrl = `${origin(portsFrom(base).hub)}/website`;
+  const links = {
+    privacyPolicy: `${websiteUrl}/privacy`,
+    terms: `${websiteUrl}/terms`,
+    store: `${websiteUrl}/store`,
+  };
+  const config: AppConfig = { firebase, functionsUrl, links };
 
   function connect(clients: FirebaseClients): FirebaseClients {
     connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });

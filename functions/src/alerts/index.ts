@@ -8,14 +8,15 @@ import { pushTask } from './push';
 import { pushTokens } from './push-tokens';
 
 const handlers: Handlers<keyof typeof pushRequests> = {
-  async 'push.register'(call, { token }) {
+  async 'push.register'(call, { token, deviceLanguage }) {
     const { userId } = call.caller;
     const id = digest(token);
     // The app asks at every launch, and nearly always nothing has changed.
-    if ((await pushTokens.read(call.server.db, id))?.userId === userId) return null;
+    const stored = await pushTokens.read(call.server.db, id);
+    if (stored?.userId === userId && stored.deviceLanguage === deviceLanguage) return null;
     return call.commit(async (work) => {
       await spend(work, `push ${userId}`, pushPolicy.registrationsPerUser);
-      work.put(pushTokens, { id, userId, token });
+      work.put(pushTokens, { id, userId, token, deviceLanguage });
       return null;
     });
   },

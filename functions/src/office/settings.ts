@@ -58,6 +58,9 @@ export const settingsHandlers: Handlers<keyof typeof settingsRequests> = {
   'staff.platform.setContacts': (call, { helpline, grievanceContact }) =>
     updatePlatformSettings(call, () => ({ helpline, grievanceContact })),
 
+  'staff.platform.setMinAppVersion': (call, { minAppVersion }) =>
+    updatePlatformSettings(call, () => ({ minAppVersion })),
+
   'staff.operator.list': ({ server }, { after }) =>
     readPage(operators.in(server.db), 'name', 'asc', after),
 

@@ -1,6 +1,8 @@
 import { Refusal } from '@urjapath/domain/errors';
+import { paymentPolicy } from '@urjapath/domain/policy';
 import { nextPaymentPoll, type Purchase } from '@urjapath/domain/purchases';
 import { isFleetChoice, type PayChoice } from '@urjapath/domain/requests';
+import type { Instant } from '@urjapath/domain/time';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import { newId } from '../core/ids';
 import { describeError, type Server } from '../core/server';
@@ -44,6 +46,11 @@ export async function openPayment(
   });
 }
 
+/** A checkout can outlive its purchase's `dueAt`. A payment that arrives after that is refunded. */
+function getCheckoutExpiry({ minExpiryMs }: PaymentProvider, dueAt: Instant, now: Instant) {
+  return minExpiryMs ? Math.max(dueAt, now + minExpiryMs + paymentPolicy.expiryMargin) : dueAt;
+}
+
 /**
  * Asks the provider for the latest attempt's checkout, if it has none yet. When the provider is
  * down the purchase comes back with no checkout address, and the driver can try again or switch.
@@ -62,8 +69,9 @@ export async function openCheckout(
       reference: payment.id,
       amountPaise: purchase.quote.totalPaise,
       customer: pay.customer ?? {},
+      platform: pay.platform ?? null,
       returnUrl: `${ownPages}/return`,
-      expiresAt: dueAt,
+      expiresAt: getCheckoutExpiry(provider, dueAt, server.clock.now()),
     }),
   ).catch((error: unknown) => {
     server.log.warn('A checkout did not open', { id: payment.id, detail: describeError(error) });

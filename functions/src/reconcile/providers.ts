@@ -1,5 +1,10 @@
 import type { Payment, Refund } from '@urjapath/domain/purchases';
-import type { ListedRefund, ProviderPayment } from '../adapters/payment-provider';
+import type {
+  ListedRefund,
+  PaymentProvider,
+  ProviderPayment,
+  RefundOrder,
+} from '../adapters/payment-provider';
 import { readAll } from '../core/collection';
 import { describeError, type Server } from '../core/server';
 import { askProvider } from '../purchases/providers';
@@ -7,12 +12,33 @@ import { refunds } from '../purchases/records';
 import { sumAmounts, type Discrepancy } from './discrepancy';
 import type { PurchaseRecords } from './purchase-records';
 
-function fetchProviderRecords(server: Server, { id: reference, providerId }: Payment) {
+/** Lists the payment's refunds or, if the provider cannot, gets each one that it has accepted. */
+function fetchRefunds(
+  provider: PaymentProvider,
+  payment: Pick<RefundOrder, 'reference' | 'providerPaymentId'>,
+  recordedRefunds: Refund[],
+): Promise<ListedRefund[]> {
+  if (provider.listRefunds) return provider.listRefunds(payment);
+  return Promise.all(
+    recordedRefunds
+      .filter(({ accepted, status }) => accepted || status === 'succeeded')
+      .map(async ({ key: refundId, amountPaise }) => {
+        const { status } = await provider.getRefund({ ...payment, refundId, amountPaise });
+        return { refundId, amountPaise, status };
+      }),
+  );
+}
+
+function fetchProviderRecords(
+  server: Server,
+  { id: reference, providerId }: Payment,
+  recordedRefunds: Refund[],
+) {
   return askProvider(server, providerId, async (provider) => {
     const payment = await provider.getPayment(reference);
     if (payment.status !== 'succeeded') return { payment, refunds: [] };
-    const { providerPaymentId } = payment;
-    return { payment, refunds: await provider.listRefunds({ reference, providerPaymentId }) };
+    const paymentIds = { reference, providerPaymentId: payment.providerPaymentId };
+    return { payment, refunds: await fetchRefunds(provider, paymentIds, recordedRefunds) };
   });
 }
 
@@ -75,7 +101,7 @@ async function checkPaymentAtProvider(
 ): Promise<Discrepancy[]> {
   let remote;
   try {
-    remote = await fetchProviderRecords(server, payment);
+    remote = await fetchProviderRecords(server, payment, paymentRefunds);
   } catch (error) {
     const detail = describeError(error);
     return [{ kind: 'provider_unavailable', path: `payments/${payment.id}`, detail }];

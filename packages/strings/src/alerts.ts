@@ -6,6 +6,10 @@ import { fillSentence } from './sentences';
 /** For the alerts that name a refund which can be ₹0. */
 const keysWithoutRefund: Partial<Record<AlertCode, ParseKeys>> = {
   session_completed: 'alertsWithoutRefund.session_completed',
+  session_failed: 'alertsWithoutRefund.session_failed',
+  mobility_cancelled: 'alertsWithoutRefund.mobility_cancelled',
+  mobility_failed: 'alertsWithoutRefund.mobility_failed',
+  mobility_no_crew: 'alertsWithoutRefund.mobility_no_crew',
   ride_completed: 'alertsWithoutRefund.ride_completed',
   mobility_completed: 'alertsWithoutRefund.mobility_completed',
 };

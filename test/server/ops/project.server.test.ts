@@ -1,4 +1,6 @@
-import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { listen } from '@urjapath/dev-server/hub/listen';
+import { Hono } from 'hono';
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { withServer } from '../../../ops/src/server';
 import { startWorld } from '../../support/world';
 
@@ -24,4 +26,20 @@ test('a command with no project, or no emulator for a demo one, says what to set
   vi.stubEnv('FIRESTORE_EMULATOR_HOST', undefined);
   await expect(withServer(projectId, work)).rejects.toThrow('FIRESTORE_EMULATOR_HOST');
   expect(work).not.toHaveBeenCalled();
+});
+
+test('a call to Firebase Auth names the project as its quota project', async () => {
+  const quotaProjects: (string | undefined)[] = [];
+  const authServer = await listen(
+    new Hono().post('*', (context) => {
+      quotaProjects.push(context.req.header('x-goog-user-project'));
+      return context.json({});
+    }),
+  );
+  onTestFinished(authServer.close);
+  vi.stubEnv('FIREBASE_AUTH_EMULATOR_HOST', new URL(authServer.url).host);
+  vi.stubEnv('GOOGLE_APPLICATION_CREDENTIALS', undefined);
+  vi.stubEnv('GOOGLE_CLOUD_QUOTA_PROJECT', undefined);
+  await withServer(projectId, ({ auth }) => auth.getUsers([{ uid: 'first-admin' }]));
+  expect(quotaProjects).toEqual([projectId]);
 });

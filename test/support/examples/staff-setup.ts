@@ -203,6 +203,7 @@ export const staffSetupExamples = {
     grievanceContact: null,
     reason,
   })),
+  'staff.platform.setMinAppVersion': createAdminExample(() => ({ minAppVersion: '1.0.0', reason })),
   'staff.operator.list': createAdminExample(() => ({})),
   'staff.operator.create': createAdminExample(() => ({ name: randomUUID(), reason })),
   'staff.operator.get': createStaffExample('operator', createHub, ({ operatorId }) => ({

@@ -8,6 +8,7 @@ import { tourCrew, tourMobility, tourRide } from './mobility';
 import { tourShop } from './shop';
 import { TourApp, type Inspector, type Tour } from './tour';
 import { tourTrips } from './trips';
+import { tourUpdate } from './update';
 
 /** Together these open every route and sheet, which a11y.spec.ts enforces. */
 const tours: Record<string, Tour> = {
@@ -23,6 +24,7 @@ const tours: Record<string, Tour> = {
   crew: tourCrew,
   'fleet owner': tourFleetOwner,
   'fleet driver': tourFleetDriver,
+  'update and legal links': tourUpdate,
 };
 
 interface TourOptions extends Pick<AppOptions, 'viewport' | 'webGl'> {

@@ -5,6 +5,7 @@ import { Button } from './button';
 import { ChoiceRow } from './choice-row';
 import { describeFleetPayer } from './fleet-payer-text';
 import { FormField } from './form-field';
+import { LegalNotice } from './legal-notice';
 import { Note } from './note';
 import { SectionHeading } from './section-heading';
 import { CardSkeletons } from './skeleton';
@@ -76,6 +77,7 @@ export function ProviderChoice({ choice }: { choice: PayChoiceForm }) {
           {...inputs[field]}
         />
       ))}
+      <LegalNotice context="checkout" />
     </Stack>
   );
 }

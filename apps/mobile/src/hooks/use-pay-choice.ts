@@ -3,6 +3,7 @@ import type { Customer, CustomerField, PaymentMethod } from '@urjapath/domain/pu
 import { fleetChoice, providerChoice, type PayChoice } from '@urjapath/domain/requests';
 import { useState } from 'react';
 import { useForm, type FieldErrors, type Resolver } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { useFleetPayer, type FundableOrder } from './use-fleet-payer';
 import { useRequest } from './use-request';
 import { useSetting } from './use-setting';
@@ -11,6 +12,8 @@ import { useUser } from './use-user';
 type PayerDetails = Customer & { odometerKm?: number };
 type DetailName = CustomerField | 'odometerKm';
 type TypedDetails = Record<DetailName, string>;
+
+const platform = Platform.select({ android: 'android', ios: 'ios' } as const);
 
 function parseOdometer(text: string): number | undefined {
   const kilometres = parseDecimal(text.replace(/kms?\s*$/i, ''), 1) ?? NaN;
@@ -68,7 +71,7 @@ export function usePayChoice({ method, order }: Options = {}) {
   /** Calls `pay` if the details are complete, and otherwise points at what is missing. */
   function submit(pay: (choice: PayChoice) => unknown) {
     return handleSubmit(async ({ odometerKm, ...customer }) => {
-      if (provider) await pay({ providerId: provider.id, customer });
+      if (provider) await pay({ providerId: provider.id, customer, platform });
       if (!fleet) return;
       const source = fleet.creditRefusal ? 'manager' : 'credit';
       await pay({ fleetId: fleet.fleetId, source, odometerKm });

@@ -1,6 +1,7 @@
 import { textIn, type Language, type LocalText } from '@urjapath/domain/languages';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { DAY, HOUR, istClock, istDate, MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
+import * as strings from '@urjapath/strings';
 import { i18n } from './instance';
 
 // Times are India's, whatever the phone's zone. Words come from the language files, because
@@ -8,30 +9,22 @@ import { i18n } from './instance';
 
 /** 3:05 pm */
 export function formatTime(at: Instant): string {
-  const clock = istClock(at);
-  const time = clock.format('h:mm');
-  return i18n.t(clock.hour() < 12 ? 'format.timeAm' : 'format.timePm', { time });
-}
-
-function dateParts(at: Instant) {
-  const clock = istClock(at);
-  const month = i18n.t('format.months', { returnObjects: true })[clock.month()];
-  return { day: clock.date(), month, year: clock.year() };
+  return strings.formatTime(i18n.t, at);
 }
 
 /** 7 Jan */
 export function formatDate(at: Instant): string {
-  return i18n.t('format.date', dateParts(at));
+  return strings.formatDate(i18n.t, at);
 }
 
 /** 7 Jan 2027 */
 export function formatFullDate(at: Instant): string {
-  return i18n.t('format.fullDate', dateParts(at));
+  return i18n.t('format.fullDate', strings.getDateParts(i18n.t, at));
 }
 
 /** Jan 2027 */
 export function formatMonth(at: Instant): string {
-  return i18n.t('format.monthYear', dateParts(at));
+  return i18n.t('format.monthYear', strings.getDateParts(i18n.t, at));
 }
 
 /** Thu */

@@ -8,6 +8,7 @@ import type { RouteName, StackParams } from '@/types/navigation';
 import { linking } from './links';
 import { routeNames, routes } from './routes';
 import { companions } from './slots';
+import { renderVersionGate } from './version-gate';
 
 interface Props {
   /** A screen to start on, over the tabs. */
@@ -52,6 +53,7 @@ export function RootNavigator({ opening }: Props) {
     >
       <Stack.Navigator
         initialRouteName="Tabs"
+        screenLayout={renderVersionGate}
         screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
       >
         {reachableNames.map(renderScreen)}

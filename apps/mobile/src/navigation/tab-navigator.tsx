@@ -4,6 +4,7 @@ import { TabBar, type Tab } from '@/components/tab-bar';
 import type { TabName, TabParams } from '@/types/navigation';
 import { aboveTabBar } from './slots';
 import { tabRoutes } from './tabs';
+import { renderVersionGate } from './version-gate';
 
 /** Scan has a button in the bar, but opens over the tabs. */
 type BarItem = TabName | 'Scan';
@@ -50,7 +51,11 @@ function Bar({ state, navigation }: BottomTabBarProps) {
 
 export function TabNavigator() {
   return (
-    <Tabs.Navigator tabBar={(props) => <Bar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      tabBar={(props) => <Bar {...props} />}
+      screenLayout={renderVersionGate}
+      screenOptions={{ headerShown: false }}
+    >
       {items.map((name) => {
         if (name === 'Scan') return null;
         return <Tabs.Screen key={name} name={name} getComponent={tabRoutes[name].getComponent} />;

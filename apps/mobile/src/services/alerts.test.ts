@@ -3,6 +3,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 const { storage, send } = vi.hoisted(() => ({ storage: new Map<string, string>(), send: vi.fn() }));
 
 vi.mock('./documents', () => ({}));
+vi.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'ta' }] }));
 vi.mock('./requests', () => ({ send }));
 vi.mock('@react-native-async-storage/async-storage', () => ({
   default: {
@@ -29,7 +30,7 @@ beforeEach(() => storage.clear());
 test('every signed-in launch registers the push token', async () => {
   await launchApp('driver-1');
   await launchApp('driver-1');
-  expect(send.mock.calls).toEqual([['push.register', { token: 'token-1' }]]);
+  expect(send.mock.calls).toEqual([['push.register', { token: 'token-1', deviceLanguage: 'ta' }]]);
 });
 
 test('the launch after an offline sign-out unregisters the push token', async () => {

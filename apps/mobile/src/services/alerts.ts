@@ -1,5 +1,6 @@
 import type { Alert } from '@urjapath/domain/alerts';
 import type { PushChannel } from '@/adapters';
+import { deviceLanguage } from '@/i18n/languages';
 import { store } from '@/store';
 import { pushRegistrationChanged } from '@/store/push';
 import { readQuery, updateOwnDoc } from './documents';
@@ -45,6 +46,6 @@ export async function followUserWithPush(push: PushChannel, userId: string | nul
   if (!token) return;
   // Stored first, because the server may register the token even if its reply is lost.
   store.dispatch(pushRegistrationChanged({ userId, token }));
-  await send('push.register', { token });
+  await send('push.register', { token, deviceLanguage: deviceLanguage() });
   userIdRegisteredSinceLaunch = userId;
 }

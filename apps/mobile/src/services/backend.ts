@@ -3,6 +3,7 @@ import type { AppConfig } from '@/config';
 
 interface Backend extends FirebaseClients {
   functionsUrl: string;
+  links: AppConfig['links'];
   adapters: Adapters;
 }
 
@@ -11,7 +12,7 @@ let connected: Backend | undefined;
 export function connectBackend(config: AppConfig, adapters: Adapters): void {
   // Firebase can be set up only once, and a reload during development runs the factory again.
   const clients = connected ?? adapters.openFirebase(config.firebase);
-  connected = { ...clients, functionsUrl: config.functionsUrl, adapters };
+  connected = { ...clients, functionsUrl: config.functionsUrl, links: config.links, adapters };
 }
 
 /** What `createApp` was given, for services. */

@@ -32,6 +32,12 @@ function refuseAsUnreadable(): never {
   throw new Refusal('photo_not_image');
 }
 
+/** Below Android 10 the picker itself prompts for storage, which the driver can deny. */
+function refusePickerError({ code }: { code?: string }): never {
+  if (code === 'ERR_USER_REJECTED_PERMISSIONS') throw new Refusal('photo_camera_denied');
+  refuseAsUnreadable();
+}
+
 /** Empty when the driver backs out. */
 export async function pickPhotos(source: PhotoSource, most: number): Promise<ImagePickerAsset[]> {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
@@ -41,7 +47,7 @@ export async function pickPhotos(source: PhotoSource, most: number): Promise<Ima
     source === 'camera'
       ? launchCameraAsync()
       : launchImageLibraryAsync({ allowsMultipleSelection: most > 1, selectionLimit: most });
-  return (await picking.catch(refuseAsUnreadable)).assets ?? [];
+  return (await picking.catch(refusePickerError)).assets ?? [];
 }
 
 /** Encodes `original` in base64, scaled down to at most `side` pixels along its longer side. */

@@ -24,3 +24,9 @@ export interface Alert {
   read: boolean;
   createdAt: Instant;
 }
+
+/** An alert as the driver reads it. */
+export interface AlertText {
+  title: string;
+  body: string;
+}

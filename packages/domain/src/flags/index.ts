@@ -33,6 +33,8 @@ export interface PlatformSettings extends AnnouncementOwner {
   flags: Flags;
   helpline: string | null;
   grievanceContact: string | null;
+  /** MAJOR.MINOR.PATCH. An older app asks its user to update. */
+  minAppVersion?: string | null;
 }
 
 /** `operators/{id}`, readable by everyone. Each OCPI party is one operator. */

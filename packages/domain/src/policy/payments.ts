@@ -8,6 +8,8 @@ export const paymentPolicy = {
   guestHistoryLength: 30,
   /** After this long without an answer from a provider, the outcome is unknown. */
   providerTimeout: 15 * SECOND,
+  /** Added to a provider's `minExpiryMs`, for latency and clock skew. */
+  expiryMargin: MINUTE,
   firstPollAfter: MINUTE,
   /** Providers can turn a failed payment into a success this much later. */
   pollFor: 3 * DAY,

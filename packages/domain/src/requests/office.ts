@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { roles, type Access, type Role } from '../access';
+import { APP_VERSION_PATTERN } from '../app-version';
 import type { CsvCell } from '../csv';
 import { flagNames, type Operator, type PlatformSettings } from '../flags';
 import { listedKinds, listFields } from '../lists';
@@ -261,6 +262,14 @@ export const settingsRequests = {
   'staff.platform.setFlag': {
     who: admin,
     input: z.object({ flag: z.enum(flagNames), on: z.boolean(), reason }),
+    result: noResult,
+  },
+  'staff.platform.setMinAppVersion': {
+    who: admin,
+    input: z.object({
+      minAppVersion: z.string().trim().regex(APP_VERSION_PATTERN).nullable(),
+      reason,
+    }),
     result: noResult,
   },
   'staff.platform.setContacts': {

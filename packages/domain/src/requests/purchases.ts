@@ -5,6 +5,7 @@ import { purchaseInput, returns, type RequestTable } from './spec';
 
 export const providerChoice = z.object({
   providerId: id,
+  platform: z.enum(['android', 'ios']).optional(),
   customer: z
     .object({
       name: text(80).optional(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languages } from '../languages';
 import type { Match } from '../pins';
 import { id, text } from '../schemas';
 import { faultKinds } from '../support';
@@ -21,7 +22,11 @@ export const reliabilityRequests = {
 const phone = z.object({ token: text(4096) });
 
 export const pushRequests = {
-  'push.register': { who: 'driver', input: phone, result: returns<null>() },
+  'push.register': {
+    who: 'driver',
+    input: phone.extend({ deviceLanguage: z.enum(languages).optional() }),
+    result: returns<null>(),
+  },
   /** Sent after signing out, so knowing the token is all the proof there is. */
   'push.forget': { who: 'anyone', input: phone, result: returns<null>() },
 } as const satisfies RequestTable;

@@ -9,6 +9,7 @@ import { ActionSwitch, AddButton, EditButton } from '../../forms/action';
 import { TextField } from '../../forms/text-fields';
 import { useRequestQuery } from '../../hooks/requests';
 import { useStaff } from '../../hooks/staff';
+import { AppVersionSection } from './app-version-section';
 import {
   HelplineField,
   HelplineSection,
@@ -132,6 +133,7 @@ export default function SettingsPage() {
                 <>
                   <FlagSection settings={settings} />
                   <ContactSection settings={settings} />
+                  <AppVersionSection settings={settings} />
                 </>
               ) : (
                 operatorQuery.data && (

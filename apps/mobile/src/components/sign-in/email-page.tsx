@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
+import { LegalNotice } from '@/components/legal-notice';
 import { Note } from '@/components/note';
 import { Page } from '@/components/page';
 import { Row } from '@/components/stack';
@@ -68,6 +69,7 @@ export function EmailPage({ form, methodSwitch }: { form: EmailForm; methodSwitc
           <Button kind="link" label={t('signIn.email.return')} onPress={backToSignIn} />
         )}
       </Row>
+      <LegalNotice context="signIn" />
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { IconLine } from '@/components/icon-line';
+import { LegalNotice } from '@/components/legal-notice';
 import { Page } from '@/components/page';
 import { Segments } from '@/components/segments';
 import { Spinner } from '@/components/spinner';
@@ -57,6 +58,7 @@ export function SignInPage() {
         <IconLine icon="receipt-outline" text={t('signIn.gains.history')} />
         <IconLine icon="car-outline" text={t('signIn.gains.vehicles')} />
       </Card>
+      <LegalNotice context="signIn" />
     </PhonePage>
   );
 }

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { LegalNotice } from '@/components/legal-notice';
 import { Page } from '@/components/page';
 import { Text } from '@/components/text';
 import { useUser } from '@/hooks/use-user';
@@ -29,6 +30,7 @@ export function AccountScreen() {
       </AccountMenu>
       <AccountMenu name="help" />
       {user && <SignOutButton />}
+      <LegalNotice context="account" />
       {!!version && (
         <Text variant="note" color="quiet" center>
           {t('account.version', { version })}

@@ -14,7 +14,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFlags } from '@/hooks/use-flags';
 import { formatDistance, formatDuration, sentence } from '@/i18n';
-import type { English } from '@/i18n/instance';
+import type { English } from '@urjapath/strings';
 
 type ArticleId = keyof English['help']['articles'];
 

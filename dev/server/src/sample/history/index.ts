@@ -57,7 +57,14 @@ function restoreProviderRecords(provider: Gateway, documents: DocumentSet): void
     providerPaymentId,
     createdAt,
   } of ownPayments) {
-    const order = { reference, amountPaise, customer: {}, returnUrl: '', expiresAt: createdAt };
+    const order = {
+      reference,
+      amountPaise,
+      customer: {},
+      platform: null,
+      returnUrl: '',
+      expiresAt: createdAt,
+    };
     const result = { providerRef: providerRef ?? reference, providerPaymentId, succeedsAt: null };
     state.payments.push([reference, { ...order, ...result, status: 'succeeded' }]);
   }
