@@ -3,6 +3,7 @@ import { showcase } from '@urjapath/dev-server/sample/index';
 import { HOUR, MINUTE } from '@urjapath/domain/time';
 import { checkpoint, expect, goOffline, goOnline, relaunch, test } from '../support/journeys';
 import { stationCard } from '../support/journeys/booking';
+import { setPlazaStatus } from '../support/journeys/waiting';
 import { listedFacts } from '../support/stations';
 
 const plaza = showcase['2.2.1'];
@@ -132,6 +133,15 @@ test(
       await page.getByRole('dialog').getByRole('button', { name: plaza.stationName }).click();
       await expect(button(page, 'Remove from favourites')).toBeVisible();
     });
+
+    await test.step('Fuel mode does not list a favourite charging station', async () => {
+      await button(page, 'Back').click();
+      await page.getByRole('radio', { name: 'Fuel' }).click();
+      await button(page, 'Favourites').click();
+      await expect(page.getByRole('dialog')).toContainText(
+        'Your favourites are in the other mode.',
+      );
+    });
   },
 );
 
@@ -255,5 +265,31 @@ test(
     await expect(page.getByRole('radio', { name: /Bay 1/ })).toContainText('Closed');
     await expect(button(page, 'Charge now')).toBeDisabled();
     await checkpoint(page, 'closed station');
+  },
+);
+
+test(
+  'after an offline restart, a card and its page both show the newer status',
+  { tag: '@map' },
+  async ({ openApp, backend }) => {
+    const page = await openApp({ position: plaza.position });
+    const card = page.getByRole('article', { name: plaza.stationName });
+    await button(page, 'Show list').click();
+    await card.getByRole('button').first().click();
+    await expect(button(page, 'Charge now')).toBeEnabled();
+    await button(page, 'Back').click();
+    await setPlazaStatus(backend, 'OUTOFORDER');
+    await backend.advance(MINUTE, { jobs: true });
+    await expect(async () => {
+      await listed(page).last().scrollIntoViewIfNeeded();
+      await expect(card).toContainText('Offline', { timeout: 500 });
+    }).toPass();
+
+    await relaunch(page, () => goOffline(page));
+    await page.getByRole('searchbox').fill(plaza.stationName);
+    await page.getByRole('button', { name: plaza.stationName }).click();
+
+    await expect(page.getByRole('radio', { name: /Bay 1/ })).toContainText('Out of order');
+    await expect(shown(page, /^Offline$/)).toBeVisible();
   },
 );

@@ -7,6 +7,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { newId } from '../core/ids';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
+import { requestWatchReview } from '../watches/review';
 import { tileChanges, type Place, type QueuedChange } from './records';
 
 const CHANGES_PER_ENTRY = 500;
@@ -35,14 +36,17 @@ function enqueue(work: Work, changes: QueuedChange[]): void {
 
 /**
  * Says that a station, or one of its connectors or tariffs, was changed or removed. It costs one
- * write, and the tile writer reads the rest. Give `before` when the station may have moved.
+ * write, and the tile writer reads the rest. Drivers who watch the station are alerted if it now has
+ * what they wait for. Give `before` when the station may have moved.
  */
-export function markStation(work: Work, station: Sited, before: Sited = station): void {
+export function markStation(work: Work, station: Station, before: Sited = station): void {
+  requestWatchReview(work, station);
   enqueue(work, [{ id: station.id, from: placeOf(before), pin: 'stored' }]);
 }
 
 /** For a caller that holds the stations' connectors and tariffs: nothing is read, now or later. */
 export function publishStations(work: Work, changes: StationChange[]): void {
+  for (const { after } of changes) if (after) requestWatchReview(work, after.station);
   for (const chunk of splitIntoChunks(CHANGES_PER_ENTRY, changes)) {
     const queued = chunk.flatMap(({ before, after }) => {
       const id = after?.station.id ?? before?.id;

@@ -5,6 +5,7 @@ import type { Mode } from '@urjapath/domain/stations';
 import {
   decodeOutline,
   decodeTile,
+  listLeaves,
   nearestLeaves,
   outlineId,
   tileId,
@@ -25,9 +26,13 @@ async function readPins(db: Firestore, layer: Mode, keys: TileKey[]): Promise<Pi
 
 /** It costs a read for about every 25 stations, so it is for jobs rather than requests. */
 export async function layerPins(db: Firestore, layer: Mode): Promise<Pin[]> {
-  const outline = await readOutline(db, layer);
-  const leaves = [...outline.keys()].filter((key) => outline.get(key) === 'leaf');
-  return readPins(db, layer, leaves);
+  return readPins(db, layer, listLeaves(await readOutline(db, layer)));
+}
+
+function selectWithin(pins: Pin[], from: Position, radiusKm: number): Pin[] {
+  return pins
+    .filter((pin) => distanceKm(from, pin) <= radiusKm)
+    .sort((a, b) => distanceKm(from, a) - distanceKm(from, b));
 }
 
 /** Nearest first. It reads at most `maxTiles`, so in a dense city it stops short of the radius. */
@@ -39,7 +44,24 @@ export async function pinsNear(
   maxTiles: number = mapPolicy.tilesPerView,
 ): Promise<Pin[]> {
   const keys = nearestLeaves(await readOutline(db, layer), from, maxTiles, radiusKm);
-  return (await readPins(db, layer, keys))
-    .filter((pin) => distanceKm(from, pin) <= radiusKm)
-    .sort((a, b) => distanceKm(from, a) - distanceKm(from, b));
+  return selectWithin(await readPins(db, layer, keys), from, radiusKm);
+}
+
+/** Like `pinsNear`, but it spends no read on a tile that holds only listed stations. */
+export async function readPartnerPinsNear(
+  db: Firestore,
+  layer: Mode,
+  from: Position,
+  radiusKm: number,
+): Promise<Pin[]> {
+  const outline = new Map(
+    [...(await readOutline(db, layer))].filter(([, type]) => type !== 'leaf'),
+  );
+  const keys = nearestLeaves(outline, from, mapPolicy.partnerTiles, radiusKm);
+  const pins = await readPins(db, layer, keys);
+  return selectWithin(
+    pins.filter((pin) => !pin.listed),
+    from,
+    radiusKm,
+  );
 }

@@ -61,3 +61,38 @@ it('takes a bulk import, then moves, a change of layer and removals in the order
   ]);
   expect(await world.list('tileChanges')).toEqual([]);
 });
+
+it.each([
+  ['no fuel list', { fuels: null }],
+  ['a position that is not a number', { lat: 'north' }],
+  ['unreadable hours', { hours: { weekly: 5, openings: [], closings: [] } }],
+])('skips and names a station with %s, and applies the other changes', async (_name, fields) => {
+  world = await startWorld();
+  const { station } = listedFacts({ id: 'malformed', name: 'Adyar Arcade' });
+  await world.db.doc('stations/malformed').set({ ...station, ...fields });
+  await Work.run(world.server, async (work) => markStation(work, station));
+  await queueStations(world.server, [added(listedFacts({ id: 'valid' }))]);
+
+  await writeTiles(world.server);
+
+  expect(await layerPins(world.db, 'electric')).toMatchObject([{ id: 'valid' }]);
+  expect(await world.list('tileChanges')).toEqual([]);
+  expect(await world.list('attention')).toMatchObject([
+    { kind: 'station_malformed', detail: 'Adyar Arcade (malformed)' },
+  ]);
+  expect(world.takeErrors()).toHaveLength(1);
+});
+
+it.each(['[{"id":', '[{"id":"short","from":null,"pin":["short",12]}]'])(
+  'skips the malformed queue entry %s',
+  async (changes) => {
+    world = await startWorld();
+    await world.db.doc('tileChanges/bad').set({ id: 'bad', queuedAt: new Date(0), changes });
+    await queueStations(world.server, [added(listedFacts({ id: 'valid' }))]);
+
+    await writeTiles(world.server);
+
+    expect(await layerPins(world.db, 'electric')).toMatchObject([{ id: 'valid' }]);
+    expect(world.takeErrors()).toHaveLength(1);
+  },
+);

@@ -1,5 +1,8 @@
 import type { Operator } from '@urjapath/domain/flags';
 import {
+  chooseNewerPin,
+  getMainFuel,
+  inferConnectorStatus,
   noFilter,
   pinOf,
   standingOf,
@@ -8,12 +11,22 @@ import {
   type StationFacts,
   type StationFilter,
 } from '@urjapath/domain/pins';
-import { modeOf, shownStatus, type Connector, type Station } from '@urjapath/domain/stations';
+import {
+  getStartBlocker,
+  modeOf,
+  shownStatus,
+  type Connector,
+  type Station,
+} from '@urjapath/domain/stations';
 import { priceSummary, type Tariff } from '@urjapath/domain/tariffs';
 import type { Instant } from '@urjapath/domain/time';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { serverNow } from '@/services/connection';
+import { mapService } from '@/services/map';
 import { getStationPath, getTariffPath } from '@/services/paths';
 import { getConnectorsQuery } from '@/services/queries';
+import { useAppDispatch } from '@/store/hooks';
+import { detailPinReceived } from '@/store/map';
 import { useLiveDoc, useLiveDocs, useLiveQuery } from './use-live';
 import { useMapFilter } from './use-map-filter';
 import { useNow } from './use-now';
@@ -21,11 +34,17 @@ import { useOperator } from './use-operator';
 
 const kept = { keep: 'public' } as const;
 
-function describe(facts: StationFacts, mapFilter: StationFilter, now: Instant) {
+/** Unless `isLive`, the map may hold a newer status than `facts`, and that one is shown. */
+function describe(facts: StationFacts, isLive: boolean, mapFilter: StationFilter, now: Instant) {
   const { station, connectors, tariffs } = facts;
-  const pin = pinOf(facts, now);
+  const { preferredFit } = mapFilter;
+  const detailPin = pinOf(facts, now);
+  const tilePin = isLive
+    ? undefined
+    : mapService.knownPins(modeOf(station.kind)).find(({ id }) => id === station.id);
+  const pin = tilePin ? chooseNewerPin(tilePin, detailPin, now) : detailPin;
   const filtered = standingOf(pin, mapFilter, now);
-  const whole = standingOf(pin, noFilter, now);
+  const whole = standingOf(pin, { ...noFilter, preferredFit }, now);
   // A station reached by search or from an order may have nothing that the map's filter wants.
   const narrowed = filtered.offers > 0 && filtered.offers < whole.offers;
   const choices = connectors.map((connector) => {
@@ -33,10 +52,14 @@ function describe(facts: StationFacts, mapFilter: StationFilter, now: Instant) {
     const tariff = tariffOf(connector, tariffs, now);
     return {
       connector,
-      status: shownStatus(station, connector, connectors),
+      status:
+        inferConnectorStatus(connector, detailPin, pin) ??
+        shownStatus(station, connector, connectors),
+      startBlocker: getStartBlocker(connector),
       tariff,
       price: tariff && priceSummary(tariff, { startAt: now, powerKw }, station.timeZone),
       wanted: !narrowed || suitsGun(mapFilter, { plug, powerKw }),
+      fitsVehicle: preferredFit?.plugs.includes(plug) ?? true,
     };
   });
   choices.sort(
@@ -44,7 +67,15 @@ function describe(facts: StationFacts, mapFilter: StationFilter, now: Instant) {
       Number(b.wanted) - Number(a.wanted) ||
       a.connector.label.localeCompare(b.connector.label, 'en', { numeric: true }),
   );
-  return { station, pin, standing: narrowed ? filtered : whole, narrowed, choices, now };
+  return {
+    station,
+    pin,
+    standing: narrowed ? filtered : whole,
+    narrowed,
+    choices,
+    mainFuel: getMainFuel(mapFilter),
+    now,
+  };
 }
 
 export type StationDetails = ReturnType<typeof describe> & { operator: Operator | null };
@@ -52,6 +83,7 @@ export type ConnectorChoice = StationDetails['choices'][number];
 
 /** A station with its connectors, tariffs and operator: live, and kept for offline use. */
 export function useStation(stationId: string) {
+  const dispatch = useAppDispatch();
   const now = useNow();
   const found = useLiveDoc<Station>(getStationPath(stationId), kept);
   const station = found.data;
@@ -69,13 +101,22 @@ export function useStation(stationId: string) {
   const operator = useOperator(partnered && partnered.operatorId);
   const { filter } = useMapFilter(modeOf(station?.kind ?? 'charging'));
 
-  const data = useMemo((): StationDetails | null | undefined => {
+  const facts = useMemo((): StationFacts | null | undefined => {
     if (!station) return station;
     // A price that has not arrived must not read as "Price unavailable".
     if ((wired && !connectors.data) || (priced && !tariffs.data)) return undefined;
-    const facts = { station, connectors: connectors.data ?? [], tariffs: tariffs.data ?? [] };
-    return { ...describe(facts, filter, now), operator: operator.data ?? null };
-  }, [station, wired, priced, connectors.data, tariffs.data, operator.data, filter, now]);
+    return { station, connectors: connectors.data ?? [], tariffs: tariffs.data ?? [] };
+  }, [station, wired, priced, connectors.data, tariffs.data]);
+  const isLive = found.fresh && (!wired || connectors.fresh);
+  const data = useMemo(
+    (): StationDetails | null | undefined =>
+      facts && { ...describe(facts, isLive, filter, now), operator: operator.data ?? null },
+    [facts, isLive, operator.data, filter, now],
+  );
+
+  useEffect(() => {
+    if (facts && isLive) dispatch(detailPinReceived(pinOf(facts, serverNow())));
+  }, [dispatch, facts, isLive]);
 
   const parts = [found, connectors, tariffs];
   return {

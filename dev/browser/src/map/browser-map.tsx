@@ -6,6 +6,7 @@ import type { MapViewProps } from '@/adapters/map-view';
 import { CAMERA_MOVE_MS, handlePress } from '@/platform/map/gestures';
 import { useOverlay } from '@/platform/map/overlay';
 import { Text } from '@/components/text';
+import { BrowserCaptions } from './browser-captions';
 import { moveCamera, openMap, repaint, viewportOf } from './open-map';
 
 const CREDIT = '© GeoNames · Schematic streets';
@@ -66,6 +67,7 @@ export function BrowserMap(props: MapViewProps) {
   return (
     <View style={StyleSheet.absoluteFill}>
       <div ref={frame} style={{ height: '100%' }} />
+      {map && <BrowserCaptions map={map} markers={props.markers} />}
       <Text variant="note" color="grey" style={[styles.credit, { bottom: covered?.bottom ?? 0 }]}>
         {CREDIT}
       </Text>

@@ -1,8 +1,8 @@
 import type { Scheme } from '@urjapath/tokens';
 import type { GeoJSONSource, Map as LibreMap } from 'maplibre-gl';
 import type { MapViewProps, Viewport } from '@/adapters/map-view';
-import { cameraPadding, ZOOM_LIMITS } from '@/platform/map/gestures';
 import { MARKER, markerImages } from '@/platform/map/marker-art';
+import { getCameraPadding, ZOOM_LIMITS } from '@/utils/map-viewport';
 import { browserLayers, browserStyle } from './base-style';
 import { streetsIn } from './streets';
 
@@ -27,7 +27,7 @@ export function moveCamera(
   duration: number,
 ) {
   const { camera } = props;
-  const padding = cameraPadding(props);
+  const padding = getCameraPadding(props);
   if ('centre' in camera) {
     map.easeTo({ center: camera.centre, zoom: camera.zoom ?? map.getZoom(), padding, duration });
     return;

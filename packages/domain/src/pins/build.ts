@@ -1,8 +1,9 @@
 import { roundPosition } from '../geo';
 import { toPaise } from '../money';
 import {
-  amenities,
   fullAddress,
+  getCurrentReports,
+  listAmenities,
   shownStatus,
   type Connector,
   type ConnectorStatus,
@@ -46,7 +47,12 @@ function liveChargers({ station, connectors, tariffs }: StationFacts, now: Insta
     const tariff = tariffOf(connector, tariffs, now);
     const status = offerStatus[shownStatus(station, connector, connectors)];
     const prices = tariff ? dayPrices(tariff, powerKw, station.timeZone, now) : [];
-    evses.set(evseKey, [...(evses.get(evseKey) ?? []), { plug, powerKw, status, prices }]);
+    const gun: PinGun = { plug, powerKw, status, prices };
+    if (connector.startBlocker) {
+      gun.isUnstartable = true;
+      if (status !== 'offline') gun.status = 'unknown';
+    }
+    evses.set(evseKey, [...(evses.get(evseKey) ?? []), gun]);
   }
   const alike = new Map<string, PinChargers>();
   for (const guns of evses.values()) {
@@ -84,7 +90,9 @@ export function pinOf(facts: StationFacts, now: Instant): Pin {
       .sort((a, b) => a.from - b.from)
       .slice(0, MOST_EXCEPTIONS);
   const chargers = listed ? listedChargers(station) : liveChargers(facts, now);
-  const priced = chargers.some(({ guns }) => guns.some((gun) => gun.prices.length > 0));
+  const sellsCharging = chargers.some(({ guns }) =>
+    guns.some((gun) => gun.prices.length > 0 && !gun.isUnstartable),
+  );
   return {
     id: station.id,
     ...roundPosition(station),
@@ -94,7 +102,7 @@ export function pinOf(facts: StationFacts, now: Instant): Pin {
       !listed &&
       !station.unseen &&
       !station.bookingDisabled &&
-      (priced || station.slotCapacity > 0),
+      (sellsCharging || station.slotCapacity > 0),
     name: shorten(station.name, LONGEST.name),
     operatorName: shorten(station.operatorName, LONGEST.operator),
     address: fullAddress({
@@ -107,13 +115,14 @@ export function pinOf(facts: StationFacts, now: Instant): Pin {
     statusAt: listed ? null : latestReport(facts),
     feedId: station.unseen ? null : station.networkId,
     ...(station.fleet && { fleet: reported(station.fleet) }),
-    amenities: amenities.filter((amenity) => station.amenities.includes(amenity)),
+    amenities: listAmenities(station),
     chargers,
     fuels: station.fuels.map(({ fuel, unit, available, pricePerUnit }) => ({
       fuel,
       unit,
       status: reported(available ? 'available' : 'offline'),
       pricePaise: pricePerUnit === null ? null : toPaise(pricePerUnit),
+      ...getCurrentReports(station.fuelReports?.[fuel] ?? {}, now),
     })),
     packs: station.packs.map(({ packType, ready, held, pricePaise }) => ({
       packType,

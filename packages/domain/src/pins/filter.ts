@@ -1,8 +1,16 @@
 import { isOpenAt } from '../hours';
 import type { Paise } from '../money';
-import { fuels as commonestFirst, type Fuel, type Plug, type SiteStatus } from '../stations';
+import {
+  fuels as commonestFirst,
+  getCurrentReports,
+  type Amenity,
+  type Fuel,
+  type FuelReports,
+  type Plug,
+  type SiteStatus,
+} from '../stations';
 import type { Instant } from '../time';
-import type { Pin, PinFuel, PinGun, PinPack } from './model';
+import type { OfferStatus, Pin, PinFuel, PinGun, PinPack } from './model';
 import { priceAt } from './price';
 
 /** What a vehicle can take. */
@@ -21,7 +29,11 @@ export interface StationFilter {
   freeNow: boolean;
   openNow: boolean;
   bookable: boolean;
+  /** A station must have all of them. */
+  amenities: Amenity[];
   fit: Fit | null;
+  /** The driver's usual vehicle. Unlike `fit`, it hides no station and changes no status. */
+  preferredFit: Fit | null;
 }
 
 export const noFilter: StationFilter = {
@@ -32,23 +44,34 @@ export const noFilter: StationFilter = {
   freeNow: false,
   openNow: false,
   bookable: false,
+  amenities: [],
   fit: null,
+  preferredFit: null,
 };
 
 export type PriceUnit = 'kwh' | 'pack' | PinFuel['unit'];
 
-/** How a station stands for one driver: only what matches their filter counts. */
-export interface Standing {
-  status: SiteStatus;
-  /** Counted per EVSE. */
-  chargers: { free: number; total: number };
+interface Offers {
   guns: PinGun[];
   fuels: PinFuel[];
   packs: PinPack[];
-  /** How many guns, fuels and packs those are in all. */
+}
+
+/** How a station stands for one driver: only what matches their filter counts. */
+export interface Standing extends Offers {
+  status: SiteStatus;
+  /** It is available, and what is available fits the driver's usual vehicle. */
+  isUsable: boolean;
+  /** Counted per EVSE. */
+  chargers: { free: number; total: number };
+  /** How many guns, fuels and packs match in all. */
   offers: number;
-  /** Taxes included. */
+  /** What a pin and a card describe: the offers with the best status, preferring those that fit. */
+  featured: Offers;
+  /** Of `featured`, taxes included. */
   price: { paise: Paise; per: PriceUnit } | null;
+  /** The current reports on a featured fuel. */
+  reports: (FuelReports & { fuel: Fuel }) | null;
 }
 
 const allows = <Item>(wanted: Item[], item: Item) => wanted.length === 0 || wanted.includes(item);
@@ -66,6 +89,12 @@ export function wantsFuel(filter: StationFilter, fuel: Fuel): boolean {
   return allows(filter.fuels, fuel);
 }
 
+/** The one fuel that the driver is looking for, if known: CNG for a vehicle that also takes petrol. */
+export function getMainFuel(filter: StationFilter): Fuel | undefined {
+  if (filter.fuels.length === 1) return filter.fuels[0];
+  return (filter.fit ?? filter.preferredFit)?.fuels.find((fuel) => wantsFuel(filter, fuel));
+}
+
 /** Whether it names a connector, a power or a fuel. */
 export function asksForEquipment(filter: StationFilter): boolean {
   return filter.plugs.length > 0 || filter.minPowerKw > 0 || filter.fuels.length > 0;
@@ -73,7 +102,8 @@ export function asksForEquipment(filter: StationFilter): boolean {
 
 /** Whether it asks for something that a stored cluster cannot tell. */
 export function needsPins(filter: StationFilter): boolean {
-  return filter.swap || filter.freeNow || filter.openNow || filter.bookable || filter.fit !== null;
+  const { swap, freeNow, openNow, bookable, amenities, fit } = filter;
+  return swap || freeNow || openNow || bookable || amenities.length > 0 || fit !== null;
 }
 
 const bestFirst = ['available', 'busy', 'unknown', 'offline'] as const;
@@ -85,17 +115,51 @@ function lowest(offers: { pricePaise: Paise | null }[], per: PriceUnit): Standin
   return prices.length > 0 ? { paise: Math.min(...prices), per } : null;
 }
 
-/** One fuel's price says nothing of another's, so this is the commonest fuel's. */
-function pumpPrice(offers: PinFuel[]): Standing['price'] {
-  const [first] = commonestFirst.flatMap((fuel) =>
-    offers.filter((offer) => offer.fuel === fuel && offer.pricePaise !== null),
-  );
+/** One fuel's price says nothing of another's, so this is the first priced fuel's. */
+function getPumpPrice(offers: PinFuel[]): Standing['price'] {
+  const first = offers.find((offer) => offer.pricePaise !== null);
   return first ? lowest([first], first.unit) : null;
+}
+
+function getBestStatus({ guns, fuels, packs }: Offers): OfferStatus | undefined {
+  const offers = [...guns, ...fuels, ...packs];
+  return bestFirst.find((status) => offers.some((offer) => offer.status === status));
+}
+
+function selectByStatus({ guns, fuels, packs }: Offers, status: OfferStatus | undefined): Offers {
+  const hasStatus = (offer: { status: OfferStatus }) => offer.status === status;
+  return {
+    guns: guns.filter(hasStatus),
+    fuels: fuels.filter(hasStatus),
+    packs: packs.filter(hasStatus),
+  };
+}
+
+/** The result is in the order of `names`. */
+function selectFuels(offers: PinFuel[], names: readonly Fuel[]): PinFuel[] {
+  return names.flatMap((name) => offers.filter(({ fuel }) => fuel === name));
+}
+
+function selectFitting({ guns, fuels, packs }: Offers, fit: Fit): Offers {
+  return {
+    guns: guns.filter(({ plug }) => fit.plugs.includes(plug)),
+    fuels: selectFuels(fuels, fit.fuels),
+    packs: packs.filter(({ packType }) => packType === fit.packType),
+  };
+}
+
+/** Those of the fuel with the longest wait, so that a card never understates it. */
+function findReports(offers: PinFuel[], now: Instant): Standing['reports'] {
+  const [longest] = offers
+    .map((offer) => ({ fuel: offer.fuel, ...getCurrentReports(offer, now) }))
+    .filter(({ queue, pressure }) => queue ?? pressure)
+    .sort((a, b) => (b.queue?.value ?? -1) - (a.queue?.value ?? -1));
+  return longest ?? null;
 }
 
 /** The one rule behind a pin's colour, its card and Station Detail. */
 export function standingOf(pin: Pin, filter: StationFilter, now: Instant): Standing {
-  const { fit } = filter;
+  const { fit, preferredFit } = filter;
   const chargers = { free: 0, total: 0 };
   const guns = pin.chargers.flatMap((group) => {
     const wanted = group.guns.filter((gun) => suitsGun(filter, gun));
@@ -103,23 +167,38 @@ export function standingOf(pin: Pin, filter: StationFilter, now: Instant): Stand
     if (wanted.some((gun) => gun.status === 'available')) chargers.free += group.count;
     return wanted;
   });
-  const fuels = pin.fuels.filter(
-    ({ fuel }) => wantsFuel(filter, fuel) && (!fit || fit.fuels.includes(fuel)),
+  const fuels = selectFuels(pin.fuels, fit?.fuels ?? commonestFirst).filter(({ fuel }) =>
+    wantsFuel(filter, fuel),
   );
   const packs = pin.packs.filter(
     ({ packType }) => !asksForEquipment(filter) && (!fit || fit.packType === packType),
   );
-  const offers = [...guns, ...fuels, ...packs];
-  const best = bestFirst.find((status) => offers.some((offer) => offer.status === status));
-  const gunPrices = guns.map(({ prices }) => ({ pricePaise: priceAt(prices, now) }));
+  const matching = { guns, fuels, packs };
+  const bestStatus = getBestStatus(matching);
+  const status =
+    !pin.listed && !isOpen(pin, now) ? 'closed' : (bestStatus ?? pin.fleet ?? 'unknown');
+
+  const fitting = preferredFit ? selectFitting(matching, preferredFit) : matching;
+  const fittingStatus = getBestStatus(fitting);
+  const featured =
+    fittingStatus && fittingStatus !== 'offline'
+      ? selectByStatus(fitting, fittingStatus)
+      : selectByStatus(matching, bestStatus);
+  const gunPrices = featured.guns.map(({ prices }) => ({ pricePaise: priceAt(prices, now) }));
+  const mainFuel = getMainFuel(filter);
+  const queuedFuels = featured.fuels.filter(({ fuel }) => !mainFuel || fuel === mainFuel);
+  const isServing = status !== 'closed' && status !== 'offline';
   return {
-    status: !pin.listed && !isOpen(pin, now) ? 'closed' : (best ?? pin.fleet ?? 'unknown'),
+    status,
+    // A hub with only vehicles to rent has no offer that could fail to fit.
+    isUsable: status === 'available' && (!bestStatus || fittingStatus === 'available'),
     chargers,
-    guns,
-    fuels,
-    packs,
-    offers: offers.length,
-    price: lowest(gunPrices, 'kwh') ?? lowest(packs, 'pack') ?? pumpPrice(fuels),
+    ...matching,
+    offers: guns.length + fuels.length + packs.length,
+    featured,
+    price:
+      lowest(gunPrices, 'kwh') ?? lowest(featured.packs, 'pack') ?? getPumpPrice(featured.fuels),
+    reports: isServing ? findReports(queuedFuels, now) : null,
   };
 }
 
@@ -134,6 +213,7 @@ function passes({ pin, standing }: Match, filter: StationFilter, now: Instant): 
   if (standing.offers === 0 && (asksForEquipment(filter) || filter.fit || filter.freeNow))
     return false;
   if (filter.swap && !hasSwap(pin)) return false;
+  if (!filter.amenities.every((amenity) => pin.amenities.includes(amenity))) return false;
   if (filter.freeNow && standing.status !== 'available') return false;
   // Hours that nobody has told us are no promise of an open gate.
   if (filter.openNow && !(pin.hours && isOpen(pin, now))) return false;

@@ -4,6 +4,7 @@ import type {
   Amenity,
   Fuel,
   FuelOffer,
+  FuelReports,
   OpeningHours,
   Plug,
   SiteStatus,
@@ -26,6 +27,8 @@ export interface PinGun extends Offer {
   /** Zero where a list gives none. */
   powerKw: number;
   prices: DayPrices;
+  /** We can never start it, so it is never shown as available. */
+  isUnstartable?: true;
 }
 
 /** EVSEs that are alike. Each charges one vehicle at a time, through any of its guns. */
@@ -34,7 +37,8 @@ export interface PinChargers {
   guns: PinGun[];
 }
 
-export interface PinFuel extends Offer {
+/** Its reports were current when the pin was built, and may have lapsed since. */
+export interface PinFuel extends Offer, FuelReports {
   fuel: Fuel;
   unit: FuelOffer['unit'];
   pricePaise: Paise | null;

@@ -1,4 +1,6 @@
 import {
+  chooseNewerPin,
+  inferConnectorStatus,
   matchPins,
   noFilter,
   pinOf,
@@ -8,7 +10,7 @@ import {
 } from '@urjapath/domain/pins';
 import { simpleTariff } from '@urjapath/domain/tariffs';
 import { pinRow, readPin } from '@urjapath/domain/tiles';
-import { DAY, HOUR } from '@urjapath/domain/time';
+import { DAY, HOUR, MINUTE } from '@urjapath/domain/time';
 import { describe, expect, it } from 'vitest';
 import { listedFacts, stationFacts } from '../../../../test/support/stations';
 
@@ -147,4 +149,160 @@ it('sorts stations with no price or score last', () => {
   expect(sorted('distance')).toEqual(['near', 'middle', 'far']);
   expect(sorted('price')).toEqual(['far', 'middle', 'near']);
   expect(sorted('reliability')).toEqual(['middle', 'far', 'near']);
+});
+
+const ccs2Car = { plugs: ['ccs2' as const], fuels: [], packType: null };
+const cngCar = { plugs: [], fuels: ['cng' as const, 'petrol' as const], packType: null };
+const cngInStock = { ...cng, available: true };
+const slowGun = { standard: 'type2' as const, powerKw: 7, tariffIds: ['cheap'] };
+const createReport = <Value>(value: Value) => ({
+  value,
+  source: 'staff' as const,
+  reportedAt: TEN_AM,
+});
+const createPump = (fields: Partial<StationFacts['station']>) =>
+  stationFacts({ kind: 'fuel', fuels: [petrol, cngInStock], ...fields }, []);
+
+function sortIds(order: 'distance' | 'wait' | 'price', all: StationFacts[], filter = noFilter) {
+  const matches = matchPins(all.map(stored), filter, TEN_AM);
+  return sortMatches(matches, order, { lat: 12.97, lng: 77.59 }).map(({ pin }) => pin.id);
+}
+
+describe('the featured offers', () => {
+  it('leave out the price of a fuel that is out of stock', () => {
+    const pump = createPump({ fuels: [{ ...petrol, available: false }, cngInStock] });
+    expect(standing(pump)).toMatchObject({ status: 'available', price: { paise: 89_00 } });
+  });
+
+  it.each(['outoforder', 'charging'] as const)(
+    'leave out the power of a gun that is %s',
+    (status) => {
+      const { featured } = standing(stationFacts({}, [{ status }, slowGun]))!;
+      expect(featured.guns).toMatchObject([{ powerKw: 7 }]);
+    },
+  );
+
+  it('leave out the price of a pack type that has run out', () => {
+    const packs = [
+      { ...pack, ready: 1 },
+      { ...pack, packType: '60V', pricePaise: 140_00 },
+    ];
+    expect(standing(stationFacts({ kind: 'swap', packs }, []))?.price?.paise).toBe(140_00);
+  });
+
+  it("have the price of the gun that fits the driver's vehicle", () => {
+    const facts = stationFacts({}, [{}, slowGun]);
+    expect(standing(facts, { preferredFit: ccs2Car })?.price?.paise).toBe(23_60);
+  });
+
+  it('have the CNG price for a CNG vehicle', () => {
+    expect(standing(createPump({}), { preferredFit: cngCar })?.price?.per).toBe('kg');
+  });
+});
+
+describe('usability', () => {
+  it('is false when the only free gun does not fit', () => {
+    const facts = stationFacts({}, [{ status: 'charging' }, slowGun]);
+    expect(standing(facts, { preferredFit: ccs2Car })).toMatchObject({
+      status: 'available',
+      isUsable: false,
+    });
+  });
+
+  it('is false for a free gun that we cannot start', () => {
+    const facts = stationFacts({}, [{ startBlocker: 'charger_needs_card' }]);
+    expect(standing(facts)).toMatchObject({
+      status: 'unknown',
+      isUsable: false,
+      guns: [{ isUnstartable: true }],
+    });
+  });
+
+  it.each(['distance', 'price'] as const)('leads when sorting by %s', (order) => {
+    const all = [
+      stationFacts({ id: 'broken' }, [{ status: 'outoforder', tariffIds: ['free'] }]),
+      listedFacts({ id: 'listed', lat: 12.98 }),
+      stationFacts({ id: 'busy', lat: 12.99 }, [{ status: 'charging' }]),
+      stationFacts({ id: 'free', lat: 13 }),
+    ];
+    expect(sortIds(order, all)).toEqual(['free', 'busy', 'listed', 'broken']);
+  });
+});
+
+describe('queue reports', () => {
+  const reports = { queue: createReport(20), pressure: createReport('low' as const) };
+  const pump = createPump({ fuelReports: { cng: reports, petrol: { queue: createReport(0) } } });
+
+  it('reach a card with the longest wait, its source and its time', () => {
+    expect(standing(pump)?.reports).toEqual({ fuel: 'cng', ...reports });
+  });
+
+  it('lapse after 45 minutes with no new tile', () => {
+    expect(standing(pump, {}, TEN_AM + 45 * MINUTE - 1)?.reports).not.toBeNull();
+    expect(standing(pump, {}, TEN_AM + 45 * MINUTE)?.reports).toBeNull();
+  });
+
+  it("never give a CNG driver the petrol pump's queue", () => {
+    const facts = createPump({ fuelReports: { petrol: { queue: createReport(0) } } });
+    expect(standing(facts, { preferredFit: cngCar })?.reports).toBeNull();
+  });
+
+  it('are hidden once the fuel is out of stock', () => {
+    expect(
+      standing(createPump({ fuels: [petrol, cng], fuelReports: { cng: reports } }))?.reports,
+    ).toBeNull();
+  });
+
+  it('sort by drive plus wait, with unreported stations last', () => {
+    const createQueue = (id: string, lat: number, minutes: number) =>
+      createPump({ id, lat, fuelReports: { cng: { queue: createReport(minutes) } } });
+    const all = [
+      createPump({ id: 'unreported' }),
+      createQueue('1 km, 40 min', 12.98, 40),
+      createQueue('3 km, 10 min', 13, 10),
+      createQueue('20 km, no queue', 13.15, 0),
+    ];
+    expect(sortIds('wait', all)).toEqual([
+      '3 km, 10 min',
+      '1 km, 40 min',
+      '20 km, no queue',
+      'unreported',
+    ]);
+  });
+});
+
+it("filters by the feed's, the staff's and drivers' amenities together", () => {
+  const facts = stationFacts({
+    amenities: ['food'],
+    addedAmenities: ['restroom'],
+    taggedAmenities: ['lighting'],
+  });
+  expect(standing(facts, { amenities: ['food', 'restroom', 'lighting'] })).toBeDefined();
+  expect(standing(facts, { amenities: ['food', 'easy_access'] })).toBeUndefined();
+});
+
+describe("a station's tile pin and its saved details", () => {
+  const broken = { status: 'outoforder' as const, statusAt: 10 };
+  const working = stationFacts({}, [{}, {}, slowGun]);
+  const olderPin = stored(working);
+  const newerPin = stored(stationFacts({}, [broken, broken, slowGun]));
+  const inferStatuses = (pin: typeof olderPin) =>
+    working.connectors.map((connector) => inferConnectorStatus(connector, olderPin, pin));
+
+  it('yield the newer pin, whichever holds it', () => {
+    expect(chooseNewerPin(newerPin, olderPin, TEN_AM)).toBe(newerPin);
+    expect(chooseNewerPin(olderPin, newerPin, TEN_AM)).toBe(newerPin);
+  });
+
+  it('give connectors the status that all guns of their type now share', () => {
+    expect(inferStatuses(newerPin)).toEqual(['outoforder', 'outoforder', null]);
+  });
+
+  it('give connectors an unknown status where guns of their type now differ', () => {
+    expect(inferStatuses(stored(stationFacts({}, [broken, {}, slowGun])))).toEqual([
+      'unknown',
+      'unknown',
+      null,
+    ]);
+  });
 });

@@ -7,6 +7,12 @@ export const mapPolicy = {
   tilesPerView: 11,
   /** The tiles of pins nearest the middle, which fill the cards even when the view is clustered. */
   nearTiles: 2,
+  /** The nearest tiles in view that hold a partner's station, so that listed sites cannot bury those. */
+  partnerTiles: 5,
+  /** From this power, in kW, a charger's pin shows it as fast. */
+  fastChargerKw: 25,
+  /** In a higher view, the stations that happen to lie in the middle mean nothing, so no cards show. */
+  maxCardViewKm: 150,
   /** The choices of the power filter, in kW. Stored clusters count by them. */
   powerSteps: [7, 22, 30, 60, 120],
   /** Tiles stay live this long after they leave the screen, so that going back reads nothing. */

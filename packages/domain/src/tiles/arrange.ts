@@ -1,4 +1,4 @@
-import { boundsOf, weightedCentre, type Bounds, type Position } from '../geo';
+import { boundsOf, contains, weightedCentre, type Bounds, type Position } from '../geo';
 import type { Match, StationFilter } from '../pins';
 import { countIn, type Cell } from './cells';
 import { tileBounds } from './grid';
@@ -20,6 +20,8 @@ interface Cluster extends Position {
   count: number;
   /** Holds all its stations. */
   bounds: Bounds;
+  /** One of its stations is known to be usable now. */
+  isUsable: boolean;
 }
 
 interface Spot extends Cluster {
@@ -38,6 +40,7 @@ function join(a: Spot, b: Spot): Spot {
     ...weightedCentre([a, b]),
     count: a.count + b.count,
     bounds: boundsOf([a, b].flatMap(cornersOf)),
+    isUsable: a.isUsable || b.isUsable,
     match: null,
   };
 }
@@ -49,12 +52,16 @@ export function zoomToOpen({ bounds }: Cluster, zoom: number): number {
   return Math.max(zoom + 1, Math.min(filling, STREET_ZOOM + 1));
 }
 
-/** Joins what would overlap on screen into clusters, and leaves the rest as pins. */
+/**
+ * Joins what would overlap on screen into clusters, and leaves the rest as pins. Cells hold no
+ * status, so `matchesInCells` gives that of the stations in them whose pins are loaded.
+ */
 export function arrange(
   matches: Match[],
   cells: Cell[],
   filter: StationFilter,
   zoom: number,
+  matchesInCells: Match[] = [],
 ): { single: Match[]; clusters: Cluster[] } {
   const scale = dpPerDegree(zoom);
   const pinRoom = zoom >= STREET_ZOOM ? 0 : PIN_ROOM;
@@ -73,11 +80,16 @@ export function arrange(
   for (const cell of cells) {
     const { key, lat, lng } = cell;
     const count = countIn(cell, filter);
-    if (count > 0) settle({ id: key, lat, lng, count, bounds: tileBounds(key), match: null });
+    const bounds = tileBounds(key);
+    const isUsable = matchesInCells.some(
+      ({ pin, standing }) => standing.isUsable && contains(bounds, pin),
+    );
+    if (count > 0) settle({ id: key, lat, lng, count, bounds, isUsable, match: null });
   }
   for (const match of matches) {
     const { id, lat, lng } = match.pin;
-    settle({ id, lat, lng, count: 1, bounds: boundsOf([match.pin]), match });
+    const { isUsable } = match.standing;
+    settle({ id, lat, lng, count: 1, bounds: boundsOf([match.pin]), isUsable, match });
   }
   return {
     single: spots.flatMap((spot) => spot.match ?? []),

@@ -54,7 +54,8 @@ export async function patchTiles(
 
   function keep(key: TileKey, pins: Pin[], cells: Cell[]): void {
     if (pins.length + cells.length > 0) {
-      outline.set(key, pins.length > 0 ? 'leaf' : 'branch');
+      const leafType = pins.some((pin) => !pin.listed) ? 'partnerLeaf' : 'leaf';
+      outline.set(key, pins.length > 0 ? leafType : 'branch');
       written.set(key, encodeTile({ pins, cells }));
     } else if (outline.delete(key)) {
       written.set(key, null);

@@ -15,13 +15,21 @@ export function nearestLeaves(
   const queue = new FlatQueue<TileKey>();
   queue.push(ROOT, 0);
   for (let key = queue.pop(); key !== undefined && leaves.length < count; key = queue.pop()) {
-    if (outline.get(key) === 'leaf') leaves.push(key);
+    if (outline.has(key) && outline.get(key) !== 'branch') leaves.push(key);
     for (const quarter of quartersOf(key).filter((each) => outline.has(each))) {
       const km = distanceToBoundsKm(from, tileBounds(quarter));
       if (km <= withinKm) queue.push(quarter, km);
     }
   }
   return leaves;
+}
+
+/** The leaves at or below `key` that overlap `view` and hold a partner's station. */
+function listPartnerLeaves(outline: Outline, view: Bounds, key: TileKey = ROOT): TileKey[] {
+  const type = outline.get(key);
+  if (!type || type === 'leaf' || !overlaps(view, tileBounds(key))) return [];
+  if (type === 'partnerLeaf') return [key];
+  return quartersOf(key).flatMap((quarter) => listPartnerLeaves(outline, view, quarter));
 }
 
 export interface ViewPlan {
@@ -37,9 +45,14 @@ export interface ViewPlan {
  */
 export function planView(outline: Outline, view: Bounds): ViewPlan {
   const middle = centreOf(view);
-  const near = nearestLeaves(outline, middle, mapPolicy.nearTiles);
   const inView = (key: TileKey) => outline.has(key) && overlaps(view, tileBounds(key));
   const away = (key: TileKey) => distanceToBoundsKm(middle, tileBounds(key));
+  const partnerLeaves = listPartnerLeaves(outline, view)
+    .map((key) => ({ key, km: away(key) }))
+    .sort((a, b) => a.km - b.km)
+    .slice(0, mapPolicy.partnerTiles)
+    .map(({ key }) => key);
+  const near = [...nearestLeaves(outline, middle, mapPolicy.nearTiles), ...partnerLeaves];
   const planOf = (drawn: TileKey[]) => ({ drawn, all: [...new Set([...drawn, ...near])] });
 
   function refine(plan: ViewPlan): ViewPlan {

@@ -1,5 +1,5 @@
-import type { Pin } from '../pins';
-import { amenities, type OpeningHours, type Span } from '../stations';
+import type { Pin, PinFuel, PinGun } from '../pins';
+import { amenities, type OpeningHours, type Report, type Span } from '../stations';
 import { IST_ZONE } from '../time';
 
 // Pins are stored as arrays without field names, which halves their size.
@@ -34,6 +34,44 @@ function readHours([periods, openings, closings]: ReturnType<typeof hoursRow>): 
   };
 }
 
+/** Pins that lack the optional parts are the majority, and their rows end before them. */
+function encodeGun({ plug, powerKw, status, prices, isUnstartable }: PinGun) {
+  const row = [plug, powerKw, status, prices] as const;
+  return isUnstartable ? ([...row, 1] as const) : row;
+}
+
+function decodeGun(row: ReturnType<typeof encodeGun>): PinGun {
+  const [plug, powerKw, status, prices, isUnstartable] = row;
+  return { plug, powerKw, status, prices, ...(isUnstartable && { isUnstartable: true }) };
+}
+
+type ReportRow<Value> = readonly [value: Value, isFromStaff: number, reportedAt: number];
+
+function encodeReport<Value>(report: Report<Value> | undefined): ReportRow<Value> | null {
+  return report ? [report.value, Number(report.source === 'staff'), report.reportedAt] : null;
+}
+
+function decodeReport<Value>([value, isFromStaff, reportedAt]: ReportRow<Value>): Report<Value> {
+  return { value, source: isFromStaff ? 'staff' : 'driver', reportedAt };
+}
+
+function encodeFuel({ fuel, unit, status, pricePaise, queue, pressure }: PinFuel) {
+  const row = [fuel, unit, status, pricePaise] as const;
+  return queue || pressure ? ([...row, encodeReport(queue), encodeReport(pressure)] as const) : row;
+}
+
+function decodeFuel(row: ReturnType<typeof encodeFuel>): PinFuel {
+  const [fuel, unit, status, pricePaise, queue, pressure] = row;
+  return {
+    fuel,
+    unit,
+    status,
+    pricePaise,
+    ...(queue && { queue: decodeReport(queue) }),
+    ...(pressure && { pressure: decodeReport(pressure) }),
+  };
+}
+
 export function pinRow(pin: Pin) {
   return [
     pin.id,
@@ -49,14 +87,8 @@ export function pinRow(pin: Pin) {
     pin.hours && hoursRow(pin.hours),
     pin.reliability,
     pin.statusAt,
-    pin.chargers.map(
-      ({ count, guns }) =>
-        [
-          count,
-          guns.map((gun) => [gun.plug, gun.powerKw, gun.status, gun.prices] as const),
-        ] as const,
-    ),
-    pin.fuels.map((offer) => [offer.fuel, offer.unit, offer.status, offer.pricePaise] as const),
+    pin.chargers.map(({ count, guns }) => [count, guns.map(encodeGun)] as const),
+    pin.fuels.map(encodeFuel),
     pin.packs.map((pack) => [pack.packType, pack.free, pack.status, pack.pricePaise] as const),
     pin.feedId,
     pin.fleet ?? null,
@@ -90,9 +122,9 @@ export function readPin(row: PinRow): Pin {
     amenities: amenities.filter((_, index) => amenityBits & (1 << index)),
     chargers: chargers.map(([count, guns]) => ({
       count,
-      guns: guns.map(([plug, powerKw, status, prices]) => ({ plug, powerKw, status, prices })),
+      guns: guns.map(decodeGun),
     })),
-    fuels: fuels.map(([fuel, unit, status, pricePaise]) => ({ fuel, unit, status, pricePaise })),
+    fuels: fuels.map(decodeFuel),
     packs: packs.map(([packType, free, status, pricePaise]) => ({
       packType,
       free,

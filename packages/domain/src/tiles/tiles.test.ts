@@ -143,3 +143,33 @@ describe('a layer of 5,000 stations', () => {
     expect(arrange(matches, [], noFilter, 15).clusters).toEqual([]);
   });
 });
+
+describe('a city of listed sites with one partner station', () => {
+  const view = { south: 12.7, west: 77.4, north: 13.2, east: 77.8 };
+  const listedPins = listedSpiral(3000).map((facts) => pinOf(facts, 0));
+  const partnerPin = pinOf(stationFacts({ lat: 13.05, lng: 77.65 }), 0);
+
+  function listLoadedIds(layer: Layer): string[] {
+    return planView(layer.outline, view).all.flatMap((key) =>
+      layer.tile(key).pins.map(({ id }) => id),
+    );
+  }
+
+  it("loads the partner's pin although its part of the view is clustered", async () => {
+    const layer = new Layer();
+    await layer.apply([...listedPins, { ...partnerPin, listed: true }].map(put));
+    expect(listLoadedIds(layer)).not.toContain(partnerPin.id);
+
+    await layer.apply([put(partnerPin)]);
+    expect(listLoadedIds(layer)).toContain(partnerPin.id);
+  });
+
+  it('marks a cluster as usable only if it holds a usable station', () => {
+    const getUsability = (pins: Pin[]) =>
+      arrange(matchPins(pins, noFilter, 0), [], noFilter, 5).clusters.map(
+        ({ isUsable }) => isUsable,
+      );
+    expect(getUsability(listedPins.slice(0, 10))).toEqual([false]);
+    expect(getUsability([...listedPins.slice(0, 10), partnerPin])).toEqual([true]);
+  });
+});

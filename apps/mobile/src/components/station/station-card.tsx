@@ -1,5 +1,5 @@
 import { distanceKm, type Position } from '@urjapath/domain/geo';
-import type { Match } from '@urjapath/domain/pins';
+import { estimateDriveMinutes, type Match } from '@urjapath/domain/pins';
 import { reliabilityGrade } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import type { ReactNode } from 'react';
@@ -14,11 +14,13 @@ import { Text } from '@/components/text';
 import { formatDistance, formatPower, i18n, joinFacts } from '@/i18n';
 import { makeStyles, useTheme } from '@/theme';
 import { gradeTones } from './reliability-badge';
+import { ReportLines } from './report-lines';
 import { StationStatus } from './station-status';
 import { priceWords } from './words';
 
 /** 60 kW · CCS2, Type 2 */
-function offerWords({ pin, standing: { guns, fuels } }: Match): string {
+function offerWords({ pin, standing }: Match): string {
+  const { guns, fuels } = standing.featured;
   const power = Math.max(0, ...guns.map((gun) => gun.powerKw));
   const names = [
     ...guns.map(({ plug }) => i18n.t(`plugs.${plug}`)),
@@ -30,6 +32,25 @@ function offerWords({ pin, standing: { guns, fuels } }: Match): string {
     power > 0 && formatPower(power),
     [...new Set(names)].join(', '),
   ]);
+}
+
+/** What a green status would otherwise hide: nothing available fits, or one of the fuels is out. */
+function getCaveat({ standing: { status, isUsable, fuels } }: Match): string | null {
+  if (status !== 'available') return null;
+  const outOfStock = fuels.filter((offer) => offer.status === 'offline');
+  if (outOfStock.length === 0) return isUsable ? null : i18n.t('station.noneForVehicle');
+  const names = outOfStock.map(({ fuel }) => i18n.t(`fuels.${fuel}`));
+  return i18n.t('station.fuels.namedOut', { fuels: names.join(', ') });
+}
+
+/** To keep a card short, good pressure shows only where no queue is reported. */
+function CardReports({ match, now }: Pick<Props, 'match' | 'now'>) {
+  const { t } = useTranslation();
+  const { reports } = match.standing;
+  if (!reports) return null;
+  const { fuel, queue, pressure } = reports;
+  const shown = queue && pressure?.value === 'good' ? { queue } : reports;
+  return <ReportLines reports={shown} fuelName={t(`fuels.${fuel}`)} now={now} />;
 }
 
 function Score({ score }: { score: number }) {
@@ -57,14 +78,27 @@ interface Props {
 }
 
 export function StationCard({ match, from, now, onOpen, style, children }: Props) {
+  const { t } = useTranslation();
   const { compact } = useTheme();
   const styles = useStyles();
   const { pin, standing } = match;
   const showsPrice = standing.price !== null || (!pin.listed && standing.offers > 0);
+  const km = from && distanceKm(from, pin);
+  const distance = km !== null && formatDistance(km);
+  const driveTime =
+    km !== null &&
+    standing.reports?.queue &&
+    t('queue.drive', { minutes: Math.max(1, estimateDriveMinutes(km)) });
+  const caveat = getCaveat(match);
   const offer = (
     <View style={styles.offer}>
       {showsPrice && <Text bold>{priceWords(standing.price)}</Text>}
       <Text variant="note">{offerWords(match)}</Text>
+      {caveat !== null && (
+        <Text variant="note" bold color="amber">
+          {caveat}
+        </Text>
+      )}
     </View>
   );
   const face = (
@@ -79,12 +113,13 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
             {pin.reliability !== null && <Score score={pin.reliability} />}
           </Row>
           <Text variant="note" color="quiet" numberOfLines={1}>
-            {joinFacts([from && formatDistance(distanceKm(from, pin)), pin.address])}
+            {joinFacts([distance, driveTime, pin.address])}
           </Text>
           {!compact && offer}
         </Stack>
       </Row>
       {compact && offer}
+      <CardReports match={match} now={now} />
     </Stack>
   );
   return (

@@ -1,6 +1,6 @@
 import { formatRupees } from '@urjapath/domain/money';
 import type { Match, Standing } from '@urjapath/domain/pins';
-import type { Connector, SiteStatus, StationKind } from '@urjapath/domain/stations';
+import type { Amenity, Connector, SiteStatus, StationKind } from '@urjapath/domain/stations';
 import { IST_OFFSET, MINUTE } from '@urjapath/domain/time';
 import type { Tone } from '@urjapath/tokens';
 import type { IconName } from '@/components/icon';
@@ -13,6 +13,21 @@ export const kindIcons: Record<StationKind, IconName> = {
   hub: 'bicycle-outline',
 };
 
+export const amenityIcons: Record<Amenity, IconName> = {
+  restroom: 'man-outline',
+  food: 'restaurant-outline',
+  shop: 'bag-handle-outline',
+  wifi: 'wifi-outline',
+  hotel: 'bed-outline',
+  air: 'speedometer-outline',
+  puc: 'leaf-outline',
+  car_wash: 'sparkles-outline',
+  oil_change: 'construct-outline',
+  atm: 'cash-outline',
+  lighting: 'bulb-outline',
+  easy_access: 'enter-outline',
+};
+
 /** The same colours and symbols as the pins. */
 export const statusLooks: Record<SiteStatus, { tone: Tone; icon: IconName }> = {
   available: { tone: 'green', icon: 'checkmark' },
@@ -22,7 +37,10 @@ export const statusLooks: Record<SiteStatus, { tone: Tone; icon: IconName }> = {
   unknown: { tone: 'grey', icon: 'help' },
 };
 
-export function statusWords({ pin, standing: { status, chargers, packs, offers } }: Match): string {
+export function statusWords({
+  pin,
+  standing: { status, chargers, guns, packs, offers },
+}: Match): string {
   if (pin.listed) return i18n.t('station.listed.title');
   const freePacks = packs.reduce((sum, pack) => sum + pack.free, 0);
   if (status === 'available' && chargers.free > 0) return i18n.t('station.chargersFree', chargers);
@@ -30,6 +48,8 @@ export function statusWords({ pin, standing: { status, chargers, packs, offers }
     return i18n.t('station.packs.ready', { count: freePacks });
   if (offers === 0 && status === pin.fleet && status !== 'unknown')
     return i18n.t(`station.fleet.${status}`);
+  if (status === 'unknown' && guns.length > 0 && guns.every((gun) => gun.isUnstartable))
+    return i18n.t('scan.problems.charger_not_startable');
   if (status === 'busy' && chargers.total === 0) return i18n.t('station.packs.none');
   if (status === 'offline' && pin.kind === 'fuel') return i18n.t('station.fuels.out');
   return i18n.t(`station.status.${status}`);

@@ -1,23 +1,10 @@
 import { distanceKm, type Position } from '@urjapath/domain/geo';
 import type { Feature } from 'geojson';
 import type { MapViewProps } from '@/adapters/map-view';
-import { MARKER } from './marker-art';
 
-export const ZOOM_LIMITS = { min: 2.5, max: 18 };
 export const CAMERA_MOVE_MS = 450;
 
 export const positionOf = ([lng = 0, lat = 0]: number[]): Position => ({ lat, lng });
-
-/** Fitted bounds also leave room for the pins that stand on their edges. */
-export function cameraPadding({ camera, covered }: Pick<MapViewProps, 'camera' | 'covered'>) {
-  const edge = 'bounds' in camera ? MARKER.width / 2 : 0;
-  return {
-    top: (covered?.top ?? 0) + edge * 2,
-    bottom: (covered?.bottom ?? 0) + edge,
-    left: edge,
-    right: edge,
-  };
-}
 
 /** Gives a press to the nearest marker or cluster among the features under it, or to the map. */
 export function handlePress(props: MapViewProps, at: Position, features: Feature[]): void {

@@ -5,6 +5,7 @@ import {
   Images,
   LineLayer,
   MapView,
+  MarkerView,
   setAccessToken,
   ShapeSource,
   SymbolLayer,
@@ -16,9 +17,11 @@ import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import type { MapViewProps } from '@/adapters/map-view';
 import { useTheme } from '@/theme';
-import { CAMERA_MOVE_MS, cameraPadding, handlePress, positionOf, ZOOM_LIMITS } from './gestures';
+import { getCameraPadding, isOnEquator, ZOOM_LIMITS } from '@/utils/map-viewport';
+import { CAMERA_MOVE_MS, handlePress, positionOf } from './gestures';
 import { IndiaWorldview } from './india-worldview';
 import { MARKER, markerImages } from './marker-art';
+import { listCaptionedMarkers, MarkerCaption } from './marker-caption';
 import { coordinatesOf, overlayLayers, useOverlay, type OverlayLayer } from './overlay';
 
 const baseMaps = {
@@ -27,13 +30,14 @@ const baseMaps = {
 };
 const FONTS = ['DIN Pro Bold', 'Arial Unicode MS Bold'];
 const ORNAMENT_GAP = 8;
+const CAPTION_ANCHOR = { x: 0.5, y: 0 };
 
 /** Mapbox is idle only once its own tiles have loaded, which on a poor signal is far too late. */
 const AT_REST_AFTER_MS = 150;
 
 function cameraStop(props: MapViewProps): CameraStop {
   const { camera } = props;
-  const { top, bottom, left, right } = cameraPadding(props);
+  const { top, bottom, left, right } = getCameraPadding(props);
   const padding = {
     paddingTop: top,
     paddingBottom: bottom,
@@ -65,7 +69,7 @@ function drawLayer(layer: OverlayLayer) {
 }
 
 function MapboxView(props: MapViewProps) {
-  const { label, scheme, camera, covered, onPress, onViewport } = props;
+  const { label, scheme, camera, covered, markers, onPress, onViewport } = props;
   const { reducedMotion } = useTheme();
   const overlay = useOverlay(props);
   const layers = useMemo(() => overlayLayers(scheme, FONTS).map(drawLayer), [scheme]);
@@ -73,6 +77,7 @@ function MapboxView(props: MapViewProps) {
   const [start] = useState(() => ({ camera, stop: cameraStop(props) }));
   const cameraRef = useRef<Camera>(null);
   const resting = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const hasUserMoved = useRef(false);
 
   const move = useEffectEvent(() => {
     if (camera === start.camera) return;
@@ -82,12 +87,25 @@ function MapboxView(props: MapViewProps) {
   useEffect(() => move(), [camera]);
   useEffect(() => () => clearTimeout(resting.current), []);
 
-  function reportAtRest({ properties: { bounds, center, zoom } }: MapState): void {
+  // On Android, the first camera can land at latitude 0 while the style is not cached, and the
+  // first events report [0, 0]: https://github.com/rnmapbox/maps/issues/4273 and /4213.
+  function restoreCamera(): void {
+    if (hasUserMoved.current) return;
+    cameraRef.current?.setCamera({
+      ...cameraStop(props),
+      animationMode: 'none',
+      animationDuration: 0,
+    });
+  }
+
+  function reportAtRest({ properties: { bounds, center, zoom }, gestures }: MapState): void {
+    if (gestures.isGestureActive) hasUserMoved.current = true;
+    const centre = positionOf(center);
     const [sw, ne] = [positionOf(bounds.sw), positionOf(bounds.ne)];
     const box = { south: sw.lat, west: sw.lng, north: ne.lat, east: ne.lng };
     clearTimeout(resting.current);
     resting.current = setTimeout(
-      () => onViewport?.({ bounds: box, centre: positionOf(center), zoom }),
+      () => (isOnEquator(centre) ? restoreCamera() : onViewport?.({ bounds: box, centre, zoom })),
       AT_REST_AFTER_MS,
     );
   }
@@ -108,6 +126,7 @@ function MapboxView(props: MapViewProps) {
       scaleBarEnabled={false}
       logoPosition={{ left: ORNAMENT_GAP, bottom }}
       attributionPosition={{ left: 96, bottom }}
+      onDidFinishLoadingStyle={restoreCamera}
       onCameraChanged={reportAtRest}
       onMapIdle={reportAtRest}
       onPress={({ geometry }) => onPress?.(positionOf(geometry.coordinates))}
@@ -137,6 +156,17 @@ function MapboxView(props: MapViewProps) {
       >
         {layers}
       </ShapeSource>
+      {listCaptionedMarkers(markers).map((marker) => (
+        <MarkerView
+          key={marker.id}
+          coordinate={coordinatesOf(marker)}
+          anchor={CAPTION_ANCHOR}
+          isSelected={marker.chosen}
+          pointerEvents="none"
+        >
+          <MarkerCaption text={marker.caption} />
+        </MarkerView>
+      ))}
     </MapView>
   );
 }

@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import type { MapViewProps } from '@/adapters/map-view';
 import { i18n } from '@/i18n';
 import { mapColours } from '@/theme/map';
-import { MARKER, markerName } from './marker-art';
+import { getMarkerHue, MARKER, markerName } from './marker-art';
 
 // What every map view draws over its base map: one GeoJSON source, and the layers that style it.
 
@@ -28,11 +28,15 @@ export function useOverlay(props: MapViewProps): FeatureCollection {
   const { scheme, markers, clusters, route, userPosition } = props;
   return useMemo(() => {
     const features = [
-      ...(clusters ?? []).map(({ id, count, ...at }) =>
-        point('cluster', at, { id, count, text: shortCount(count) }),
+      ...(clusters ?? []).map(({ id, count, isUsable, ...at }) =>
+        point('cluster', at, { id, count, isUsable, text: shortCount(count) }),
       ),
-      ...(markers ?? []).map(({ id, look, chosen, caption = '', ...at }) =>
-        point(chosen ? 'chosen' : 'marker', at, { id, image: markerName(scheme, look), caption }),
+      ...(markers ?? []).map(({ id, look, kind, chosen, ...at }) =>
+        point(chosen ? 'chosen' : 'marker', at, {
+          id,
+          isAvailable: getMarkerHue(look) === 'green',
+          image: markerName(scheme, look, kind),
+        }),
       ),
     ];
     if (userPosition) features.push(point('user', userPosition));
@@ -75,16 +79,11 @@ export function overlayLayers(scheme: MapViewProps['scheme'], fonts: string[]): 
       iconSize,
       iconAnchor: 'bottom',
       iconAllowOverlap: true,
-      textField: ['get', 'caption'],
-      textFont: fonts,
-      textSize: 12,
-      textAnchor: 'top',
-      textOptional: true,
     },
-    paint: { textColor: colours.caption, textHaloColor: colours.captionHalo, textHaloWidth: 1.5 },
+    paint: {},
   });
   return [
-    line('route-edge', colours.captionHalo, 9),
+    line('route-edge', colours.routeEdge, 9),
     line('route-line', colours.blue.fill, 5),
     circle('user-halo', 'user', {
       circleColor: colours.blue.fill,
@@ -98,9 +97,9 @@ export function overlayLayers(scheme: MapViewProps['scheme'], fonts: string[]): 
       circleStrokeWidth: 2.5,
     }),
     circle('cluster-discs', 'cluster', {
-      circleColor: colours.cluster,
+      circleColor: ['case', ['get', 'isUsable'], colours.green.line, colours.grey.line],
       circleRadius: ['step', ['get', 'count'], 14, 10, 16, 100, 18, 1000, 20],
-      circleStrokeColor: colours.green.fill,
+      circleStrokeColor: ['case', ['get', 'isUsable'], colours.green.fill, colours.grey.fill],
       circleStrokeOpacity: 0.3,
       circleStrokeWidth: 4,
     }),
@@ -119,7 +118,7 @@ export function overlayLayers(scheme: MapViewProps['scheme'], fonts: string[]): 
     },
     pins('marker', MARKER.plainHeight / MARKER.height),
     circle('chosen-halo', 'chosen', {
-      circleColor: colours.green.fill,
+      circleColor: ['case', ['get', 'isAvailable'], colours.green.fill, colours.grey.fill],
       circleOpacity: 0.22,
       circleRadius: 32,
       circleTranslate: [0, -32],

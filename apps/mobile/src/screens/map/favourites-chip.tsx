@@ -1,4 +1,5 @@
 import { distanceKm, type Position } from '@urjapath/domain/geo';
+import { modeOf } from '@urjapath/domain/stations';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/chips';
@@ -7,6 +8,7 @@ import { QueryView } from '@/components/query-view';
 import { Sheet } from '@/components/sheet';
 import { kindIcons } from '@/components/station/words';
 import { useFavourites } from '@/hooks/use-favourites';
+import { useSetting } from '@/hooks/use-setting';
 import { formatDistance, joinFacts } from '@/i18n';
 
 interface Props {
@@ -17,8 +19,11 @@ interface Props {
 function FavouriteRows({ from, onOpen }: Props) {
   const { t } = useTranslation();
   const { favourites } = useFavourites();
+  const [mode] = useSetting('mode');
+  const data = favourites.data?.filter(({ kind }) => modeOf(kind) === mode);
+  const message = t(favourites.data?.length ? 'map.favourites.otherMode' : 'map.favourites.none');
   return (
-    <QueryView query={favourites} empty={{ drawing: 'map', message: t('map.favourites.none') }}>
+    <QueryView query={{ ...favourites, data }} empty={{ drawing: 'map', message }}>
       {(all) =>
         all.map((station) => (
           <MenuRow

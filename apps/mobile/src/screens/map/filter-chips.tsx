@@ -1,10 +1,9 @@
-import { fuels, plugs, type Mode } from '@urjapath/domain/stations';
+import { amenities, fuels, plugs, visitTags, type Mode } from '@urjapath/domain/stations';
 import { mapPolicy } from '@urjapath/domain/policy';
-import { fitOf } from '@urjapath/domain/vehicles';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/chips';
+import { amenityIcons } from '@/components/station/words';
 import { useMapFilter } from '@/hooks/use-map-filter';
-import { useVehicles } from '@/hooks/use-vehicles';
 import { formatPower } from '@/i18n';
 
 // The same chips serve the strip under the search pill and the filter sheet.
@@ -65,6 +64,23 @@ export function AvailabilityChips({ mode }: { mode: Mode }) {
   ));
 }
 
+/** Those that drivers can tag come first. */
+const amenityOrder = [...new Set([...visitTags, ...amenities])];
+
+export function AmenityChips({ mode }: { mode: Mode }) {
+  const { t } = useTranslation();
+  const { filter, change } = useMapFilter(mode);
+  return amenityOrder.map((amenity) => (
+    <Chip
+      key={amenity}
+      icon={amenityIcons[amenity]}
+      label={t(`amenities.${amenity}`)}
+      selected={filter.amenities.includes(amenity)}
+      onPress={() => change({ amenities: toggled(filter.amenities, amenity) })}
+    />
+  ));
+}
+
 export function SwapChip() {
   const { t } = useTranslation();
   const { filter, change } = useMapFilter('electric');
@@ -80,11 +96,7 @@ export function SwapChip() {
 /** One for each of the driver's vehicles that can use this mode's stations. */
 export function VehicleChips({ mode }: { mode: Mode }) {
   const { t } = useTranslation();
-  const { vehicleId, change } = useMapFilter(mode);
-  const vehicles = (useVehicles().data ?? []).filter((vehicle) => {
-    const fit = fitOf(vehicle);
-    return mode === 'fuel' ? fit.fuels.length > 0 : fit.plugs.length > 0 || fit.packType !== null;
-  });
+  const { vehicles, vehicleId, change } = useMapFilter(mode);
   return vehicles.map(({ id, label }) => (
     <Chip
       key={id}

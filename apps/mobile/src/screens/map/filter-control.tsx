@@ -8,7 +8,14 @@ import { Sheet } from '@/components/sheet';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useMapFilter } from '@/hooks/use-map-filter';
-import { AvailabilityChips, FuelChips, PlugChips, PowerChips, VehicleChips } from './filter-chips';
+import {
+  AmenityChips,
+  AvailabilityChips,
+  FuelChips,
+  PlugChips,
+  PowerChips,
+  VehicleChips,
+} from './filter-chips';
 
 function Group({ title, note, children }: { title: string; note?: string; children: ReactNode }) {
   return (
@@ -66,6 +73,9 @@ export function FilterControl({ mode }: { mode: Mode }) {
         <Group title={t('map.filters.only')} note={t('map.filters.pinsOnly')}>
           <AvailabilityChips mode={mode} />
           <VehicleChips mode={mode} />
+        </Group>
+        <Group title={t('map.filters.amenities')}>
+          <AmenityChips mode={mode} />
         </Group>
       </Sheet>
     </>

@@ -4,18 +4,19 @@ import { Drawing } from '@/components/drawings/drawing';
 import type { EmptyStateProps } from '@/components/empty-state';
 import { Row, Stack } from '@/components/stack';
 import { Text } from '@/components/text';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 
 /** An empty state small enough to take the cards' place over the map. */
 export function MapNotice({ drawing, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
+  const { compact } = useTheme();
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <Drawing name={drawing} size={56} />
+        {!compact && <Drawing name={drawing} size={56} />}
         <Stack gap="none" grow role="status">
           {!!title && <Text bold>{title}</Text>}
-          <Text>{message}</Text>
+          <Text variant={compact ? 'note' : 'body'}>{message}</Text>
         </Stack>
       </Row>
       {action && <Button small kind="outline" {...action} />}

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { needsPins, type Match } from '@urjapath/domain/pins';
+import { needsPins } from '@urjapath/domain/pins';
 import { zoomToOpen } from '@urjapath/domain/tiles';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { MapMarker } from '@/adapters/map-view';
 import { PlatformAnnouncement } from '@/components/announcements';
 import { ChipRow } from '@/components/chips';
 import { LocateControl } from '@/components/map/locate-control';
@@ -27,6 +26,7 @@ import { FilterControl } from './filter-control';
 import { HubServiceControls } from './hub-service-controls';
 import { MapNotice } from './map-notice';
 import { MapSearch } from './map-search';
+import { buildMarkers } from './markers';
 import { ModeSwitch } from './mode-switch';
 import { StationCarousel } from './station-carousel';
 import { StationList } from './station-list';
@@ -36,15 +36,6 @@ import { ViewToggle } from './view-toggle';
 
 const CONTROLS_HEIGHT = 112;
 const CARDS_HEIGHT = 132;
-/** In a wider view, the stations that happen to lie in the middle mean nothing to the driver. */
-const CARDS_FROM_ZOOM = 9;
-
-function markersFor(single: Match[], chosen: Match | undefined): MapMarker[] {
-  return [...new Set(chosen ? [...single, chosen] : single)].map((match) => {
-    const { id, lat, lng } = match.pin;
-    return { id, lat, lng, look: match.standing.status, chosen: match === chosen };
-  });
-}
 
 export function MapScreen() {
   const { t } = useTranslation();
@@ -68,19 +59,20 @@ export function MapScreen() {
   const [mode] = useSetting('mode');
   const { permission, position } = useLocation();
   const { filter } = useMapFilter(mode);
-  const { camera, moveTo, viewport, onViewport } = useMapCamera(position);
+  const { camera, moveTo, viewport, onViewport } = useMapCamera(position, covered);
   const stations = useMapStations(mode, viewport, openHeight, filter, now);
   const empty = useEmptyNotice(mode, stations, moveTo);
   const [listed, setListed] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
   const [chosenId, choose] = useState<string | null>(null);
   useAndroidBack(listed ? () => setListed(false) : null);
 
-  const { single, clusters, inView, total } = stations;
-  const middle = viewport?.centre ?? null;
-  const zoom = viewport?.zoom ?? 0;
-  const wide = zoom < CARDS_FROM_ZOOM && clusters.length > 0;
-  const chosen = wide ? undefined : (inView.find(({ pin }) => pin.id === chosenId) ?? inView[0]);
-  const markers = useMemo(() => markersFor(single, chosen), [single, chosen]);
+  const { single, clusters, inView, total, isTooWideForCards } = stations;
+  const { bounds, centre: middle, zoom } = viewport;
+  const chosen = isTooWideForCards
+    ? undefined
+    : (inView.find(({ pin }) => pin.id === chosenId) ?? inView[0]);
+  const markers = useMemo(() => buildMarkers(single, chosen, bounds), [single, chosen, bounds]);
   const denied = permission === 'denied' || permission === 'blocked';
 
   function open(stationId: string) {
@@ -149,6 +141,7 @@ export function MapScreen() {
           citySearch={denied}
           onMove={moveTo}
           onOpenStation={open}
+          onSearchingChange={setIsSearching}
           control={<FilterControl mode={mode} />}
         >
           <ChipRow>
@@ -170,7 +163,7 @@ export function MapScreen() {
           )}
           {!listed && (
             <View style={styles.shortcuts}>
-              <View style={styles.shortcutGroup}>
+              <View style={[styles.shortcutGroup, styles.services]}>
                 {mode === 'electric' && <HubServiceControls />}
               </View>
               <View style={styles.shortcutGroup}>
@@ -192,10 +185,12 @@ export function MapScreen() {
           onOpen={open}
         />
       )}
-      <View style={[styles.foot, { bottom: clearance }]}>
-        <ViewToggle listed={listed} onPress={() => setListed(!listed)} />
-        {!listed && cardsOrNotice()}
-      </View>
+      {!isSearching && (
+        <View style={[styles.foot, { bottom: clearance }]}>
+          <ViewToggle listed={listed} onPress={() => setListed(!listed)} />
+          {!listed && cardsOrNotice()}
+        </View>
+      )}
     </View>
   );
 }
@@ -214,6 +209,13 @@ const useStyles = makeStyles(({ colors, compact, space }) => ({
   },
   foot: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   shortcutGroup: { flexDirection: compact ? 'row' : 'column' },
+  services: {
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.xs,
+    pointerEvents: 'box-none',
+  },
   shortcuts: {
     flexDirection: 'row',
     justifyContent: 'space-between',

@@ -20,6 +20,9 @@ import { useSearchFilter } from './use-search-filter';
 const STATION_ZOOM = 15;
 const MAX_AREAS = { withStations: 3, citySearch: 6 };
 
+const toQuery = (text: string) =>
+  text.trim().length >= searchPolicy.shortestText ? text.trim() : '';
+
 interface Props {
   mode: Mode;
   /** The middle of the map. */
@@ -28,6 +31,8 @@ interface Props {
   citySearch: boolean;
   onMove: (camera: Camera) => void;
   onOpenStation: (stationId: string) => void;
+  /** Called when the results open or close. */
+  onSearchingChange: (isSearching: boolean) => void;
   /** A control at the end of the pill, shown while nothing is typed. */
   control: ReactNode;
   /** What lies under the pill. Results take its place. */
@@ -40,6 +45,7 @@ export function MapSearch({
   citySearch,
   onMove,
   onOpenStation,
+  onSearchingChange,
   control,
   children,
 }: Props) {
@@ -47,17 +53,23 @@ export function MapSearch({
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [text, setText] = useState('');
-  const query = text.trim().length >= searchPolicy.shortestText ? text.trim() : '';
+  const query = toQuery(text);
   const search = useSearch(query, mode, near);
   const { filter } = search;
   const applyFilter = useSearchFilter(filter);
   const searching = !!query && search.state === 'searching';
   const label = t(citySearch ? 'search.cityField' : 'search.field');
-  useAndroidBack(text ? () => setText('') : null);
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    onSearchingChange(toQuery(nextText) !== '');
+  }
+
+  useAndroidBack(text ? () => changeText('') : null);
 
   function finishSearch(camera?: Camera) {
     Keyboard.dismiss();
-    setText('');
+    changeText('');
     applyFilter();
     if (camera) onMove(camera);
   }
@@ -96,12 +108,12 @@ export function MapSearch({
             maxFontSizeMultiplier={2}
             maxLength={searchPolicy.longestText}
             value={text}
-            onChangeText={setText}
+            onChangeText={changeText}
             onSubmitEditing={submit}
             style={styles.input}
           />
           {text ? (
-            <RoundControl icon="close" label={t('search.clear')} onPress={() => setText('')} />
+            <RoundControl icon="close" label={t('search.clear')} onPress={() => changeText('')} />
           ) : (
             control
           )}

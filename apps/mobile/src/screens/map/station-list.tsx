@@ -22,7 +22,7 @@ interface Props {
   empty: EmptyStateProps | null;
   from: Position | null;
   /** Distance is sorted from here when the driver's position is not known. */
-  middle: Position | null;
+  middle: Position;
   now: Instant;
   onOpen: (stationId: string) => void;
 }
@@ -31,8 +31,8 @@ export function StationList({ mode, stations: { inView, total }, empty, middle, 
   const { t } = useTranslation();
   const { space } = useTheme();
   const [picked, setOrder] = useState<SortOrder>('distance');
-  // Only chargers have a reliability score.
-  const orders = sortOrders.filter((each) => mode === 'electric' || each !== 'reliability');
+  // Only chargers have a reliability score, and only fuels a reported queue.
+  const orders = sortOrders.filter((each) => each !== (mode === 'fuel' ? 'reliability' : 'wait'));
   const order = orders.includes(picked) ? picked : 'distance';
   const origin = card.from ?? middle;
   const header = (
@@ -43,16 +43,21 @@ export function StationList({ mode, stations: { inView, total }, empty, middle, 
         value={order}
         onChange={setOrder}
       />
-      <Text role="status" variant="note" color="quiet">
-        {total > inView.length
-          ? t('map.list.some', { count: inView.length })
-          : t('map.list.all', { count: total })}
-      </Text>
+      <Stack gap="none">
+        <Text role="status" variant="note" color="quiet">
+          {total > inView.length
+            ? t('map.list.some', { count: inView.length })
+            : t('map.list.all', { count: total })}
+        </Text>
+        <Text variant="note" color="quiet">
+          {t(order === 'wait' ? 'map.sort.waitNote' : 'map.sort.note')}
+        </Text>
+      </Stack>
     </Stack>
   );
   return (
     <CardList
-      data={origin ? sortMatches(inView, order, origin) : inView}
+      data={sortMatches(inView, order, origin)}
       keyExtractor={({ pin }) => pin.id}
       ListHeaderComponent={inView.length > 0 ? header : null}
       ListEmptyComponent={empty ? <EmptyState {...empty} /> : <CardSkeletons />}

@@ -1,6 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { contains, type Bounds } from '@urjapath/domain/geo';
-import { matchPins, sortMatches, type StationFilter } from '@urjapath/domain/pins';
+import { contains, distanceKm, type Bounds } from '@urjapath/domain/geo';
+import {
+  chooseNewerPin,
+  matchPins,
+  sortMatches,
+  type Pin,
+  type StationFilter,
+} from '@urjapath/domain/pins';
+import { mapPolicy } from '@urjapath/domain/policy';
 import type { Mode } from '@urjapath/domain/stations';
 import { arrange, countIn, dpPerDegree } from '@urjapath/domain/tiles';
 import type { Instant } from '@urjapath/domain/time';
@@ -9,17 +16,26 @@ import type { Viewport } from '@/adapters/map-view';
 import { useOnline } from '@/hooks/use-online';
 import { mapService } from '@/services/map';
 import { noContent, type MapContent } from '@/services/map/map-service';
-
-const nowhere: Viewport = {
-  bounds: { south: 0, west: 0, north: 0, east: 0 },
-  centre: { lat: 0, lng: 0 },
-  zoom: 0,
-};
+import { useAppSelector } from '@/store/hooks';
+import { getLatitudeScale } from '@/utils/map-viewport';
 
 /** The band of the view, `height` dp high, that no control covers. */
 function openPart({ bounds, centre, zoom }: Viewport, height: number): Bounds {
-  const reach = (height / 2 / dpPerDegree(zoom)) * Math.cos((centre.lat * Math.PI) / 180);
+  const reach = height / 2 / dpPerDegree(zoom) / getLatitudeScale(centre);
   return { ...bounds, south: centre.lat - reach, north: centre.lat + reach };
+}
+
+function getHeightKm({ south, north }: Bounds): number {
+  return distanceKm({ lat: south, lng: 0 }, { lat: north, lng: 0 });
+}
+
+function applyDetailPins(content: MapContent, detailPins: Pin[], now: Instant): MapContent {
+  const detailPinsById = new Map(detailPins.map((pin) => [pin.id, pin]));
+  const nearby = content.nearby.map((tilePin) => {
+    const detailPin = detailPinsById.get(tilePin.id);
+    return detailPin ? chooseNewerPin(tilePin, detailPin, now) : tilePin;
+  });
+  return { ...content, nearby };
 }
 
 function survey(
@@ -43,9 +59,13 @@ function survey(
       (sum, cell) => sum + countIn(cell, filter),
       inView.filter(({ pin }) => drawnIds.has(pin.id)).length,
     );
+  const inCells = nearby.filter(({ pin }) => !drawnIds.has(pin.id));
+  const { single, clusters } = arrange(drawn, content.cells, filter, view.zoom, inCells);
   return {
-    ...arrange(drawn, content.cells, filter, view.zoom),
-    /** The stations in view whose pins are on the phone, nearest the middle first. */
+    single,
+    clusters,
+    isTooWideForCards: clusters.length > 0 && getHeightKm(open) > mapPolicy.maxCardViewKm,
+    /** The stations in view whose pins are on the phone: usable first, then nearest the middle. */
     inView,
     /** Those, and the ones that are only counted in clusters. */
     total: Math.max(counted, inView.length),
@@ -57,7 +77,7 @@ function survey(
 /** The stations of a view, kept live while the screen is in front. */
 export function useMapStations(
   mode: Mode,
-  viewport: Viewport | null,
+  viewport: Viewport,
   openHeight: number,
   filter: StationFilter,
   now: Instant,
@@ -65,18 +85,19 @@ export function useMapStations(
   const online = useOnline();
   const focused = useIsFocused();
   const latest = useSyncExternalStore(mapService.subscribe, mapService.current);
-  const content = viewport && latest.layer === mode ? latest : noContent;
+  const detailPins = useAppSelector((state) => state.map.detailPins);
+  const content = latest.layer === mode ? latest : noContent;
 
   useEffect(() => mapService.setOnline(online), [online]);
   useEffect(() => {
-    if (viewport && focused) mapService.show(mode, viewport.bounds);
+    if (focused) mapService.show(mode, viewport.bounds);
     else mapService.hide();
   }, [mode, viewport, focused]);
   useEffect(() => mapService.hide, []);
 
   const found = useMemo(
-    () => survey(content, viewport ?? nowhere, openHeight, filter, now),
-    [content, viewport, openHeight, filter, now],
+    () => survey(applyDetailPins(content, detailPins, now), viewport, openHeight, filter, now),
+    [content, detailPins, viewport, openHeight, filter, now],
   );
   const cutOff = !online || content.state === 'stale';
   return {

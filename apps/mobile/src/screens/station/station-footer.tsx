@@ -13,10 +13,12 @@ import { BookButton, canBook } from './booking-actions';
 import { ImmediateFooter } from './immediate-footer';
 import type { SectionProps } from './sections/props';
 
-function obstacleTo({ status, price }: ConnectorChoice, closed: boolean) {
-  if (closed) return 'closed';
-  if (status !== 'available') return status;
-  return price ? null : 'unpriced';
+/** The translation key of the reason why a charge cannot be started now, or null. */
+function getObstacleKey({ status, price, startBlocker }: ConnectorChoice, isClosed: boolean) {
+  if (isClosed) return 'station.obstacles.closed';
+  if (startBlocker) return `errors.${startBlocker}` as const;
+  if (status !== 'available') return `station.obstacles.${status}` as const;
+  return price ? null : 'station.obstacles.unpriced';
 }
 
 export function StationFooter(at: SectionProps) {
@@ -37,14 +39,12 @@ export function StationFooter(at: SectionProps) {
   }
 
   const { connector } = selected;
-  const obstacle = obstacleTo(selected, standing.status === 'closed');
+  const obstacle = getObstacleKey(selected, standing.status === 'closed');
   return (
     <Footer
       label={connector.label}
       value={connectorWords(connector)}
-      reason={
-        online ? obstacle && t(`station.obstacles.${obstacle}`) : t('components.needsConnection')
-      }
+      reason={online ? obstacle && t(obstacle) : t('components.needsConnection')}
     >
       <Row wrap>
         <RoundControl

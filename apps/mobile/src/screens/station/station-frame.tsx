@@ -27,7 +27,7 @@ export function StationFrame({ station, footer, children }: Props) {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [scrolled, setScrolled] = useState(false);
-  const picture = compact ? 120 : 260 - top;
+  const picture = compact ? 100 : 140;
 
   return (
     <View style={styles.page}>

@@ -16,9 +16,22 @@ import type { SectionProps } from './sections/props';
 import { StationFooter } from './station-footer';
 import { StationFrame } from './station-frame';
 
-function firstFree(choices: ConnectorChoice[]): ConnectorChoice | undefined {
-  const free = choices.filter(({ wanted, status }) => wanted && status === 'available');
-  return free.find(({ price }) => price) ?? free[0] ?? choices[0];
+/** In order of importance. */
+const preferences: ((choice: ConnectorChoice) => unknown)[] = [
+  ({ wanted }) => wanted,
+  ({ startBlocker }) => !startBlocker,
+  ({ status }) => status !== 'outoforder',
+  ({ fitsVehicle }) => fitsVehicle,
+  ({ status }) => status === 'available',
+  ({ price }) => price,
+];
+
+function getDefaultChoice(choices: ConnectorChoice[]): ConnectorChoice | undefined {
+  let candidates = choices;
+  for (const isPreferred of preferences) {
+    if (candidates.some(isPreferred)) candidates = candidates.filter(isPreferred);
+  }
+  return candidates[0];
 }
 
 /** What the map knows of a station whose details cannot be fetched: enough to drive there. */
@@ -56,7 +69,7 @@ export function StationScreen({ route }: ScreenProps<'Station'>) {
   const picked = details.choices.find(({ connector }) => connector.id === pickedId);
   const props: SectionProps = {
     ...details,
-    selected: picked ?? firstFree(details.choices) ?? null,
+    selected: picked ?? getDefaultChoice(details.choices) ?? null,
     onSelect: pick,
   };
   return (

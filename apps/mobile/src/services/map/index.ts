@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { backend } from '@/services/backend';
 import { serverNow } from '@/services/connection';
 import { watchDoc } from '@/services/live';
 import { createMapService } from './map-service';
@@ -20,4 +21,8 @@ const shelf: TileShelf = {
   remove: (id) => void AsyncStorage.removeItem(PREFIX + id).catch(() => null),
 };
 
-export const mapService = createMapService({ watch: watchDoc, now: serverNow, shelf });
+export const mapService = createMapService({
+  watch: (path, listener) => watchDoc(path, listener, backend().publicStreamDb),
+  now: serverNow,
+  shelf,
+});

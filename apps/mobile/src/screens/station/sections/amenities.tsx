@@ -1,42 +1,58 @@
-import type { Amenity } from '@urjapath/domain/stations';
+import { listAmenities, type Amenity, type Station } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
-import type { IconName } from '@/components/icon';
 import { Row } from '@/components/stack';
+import { Section } from '@/components/station/section';
+import { amenityIcons } from '@/components/station/words';
 import { StatusPill } from '@/components/status-pill';
+import { Text } from '@/components/text';
+import { formatLocalText } from '@/i18n';
 import { useTheme } from '@/theme';
 import type { SectionProps } from './props';
 
-const amenityIcons: Record<Amenity, IconName> = {
-  restroom: 'man-outline',
-  food: 'restaurant-outline',
-  shop: 'bag-handle-outline',
-  wifi: 'wifi-outline',
-  hotel: 'bed-outline',
-  air: 'speedometer-outline',
-  puc: 'leaf-outline',
-  car_wash: 'sparkles-outline',
-  oil_change: 'construct-outline',
-  atm: 'cash-outline',
-};
-
-export function Amenities({ amenities }: { amenities: Amenity[] }) {
+function AmenityPills({ amenities }: { amenities: Amenity[] }) {
   const { t } = useTranslation();
-  if (amenities.length === 0) return null;
+  return amenities.map((amenity) => (
+    <StatusPill
+      key={amenity}
+      tone="grey"
+      icon={amenityIcons[amenity]}
+      label={t(`amenities.${amenity}`)}
+    />
+  ));
+}
+
+/** What only drivers have reported is marked as theirs. */
+export function Amenities({ station }: { station: Station }) {
+  const { t } = useTranslation();
+  const stated = listAmenities({ ...station, taggedAmenities: [] });
+  const tagged = listAmenities(station).filter((amenity) => !stated.includes(amenity));
+  if (stated.length + tagged.length === 0) return null;
   return (
     <Row wrap>
-      {amenities.map((amenity) => (
-        <StatusPill
-          key={amenity}
-          tone="grey"
-          icon={amenityIcons[amenity]}
-          label={t(`amenities.${amenity}`)}
-        />
-      ))}
+      <AmenityPills amenities={stated} />
+      {tagged.length > 0 && (
+        <Row wrap style={{ width: '100%' }}>
+          <Text variant="note" color="quiet">
+            {t('tags.fromDrivers')}
+          </Text>
+          <AmenityPills amenities={tagged} />
+        </Row>
+      )}
     </Row>
   );
 }
 
 /** A compact screen lists amenities after the offers, so that a price shows without scrolling. */
 export function CompactAmenities({ station }: SectionProps) {
-  return useTheme().compact && <Amenities amenities={station.amenities} />;
+  return useTheme().compact && <Amenities station={station} />;
+}
+
+export function Directions({ station: { directions } }: SectionProps) {
+  const { t } = useTranslation();
+  if (!directions) return null;
+  return (
+    <Section icon="trail-sign-outline" title={t('station.directions')}>
+      <Text>{formatLocalText(directions)}</Text>
+    </Section>
+  );
 }

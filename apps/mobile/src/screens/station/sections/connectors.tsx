@@ -12,6 +12,7 @@ import { connectorWords, priceWords } from '@/components/station/words';
 import { Text } from '@/components/text';
 import { useHeardAt } from '@/hooks/use-heard-at';
 import { formatAge, i18n, joinFacts } from '@/i18n';
+import { formatTimeInUse } from './in-use';
 import { OfferTag } from './offer-tag';
 import type { SectionProps } from './props';
 
@@ -47,12 +48,14 @@ export function Connectors(props: SectionProps) {
       {station.unseen && <Note tone="amber" message={t('station.unseen')} />}
       <Stack gap="sm" role="radiogroup" aria-label={t('station.connectors.title')}>
         {shown.map((choice) => {
-          const { connector, status, price } = choice;
+          const { connector, status, price, startBlocker } = choice;
+          const blocker = status === 'outoforder' ? null : startBlocker;
+          const isUsable = status === 'available' && !blocker && standing.status !== 'closed';
           return (
             <ChoiceRow
               key={connector.id}
               icon="flash"
-              tone={status === 'available' && standing.status !== 'closed' ? 'green' : 'grey'}
+              tone={isUsable ? 'green' : 'grey'}
               title={connectorWords(connector)}
               detail={connector.label}
               selected={choice === selected}
@@ -60,14 +63,15 @@ export function Connectors(props: SectionProps) {
               trailing={
                 <OfferTag
                   stationStatus={standing.status}
-                  status={offerStatus[status]}
-                  label={t(`station.status.${status}`)}
+                  status={blocker ? 'unknown' : offerStatus[status]}
+                  label={blocker ? t(`scan.problems.${blocker}`) : t(`station.status.${status}`)}
                   price={priceWords(price && { paise: price.allInPerKwhPaise, per: 'kwh' })}
                 />
               }
             >
               <Text variant="note" color="quiet">
                 {joinFacts([
+                  formatTimeInUse(choice, choices, now),
                   price && feeWords(price),
                   t('station.updated', {
                     age: formatAge(Math.max(connector.statusAt, heardAt), now),

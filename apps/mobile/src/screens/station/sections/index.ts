@@ -1,7 +1,8 @@
 import type { ComponentType } from 'react';
 import { StationAnnouncements } from '@/components/announcements';
 import { BookParking, BookSwap } from '@/screens/station/booking-actions';
-import { CompactAmenities } from './amenities';
+import { CompactAmenities, Directions } from './amenities';
+import { ChargerOutlook } from './charger-outlook';
 import { Connectors } from './connectors';
 import { FaultReport } from './fault-report';
 import { Fuels } from './fuels';
@@ -24,6 +25,7 @@ export const sections: ComponentType<SectionProps>[] = [
   OperatorMessage,
   Listed,
   Connectors,
+  ChargerOutlook,
   TariffDetails,
   Packs,
   BookSwap,
@@ -31,6 +33,7 @@ export const sections: ComponentType<SectionProps>[] = [
   MobilitySection,
   Fuels,
   CompactAmenities,
+  Directions,
   Parking,
   BookParking,
   Reliability,

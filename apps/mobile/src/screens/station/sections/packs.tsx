@@ -3,6 +3,7 @@ import { Section } from '@/components/station/section';
 import { priceWords } from '@/components/station/words';
 import { packName } from '@/components/vehicle-words';
 import { formatAge } from '@/i18n';
+import { WatchButton } from '@/screens/station/watch-button';
 import { OfferRow } from './offer-row';
 import type { SectionProps } from './props';
 
@@ -28,7 +29,11 @@ export function Packs({ station, pin, standing, now }: SectionProps) {
             status={status}
             label={status === 'unknown' ? t('station.status.unknown') : stock}
             price={priceWords({ paise: pricePaise, per: 'pack' })}
-          />
+          >
+            {status === 'busy' && standing.status !== 'closed' && (
+              <WatchButton stationId={station.id} target={{ type: 'pack', packType }} />
+            )}
+          </OfferRow>
         );
       })}
     </Section>

@@ -20,7 +20,7 @@ export function Summary(props: SectionProps) {
   const { t } = useTranslation();
   const { compact } = useTheme();
   const { position } = useLocation();
-  const footerIsFull = selected !== null || canBook(props, 'swap');
+  const footerIsFull = selected !== null || canBook(props, 'swap') || canBook(props, 'fuel');
   return (
     <Stack gap="sm">
       <Stack gap="xs">
@@ -50,7 +50,7 @@ export function Summary(props: SectionProps) {
         </Stack>
         {footerIsFull && <NavigateButton kind="link" to={station} />}
       </Row>
-      {!compact && <Amenities amenities={station.amenities} />}
+      {!compact && <Amenities station={station} />}
     </Stack>
   );
 }

@@ -1,0 +1,3 @@
+export * from './occupancy';
+export * from './visits';
+export * from './watches';
