@@ -193,6 +193,14 @@ service cloud.firestore {
       }
     }
 
+    match /stationWatches/{watchId} {
+      allow read: if ownsIt();
+    }
+
+    match /stationTags/{tagsId} {
+      allow read: if ownsIt();
+    }
+
     match /purchases/{purchaseId} {
       allow read: if ownsIt();
       allow read: if managesFleet(resource.data.funding.fleetId);

@@ -14,6 +14,7 @@ import { invoicing } from './invoices';
 import { stationLists } from './lists';
 import { mobility } from './mobility';
 import { networking } from './networks';
+import { chargerOccupancy } from './occupancy';
 import { backOffice } from './office';
 import { privatePhotos } from './photos';
 import { privacy } from './privacy';
@@ -25,10 +26,12 @@ import { rewards } from './rewards';
 import { sharedRides } from './rides';
 import { stationSearch } from './search';
 import { marketplace } from './shop';
+import { siteReports } from './site-reports';
 import { spending } from './spending';
 import { supportDesk } from './support';
 import { mapTiles } from './tiles';
 import { tripPlanning } from './trips';
+import { availabilityWatches } from './watches';
 
 export const features: Feature[] = [
   { deadlines: [outboxRetries], products },
@@ -55,6 +58,9 @@ export const features: Feature[] = [
   supportDesk,
   privatePhotos,
   mapTiles,
+  siteReports,
+  availabilityWatches,
+  chargerOccupancy,
   stationSearch,
   stationLists,
   ingest,

@@ -81,6 +81,8 @@ const clientCases: Case[] = [
     allowed: { ...ownerReads, update: owner },
   },
   { collection: 'users/*/rewards', allowed: ownerById },
+  { collection: 'stationWatches', allowed: ownerByQuery },
+  { collection: 'stationTags', allowed: ownerByQuery },
 
   { collection: 'purchases', allowed: ownerByQuery },
   { collection: 'purchases', id: 'guest', data: { userId: null }, allowed: {} },

@@ -41,6 +41,7 @@ export function emulatorsAt(base: number) {
   function connect(clients: FirebaseClients): FirebaseClients {
     connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });
     connectFirestoreEmulator(clients.streamDb, HOST, firestorePort);
+    connectFirestoreEmulator(clients.publicStreamDb, HOST, firestorePort);
     lite.connectFirestoreEmulator(clients.db, HOST, firestorePort);
     flushSnapshotsAfterDenial(clients.streamDb);
     return clients;

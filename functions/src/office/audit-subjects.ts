@@ -29,7 +29,12 @@ function getStationFields(station: Station): object {
   const { name, address, city, lat, lng, amenities, hours, slotCapacity, parking } = station;
   const fuels = station.fuels.map(({ fuel, pricePerUnit, available }) => [
     fuel,
-    { pricePaise: pricePerUnit && toPaise(pricePerUnit), available },
+    {
+      pricePaise: pricePerUnit && toPaise(pricePerUnit),
+      available,
+      queueMinutes: station.fuelReports?.[fuel]?.queue?.value,
+      pressure: station.fuelReports?.[fuel]?.pressure?.value,
+    },
   ]);
   const packs = station.packs.map(({ packType, pricePaise, ready }) => [
     packType,
@@ -41,6 +46,8 @@ function getStationFields(station: Station): object {
     city,
     position: `${lat}, ${lng}`,
     amenities,
+    addedAmenities: station.addedAmenities,
+    directions: station.directions,
     weekly: hours?.weekly && JSON.stringify(hours.weekly, ['day', 'opens', 'closes']),
     closedUntil: hours?.closings[0]?.until,
     slotCapacity,

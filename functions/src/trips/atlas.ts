@@ -32,7 +32,7 @@ function readLeaves(db: Firestore, mode: Mode, held: Held | undefined): Promise<
     async (reader) => {
       const outline = await reader.get(tiles.in(db).doc(outlineId(mode)));
       const ids = [...decodeOutline(outline.data()?.content)].flatMap(([key, sort]) =>
-        sort === 'leaf' ? tileId(mode, key) : [],
+        sort === 'branch' ? [] : tileId(mode, key),
       );
       const known = new Map(held?.leaves);
       const learn = (tile?: { id: string; content: string }) => {

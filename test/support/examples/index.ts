@@ -9,6 +9,7 @@ import { hubExamples } from './hubs';
 import { shopExamples } from './shop';
 import { staffOrderExamples } from './staff-orders';
 import { staffSetupExamples } from './staff-setup';
+import { waitingExamples } from './waiting';
 
 const examples: ExampleTable = {
   ...accountExamples,
@@ -20,6 +21,7 @@ const examples: ExampleTable = {
   ...shopExamples,
   ...staffOrderExamples,
   ...staffSetupExamples,
+  ...waitingExamples,
 };
 
 export const requestNames = Object.keys(requests) as RequestName[];

@@ -9,6 +9,7 @@ import { tourShop } from './shop';
 import { TourApp, type Inspector, type Tour } from './tour';
 import { tourTrips } from './trips';
 import { tourUpdate } from './update';
+import { tourWaiting, tourWithoutLocation } from './waiting';
 
 /** Together these open every route and sheet, which a11y.spec.ts enforces. */
 const tours: Record<string, Tour> = {
@@ -17,6 +18,8 @@ const tours: Record<string, Tour> = {
   charging: tourCharging,
   booking: tourBooking,
   'swap and fuel': tourSwapAndFuel,
+  waiting: tourWaiting,
+  'without location': tourWithoutLocation,
   trips: tourTrips,
   shop: tourShop,
   mobility: tourMobility,

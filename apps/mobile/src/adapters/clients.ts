@@ -7,6 +7,8 @@ export interface FirebaseClients {
   auth: Auth;
   /** For listeners. */
   streamDb: Firestore;
+  /** For map tiles. It has no user, so it does not wait for Auth to restore one. */
+  publicStreamDb: Firestore;
   /**
    * For single reads and writes. It uses plain HTTP, so it works when the listeners' stream has
    * dropped, and a write with no connection fails rather than waiting in a queue.

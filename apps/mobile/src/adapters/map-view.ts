@@ -6,9 +6,13 @@ import type { ComponentType } from 'react';
 export type MarkerLook =
   SiteStatus | 'origin' | 'destination' | 'stop' | 'place' | 'crew' | 'bike' | 'car';
 
+export type MarkerKind = 'fast' | 'slow' | 'swap' | 'hub' | 'fuel';
+
 export interface MapMarker extends Position {
   id: string;
   look: MarkerLook;
+  /** For a `look` that is a status: the symbol shows the kind, and a badge the status. */
+  kind?: MarkerKind;
   /** Drawn larger, with a halo, above the others. */
   chosen?: boolean;
   /** A word or two beneath the pin. */
@@ -18,6 +22,8 @@ export interface MapMarker extends Position {
 interface MapCluster extends Position {
   id: string;
   count: number;
+  /** Only then is it green. */
+  isUsable: boolean;
 }
 
 /** Zoom is Mapbox's: the world is 512 × 2^zoom dp wide. */

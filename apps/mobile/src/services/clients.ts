@@ -12,6 +12,7 @@ export function createFirebaseClients(
   return {
     auth: initializeAuth(app, { persistence }),
     streamDb: getFirestore(app),
+    publicStreamDb: getFirestore(initializeApp(options, 'public')),
     db: lite.getFirestore(app),
   };
 }

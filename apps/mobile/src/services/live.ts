@@ -29,8 +29,12 @@ function observer<Snapshot extends DocumentSnapshot | QuerySnapshot, Data>(
   };
 }
 
-export function watchDoc<Doc>(path: string, watcher: Watcher<Doc | null>): () => void {
-  const target = doc(backend().streamDb, path);
+export function watchDoc<Doc>(
+  path: string,
+  watcher: Watcher<Doc | null>,
+  db = backend().streamDb,
+): () => void {
+  const target = doc(db, path);
   const dataOf = (found: DocumentSnapshot) => (found.exists() ? recordOf<Doc>(found) : null);
   return watch(
     {

@@ -20,7 +20,9 @@ function followReconnections(): () => void {
       if (online === wasOnline) return;
       wasOnline = online;
       // Left to itself, Firestore keeps retrying while offline and then waits up to a minute.
-      void (online ? enableNetwork : disableNetwork)(backend().streamDb);
+      for (const db of [backend().streamDb, backend().publicStreamDb]) {
+        void (online ? enableNetwork : disableNetwork)(db);
+      }
       if (!online) return;
       dispatch(onOnline());
       catchUp();

@@ -4,7 +4,7 @@ import { cartSlice } from './cart';
 import { connectionSlice } from './connection';
 import { keptSlice } from './kept';
 import { locationSlice } from './location';
-import { mapSlice } from './map';
+import { mapMigrations, mapSlice } from './map';
 import { persisted } from './persisted';
 import { preferencesSlice } from './preferences';
 import { purchasesSlice } from './purchases';
@@ -19,7 +19,7 @@ export const slices = {
   connection: connectionSlice.reducer,
   kept: persisted(keptSlice),
   location: locationSlice.reducer,
-  map: persisted(mapSlice),
+  map: persisted(mapSlice, mapMigrations),
   preferences: persisted(preferencesSlice),
   purchases: persisted(purchasesSlice),
   push: persisted(pushSlice),

@@ -18,10 +18,8 @@ function coloursFor(scheme: Scheme) {
     grey: pin('grey'),
     slate: { fill: light.colors.text, line: colors.heading, ink: light.colors.heading },
     disc: colors.white,
-    cluster: tones.green.ink,
     clusterText: colors.page,
-    caption: colors.heading,
-    captionHalo: colors.page,
+    routeEdge: colors.page,
   };
 }
 

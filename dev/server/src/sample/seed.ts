@@ -23,6 +23,7 @@ import { publishStations } from '@urjapath/functions/tiles/changes';
 import { writeTiles } from '@urjapath/functions/tiles/writer';
 import type { SimulatedNetwork } from '../network';
 import { sampleHubs } from './hubs';
+import { seedOccupancy } from './occupancy';
 import { sampleOperators } from './operators';
 import { sampleProducts } from './products';
 import { showcase } from './showcase';
@@ -152,6 +153,7 @@ const steps: SeedStep[] = [
       await storeRoads(server, roadsFrom(sampleRoads));
     },
   },
+  { doing: 'Adding busy hours', run: seedOccupancy },
   { doing: 'Drawing the map', run: (server) => writeTiles(server) },
   { doing: 'Indexing the stations', run: (server) => writeSearchIndex(server) },
 ];

@@ -4,6 +4,7 @@ import { nameAuditSubjects } from './audit-subjects';
 import { addListIdentities } from './list-identities';
 import { addBookingFields } from './booking-fields';
 import { compareStoredCdrs } from './compare-cdrs';
+import { markPartnerLeaves } from './mark-partner-leaves';
 import { overviewSteps } from './overview';
 import { addSearchSupplies } from './search-supplies';
 import { offSaleExpiryStep, sessionPaceStep } from './session-pace';
@@ -18,6 +19,7 @@ export const migrationSteps: MigrationStep[] = [
   compareStoredCdrs,
   ...overviewSteps,
   addPinAmenities,
+  markPartnerLeaves,
   // It reads the tiles, so it follows the steps that convert them.
   addSearchSupplies,
 ];

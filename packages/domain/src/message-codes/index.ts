@@ -18,6 +18,7 @@ import { reliabilityAttention } from './reliability';
 import type { RewardAlertCode } from './rewards';
 import { rideAttention, type RideAlertCode, type RideErrorCode } from './rides';
 import { shopAttention, type ShopAlertCode, type ShopErrorCode } from './shop';
+import { stationAttention, type StationAlertCode, type StationErrorCode } from './stations';
 import type { SupportAlertCode, SupportErrorCode } from './support';
 import type { TripAlertCode, TripErrorCode } from './trips';
 
@@ -48,6 +49,7 @@ export type ErrorCode =
   | PurchaseErrorCode
   | RideErrorCode
   | ShopErrorCode
+  | StationErrorCode
   | SupportErrorCode
   | TripErrorCode;
 
@@ -63,6 +65,7 @@ export type AlertCode =
   | RewardAlertCode
   | RideAlertCode
   | ShopAlertCode
+  | StationAlertCode
   | SupportAlertCode
   | TripAlertCode;
 
@@ -81,6 +84,7 @@ export const remedyByKind = {
   ...reliabilityAttention,
   ...rideAttention,
   ...shopAttention,
+  ...stationAttention,
 };
 
 export type AttentionKind = keyof typeof remedyByKind;

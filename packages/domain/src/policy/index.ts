@@ -21,3 +21,4 @@ export { carePolicy, rewardPolicy, shopPolicy } from './shop';
 export { photoPolicy, supportPolicy } from './support';
 export { tariffPolicy } from './tariffs';
 export { liveTripPolicy, tripPolicy } from './trips';
+export { occupancyPolicy, queuePolicy, tagPolicy, watchPolicy } from './waiting';

@@ -19,6 +19,7 @@ import { searchRequests } from './search';
 import { shopRequests } from './shop';
 import { supportRequests } from './support';
 import { tripRequests } from './trips';
+import { occupancyRequests, siteReportRequests, watchRequests } from './waiting';
 
 export * from './accounts';
 export * from './bookings';
@@ -67,6 +68,9 @@ export const requests = {
   ...supportRequests,
   ...photoRequests,
   ...tripRequests,
+  ...siteReportRequests,
+  ...watchRequests,
+  ...occupancyRequests,
   ...officeRequests,
 };
 

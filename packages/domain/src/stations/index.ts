@@ -1,4 +1,6 @@
+export * from './amenities';
 export * from './defaults';
 export * from './model';
+export * from './reports';
 export * from './rules';
 export * from './startable';

@@ -1,4 +1,5 @@
 import type { Position } from '../geo';
+import type { LocalText } from '../languages';
 import type { StartBlocker } from '../message-codes';
 import type { Decimal, Paise } from '../money';
 import type { Instant } from '../time';
@@ -41,6 +42,8 @@ export const amenities = [
   'car_wash',
   'oil_change',
   'atm',
+  'lighting',
+  'easy_access',
 ] as const;
 export type Amenity = (typeof amenities)[number];
 
@@ -71,6 +74,18 @@ export interface FuelOffer {
   unit: 'litre' | 'kg';
   available: boolean;
   updatedAt: Instant;
+}
+
+export interface Report<Value> {
+  value: Value;
+  source: 'staff' | 'driver';
+  reportedAt: Instant;
+}
+
+export interface FuelReports {
+  /** The wait, in minutes. */
+  queue?: Report<number>;
+  pressure?: Report<'good' | 'low'>;
 }
 
 export interface PackStock {
@@ -105,7 +120,17 @@ export interface Station extends Position {
   timeZone: string;
   /** Null when nobody has told us. */
   hours: OpeningHours | null;
+  /** From its source. `listAmenities` adds the next two. */
   amenities: Amenity[];
+  /** Added by staff to a network's site, and kept apart so that the feed cannot overwrite them. */
+  addedAmenities?: Amenity[];
+  /** Derived from drivers' tags. */
+  taggedAmenities?: Amenity[];
+  directions?: LocalText | null;
+  /** They may have lapsed. Read them through `getCurrentReports`. */
+  fuelReports?: Partial<Record<Fuel, FuelReports>>;
+  /** The latest expiry of its watches, so that a change to an unwatched station costs no query. */
+  watchedUntil?: Instant | null;
   /** 0–100, or null with too little data. */
   reliabilityScore: number | null;
   lastChargeAt: Instant | null;

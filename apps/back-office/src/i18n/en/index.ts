@@ -19,6 +19,7 @@ import rideDebts from './ride-debts.json';
 import settings from './settings.json';
 import shell from './shell.json';
 import signIn from './sign-in.json';
+import siteReports from './site-reports.json';
 import stationImport from './station-import.json';
 import stations from './stations.json';
 import terms from './terms.json';
@@ -46,6 +47,7 @@ export const en = {
   settings,
   shell,
   signIn,
+  siteReports,
   stationImport,
   stations,
   terms,

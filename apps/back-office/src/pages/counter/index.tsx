@@ -13,6 +13,7 @@ import { useSearchParam } from '../../hooks/search-param';
 import { useStaff } from '../../hooks/staff';
 import { Availability } from './availability';
 import { BookingPanel } from './booking-panel';
+import { QueueReports } from './queue-reports';
 import { ShiftTotalsButton } from './shift-totals';
 import { TodaysBookings } from './todays-bookings';
 
@@ -64,6 +65,7 @@ function StationCounter({ station }: { station: Station }) {
       <div className="min-w-0 space-y-4">
         {station.source === 'staff' && <Availability station={station} />}
         <TodaysBookings stationId={stationId} onSelect={openListedBooking} />
+        <QueueReports station={station} />
       </div>
     </div>
   );

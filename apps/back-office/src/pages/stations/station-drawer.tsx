@@ -22,6 +22,7 @@ import { joinParts } from '../../i18n/format';
 import { getAuditLink, getLabelsLink } from '../links';
 import { CapacitySection } from './capacity-section';
 import { FuelSection } from './fuel-section';
+import { GuideSection } from './guide-section';
 import { HoursSection } from './hours-section';
 import { HubSections } from './hub-sections';
 import { LocationFields } from './location-fields';
@@ -155,6 +156,7 @@ export function StationDrawer({ stationId, onClose }: { stationId: string; onClo
             {station.kind === 'hub' && <HubSections hubId={stationId} />}
             <HoursSection station={station} />
             <CapacitySection station={station} />
+            <GuideSection station={station} />
             {connectors.length > 0 && <ConnectorSection connectors={connectors} />}
           </>
         )}

@@ -21,6 +21,8 @@ import { RefundList } from '@/components/refund-list';
 import { SectionHeading } from '@/components/section-heading';
 import { Row } from '@/components/stack';
 import { NavigateButton } from '@/components/station/navigate-button';
+import { ServedQueueReport } from '@/components/station/served-queue-report';
+import { VisitTags } from '@/components/station/visit-tags';
 import { GetHelp } from '@/components/support/get-help';
 import { ReplacementOffer } from '@/components/trips/replacement-offer';
 import { useBooking, useOrderVehicle } from '@/hooks/use-booking';
@@ -117,6 +119,8 @@ function Details({ booking, purchase, onMove }: Props) {
         </Card>
       )}
       {purchase && <RefundList refunds={purchase.refunds} />}
+      {purchase && <ServedQueueReport purchase={purchase} />}
+      {purchase && <VisitTags purchase={purchase} />}
       {purchase && <OrderTimeline purchase={purchase} />}
       {cancelling && unserved && (
         <CancelSheet booking={booking} onClose={() => setCancelling(false)} />

@@ -1,5 +1,7 @@
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { ComponentType } from 'react';
+import { ServedQueueReport } from '@/components/station/served-queue-report';
+import { VisitTags } from '@/components/station/visit-tags';
 import { AssignVehicle } from './assign-vehicle';
 import { BookingFacts } from './booking-facts';
 import { InvoiceLinks } from './invoice-links';
@@ -15,4 +17,11 @@ type Extra = ComponentType<{ purchase: Purchase }>;
 export const receiptFacts: Extra[] = [BookingFacts, SessionFacts, MobilityFacts, RideFacts];
 
 /** Offered under the receipt, and left out of its picture. */
-export const receiptActions: Extra[] = [RideDebtNotice, InvoiceLinks, AssignVehicle, PointsEarned];
+export const receiptActions: Extra[] = [
+  RideDebtNotice,
+  InvoiceLinks,
+  AssignVehicle,
+  PointsEarned,
+  ServedQueueReport,
+  VisitTags,
+];
