@@ -15,7 +15,7 @@ import { move } from '@urjapath/domain/states';
 import { clearAttention } from '../core/attention';
 import type { Work } from '../core/work';
 import { settle, type Settlement } from '../purchases/settle';
-import { tellDriver } from './alerts';
+import { alertSettlement, tellDriver } from './alerts';
 import { freeSlot } from './capacity';
 import { releaseCharger } from './charger';
 import { excuseLaterStops } from './excuses';
@@ -58,10 +58,10 @@ async function settleAndTell(
   booking: Booking,
   settlement: Settlement & { status: 'completed' | 'failed' | 'no_show' },
 ) {
-  const { keptPaise } = await settle(work, booking.id, settlement);
-  const figures = { keptPaise, refundPaise: booking.quote.totalPaise - keptPaise };
-  await tellDriver(work, booking, `booking_${settlement.status}`, figures);
-  return figures;
+  const purchase = await settle(work, booking.id, settlement);
+  await alertSettlement(work, booking, `booking_${settlement.status}`, purchase);
+  const { keptPaise } = purchase;
+  return { keptPaise, refundPaise: booking.quote.totalPaise - keptPaise };
 }
 
 export function completeBooking(work: Work, booking: Booking, bill: Bill = booking.quote) {
@@ -97,8 +97,12 @@ export async function lapseBooking(work: Work, booking: Booking): Promise<unknow
   const isStationBlameless =
     excuseReason === 'earlier_stop' || excuseReason === 'served_separately';
   if (isStationBlameless && !trouble) {
-    await settle(work, id, { bill: emptyBill, status: 'cancelled', reason: 'cancelled' });
-    return tellDriver(work, booking, 'booking_fee_waived');
+    const purchase = await settle(work, id, {
+      bill: emptyBill,
+      status: 'cancelled',
+      reason: 'cancelled',
+    });
+    return alertSettlement(work, booking, 'booking_fee_waived', purchase);
   }
   if (excused) return failBooking(work, booking, trouble ?? 'other');
   const bill = noShowFee(booking);

@@ -6,7 +6,7 @@ import { readAll } from '../core/collection';
 import type { Work } from '../core/work';
 import { purchases, purchaseSettled } from '../purchases/records';
 import { minRefund, refundMore } from '../purchases/settle';
-import { tellDriver } from './alerts';
+import { alertSettlement } from './alerts';
 import { excuseBooking } from './excuses';
 import { bookings } from './records';
 
@@ -45,8 +45,8 @@ async function waiveFee(work: Work, id: string): Promise<void> {
   if (booking.state !== 'no_show' && booking.state !== 'cancelled') return;
   const purchase = await work.need(purchases, id);
   if (purchase.keptPaise < minRefund(work, purchase)) return;
-  await refundMore(work, id, purchase.keptPaise, 'fee_waived');
-  await tellDriver(work, booking, 'booking_fee_waived');
+  const refunded = await refundMore(work, id, purchase.keptPaise, 'fee_waived');
+  await alertSettlement(work, booking, 'booking_fee_waived', refunded);
 }
 
 export const followCompletedServices = purchaseSettled.listen(async (work, purchase) => {

@@ -52,8 +52,11 @@ export const orderHandlers: Handlers<keyof typeof staffOrderRequests> = {
       purchase.product === 'booking' ? bookings.read(db, purchaseId) : null,
       isAdmin(call.caller) ? contactOf(call.server, purchase.userId) : null,
     ]);
+    const { funding, state } = purchase;
+    const isPaid = state === 'paid' || state === 'settled';
     return {
       order: toStaffOrder(purchase),
+      fleetPayer: funding && isPaid ? { name: funding.billing.name, source: funding.source } : null,
       payments: attempts
         .map(({ checkoutUrl, checkoutForm, funding, userId, ...payment }) => payment)
         .sort((a, b) => a.createdAt - b.createdAt),

@@ -3,8 +3,11 @@ import type { AlertCode } from '@urjapath/domain/message-codes';
 import type { ParseKeys, TFunction } from 'i18next';
 import { fillSentence } from './sentences';
 
-/** For the alerts that name a refund which can be ₹0. */
+/** For the alerts that name a refund which can be ₹0, as a fleet's driver's always is. */
 const keysWithoutRefund: Partial<Record<AlertCode, ParseKeys>> = {
+  booking_failed: 'alertsWithoutRefund.booking_failed',
+  booking_no_show: 'alertsWithoutRefund.booking_no_show',
+  booking_fee_waived: 'alertsWithoutRefund.booking_fee_waived',
   session_completed: 'alertsWithoutRefund.session_completed',
   session_failed: 'alertsWithoutRefund.session_failed',
   mobility_cancelled: 'alertsWithoutRefund.mobility_cancelled',

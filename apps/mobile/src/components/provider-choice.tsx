@@ -5,6 +5,7 @@ import { Button } from './button';
 import { ChoiceRow } from './choice-row';
 import { describeFleetPayer } from './fleet-payer-text';
 import { FormField } from './form-field';
+import { IconLine } from './icon-line';
 import { LegalNotice } from './legal-notice';
 import { Note } from './note';
 import { SectionHeading } from './section-heading';
@@ -65,6 +66,9 @@ export function ProviderChoice({ choice }: { choice: PayChoiceForm }) {
             />
           ))}
         </Stack>
+      )}
+      {choice.fleet && (
+        <IconLine icon="return-down-back-outline" text={t('fleets.pay.refundsToFleet')} />
       )}
       {provider?.requiredCustomerFields.map((field) => (
         <FormField

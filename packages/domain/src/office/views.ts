@@ -5,7 +5,7 @@ import type { Session } from '../charging';
 import type { ListedSite, RowRemark } from '../lists';
 import type { SyncReport } from '../locations';
 import type { Paise } from '../money';
-import type { LedgerEntry, Payment, Purchase } from '../purchases';
+import type { FleetFunding, LedgerEntry, Payment, Purchase } from '../purchases';
 import type { Instant } from '../time';
 
 // Staff projections of records that clients cannot read directly.
@@ -23,6 +23,8 @@ export function toStaffOrder(purchase: Purchase): StaffOrder {
 
 export interface OrderDetail {
   order: StaffOrder;
+  /** The fleet that paid, by the name on the seller's invoice. */
+  fleetPayer: { name: string; source: FleetFunding['source'] } | null;
   payments: Omit<Payment, 'checkoutUrl' | 'checkoutForm' | 'funding' | 'userId'>[];
   ledger: LedgerEntry[];
   session: Pick<Session, 'status' | 'energyWh' | 'costPaise' | 'readingAt'> | null;

@@ -44,7 +44,7 @@ function TransferAmount({
   );
 }
 
-function OrderHistory({ order, payments, ledger }: OrderDetail) {
+function OrderHistory({ order, fleetPayer, payments, ledger }: OrderDetail) {
   const { t } = useTranslation();
   return (
     <>
@@ -62,7 +62,7 @@ function OrderHistory({ order, payments, ledger }: OrderDetail) {
         </ol>
       </Section>
       <Section title={t('orders.transfers')}>
-        <List emptyMessage={t('orders.noPayments')}>
+        <List emptyMessage={t(fleetPayer ? 'orders.paidOnCredit' : 'orders.noPayments')}>
           {payments.map(
             ({ id, providerName, providerPaymentId, createdAt, amountPaise, status }) => (
               <ListItem
@@ -74,15 +74,21 @@ function OrderHistory({ order, payments, ledger }: OrderDetail) {
               </ListItem>
             ),
           )}
-          {order.refunds.map(({ id, reason, bankReference, createdAt, amountPaise, status }) => (
-            <ListItem
-              key={id}
-              title={t(`orders.refundReasons.${reason}`)}
-              subtitle={joinParts(formatDateTime(createdAt), bankReference)}
-            >
-              <TransferAmount amountPaise={-amountPaise} status={status} />
-            </ListItem>
-          ))}
+          {order.refunds.map(
+            ({ id, reason, bankReference, createdAt, amountPaise, status, isForFleet }) => (
+              <ListItem
+                key={id}
+                title={t(`orders.refundReasons.${reason}`)}
+                subtitle={joinParts(
+                  formatDateTime(createdAt),
+                  isForFleet ? t('orders.refundToFleet') : null,
+                  bankReference,
+                )}
+              >
+                <TransferAmount amountPaise={-amountPaise} status={status} />
+              </ListItem>
+            ),
+          )}
         </List>
       </Section>
       <Section title={t('orders.ledger')}>
@@ -112,7 +118,7 @@ export function OrderDrawer({ purchaseId, onClose }: { purchaseId: string; onClo
     >
       <QueryState query={query}>
         {({ contact, ...detail }) => {
-          const { order, session, booking } = detail;
+          const { order, fleetPayer, session, booking } = detail;
           const { refundedPaise, owedPaise } = getRefundAmounts(order);
           return (
             <>
@@ -137,6 +143,10 @@ export function OrderDrawer({ purchaseId, onClose }: { purchaseId: string; onClo
                 <PropertyList>
                   <Property label={t('common.driver')}>
                     {contact && formatContact(contact)}
+                  </Property>
+                  <Property label={t('orders.paidBy')}>
+                    {fleetPayer &&
+                      t(`orders.fleetPayers.${fleetPayer.source}`, { name: fleetPayer.name })}
                   </Property>
                   <Property label={t('orders.vehicle')}>
                     {joinParts(order.vehicle?.plate, order.vehicle?.label)}

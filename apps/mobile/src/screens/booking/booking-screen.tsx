@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { FleetRefundLine } from '@/components/fleet-refund-line';
 import { HelplineButton } from '@/components/helpline-button';
 import { Note } from '@/components/note';
 import { OrderTimeline } from '@/components/order-timeline';
@@ -112,6 +113,7 @@ function Details({ booking, purchase, onMove }: Props) {
         />
       )}
       {unserved && !booking.excused && <PolicyNote slot={booking} />}
+      {open && <FleetRefundLine purchaseId={booking.id} />}
       {bill && bill.lines.length > 0 && (
         <Card>
           <SectionHeading icon="receipt-outline" title={t('booking.bill')} />
@@ -123,7 +125,11 @@ function Details({ booking, purchase, onMove }: Props) {
       {purchase && <VisitTags purchase={purchase} />}
       {purchase && <OrderTimeline purchase={purchase} />}
       {cancelling && unserved && (
-        <CancelSheet booking={booking} onClose={() => setCancelling(false)} />
+        <CancelSheet
+          booking={booking}
+          isPaidByFleet={!!purchase?.funding}
+          onClose={() => setCancelling(false)}
+        />
       )}
     </>
   );

@@ -15,14 +15,22 @@ import { useAction } from '@/hooks/use-action';
 import { useOnline } from '@/hooks/use-online';
 import { describeFailure, sentence } from '@/i18n';
 
-function Refund({ booking, refundPaise }: { booking: Booking; refundPaise: number }) {
+interface Props {
+  booking: Booking;
+  isPaidByFleet: boolean;
+}
+
+function Refund({ booking, isPaidByFleet, refundPaise }: Props & { refundPaise: number }) {
   const { t } = useTranslation();
   const paid = booking.quote.totalPaise;
   const percent = 100 - bookingPolicy.lateCancelFeePercent;
   return (
     <>
       {refundPaise === paid ? (
-        <Note tone="green" message={t('booking.cancel.free')} />
+        <Note
+          tone="green"
+          message={t(isPaidByFleet ? 'fleets.pay.notCharged' : 'booking.cancel.free')}
+        />
       ) : (
         <Note
           tone="amber"
@@ -46,16 +54,18 @@ function Refund({ booking, refundPaise }: { booking: Booking; refundPaise: numbe
         <Divider />
         <Row spread testID="cancel-refund">
           <Text variant="lead" bold grow>
-            {t('booking.cancel.youGet')}
+            {t(isPaidByFleet ? 'fleets.pay.fleetGets' : 'booking.cancel.youGet')}
           </Text>
           <Text variant="title" color="green">
             {formatRupees(refundPaise)}
           </Text>
         </Row>
       </Card>
-      <Text variant="note" color="quiet">
-        {t('booking.cancel.goesBack')}
-      </Text>
+      {!isPaidByFleet && (
+        <Text variant="note" color="quiet">
+          {t('booking.cancel.goesBack')}
+        </Text>
+      )}
     </>
   );
 }
@@ -64,7 +74,7 @@ function Refund({ booking, refundPaise }: { booking: Booking; refundPaise: numbe
  * Shows the server's own figure, which knows whether the station is failing. The figure changes
  * only when the server turns it down, so the driver is always asked about the refund they get.
  */
-export function CancelSheet({ booking, onClose }: { booking: Booking; onClose: () => void }) {
+export function CancelSheet({ booking, isPaidByFleet, onClose }: Props & { onClose: () => void }) {
   const { t } = useTranslation();
   const online = useOnline();
   const purchaseId = booking.id;
@@ -112,7 +122,9 @@ export function CancelSheet({ booking, onClose }: { booking: Booking; onClose: (
         query={{ data: refundPaise, error, retry: () => setAttempt(attempt + 1) }}
         skeletons={2}
       >
-        {(refund) => <Refund booking={booking} refundPaise={refund} />}
+        {(refund) => (
+          <Refund booking={booking} isPaidByFleet={isPaidByFleet} refundPaise={refund} />
+        )}
       </QueryView>
     </ConfirmSheet>
   );

@@ -113,9 +113,14 @@ export function Confirmation({ details, order, onChangeTime, children }: Props) 
                 ]
           }
         />
-        <Note
-          message={t('booking.confirm.hold', { time: formatDuration(paymentPolicy.unpaidWindow) })}
-        />
+        {/* Credit books at once, and asking a manager holds nothing. */}
+        {!choice.fleet && (
+          <Note
+            message={t('booking.confirm.hold', {
+              time: formatDuration(paymentPolicy.unpaidWindow),
+            })}
+          />
+        )}
       </Card>
       {quote && (
         <Card>

@@ -5,12 +5,19 @@ import { Button } from '@/components/button';
 import { Footer } from '@/components/footer';
 import { TaskSheet } from '@/components/task-sheet';
 import { useAction } from '@/hooks/use-action';
+import { usePurchase } from '@/hooks/use-purchase';
 import { sentence } from '@/i18n';
+
+function getMessageKey(feePaise: number, isPaidByFleet: boolean) {
+  if (isPaidByFleet) return feePaise > 0 ? 'mobility.cancel.withFleetFee' : 'fleets.pay.notCharged';
+  return feePaise > 0 ? 'mobility.cancel.withFee' : 'mobility.cancel.free';
+}
 
 export function CancelFooter({ request }: { request: MobilityRequest }) {
   const { t } = useTranslation();
   const cancellation = useAction('mobility.cancel');
   const [isConfirming, setIsConfirming] = useState(false);
+  const isPaidByFleet = !!usePurchase(request.id).data?.funding;
   const feePaise = cancellationBill(request).totalPaise;
   const amounts = { feePaise, refundPaise: mobilityBill(request).totalPaise - feePaise };
   return (
@@ -24,10 +31,7 @@ export function CancelFooter({ request }: { request: MobilityRequest }) {
         open={isConfirming}
         task={cancellation}
         title={t('mobility.cancel.title')}
-        message={sentence(
-          feePaise > 0 ? 'mobility.cancel.withFee' : 'mobility.cancel.free',
-          amounts,
-        )}
+        message={sentence(getMessageKey(feePaise, isPaidByFleet), amounts)}
         confirm={{
           kind: 'danger',
           label: sentence('mobility.cancel.confirm', amounts),

@@ -2,6 +2,7 @@ import { listJobSteps, orderStatusOf, type OpenMobilityRequest } from '@urjapath
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/card';
 import { FactRows } from '@/components/fact-rows';
+import { FleetRefundLine } from '@/components/fleet-refund-line';
 import { HelplineButton } from '@/components/helpline-button';
 import { InlineMap } from '@/components/inline-map';
 import { createJobMarkers, formatQuantity } from '@/components/mobility/format';
@@ -28,6 +29,7 @@ export function LiveRequest({ request }: { request: OpenMobilityRequest }) {
         <Note tone="amber" message={t('mobility.tracking.handedBack')} />
       )}
       <StatusCard request={request} crewPosition={crewPosition} />
+      <FleetRefundLine purchaseId={request.id} />
       {mode === 'on_spot' && isWaiting && (
         <Note title={t('mobility.tracking.goToHub', { hub: hub.name })} message={hub.address}>
           <NavigateButton to={hub} kind="outline" small />

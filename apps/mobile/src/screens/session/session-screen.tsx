@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { FleetRefundLine } from '@/components/fleet-refund-line';
 import { Page } from '@/components/page';
 import { QueryView } from '@/components/query-view';
 import { Spinner } from '@/components/spinner';
@@ -38,12 +39,14 @@ export function SessionScreen({ route }: ScreenProps<'Session'>) {
       return (
         <Page {...page} footer={<StartFooter session={session} />}>
           <ConfirmStart session={session} left={left} />
+          <FleetRefundLine purchaseId={purchaseId} />
         </Page>
       );
     case 'starting':
       return (
         <Page {...page} footer={session.awaitingPlug && <StartFooter session={session} />}>
           <Starting session={session} left={left} />
+          <FleetRefundLine purchaseId={purchaseId} />
         </Page>
       );
     case 'active':
@@ -51,6 +54,7 @@ export function SessionScreen({ route }: ScreenProps<'Session'>) {
       return (
         <Page {...page} footer={<StopFooter session={session} />}>
           <LiveCharge session={session} stale={query.stale} />
+          <FleetRefundLine purchaseId={purchaseId} />
         </Page>
       );
     case 'failed':
