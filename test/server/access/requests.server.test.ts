@@ -21,6 +21,7 @@ const PUBLIC_REQUESTS: RequestName[] = [
   'ride.lookUp',
   'search.localities',
   'search.stations',
+  'station.outlook',
   'swap.findCabinet',
 ];
 const GUEST_REQUESTS: RequestName[] = [

@@ -1,5 +1,6 @@
 import { getRecentDays } from '@urjapath/domain/office';
 import type { Purchase } from '@urjapath/domain/purchases';
+import { decodeOutline } from '@urjapath/domain/tiles';
 import { Work } from '@urjapath/functions/core/work';
 import { aggregateTotals } from '@urjapath/functions/office/totals';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
@@ -32,6 +33,11 @@ async function findRescanWrites(): Promise<string[]> {
 describe('after migrating the data of release 1.0.0', () => {
   test('the books reconcile', async () => {
     expect(await findDiscrepancies(world.server)).toEqual([]);
+  });
+
+  test("the outline marks the leaves that hold a partner's station", async () => {
+    const { content } = await world.read('tiles/electric-outline');
+    expect([...decodeOutline(content).values()]).toContain('partnerLeaf');
   });
 
   test('no step writes to a document that it has already migrated', async () => {

@@ -35,7 +35,7 @@ export const tourWaiting: Tour = async ({ backend, launchApp }) => {
 
   await app.getByRole('checkbox', 'amenities.lighting').click();
   await app.pressButton('tags.send');
-  await app.inspectScreen('Receipt, tagged', app.getText('tags.thanks'));
+  await app.inspectScreen('Booking, tagged', app.getText('tags.thanks'));
   await app.pressButton('queue.report.action');
   await app.getByRole('radio', 'queue.wait', { minutes: 20 }).click();
   await app.getText('queue.report.thanks').waitFor();
@@ -46,7 +46,7 @@ export const tourWaiting: Tour = async ({ backend, launchApp }) => {
 
   await backend.advance(MINUTE, { jobs: true });
   await app.goBack();
-  await app.inspectScreen('Map, queue', app.getText('queue.pressure.low'));
+  await app.inspectScreen('Map, queue', app.getText('queue.sources.driver'));
   await app.getCard(FUEL_STATION_NAME).click();
   await app.getButton('queue.report.action', { fuel: 'CNG' }).scrollIntoViewIfNeeded();
   await app.inspectScreen('Station, queue', app.getText('tags.fromDrivers'));

@@ -35,37 +35,39 @@ function StationCounter({ station }: { station: Station }) {
 
   return (
     <div className="grid items-start gap-4 md:grid-cols-2">
-      <div className="card min-w-0 space-y-4 p-4 sm:p-5">
-        {selection ? (
-          <BookingPanel
-            key={selection.booking.id}
-            stationId={stationId}
-            code={selection.code}
-            initialBooking={selection.booking}
-            onClose={() => setSelection(null)}
-          />
-        ) : (
-          <RequestForm
-            request="staff.booking.lookUp"
-            defaultValues={{ stationId }}
-            submitLabel={t('counter.find')}
-            onSuccess={(booking, { code }) => setSelection({ booking, code })}
-          >
-            <TextField
-              name="code"
-              autoCapitalize="characters"
-              className="min-h-16! text-center text-3xl! font-bold tracking-[0.25em] uppercase"
-              label={t('counter.code')}
-              hint={t('counter.codeHint')}
-              error={t('counter.codeError')}
+      <div className="min-w-0 space-y-4">
+        <div className="card space-y-4 p-4 sm:p-5">
+          {selection ? (
+            <BookingPanel
+              key={selection.booking.id}
+              stationId={stationId}
+              code={selection.code}
+              initialBooking={selection.booking}
+              onClose={() => setSelection(null)}
             />
-          </RequestForm>
-        )}
+          ) : (
+            <RequestForm
+              request="staff.booking.lookUp"
+              defaultValues={{ stationId }}
+              submitLabel={t('counter.find')}
+              onSuccess={(booking, { code }) => setSelection({ booking, code })}
+            >
+              <TextField
+                name="code"
+                autoCapitalize="characters"
+                className="min-h-16! text-center text-3xl! font-bold tracking-[0.25em] uppercase"
+                label={t('counter.code')}
+                hint={t('counter.codeHint')}
+                error={t('counter.codeError')}
+              />
+            </RequestForm>
+          )}
+        </div>
+        <QueueReports station={station} />
       </div>
       <div className="min-w-0 space-y-4">
         {station.source === 'staff' && <Availability station={station} />}
         <TodaysBookings stationId={stationId} onSelect={openListedBooking} />
-        <QueueReports station={station} />
       </div>
     </div>
   );

@@ -43,13 +43,13 @@ function getCaveat({ standing: { status, isUsable, fuels } }: Match): string | n
   return i18n.t('station.fuels.namedOut', { fuels: names.join(', ') });
 }
 
-/** To keep a card short, good pressure shows only where no queue is reported. */
-function CardReports({ match, now }: Pick<Props, 'match' | 'now'>) {
+/** To keep a card short, the pressure joins a reported queue only if it is low. */
+function CardReports({ match, now, isCondensed }: Pick<Props, 'match' | 'now' | 'isCondensed'>) {
   const { t } = useTranslation();
   const { reports } = match.standing;
   if (!reports) return null;
   const { fuel, queue, pressure } = reports;
-  const shown = queue && pressure?.value === 'good' ? { queue } : reports;
+  const shown = queue && (isCondensed || pressure?.value === 'good') ? { queue } : reports;
   return <ReportLines reports={shown} fuelName={t(`fuels.${fuel}`)} now={now} />;
 }
 
@@ -72,12 +72,14 @@ interface Props {
   from: Position | null;
   now: Instant;
   onOpen?: (stationId: string) => void;
+  /** Shows at most one report, so that the card leaves room for a small screen's map. */
+  isCondensed?: boolean;
   style?: StyleProp<ViewStyle>;
   /** One action, beside the status. */
   children: ReactNode;
 }
 
-export function StationCard({ match, from, now, onOpen, style, children }: Props) {
+export function StationCard({ match, from, now, onOpen, isCondensed, style, children }: Props) {
   const { t } = useTranslation();
   const { compact } = useTheme();
   const styles = useStyles();
@@ -119,7 +121,7 @@ export function StationCard({ match, from, now, onOpen, style, children }: Props
         </Stack>
       </Row>
       {compact && offer}
-      <CardReports match={match} now={now} />
+      <CardReports match={match} now={now} isCondensed={isCondensed} />
     </Stack>
   );
   return (

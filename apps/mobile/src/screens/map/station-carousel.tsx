@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { Button } from '@/components/button';
 import { StationCard } from '@/components/station/station-card';
-import { makeStyles } from '@/theme';
+import { makeStyles, useTheme } from '@/theme';
 
 /** How much of the screen's width is left for the gap and the edge of the next card. */
 const PEEK = 36;
@@ -25,6 +25,7 @@ interface Props {
 export function StationCarousel({ matches, chosen, onChoose, onLayout, ...card }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { compact } = useTheme();
   const { width } = useWindowDimensions();
   const step = Math.min(width - PEEK, WIDEST);
   const list = useRef<FlatList<Match>>(null);
@@ -70,6 +71,7 @@ export function StationCarousel({ matches, chosen, onChoose, onLayout, ...card }
           <StationCard
             match={item}
             {...card}
+            isCondensed={compact}
             style={[styles.card, item === chosen && styles.chosen]}
           >
             <Button kind="link" label={t('map.details')} onPress={() => card.onOpen(item.pin.id)} />
