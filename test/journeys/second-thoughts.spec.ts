@@ -41,7 +41,7 @@ async function closeCheckout(page: Page): Promise<void> {
 }
 
 /** The provider completes the payment attempt that `purchase` shows. */
-async function landPayment(backend: Backend, { payment }: Purchase): Promise<void> {
+async function completePayment(backend: Backend, { payment }: Purchase): Promise<void> {
   const provider = payment!.providerId === 'koyal' ? backend.upi : backend.cards;
   await provider.pay(payment!.id);
   await backend.settle();
@@ -118,7 +118,7 @@ test.describe('Second thoughts', { tag: '@second-thoughts' }, () => {
       });
 
       await test.step('the pending payment lands, and is refunded', async () => {
-        await landPayment(backend, pending);
+        await completePayment(backend, pending);
         const { totalPaise } = pending.quote;
         expect(await readOnlyOrder(backend, kind)).toMatchObject({
           paidPaise: 2 * totalPaise,
@@ -150,7 +150,7 @@ test.describe('Second thoughts', { tag: '@second-thoughts' }, () => {
     await button(page, 'Back').click();
     await expect(getPayButton(page)).toBeEnabled();
 
-    await landPayment(backend, await readOnlyOrder(backend, 'fuel'));
+    await completePayment(backend, await readOnlyOrder(backend, 'fuel'));
     await expect(getPaidMarker(page)).toBeVisible();
   });
 
@@ -173,7 +173,7 @@ test.describe('Second thoughts', { tag: '@second-thoughts' }, () => {
     await checkpoint(page, 'payment without a hold');
 
     await button(page, 'Open the payment page').click();
-    await landPayment(backend, await backend.guest().call('charge.buy', order));
+    await completePayment(backend, await backend.guest().call('charge.buy', order));
     await payAtCheckout(page);
     await expect(heading(page, 'Someone else paid first')).toBeVisible();
     await expect(group(page, 'Refund')).toContainText('₹200');
@@ -209,7 +209,7 @@ test.describe('Second thoughts', { tag: '@second-thoughts' }, () => {
     });
 
     await test.step('Orders shows the refund of the replaced order', async () => {
-      await landPayment(backend, replaced);
+      await completePayment(backend, replaced);
       await openTab(page, 'Orders');
       await button(page, /₹200 back to you/).click();
       await expect(shown(page, 'Replaced by your newer order')).toBeVisible();

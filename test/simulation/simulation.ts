@@ -1,7 +1,7 @@
 import { diceFor } from '@urjapath/dev-server/sample/dice';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { DAY, HOUR, MINUTE, SECOND } from '@urjapath/domain/time';
-import { sweep } from '@urjapath/functions/core/deadlines';
+import { sweep } from '@urjapath/functions/core/sweep';
 import { runJobs } from '@urjapath/functions/core/jobs';
 import type { Server } from '@urjapath/functions/core/server';
 import { endpoints, type EndpointName } from '@urjapath/functions/endpoints';

@@ -11,7 +11,7 @@ import { devServerParts } from '@urjapath/dev-server/server-parts';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
 import type { Adapters } from '@urjapath/functions/adapters/index';
-import { sweep } from '@urjapath/functions/core/deadlines';
+import { sweep } from '@urjapath/functions/core/sweep';
 import { combine, type Feature } from '@urjapath/functions/core/feature';
 import { runJobs } from '@urjapath/functions/core/jobs';
 import type { Log } from '@urjapath/functions/core/server';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { FUNCTIONS_REGION } from '@urjapath/domain/wire';
-import { sweep } from '@urjapath/functions/core/deadlines';
+import { sweep } from '@urjapath/functions/core/sweep';
 import { runJobs } from '@urjapath/functions/core/jobs';
 import { createFunctions } from '@urjapath/functions/create-functions';
 import { onRequest } from 'firebase-functions/https';

@@ -36,17 +36,19 @@ async function readVersion({ db }: Server, path: string): Promise<Version | unde
 /** Serves and records one document. Any other operation throws `TransactionRequired`. */
 function createSingleDocumentTransaction(path: string, version: Version) {
   const written: DocumentData[] = [];
-  function reject(): never {
+  function requireTransaction(): never {
     throw new TransactionRequired();
   }
   const operations = {
-    get: reject,
-    create: reject,
-    delete: reject,
+    get: requireTransaction,
+    create: requireTransaction,
+    delete: requireTransaction,
     getAll: async (...references: DocumentReference[]) =>
-      references.map((each) => (each.path === path ? { data: () => version.data } : reject())),
+      references.map((reference) =>
+        reference.path === path ? { data: () => version.data } : requireTransaction(),
+      ),
     set: (reference: DocumentReference, data: DocumentData, options?: unknown) =>
-      reference.path === path && !options ? written.push(data) : reject(),
+      reference.path === path && !options ? written.push(data) : requireTransaction(),
   };
   return { transaction: operations as unknown as Transaction, written };
 }

@@ -17,15 +17,15 @@ let nextFault: string | undefined;
 
 const server = createServer(async (request, response) => {
   const { id, input } = (await json(request)) as any;
-  const respond = (body: object) => response.end(JSON.stringify({ now: Date.now(), ...body }));
+  const sendResponse = (body: object) => response.end(JSON.stringify({ now: Date.now(), ...body }));
   const fault = nextFault;
   nextFault = undefined;
   receivedIds.push(id);
-  if (fault && fault !== 'lost_reply') return respond({ error: { code: fault, values: {} } });
+  if (fault && fault !== 'lost_reply') return sendResponse({ error: { code: fault, values: {} } });
 
   const commit = appliedInputs.has(id) ? 'replayed' : 'applied';
   appliedInputs.set(id, input);
-  return fault ? response.destroy() : respond({ result: 'done', commit });
+  return fault ? response.destroy() : sendResponse({ result: 'done', commit });
 });
 
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
@@ -141,11 +141,11 @@ test('the id depends on neither the audit reason nor the order of keys', async (
 });
 
 test('each caller has their own pending ids', async () => {
-  const reserveAs = (uid: string) =>
+  const reserveIdForUser = (uid: string) =>
     createClient({ uid }).reserveRequestId('staff.order.refund', REFUND);
-  const id = await reserveAs('user-1');
-  expect(await reserveAs('user-2')).not.toBe(id);
-  expect(await reserveAs('user-1')).toBe(id);
+  const id = await reserveIdForUser('user-1');
+  expect(await reserveIdForUser('user-2')).not.toBe(id);
+  expect(await reserveIdForUser('user-1')).toBe(id);
 });
 
 test('storage holds only a digest, an id and a time', async () => {

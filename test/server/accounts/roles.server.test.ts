@@ -117,10 +117,14 @@ test('a verified number does not vouch for its account’s e-mail address', asyn
 
 test('an address verified after a number was added does not appoint that number', async () => {
   const [email, phone, attempt] = ['reclaimed@example.com', '+919876500001', randomUUID()];
-  const impostor = await world.driver({ phone: null, email, isEmailVerified: false });
-  await impostor.call('account.sendCode', { phone, attempt, language: 'en' });
-  await impostor.call('account.addPhone', { phone, attempt, code: world.sms.codesFor(phone)[0]! });
-  await server.auth.updateUser(impostor.userId, { emailVerified: true });
+  const unverifiedUser = await world.driver({ phone: null, email, isEmailVerified: false });
+  await unverifiedUser.call('account.sendCode', { phone, attempt, language: 'en' });
+  await unverifiedUser.call('account.addPhone', {
+    phone,
+    attempt,
+    code: world.sms.codesFor(phone)[0]!,
+  });
+  await server.auth.updateUser(unverifiedUser.userId, { emailVerified: true });
   await expect(appointCrew(email)).rejects.toThrow('appoint_by_phone');
 });
 

@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@urjapath/domain/time';
 import { collection } from '@urjapath/functions/core/collection';
-import { deadline, sweep } from '@urjapath/functions/core/deadlines';
+import { deadline } from '@urjapath/functions/core/deadlines';
+import { sweep } from '@urjapath/functions/core/sweep';
 import { task } from '@urjapath/functions/core/outbox';
 import { Work } from '@urjapath/functions/core/work';
 import { afterAll, expect, test } from 'vitest';

@@ -14,12 +14,15 @@ const setCount = (id: string, count: number) => counters.in(world.db).doc(id).se
 const getCount = async (id: string) => (await counters.read(world.db, id))?.count;
 
 function incrementCounters(id: string, ...otherIds: string[]) {
-  async function increment(work: Work) {
-    for (const each of [id, ...otherIds]) {
-      work.put(counters, { id: each, count: (await work.need(counters, each)).count + 1 });
+  async function incrementEachCounter(work: Work) {
+    for (const counterId of [id, ...otherIds]) {
+      work.put(counters, {
+        id: counterId,
+        count: (await work.need(counters, counterId)).count + 1,
+      });
     }
   }
-  return runOptimistically(world.server, `counters/${id}`, increment, id);
+  return runOptimistically(world.server, `counters/${id}`, incrementEachCounter, id);
 }
 
 test('rewriting the document that this instance wrote last costs no read', async () => {

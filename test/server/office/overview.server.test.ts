@@ -112,7 +112,7 @@ describe('a site whose only charger is out of order', () => {
     const { ocpi } = await world.read(`stations/${site.stationId}/connectors/${site.connectorId}`);
     await world.networks['2.2.1'].setEvse(ocpi.locationId, ocpi.evseUid, status);
   }
-  const isRaised = async () =>
+  const hasAttentionItem = async () =>
     (await listAttention()).some(({ id }) => id === `site_down~${site.stationId}`);
 
   beforeEach(async () => {
@@ -122,9 +122,9 @@ describe('a site whose only charger is out of order', () => {
 
   test('needs attention after 15 minutes', async () => {
     await world.advance(officePolicy.siteDownDelay - 1);
-    expect(await isRaised()).toBe(false);
+    expect(await hasAttentionItem()).toBe(false);
     await world.advance(1);
-    expect(await isRaised()).toBe(true);
+    expect(await hasAttentionItem()).toBe(true);
   });
 
   test('is listed as down', async () => {
@@ -135,7 +135,7 @@ describe('a site whose only charger is out of order', () => {
   test('needs no attention once it recovers', async () => {
     await world.advance(officePolicy.siteDownDelay);
     await setStatus('AVAILABLE');
-    expect(await isRaised()).toBe(false);
+    expect(await hasAttentionItem()).toBe(false);
   });
 
   test('has the downtime so far', async () => {

@@ -1,5 +1,5 @@
 import { listen } from '@urjapath/dev-server/hub/listen';
-import { sweep } from '@urjapath/functions/core/deadlines';
+import { sweep } from '@urjapath/functions/core/sweep';
 import { runJobs } from '@urjapath/functions/core/jobs';
 import type { Log, Server } from '@urjapath/functions/core/server';
 import { Hono } from 'hono';

@@ -14,6 +14,11 @@ export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): nu
   return items.reduce((total, item) => total + getValue(item), 0);
 }
 
+/** The upper median of `values`, or 0 if it is empty. */
+export function getMedian(values: number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
+}
+
 /** Splits `items` in order into chunks of at most `maxSize`. A larger item gets its own chunk. */
 export function splitIntoChunks<Item>(
   maxSize: number,

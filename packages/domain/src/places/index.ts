@@ -67,10 +67,10 @@ export function searchPlaces(text: string): FoundPlace[] {
   const words = typedWords(query);
   const plain = findMatches(words);
   const inState = plain[0]?.isExact ? [] : findMatchesInState(words);
-  const likely = inState.filter(({ cost }) => cost < (plain[0]?.cost ?? Infinity));
+  const preferred = inState.filter(({ cost }) => cost < (plain[0]?.cost ?? Infinity));
   const bestCost = Math.min(...plain.map(({ cost }) => cost));
   const found = new Map<Place, FoundPlace>();
-  for (const match of [...likely, ...plain, ...inState]) {
+  for (const match of [...preferred, ...plain, ...inState]) {
     if (found.size === searchPolicy.mostPlaces) break;
     const { place, cost } = match;
     if (found.has(place)) continue;

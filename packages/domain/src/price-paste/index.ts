@@ -223,7 +223,7 @@ function readTable(
 
   const problems: PasteProblem[] = [];
   const cells = rows.flatMap((row, index) => {
-    const skip = (code: PasteProblem['code'], value: string) => {
+    const skipRow = (code: PasteProblem['code'], value: string) => {
       problems.push({ code, row: index + 1, value });
       return [];
     };
@@ -231,19 +231,21 @@ function readTable(
     const priceCells = layout.readRow(row).filter(({ text }) => text);
     const namesakes = matcher.findAll(name);
     if (namesakes.length === 0) {
-      return priceCells.some(({ text }) => parsePrice(text)) ? skip('unknown_station', name) : [];
+      return priceCells.some(({ text }) => parsePrice(text))
+        ? skipRow('unknown_station', name)
+        : [];
     }
     const isInCity = ({ city }: { city: string }) =>
       row.some((cell) => labelOf(cell) === labelOf(city));
     const [station, ...others] = namesakes.length > 1 ? namesakes.filter(isInCity) : namesakes;
-    if (!station || others.length > 0) return skip('ambiguous_station', name);
+    if (!station || others.length > 0) return skipRow('ambiguous_station', name);
     // An unquoted decimal comma would shift every later price by a column.
     if (delimiter === ',' && row.slice(layout.titles.length).some(Boolean))
-      return skip('extra_cells', name);
+      return skipRow('extra_cells', name);
 
     return priceCells.flatMap(({ product, text }) => {
       const pricePaise = parsePrice(text);
-      if (pricePaise === null) return skip('bad_price', text);
+      if (pricePaise === null) return skipRow('bad_price', text);
       return pricePaise === 0
         ? []
         : { stationId: station.id, product, pricePaise, row: index + 1, name };

@@ -1,6 +1,6 @@
 import { listAddressNames } from '../addresses';
 import { distanceKm, getBoundsAround, type Bounds, type Position } from '../geo';
-import { groupBy } from '../groups';
+import { getMedian, groupBy } from '../groups';
 import { searchPolicy } from '../policy/search';
 import { getReaderSpelling, MATCH_COST, soundOf, typedWords, wordsOf } from '../spelling';
 import type { StationIndex } from './station-index';
@@ -56,13 +56,10 @@ function findMentions(index: StationIndex, words: string[], near: Position): Men
     });
 }
 
-function findCommonest(texts: string[]): string {
+function findMostFrequent(texts: string[]): string {
   const groups = [...groupBy(texts, (text) => text)];
   return groups.sort(([, a], [, b]) => b.length - a.length)[0]?.[0] ?? '';
 }
-
-const getMedian = (values: number[]) =>
-  values.sort((a, b) => a - b)[Math.floor(values.length / 2)] ?? 0;
 
 function createLocality(mentions: Mention[]): FoundLocality {
   const centre = {
@@ -72,8 +69,8 @@ function createLocality(mentions: Mention[]): FoundLocality {
   const radiusKm = Math.max(...mentions.map((mention) => distanceKm(centre, mention)));
   return {
     kind: 'locality',
-    name: findCommonest(mentions.map(({ name }) => name)),
-    town: findCommonest(mentions.map(({ town }) => town)),
+    name: findMostFrequent(mentions.map(({ name }) => name)),
+    town: findMostFrequent(mentions.map(({ town }) => town)),
     ...centre,
     bounds: getBoundsAround(centre, Math.min(radiusKm + MARGIN_KM, MAX_RADIUS_KM)),
     stationCount: mentions.length,

@@ -64,7 +64,7 @@ export function findMemberId(text: string, members: FleetMember[]): string | nul
   return match && others.length === 0 ? match.id : null;
 }
 
-export function meansAllDrivers(text: string): boolean {
+export function isAllDriversLabel(text: string): boolean {
   return /^(all|any)(one|drivers?)?$|^(everyone|shared|pool|unassigned|सभी)$/.test(labelOf(text));
 }
 

@@ -11,7 +11,7 @@ import {
 import {
   findMemberId,
   findPreset,
-  meansAllDrivers,
+  isAllDriversLabel,
   parseBody,
   parseCapacity,
   parseKind,
@@ -88,7 +88,7 @@ function parseModel(cells: Cells, plate: string): VehiclePreset {
 
 function parseDriver({ driverPhone, driverName }: Cells, members: FleetMember[]): string | null {
   const driver = driverPhone ?? driverName ?? '';
-  if (meansAllDrivers(driver)) return null;
+  if (isAllDriversLabel(driver)) return null;
   return parseCell(driver, 'unknown_driver', (text) => findMemberId(text, members));
 }
 

@@ -33,7 +33,7 @@ export function useVehicleForm(existing?: Vehicle) {
   const finish = (outcome: Outcome<void>) => setDone('result' in outcome);
 
   /** A name that the driver typed is kept. One that came from another preset is replaced. */
-  function fillFrom(preset: VehiclePreset): void {
+  function applyPreset(preset: VehiclePreset): void {
     const values = getValues();
     const isOwnName =
       values.label.trim() !== '' && !vehiclePresets.some(({ label }) => label === values.label);
@@ -48,7 +48,7 @@ export function useVehicleForm(existing?: Vehicle) {
     done,
     changed: formState.isDirty,
     invalid: Object.keys(formState.errors).length > 0,
-    fillFrom,
+    applyPreset,
     save: () => void handleSubmit((vehicle) => saving.run(vehicle).then(finish))(),
     remove: () => void removing.run(id).then(finish),
   };

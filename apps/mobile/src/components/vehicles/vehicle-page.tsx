@@ -56,7 +56,7 @@ export function VehiclePage({ vehicle, onDone, onPutOff }: Props) {
         </TaskFooter>
       }
     >
-      {!vehicle && <PresetPicker onPick={form.fillFrom} />}
+      {!vehicle && <PresetPicker onPick={form.applyPreset} />}
       <BasicFields control={control} />
       <ElectricFields control={control} />
       <DiscardGuard unsaved={changed && !done} />
