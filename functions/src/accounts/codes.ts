@@ -8,7 +8,7 @@ import type { Call } from '../core/call';
 import { collection } from '../core/collection';
 import { digest } from '../core/ids';
 import { refundUse, spend } from '../core/limits';
-import { describeError, type Server } from '../core/server';
+import { describeError } from '../core/server';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
 import { findUser } from './logins';
@@ -41,14 +41,22 @@ async function spendAll(work: Work, key: string, rates: readonly Rate[], refusal
   }
 }
 
-const getNumberLimitKey = (phone: string) => `sms to ${phone}`;
+/** Each address has its own share of a number's limit, so one caller cannot lock the number out. */
+function getNumberLimits(phone: string, address: string): [key: string, rates: readonly Rate[]][] {
+  return [
+    [`sms to ${phone} from ${address}`, accountPolicy.sendsPerNumberAndAddress],
+    [`sms to ${phone}`, accountPolicy.sendsPerNumber],
+  ];
+}
 
 /** Numbers with an account share no limit with new numbers, which anyone can make up. */
 async function countSend(work: Work, phone: string, address: string, hasAccount: boolean) {
   const last = await work.get(signInCodes, idOf(phone));
   const wait = last ? last.sentAt + accountPolicy.resendWait - work.now : 0;
   if (wait > 0) throw new Refusal('code_too_soon', { count: Math.ceil(wait / SECOND) });
-  await spendAll(work, getNumberLimitKey(phone), accountPolicy.sendsPerNumber, 'code_limit');
+  await Promise.all(
+    getNumberLimits(phone, address).map(([key, rates]) => spendAll(work, key, rates, 'code_limit')),
+  );
   if (address) {
     const key = hasAccount ? `sms to accounts from ${address}` : `sms from ${address}`;
     await spendAll(work, key, accountPolicy.sendsPerAddress, 'sms_unavailable');
@@ -57,7 +65,12 @@ async function countSend(work: Work, phone: string, address: string, hasAccount:
 }
 
 /** Not an outbox task, which would have to store the code. The driver asks again instead. */
-async function deliver(server: Server, sms: SmsChannel, request: CodeRequest, code: string) {
+async function deliver(
+  { server, caller }: Call,
+  sms: SmsChannel,
+  request: CodeRequest,
+  code: string,
+) {
   const { phone, language, attempt } = request;
   const sending = sms.send(buildSignInSms(phone, language, code));
   const { status } = await answerWithin(accountPolicy.smsTimeout, 'The SMS channel', sending).catch(
@@ -73,14 +86,15 @@ async function deliver(server: Server, sms: SmsChannel, request: CodeRequest, co
     const stored = await work.get(signInCodes, idOf(phone));
     if (stored?.codeHash === digest(attempt, code)) work.remove(signInCodes, stored.id);
     // The limits that cap the bill keep their count: a send that timed out may have been charged.
-    for (const rate of accountPolicy.sendsPerNumber) {
-      await refundUse(work, getNumberLimitKey(phone), rate);
+    for (const [key, rates] of getNumberLimits(phone, caller.address)) {
+      await Promise.all(rates.map((rate) => refundUse(work, key, rate)));
     }
   });
   throw new Refusal(status === 'rejected' ? 'sms_rejected' : 'sms_failed');
 }
 
-export async function sendCode({ server, caller, commit }: Call, request: CodeRequest) {
+export async function sendCode(call: Call, request: CodeRequest) {
+  const { server, caller, commit } = call;
   const { sms } = server;
   if (!sms) throw new Refusal('sms_unavailable');
   const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -95,13 +109,13 @@ export async function sendCode({ server, caller, commit }: Call, request: CodeRe
       sentAt: work.now,
       deleteAt: new Date(work.now + accountPolicy.codeLifetime),
     });
-    work.afterCommit(() => deliver(server, sms, request, code));
+    work.afterCommit(() => deliver(call, sms, request, code));
     return { resendAt: work.now + accountPolicy.resendWait };
   }, signInCodes.path);
 }
 
 /** Uses up a code, or refuses. It is never replayed, so it stays outside `call.commit`. */
-export async function redeemCode(server: Server, { phone, attempt, code }: CodeAnswer) {
+export async function redeemCode({ server, caller }: Call, { phone, attempt, code }: CodeAnswer) {
   const id = idOf(phone);
   // Thrown inside the transaction, a wrong guess would undo its own counting.
   async function judge(work: Work): Promise<Refusal | null> {
@@ -112,7 +126,16 @@ export async function redeemCode(server: Server, { phone, attempt, code }: CodeA
       work.now < stored.sentAt + accountPolicy.codeLifetime;
     if (!live) return new Refusal('code_expired');
     if (stored.guessesLeft === 0) return new Refusal('code_spent');
-    await spendAll(work, `guess at ${phone}`, [accountPolicy.guessesPerNumber], 'code_limit');
+    const { guessesPerNumber, guessesPerNumberAndAddress } = accountPolicy;
+    await Promise.all([
+      spendAll(
+        work,
+        `guess at ${phone} from ${caller.address}`,
+        [guessesPerNumberAndAddress],
+        'code_limit',
+      ),
+      spendAll(work, `guess at ${phone}`, [guessesPerNumber], 'code_limit'),
+    ]);
     if (stored.codeHash === digest(attempt, code)) {
       work.remove(signInCodes, id);
       return null;

@@ -12,18 +12,20 @@ const handlers: Handlers<keyof typeof accountRequests> = {
 
   'account.sendCode': sendCode,
 
-  async 'account.signIn'({ server }, answer) {
-    await redeemCode(server, answer);
+  async 'account.signIn'(call, answer) {
+    const { server } = call;
+    await redeemCode(call, answer);
     const { uid } = await userOfPhone(server.auth, answer.phone);
     return { token: await server.auth.createCustomToken(uid) };
   },
 
-  async 'account.addPhone'({ server, caller }, answer) {
+  async 'account.addPhone'(call, answer) {
+    const { server, caller } = call;
     // The caller's token may be older than the number, as after a lost reply.
     const { phoneNumber, emailVerified } = await server.auth.getUser(caller.userId);
     if (phoneNumber === answer.phone) return null;
     if (phoneNumber) throw new Refusal('wrong_state');
-    await redeemCode(server, answer);
+    await redeemCode(call, answer);
     await Work.run(server, async (work) =>
       work.merge(users, caller.userId, { phonePredatesEmailVerification: !emailVerified }),
     );

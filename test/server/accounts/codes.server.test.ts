@@ -15,9 +15,9 @@ beforeEach(async () => {
 });
 afterEach(() => world.close());
 
-async function ask(phone = PHONE, typed = phone) {
+async function ask(phone = PHONE, typed = phone, address = '127.0.0.1') {
   const attempt = randomUUID();
-  const guest = world.caller({ ...world.guest().headers, 'x-forwarded-for': '127.0.0.1' });
+  const guest = world.caller({ ...world.guest().headers, 'x-forwarded-for': address });
   await guest.call('account.sendCode', { phone: typed, attempt, language: 'en' });
   return { phone: typed, attempt, code: world.sms.codesFor(phone)[0]! };
 }
@@ -131,6 +131,12 @@ describe('sending', () => {
     expect(new Set(world.sms.codesFor(PHONE)).size).toBeGreaterThan(7);
     world.clock.advance(DAY);
     await ask();
+  });
+
+  test('one address that uses up a number’s codes does not lock its owner out', async () => {
+    for (let sendCount = 0; sendCount < 5; sendCount += 1) await askLater();
+    await expect(askLater()).rejects.toThrow('code_limit');
+    await expect(signIn(await ask(PHONE, PHONE, '127.0.0.2'))).resolves.toHaveProperty('token');
   });
 
   const sharedLimits = [

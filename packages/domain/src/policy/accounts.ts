@@ -5,8 +5,10 @@ export const accountPolicy = {
   resendWait: 30 * SECOND,
   smsTimeout: 10 * SECOND,
   guessesPerCode: 5,
-  guessesPerNumber: { count: 25, per: DAY },
-  sendsPerNumber: [
+  guessesPerNumberAndAddress: { count: 25, per: DAY },
+  guessesPerNumber: { count: 75, per: DAY },
+  sendsPerNumber: [{ count: 30, per: DAY }],
+  sendsPerNumberAndAddress: [
     { count: 5, per: HOUR },
     { count: 10, per: DAY },
   ],
