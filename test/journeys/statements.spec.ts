@@ -49,7 +49,7 @@ async function sellFuel(backend: Backend) {
 }
 
 /** A charge that we bill at ₹118, and for which its network then claims ₹295. */
-async function claimTooMuch(backend: Backend): Promise<void> {
+async function sendInflatedCdr(backend: Backend): Promise<void> {
   const { stationId, connectorId } = showcase['2.2.1'].spares[0]!;
   const network = backend.networks['2.2.1'];
   const guest = backend.guest();
@@ -121,7 +121,7 @@ test.describe('statements', { tag: '@statements' }, () => {
 
   test('an accepted difference is owed, and shows as a loss', async ({ openConsole, backend }) => {
     await backend.advanceTo('10:00', { jobs: true });
-    await claimTooMuch(backend);
+    await sendInflatedCdr(backend);
     const page = await openConsole({ as: 'admin', path: '/differences' });
     await expect(page.getByRole('row', { name: /₹295.00 ₹118.00 ₹177.00/ })).toBeVisible();
     await checkpoint(page, 'differences');

@@ -54,6 +54,7 @@ async function closeAccountPeriod(work: Work, operatorId: string, postedUntil: I
     operatorId,
     operatorName: operator.name,
     amountPaise: statement.netDuePaise,
+    needsConfirmation: before.open.predatesBooks,
   });
 }
 

@@ -18,7 +18,13 @@ const REFERENCE_LENGTH = 15;
 
 type PayoutOrder = Pick<
   Payout,
-  'attempt' | 'statementId' | 'statementNumber' | 'operatorId' | 'operatorName' | 'amountPaise'
+  | 'attempt'
+  | 'statementId'
+  | 'statementNumber'
+  | 'operatorId'
+  | 'operatorName'
+  | 'amountPaise'
+  | 'needsConfirmation'
 >;
 
 const getPayoutId = (statementId: string, attempt: number) => `${statementId}~${attempt}`;
@@ -45,7 +51,8 @@ async function listDuePayoutIds({ server: { db }, caller }: Call, operatorId?: s
   );
   const operatorIds = due.map((payout) => payout.operatorId);
   const accounts = await readById(db, operatorAccounts, operatorIds);
-  const getRank = (payout: Payout) => (accounts.get(payout.operatorId)?.bank ? 0 : 1);
+  const getRank = (payout: Payout) =>
+    accounts.get(payout.operatorId)?.bank && !payout.needsConfirmation ? 0 : 1;
   return due
     .sort((a, b) => getRank(a) - getRank(b) || a.updatedAt - b.updatedAt)
     .slice(0, booksPolicy.maxTransfersPerFile)
@@ -57,8 +64,10 @@ export async function createBankFile(work: Work, payoutIds: string[]): Promise<s
   const latest = await Promise.all(payoutIds.map((id) => work.get(payouts, id)));
   const due = latest.flatMap((payout) => (payout?.status === 'due' ? [payout] : []));
   if (due.length === 0) throw new Refusal('no_payouts_due');
+  const confirmed = due.filter(({ needsConfirmation }) => !needsConfirmation);
+  if (confirmed.length === 0) throw new Refusal('payout_unconfirmed');
   const transfers = await Promise.all(
-    due.map(async (payout) => {
+    confirmed.map(async (payout) => {
       const { bank } = await work.need(operatorAccounts, payout.operatorId);
       return { ...payout, bank };
     }),
@@ -133,6 +142,28 @@ export const payoutHandlers: Handlers<keyof typeof payoutRequests> = {
       await requireUnusedReference(work, bankReference);
       await markPayoutPaid(work, payout, bankReference);
       describePayoutResult(work, payout, { status: 'paid', bankReference });
+      return null;
+    }, payouts.path),
+
+  'staff.payout.recordExternal': ({ commit }, { payoutId, amountPaise, bankReference }) =>
+    commit(async (work) => {
+      const payout = await work.patch(payouts, payoutId, { needsConfirmation: false });
+      if (payout.status !== 'due') throw new Refusal('payout_changed');
+      const remainingPaise = payout.amountPaise - amountPaise;
+      if (remainingPaise < 0)
+        throw new Refusal('payout_exceeded', { maxPaise: payout.amountPaise });
+
+      const paidPart = { ...payout, amountPaise };
+      describePayoutResult(work, paidPart, {
+        status: amountPaise > 0 ? 'paid' : 'due',
+        bankReference,
+      });
+      if (amountPaise === 0 || !bankReference) return null;
+      await requireUnusedReference(work, bankReference);
+      await markPayoutPaid(work, paidPart, bankReference);
+      if (remainingPaise > 0) {
+        createPayout(work, { ...payout, attempt: payout.attempt + 1, amountPaise: remainingPaise });
+      }
       return null;
     }, payouts.path),
 

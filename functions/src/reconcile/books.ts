@@ -14,7 +14,7 @@ import { reportMismatches } from './ledger';
 import type { Snapshot } from './snapshot';
 
 /** Returns a function that sums one kind of ledger entry up to the posting cursor. */
-async function createLedgerSummer(snapshot: Snapshot, { cursor }: PlatformBooks) {
+async function createLedgerAggregator(snapshot: Snapshot, { cursor }: PlatformBooks) {
   const [cursorAt, cursorId] = cursor ?? [0, ''];
   const entries = ledger.in(snapshot.db);
   const simultaneous = await snapshot.runQuery(entries.where('at', '==', cursorAt));
@@ -28,7 +28,7 @@ async function createLedgerSummer(snapshot: Snapshot, { cursor }: PlatformBooks)
 /** Proves the platform's identity, and that its totals are the sums of the ledger. */
 export async function checkPlatformBooks(snapshot: Snapshot, books: PlatformBooks) {
   const { totals } = books;
-  const sumLedger = await createLedgerSummer(snapshot, books);
+  const sumLedger = await createLedgerAggregator(snapshot, books);
   const accounts = operatorAccounts.in(snapshot.db);
   const [paid, refunded, kept, loss, difference, owedToOperatorsPaise, paidOutPaise] =
     await Promise.all([

@@ -3,7 +3,7 @@ import { DAY, HOUR } from '@urjapath/domain/time';
 import { ledgerPosting } from '@urjapath/functions/books/posting';
 import { lateInvoicing } from '@urjapath/functions/invoices/missing-gstin';
 import { afterAll, expect, test } from 'vitest';
-import { findDiscrepancies } from '../../support/books';
+import { BANK_ACCOUNT, findDiscrepancies } from '../../support/books';
 import { manifest, readReleasedDocuments } from '../../support/released-data';
 import { startReleasedWorld } from '../migrations/released-world';
 
@@ -49,6 +49,30 @@ test('the CDRs of release 1.0.0 are compared with their bills', async () => {
   expect(expectedIds).not.toEqual([]);
   expect(new Set(claims.map(({ id }) => id))).toEqual(new Set(expectedIds));
 });
+
+test.each([
+  { operatorId: 'palash', amountPaise: 200_00, bankReference: 'UTR0000001' },
+  { operatorId: 'jugnu', amountPaise: 0, bankReference: undefined },
+])(
+  'the first bank file waits for the earlier payment, and deducts its $amountPaise paise',
+  async ({ operatorId, ...payment }) => {
+    const reason = 'Checked against the bank statement';
+    const { netDuePaise } = await world.read(`statements/${operatorId}~1`);
+    const createFile = () => admin.call('staff.payout.createFile', { operatorId });
+    await admin.call('staff.account.setBank', { operatorId, ...BANK_ACCOUNT, reason });
+    await expect(createFile()).rejects.toThrow('payout_unconfirmed');
+
+    await admin.call('staff.payout.recordExternal', {
+      payoutId: `${operatorId}~1~1`,
+      ...payment,
+      reason,
+    });
+
+    expect(await admin.call('staff.payout.getFile', await createFile())).toMatchObject([
+      { amountPaise: netDuePaise - payment.amountPaise },
+    ]);
+  },
+);
 
 test('the posted books of release 1.0.0 reconcile', async () => {
   const discrepancies = await findDiscrepancies(world.server);

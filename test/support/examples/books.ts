@@ -38,7 +38,7 @@ async function sendPayout(world: World) {
 }
 
 /** A CDR claims ₹295 for a charge that we billed at ₹118. */
-async function claimTooMuch(world: World) {
+async function sendInflatedCdr(world: World) {
   const charge = await completeCharge(world);
   const network = world.networks['2.2.1'];
   const session = network.sessions().find(({ evse_uid }) => evse_uid === charge.evseUid)!;
@@ -87,6 +87,11 @@ export const booksExamples = {
     payoutId: (await sendPayout(world)).payoutId,
     bankReference: `UTR${randomInt(1e11, 1e12)}`,
   })),
+  'staff.payout.recordExternal': createAdminExample(async (world) => ({
+    payoutId: (await closeStatement(world)).payoutId,
+    amountPaise: 0,
+    reason,
+  })),
   'staff.payout.recordFailure': createAdminExample(async (world) => ({
     payoutId: (await sendPayout(world)).payoutId,
     reason,
@@ -97,7 +102,7 @@ export const booksExamples = {
     status: 'open',
   })),
   'staff.difference.resolve': createAdminExample(async (world) => ({
-    purchaseId: (await claimTooMuch(world)).purchaseId,
+    purchaseId: (await sendInflatedCdr(world)).purchaseId,
     decision: 'accepted' as const,
     differencePaise: 177_00,
     reason,

@@ -49,7 +49,13 @@ export interface OperatorAccount {
   /** The last day of the previous statement. */
   closedThrough: string | null;
   /** Null until something is posted after the previous statement. */
-  open: { period: DateRange; closesAt: Instant; amounts: LineAmounts } | null;
+  open: {
+    period: DateRange;
+    closesAt: Instant;
+    amounts: LineAmounts;
+    /** It has sales from before the books opened. */
+    predatesBooks: boolean;
+  } | null;
 }
 
 type OrderSummary = Pick<Purchase, 'operatorId' | 'reference' | 'kind' | 'title'> & {
@@ -89,7 +95,7 @@ export interface Statement {
 export const payoutStatuses = ['due', 'sent', 'paid', 'failed'] as const;
 export type PayoutStatus = (typeof payoutStatuses)[number];
 
-/** `payouts/{statementId}~{attempt}`. All but the last attempt at a statement have failed. */
+/** `payouts/{statementId}~{attempt}`. Those that have not failed add up to the statement's net amount. */
 export interface Payout {
   id: string;
   attempt: number;
@@ -101,6 +107,8 @@ export interface Payout {
   /** Our reference in the bank file. It never changes, so a bank can reject a repeated upload. */
   reference: string;
   status: PayoutStatus;
+  /** Its sales predate the books. It enters no file until an admin confirms what was already paid. */
+  needsConfirmation: boolean;
   /** Both are set when it goes into a bank file. */
   fileId: string | null;
   bank: BankAccount | null;

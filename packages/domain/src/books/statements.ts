@@ -50,6 +50,7 @@ export function postToAccount(
     balancePaise: account.balancePaise + getNetAmount(amounts),
     open: {
       period,
+      predatesBooks: account.open?.predatesBooks ?? at < booksOpenedAt,
       closesAt: getRangeBounds(period).endAt,
       amounts: sumLineAmounts(account.open?.amounts ?? {}, amounts),
     },

@@ -6,6 +6,9 @@ export type BooksErrorCode =
   | 'no_payouts_due'
   | 'bank_details_missing'
   | 'payout_changed'
+  | 'payout_unconfirmed'
+  /** With `maxPaise`. */
+  | 'payout_exceeded'
   /** With the `operatorName` and `statementNumber` of the transfer that has it. */
   | 'bank_reference_used'
   | 'difference_changed';

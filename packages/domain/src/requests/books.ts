@@ -111,6 +111,24 @@ export const payoutRequests = {
     }),
     result: returns<null>(),
   },
+  /** Lowers a due payout by what was paid outside any bank file. 0 confirms that nothing was. */
+  'staff.payout.recordExternal': {
+    who: admin,
+    input: z
+      .object({
+        payoutId: id,
+        amountPaise: z.int().min(0),
+        bankReference: bankReferenceSchema.optional(),
+        reason,
+      })
+      .refine(
+        ({ amountPaise, bankReference }) => amountPaise === 0 || bankReference !== undefined,
+        {
+          path: ['bankReference'],
+        },
+      ),
+    result: returns<null>(),
+  },
   /** The amount becomes due again, as a new attempt. */
   'staff.payout.recordFailure': {
     who: admin,

@@ -10,7 +10,7 @@ import { Modal } from '../../components/modal';
 import { Notice } from '../../components/notice';
 import { Pager } from '../../components/table';
 import { ActionButton } from '../../forms/action';
-import { TextField } from '../../forms/text-fields';
+import { RupeesField, TextField } from '../../forms/text-fields';
 import { useSearchParam } from '../../hooks/search-param';
 import { useStaff } from '../../hooks/staff';
 import { i18n } from '../../i18n';
@@ -42,6 +42,33 @@ async function downloadBankFile(fileId: string): Promise<void> {
   ]);
 }
 
+function ExternalPaymentButton({ payout }: { payout: Payout }) {
+  const { t } = useTranslation();
+  return (
+    <ActionButton
+      request="staff.payout.recordExternal"
+      variant={payout.needsConfirmation ? 'secondary' : 'text'}
+      title={t('books.payouts.external.title')}
+      description={t('books.payouts.external.description', { name: payout.operatorName })}
+      defaultValues={{ payoutId: payout.id }}
+    >
+      <RupeesField
+        name="amountPaise"
+        label={t('books.payouts.external.amount')}
+        error={t('books.payouts.external.amountError')}
+      />
+      <TextField
+        name="bankReference"
+        isOptional
+        autoCapitalize="characters"
+        label={t('books.payouts.bankReference')}
+        hint={t('books.payouts.external.referenceHint')}
+        error={t('books.payouts.bankReferenceError')}
+      />
+    </ActionButton>
+  );
+}
+
 function PayoutActions({ payout }: { payout: Payout }) {
   const { t } = useTranslation();
   const { id: payoutId, status, fileId } = payout;
@@ -62,6 +89,7 @@ function PayoutActions({ payout }: { payout: Payout }) {
       />
     </ActionButton>
   );
+  if (status === 'due') return <ExternalPaymentButton payout={payout} />;
   if (status === 'failed') return recordButton;
   if (status !== 'sent' || !fileId) return null;
   return (
@@ -91,6 +119,7 @@ function PayoutItem({ payout }: { payout: Payout }) {
     <ListItem
       title={joinParts(payout.operatorName, payout.statementNumber)}
       subtitle={joinParts(
+        payout.needsConfirmation && t('books.payouts.external.needed'),
         payout.failureReason,
         bank ? `${bank.ifsc} ${bank.accountNumber}` : t('books.bank.none'),
         t('books.payouts.ourReference', { reference }),
