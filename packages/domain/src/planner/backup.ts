@@ -15,19 +15,18 @@ const SAME_SITE_KM = 0.1;
 const NEXT_DOOR_KM = 2;
 
 /**
- * Where to go if a stop fails: an open station within reach of the charge left on arrival. Failing
- * that, the last one `passed` on the way there.
+ * Where to go if a stop fails: an open station within reach of the charge and `petrolKm` left on
+ * arrival. Failing that, the last one `passed` on the way there.
  */
 export function backupFor(
   course: Course,
   { offer: { pin }, onwardSection }: { offer: Offer; onwardSection: Section },
   stop: Omit<TripStop, 'backup'>,
   passed: Passed[],
+  petrolKm: number,
 ): Backup | null {
   const { map, graph, pace, battery, trip } = course;
   const rangeKm = battery.rangeAt(stop.arrivePercent);
-  // However much petrol the plan uses, it leaves the driver's minimum.
-  const petrolKm = Math.min(trip.tank?.petrolKm ?? 0, trip.minPercent * battery.kmPerPercent);
   const reachKm = Math.max(0, rangeKm + petrolKm - battery.rangeAt(tripPolicy.backupPercent));
   const neededKm = battery.rangeAt(stop.leavePercent) - rangeKm;
   const byDistance = map.getTree('local').plant(

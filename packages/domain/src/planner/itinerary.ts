@@ -90,6 +90,7 @@ export function itineraryOf(course: Course, choices: Choices): TripPlan {
     ways: choices.first,
     minutes: 0,
     rangeKm: course.startKm,
+    petrolKm: trip.tank?.petrolKm ?? 0,
   };
   const clock = () => Math.round(trip.departAt + now.minutes * MINUTE);
 
@@ -118,6 +119,7 @@ export function itineraryOf(course: Course, choices: Choices): TripPlan {
     const rangeKm = Math.round((now.rangeKm - km) * 1e6) / 1e6;
     now.rangeKm = Math.max(rangeKm, emptyKm);
     const leg = { km, minutes, estimatedKm, breakCount, petrolKm: now.rangeKm - rangeKm };
+    now.petrolKm -= leg.petrolKm;
     const arrivePercent = battery.percentAt(now.rangeKm);
     return { arrival: { leg, atKm: now.point.km, arriveAt: clock(), arrivePercent }, beside };
   }
@@ -143,7 +145,7 @@ export function itineraryOf(course: Course, choices: Choices): TripPlan {
     now.minutes += stop.minutes;
     now.rangeKm = leaveWithKm;
     now.ways = onward;
-    return { ...stop, backup: backupFor(course, choice, stop, beside) };
+    return { ...stop, backup: backupFor(course, choice, stop, beside, now.petrolKm) };
   });
   const end = driveTo(trip.destination).arrival;
 

@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/use-now';
 import { useAppSelector } from '@/store/hooks';
 
 /** A taken charger is worth waiting for. */
-const isLetDown = (booking: Booking | undefined) =>
+const hasBookingFailed = (booking: Booking | undefined) =>
   !!booking?.trouble && booking.trouble !== 'occupied' && awaitsService(booking);
 
 export const useIsTripRunning = () => useAppSelector((state) => state.trips.progress !== null);
@@ -44,7 +44,7 @@ export function useCurrentTrip() {
       failedIndex: plan.stops.findIndex(
         ({ station }, index) =>
           index >= stopIndex &&
-          (failedStationIds.includes(station.id) || isLetDown(bookings[index])),
+          (failedStationIds.includes(station.id) || hasBookingFailed(bookings[index])),
       ),
     };
   }, [plan, progress, failedStationIds, openBookings, now]);

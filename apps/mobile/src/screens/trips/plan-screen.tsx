@@ -41,8 +41,8 @@ function PlanPage({ trip }: { trip: CurrentTrip }) {
 
   return (
     <Page
-      // Starting or ending the trip changes the top of the page, so it scrolls back there.
-      key={progress ? 'running' : 'planned'}
+      // Starting, ending or a failed stop changes the top of the page, so it scrolls back there.
+      key={`${progress !== null} ${replacement !== null}`}
       title={tripWords(plan.settings)}
       stale={!online}
       action={<SaveTripControl trip={plan.settings} />}

@@ -53,7 +53,7 @@ function RouteStationCard({ trip, station, atKm }: RowProps) {
           </Row>
           <Text bold>{priceWords(station.price)}</Text>
         </Row>
-        {!!amenities && <IconLine icon="restaurant-outline" text={amenities} />}
+        {!!amenities && <IconLine icon="storefront-outline" text={amenities} />}
         {number === 0 && (
           <ChangePlanButton
             kind="outline"

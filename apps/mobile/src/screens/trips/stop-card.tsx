@@ -52,7 +52,7 @@ export function StopCard({ trip, stop, index }: StopProps) {
           onPress={() => navigation.navigate('Station', { stationId: station.id })}
         />
         {status && <StationStatus match={status} now={trip.now} />}
-        <IconLine icon="restaurant-outline" text={amenities || t('trips.stop.noAmenities')} />
+        <IconLine icon="storefront-outline" text={amenities || t('trips.stop.noAmenities')} />
         <FactRows facts={rows} />
         {stop.warnings.map((warning) => (
           <IconLine
