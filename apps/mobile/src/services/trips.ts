@@ -6,12 +6,12 @@ import type { Connector } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import {
   connectorFor,
-  listMisfitBookings,
+  listBookingConflicts,
   matchBookings,
   savedTripId,
   settingsOf,
   startProgress,
-  type MisfitBooking,
+  type BookingConflict,
   type SavedTrip,
   type Trip,
   type TripAnswer,
@@ -83,9 +83,9 @@ export function adoptPlan(found: FoundPlans): void {
 }
 
 /** One request, unless a booking is left from an earlier plan of the same journey. */
-export async function moveBookings(misfits: MisfitBooking[]) {
+export async function moveBookings(conflicts: BookingConflict[]) {
   const result: ResultOf<'booking.moveTrip'> = { moved: [], unmoved: [] };
-  const due = misfits.filter(({ move }) => move === 'due');
+  const due = conflicts.filter(({ move }) => move === 'due');
   for (const [tripId, group] of groupBy(due, ({ booking }) => booking.tripId)) {
     if (!tripId) continue;
     const moves = group.map(({ booking, arriveAt }) => ({ purchaseId: booking.id, arriveAt }));
@@ -108,7 +108,7 @@ export async function replaceStop(found: FoundPlans, failed: Booking | null, oth
   const bookings = matchBookings(plan, plan.id, others);
   // The plan goes on offering any move that fails here.
   await Promise.allSettled([
-    moveBookings(listMisfitBookings(plan, progress, bookings, serverNow())),
+    moveBookings(listBookingConflicts(plan, progress, bookings, serverNow())),
   ]);
 }
 

@@ -29,7 +29,7 @@ export function planWithAlternatives(atlas: Atlas, trip: Trip, vehicle: Vehicle)
   if (fastest.alongRoute.some(({ station }) => station.price)) addPlan('cheapest');
   if (fastest.stops.length > 1) addPlan('fewest_stops');
 
-  const minSaving = (plan: TripPlan) => (plan === fastest ? 0 : tripPolicy.minSavingPaise);
+  const getMinSaving = (plan: TripPlan) => (plan === fastest ? 0 : tripPolicy.minSavingPaise);
   const winners: [TripGoal, TripPlan | undefined][] = [
     // Another plan can arrive sooner by using a station that the penalties weigh against.
     ['fastest', leastBy(plans, ({ end }) => Math.round((end.arriveAt - trip.departAt) / MINUTE))],
@@ -37,7 +37,7 @@ export function planWithAlternatives(atlas: Atlas, trip: Trip, vehicle: Vehicle)
       'cheapest',
       leastBy(
         plans.filter((plan) => getComparableCost(plan) < Infinity),
-        (plan) => getComparableCost(plan) + minSaving(plan),
+        (plan) => getComparableCost(plan) + getMinSaving(plan),
       ),
     ],
     ['fewest_stops', leastBy(plans, (plan) => totalsOf(plan).stopCount)],

@@ -51,11 +51,11 @@ export function createBattery(vehicle: Vehicle, trip: Trip, mayUsePetrol: boolea
   const percentAt = (rangeKm: number) => lowestPercent + rangeKm / kmPerPercent;
 
   function convertReserves(reserves: LegReserves): RangeReserves {
-    const convert = (reserve: Reserve) => ({
+    const convertReserve = (reserve: Reserve) => ({
       minKm: rangeAt(reserve.minPercent),
       getPenalty: (arriveKm: number) => reserve.getPenalty(percentAt(arriveKm)),
     });
-    const [stop, end] = [convert(reserves.stop), convert(reserves.end)];
+    const [stop, end] = [convertReserve(reserves.stop), convertReserve(reserves.end)];
     return { stop, end, minKm: Math.min(stop.minKm, end.minKm) };
   }
 

@@ -31,13 +31,13 @@ export function explore(course: Course, candidates: Candidates, strategy: Strate
   let made = 0;
 
   /** Labels compete only at one place, in one section and under the same reserves. */
-  function getRivalKey(label: Label): number | Candidate {
+  function getDominanceKey(label: Label): number | Candidate {
     const layer = 2 * label.section.index + (label.visit.reserves === reserves.later ? 0 : 1);
     return getCurrentStop(label) ?? layer * (graph.nodeCount + 1) + label.node;
   }
 
   function enqueue(label: Label): void {
-    const rivals = tried.get(getRivalKey(label));
+    const rivals = tried.get(getDominanceKey(label));
     if (rivals && strategy.isNeedless(label, rivals)) return;
     const rank = strategy.rank(label);
     if (rank >= best.rank) return;
@@ -109,7 +109,7 @@ export function explore(course: Course, candidates: Candidates, strategy: Strate
     }
   }
 
-  function expand(label: Label): void {
+  function expandLabel(label: Label): void {
     if (label.node >= 0) return driveOn(label);
     const stop = getCurrentStop(label);
     for (const door of stop ? [stop.access] : label.section.from.accesses) leaveBy(label, door);
@@ -129,7 +129,7 @@ export function explore(course: Course, candidates: Candidates, strategy: Strate
     },
     sections[0],
   );
-  expand(start);
+  expandLabel(start);
   for (const candidate of candidates.nearOrigin) {
     const { km, minutes } = measureWay(graph, straightWay(origin, candidate.offer.pin), pace);
     stopAt(candidate, { ...start, km, minutes });
@@ -137,12 +137,12 @@ export function explore(course: Course, candidates: Candidates, strategy: Strate
 
   while (made <= strategy.mostLabels && (queue.peekValue() ?? Infinity) < best.rank) {
     const label = queue.pop() ?? start;
-    const key = getRivalKey(label);
+    const key = getDominanceKey(label);
     const rivals = tried.get(key);
     if (rivals && strategy.isNeedless(label, rivals)) continue;
     if (rivals) rivals.push(label);
     else tried.set(key, [label]);
-    expand(label);
+    expandLabel(label);
   }
 
   return {

@@ -10,7 +10,7 @@ import {
   getNextTarget,
   isRunningLow,
   leaveStop,
-  listMisfitBookings,
+  listBookingConflicts,
   listReplanAttempts,
   listWatchedStops,
   locateBackup,
@@ -159,7 +159,7 @@ describe('a reported level', () => {
 describe('bookings', () => {
   const late = drive([[[0, 0], 40]]);
   const listMoves = (...bookings: Booking[]) =>
-    listMisfitBookings(plan, late, bookings, getTime(40)).map(({ move }) => move);
+    listBookingConflicts(plan, late, bookings, getTime(40)).map(({ move }) => move);
 
   test('running late moves every later one', () => {
     expect(listMoves(createBooking(first), createBooking(second))).toEqual(['due', 'due']);

@@ -148,7 +148,7 @@ export function createOfferFinder(context: OfferContext, representativePins: Pin
     const priceMinutes = getPriceMinutesPerUnit(supply);
     const priceMinutesPerKm = isSwap ? 0 : priceMinutes * battery.unitsPerKm;
     const priceKnee = { kneeKm: battery.rangeAt(0), slower: priceMinutesPerKm };
-    const doublesAsBreak = trip.breakHours !== null && supply.type !== 'charge';
+    const countsAsBreak = trip.breakHours !== null && supply.type !== 'charge';
     return {
       pin,
       supply,
@@ -157,7 +157,7 @@ export function createOfferFinder(context: OfferContext, representativePins: Pin
       costCurve: priceMinutesPerKm > 0 ? [priceKnee, ...timeCurve] : timeCurve,
       priceMinutesPerKm,
       fullKm: battery.rangeAt(isSwap ? tripPolicy.swapPercent : 100),
-      minutes: doublesAsBreak ? tripPolicy.breakMinutes : tripPolicy.stopMinutes[supply.type],
+      minutes: countsAsBreak ? tripPolicy.breakMinutes : tripPolicy.stopMinutes[supply.type],
       bookable,
       penalty: getPenalty(pin, bookable) + (isSwap ? priceMinutes * battery.packCount : 0),
     };

@@ -178,8 +178,8 @@ describe('fuel', () => {
 
   test('a CNG car stops only where its own fuel is in stock', () => {
     const petrol = station('petrol', [115, 0], sellFuel('petrol'));
-    const dry = station('dry', [110, 0], sellFuel('cng', { status: 'offline' }));
-    const plan = planOf(planOnCng([petrol, dry, ...createPumps(100, 250)], 0));
+    const outOfStock = station('outOfStock', [110, 0], sellFuel('cng', { status: 'offline' }));
+    const plan = planOf(planOnCng([petrol, outOfStock, ...createPumps(100, 250)], 0));
     expect(plan.alongRoute.map(({ station }) => station.id)).toEqual(['km100', 'km250']);
   });
 

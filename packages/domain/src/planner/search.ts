@@ -13,18 +13,18 @@ import {
 import { leastMinutesPerKm } from './offers';
 
 /** How far the search may stray from the optimum, to bound its time and memory. */
-interface Loosening {
+interface Tolerance {
   /** Each label already tried at a place widens by this much what counts there as no better. */
   slack: { minutes: number; shareOfRange: number; minutesSinceBreak: number };
   maxLabels: number;
 }
 
-const FASTEST_LOOSENING: Loosening = {
+const FASTEST_TOLERANCE: Tolerance = {
   slack: { minutes: 0.1, shareOfRange: 0.001, minutesSinceBreak: 0.5 },
   maxLabels: 150_000,
 };
 /** The other goals have weaker bounds, and would take several times as long. */
-const ALTERNATIVE_LOOSENING: Loosening = {
+const ALTERNATIVE_TOLERANCE: Tolerance = {
   slack: { minutes: 0.5, shareOfRange: 0.002, minutesSinceBreak: 2 },
   maxLabels: 50_000,
 };
@@ -80,7 +80,7 @@ function anyWay(course: Course): Strategy {
  * A* on time, penalties and price. What is left of a trip costs at least its driving. It also costs
  * at least its driving with all the missing range bought at the best rate of any station.
  */
-function quickest(course: Course, { slack, maxLabels }: Loosening): (haste: number) => Strategy {
+function quickest(course: Course, { slack, maxLabels }: Tolerance): (haste: number) => Strategy {
   const { map, pace, battery, maxDrivingMinutes } = course;
   const rate = course.representativeOffers.reduce(
     (least, offer) => Math.min(least, leastMinutesPerKm(offer)),
@@ -140,12 +140,12 @@ function quickest(course: Course, { slack, maxLabels }: Loosening): (haste: numb
 /** The label that arrives at the least cost. Where none can, `reached` has every stop within reach. */
 export function search(
   course: Course,
-  loosening = course.options.goal === 'fastest' ? FASTEST_LOOSENING : ALTERNATIVE_LOOSENING,
+  tolerance = course.options.goal === 'fastest' ? FASTEST_TOLERANCE : ALTERNATIVE_TOLERANCE,
 ): ReturnType<typeof explore> {
   const candidates = candidatesOf(course);
   const possible = explore(course, candidates, anyWay(course));
   if (!possible.arrived) return possible;
-  const strategy = quickest(course, loosening);
+  const strategy = quickest(course, tolerance);
   for (const haste of HASTE) {
     const found = explore(course, candidates, strategy(haste));
     if (found.arrived) return found;

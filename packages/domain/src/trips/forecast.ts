@@ -113,7 +113,7 @@ export function matchBookings({ stops }: TripPlan, tripId: string, bookings: Boo
 type MoveState = 'due' | 'deferred' | 'exhausted' | 'separate';
 
 /** The bookings whose slots no longer fit the driver's arrival. */
-export function listMisfitBookings(
+export function listBookingConflicts(
   plan: TripPlan,
   progress: TripProgress | null,
   bookings: (Booking | undefined)[],
@@ -138,9 +138,9 @@ function getMoveState(booking: Booking, now: Instant): MoveState {
   return movesLeft === 1 && isDistant ? 'deferred' : 'due';
 }
 
-export type MisfitBooking = ReturnType<typeof listMisfitBookings>[number];
+export type BookingConflict = ReturnType<typeof listBookingConflicts>[number];
 
 /** Being early for a later stop costs nothing yet, and may not last. */
-export function findPressingMisfit(misfits: MisfitBooking[], nextStopIndex: number) {
-  return misfits.find(({ isLate, stopIndex }) => isLate || stopIndex === nextStopIndex);
+export function findUrgentConflict(conflicts: BookingConflict[], nextStopIndex: number) {
+  return conflicts.find(({ isLate, stopIndex }) => isLate || stopIndex === nextStopIndex);
 }

@@ -31,8 +31,14 @@ export function extendRoute(
 }
 
 function interpolate(from: RoutePoint, to: RoutePoint, share: number): RoutePoint {
-  const mix = (field: keyof RoutePoint) => from[field] + (to[field] - from[field]) * share;
-  return { lat: mix('lat'), lng: mix('lng'), km: mix('km'), minutes: mix('minutes') };
+  const interpolateField = (field: keyof RoutePoint) =>
+    from[field] + (to[field] - from[field]) * share;
+  return {
+    lat: interpolateField('lat'),
+    lng: interpolateField('lng'),
+    km: interpolateField('km'),
+    minutes: interpolateField('minutes'),
+  };
 }
 
 /** The point that is `value` km or minutes from the origin, or else the nearer end. */

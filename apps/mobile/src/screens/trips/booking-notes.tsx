@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { cancelsFree } from '@urjapath/domain/bookings';
-import { findPressingMisfit, listMisfitBookings } from '@urjapath/domain/trips';
+import { findUrgentConflict, listBookingConflicts } from '@urjapath/domain/trips';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -15,31 +15,31 @@ export function BookingNotes({ trip }: { trip: CurrentTrip }) {
   const [isMoving, setMoving] = useState(false);
   const { plan, progress, bookings, bookingsAhead, unusedBookings, now } = trip;
   // From a failed stop on, its replacement decides the times.
-  const misfits = listMisfitBookings(plan, progress, bookings, now).filter(
+  const conflicts = listBookingConflicts(plan, progress, bookings, now).filter(
     ({ stopIndex }) => trip.failedIndex < 0 || stopIndex < trip.failedIndex,
   );
-  const misfit = findPressingMisfit(misfits, trip.stopIndex);
+  const conflict = findUrgentConflict(conflicts, trip.stopIndex);
   const canMove = progress && bookingsAhead.some(({ state }) => state === 'confirmed');
   const openSheet = () => setMoving(true);
 
   return (
     <>
-      {misfit && (
+      {conflict && (
         <Note
-          tone={misfit.isLate ? 'amber' : 'blue'}
+          tone={conflict.isLate ? 'amber' : 'blue'}
           icon="time-outline"
-          message={t(misfit.isLate ? 'trips.late.warning' : 'trips.late.early', {
-            name: misfit.booking.place.name,
+          message={t(conflict.isLate ? 'trips.late.warning' : 'trips.late.early', {
+            name: conflict.booking.place.name,
           })}
         >
           <Button
             small
-            label={t(misfit.isLate ? 'trips.late.title' : 'trips.late.move')}
+            label={t(conflict.isLate ? 'trips.late.title' : 'trips.late.move')}
             onPress={openSheet}
           />
         </Note>
       )}
-      {!misfit && canMove && (
+      {!conflict && canMove && (
         <Button
           small
           kind="outline"
@@ -64,7 +64,9 @@ export function BookingNotes({ trip }: { trip: CurrentTrip }) {
           />
         </Note>
       ))}
-      {isMoving && <LateSheet trip={trip} isMisfit={!!misfit} onClose={() => setMoving(false)} />}
+      {isMoving && (
+        <LateSheet trip={trip} hasConflict={!!conflict} onClose={() => setMoving(false)} />
+      )}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ResultOf } from '@urjapath/domain/requests';
 import { MINUTE } from '@urjapath/domain/time';
-import { listMisfitBookings, type MisfitBooking } from '@urjapath/domain/trips';
+import { listBookingConflicts, type BookingConflict } from '@urjapath/domain/trips';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
@@ -22,19 +22,19 @@ type MoveResult = ResultOf<'booking.moveTrip'>;
 interface Props {
   trip: CurrentTrip;
   /** Whether a booking needs moving even with no further delay. */
-  isMisfit: boolean;
+  hasConflict: boolean;
   onClose: () => void;
 }
 
 interface RowProps extends Pick<Props, 'trip' | 'onClose'> {
-  misfit: MisfitBooking;
+  conflict: BookingConflict;
   result?: MoveResult;
 }
 
 /** What will happen to a booking, or with `result` what did. It opens the booking, to cancel it. */
 function MoveRow({
   trip: { now },
-  misfit: { booking, arriveAt, move },
+  conflict: { booking, arriveAt, move },
   result,
   onClose,
 }: RowProps) {
@@ -76,30 +76,30 @@ function MoveRow({
   );
 }
 
-export function LateSheet({ trip, isMisfit, onClose }: Props) {
+export function LateSheet({ trip, hasConflict, onClose }: Props) {
   const { t } = useTranslation();
   const moving = useMoveBookings();
-  const [delayMinutes, setDelayMinutes] = useState(isMisfit ? 0 : DELAY_MINUTES.initial);
-  const [done, setDone] = useState<{ misfits: MisfitBooking[]; result: MoveResult }>();
+  const [delayMinutes, setDelayMinutes] = useState(hasConflict ? 0 : DELAY_MINUTES.initial);
+  const [done, setDone] = useState<{ conflicts: BookingConflict[]; result: MoveResult }>();
   const { plan, progress, bookings, now } = trip;
   const delayed = progress && {
     ...progress,
     locatedAt: progress.locatedAt + delayMinutes * MINUTE,
   };
-  const misfits = done?.misfits ?? listMisfitBookings(plan, delayed, bookings, now);
-  const rows = misfits.map((misfit) => (
+  const conflicts = done?.conflicts ?? listBookingConflicts(plan, delayed, bookings, now);
+  const rows = conflicts.map((conflict) => (
     <MoveRow
-      key={misfit.booking.id}
+      key={conflict.booking.id}
       trip={trip}
-      misfit={misfit}
+      conflict={conflict}
       result={done?.result}
       onClose={onClose}
     />
   ));
 
   async function move() {
-    const outcome = await moving.run(misfits);
-    if ('result' in outcome) setDone({ misfits, result: outcome.result });
+    const outcome = await moving.run(conflicts);
+    if ('result' in outcome) setDone({ conflicts, result: outcome.result });
   }
 
   if (done) {
@@ -117,7 +117,7 @@ export function LateSheet({ trip, isMisfit, onClose }: Props) {
       task={moving}
       confirm={{
         label: t('trips.late.move'),
-        disabled: !moving.busy && misfits.every((misfit) => misfit.move !== 'due'),
+        disabled: !moving.busy && conflicts.every((conflict) => conflict.move !== 'due'),
         onPress: move,
       }}
       onClose={onClose}
@@ -134,7 +134,7 @@ export function LateSheet({ trip, isMisfit, onClose }: Props) {
           onChange={setDelayMinutes}
         />
       )}
-      {misfits.length > 0 ? rows : <Text>{t('trips.late.allFit')}</Text>}
+      {conflicts.length > 0 ? rows : <Text>{t('trips.late.allFit')}</Text>}
     </TaskSheet>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { listMisfitBookings } from '@urjapath/domain/trips';
+import { listBookingConflicts } from '@urjapath/domain/trips';
 import { useTranslation } from 'react-i18next';
 import { ActivityBar } from '@/components/activity-bar';
 import { useCurrentTrip, useIsTripRunning } from '@/components/trips/use-current-trip';
@@ -20,7 +20,9 @@ function RunningTripBar() {
   }
   const stop = forecast.stops[progress.stopIndex];
   const { atKm, arriveAt } = stop ?? forecast.end;
-  const isLate = listMisfitBookings(plan, progress, bookings, now).some((misfit) => misfit.isLate);
+  const isLate = listBookingConflicts(plan, progress, bookings, now).some(
+    (conflict) => conflict.isLate,
+  );
   return (
     <ActivityBar
       title={t(isLate ? 'trips.late.title' : 'trips.live.title')}
