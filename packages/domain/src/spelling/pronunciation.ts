@@ -37,11 +37,11 @@ const SCRIPT_DIFFERENCES: Rewrites = [
   [/[bv]/g, 'p'],
   [/m/g, 'n'],
   [/h/g, ''],
-  // Indian scripts do not show where the inherent vowel is silent.
-  [/(?!^)a/g, ''],
   [/[ey]/g, 'i'],
   [/o/g, 'u'],
   [/(.)\1+/g, '$1'],
+  // Indian scripts do not show where the inherent vowel is silent.
+  [/(?!^)a/g, ''],
 ];
 
 function applyRewrites(text: string, rewrites: Rewrites): string {
