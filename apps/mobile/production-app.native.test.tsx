@@ -18,8 +18,6 @@ jest.mock('@/services/live', () => {
   return { watchDoc: watch, watchDocs: watch, watchQuery: watch };
 });
 jest.mock('@/services/documents', () => ({}));
-// Jest cannot run the dynamic import() that loads the town list.
-jest.mock('@/hooks/use-finder', () => ({ useFinder: () => null, usePlaces: () => null }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('@bugsnag/expo', () => ({ start: jest.fn(), notify: jest.fn() }));
 jest.useFakeTimers();

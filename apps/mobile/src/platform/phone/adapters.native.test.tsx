@@ -1,19 +1,38 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { act, render, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { launchCameraAsync } from 'expo-image-picker';
 import * as Location from 'expo-location';
+import { shareAsync } from 'expo-sharing';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { Linking, NativeModules, Platform } from 'react-native';
+import { ActionSheetIOS, Linking, NativeModules, Platform } from 'react-native';
 import { Ndef } from 'react-native-nfc-manager';
 import '@/i18n';
 import { checkLocation, locate } from '@/services/location';
+import { pickPhotos } from '@/services/photos';
 import { store } from '@/store';
 import { locationChanged } from '@/store/location';
 import { checkout } from './checkout';
 import { DatePicker } from './date-picker';
+import { files } from './files';
 import { nfc } from './nfc';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-location');
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({}));
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  launchCameraAsync: jest.fn(),
+}));
+jest.mock('expo-print', () => ({
+  async printToFileAsync({ html }: { html: string }) {
+    const fileSystem = require('expo-file-system');
+    const file = new fileSystem.File(fileSystem.Paths.cache, 'printed.pdf');
+    file.write(html);
+    return { uri: file.uri };
+  },
+}));
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -27,10 +46,71 @@ describe('checkout', () => {
     );
   });
 
+  test("opens a UPI app's own link directly", async () => {
+    await checkout.open('tez://upi/pay?pa=shop@bank');
+    expect(Linking.openURL).toHaveBeenCalledWith('tez://upi/pay?pa=shop@bank');
+  });
+
   test('returns false when no UPI app is installed', async () => {
+    jest.mocked(Linking.canOpenURL).mockResolvedValue(false);
     jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
     expect(await checkout.open('upi://pay?pa=shop@bank')).toBe(false);
   });
+});
+
+// Android has a chooser of its own.
+if (Platform.OS === 'ios') {
+  describe('the UPI app chooser', () => {
+    const showActionSheet = jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions');
+
+    function openAndChoose(option: string): Promise<boolean> {
+      jest.mocked(Linking.canOpenURL).mockImplementation(async (url) => /^(tez|bhim):/.test(url));
+      showActionSheet.mockImplementation(({ options }, select) => select(options.indexOf(option)));
+      return checkout.open('upi://pay?pa=shop@bank');
+    }
+
+    test('lists only the installed apps', async () => {
+      await openAndChoose('Close');
+      const expected = ['Google Pay', 'BHIM', 'Another UPI app', 'Close'];
+      expect(showActionSheet.mock.lastCall![0].options).toEqual(expected);
+    });
+
+    test.each([
+      ['Google Pay', 'tez://upi/pay?pa=shop@bank'],
+      ['Another UPI app', 'upi://pay?pa=shop@bank'],
+    ])('%s opens %s', async (option, expectedUrl) => {
+      await openAndChoose(option);
+      expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
+    });
+
+    test('cancelling opens nothing, and is not a failure', async () => {
+      expect(await openAndChoose('Close')).toBe(true);
+      expect(Linking.openURL).not.toHaveBeenCalled();
+    });
+  });
+}
+
+describe('files', () => {
+  function getSharedFile(): File {
+    return new File(jest.mocked(shareAsync).mock.lastCall![0]);
+  }
+
+  test("sharePdf replaces the slashes of an invoice's number", async () => {
+    await files.sharePdf({ name: 'UP/29-30/7.pdf', html: '<h1>Invoice</h1>' });
+    expect(getSharedFile().name).toBe('UP-29-30-7.pdf');
+    expect(getSharedFile().textSync()).toBe('<h1>Invoice</h1>');
+  });
+
+  test('shareText overwrites an earlier file of the same name', async () => {
+    await files.shareText({ name: 'spending.csv', mimeType: 'text/csv', text: '₹100' });
+    await files.shareText({ name: 'spending.csv', mimeType: 'text/csv', text: '₹2' });
+    expect(getSharedFile().textSync()).toBe('₹2');
+  });
+});
+
+test("pickPhotos reports a denial of the picker's own prompt as a denied permission", async () => {
+  jest.mocked(launchCameraAsync).mockRejectedValueOnce({ code: 'ERR_USER_REJECTED_PERMISSIONS' });
+  await expect(pickPhotos('camera', 1)).rejects.toMatchObject({ code: 'photo_camera_denied' });
 });
 
 describe('DatePicker', () => {
