@@ -8,7 +8,7 @@ const BRAND_GREEN = '#047857';
 /** The NDEF application of NFC Forum Type 4 tags, in versions 2 and 1 of the specification. */
 const NDEF_APPLICATION_IDS = ['D2760000850101', 'D2760000850100'];
 
-const localesDirectory = path.dirname(require.resolve('./src/i18n/locales/en.json'));
+const localesDirectory = path.dirname(require.resolve('@urjapath/strings/locales/en.json'));
 const languages = readdirSync(localesDirectory)
   .filter((file) => file.endsWith('.json'))
   .map((file) => path.basename(file, '.json'));

@@ -1,6 +1,6 @@
 import { groupDigits, type Language } from '@urjapath/domain/languages';
 import { createInstance, type i18n as I18n, type Module } from 'i18next';
-import english from '../../../apps/mobile/src/i18n/locales/en.json';
+import english from '../locales/en.json';
 
 export type English = typeof english;
 
@@ -12,12 +12,12 @@ declare module 'i18next' {
 
 /** English is always loaded, as the fallback. Any other language loads when it is first used. */
 const localeLoaders: Record<Exclude<Language, 'en'>, () => Promise<{ default: object }>> = {
-  hi: () => import('../../../apps/mobile/src/i18n/locales/hi.json'),
-  ta: () => import('../../../apps/mobile/src/i18n/locales/ta.json'),
-  te: () => import('../../../apps/mobile/src/i18n/locales/te.json'),
-  kn: () => import('../../../apps/mobile/src/i18n/locales/kn.json'),
-  mr: () => import('../../../apps/mobile/src/i18n/locales/mr.json'),
-  bn: () => import('../../../apps/mobile/src/i18n/locales/bn.json'),
+  hi: () => import('../locales/hi.json'),
+  ta: () => import('../locales/ta.json'),
+  te: () => import('../locales/te.json'),
+  kn: () => import('../locales/kn.json'),
+  mr: () => import('../locales/mr.json'),
+  bn: () => import('../locales/bn.json'),
 };
 
 /** Returns an i18next instance that is ready to use in English. */

@@ -16,7 +16,7 @@ export class LocalizedApp {
     readonly page: Page,
     language: Language,
   ) {
-    const localePath = inRepository(`apps/mobile/src/i18n/locales/${language}.json`);
+    const localePath = inRepository(`packages/strings/locales/${language}.json`);
     this.locale = JSON.parse(readFileSync(localePath, 'utf8'));
   }
 

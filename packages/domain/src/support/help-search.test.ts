@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 describe('searching help', () => {
   const { help } = JSON.parse(
-    readFileSync(inRepository('apps/mobile/src/i18n/locales/en.json'), 'utf8'),
+    readFileSync(inRepository('packages/strings/locales/en.json'), 'utf8'),
   );
   const search = helpSearch(
     Object.entries<HelpArticle>(help.articles).map(([id, article]) => ({ ...article, id })),

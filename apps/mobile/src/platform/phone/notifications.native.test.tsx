@@ -1,7 +1,7 @@
 import * as Expo from 'expo-notifications';
 import { Platform } from 'react-native';
 import { i18n } from '@/i18n';
-import marathi from '@/i18n/locales/mr.json';
+import marathi from '@urjapath/strings/locales/mr.json';
 import { notifications } from './notifications';
 
 const library = jest.mocked(Expo);

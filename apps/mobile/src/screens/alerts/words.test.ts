@@ -1,6 +1,6 @@
 import type { Alert } from '@urjapath/domain/alerts';
 import { expect, test } from 'vitest';
-import { alerts } from '@/i18n/locales/en.json';
+import { alerts } from '@urjapath/strings/locales/en.json';
 import { alertWords } from './words';
 
 const getWords = (code: string, values = {}) =>

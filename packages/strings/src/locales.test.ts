@@ -26,7 +26,7 @@ function flattenKeys(node: unknown, path: string[] = []): [string, string][] {
 }
 
 function readLocale(language: Language): Map<string, string> {
-  const json = readFileSync(`${import.meta.dirname}/locales/${language}.json`, 'utf8');
+  const json = readFileSync(`${import.meta.dirname}/../locales/${language}.json`, 'utf8');
   return new Map(flattenKeys(JSON.parse(json)));
 }
 
