@@ -8,8 +8,8 @@ import { bookingWorld, refusalOf } from '../../support/bookings';
 
 const sites = bookingWorld({ networks: ['2.2.1'] });
 
-const AT_STATION = { lat: 12.971, lng: 77.59 };
-const FAR_AWAY = { lat: 13, lng: 77.59 };
+const NEARBY_POSITION = { lat: 12.971, lng: 77.59 };
+const DISTANT_POSITION = { lat: 13, lng: 77.59 };
 
 async function readPin(layer: 'electric' | 'fuel', stationId: string) {
   await writeTiles(sites.world().server);
@@ -28,7 +28,7 @@ async function createPump() {
     attendant,
     readQueue: async () => (await pump.station()).fuelReports?.cng?.queue,
     reportAsStaff: (minutes) => attendant.call('staff.fuel.report', getInput(minutes)),
-    reportAsDriver: (minutes, position = AT_STATION) =>
+    reportAsDriver: (minutes, position = NEARBY_POSITION) =>
       driver.call('station.reportFuel', { ...getInput(minutes), position }),
     async completeFill(customer = driver) {
       const { purchaseId, code } = await pump.book({ slotStart: 'now', slotMinutes: 15 }, customer);
@@ -48,7 +48,7 @@ describe('a queue report', () => {
     expect((await readPin('fuel', pump.stationId)).fuels[1]!.queue).toEqual(expected);
   });
 
-  it.each([FAR_AWAY, null])('is refused from position %o', async (position) => {
+  it.each([DISTANT_POSITION, null])('is refused from position %o', async (position) => {
     const pump = await createPump();
     expect(await refusalOf(pump.reportAsDriver(20, position))).toBe('not_at_station');
   });

@@ -35,7 +35,7 @@ function offerWords({ pin, standing }: Match): string {
 }
 
 /** What a green status would otherwise hide: nothing available fits, or one of the fuels is out. */
-function getCaveat({ standing: { status, isUsable, fuels } }: Match): string | null {
+function getAvailabilityNote({ standing: { status, isUsable, fuels } }: Match): string | null {
   if (status !== 'available') return null;
   const outOfStock = fuels.filter((offer) => offer.status === 'offline');
   if (outOfStock.length === 0) return isUsable ? null : i18n.t('station.noneForVehicle');
@@ -91,14 +91,14 @@ export function StationCard({ match, from, now, onOpen, isCondensed, style, chil
     km !== null &&
     standing.reports?.queue &&
     t('queue.drive', { minutes: Math.max(1, estimateDriveMinutes(km)) });
-  const caveat = getCaveat(match);
+  const availabilityNote = getAvailabilityNote(match);
   const offer = (
     <View style={styles.offer}>
       {showsPrice && <Text bold>{priceWords(standing.price)}</Text>}
       <Text variant="note">{offerWords(match)}</Text>
-      {caveat !== null && (
+      {availabilityNote !== null && (
         <Text variant="note" bold color="amber">
-          {caveat}
+          {availabilityNote}
         </Text>
       )}
     </View>

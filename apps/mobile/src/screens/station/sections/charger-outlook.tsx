@@ -38,7 +38,7 @@ function Outlook({
     { pollMs: useIsFocused() ? POLL_INTERVAL : 0 },
   );
   const target = getChargerTarget(connector);
-  const freeHere = choices.find(
+  const availableChoice = choices.find(
     ({ status, price, startBlocker, connector: { standard: plug, powerKw } }) =>
       status === 'available' &&
       price &&
@@ -83,18 +83,18 @@ function Outlook({
           />
         )}
         {data?.busyHours && <BusyHoursChart busyHours={data.busyHours} now={now} />}
-        {freeHere ? (
+        {availableChoice ? (
           <Button
             small
             kind="outline"
-            label={t('outlook.useOther', { charger: freeHere.connector.label })}
-            onPress={() => onSelect(freeHere.connector.id)}
+            label={t('outlook.useOther', { charger: availableChoice.connector.label })}
+            onPress={() => onSelect(availableChoice.connector.id)}
           />
         ) : (
           <WatchButton stationId={station.id} target={target} />
         )}
       </Section>
-      {!freeHere && (
+      {!availableChoice && (
         <Stack gap="sm" role="group" aria-label={t('outlook.nearest')}>
           <Text bold>{t('outlook.nearest')}</Text>
           {renderNearestMatch()}
