@@ -17,7 +17,7 @@ beforeAll(async () => {
   unusedSites = [...byStation].map(([stationId, own]) => ({ stationId, chargers: own }));
 });
 
-const takeSite = () => unusedSites.pop()!;
+const allocateSite = () => unusedSites.pop()!;
 
 function createStop(stationId: string, fields: Partial<WatchedStop> = {}): WatchedStop {
   const service = { gun: { standard: 'ccs2', powerKw: 60 }, fuel: null, packType: null } as const;
@@ -37,7 +37,7 @@ async function listAlerts({ userId }: TestUser) {
 }
 
 async function startTrip(fields?: Partial<WatchedStop>) {
-  const site = takeSite();
+  const site = allocateSite();
   const driver = await world().driver();
   await watchStop(driver, site.stationId, fields);
   return { site, driver };
@@ -55,7 +55,7 @@ test('a stop that still has a working charger raises no alert', async () => {
 });
 
 test('a stop that breaks without a booking alerts the driver to its backup', async () => {
-  const backup = takeSite();
+  const backup = allocateSite();
   const { site, driver } = await startTrip({ backupId: backup.stationId });
   await setStatus(site.chargers, 'OUTOFORDER');
   expect(await listAlerts(driver)).toMatchObject([
@@ -71,7 +71,7 @@ test('a stop that breaks without a booking alerts the driver to its backup', asy
 });
 
 test('a backup that is broken too is not named', async () => {
-  const backup = takeSite();
+  const backup = allocateSite();
   const { site, driver } = await startTrip({ backupId: backup.stationId });
   await setStatus(backup.chargers, 'OUTOFORDER');
   await setStatus(site.chargers, 'OUTOFORDER');
