@@ -1,7 +1,10 @@
 import { MINUTE, SECOND } from '@urjapath/domain/time';
-import { sweep } from '@urjapath/functions/core/deadlines';
 import { runJob } from '@urjapath/functions/core/jobs';
+import { sweep } from '@urjapath/functions/core/sweep';
+import { rescoring } from '@urjapath/functions/reliability/score';
 import { getJobPeriodMinutes, getSweepWindow, selectDeadlines } from '@urjapath/functions/schedule';
+import { writeTiles } from '@urjapath/functions/tiles/writer';
+import { bayIds, locationFrom } from '@urjapath/dev-server/sample/locations';
 import { showcase } from '@urjapath/dev-server/sample/showcase';
 import { metered } from './meter';
 import type { World } from './world';
@@ -9,6 +12,9 @@ import type { World } from './world';
 /** A multiple of every period in production's schedule, except the hourly and daily jobs. */
 const CYCLE_MINUTES = 10;
 const CHARGE_MINUTES = 45;
+const SITE_EVSE_COUNT = 32;
+/** Above every serial of the sample world. */
+const SITE_SERIAL = 999;
 
 /** What production runs in the present minute. The sessions' listener is billed like their query. */
 async function runSchedules({ server, hub }: World): Promise<void> {
@@ -70,5 +76,41 @@ export async function measureBill(world: World) {
     idleMinuteReads: (5 * idle.reads + baseline.reads) / 60,
     chargeReads: charge.reads + afterwards.reads - baseline.reads,
     chargeWrites: charge.writes + afterwards.writes - baseline.writes,
+  };
+}
+
+/**
+ * The reads that one EVSE's status push causes at a site of 32, including its listeners, the map
+ * tile and the site's score. A fault is reported separately, because it rescores the whole site.
+ */
+export async function measureStatusChange({ server, networks }: World) {
+  const network = networks['2.2.1'];
+  const template = showcase['2.2.1'].sketches[0]!;
+  const bays = Array.from({ length: SITE_EVSE_COUNT }, () => template.bays[0]!);
+  const sketch = { ...template, serial: SITE_SERIAL, bays };
+  const { locationId, evseUid } = bayIds(sketch, 0);
+
+  async function runFollowUps() {
+    await sweep(server, undefined, [rescoring]);
+    await writeTiles(server);
+  }
+
+  await network.putLocation(locationFrom(sketch));
+  await runFollowUps();
+  const idle = await metered(runFollowUps);
+
+  async function countReads(status: Parameters<typeof network.setEvse>[2]) {
+    const { reads } = await metered(async () => {
+      await network.setEvse(locationId, evseUid, status);
+      await runFollowUps();
+    });
+    return reads - idle.reads;
+  }
+
+  // A site's first status change also creates its score.
+  await countReads('CHARGING');
+  return {
+    statusChangeReads: Math.max(await countReads('AVAILABLE'), await countReads('CHARGING')),
+    faultReads: await countReads('OUTOFORDER'),
   };
 }

@@ -9,6 +9,7 @@ import { Refusal } from '@urjapath/domain/errors';
 import type { Paise } from '@urjapath/domain/money';
 import type { Work } from '../core/work';
 import { readInvoiceParties } from '../invoices/issue';
+import { readLatestPayment } from '../purchases/payment-record';
 import { settle } from '../purchases/settle';
 import { bookings } from './records';
 import { excuseIfChargingSeparately } from './same-service';
@@ -26,6 +27,7 @@ export async function cancelBooking(work: Work, booking: Booking, agreedRefund: 
     termsNow(work, booking),
     // Prefetched for `settle`.
     readInvoiceParties(work, booking),
+    readLatestPayment(work, booking.id),
   ]);
   if (refundPaise !== agreedRefund) throw new Refusal('refund_changed', { refundPaise });
   await settle(work, booking.id, { bill: fee, status: 'cancelled', reason: 'cancelled' });

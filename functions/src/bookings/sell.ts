@@ -31,7 +31,7 @@ import { holdOf } from '../charging/holds';
 import { readCharger, readTariffAt } from '../charging/offers';
 import type { Handlers } from '../core/call';
 import { newReadableCode } from '../core/ids';
-import { spend } from '../core/limits';
+import { readLimitCounter, spend } from '../core/limits';
 import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { buy } from '../purchases/buy';
@@ -148,6 +148,15 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
   const { stationId, wanted, shown, tripId = null } = order;
   const offer = await readOffer(call.server, order);
   const { station, connector } = offer;
+  const limitKey = `bookings ${userId}`;
+
+  const prefetch = (work: Work) => [
+    connector && holdOf(work, connector.evseKey),
+    ownVehicle(work, userId, order.vehicleId),
+    readLimitCounter(work, limitKey, bookingPolicy.bookingsPerDriver),
+    readStation(work, { stationId, type: wanted.type }),
+    readSlotDays(work, { stationId, ...getOrderSlot(order, work.now) }),
+  ];
 
   async function validate(work: Work): Promise<void> {
     await requireUnbookedStop(work, userId, order);
@@ -160,10 +169,7 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
     const slot = getOrderSlot(order, work.now);
     const [vehicle] = await Promise.all([
       ownVehicle(work, userId, order.vehicleId),
-      spend(work, `bookings ${userId}`, bookingPolicy.bookingsPerDriver),
-      // Prefetched for `inventory`.
-      readStation(work, { stationId, type: wanted.type }),
-      readSlotDays(work, { stationId, ...slot }),
+      spend(work, limitKey, bookingPolicy.bookingsPerDriver),
     ]);
     const context = { ...offer, vehicle };
     const quote = quoteBooking(context, { ...order, ...slot });
@@ -200,6 +206,7 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
     product: 'booking',
     lockKey: stationId,
     maxUnpaid: bookingPolicy.maxUnpaid,
+    prefetch,
     validate,
     replaces: async ({ id }, work) => isRevisionOf(order, await work.need(bookings, id), work.now),
   });

@@ -11,9 +11,10 @@ import type { Instant } from '@urjapath/domain/time';
 import { ownVehicle } from '../accounts/records';
 import type { Handlers } from '../core/call';
 import { callerKey } from '../core/caller';
-import { limitGuestAddress, spend } from '../core/limits';
+import { limitGuestAddress, readLimitCounter, spend } from '../core/limits';
 import type { Work } from '../core/work';
 import { buy } from '../purchases/buy';
+import { readHoldHistory } from '../purchases/hold-history';
 import type { Product } from '../purchases/product';
 import { sessionDeadline } from './deadline';
 import { dropUnpaidSession, failSession } from './end';
@@ -25,17 +26,24 @@ import { openSession, requestConfirmation, startSession } from './start';
 
 export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
   const { server, caller } = call;
-  const buyer = callerKey(caller) ?? '';
+  const { userId } = caller;
+  const { vehicleId } = input;
+  const limitKey = `charges ${callerKey(caller)}`;
   const { station, connector } = await readCharger(server, input);
-  const tariff = await readTariffAt(server, connector, server.clock.now());
+  const resource = { key: `charger ${connector.evseKey}` };
+  const readTariff = (work: Work) =>
+    work.cacheRead('charge tariff', () => readTariffAt(server, connector, work.now));
+  const readVehicle = (work: Work) =>
+    userId && vehicleId ? ownVehicle(work, userId, vehicleId) : null;
 
   return buy(
     call,
     input,
     async (work, id) => {
-      const [hold] = await Promise.all([
+      const [hold, tariff] = await Promise.all([
         holdOf(work, connector.evseKey),
-        spend(work, `charges ${buyer}`, chargingPolicy.purchasesPerCaller),
+        readTariff(work),
+        spend(work, limitKey, chargingPolicy.purchasesPerCaller),
         limitGuestAddress(work, 'charges', caller, chargingPolicy.guestPurchasesPerAddress),
       ]);
       if (!tariff) throw new Refusal('charger_unpriced');
@@ -47,9 +55,7 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
 
       const plan = { startAt: work.now, powerKw: connector.powerKw };
       const { bill, target } = quoteCharge(tariff, input.amount, plan, station.timeZone);
-      const { userId } = caller;
-      const { vehicleId } = input;
-      const vehicle = userId && vehicleId ? await ownVehicle(work, userId, vehicleId) : null;
+      const vehicle = await readVehicle(work);
       const { perKwhPaise } = openSession(work, {
         id,
         userId,
@@ -73,12 +79,19 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
         title: station.name,
         vehicle,
         quote: bill,
-        resources: [{ key: `charger ${connector.evseKey}` }],
+        resources: [resource],
       };
     },
     {
       product: 'charge',
       lockKey: connector.evseKey,
+      prefetch: (work) => [
+        holdOf(work, connector.evseKey),
+        readTariff(work),
+        readVehicle(work),
+        readLimitCounter(work, limitKey, chargingPolicy.purchasesPerCaller),
+        readHoldHistory(work, resource),
+      ],
       validate(work) {
         const problem = siteProblem(station, connector, work.now, input);
         if (problem) throw new Refusal(problem);

@@ -20,10 +20,14 @@ function tooMany(until: Instant, now: Instant): Refusal {
   return new Refusal('too_many_requests', { seconds: Math.ceil((until - now) / SECOND) });
 }
 
+export function readLimitCounter(work: Work, key: string, rate: Rate) {
+  return work.get(limits, digest(key, rate.per));
+}
+
 /** Counts one use against a limit that all instances share. It costs a read and a write. */
 export async function spend(work: Work, key: string, rate: Rate) {
   const id = digest(key, rate.per);
-  const last = await work.get(limits, id);
+  const last = await readLimitCounter(work, key, rate);
   const { used, until } =
     last && last.until > work.now ? last : { used: 0, until: work.now + rate.per };
   if (used >= rate.count) throw tooMany(until, work.now);
@@ -33,7 +37,7 @@ export async function spend(work: Work, key: string, rate: Rate) {
 
 /** Reverses one `spend`, for an action that then failed through no fault of the caller. */
 export async function refundUse(work: Work, key: string, rate: Rate): Promise<void> {
-  const counter = await work.get(limits, digest(key, rate.per));
+  const counter = await readLimitCounter(work, key, rate);
   if (counter && counter.used > 0) work.put(limits, { ...counter, used: counter.used - 1 });
 }
 

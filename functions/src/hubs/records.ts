@@ -75,7 +75,7 @@ export async function dropVehicle(work: Work, hubId: string, fleet: Fleet, vehic
   return saveHub(work, { ...hub, [fleet]: hub[fleet].filter(({ id }) => id !== vehicleId) });
 }
 
-interface ListedVehicle {
+export interface ListedVehicle {
   hubId: string;
   vehicle: SharedVehicle;
 }

@@ -5,7 +5,22 @@ import { replaceClaims } from '../stations/codes';
 import { publishStations, type StationChange } from '../tiles/changes';
 import { GONE, type Catalogue, type Change } from './catalogue';
 import { locationSources, type LocationRecord } from './records';
-import { readShown, retire, showListing, showUnseen, tariffIdsOf, type Shown } from './stations';
+import {
+  addStatusTimes,
+  readShown,
+  retire,
+  showListing,
+  showUnseen,
+  tariffIdsOf,
+  type Shown,
+} from './stations';
+import { encodeStatusCache, restoreConnectors } from './status-cache';
+
+function readStoredStation(work: Work, { before, content }: Change<Listing, LocationRecord>) {
+  if (!before) return null;
+  if (!before.statusCache || typeof content === 'string') return readShown(work, before.id);
+  return readShown(work, before.id, restoreConnectors(before.statusCache, content.connectors));
+}
 
 async function applyOne(
   work: Work,
@@ -16,7 +31,7 @@ async function applyOne(
   const isFault = typeof content === 'string' && content !== GONE && !isWithdrawal(content);
   if (isFault && before && shown) {
     // The site is still there, so it stays on the map, but we no longer know its status.
-    work.put(locationSources, { ...before, ...record, live: false });
+    work.put(locationSources, { ...before, ...record, live: false, statusCache: undefined });
     return showUnseen(work, shown);
   }
 
@@ -28,6 +43,7 @@ async function applyOne(
     live: listing !== null,
     tariffIds: tariffIdsOf(listing?.connectors ?? []),
     claims: JSON.stringify(claims),
+    statusCache: listing ? encodeStatusCache(addStatusTimes(listing, shown, work.now)) : undefined,
     retired: listing ? null : retired,
   });
   if (listing) return showListing(work, shown, listing, retired);
@@ -39,9 +55,7 @@ export const locationCatalogue: Catalogue<Listing, LocationRecord> = {
   sources: locationSources,
   read: readLocation,
   async apply(work, changes) {
-    const shown = await Promise.all(
-      changes.map(({ before }) => before && readShown(work, before.id)),
-    );
+    const shown = await Promise.all(changes.map((change) => readStoredStation(work, change)));
     const forMap: StationChange[] = [];
     // One at a time, because two stations' listeners may change the same document.
     for (const [at, change] of changes.entries()) {

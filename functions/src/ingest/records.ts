@@ -23,6 +23,8 @@ export interface LocationRecord extends SourceRecord {
   tariffIds: string[];
   /** Its code claims, as JSON, which keeps them out of the indexes. */
   claims: string;
+  /** See status-cache.ts. Whatever writes a connector must update or clear it. */
+  statusCache?: string;
   /** A retired station, so that what staff wrote on it is there if it comes back. */
   retired: Station | null;
 }

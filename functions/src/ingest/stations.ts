@@ -1,6 +1,7 @@
 import { isBookingDisabled, newOperator } from '@urjapath/domain/flags';
 import type { Listing } from '@urjapath/domain/locations';
 import { createStationDefaults, type Connector, type Station } from '@urjapath/domain/stations';
+import type { Instant } from '@urjapath/domain/time';
 import { isDeepStrictEqual } from 'node:util';
 import type { Work } from '../core/work';
 import { operators } from '../settings/flags';
@@ -21,10 +22,14 @@ const NETWORK_STATION = {
   source: 'network',
 } satisfies Partial<Station>;
 
-export async function readShown(work: Work, id: string): Promise<Shown | null> {
+export async function readShown(
+  work: Work,
+  id: string,
+  cachedConnectors: Connector[] | null = null,
+): Promise<Shown | null> {
   const [station, connectors] = await Promise.all([
     work.get(stations, id),
-    work.find(connectorsOf(id), (all) => all),
+    cachedConnectors ?? work.find(connectorsOf(id), (all) => all),
   ]);
   return station && { station, connectors };
 }
@@ -74,6 +79,15 @@ async function replace(work: Work, before: Shown | null, after: Shown): Promise<
   return [{ before: before?.station ?? null, after: { ...after, station, tariffs: known } }];
 }
 
+/** The listing's connectors, each with the time since which it has had its status. */
+export function addStatusTimes(listing: Listing, before: Shown | null, now: Instant): Connector[] {
+  const storedById = new Map(before?.connectors.map((connector) => [connector.id, connector]));
+  return listing.connectors.map((connector) => {
+    const stored = storedById.get(connector.id);
+    return { ...connector, statusAt: stored?.status === connector.status ? stored.statusAt : now };
+  });
+}
+
 /** Fields that a feed does not decide are kept, also from a station that had been `retired`. */
 export async function showListing(
   work: Work,
@@ -89,11 +103,7 @@ export async function showListing(
     station.bookingDisabled = isBookingDisabled(operator, station.kind);
   }
   if (!isDeepStrictEqual(station, before?.station)) station.updatedAt = work.now;
-  const connectors = listing.connectors.map((connector) => {
-    const old = before?.connectors.find(({ id }) => id === connector.id);
-    return { ...connector, statusAt: old?.status === connector.status ? old.statusAt : work.now };
-  });
-  return replace(work, before, { station, connectors });
+  return replace(work, before, { station, connectors: addStatusTimes(listing, before, work.now) });
 }
 
 export function showUnseen(work: Work, before: Shown): Promise<StationChange[]> {

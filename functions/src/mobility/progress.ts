@@ -12,13 +12,18 @@ import {
 import { emptyBill } from '@urjapath/domain/money';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { move } from '@urjapath/domain/states';
+import { readPushTokens } from '../alerts/push-tokens';
 import { sendAlert } from '../alerts/send';
 import { clearAttention } from '../core/attention';
 import type { Work } from '../core/work';
 import { endingOf } from '../hubs/orders';
-import { changeVehicle } from '../hubs/records';
+import { changeVehicle, hubs } from '../hubs/records';
+import { readInvoiceParties } from '../invoices/issue';
+import { readLatestPayment } from '../purchases/payment-record';
 import { settle } from '../purchases/settle';
 import { setOrderStatus } from '../purchases/status';
+import { areRewardsEnabled } from '../rewards';
+import { stations } from '../stations/records';
 import { listCrewOnDuty } from './duty';
 import { crewPositions, jobContacts, mobilityRequests } from './records';
 
@@ -72,7 +77,20 @@ export async function offerJob(work: Work, job: MobilityRequest, handedBack: Job
   return offered;
 }
 
+/** Reads concurrently what the settlement's steps would read in sequence. */
+function prefetchSettlement(work: Work, job: MobilityRequest) {
+  return Promise.all([
+    readLatestPayment(work, job.id),
+    work.get(hubs, job.hubId),
+    work.get(stations, job.hubId),
+    readPushTokens(work, job.userId),
+    readInvoiceParties(work, { ...job, stationId: job.hubId }),
+    areRewardsEnabled(work, job.operatorId),
+  ]);
+}
+
 export async function completeJob(work: Work, job: MobilityRequest, delivered: number) {
+  await prefetchSettlement(work, job);
   work.put(mobilityRequests, { ...job, delivered });
   const bill = mobilityBill(job, delivered);
   await settle(work, job.id, { bill, status: 'completed', reason: 'unused' });

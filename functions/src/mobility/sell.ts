@@ -48,11 +48,11 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
 
   /** Runs for a resumed order too, since the crew may have gone off duty meanwhile. */
   async function requireCrew(work: Work): Promise<void> {
-    const [{ station }, crewIds] = await Promise.all([
-      siteOf(work, hubId),
+    const { station } = await siteOf(work, hubId);
+    const [crewIds] = await Promise.all([
       listCrewOnDuty(call.server, hubId, userId),
+      requireService(call.server, station.operatorId, 'crew'),
     ]);
-    await requireService(call.server, station.operatorId, 'crew');
     if (crewIds.length === 0) throw new Refusal('no_crew_on_duty', { hub: station.name });
   }
 
@@ -93,7 +93,11 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
     return { product: 'mobility', kind, operatorId, stationId: hubId, title, quote, vehicle };
   }
 
-  return buy(call, order, quoteHelp, { product: 'mobility', validate: requireCrew });
+  return buy(call, order, quoteHelp, {
+    product: 'mobility',
+    prefetch: (work) => [siteOf(work, hubId), ownVehicle(work, userId, order.vehicleId)],
+    validate: requireCrew,
+  });
 };
 
 export const cancelHelp: Handlers['mobility.cancel'] = (call, { purchaseId, feePaise }) =>

@@ -35,6 +35,11 @@ interface BuyOptions {
   lockKey?: string;
   /** Whether this order takes the place of an unpaid one of `product`. By default, of any. */
   replaces?(unpaid: Purchase, work: Work): boolean | Promise<boolean>;
+  /**
+   * Starts the reads that later steps repeat, so that they share the first round trip. It must not
+   * write. A rejection is left to the step that needs the result.
+   */
+  prefetch?(work: Work): unknown[];
   /** Checks that also apply to a resumed order, which is not quoted again. */
   validate?(work: Work): unknown;
   /** How many unpaid orders of `product` a buyer may have. */
@@ -126,7 +131,10 @@ export async function buy(
   let resumed: Purchase | undefined;
   let funded: Purchase | undefined;
   const purchaseId = await call.commit(async (work) => {
-    const unpaid = await findUnpaid(work, ownerOf(caller), product);
+    const [unpaid] = await Promise.all([
+      findUnpaid(work, ownerOf(caller), product),
+      Promise.allSettled(options.prefetch?.(work) ?? []),
+    ]);
     await validate?.(work);
     resumed = unpaid.find((each) => each.fingerprint === fingerprint);
     if (resumed) await requireAvailable(work, resumed);

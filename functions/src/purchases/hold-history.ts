@@ -24,8 +24,12 @@ interface HoldHistory {
 
 const holdHistories = collection<HoldHistory>('holdHistories');
 
-async function readRecentEntries(work: Work, { key }: Resource) {
-  const history = await work.get(holdHistories, digest(key));
+export function readHoldHistory(work: Work, { key }: Resource) {
+  return work.get(holdHistories, digest(key));
+}
+
+async function readRecentEntries(work: Work, resource: Resource) {
+  const history = await readHoldHistory(work, resource);
   const entries = Object.entries(history?.entries ?? {});
   return Object.fromEntries(entries.filter(([, entry]) => isRecentHold(entry, work.now)));
 }

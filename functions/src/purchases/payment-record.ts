@@ -7,6 +7,11 @@ export function progressOf(payment: Payment): PaymentProgress {
   return { id, providerId, providerName, status, checkoutUrl };
 }
 
+export async function readLatestPayment(work: Work, purchaseId: string): Promise<Payment | null> {
+  const { payment } = await work.need(purchases, purchaseId);
+  return payment && work.get(payments, payment.id);
+}
+
 /** Stores a payment, and keeps its copy on the purchase in step. */
 export async function savePayment(work: Work, payment: Payment): Promise<Payment> {
   const purchase = await work.need(purchases, payment.purchaseId);

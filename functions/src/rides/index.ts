@@ -11,6 +11,7 @@ import { describeError, type Server } from '../core/server';
 import { askLock } from '../hubs/locks';
 import { hubsOffering } from '../hubs/nearby';
 import { ordersAt } from '../hubs/orders';
+import { purchases } from '../purchases/records';
 import { listDebts, payDebt, waiveDebt } from './debts';
 import { lockTask, prepareLockQuestion, rideDeadline, sendLockQuestion } from './lock';
 import { findParkingHub, isSameHub, listReturnHubs, parkingCheck } from './parking';
@@ -41,7 +42,10 @@ const endRide: Handlers['ride.end'] = async (call, { purchaseId }) => {
 
   let updated: Ride | null | undefined;
   await call.commit(async (work) => {
-    const ride = await rideDeadline.current(work, purchaseId);
+    const [ride, { payment }] = await Promise.all([
+      rideDeadline.current(work, purchaseId),
+      work.need(purchases, purchaseId),
+    ]);
     if (ride.status !== 'riding') return;
     if (!to) return noteLockFailure(work, ride, work.now);
     const command = { awaited: 'locking', command: true } as const;
@@ -49,7 +53,7 @@ const endRide: Handlers['ride.end'] = async (call, { purchaseId }) => {
     const question = prepareLockQuestion(work, { ...ride, to, lockFailedAt }, command);
     work.afterCommit(async () => {
       try {
-        updated = await sendLockQuestion(server, question);
+        updated = await sendLockQuestion(server, { ...question, paymentId: payment?.id });
       } catch (error) {
         // The ride's deadline polls the lock, so the request has still succeeded.
         server.log.warn('A lock report was not applied', { detail: describeError(error) });

@@ -11,7 +11,7 @@ import { Work } from '../core/work';
 import { askLock } from '../hubs/locks';
 import { hubs } from '../hubs/records';
 import { readInvoiceParties } from '../invoices/issue';
-import { purchases } from '../purchases/records';
+import { payments, purchases } from '../purchases/records';
 import { stations } from '../stations/records';
 import { parkingCheck, resumeBilling } from './parking';
 import { callStaff, failUnlock, finishParkedRide, noteLockFailure, startRide } from './progress';
@@ -27,6 +27,8 @@ interface LockQuestion {
   askedAt: Instant;
   /** False only asks how the lock stands. */
   command: boolean;
+  /** The payment that a locked ride refunds, if known. It is only prefetched. */
+  paymentId?: string;
 }
 
 async function takeLocking(work: Work, ride: Ride, askedAt: Instant, report: LockReport | null) {
@@ -38,11 +40,12 @@ async function takeLocking(work: Work, ride: Ride, askedAt: Instant, report: Loc
 
 /** Returns the updated ride. */
 async function applyLockReport(work: Work, question: LockQuestion, report: LockReport | null) {
-  const { rideId, hubId, awaited, askedAt } = question;
+  const { rideId, hubId, awaited, askedAt, paymentId } = question;
   // All but the ride are prefetched for the steps below.
   const [ride] = await Promise.all([
     work.need(rides, rideId),
     work.get(purchases, rideId),
+    paymentId && work.get(payments, paymentId),
     work.get(hubs, hubId),
     work.get(stations, hubId),
     readPushTokens(work, question.userId),

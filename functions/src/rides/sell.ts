@@ -5,50 +5,55 @@ import { ridePolicy } from '@urjapath/domain/policy';
 import { depositBill, openRideStatuses, requireRentable, type Ride } from '@urjapath/domain/rides';
 import type { LockReport } from '../adapters/vehicle-lock';
 import type { Handlers } from '../core/call';
-import { spend } from '../core/limits';
+import { readLimitCounter, spend } from '../core/limits';
 import type { Server } from '../core/server';
 import { Work } from '../core/work';
 import { askLock, parkedAs } from '../hubs/locks';
 import { ordersOf } from '../hubs/orders';
-import { changeVehicle, readSharedVehicle, siteOf } from '../hubs/records';
+import { changeVehicle, readSharedVehicle, siteOf, type ListedVehicle } from '../hubs/records';
 import { buy } from '../purchases/buy';
+import { readHoldHistory } from '../purchases/hold-history';
 import type { Product } from '../purchases/product';
 import { setOrderStatus } from '../purchases/status';
 import { requireService } from '../settings/flags';
+import { stations } from '../stations/records';
 import { requireNoDebt } from './debts';
 import { vehicleInventory } from './inventory';
 import { requestUnlock, rideDeadline } from './lock';
 import { closeRide } from './progress';
 import { rides } from './records';
 
-interface Sighting {
-  hubId: string;
-  vehicleId: string;
+interface Sighting extends ListedVehicle {
   report: LockReport | null;
 }
 
 /** So that the next rider does not walk to a vehicle whose battery has run down. */
-async function noteBattery(work: Work, { hubId, vehicleId: id }: Sighting, report: LockReport) {
+async function noteBattery(work: Work, hubId: string, id: string, report: LockReport) {
   const { sharedVehicles } = (await siteOf(work, hubId)).hub;
   if (!sharedVehicles.some((vehicle) => vehicle.id === id && !vehicle.taken)) return;
   await changeVehicle(work, hubId, 'sharedVehicles', { id, ...parkedAs(report, work.now) });
 }
 
-/** Finds the vehicle that a code is on, and asks its lock how it stands. */
-async function sight(server: Server, code: string): Promise<Sighting> {
+async function findVehicleByCode(server: Server, code: string): Promise<ListedVehicle> {
   if (!server.locks) throw new Refusal('locks_unavailable');
   const meaning = readCode(code);
   const ids = 'readings' in meaning ? meaning.readings.map(({ key }) => key) : [];
   const found = await readSharedVehicle(server, ids);
   if (!found) throw new Refusal('ride_code_unknown');
+  return found;
+}
 
-  const { hubId, vehicle } = found;
+/** Requests the lock's report, and stores a changed battery level. */
+async function refreshVehicle(
+  server: Server,
+  { hubId, vehicle }: ListedVehicle,
+): Promise<Sighting> {
   const report = await askLock(server, (locks) => locks.report(vehicle.id));
-  const sighting = { hubId, vehicleId: vehicle.id, report };
-  if (report?.locked && Math.round(report.batteryPercent) !== vehicle.battery?.percent) {
-    await Work.run(server, (work) => noteBattery(work, sighting, report), hubId);
+  if (!report?.locked || Math.round(report.batteryPercent) === vehicle.battery?.percent) {
+    return { hubId, vehicle, report };
   }
-  return sighting;
+  await Work.run(server, (work) => noteBattery(work, hubId, vehicle.id, report), hubId);
+  return { hubId, vehicle: { ...vehicle, ...parkedAs(report, server.clock.now()) }, report };
 }
 
 /** A rider has one ride at a time, and no debt. Returns the rides that they left unpaid. */
@@ -63,44 +68,56 @@ async function admitRider(work: Work, userId: string): Promise<Ride[]> {
 }
 
 /** The sighted vehicle, if it can be ridden. The rider's own unpaid hold is no obstacle. */
-async function offerOf(work: Work, { hubId, vehicleId, report }: Sighting, userId: string | null) {
-  const { station, hub } = await siteOf(work, hubId);
-  const [unpaid] = await Promise.all([
-    userId ? admitRider(work, userId) : [],
-    requireService(work.server, station.operatorId, 'sharedMobility'),
-  ]);
-  requireHubOpen(station, work.now);
-  const listed = hub.sharedVehicles.find(({ id }) => id === vehicleId);
-  if (!listed) throw new Refusal('ride_code_unknown');
-  const taken = listed.taken && !unpaid.some((ride) => ride.vehicle.id === vehicleId);
+function requireRideable({ vehicle: listed, report }: Sighting, ownUnpaid: Ride[]) {
+  const taken = listed.taken && !ownUnpaid.some((ride) => ride.vehicle.id === listed.id);
   const vehicle = { ...listed, taken };
   requireRentable(vehicle);
   if (!report) throw new Refusal('lock_unreachable');
   if (!report.locked) throw new Refusal('ride_vehicle_taken');
-  return { station, vehicle };
+  return vehicle;
 }
 
+async function readRentalStation(server: Server, hubId: string) {
+  const station = await stations.read(server.db, hubId);
+  if (station?.kind !== 'hub') throw new Refusal('not_found');
+  await requireService(server, station.operatorId, 'sharedMobility');
+  return station;
+}
+
+/** It locks the hub only to store a battery level, so scans do not delay other riders' orders. */
 export const lookUpVehicle: Handlers['ride.lookUp'] = async ({ server, caller }, { code }) => {
-  const sighting = await sight(server, code);
-  return Work.run(server, async (work) => {
-    const { station, vehicle } = await offerOf(work, sighting, caller.userId);
-    return { vehicle, hub: hubPlace(station) };
-  });
+  const { userId } = caller;
+  const listed = await findVehicleByCode(server, code);
+  const [sighting, station, ownUnpaid] = await Promise.all([
+    refreshVehicle(server, listed),
+    readRentalStation(server, listed.hubId),
+    userId ? Work.run(server, (work) => admitRider(work, userId)) : [],
+  ]);
+  requireHubOpen(station, server.clock.now());
+  return { vehicle: requireRideable(sighting, ownUnpaid), hub: hubPlace(station) };
 };
 
 export const buyRide: Handlers['ride.buy'] = async (call, order) => {
   const { code, shown } = order;
+  const { server } = call;
   const { userId, phone } = call.caller;
   if (!phone) throw new Refusal('ride_needs_phone');
-  const sighting = await sight(call.server, code);
+  const sighting = await refreshVehicle(server, await findVehicleByCode(server, code));
   const { hubId } = sighting;
+  const limitKey = `rides ${userId}`;
+  const resource = { key: `vehicle ${sighting.vehicle.id}` };
 
   async function quoteRide(work: Work, id: string) {
-    await Promise.all([
-      spend(work, `rides ${userId}`, ridePolicy.ridesPerDriver),
-      siteOf(work, hubId),
+    await spend(work, limitKey, ridePolicy.ridesPerDriver);
+    const { station, hub } = await siteOf(work, hubId);
+    const [ownUnpaid] = await Promise.all([
+      admitRider(work, userId),
+      requireService(server, station.operatorId, 'sharedMobility'),
     ]);
-    const { station, vehicle } = await offerOf(work, sighting, userId);
+    requireHubOpen(station, work.now);
+    const current = hub.sharedVehicles.find((each) => each.id === sighting.vehicle.id);
+    if (!current) throw new Refusal('ride_code_unknown');
+    const vehicle = requireRideable({ ...sighting, vehicle: current }, ownUnpaid);
     const { ratePaise, depositPaise } = vehicle;
     if (shown && (ratePaise > shown.ratePaise || depositPaise > shown.depositPaise)) {
       throw new Refusal('ride_price_changed');
@@ -126,7 +143,7 @@ export const buyRide: Handlers['ride.buy'] = async (call, order) => {
       createdAt: work.now,
       dueAt: null,
     });
-    const resources = [{ key: `vehicle ${vehicle.id}` }];
+    const resources = [resource];
     return {
       product: 'ride',
       kind: 'ride',
@@ -139,7 +156,15 @@ export const buyRide: Handlers['ride.buy'] = async (call, order) => {
     } as const;
   }
 
-  return buy(call, order, quoteRide, { product: 'ride', lockKey: hubId });
+  return buy(call, order, quoteRide, {
+    product: 'ride',
+    lockKey: hubId,
+    prefetch: (work) => [
+      siteOf(work, hubId),
+      readLimitCounter(work, limitKey, ridePolicy.ridesPerDriver),
+      readHoldHistory(work, resource),
+    ],
+  });
 };
 
 export const sharedRide: Product = {
