@@ -13,9 +13,10 @@ import { bookingPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import type { Work } from '../core/work';
 import { releaseHold } from '../networks/reservations';
-import { purchases } from '../purchases/records';
+import { reschedulePurchase } from '../purchases/funding';
 import { findBookingShortage, freeSlot, readStation, takeSlot } from './capacity';
 import { claimCharger, releaseCharger } from './charger';
+import { excuseBooking } from './excuses';
 import { releasePacks } from './packs';
 import { bookings } from './records';
 import { review, type ReviewOptions } from './trouble';
@@ -58,7 +59,8 @@ export async function transferBooking(
   await freeSlot(work, before);
   await takeSlot(work, after);
   work.put(bookings, { ...after, dueAt: nextLook(after, work.now) });
-  await work.patch(purchases, id, { serviceAt: after.slotStart });
+  // A driver who moves away from a busy gun was not the one using it.
+  if (before.provisionalExcuseId === id) await excuseBooking(work, id, null);
 
   if (after.type === 'swap' && work.now < getPackHoldStart(after)) await releasePacks(work, after);
   if (before.type === 'charge' && after.type === 'charge') {
@@ -77,5 +79,6 @@ export async function moveBooking(work: Work, before: Booking, slotStart: Instan
   const after = createMovedBooking(before, slotStart, work.now);
   const problem = await findMoveProblem(work, before, after);
   if (problem) throw new Refusal(problem);
+  await reschedulePurchase(work, before.id, slotStart);
   return transferBooking(work, before, after);
 }

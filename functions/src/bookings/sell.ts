@@ -134,6 +134,7 @@ export function newBooking(
     trouble: null,
     excused: false,
     excuseReason: null,
+    provisionalExcuseId: null,
     handoverAt: null,
     pumpPaise: null,
     failure: null,

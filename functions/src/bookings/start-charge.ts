@@ -5,23 +5,25 @@ import {
   isInVisitWindow,
   isNeededByOthers,
   isOwedAt,
+  mayBeOwnVehicle,
   nextLook,
   parkingBill,
   requireAwaitingService,
   type Booking,
   type Charger,
 } from '@urjapath/domain/bookings';
+import { isDriverFailure } from '@urjapath/domain/charging';
 import { Refusal } from '@urjapath/domain/errors';
 import type { Connector } from '@urjapath/domain/stations';
 import { stopForBooking } from '../charging/handover';
-import { startAbandoned } from '../charging/records';
+import { sessions, startAbandoned } from '../charging/records';
 import { openSession, startSession } from '../charging/start';
 import type { Work } from '../core/work';
 import { purchases } from '../purchases/records';
 import { setOrderStatus } from '../purchases/status';
 import { beginService, checkIn } from './arrive';
 import { moveToFreeBay } from './bays';
-import { excuseBooking } from './excuses';
+import { excuseBooking, withdrawProvisionalExcuses } from './excuses';
 import { bookings } from './records';
 import { readSite, saveReview } from './trouble';
 import { findVehicle } from './vehicle';
@@ -52,8 +54,19 @@ async function resolveTakenCharger(work: Work, booking: Charge, charger: Charger
   if (!hasNewBay) await stopEarlierCharge(work, booking);
 }
 
+/** A new session replaces that of an abandoned start, whose Stop and loss must not go with it. */
+async function closeEarlierAttempt(work: Work, id: string): Promise<void> {
+  const [session, { lossPaise }] = await Promise.all([
+    work.get(sessions, id),
+    work.need(purchases, id),
+  ]);
+  if (session?.isOverrunning) throw new Refusal('charger_busy');
+  if (lossPaise > 0) await work.patch(purchases, id, { earlierLossPaise: lossPaise });
+}
+
 async function startBookedSession(work: Work, booking: Charge, connector: Connector) {
   const { id, userId, stationId, operatorId, place, tariff, prepaidPaise } = booking;
+  await closeEarlierAttempt(work, id);
   await beginService(work, booking, null);
   const session = openSession(work, {
     id,
@@ -74,8 +87,10 @@ export async function startCharge(work: Work, before: Booking, pluggedIn: boolea
   if (arrived.type !== 'charge') throw new Refusal('not_found');
   requireAwaitingService(arrived);
   const reported = await readSite(work, arrived);
-  const site = pluggedIn ? applyPlugConfirmation(arrived, reported) : reported;
-  const booking = await saveReview(work, arrived, site);
+  const isOwnVehicle = pluggedIn && mayBeOwnVehicle(arrived, reported.charger);
+  const site = isOwnVehicle ? applyPlugConfirmation(arrived, reported) : reported;
+  const unreviewed = isOwnVehicle ? await withdrawProvisionalExcuses(work, arrived) : arrived;
+  const booking = await saveReview(work, unreviewed, site);
 
   const { charger } = site;
   const { trouble } = booking;
@@ -89,8 +104,11 @@ export async function startCharge(work: Work, before: Booking, pluggedIn: boolea
 }
 
 /** A start that is no evidence against the charger leaves the booking checked in, to try again. */
-export const followAbandonedStarts = startAbandoned.listen(async (work, { id }) => {
-  const booking = await work.need(bookings, id);
+export const followAbandonedStarts = startAbandoned.listen(async (work, { id, failure }) => {
+  const stored = await work.need(bookings, id);
+  const booking = isDriverFailure(failure)
+    ? await withdrawProvisionalExcuses(work, stored)
+    : stored;
   work.put(bookings, { ...booking, servedFrom: null, dueAt: nextLook(booking, work.now) });
   await work.patch(purchases, id, { hasSession: false });
   await setOrderStatus(work, id, 'checked_in');

@@ -9,6 +9,7 @@ import type { ResultOf } from '@urjapath/domain/requests';
 import type { Instant } from '@urjapath/domain/time';
 import type { Handlers } from '../core/call';
 import type { Work } from '../core/work';
+import { reschedulePurchase } from '../purchases/funding';
 import { listEquivalentBays } from './bays';
 import { ownBooking } from './deadline';
 import { createMovedBooking, findMoveProblem, requireMovable, transferBooking } from './move';
@@ -22,7 +23,7 @@ async function listBayOptions(work: Work, booking: Booking): Promise<Booking[]> 
   return hasOwnBayFailed ? [...others, booking] : [booking, ...others];
 }
 
-/** Returns the booking in its new slot, or null if it needs no move. It may refuse, but never writes. */
+/** Returns the booking in its new slot, or null if it needs no move. A refusal writes nothing. */
 async function planMove(work: Work, before: Booking, arriveAt: Instant): Promise<Booking | null> {
   requireAwaitingService(before);
   if (fitsArrival(before, arriveAt)) return null;
@@ -35,7 +36,10 @@ async function planMove(work: Work, before: Booking, arriveAt: Instant): Promise
     for (const option of bayOptions) {
       const after = createMovedBooking(option, slotStart, work.now);
       const problem = await findMoveProblem(work, before, after);
-      if (!problem) return after;
+      if (!problem) {
+        await reschedulePurchase(work, before.id, slotStart);
+        return after;
+      }
       firstProblem ??= problem;
     }
   }
@@ -50,7 +54,7 @@ export const moveTrip: Handlers['booking.moveTrip'] = ({ caller, commit }, { tri
       if (before.tripId !== tripId) throw new Refusal('not_found');
       const after = await planMove(work, before, arriveAt).catch((error: unknown) => {
         if (!(error instanceof Refusal)) throw error;
-        result.unmoved.push({ purchaseId, code: error.code });
+        result.unmoved.push({ purchaseId, code: error.code, values: error.values });
         return null;
       });
       if (after) result.moved.push(await transferBooking(work, before, after));

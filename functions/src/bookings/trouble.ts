@@ -2,6 +2,7 @@ import {
   applyPlugConfirmation,
   awaitsService,
   isChargerTaken,
+  isExcuseFinal,
   openStates,
   reviewed,
   type Booking,
@@ -47,7 +48,9 @@ export async function readSite(work: Work, booking: Booking): Promise<SiteReport
 export async function saveReview<Kind extends Booking>(work: Work, before: Kind, site: SiteReport) {
   const booking = reviewed(before, site, work.now);
   if (!isDeepStrictEqual(booking, before)) work.put(bookings, booking);
-  if (booking.excused && !before.excused) await excuseLaterStops(work, booking);
+  const hasExcuseChanged =
+    booking.excused !== before.excused || isExcuseFinal(booking) !== isExcuseFinal(before);
+  if (hasExcuseChanged) await excuseLaterStops(work, booking);
   return booking;
 }
 

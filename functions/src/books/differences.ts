@@ -23,8 +23,9 @@ import { purchases } from '../purchases/records';
 import { getBilledAmount } from '../purchases/settle';
 import { cdrClaims } from './records';
 
-/** A booking's parking fee is on our bill, and not in the network's tariff. */
+/** A booking's parking, cancellation and no-show fees are not in the network's tariff. */
 function getChargeBill(purchase: Purchase): Paise {
+  if (purchase.status !== 'completed') return 0;
   const parkingLines = purchase.bill?.lines.filter(({ code }) => code === 'parking') ?? [];
   const parkingPaise = sumBy(parkingLines, (line) => line.netPaise + line.taxPaise);
   return Math.max(0, getBilledAmount(purchase) - parkingPaise);

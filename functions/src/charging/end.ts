@@ -104,6 +104,13 @@ export async function failSession(work: Work, paid: Session, failure: SessionFai
   return session;
 }
 
+/** For a purchase that was settled without its session, as account deletion does. */
+export async function dropUnconfirmedSession(work: Work, id: string): Promise<void> {
+  const session = await work.need(sessions, id);
+  if (session.status !== 'awaiting_confirmation') return;
+  await close(work, { ...session, failure: 'cancelled' }, 'failed');
+}
+
 export async function dropUnpaidSession(work: Work, id: string): Promise<void> {
   await close(work, { ...(await work.need(sessions, id)), failure: 'unpaid' }, 'failed');
 }

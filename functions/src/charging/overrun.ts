@@ -32,7 +32,10 @@ export async function stopOverrun(work: Work, session: Session): Promise<Session
 async function recordLoss(work: Work, session: Session, { usage }: SessionReport): Promise<void> {
   if (usage.energyWh <= session.energyWh) return;
   const purchase = await work.need(purchases, session.id);
-  const billedPaise = Math.max(0, getBilledAmount(purchase) - session.extras.totalPaise);
+  const billedPaise =
+    session.status === 'failed'
+      ? 0
+      : Math.max(0, getBilledAmount(purchase) - session.extras.totalPaise);
   const lossPaise = withUsage(session, usage).metered.totalPaise - billedPaise;
   if (lossPaise > purchase.lossPaise) await setLoss(work, session.id, lossPaise);
 }

@@ -17,7 +17,7 @@ import { buy } from '../purchases/buy';
 import { readHoldHistory } from '../purchases/hold-history';
 import type { Product } from '../purchases/product';
 import { sessionDeadline } from './deadline';
-import { dropUnpaidSession, failSession } from './end';
+import { dropUnconfirmedSession, dropUnpaidSession, failSession } from './end';
 import { holdOf } from './holds';
 import { chargerInventory, findHoldProblem } from './inventory';
 import { readCharger, readTariffAt } from './offers';
@@ -127,8 +127,7 @@ export const walkUpCharge: Product = {
       : startPaidCharge(work, session, purchase);
   },
   release: (work, { id }) => dropUnpaidSession(work, id),
-  // A session is closed before it settles its purchase.
-  onSettled: () => Promise.resolve(),
+  onSettled: (work, { id }) => dropUnconfirmedSession(work, id),
   deadlines: [sessionDeadline],
   inventory: chargerInventory,
 };

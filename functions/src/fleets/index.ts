@@ -5,6 +5,7 @@ import { chargeBill, creditCorrection } from './credit';
 import { fleetReview } from './deadline';
 import { fundPurchase, getAllowance } from './funding';
 import { invitationHandlers } from './invitations';
+import { moveUsage } from './moves';
 import { orderHandlers } from './orders';
 import { removalHandlers } from './removal';
 import { repayBalance, reverseRepayment } from './repayments';
@@ -29,6 +30,7 @@ export const fleetAccounts: Feature = {
   deadlines: [fleetReview],
   listeners: [
     fundPurchase,
+    moveUsage,
     chargeBill,
     creditCorrection,
     reportOrder,

@@ -9,6 +9,7 @@ import { withNumbers } from '../invoices/numbering';
 import { invoices } from '../invoices/records';
 import { openCheckout } from '../purchases/checkout';
 import { openAttempt } from '../purchases/funding';
+import { requireAvailable } from '../purchases/holds';
 import { chosenProvider } from '../purchases/providers';
 import { purchases } from '../purchases/records';
 import { unpaidExpiry, voidPurchase } from '../purchases/unpaid';
@@ -30,7 +31,9 @@ export const orderHandlers: Handlers<`fleet.${'payOrder' | 'declineOrder' | 'rev
       await commit(async (work) => {
         const order = await getManagedOrder(work, caller.userId, purchaseId);
         if (order.state === 'void') throw new Refusal('purchase_expired');
-        if (order.state === 'unpaid') await openAttempt(work, order, provider, caller.userId);
+        if (order.state !== 'unpaid') return;
+        await requireAvailable(work, order);
+        await openAttempt(work, order, provider, caller.userId);
       }, purchaseId);
       const purchase = await purchases.read(server.db, purchaseId);
       // The driver may have chosen to pay for it since, which makes it private.

@@ -25,9 +25,9 @@ async function findCaller(server: Server, header: string): Promise<NetworkCaller
   return { network, token: network.acceptedTokens.includes(hashOfToken(decoded)) ? decoded : sent };
 }
 
-const CACHED_PATH = /^\/receiver\/(sessions|cdrs|commands)\//;
+const CACHED_PATH = /^\/receiver\/(sessions|commands)\//;
 
-/** Only pushes about charges use the cache, where it saves a read for every meter reading. */
+/** The cache saves a read for every meter reading. Its receivers check for revocation themselves. */
 export function createAuthenticator(server: Server) {
   const cache = new Map<string, { caller: NetworkCaller; expiresAt: Instant }>();
 

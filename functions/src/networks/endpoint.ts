@@ -7,12 +7,13 @@ import { throttle } from '../core/limits';
 import { describeError, type Server } from '../core/server';
 import { createAuthenticator, type NetworkCaller } from './authenticate';
 import { answerCredentials } from './credentials';
-import { ourUrl, ourVersionDetails } from './identity';
+import { hashOfToken, ourUrl, ourVersionDetails } from './identity';
 import { nestsTooDeep } from './json';
 import {
   accepted,
   notAllowed,
   turnedAway,
+  unknownToken,
   type Answer,
   type Push,
   type Receivers,
@@ -20,7 +21,6 @@ import {
 import { modules } from './records';
 import { createRefusalRecorder } from './refused-pushes';
 
-const unknownToken = turnedAway(401, 'Unknown token');
 const unknownPath = turnedAway(404, 'Unknown path');
 
 function segmentsOf(path: string): string[] {
@@ -61,7 +61,8 @@ async function route(
   }
 
   const [area, ...ids] = segmentsOf(request.path);
-  const push: Push = { server, network: caller.network, method, ids, query, body };
+  const tokenHash = hashOfToken(caller.token);
+  const push: Push = { server, network: caller.network, tokenHash, method, ids, query, body };
   if (area === 'versions') return answerVersions(push);
   if (area === 'credentials') return answerCredentials(push, caller.token);
   if (caller.network.status !== 'connected') return unknownToken;

@@ -3,6 +3,7 @@ import { bookTask } from './booking-requests';
 import { cancelBookingTask } from './bookings';
 import { catchUpJob } from './catch-up';
 import { cancelReservationTask, reserveTask } from './reserve-now';
+import { revokeGrantsTask, tokenChangeListeners } from './revocation';
 import { startTask } from './start';
 import { singleStopTask, stopTask } from './stop';
 
@@ -15,6 +16,8 @@ export const networking: Feature = {
     cancelReservationTask,
     bookTask,
     cancelBookingTask,
+    revokeGrantsTask,
   ],
+  listeners: tokenChangeListeners,
   jobs: [catchUpJob],
 };

@@ -6,6 +6,7 @@ import type { Module, Network } from './records';
 export interface Push {
   server: Server;
   network: Network;
+  tokenHash: string;
   method: string;
   /** The decoded path below the module. For most modules: country, party, then the object's ids. */
   ids: string[];
@@ -43,6 +44,8 @@ export function turnedAway(httpStatus: number, message: string): Answer {
 }
 
 export const notOurToken: Answer = { httpStatus: 200, statusCode: 2004, message: 'Unknown token' };
+
+export const unknownToken = turnedAway(401, 'Unknown token');
 
 export const notAllowed = turnedAway(405, 'Method not allowed');
 

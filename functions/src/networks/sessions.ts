@@ -22,10 +22,12 @@ import {
   notOurToken,
   ownParty,
   unknownObject,
+  unknownToken,
   type Answer,
   type Receiver,
 } from './receiver';
 import { sessionReported } from './reports';
+import { authorizeSessionPush } from './revocation';
 import { findPurchaseId, meterPatches, readStoredSession, storeSession } from './session-records';
 import { stopSession } from './stop';
 import {
@@ -87,7 +89,12 @@ async function report(
   });
 }
 
-async function takeSession(arrival: Arrival, source: 'PUT' | 'PATCH' | 'pull'): Promise<Answer> {
+/** `tokenHash` is that of a push's token. */
+async function takeSession(
+  arrival: Arrival,
+  source: 'PUT' | 'PATCH' | 'pull',
+  tokenHash?: string,
+): Promise<Answer> {
   const partial = source === 'PATCH';
   const { server, networkId, party, id, fields } = arrival;
   const key = objectKey(networkId, party, id);
@@ -113,6 +120,8 @@ async function takeSession(arrival: Arrival, source: 'PUT' | 'PATCH' | 'pull'): 
     if (isRepeat || (before && isOlder(session, before))) return accepted();
 
     const { status } = session;
+    const push = tokenHash && { networkId, tokenHash, purchaseId, isActive: status === 'active' };
+    if (push && !(await authorizeSessionPush(work, push))) return unknownToken;
 
     let paid = stored?.checkpoint.paid ?? false;
     if (status !== before?.status || !paid) {
@@ -139,7 +148,7 @@ export function takePulledSession(arrival: Arrival): Promise<Answer> {
 }
 
 export const sessionsReceiver: Receiver = async (push) => {
-  const { server, network, method, ids, body } = push;
+  const { server, network, tokenHash, method, ids, body } = push;
   const party = ownParty(push);
   const id = ids[2];
   if (!party || !id || ids.length > 3) return unknownObject('Unknown session');
@@ -152,5 +161,5 @@ export const sessionsReceiver: Receiver = async (push) => {
   if (!isFields(body) || contradictsPath(push)) {
     return invalid('The body must be the session that the path names');
   }
-  return takeSession({ server, networkId: network.id, party, id, fields: body }, method);
+  return takeSession({ server, networkId: network.id, party, id, fields: body }, method, tokenHash);
 };

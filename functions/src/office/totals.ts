@@ -1,3 +1,4 @@
+import { fuelBill } from '@urjapath/domain/bookings';
 import {
   getOrderTotals,
   getRefundTotals,
@@ -10,6 +11,7 @@ import type { Cursor } from '@urjapath/domain/requests';
 import { istDate, type Instant } from '@urjapath/domain/time';
 import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 import { isDeepStrictEqual } from 'node:util';
+import { bookings } from '../bookings/records';
 import { sessions } from '../charging/records';
 import { collection, readAll, type Collection, type Stored } from '../core/collection';
 import type { Job, Server } from '../core/server';
@@ -72,6 +74,15 @@ function getOrderStation(purchase: Purchase | null): Contribution['station'] {
   return purchase?.stationId ? { id: purchase.stationId, name: purchase.title } : null;
 }
 
+/** A fill can exceed its bill, when the driver pays the rest at the pump. */
+async function readDeliveredBill(work: Work, { id, kind, status, bill }: Purchase) {
+  const booking =
+    kind === 'fuel' && status === 'completed' ? await work.getUnlocked(bookings, id) : null;
+  return booking?.type === 'fuel' && booking.pumpPaise
+    ? fuelBill(booking, booking.pumpPaise)
+    : bill;
+}
+
 const batchReaders = [
   createBatchReader({
     records: ledger,
@@ -88,10 +99,11 @@ const batchReaders = [
   createBatchReader({
     records: purchases,
     timeField: 'closedAt',
-    getContributions(purchase, date) {
+    async getContributions(purchase, date, work) {
       const station = getOrderStation(purchase);
       const { operatorId } = purchase;
-      return [{ date, operatorId, station, charger: null, totals: getOrderTotals(purchase) }];
+      const totals = getOrderTotals({ ...purchase, bill: await readDeliveredBill(work, purchase) });
+      return [{ date, operatorId, station, charger: null, totals }];
     },
   }),
   createBatchReader({

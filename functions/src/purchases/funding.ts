@@ -2,6 +2,7 @@ import { Refusal } from '@urjapath/domain/errors';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import { isFleetChoice, type FleetChoice, type PayChoice } from '@urjapath/domain/requests';
+import type { Instant } from '@urjapath/domain/time';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import type { Server } from '../core/server';
 import { topic } from '../core/topic';
@@ -24,6 +25,20 @@ interface Funder {
 export const fleetFundingRequested = topic<{ purchase: Purchase; choice: FleetChoice }>(
   'purchase.fleetFundingRequested',
 );
+
+/** The listener may refuse, before it writes anything, a time that a fleet's limits do not allow. */
+export const purchaseRescheduling = topic<{ purchase: Purchase; serviceAt: Instant }>(
+  'purchase.rescheduling',
+);
+
+export async function reschedulePurchase(
+  work: Work,
+  id: string,
+  serviceAt: Instant,
+): Promise<void> {
+  await work.emit(purchaseRescheduling, { purchase: await work.need(purchases, id), serviceAt });
+  await work.patch(purchases, id, { serviceAt });
+}
 
 /** Opens a payment attempt, unless the same payer's checkout at `provider` is still unused. */
 export async function openAttempt(

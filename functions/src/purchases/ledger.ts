@@ -33,11 +33,17 @@ export async function post(
   if (total) work.put(purchases, { ...purchase, [total]: purchase[total] + amountPaise });
 }
 
-/** Sets what a purchase has cost us in all. A later meter record can move it either way. */
+/** Sets what a purchase's latest delivery has cost us. A later meter record can move it either way. */
 export async function setLoss(work: Work, purchaseId: string, loss: Paise): Promise<void> {
-  const { lossPaise, operatorId, title } = await work.need(purchases, purchaseId);
-  if (loss > Math.max(lossPaise, chargingPolicy.reportedLossPaise)) {
+  const {
+    lossPaise,
+    earlierLossPaise = 0,
+    operatorId,
+    title,
+  } = await work.need(purchases, purchaseId);
+  const totalPaise = earlierLossPaise + Math.max(0, loss);
+  if (totalPaise > Math.max(lossPaise, chargingPolicy.reportedLossPaise)) {
     raiseAttention(work, 'large_loss', purchaseId, { purchaseId, operatorId, detail: title });
   }
-  await post(work, purchaseId, 'loss', Math.max(0, loss) - lossPaise);
+  await post(work, purchaseId, 'loss', totalPaise - lossPaise);
 }

@@ -37,7 +37,7 @@ async function saveRefund(work: Work, refund: Refund): Promise<Refund> {
     createdAt,
     completedAt,
   };
-  if (purchase.funding && (await work.need(payments, refund.paymentId)).funding) {
+  if ((await work.need(payments, refund.paymentId)).funding) {
     progress.isForFleet = true;
   }
   const byId = new Map(purchase.refunds.map((each) => [each.id, each])).set(id, progress);
@@ -121,12 +121,15 @@ export async function alertPayer(
   code: AlertDraft['code'],
   amountPaise: Paise,
 ): Promise<void> {
-  const { userId, title } = await work.need(purchases, purchaseId);
+  const purchase = await work.need(purchases, purchaseId);
+  const { userId, title } = purchase;
+  // A manager cannot open an order that its driver went on to pay for.
+  const canOpenOrder = !funding || purchase.funding !== undefined;
   await sendAlert(work, funding ? managerId : userId, {
     type: 'booking',
     code,
     values: { amountPaise, title },
-    purchaseId,
+    purchaseId: canOpenOrder ? purchaseId : undefined,
     fleetId: funding?.fleetId,
   });
 }

@@ -42,7 +42,8 @@ export async function settle(
 
   work.put(purchases, { ...before, state, bill: keptBill, closedAt: work.now });
   await post(work, purchaseId, 'kept', kept);
-  await setLoss(work, purchaseId, bill.totalPaise - kept);
+  // Otherwise the loss of a booking's abandoned start stands.
+  if (bill.totalPaise > kept) await setLoss(work, purchaseId, bill.totalPaise - kept);
   if (held > kept) await returnFunds(work, before, held - kept, reason);
   const purchase = await setOrderStatus(work, purchaseId, status);
   await productOf(work.server, purchase).onSettled(work, purchase);

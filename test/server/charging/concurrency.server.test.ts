@@ -1,6 +1,6 @@
 import { chargingPolicy } from '@urjapath/domain/policy';
 import { MINUTE, SECOND } from '@urjapath/domain/time';
-import { sweep } from '@urjapath/functions/core/deadlines';
+import { sweep } from '@urjapath/functions/core/sweep';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startConcurrentSessions } from '../../support/concurrent-sessions';
 import { startWorld, type World } from '../../support/world';

@@ -44,6 +44,18 @@ test('a fuel station’s row has its litres and revenue', async () => {
   });
 });
 
+test('litres include a top-up that was paid at the pump', async () => {
+  const booking = await bookFuel(world);
+  const { stationId, code, purchaseId } = booking;
+  await admin.call('staff.booking.redeem', { stationId, code });
+  await admin.call('staff.booking.recordFill', { purchaseId, finalPaise: 720_00 });
+  await runAggregation();
+  expect(await readStationRow(booking)).toMatchObject({
+    revenuePaise: 500_00,
+    fuelMillilitres: 7200,
+  });
+});
+
 test('a booking that the station could not serve counts as a failure', async () => {
   const booking = await bookFuel(world);
   await admin.call('staff.booking.fail', { purchaseId: booking.purchaseId, failure: 'broken' });

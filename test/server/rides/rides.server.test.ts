@@ -318,3 +318,23 @@ test('a switch that is off stops new rides, and one under way can still end', as
   ]);
   expect((await end()).status).toBe('completed');
 });
+
+test.each([
+  { disabledType: 'session', isPushed: false },
+  { disabledType: 'booking', isPushed: true },
+])(
+  'with $disabledType alerts off, a ride alert is pushed: $isPushed',
+  async ({ disabledType, isPushed }) => {
+    const rider = await world().driver();
+    const token = `local-${disabledType}`;
+    await rider.call('push.register', { token });
+    const notifications = { session: true, booking: true, [disabledType]: false };
+    await world().db.doc(`users/${rider.userId}`).set({ notifications }, { merge: true });
+    const ride = await unlock((await newHub()).bikes[0], rider);
+    await ride.end();
+    const pushedCodes = world()
+      .push.sentTo(token)
+      .map(({ code }) => code);
+    expect(pushedCodes.includes('ride_started')).toBe(isPushed);
+  },
+);

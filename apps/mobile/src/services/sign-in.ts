@@ -103,5 +103,8 @@ export async function adoptGuestPurchases(): Promise<void> {
 export async function leaveAccount(): Promise<void> {
   // The guest secret is about to go, and with it the only way to reach a guest's purchases.
   if (!store.getState().account.adopted) await toOutcome(adoptGuestPurchases());
+  // Otherwise their hub would go on selling help that nobody is there to give.
+  const isCrew = store.getState().auth.user?.roles.includes('crew');
+  if (isCrew) await toOutcome(send('crew.setDuty', { onDuty: false }));
   await signOut(backend().auth);
 }

@@ -14,6 +14,7 @@ export const addBookingFields: MigrationStep<Booking> = {
       tripId: null,
       packHold: holdsPacks ? 'held' : 'none',
       excuseReason: null,
+      provisionalExcuseId: null,
       handoverAt: null,
       pumpPaise: null,
     };

@@ -82,6 +82,11 @@ interface BookingFacts extends Slot {
   /** No fee applies. It outlasts the trouble. */
   excused: boolean;
   excuseReason: ExcuseReason | null;
+  /**
+   * Set while the only excuse is a busy gun that may hold the driver's own vehicle. It is the id of
+   * that gun's booking: this one, or an earlier stop of its trip.
+   */
+  provisionalExcuseId: string | null;
   /** When we stopped an earlier charge for this booking. Null again once the gun is reported free. */
   handoverAt: Instant | null;
   /** A recorded fill's amount on the pump, which can exceed what was prepaid. */

@@ -6,7 +6,7 @@ import type { Instant } from '../time';
 import type { Booking, Trouble } from './model';
 import { isShortOfPacks } from './quote';
 import { spanOf } from './slots';
-import { getStockCheckStart, isOwedAt } from './terms';
+import { getStockCheckStart, isInVisitWindow, isOwedAt } from './terms';
 
 export interface Charger {
   connector: Connector;
@@ -59,12 +59,16 @@ export function isChargerTaken(booking: Booking, charger: Charger, now: Instant)
   return !isOwedAt(booking, now) && isNeededByOthers(charger.hold, booking, now);
 }
 
-/** Many networks report a plugged-in vehicle as busy. The driver has said that it is their own. */
+/** Many networks report a plugged-in vehicle as busy, and cannot say whose it is. */
+export function mayBeOwnVehicle(booking: Booking, charger: Charger | null): boolean {
+  if (charger?.connector.status !== 'charging') return false;
+  return !isCharging(charger.hold) && !isHandoverPending(booking, charger);
+}
+
+/** The driver has said that the vehicle on the gun is their own. */
 export function applyPlugConfirmation(booking: Booking, site: SiteReport): SiteReport {
   const { charger } = site;
-  if (charger?.connector.status !== 'charging') return site;
-  const isAnotherVehicle = isCharging(charger.hold) || isHandoverPending(booking, charger);
-  if (isAnotherVehicle) return site;
+  if (!charger || !mayBeOwnVehicle(booking, charger)) return site;
   const connector = { ...charger.connector, status: 'available' } as const;
   return { ...site, charger: { ...charger, connector } };
 }
@@ -115,6 +119,25 @@ function troubleOf(booking: Booking, report: SiteReport, now: Instant): Trouble 
   return serviceTrouble(booking, station, charger, now) ?? (declined ? 'unreliable' : null);
 }
 
+export function isExcuseFinal({ excused, provisionalExcuseId }: Booking): boolean {
+  return excused && !provisionalExcuseId;
+}
+
+/** Any other trouble makes the excuse final, as does the vehicle leaving around the slot. */
+function getProvisionalExcuseId(
+  booking: Booking,
+  trouble: Trouble | null,
+  charger: Charger | null,
+  now: Instant,
+): string | null {
+  const { id, excused, provisionalExcuseId } = booking;
+  const isAmbiguous = mayBeOwnVehicle(booking, charger);
+  if (trouble === 'occupied' && isAmbiguous) return excused ? provisionalExcuseId : id;
+  const hasVehicleLeft =
+    provisionalExcuseId === id && !isAmbiguous && isInVisitWindow(booking, now);
+  return trouble || hasVehicleLeft ? null : provisionalExcuseId;
+}
+
 /** A booking that awaits its service, in the light of what is known of its station. */
 export function reviewed<Kind extends Booking>(
   booking: Kind,
@@ -126,6 +149,7 @@ export function reviewed<Kind extends Booking>(
     ...booking,
     trouble,
     excused: booking.excused || trouble !== null,
+    provisionalExcuseId: getProvisionalExcuseId(booking, trouble, report.charger, now),
     handoverAt:
       report.charger && isHandoverPending(booking, report.charger) ? booking.handoverAt : null,
     wasReliable: booking.wasReliable || (report.station !== null && isReliable(report.station)),

@@ -2,8 +2,9 @@ import { Refusal } from '../errors';
 import { sumBy } from '../groups';
 import type { Paise } from '../money';
 import type { OrderKind } from '../purchases';
+import { monthOf } from '../spending';
 import type { Fuel } from '../stations';
-import { istClock, type Instant } from '../time';
+import { istClock, istDate, type Instant } from '../time';
 import type { CreditStatus } from './balance';
 import type { CreditUsage, EnergyKind, FleetLimits } from './model';
 
@@ -84,6 +85,22 @@ function findLimitRefusal(budget: Budget, order: CreditOrder): Refusal | null {
     if (order.amountPaise > maxPaise) return new Refusal(code, { maxPaise });
   }
   return null;
+}
+
+/** Why an order that counts towards `previousDate` cannot move to `order.serviceAt`, or null. */
+export function findMoveRefusal(
+  budget: Budget,
+  order: CreditOrder,
+  previousDate: string,
+): Refusal | null {
+  const { hours, dayPaise, monthPaise } = budget.limits;
+  const date = istDate(order.serviceAt);
+  const limits = {
+    hours,
+    dayPaise: date === previousDate ? undefined : dayPaise,
+    monthPaise: previousDate.startsWith(monthOf(order.serviceAt)) ? undefined : monthPaise,
+  };
+  return findLimitRefusal({ ...budget, limits }, order);
 }
 
 /** Why `order` cannot go on credit, or null. The phone shows this, and the server enforces it. */

@@ -14,7 +14,7 @@ export const networkPolicy = {
   maxStoredBytes: 800 * 1024,
   /** Counted by each function instance. A large network pushes from a few addresses. */
   pushesPerAddress: { count: 30_000, per: MINUTE },
-  /** How long an instance accepts pushes about charges on a token without checking it again. */
+  /** How long an instance caches the network of a token that pushes sessions. */
   authCacheDuration: 5 * MINUTE,
   /** Each instance records a network's refused pushes at most this often. */
   refusedPushWriteInterval: MINUTE,

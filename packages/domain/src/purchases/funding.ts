@@ -14,7 +14,7 @@ export interface FleetFunding {
   billing: LegalDetails & { stateCode: string };
   /** The driver's id within the fleet. It reveals no user id, so it outlives their account. */
   memberId: string;
-  /** The Indian date whose limits the order counts towards. Moving a booking does not change it. */
+  /** The Indian date whose limits the order counts towards. */
   usageDate: string;
   odometerKm: number | null;
   /** Since the vehicle's previous reading. Set at settlement, with `anomalies`. */

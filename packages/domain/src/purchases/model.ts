@@ -179,6 +179,8 @@ export interface Purchase {
   refundedPaise: Paise;
   /** What we delivered and did not charge for. */
   lossPaise: Paise;
+  /** The part of `lossPaise` from a booking's abandoned starts, before its latest one. */
+  earlierLossPaise?: Paise;
   /** The attempt that paid, or else the latest. */
   payment: PaymentProgress | null;
   paymentIds: string[];

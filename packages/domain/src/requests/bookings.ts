@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Booking, CancelTerms, CounterBooking, SwapRecord } from '../bookings';
+import type { Values } from '../errors';
 import type { ErrorCode } from '../message-codes';
 import type { Paise } from '../money';
 import { bookingPolicy } from '../policy';
@@ -109,7 +110,10 @@ export const bookingRequests = {
       tripId: id,
       moves: z.array(purchaseInput.extend({ arriveAt: instant })).max(30),
     }),
-    result: returns<{ moved: Booking[]; unmoved: { purchaseId: string; code: ErrorCode }[] }>(),
+    result: returns<{
+      moved: Booking[];
+      unmoved: { purchaseId: string; code: ErrorCode; values: Values }[];
+    }>(),
   },
   /** The station of the cabinet that a code is on, and the caller's current or recent swap there. */
   'swap.findCabinet': {

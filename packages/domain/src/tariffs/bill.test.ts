@@ -60,6 +60,8 @@ describe('a price that changes inside a period', () => {
     [{ start_time: '22:00', end_time: '06:00' }, '21:45', 125_00],
     [{ start_time: '22:00', end_time: '06:00' }, '05:45', 175_00],
     [{ start_time: '22:00', end_time: '00:00' }, '23:30', 150_00],
+    [{ start_time: '22:00', end_time: '23:59' }, '23:30', 150_00],
+    [{ start_time: '00:00', end_time: '23:59' }, '23:30', 100_00],
     [{ day_of_week: ['TUESDAY'] }, '23:45', 125_00],
     [{ start_date: '2027-02-02' }, '23:45', 125_00],
     [{ end_date: '2027-02-02' }, '23:45', 175_00],

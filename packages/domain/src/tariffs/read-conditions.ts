@@ -13,6 +13,11 @@ const minuteOfDay = z
     return (hours % 24) * 60 + minutes;
   });
 
+const LAST_MINUTE = 23 * 60 + 59;
+
+/** OCPI cannot say 24:00, so an end of 23:59 means midnight. */
+const endMinuteOfDay = minuteOfDay.transform((minute) => (minute === LAST_MINUTE ? 0 : minute));
+
 const date = z
   .string()
   .transform((text) => text.trim().slice(0, 10))
@@ -20,7 +25,7 @@ const date = z
 
 export const restrictionsSchema = z.object({
   start_time: optional(minuteOfDay),
-  end_time: optional(minuteOfDay),
+  end_time: optional(endMinuteOfDay),
   start_date: optional(date),
   end_date: optional(date),
   day_of_week: optional(z.array(word.pipe(z.enum(weekdays)))),

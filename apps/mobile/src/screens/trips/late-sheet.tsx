@@ -46,7 +46,7 @@ function MoveRow({
   function describeMove() {
     if (refusal) {
       return t('trips.late.unmoved', {
-        reason: describeFailure({ code: refusal.code, values: {} }),
+        reason: describeFailure(refusal),
       });
     }
     if (!moved) return t(`trips.late.moves.${move}`, { when: formatDateTime(arriveAt, now) });
