@@ -1,3 +1,4 @@
+import { space } from '@urjapath/tokens';
 import { useTranslation } from 'react-i18next';
 import { useExternalLink } from '@/hooks/use-external-link';
 import { Row, Stack } from './stack';
@@ -15,7 +16,7 @@ export function LegalNotice({ context }: { context: 'signIn' | 'checkout' | 'acc
       <Text variant="note" color="quiet" center>
         {t(`legal.notices.${context}`)}
       </Text>
-      <Row center gap="lg">
+      <Row center wrap gap="none" style={{ columnGap: space.lg }}>
         {LINK_NAMES.map((name) => (
           <Tappable key={name} role="link" style={{ flexShrink: 1 }} onPress={() => openLink(name)}>
             <Text variant="note" color="green" bold center>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/button';
 import { ItemRow } from '@/components/item-row';
 import { Note } from '@/components/note';
-import { Stack } from '@/components/stack';
+import { Row, Stack } from '@/components/stack';
 import { StatusPill } from '@/components/status-pill';
 import { describeFailure } from '@/i18n';
 import { useEmailVerification } from './use-email-verification';
@@ -12,9 +12,12 @@ export function EmailRow({ email }: { email: string }) {
   const { isVerified, isLinkSent, task, sendLink } = useEmailVerification();
   return (
     <Stack gap="sm">
-      <ItemRow icon="mail-outline" tone="blue" title={t('signIn.email.label')} detail={email}>
-        {isVerified && <StatusPill tone="green" icon="checkmark" label={t('profile.verified')} />}
-      </ItemRow>
+      <ItemRow icon="mail-outline" tone="blue" title={t('signIn.email.label')} detail={email} />
+      {isVerified && (
+        <Row>
+          <StatusPill tone="green" icon="checkmark" label={t('profile.verified')} />
+        </Row>
+      )}
       {!isVerified && (
         <Note
           tone={isLinkSent ? 'green' : 'amber'}
