@@ -3,8 +3,6 @@ import type { Collection, Stored } from './collection';
 import type { Server } from './server';
 import { Work } from './work';
 
-export { sweep } from './sweep';
-
 export interface Due extends Stored {
   dueAt: Instant | null;
 }
