@@ -7,10 +7,13 @@ import {
 } from '@urjapath/domain/bookings';
 import { Refusal } from '@urjapath/domain/errors';
 import type { Paise } from '@urjapath/domain/money';
+import { holdOf } from '../charging/holds';
 import type { Work } from '../core/work';
 import { readInvoiceParties } from '../invoices/issue';
+import { readPurchaseToken } from '../networks/reservations';
 import { readLatestPayment } from '../purchases/payment-record';
 import { settle } from '../purchases/settle';
+import { readSlotDays } from './capacity';
 import { bookings } from './records';
 import { excuseIfChargingSeparately } from './same-service';
 import { readSite, saveReview } from './trouble';
@@ -28,6 +31,9 @@ export async function cancelBooking(work: Work, booking: Booking, agreedRefund: 
     // Prefetched for `settle`.
     readInvoiceParties(work, booking),
     readLatestPayment(work, booking.id),
+    readSlotDays(work, booking),
+    booking.type === 'charge' && holdOf(work, booking.connector.evseKey),
+    booking.type === 'charge' && readPurchaseToken(work, booking.id),
   ]);
   if (refundPaise !== agreedRefund) throw new Refusal('refund_changed', { refundPaise });
   await settle(work, booking.id, { bill: fee, status: 'cancelled', reason: 'cancelled' });

@@ -11,10 +11,11 @@ import {
 import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
 import { bookingPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
+import { holdOf } from '../charging/holds';
 import type { Work } from '../core/work';
 import { releaseHold } from '../networks/reservations';
 import { reschedulePurchase } from '../purchases/funding';
-import { findBookingShortage, freeSlot, readStation, takeSlot } from './capacity';
+import { findBookingShortage, freeSlot, readSlotDays, readStation, takeSlot } from './capacity';
 import { claimCharger, releaseCharger } from './charger';
 import { excuseBooking } from './excuses';
 import { releasePacks } from './packs';
@@ -43,7 +44,12 @@ export async function findMoveProblem(
   before: Booking,
   after: Booking,
 ): Promise<ErrorCode | null> {
-  const station = await readStation(work, after);
+  const [station] = await Promise.all([
+    readStation(work, after),
+    // Prefetched for `findBookingShortage`.
+    readSlotDays(work, after),
+    after.type === 'charge' && holdOf(work, after.connector.evseKey),
+  ]);
   if (!station) return 'not_bookable';
   return slotProblem(station, after, work.now) ?? findBookingShortage(work, after, before);
 }

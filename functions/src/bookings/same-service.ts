@@ -49,25 +49,31 @@ async function waiveFee(work: Work, id: string): Promise<void> {
   await alertSettlement(work, booking, 'booking_fee_waived', refunded);
 }
 
+/** Reads outside the transaction, so that only the bookings that then match are locked. */
+export function readVisitBookings(
+  work: Work,
+  { userId, stationId, type }: Pick<Booking, 'userId' | 'stationId' | 'type'>,
+  startedAt: Instant,
+): Promise<Booking[]> {
+  const { visitWindow, maxMinutes } = bookingPolicy;
+  const query = bookings
+    .in(work.server.db)
+    .where('userId', '==', userId)
+    .where('stationId', '==', stationId)
+    .where('slotStart', '>=', startedAt - visitWindow - maxMinutes[type] * MINUTE)
+    .where('slotStart', '<=', startedAt + visitWindow);
+  return work.cacheRead(`visit ${userId} ${stationId} ${type} ${startedAt}`, () => readAll(query));
+}
+
 export const followCompletedServices = purchaseSettled.listen(async (work, purchase) => {
   const { id, userId, stationId } = purchase;
   const type = bookingTypeByKind[purchase.kind];
-  if (!type || !userId || purchase.status !== 'completed') return;
+  if (!type || !userId || !stationId || purchase.status !== 'completed') return;
   const startedAt =
     type === 'charge' ? getChargeStart(purchase) : (await work.need(bookings, id)).servedFrom;
   if (startedAt === null) return;
 
-  const { visitWindow, maxMinutes } = bookingPolicy;
-  // Outside the transaction, so that only the bookings that match are locked.
-  const candidates = await readAll(
-    bookings
-      .in(work.server.db)
-      .where('userId', '==', userId)
-      .where('stationId', '==', stationId)
-      .where('slotStart', '>=', startedAt - visitWindow - maxMinutes[type] * MINUTE)
-      .where('slotStart', '<=', startedAt + visitWindow),
-  );
-  for (const booking of candidates) {
+  for (const booking of await readVisitBookings(work, { userId, stationId, type }, startedAt)) {
     if (booking.id !== id && booking.type === type && isInVisitWindow(booking, startedAt)) {
       await waiveFee(work, booking.id);
     }

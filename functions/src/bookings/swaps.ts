@@ -33,6 +33,7 @@ import { completeBooking, failBooking } from './end';
 import { excuseBooking } from './excuses';
 import { holdDuePacks } from './packs';
 import { bookings, swaps } from './records';
+import { readVisitBookings } from './same-service';
 
 type Exchange = Pick<SwapRecord, 'oldPacks' | 'newPacks'>;
 
@@ -73,6 +74,7 @@ async function prefetchSettlement(work: Work, booking: Booking): Promise<void> {
     readInvoiceParties(work, booking),
     areRewardsEnabled(work, booking.operatorId),
     readPushTokens(work, booking.userId),
+    booking.servedFrom !== null && readVisitBookings(work, booking, booking.servedFrom),
   ]);
 }
 

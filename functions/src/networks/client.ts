@@ -15,8 +15,15 @@ export interface Client {
 
 /** Null once the network is disconnected. */
 export async function createClient(server: Server, network: Network): Promise<Client | null> {
-  const credentials = await networkCredentials.read(server.db, network.id);
-  if (network.status !== 'connected' || !credentials) return null;
+  return buildClient(server, network, await networkCredentials.read(server.db, network.id));
+}
+
+function buildClient(
+  server: Server,
+  network: Network | null,
+  credentials: Awaited<ReturnType<typeof networkCredentials.read>>,
+): Client | null {
+  if (network?.status !== 'connected' || !credentials) return null;
   const { token, endpoints } = credentials;
 
   return {
@@ -44,8 +51,11 @@ export async function createClient(server: Server, network: Network): Promise<Cl
 }
 
 export async function findClient(server: Server, networkId: string): Promise<Client | null> {
-  const network = await networks.read(server.db, networkId);
-  return network && createClient(server, network);
+  const [network, credentials] = await Promise.all([
+    networks.read(server.db, networkId),
+    networkCredentials.read(server.db, networkId),
+  ]);
+  return buildClient(server, network, credentials);
 }
 
 export async function openClient(server: Server, networkId: string): Promise<Client> {

@@ -12,9 +12,13 @@ import { chargeTokens, referenceOf, tokenFor, type ChargeToken, type TokenOrder 
 
 export { holdChanged } from './reports';
 
+export function readPurchaseToken(work: Work, purchaseId: string): Promise<ChargeToken | null> {
+  return work.get(chargeTokens, referenceOf(purchaseId));
+}
+
 /** Cancels the purchase's reservation and its advance booking, unless a charge has used them. */
 export async function releaseHold(work: Work, purchaseId: string): Promise<void> {
-  const token = await work.get(chargeTokens, referenceOf(purchaseId));
+  const token = await readPurchaseToken(work, purchaseId);
   if (!token || token.session?.begun) return;
   await cancelReservation(work, token);
   await cancelBooking(work, token);

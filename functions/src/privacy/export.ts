@@ -3,13 +3,21 @@ import type { ExportPart } from '@urjapath/domain/privacy';
 import type { ExportCursor, ResultOf } from '@urjapath/domain/requests';
 import { FieldPath, type Query } from 'firebase-admin/firestore';
 import { users } from '../accounts/records';
+import { bookings } from '../bookings/records';
 import { access } from '../core/caller';
 import { firstResults } from '../core/call';
 import type { Server } from '../core/server';
+import { billingDetails } from '../invoices/records';
 import { photos } from '../photos/store';
+import { rideDebts, rides } from '../rides/records';
+import { memberships } from '../roster/records';
 import { tickets } from '../support/tickets';
 
 const SECTIONS_PER_PAGE = 5;
+/** Fixed, so that the first page does not wait for the list of collections before it reads. */
+const FIRST_SECTIONS = [billingDetails, bookings, memberships, rideDebts, rides].map(
+  ({ path }) => path,
+);
 /** Keeps a reply with the largest photos and tickets below a function's limit of 32 MB. */
 const LARGE_RECORD_LIMIT = 20;
 const LARGE_RECORD_SECTIONS = [photos.path, tickets.path];
@@ -28,9 +36,10 @@ async function profilePart({ auth, db }: Server, userId: string): Promise<Export
   return { section: 'profile', records: [record] };
 }
 
-async function listTopLevelSections({ db }: Server): Promise<ExportCursor> {
+async function listLaterSections({ db }: Server): Promise<ExportCursor> {
   const names = (await db.listCollections()).map(({ id }) => id).sort();
-  return [...names, PROFILE_WILDCARD].map((section) => ({ section }));
+  const laterNames = names.filter((name) => !FIRST_SECTIONS.includes(name));
+  return [...laterNames, PROFILE_WILDCARD].map((section) => ({ section }));
 }
 
 async function listProfileSections({ db }: Server, userId: string): Promise<ExportCursor> {
@@ -49,8 +58,7 @@ function getSectionQuery({ db }: Server, userId: string, section: string): Query
 }
 
 /** Reads the first unfinished sections concurrently. They share the page's record limit. */
-async function readSections(server: Server, userId: string, after?: ExportCursor) {
-  const pending = after ?? (await listTopLevelSections(server));
+async function readSections(server: Server, userId: string, pending: ExportCursor) {
   const current = pending.slice(0, SECTIONS_PER_PAGE);
   const sharedLimit = Math.floor(privacyPolicy.exportPageRecords / current.length);
 
@@ -75,14 +83,23 @@ async function readSections(server: Server, userId: string, after?: ExportCursor
   return { parts, next: [...unfinished, ...pending.slice(SECTIONS_PER_PAGE), ...profileSections] };
 }
 
+async function readFirstPage(server: Server, userId: string) {
+  const firstSections = FIRST_SECTIONS.map((section) => ({ section }));
+  const [profile, { parts, next }, laterSections] = await Promise.all([
+    profilePart(server, userId),
+    readSections(server, userId, firstSections),
+    listLaterSections(server),
+  ]);
+  return { parts: [profile, ...parts], next: [...next, ...laterSections] };
+}
+
 export async function exportPage(
   server: Server,
   userId: string,
   after?: ExportCursor,
 ): Promise<ResultOf<'privacy.export'>> {
-  const [{ parts, next }, profile] = await Promise.all([
-    readSections(server, userId, after),
-    after ? null : profilePart(server, userId),
-  ]);
-  return { items: profile ? [profile, ...parts] : parts, next: next.length > 0 ? next : null };
+  const { parts, next } = await (after
+    ? readSections(server, userId, after)
+    : readFirstPage(server, userId));
+  return { items: parts, next: next.length > 0 ? next : null };
 }
