@@ -1,5 +1,5 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const { z } = require('zod');
+const { createMetroConfig } = require('./metro.shared');
 
 const setting = z.string('It is not set.').min(1, { error: 'It is empty.', abort: true });
 const httpsUrl = setting.pipe(
@@ -32,7 +32,7 @@ if (!settings.success) {
   throw new Error(`Fix these settings (see .env.example).\n${z.prettifyError(settings.error)}`);
 }
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // Otherwise Metro's cache would carry an earlier build's settings into this one.
 config.cacheVersion = JSON.stringify(settings.data);
 

@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('@urjapath/mobile/metro.shared');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // The QR decoder is served with the app.
 config.resolver.assetExts.push('wasm');
 

@@ -1,6 +1,8 @@
 import { join } from 'node:path';
-import { beforeAll, describe, expect, test } from 'vitest';
-import { runExpo } from './expo-cli';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { launchAndroidBundle } from './android/launch';
+import { createStoredData, SAVED_STATION_NAME } from './android/stored-data';
+import { getAndroidBundlePath, runExpo } from './expo-cli';
 import { isDevCode, root, sourcesOf } from './sources';
 
 const outputDirectory = join(root, 'apps/mobile/dist/checked');
@@ -39,5 +41,56 @@ describe.each(['android', 'ios'])('the production bundle for %s', (platform) => 
 
   test("contains Firebase Auth's React Native build, which persists the session", () => {
     expect(sources).toContainEqual(expect.stringContaining('/@firebase/auth/dist/rn/'));
+  });
+});
+
+// Inline requires change when modules are evaluated, which only the real bundle shows.
+describe('the Android bundle, run with native stubs', () => {
+  function launchApp({ storage = createStoredData(), isConnected = true } = {}) {
+    const app = launchAndroidBundle(getAndroidBundlePath(outputDirectory), storage, isConnected);
+    onTestFinished(app.stop);
+    const findEvaluated = (pattern: RegExp) =>
+      app.evaluatedModules.map(({ path }) => path).filter((path) => pattern.test(path));
+    return { ...app, findEvaluated };
+  }
+
+  test('shows a saved station before evaluating Firebase', async () => {
+    const app = launchApp();
+    await app.waitForView(SAVED_STATION_NAME);
+    expect(app.findEvaluated(/firebase/)).toEqual([]);
+  });
+
+  test('completes a launch without evaluating zod, towns, other languages or other screens', async () => {
+    const app = launchApp();
+    await app.waitForView('Show list');
+    await expect.poll(() => app.findEvaluated(/\/axios\//), { timeout: 30_000 }).not.toEqual([]);
+    expect(app.findEvaluated(/\/zod\/|towns|locales\/(?!en)|screens\/.*-screen\.tsx/)).toEqual([
+      '/apps/mobile/src/screens/map/map-screen.tsx',
+    ]);
+  });
+
+  test('leads from Onboarding to the map', async () => {
+    const app = launchApp({ storage: new Map() });
+    await app.pressView('Continue as guest');
+    await app.waitForView('Show list');
+    expect(app.errors).toEqual([]);
+  });
+
+  test('loads a form and its schema on first use', async () => {
+    // Online, the form would wait for the server's sign-in methods.
+    const app = launchApp({ isConnected: false });
+    await app.pressView('Account');
+    await app.pressView('Sign in');
+    await app.waitForView('Mobile number');
+    expect(app.errors).toEqual([]);
+  });
+
+  test('loads a language on first use', async () => {
+    const app = launchApp();
+    await app.pressView('Account');
+    await app.pressView('Language');
+    await app.pressView('தமிழ்');
+    await app.waitForView('கணக்கு');
+    expect(app.errors).toEqual([]);
   });
 });

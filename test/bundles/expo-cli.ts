@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { root } from './sources';
 
@@ -18,10 +19,15 @@ const baseEnv = {
   EXPO_PUBLIC_TERMS_URL: 'https://urjapath.example/terms',
 };
 
-/** Runs the Expo CLI in `workspace`, a path from the repository's root. */
+/** Runs the Expo CLI in `workspace`, absolute or relative to the repository's root. */
 export function runExpo(workspace: string, args: string[], envOverrides = {}) {
-  return promisify(execFile)(join(root, 'node_modules/.bin/expo'), args, {
-    cwd: join(root, workspace),
+  return promisify(execFile)('npx', ['--no', '--', 'expo', ...args], {
+    cwd: resolve(root, workspace),
     env: { ...process.env, ...baseEnv, ...envOverrides },
   });
+}
+
+export function getAndroidBundlePath(outputDirectory: string): string {
+  const { fileMetadata } = JSON.parse(readFileSync(join(outputDirectory, 'metadata.json'), 'utf8'));
+  return join(outputDirectory, fileMetadata.android.bundle);
 }

@@ -1,14 +1,16 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import type { Adapters, CrashReports } from '@/adapters';
-import { checkConfig, type AppConfig } from '@/config';
+import type { AppConfig } from '@/config';
 import { ErrorBoundary } from '@/launch/error-boundary';
 import { FirstScreen } from '@/launch/first-screen';
 import { Presentation } from '@/launch/presentation';
 import { connectBackend } from '@/services/backend';
+import { followConnection } from '@/services/connection';
+import { preloadMap } from '@/services/preload-map';
 import { persistor, store } from '@/store';
 
 interface AppOptions {
@@ -20,13 +22,14 @@ interface AppOptions {
 /** Builds the root component from what an entry point hands in. */
 export function createApp({ config, adapters, crashReports }: AppOptions): ComponentType {
   void preventAutoHideAsync();
-  connectBackend(checkConfig(config), adapters);
+  connectBackend(config, adapters);
 
   return function App() {
+    useEffect(() => followConnection(), []);
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
-          <PersistGate persistor={persistor}>
+          <PersistGate persistor={persistor} onBeforeLift={preloadMap}>
             <Presentation>
               <ErrorBoundary crashReports={crashReports}>
                 <FirstScreen />

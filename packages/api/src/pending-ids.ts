@@ -4,8 +4,10 @@ import { z } from 'zod';
 const STORAGE_KEY = 'pending-request-ids';
 const MAX_ENTRY_COUNT = 200;
 
-const entriesSchema = z.array(z.object({ digest: z.string(), id: z.string(), usedAt: z.number() }));
-type Entries = z.infer<typeof entriesSchema>;
+// A function, so that creating a client does not evaluate zod at launch.
+const createEntriesSchema = () =>
+  z.array(z.object({ digest: z.string(), id: z.string(), usedAt: z.number() }));
+type Entries = z.infer<ReturnType<typeof createEntriesSchema>>;
 
 /** Both `localStorage` and AsyncStorage fit. */
 export interface KeyValueStorage {
@@ -23,7 +25,7 @@ export function createPendingIds(storage: KeyValueStorage) {
     if (hasUnsavedEntries) return entries;
     try {
       // Read every time, because browser tabs share the storage.
-      return entriesSchema.parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]'));
+      return createEntriesSchema().parse(JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '[]'));
     } catch {
       return entries;
     }

@@ -1,20 +1,18 @@
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastProvider } from '@/components/toast';
 import { useSetting } from '@/hooks/use-setting';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { OnboardingScreen } from '@/screens/onboarding/onboarding-screen';
 import { startServices } from '@/services/start';
+import { startInNextTask } from '@/services/start-in-next-task';
 import type { RouteName } from '@/types/navigation';
 
 function OnboardedApp({ opening }: { opening?: RouteName }) {
-  useEffect(() => startServices(), []);
+  useEffect(() => startInNextTask(startServices), []);
   return (
-    <GestureHandlerRootView>
-      <ToastProvider>
-        <RootNavigator opening={opening} />
-      </ToastProvider>
-    </GestureHandlerRootView>
+    <ToastProvider>
+      <RootNavigator opening={opening} />
+    </ToastProvider>
   );
 }
 

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { Deferred } from '@/components/deferred';
 import { TabBar, type Tab } from '@/components/tab-bar';
 import type { TabName, TabParams } from '@/types/navigation';
 import { aboveTabBar } from './slots';
@@ -20,6 +21,10 @@ const icons: Record<BarItem, Tab['icon']> = {
 };
 
 const Tabs = createBottomTabNavigator<TabParams>();
+
+function ActivityBars() {
+  return aboveTabBar.map((Accessory, index) => <Accessory key={index} />);
+}
 
 function Bar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
@@ -42,9 +47,11 @@ function Bar({ state, navigation }: BottomTabBarProps) {
       tabs={tabs}
       current={state.routeNames[state.index] ?? ''}
       onSelect={select}
-      accessory={aboveTabBar.map((Accessory, index) => (
-        <Accessory key={index} />
-      ))}
+      accessory={
+        <Deferred>
+          <ActivityBars />
+        </Deferred>
+      }
     />
   );
 }

@@ -8,11 +8,29 @@ interface Backend extends FirebaseClients {
 }
 
 let connected: Backend | undefined;
+// Firebase can be set up only once, and a reload during development runs `createApp` again.
+let clients: FirebaseClients | undefined;
 
+/** Firebase opens when a client is first read, so saved stations show before its code is evaluated. */
 export function connectBackend(config: AppConfig, adapters: Adapters): void {
-  // Firebase can be set up only once, and a reload during development runs the factory again.
-  const clients = connected ?? adapters.openFirebase(config.firebase);
-  connected = { ...clients, functionsUrl: config.functionsUrl, links: config.links, adapters };
+  const getClients = () => (clients ??= adapters.openFirebase(config.firebase));
+  connected = {
+    functionsUrl: config.functionsUrl,
+    links: config.links,
+    adapters,
+    get auth() {
+      return getClients().auth;
+    },
+    get streamDb() {
+      return getClients().streamDb;
+    },
+    get publicStreamDb() {
+      return getClients().publicStreamDb;
+    },
+    get db() {
+      return getClients().db;
+    },
+  };
 }
 
 /** What `createApp` was given, for services. */

@@ -1,7 +1,7 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
 import { getFirestore } from 'firebase/firestore';
-import * as lite from 'firebase/firestore/lite';
+import { getFirestore as getLiteFirestore } from 'firebase/firestore/lite';
 import type { FirebaseClients } from '@/adapters';
 
 export function createFirebaseClients(
@@ -13,6 +13,9 @@ export function createFirebaseClients(
     auth: initializeAuth(app, { persistence }),
     streamDb: getFirestore(app),
     publicStreamDb: getFirestore(initializeApp(options, 'public')),
-    db: lite.getFirestore(app),
+    // Listeners do not need the lite SDK, so it is evaluated at the first single read or write.
+    get db() {
+      return getLiteFirestore(app);
+    },
   };
 }

@@ -13,6 +13,7 @@ import {
 import { backend } from './backend';
 import { readDoc, readQuery } from './documents';
 import { constraintsOf, recordOf, type QuerySpec } from './query-spec';
+import { startInNextTask } from './start-in-next-task';
 import { watch, type ListenerEvents, type Watcher } from './watch';
 
 // A lost connection raises no error in a listener. It shows only as a change to `fromCache`.
@@ -32,13 +33,16 @@ function observer<Snapshot extends DocumentSnapshot | QuerySnapshot, Data>(
 export function watchDoc<Doc>(
   path: string,
   watcher: Watcher<Doc | null>,
-  db = backend().streamDb,
+  dbName: 'streamDb' | 'publicStreamDb' = 'streamDb',
 ): () => void {
-  const target = doc(db, path);
   const dataOf = (found: DocumentSnapshot) => (found.exists() ? recordOf<Doc>(found) : null);
   return watch(
     {
-      listen: (events) => onSnapshot(target, withMetadata, observer(events, dataOf)),
+      listen: (events) =>
+        startInNextTask(() => {
+          const target = doc(backend()[dbName], path);
+          return onSnapshot(target, withMetadata, observer(events, dataOf));
+        }),
       read: () => readDoc<Doc>(path),
     },
     watcher,
@@ -46,12 +50,15 @@ export function watchDoc<Doc>(
 }
 
 export function watchQuery<Doc>(spec: QuerySpec, watcher: Watcher<Doc[]>): () => void {
-  const constraints = constraintsOf<QueryConstraint>(spec, { where, orderBy, limit });
-  const target = query(collection(backend().streamDb, spec.path), ...constraints);
   const dataOf = (found: QuerySnapshot) => found.docs.map(recordOf<Doc>);
   return watch(
     {
-      listen: (events) => onSnapshot(target, withMetadata, observer(events, dataOf)),
+      listen: (events) =>
+        startInNextTask(() => {
+          const constraints = constraintsOf<QueryConstraint>(spec, { where, orderBy, limit });
+          const target = query(collection(backend().streamDb, spec.path), ...constraints);
+          return onSnapshot(target, withMetadata, observer(events, dataOf));
+        }),
       read: () => readQuery<Doc>(spec),
     },
     watcher,

@@ -4,7 +4,6 @@ import { AppState } from 'react-native';
 import { store } from '@/store';
 import { followUser, refreshRoles } from './auth-state';
 import { backend } from './backend';
-import { followConnection } from './connection';
 import { send } from './requests';
 
 /** Any reply sets the clock, and the list of providers costs the server no reads. */
@@ -14,8 +13,8 @@ function catchUp(): void {
 
 function followReconnections(): () => void {
   return setupListeners(store.dispatch, (dispatch, { onOnline }) => {
-    let wasOnline = store.getState().connection.online;
-    return store.subscribe(() => {
+    let wasOnline = true;
+    function applyConnection() {
       const { online } = store.getState().connection;
       if (online === wasOnline) return;
       wasOnline = online;
@@ -26,13 +25,15 @@ function followReconnections(): () => void {
       if (!online) return;
       dispatch(onOnline());
       catchUp();
-    });
+    }
+    applyConnection();
+    return store.subscribe(applyConnection);
   });
 }
 
-/** Follows the connection, the signed-in user and the server's clock until told to stop. */
+/** Follows reconnections, the signed-in user and the server's clock until told to stop. */
 export function startServices(): () => void {
-  const stops = [followReconnections(), followConnection(), followUser()];
+  const stops = [followReconnections(), followUser()];
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') catchUp();
   });

@@ -1,2 +1,2 @@
-export * from './credentials';
+export { newPassword, typedEmail, typedName, typedPhone } from './credentials';
 export * from './profile';

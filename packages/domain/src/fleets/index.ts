@@ -4,4 +4,4 @@ export * from './limits';
 export * from './model';
 export * from './reports';
 export * from './roster';
-export * from './schemas';
+export { creditPaise, fleetVehicleSchema, limitsSchema, tankCapacityRange } from './schemas';

@@ -1,7 +1,7 @@
 export * from './codes';
 export * from './gst-states';
 export * from './gstin';
-export * from './lines';
+export { typedLine } from './lines';
 export * from './names';
 export * from './numbers';
 export * from './phone';

@@ -1,4 +1,4 @@
-export * from './billing';
+export { typedBilling } from './billing';
 export * from './draft';
 export * from './model';
 export * from './numbers';

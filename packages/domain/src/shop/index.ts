@@ -1,3 +1,3 @@
 export * from './cart';
 export * from './model';
-export * from './schemas';
+export { localText, productDetails, typedAddress } from './schemas';

@@ -1,3 +1,16 @@
 export * from './fault-kinds';
 export * from './help-search';
-export * from './tickets';
+export {
+  likelyCategory,
+  photosOfTicket,
+  summariseTicket,
+  ticketCategories,
+  ticketStatuses,
+  ticketTransitions,
+  typedMessage,
+  type Ticket,
+  type TicketCategory,
+  type TicketMessage,
+  type TicketStatus,
+  type TicketSummary,
+} from './tickets';

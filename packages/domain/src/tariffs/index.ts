@@ -4,6 +4,6 @@ export * from './explain';
 export * from './forecast';
 export * from './model';
 export * from './pick';
-export * from './read';
+export { readTariff } from './read';
 export * from './summary';
 export * from './usage';

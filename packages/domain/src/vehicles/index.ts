@@ -1,5 +1,5 @@
 export * from './fit';
 export * from './model';
 export * from './presets';
-export * from './schema';
-export * from './typed';
+export { LONGEST_VEHICLE_LABEL, vehicleRanges, vehicleSchema } from './schema';
+export { asTyped, typedVehicle, vehicleFigures, type TypedVehicle } from './typed';

@@ -1,3 +1,11 @@
 export * from './occupancy';
 export * from './visits';
-export * from './watches';
+export {
+  getChargerTarget,
+  getTargetFilter,
+  getTargetKey,
+  isTargetAvailable,
+  watchTargetSchema,
+  type StationWatch,
+  type WatchTarget,
+} from './watches';

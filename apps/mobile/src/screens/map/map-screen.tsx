@@ -7,6 +7,7 @@ import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PlatformAnnouncement } from '@/components/announcements';
 import { ChipRow } from '@/components/chips';
+import { Deferred } from '@/components/deferred';
 import { LocateControl } from '@/components/map/locate-control';
 import { StaleBanner } from '@/components/stale-banner';
 import { StatusPill } from '@/components/status-pill';
@@ -117,19 +118,21 @@ export function MapScreen() {
   return (
     <View style={styles.page}>
       <View aria-hidden={listed} style={[styles.map, listed && styles.hidden]}>
-        <MapView
-          label={t('map.label')}
-          scheme={scheme}
-          camera={camera}
-          covered={{ ...covered, bottom: coveredBottom }}
-          markers={markers}
-          clusters={clusters}
-          userPosition={position}
-          onViewport={onViewport}
-          onMarkerPress={open}
-          onClusterPress={zoomInto}
-          onPress={Keyboard.dismiss}
-        />
+        <Deferred>
+          <MapView
+            label={t('map.label')}
+            scheme={scheme}
+            camera={camera}
+            covered={{ ...covered, bottom: coveredBottom }}
+            markers={markers}
+            clusters={clusters}
+            userPosition={position}
+            onViewport={onViewport}
+            onMarkerPress={open}
+            onClusterPress={zoomInto}
+            onPress={Keyboard.dismiss}
+          />
+        </Deferred>
       </View>
       <View
         onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}

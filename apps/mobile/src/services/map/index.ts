@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { backend } from '@/services/backend';
 import { serverNow } from '@/services/connection';
 import { watchDoc } from '@/services/live';
 import { createMapService } from './map-service';
@@ -22,7 +21,7 @@ const shelf: TileShelf = {
 };
 
 export const mapService = createMapService({
-  watch: (path, listener) => watchDoc(path, listener, backend().publicStreamDb),
+  watch: (path, listener) => watchDoc(path, listener, 'publicStreamDb'),
   now: serverNow,
   shelf,
 });

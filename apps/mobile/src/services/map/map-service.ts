@@ -76,7 +76,7 @@ export function createMapService({ watch, now, shelf }: MapSources) {
     return states.includes('stale') ? 'stale' : states.includes('loading') ? 'loading' : 'live';
   }
 
-  function publish(): void {
+  function publish(state = stateOfView()): void {
     clearTimeout(pending);
     pending = undefined;
     if (!view) return;
@@ -87,7 +87,7 @@ export function createMapService({ watch, now, shelf }: MapSources) {
       pins: pinsOf(drawn),
       cells: drawn.flatMap((tile) => tile.cells),
       nearby: pinsOf(plan.all.flatMap((key) => bestKnown(cache, layer, key))),
-      state: stateOfView(),
+      state,
       saved: cache.get(outlineId(layer)) !== undefined,
     };
     listeners.forEach((listener) => listener());
@@ -172,6 +172,20 @@ export function createMapService({ watch, now, shelf }: MapSources) {
     redraw();
   }
 
+  /** At launch: publishes a view's saved tiles, or starts fetching if the layer has none. */
+  function preload(layer: Mode, bounds: Bounds): void {
+    if (view) return;
+    if (cache.get(outlineId(layer))) {
+      view = { layer, bounds };
+      plan = planView(knownOutline(cache, layer), bounds);
+      publish('loading');
+    } else {
+      show(layer, bounds);
+    }
+    // The watches expire unless the map screen takes them over.
+    hide();
+  }
+
   function subscribe(listener: () => void): () => void {
     listeners.add(listener);
     return () => listeners.delete(listener);
@@ -182,6 +196,7 @@ export function createMapService({ watch, now, shelf }: MapSources) {
     restored: cache.restore().then(redraw),
     show,
     hide,
+    preload,
     subscribe,
     current: () => content,
     /** Every station of a layer that is on the phone. */

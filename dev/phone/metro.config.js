@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@urjapath/mobile/metro.shared');
+
+module.exports = createMetroConfig(__dirname);
