@@ -27,7 +27,7 @@ async function serviceRanOut(work: Work, booking: Booking): Promise<unknown> {
   return work.put(bookings, { ...booking, dueAt: null });
 }
 
-async function lapse(work: Work, before: Booking): Promise<unknown> {
+async function reviewAndLapseBooking(work: Work, before: Booking): Promise<unknown> {
   const booking = await saveReview(work, before, await readSite(work, before));
   await excuseIfChargingSeparately(work, booking);
   return lapseBooking(work, await work.need(bookings, booking.id));
@@ -41,7 +41,7 @@ function isMoveOfferDue(booking: Booking, now: Instant): boolean {
 
 export const bookingDeadline = deadline<Booking>(bookings, async (work, booking) => {
   if (booking.servedFrom !== null) return serviceRanOut(work, booking);
-  if (work.now >= lapsesAt(booking)) return lapse(work, booking);
+  if (work.now >= lapsesAt(booking)) return reviewAndLapseBooking(work, booking);
   if (isMoveOfferDue(booking, work.now)) {
     await tellDriver(work, booking, 'booking_move_offer', { closesAt: booking.checkInUntil });
   }

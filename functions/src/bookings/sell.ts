@@ -74,7 +74,7 @@ function getOrderSlot({ slotStart, slotMinutes }: Order, now: Instant): Slot {
 }
 
 /** Whether `order` is the driver's second try at `unpaid`, with changed details. */
-function isRevisionOf(order: Order, unpaid: Booking, now: Instant): boolean {
+function isRevisedOrder(order: Order, unpaid: Booking, now: Instant): boolean {
   return (
     unpaid.stationId === order.stationId &&
     unpaid.type === order.wanted.type &&
@@ -209,7 +209,8 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
     maxUnpaid: bookingPolicy.maxUnpaid,
     prefetch,
     validate,
-    replaces: async ({ id }, work) => isRevisionOf(order, await work.need(bookings, id), work.now),
+    replaces: async ({ id }, work) =>
+      isRevisedOrder(order, await work.need(bookings, id), work.now),
   });
 };
 

@@ -12,7 +12,7 @@ interface Limit {
 
 type StopPlan = Pick<Session, 'stopAt' | 'plannedStopReason' | 'expectedEndAt'>;
 
-function getEarlier(a: Limit, b: Limit): Limit {
+function getEarlierLimit(a: Limit, b: Limit): Limit {
   return b.at < a.at ? b : a;
 }
 
@@ -44,7 +44,7 @@ export function planStop(session: Session, usage: Usage, readingAt: Instant): St
   function findLimit(powerKw: number): Limit {
     const spentAt = whenCostReaches(tariff, usage, powerKw, prepaidPaise, timeZone) ?? Infinity;
     const remainingWh = (target?.energyWh ?? Infinity) - usage.energyWh;
-    return getEarlier(
+    return getEarlierLimit(
       { at: readingAt + calculateDuration(remainingWh, powerKw), reason: 'target_reached' },
       { at: readingAt + spentAt - usage.endAt, reason: 'prepaid_used' },
     );
@@ -56,7 +56,7 @@ export function planStop(session: Session, usage: Usage, readingAt: Instant): St
   const silentAt = getSilentAt({ ...session, readingAt });
   if (silentAt < stop.at) {
     const atMaxPower = findLimit(getMaxKw(session)).at - chargingPolicy.stopLatency;
-    stop = getEarlier(stop, { at: Math.max(silentAt, atMaxPower), reason: 'meter_silent' });
+    stop = getEarlierLimit(stop, { at: Math.max(silentAt, atMaxPower), reason: 'meter_silent' });
   }
 
   const fullAt = readingAt + calculateDuration(estimateRemainingCapacityWh(session), expectedKw);

@@ -1,3 +1,4 @@
+import { getMedian } from '../groups';
 import { fleetPolicy } from '../policy';
 import type { FleetAnomaly } from '../purchases';
 import type { Instant } from '../time';
@@ -46,8 +47,8 @@ export function exceedsCapacity(vehicle: FleetVehicleDetails, delivery: Delivery
 
 function isUnusualMileage(mileage: number, samples: number[]): boolean {
   const { minMileageSamples, mileageTolerance } = fleetPolicy;
-  const median = [...samples].sort((a, b) => a - b)[Math.floor(samples.length / 2)];
-  if (median === undefined || samples.length < minMileageSamples) return false;
+  if (samples.length < minMileageSamples) return false;
+  const median = getMedian(samples);
   return mileage > median * mileageTolerance || mileage < median / mileageTolerance;
 }
 

@@ -19,7 +19,7 @@ import {
 } from '.';
 
 const DATE = '2030-01-07';
-const atHour = (hour: number) => istMidnight(DATE) + hour * HOUR;
+const getInstantAtHour = (hour: number) => istMidnight(DATE) + hour * HOUR;
 
 describe('limits', () => {
   const usage = { id: 'usage', days: { '2030-01-06': 700_00, [DATE]: 300_00 } };
@@ -30,7 +30,11 @@ describe('limits', () => {
   }
 
   function findCode(limits: FleetLimits, order: Partial<CreditOrder> = {}) {
-    const defaults = { kind: 'charge', amountPaise: 200_00, serviceAt: atHour(10) } as const;
+    const defaults = {
+      kind: 'charge',
+      amountPaise: 200_00,
+      serviceAt: getInstantAtHour(10),
+    } as const;
     return findCreditRefusal(createAllowance(limits), { ...defaults, ...order })?.code;
   }
 
@@ -49,7 +53,9 @@ describe('limits', () => {
     [5.99, undefined],
     [6, 'fleet_hours_limit'],
   ])('a night shift at hour %d gives %s', (hour, expected) => {
-    expect(findCode({ hours: { from: 22, to: 6 } }, { serviceAt: atHour(hour) })).toBe(expected);
+    expect(findCode({ hours: { from: 22, to: 6 } }, { serviceAt: getInstantAtHour(hour) })).toBe(
+      expected,
+    );
   });
 
   test('parking is no kind of energy', () => {

@@ -29,7 +29,8 @@ const MAX_LISTED_VEHICLES = 3;
 function InvitationCard({ invitation }: { invitation: FleetInvitation }) {
   const { t } = useTranslation();
   const task = useAction('fleet.respond', { refreshes: ['fleet.myVehicles'] });
-  const respond = (accepts: boolean) => void task.run({ invitationId: invitation.id, accepts });
+  const sendResponse = (accepts: boolean) =>
+    void task.run({ invitationId: invitation.id, accepts });
   return (
     <Card>
       <ItemRow
@@ -47,14 +48,14 @@ function InvitationCard({ invitation }: { invitation: FleetInvitation }) {
           grow
           label={t('fleets.decline')}
           disabled={task.busy}
-          onPress={() => respond(false)}
+          onPress={() => sendResponse(false)}
         />
         <Button
           small
           grow
           label={t('fleets.join')}
           busy={task.busy}
-          onPress={() => respond(true)}
+          onPress={() => sendResponse(true)}
         />
       </Row>
     </Card>
