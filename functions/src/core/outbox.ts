@@ -27,17 +27,21 @@ interface OutboxEntry extends Due {
   createdAt: Instant;
 }
 
-/** The sweep runs each partner's tasks separately, so that one that hangs delays no other. */
-type TaskContext = AttentionFacts & { partnerId?: string };
+type TaskContext = AttentionFacts & {
+  /** The sweep runs each partner's tasks separately, so that one that hangs delays no other. */
+  partnerId?: string;
+  /** A unique id for `finishTask`. By default, a random one. */
+  entryId?: string;
+};
 
 export const outbox = collection<OutboxEntry>('outbox');
 
 /** An effect on the outside: stored with the decision, tried at once, and retried by the sweep. */
 export function task<Payload>(runner: TaskRunner<Payload>) {
   function store(work: Work, payload: Payload, context: TaskContext, attempts: number) {
-    const { partnerId = runner.name, ...about } = context;
+    const { partnerId = runner.name, entryId = newId(), ...about } = context;
     return work.create(outbox, {
-      id: newId(),
+      id: entryId,
       task: runner.name,
       payload,
       about,
@@ -86,7 +90,7 @@ async function attempt(server: Server, runner: TaskRunner, entry: OutboxEntry): 
     server.log.warn('A task failed', { id: entry.id, detail });
     return noteFailure(server, entry, detail);
   }
-  if (outcome === 'done') await finish(server, entry);
+  if (outcome === 'done') await Work.run(server, async (work) => removeEntry(work, entry));
 }
 
 async function noteFailure(server: Server, { id }: OutboxEntry, detail: string): Promise<void> {
@@ -100,11 +104,18 @@ async function noteFailure(server: Server, { id }: OutboxEntry, detail: string):
   });
 }
 
-async function finish(server: Server, entry: OutboxEntry): Promise<void> {
-  await Work.run(server, async (work) => {
-    work.remove(outbox, entry.id);
-    if (entry.failures >= FAILURES_BEFORE_ATTENTION) clearAttention(work, 'task_failing', entry.id);
-  });
+function removeEntry(work: Work, entry: OutboxEntry): void {
+  work.remove(outbox, entry.id);
+  if (entry.failures >= FAILURES_BEFORE_ATTENTION) clearAttention(work, 'task_failing', entry.id);
+}
+
+/** Removes a task that was completed outside the outbox, so that the sweep need not lease it. */
+export async function finishTask(server: Server, entryId: string): Promise<void> {
+  async function removeIfPresent(work: Work): Promise<void> {
+    const entry = await work.get(outbox, entryId);
+    if (entry) removeEntry(work, entry);
+  }
+  await Work.run(server, removeIfPresent, entryId);
 }
 
 function findRunner({ registry }: Server, entry: OutboxEntry): TaskRunner {

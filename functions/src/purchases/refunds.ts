@@ -15,7 +15,7 @@ import { sendAlert, type AlertDraft } from '../alerts/send';
 import { clearAttention, raiseAttention } from '../core/attention';
 import { updateIfUnchanged } from '../core/conditional-update';
 import { newId } from '../core/ids';
-import { task } from '../core/outbox';
+import { finishTask, task } from '../core/outbox';
 import type { Server } from '../core/server';
 import { inTurn } from '../core/turns';
 import { Work } from '../core/work';
@@ -49,7 +49,11 @@ async function send(work: Work, refund: Omit<Refund, 'key' | 'accepted' | 'statu
   const { id, purchaseId, paymentId, operatorId } = refund;
   const key = newId();
   const partnerId = (await work.get(payments, paymentId))?.providerId;
-  followRefund.enqueue(work, { id, key, paymentId }, { purchaseId, operatorId, partnerId });
+  followRefund.enqueue(
+    work,
+    { id, key, paymentId },
+    { purchaseId, operatorId, partnerId, entryId: key },
+  );
   return saveRefund(work, { ...refund, key, accepted: false, status: 'started' });
 }
 
@@ -178,7 +182,9 @@ async function applyRefund(work: Work, asked: Refund, seen: ProviderRefund): Pro
 /** Sends a refund, or asks after one that was sent. True once its present key needs no more looks. */
 export async function checkRefund(server: Server, refund: Refund): Promise<boolean> {
   if (refund.status !== 'started') return true;
-  return syncRefund(server, refund, await payments.read(server.db, refund.paymentId));
+  const isDone = await syncRefund(server, refund, await payments.read(server.db, refund.paymentId));
+  if (isDone) await finishTask(server, refund.key);
+  return isDone;
 }
 
 /** Given the `snapshot` that `refund` came from, it records acceptance without a transaction. */
