@@ -24,6 +24,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
 }));
 
+require('react-native-gesture-handler/jestSetup');
 require('@rnmapbox/maps/setup-jest');
 const { NativeModules } = require('react-native');
 

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastProvider } from '@/components/toast';
 import { useSetting } from '@/hooks/use-setting';
 import { RootNavigator } from '@/navigation/root-navigator';
@@ -10,9 +11,11 @@ import type { RouteName } from '@/types/navigation';
 function OnboardedApp({ opening }: { opening?: RouteName }) {
   useEffect(() => startInNextTask(startServices), []);
   return (
-    <ToastProvider>
-      <RootNavigator opening={opening} />
-    </ToastProvider>
+    <GestureHandlerRootView>
+      <ToastProvider>
+        <RootNavigator opening={opening} />
+      </ToastProvider>
+    </GestureHandlerRootView>
   );
 }
 
