@@ -9,7 +9,7 @@ import { chargerHolds, sessions } from '../charging/records';
 import type { Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import type { Server } from '../core/server';
-import { readPartnerPinsNear } from '../tiles/pins';
+import { readPartnerPinsInStages } from '../tiles/pins';
 import { occupancyListener, readBusyHours } from './history';
 
 async function readExpectedEndAt({ db }: Server, evseKey: string): Promise<Instant | null> {
@@ -25,13 +25,15 @@ async function findNearestMatch(
   station: Station,
   connector: Connector,
 ): Promise<Match | null> {
-  const pins = await readPartnerPinsNear(db, 'electric', station, watchPolicy.nearestMatchKm);
-  const matches = matchPins(pins, getTargetFilter(getChargerTarget(connector)), clock.now());
-  return (
-    matches.find(
+  const filter = getTargetFilter(getChargerTarget(connector));
+  const stages = readPartnerPinsInStages(db, 'electric', station, watchPolicy.nearestMatchKm);
+  for await (const pins of stages) {
+    const match = matchPins(pins, filter, clock.now()).find(
       ({ pin, standing }) => pin.id !== station.id && standing.isUsable && standing.price,
-    ) ?? null
-  );
+    );
+    if (match) return match;
+  }
+  return null;
 }
 
 const handlers: Handlers<'station.outlook'> = {

@@ -14,6 +14,9 @@ import {
 import type { Firestore } from 'firebase-admin/firestore';
 import { tiles } from './records';
 
+/** Four tiles meet at a corner. */
+const FIRST_STAGE_TILE_COUNT = 4;
+
 async function readOutline(db: Firestore, layer: Mode) {
   return decodeOutline((await tiles.read(db, outlineId(layer)))?.content);
 }
@@ -47,21 +50,26 @@ export async function pinsNear(
   return selectWithin(await readPins(db, layer, keys), from, radiusKm);
 }
 
-/** Like `pinsNear`, but it spends no read on a tile that holds only listed stations. */
-export async function readPartnerPinsNear(
+/**
+ * Yields the partner pins of the closest tiles, and then of all tiles in reach, nearest first. It
+ * reads each tile once, and never one that holds only listed stations.
+ */
+export async function* readPartnerPinsInStages(
   db: Firestore,
   layer: Mode,
   from: Position,
   radiusKm: number,
-): Promise<Pin[]> {
+): AsyncGenerator<Pin[]> {
   const outline = new Map(
     [...(await readOutline(db, layer))].filter(([, type]) => type !== 'leaf'),
   );
-  const keys = nearestLeaves(outline, from, mapPolicy.partnerTiles, radiusKm);
-  const pins = await readPins(db, layer, keys);
-  return selectWithin(
-    pins.filter((pin) => !pin.listed),
-    from,
-    radiusKm,
-  );
+  const readKeys: TileKey[] = [];
+  const pins: Pin[] = [];
+  for (const maxTiles of [FIRST_STAGE_TILE_COUNT, mapPolicy.partnerTiles]) {
+    const keys = nearestLeaves(outline, from, maxTiles, radiusKm);
+    const unreadKeys = keys.filter((key) => !readKeys.includes(key));
+    readKeys.push(...unreadKeys);
+    pins.push(...(await readPins(db, layer, unreadKeys)).filter((pin) => !pin.listed));
+    yield selectWithin(pins, from, radiusKm);
+  }
 }
