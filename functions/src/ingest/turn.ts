@@ -3,7 +3,7 @@ import { ingestPolicy, networkPolicy } from '@urjapath/domain/policy';
 import { SECOND } from '@urjapath/domain/time';
 import { describeError, type Server } from '../core/server';
 import { openClient, type Client } from '../networks/client';
-import { noteHealth, noteSuccess } from '../networks/health';
+import { noteHealth, recordSuccess } from '../networks/health';
 import { firstPage } from '../networks/paging';
 import type { Catalogue } from './catalogue';
 import { openInventory, type Inventory } from './inventory';
@@ -69,7 +69,7 @@ export async function takeTurn<Content extends object, Doc extends SourceRecord>
   if (report.outcome !== 'paused') {
     conclude(sync, report);
     if (client && report.error === null)
-      await noteSuccess(server, client.network, catalogue.module);
+      await recordSuccess(server, client.network, catalogue.module);
     else await noteHealth(server, networkId, catalogue.module, report.error);
   } else {
     sync.dueAt = Math.min(sync.dueAt, now);

@@ -6,7 +6,7 @@ import { arrivalOf } from './arrival';
 import { takeBooking } from './bookings';
 import { takeCdr } from './cdrs';
 import { createClient, type Client } from './client';
-import { noteHealth, noteSuccess } from './health';
+import { noteHealth, recordSuccess } from './health';
 import { fetchPage, firstPage, type PageCursor } from './paging';
 import { connectedNetworks, type Network } from './records';
 import { takePulledSession } from './sessions';
@@ -65,7 +65,7 @@ async function catchUpWith(server: Server, network: Network, jobHasTime: () => b
     if (!network.modules.includes(module)) continue;
     try {
       if (!(await pull(server, client, module, hasTime))) finished = false;
-      await noteSuccess(server, network, module);
+      await recordSuccess(server, network, module);
     } catch (error) {
       await noteHealth(server, network.id, module, error);
     }

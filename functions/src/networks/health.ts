@@ -11,7 +11,11 @@ export function clearFailing(work: Work, networkId: string, module: Module): voi
 }
 
 /** Like `noteHealth` for a success, without a read if `network` was already healthy. */
-export async function noteSuccess(server: Server, network: Network, module: Module): Promise<void> {
+export async function recordSuccess(
+  server: Server,
+  network: Network,
+  module: Module,
+): Promise<void> {
   if (network.health[module]?.error !== null) return noteHealth(server, network.id, module, null);
   const health: Health = { okAt: server.clock.now(), failingSince: null, error: null };
   await networks.in(server.db).doc(network.id).update(`health.${module}`, health);

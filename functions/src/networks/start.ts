@@ -1,4 +1,4 @@
-import { startFailureOf } from '@urjapath/domain/ocpi';
+import { getStartFailure } from '@urjapath/domain/ocpi';
 import { newId } from '../core/ids';
 import { task } from '../core/outbox';
 import { Work } from '../core/work';
@@ -12,7 +12,7 @@ export async function takeStartResult(
   command: CommandRef,
   { result, message }: CommandReply,
 ) {
-  const failure = startFailureOf(result, message);
+  const failure = getStartFailure(result, message);
   if (!failure) return;
   const token = await work.need(chargeTokens, command.tokenId);
   const { start, session, purchaseId } = token;

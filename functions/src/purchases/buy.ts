@@ -2,7 +2,7 @@ import { Refusal } from '@urjapath/domain/errors';
 import { emptyBill } from '@urjapath/domain/money';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { ProductName, Purchase, Resource } from '@urjapath/domain/purchases';
-import { asksManager, type PayChoice } from '@urjapath/domain/requests';
+import { isManagerFunded, type PayChoice } from '@urjapath/domain/requests';
 import type { Call } from '../core/call';
 import type { Caller } from '../core/caller';
 import { digest, newId, newReadableCode } from '../core/ids';
@@ -121,7 +121,7 @@ export async function buy(
     }
     const dueAt = Math.min(...[opened, ...replaced].map((each) => each.dueAt ?? Infinity));
     const purchase = await work.patch(purchases, id, { fingerprint, dueAt });
-    if (!asksManager(pay)) {
+    if (!isManagerFunded(pay)) {
       await tryHold(work, purchase, resources, dueAt - paymentPolicy.unpaidWindow);
     }
     await indexUnpaid(work, purchase);

@@ -3,7 +3,7 @@ import { invoicePolicy } from '@urjapath/domain/policy';
 import type { spendingRequests } from '@urjapath/domain/requests';
 import type { Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
-import { monthsOf } from './months';
+import { getSpendingMonths } from './months';
 
 const handlers: Handlers<keyof typeof spendingRequests> = {
   'fleet.months'({ server, caller }, { until }) {
@@ -11,7 +11,7 @@ const handlers: Handlers<keyof typeof spendingRequests> = {
     return Promise.all(
       Array.from({ length }, async (_, index) => {
         const id = addMonths(until, index + 1 - length);
-        const month = await monthsOf(caller.userId).read(server.db, id);
+        const month = await getSpendingMonths(caller.userId).read(server.db, id);
         // A vehicle whose orders have all been moved to another is left with a row of zeros.
         const rows = Object.entries(month?.vehicles ?? {}).filter(
           ([, { orders, spentPaise }]) => orders !== 0 || spentPaise !== 0,

@@ -12,14 +12,15 @@ import type { Work } from '../core/work';
 /** No vehicle's id can be this. */
 const NO_VEHICLE = '-';
 
-export const monthsOf = (userId: string) => collection<MonthSpending>(`users/${userId}/months`);
+export const getSpendingMonths = (userId: string) =>
+  collection<MonthSpending>(`users/${userId}/months`);
 
 function addSpending(work: Work, invoice: StoredInvoice, sign: 1 | -1): void {
   const { userId, issuedAt } = invoice;
   const vehicle = getSpendingVehicle(invoice);
   const { spentPaise, gstPaise, energyWh, orders } = spendingOf(invoice);
   if (!userId || spentPaise === 0) return;
-  work.merge(monthsOf(userId), monthOf(issuedAt), {
+  work.merge(getSpendingMonths(userId), monthOf(issuedAt), {
     vehicles: {
       [vehicle?.id ?? NO_VEHICLE]: {
         vehicle,

@@ -1,5 +1,5 @@
 import { groupBy } from '@urjapath/domain/groups';
-import { entryOf, type EntryChange } from '@urjapath/domain/search';
+import { getSearchEntry, type EntryChange } from '@urjapath/domain/search';
 import { decodeTile, pathOf, type PinEdit } from '@urjapath/domain/tiles';
 import { isDeepStrictEqual } from 'node:util';
 
@@ -12,9 +12,9 @@ export function siteChanges(contents: string[], edits: PinEdit[]): EntryChange[]
   const before = groupBy(pins, ({ id }) => id);
   return edits.flatMap(({ id, path, pin }) => {
     const old = before.get(id)?.find((each) => pathOf(each) === path);
-    if (!pin) return old ? { entry: entryOf(old), gone: true } : [];
-    return old && isDeepStrictEqual(entryOf(old), entryOf(pin))
+    if (!pin) return old ? { entry: getSearchEntry(old), gone: true } : [];
+    return old && isDeepStrictEqual(getSearchEntry(old), getSearchEntry(pin))
       ? []
-      : { entry: entryOf(pin), gone: false };
+      : { entry: getSearchEntry(pin), gone: false };
   });
 }

@@ -2,7 +2,7 @@
 export { searchPlaces } from '@urjapath/domain/places';
 export {
   buildShard,
-  entryOf,
+  getSearchEntry,
   parseQuery,
   rankAreas,
   shouldStationsLead,

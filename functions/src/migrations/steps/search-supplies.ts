@@ -1,4 +1,4 @@
-import { buildShard, entryOf } from '@urjapath/domain/search';
+import { buildShard, getSearchEntry } from '@urjapath/domain/search';
 import { modeOf } from '@urjapath/domain/stations';
 import { newId } from '../../core/ids';
 import { packShard, searchIndexes, searchShards, unpackShard } from '../../search/records';
@@ -18,7 +18,7 @@ export const addSearchSupplies: MigrationStep<{ id: string; content: Uint8Array 
     const pins = new Map((await layerPins(work.server.db, mode)).map((pin) => [pin.id, pin]));
     const updated = entries.map((entry) => {
       const pin = pins.get(entry.id);
-      return { ...entry, supplies: pin ? entryOf(pin).supplies : [] };
+      return { ...entry, supplies: pin ? getSearchEntry(pin).supplies : [] };
     });
     work.put(searchShards, { id, content: packShard(buildShard(updated)) });
     work.merge(searchIndexes, mode, { versions: { [id]: newId() } });

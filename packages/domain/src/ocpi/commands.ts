@@ -13,7 +13,7 @@ const NOT_PLUGGED_IN =
   /not.plugged|unplugged|\bno.(ev|vehicle|car|cable)\b|\b(ev|vehicle|car|cable|gun).(is.)?(not.|dis)connected/i;
 
 /** Why a start failed, from its CommandResponse or CommandResult. Null when it was accepted. */
-export function startFailureOf(result: string, message?: unknown): SessionFailure | null {
+export function getStartFailure(result: string, message?: unknown): SessionFailure | null {
   if (result === 'ACCEPTED') return null;
   const texts = [message].flat().map((entry) => readText(readFields(entry).text ?? entry, 512));
   if (texts.some((text) => text && NOT_PLUGGED_IN.test(text))) return 'not_plugged_in';

@@ -34,7 +34,7 @@ export function isFleetChoice(pay: PayChoice): pay is FleetChoice {
   return 'fleetId' in pay;
 }
 
-export function asksManager(pay: PayChoice): boolean {
+export function isManagerFunded(pay: PayChoice): boolean {
   return isFleetChoice(pay) && pay.source === 'manager';
 }
 

@@ -12,7 +12,7 @@ export type StationEntry = Pick<
   'id' | 'kind' | 'listed' | 'name' | 'operatorName' | 'address' | 'lat' | 'lng'
 > & { supplies: Supply[] };
 
-export function entryOf(pin: Pin): StationEntry {
+export function getSearchEntry(pin: Pin): StationEntry {
   const { id, kind, listed, name, operatorName, address, lat, lng } = pin;
   const supplies = new Set<Supply>([
     ...pin.chargers.flatMap(({ guns }) => guns.map(({ plug }) => plug)),

@@ -46,7 +46,7 @@ function useSavedMatches(typed: string, mode: Mode, { lat, lng }: Position): Fou
       finder && searching
         ? new finder.StationIndex().load(
             mode,
-            finder.buildShard(savedPins(mode).map(finder.entryOf)),
+            finder.buildShard(savedPins(mode).map(finder.getSearchEntry)),
           )
         : null,
     [finder, searching, savedPins, mode],

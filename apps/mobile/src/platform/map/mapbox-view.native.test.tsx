@@ -48,12 +48,10 @@ it('reports the view once the camera rests, without waiting for the base map', a
   show({ onViewport });
   const properties = { center: [77.2, 28.6], bounds: { sw: [77, 28], ne: [78, 29] } };
   for (const zoom of [9, 10]) {
-    screen
-      .UNSAFE_getByType(MapView)
-      .props.onCameraChanged({
-        properties: { ...properties, zoom },
-        gestures: { isGestureActive: true },
-      });
+    screen.UNSAFE_getByType(MapView).props.onCameraChanged({
+      properties: { ...properties, zoom },
+      gestures: { isGestureActive: true },
+    });
   }
   const bounds = { south: 28, west: 77, north: 29, east: 78 };
   await waitFor(

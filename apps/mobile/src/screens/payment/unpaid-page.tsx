@@ -31,7 +31,7 @@ const marks = {
 } as const;
 
 /** A payment is called failed only when the server has just said so. */
-function stageOf({ payment, funding }: Purchase, unreachable: boolean): keyof typeof marks {
+function getStage({ payment, funding }: Purchase, unreachable: boolean): keyof typeof marks {
   if (funding) return 'asked';
   if (unreachable || payment?.status === 'pending') return 'checking';
   if (payment?.status === 'failed') return 'failed';
@@ -59,7 +59,7 @@ export function UnpaidPage({
   const [givenUpOn, giveUpOn] = useState<string | null | undefined>(null);
 
   const { id: purchaseId, payment, quote } = purchase;
-  const stage = stageOf(purchase, unreachable);
+  const stage = getStage(purchase, unreachable);
   const isWaiting = stage === 'waiting' || stage === 'asked';
   const choosing = isWaiting ? givenUpOn === payment?.id : stage !== 'checking';
   useEffect(() => {
