@@ -9,7 +9,7 @@ import type { Paise } from '@urjapath/domain/money';
 import type { LedgerEntry } from '@urjapath/domain/purchases';
 import { operatorAccounts, payouts, statementEntries, type PlatformBooks } from '../books/records';
 import { ledger } from '../purchases/records';
-import { sumAmounts, type Discrepancy } from './discrepancy';
+import { sumAmounts } from './discrepancy';
 import { reportMismatches } from './ledger';
 import type { Snapshot } from './snapshot';
 

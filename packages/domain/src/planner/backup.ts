@@ -25,7 +25,7 @@ export function backupFor(
   passed: Passed[],
   petrolKm: number,
 ): Backup | null {
-  const { map, graph, pace, battery, trip } = course;
+  const { map, graph, pace, battery } = course;
   const rangeKm = battery.rangeAt(stop.arrivePercent);
   const reachKm = Math.max(0, rangeKm + petrolKm - battery.rangeAt(tripPolicy.backupPercent));
   const neededKm = battery.rangeAt(stop.leavePercent) - rangeKm;
