@@ -107,7 +107,7 @@ test(
       await expect(listed(page).first()).toContainText(plaza.stationName);
       await checkpoint(page, 'station list');
       await page.getByRole('radio', { name: 'Cheapest' }).click();
-      await expect(listed(page).first()).toContainText(/Lalbagh Visitor Parking.*No charge/);
+      await expect(listed(page).first()).toContainText(/Lalbagh Visitor Parking.*No cost/);
       await button(page, 'Filters').click();
       await chip(page, 'CCS2').click();
       await chip(page, '60 kW or more').click();

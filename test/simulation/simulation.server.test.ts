@@ -5,7 +5,7 @@ import { MINUTE } from '@urjapath/domain/time';
 import { products } from '@urjapath/functions/products';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { plantDoubleRefund, plantLostWebhook } from '../support/planted-faults';
-import { deliverGoods, stockProduct } from '../support/shop';
+import { stockProduct } from '../support/shop';
 import { startWorld, type World } from '../support/world';
 import { faultPeriods } from './fault-injector';
 import { formatFailure, type SimulationReport } from './report';
@@ -95,13 +95,11 @@ describe('a short simulation', () => {
     expect(discrepancies).toMatchObject([{ kind: 'points_mismatch', path: `users/${userId}` }]);
   });
 
-  test('catches a planted double refund', async () => {
-    const purchase = await world.pay(await orderGoods());
-    const admin = await world.staff('admin');
-    await deliverGoods(admin, purchase.id);
-    const refund = { purchaseId: purchase.id, amountPaise: 10_00 };
-    await admin.call('staff.order.refund', { ...refund, reason: 'Goodwill' });
+  test('catches a planted double refund at a provider that lists its refunds', async () => {
+    const purchase = await completeWalkUpCharge();
     await world.settle();
+    const { refundedPaise } = await world.read(`purchases/${purchase.id}`);
+    const refund = { purchaseId: purchase.id, amountPaise: refundedPaise };
 
     restoreProvidersAfterTest();
     plantDoubleRefund(world, purchase);
