@@ -50,10 +50,10 @@ const endRide: Handlers['ride.end'] = async (call, { purchaseId }) => {
     if (!to) return noteLockFailure(work, ride, work.now);
     const command = { awaited: 'locking', command: true } as const;
     const lockFailedAt = isSameHub(ride, to) ? ride.lockFailedAt : null;
-    const question = prepareLockQuestion(work, { ...ride, to, lockFailedAt }, command);
+    const lockQuery = prepareLockQuestion(work, { ...ride, to, lockFailedAt }, command);
     work.afterCommit(async () => {
       try {
-        updated = await sendLockQuestion(server, { ...question, paymentId: payment?.id });
+        updated = await sendLockQuestion(server, { ...lockQuery, paymentId: payment?.id });
       } catch (error) {
         // The ride's deadline polls the lock, so the request has still succeeded.
         server.log.warn('A lock report was not applied', { detail: describeError(error) });

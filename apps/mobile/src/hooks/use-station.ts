@@ -34,11 +34,16 @@ import { useOperator } from './use-operator';
 
 const kept = { keep: 'public' } as const;
 
-/** Unless `isLive`, the map may hold a newer status than `facts`, and that one is shown. */
-function describe(facts: StationFacts, isLive: boolean, mapFilter: StationFilter, now: Instant) {
-  const { station, connectors, tariffs } = facts;
+/** Unless `isLive`, the map may hold a newer status than `stationDetails`, and that one is shown. */
+function describe(
+  stationDetails: StationFacts,
+  isLive: boolean,
+  mapFilter: StationFilter,
+  now: Instant,
+) {
+  const { station, connectors, tariffs } = stationDetails;
   const { preferredFit } = mapFilter;
-  const detailPin = pinOf(facts, now);
+  const detailPin = pinOf(stationDetails, now);
   const tilePin = isLive
     ? undefined
     : mapService.knownPins(modeOf(station.kind)).find(({ id }) => id === station.id);
@@ -101,7 +106,7 @@ export function useStation(stationId: string) {
   const operator = useOperator(partnered && partnered.operatorId);
   const { filter } = useMapFilter(modeOf(station?.kind ?? 'charging'));
 
-  const facts = useMemo((): StationFacts | null | undefined => {
+  const stationDetails = useMemo((): StationFacts | null | undefined => {
     if (!station) return station;
     // A price that has not arrived must not read as "Price unavailable".
     if ((wired && !connectors.data) || (priced && !tariffs.data)) return undefined;
@@ -110,13 +115,16 @@ export function useStation(stationId: string) {
   const isLive = found.fresh && (!wired || connectors.fresh);
   const data = useMemo(
     (): StationDetails | null | undefined =>
-      facts && { ...describe(facts, isLive, filter, now), operator: operator.data ?? null },
-    [facts, isLive, operator.data, filter, now],
+      stationDetails && {
+        ...describe(stationDetails, isLive, filter, now),
+        operator: operator.data ?? null,
+      },
+    [stationDetails, isLive, operator.data, filter, now],
   );
 
   useEffect(() => {
-    if (facts && isLive) dispatch(detailPinReceived(pinOf(facts, serverNow())));
-  }, [dispatch, facts, isLive]);
+    if (stationDetails && isLive) dispatch(detailPinReceived(pinOf(stationDetails, serverNow())));
+  }, [dispatch, stationDetails, isLive]);
 
   const parts = [found, connectors, tariffs];
   return {

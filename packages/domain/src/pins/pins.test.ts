@@ -17,11 +17,14 @@ import { listedFacts, stationFacts } from '../../../../test/support/stations';
 const TEN_AM = Date.parse('2030-01-07T10:00:00+05:30');
 
 /** As the phone gets it: through a tile. */
-const stored = (facts: StationFacts) =>
-  readPin(JSON.parse(JSON.stringify(pinRow(pinOf(facts, TEN_AM)))));
+const stored = (stationDetails: StationFacts) =>
+  readPin(JSON.parse(JSON.stringify(pinRow(pinOf(stationDetails, TEN_AM)))));
 
-const standing = (facts: StationFacts, filter: Partial<StationFilter> = {}, now = TEN_AM) =>
-  matchPins([stored(facts)], { ...noFilter, ...filter }, now)[0]?.standing;
+const standing = (
+  stationDetails: StationFacts,
+  filter: Partial<StationFilter> = {},
+  now = TEN_AM,
+) => matchPins([stored(stationDetails)], { ...noFilter, ...filter }, now)[0]?.standing;
 
 const daytime = {
   weekly: [1, 2, 3, 4, 5].map((day) => ({ day, opens: 8 * 60, closes: 17 * 60 })),
@@ -46,43 +49,46 @@ const pack = { packType: '48V', pricePaise: 90_00, ready: 2, held: 1 };
 
 describe('a station under a filter', () => {
   it('is listed as busy when its 60 kW gun is busy and only a 7 kW socket is free', () => {
-    const facts = stationFacts({}, [
+    const stationDetails = stationFacts({}, [
       { status: 'charging' },
       { standard: 'type2', powerKw: 7, tariffIds: ['cheap'] },
     ]);
-    expect(standing(facts)).toMatchObject({ status: 'available', price: { paise: 11_80 } });
-    expect(standing(facts, { minPowerKw: 60 })).toMatchObject({
+    expect(standing(stationDetails)).toMatchObject({
+      status: 'available',
+      price: { paise: 11_80 },
+    });
+    expect(standing(stationDetails, { minPowerKw: 60 })).toMatchObject({
       status: 'busy',
       price: { paise: 23_60 },
     });
-    expect(standing(facts, { minPowerKw: 60, freeNow: true })).toBeUndefined();
-    expect(standing(facts, { minPowerKw: 60, plugs: ['type2'] })).toBeUndefined();
+    expect(standing(stationDetails, { minPowerKw: 60, freeNow: true })).toBeUndefined();
+    expect(standing(stationDetails, { minPowerKw: 60, plugs: ['type2'] })).toBeUndefined();
   });
 
   it('counts availability per EVSE', () => {
-    const facts = stationFacts({}, [
+    const stationDetails = stationFacts({}, [
       { evseKey: 'a' },
       { evseKey: 'a' },
       { evseKey: 'b', status: 'charging' },
       { evseKey: 'b', standard: 'chademo' },
     ]);
-    expect(standing(facts)?.chargers).toEqual({ free: 1, total: 2 });
-    expect(standing(facts, { plugs: ['chademo'] })?.status).toBe('busy');
+    expect(standing(stationDetails)?.chargers).toEqual({ free: 1, total: 2 });
+    expect(standing(stationDetails, { plugs: ['chademo'] })?.status).toBe('busy');
   });
 
   it('has an unknown status, and cannot be booked, when listed or unseen', () => {
     expect(standing(stationFacts(), { bookable: true })).toBeDefined();
-    for (const facts of [listedFacts({}), stationFacts({ unseen: true })]) {
-      expect(standing(facts, { plugs: ['ccs2'] })?.status).toBe('unknown');
-      expect(standing(facts, { bookable: true })).toBeUndefined();
+    for (const stationDetails of [listedFacts({}), stationFacts({ unseen: true })]) {
+      expect(standing(stationDetails, { plugs: ['ccs2'] })?.status).toBe('unknown');
+      expect(standing(stationDetails, { bookable: true })).toBeUndefined();
     }
   });
 
   it('is closed outside its hours, whatever its chargers say', () => {
-    const facts = stationFacts({ hours: daytime });
-    expect(standing(facts, { openNow: true })?.status).toBe('available');
-    expect(standing(facts, {}, TEN_AM + 8 * HOUR)?.status).toBe('closed');
-    expect(standing(facts, { openNow: true }, TEN_AM + DAY)).toBeUndefined();
+    const stationDetails = stationFacts({ hours: daytime });
+    expect(standing(stationDetails, { openNow: true })?.status).toBe('available');
+    expect(standing(stationDetails, {}, TEN_AM + 8 * HOUR)?.status).toBe('closed');
+    expect(standing(stationDetails, { openNow: true }, TEN_AM + DAY)).toBeUndefined();
     expect(standing(stationFacts(), { openNow: true })).toBeUndefined();
   });
 
@@ -97,24 +103,27 @@ describe('a station under a filter', () => {
       conditions: [{ kind: 'time_of_day' as const, from: 22 * 60, until: 6 * 60 }],
     };
     const tariff = simpleTariff('standard', 20);
-    const facts = { ...stationFacts(), tariffs: [{ ...tariff, rates: [night, ...tariff.rates] }] };
+    const stationDetails = {
+      ...stationFacts(),
+      tariffs: [{ ...tariff, rates: [night, ...tariff.rates] }],
+    };
     const prices = [0, 13, 19, 21].map(
-      (hours) => standing(facts, {}, TEN_AM + hours * HOUR)?.price?.paise,
+      (hours) => standing(stationDetails, {}, TEN_AM + hours * HOUR)?.price?.paise,
     );
     expect(prices).toEqual([23_60, 11_80, 11_80, 23_60]);
   });
 
   it('takes the status and price of the wanted fuel', () => {
-    const facts = stationFacts({ kind: 'fuel', fuels: [petrol, cng] }, []);
-    expect(standing(facts)).toMatchObject({
+    const stationDetails = stationFacts({ kind: 'fuel', fuels: [petrol, cng] }, []);
+    expect(standing(stationDetails)).toMatchObject({
       status: 'available',
       price: { paise: 102_86, per: 'litre' },
     });
-    expect(standing(facts, { fuels: ['cng'] })).toMatchObject({
+    expect(standing(stationDetails, { fuels: ['cng'] })).toMatchObject({
       status: 'offline',
       price: { per: 'kg' },
     });
-    expect(standing(facts, { fuels: ['h2'] })).toBeUndefined();
+    expect(standing(stationDetails, { fuels: ['h2'] })).toBeUndefined();
   });
 
   it('fits a vehicle by its plugs or its pack, and does not count held packs', () => {
@@ -128,14 +137,14 @@ describe('a station under a filter', () => {
 });
 
 it('stores a pin without loss', () => {
-  const facts = stationFacts({
+  const stationDetails = stationFacts({
     name: 'सिटी "हब"',
     hours: daytime,
     fuels: [cng],
     packs: [pack],
     reliabilityScore: 0,
   });
-  expect(stored(facts)).toEqual(pinOf(facts, TEN_AM));
+  expect(stored(stationDetails)).toEqual(pinOf(stationDetails, TEN_AM));
 });
 
 it('sorts stations with no price or score last', () => {
@@ -191,8 +200,8 @@ describe('the featured offers', () => {
   });
 
   it("have the price of the gun that fits the driver's vehicle", () => {
-    const facts = stationFacts({}, [{}, slowGun]);
-    expect(standing(facts, { preferredFit: ccs2Car })?.price?.paise).toBe(23_60);
+    const stationDetails = stationFacts({}, [{}, slowGun]);
+    expect(standing(stationDetails, { preferredFit: ccs2Car })?.price?.paise).toBe(23_60);
   });
 
   it('have the CNG price for a CNG vehicle', () => {
@@ -202,16 +211,16 @@ describe('the featured offers', () => {
 
 describe('usability', () => {
   it('is false when the only free gun does not fit', () => {
-    const facts = stationFacts({}, [{ status: 'charging' }, slowGun]);
-    expect(standing(facts, { preferredFit: ccs2Car })).toMatchObject({
+    const stationDetails = stationFacts({}, [{ status: 'charging' }, slowGun]);
+    expect(standing(stationDetails, { preferredFit: ccs2Car })).toMatchObject({
       status: 'available',
       isUsable: false,
     });
   });
 
   it('is false for a free gun that we cannot start', () => {
-    const facts = stationFacts({}, [{ startBlocker: 'charger_needs_card' }]);
-    expect(standing(facts)).toMatchObject({
+    const stationDetails = stationFacts({}, [{ startBlocker: 'charger_needs_card' }]);
+    expect(standing(stationDetails)).toMatchObject({
       status: 'unknown',
       isUsable: false,
       guns: [{ isUnstartable: true }],
@@ -243,8 +252,8 @@ describe('queue reports', () => {
   });
 
   it("never give a CNG driver the petrol pump's queue", () => {
-    const facts = createPump({ fuelReports: { petrol: { queue: createReport(0) } } });
-    expect(standing(facts, { preferredFit: cngCar })?.reports).toBeNull();
+    const stationDetails = createPump({ fuelReports: { petrol: { queue: createReport(0) } } });
+    expect(standing(stationDetails, { preferredFit: cngCar })?.reports).toBeNull();
   });
 
   it('are hidden once the fuel is out of stock', () => {
@@ -272,13 +281,13 @@ describe('queue reports', () => {
 });
 
 it("filters by the feed's, the staff's and drivers' amenities together", () => {
-  const facts = stationFacts({
+  const stationDetails = stationFacts({
     amenities: ['food'],
     addedAmenities: ['restroom'],
     taggedAmenities: ['lighting'],
   });
-  expect(standing(facts, { amenities: ['food', 'restroom', 'lighting'] })).toBeDefined();
-  expect(standing(facts, { amenities: ['food', 'easy_access'] })).toBeUndefined();
+  expect(standing(stationDetails, { amenities: ['food', 'restroom', 'lighting'] })).toBeDefined();
+  expect(standing(stationDetails, { amenities: ['food', 'easy_access'] })).toBeUndefined();
 });
 
 describe("a station's tile pin and its saved details", () => {

@@ -96,11 +96,11 @@ export function getFinalCost(label: Label): number {
  */
 export function covers(a: Label, b: Label, slackMinutes: number, slackKm: number): boolean {
   if (mostRange(a) + slackKm < mostRange(b)) return false;
-  const least = leastToLeave(b);
-  if (excess(a, b, least) > slackMinutes || excess(a, b, b.visit.mostKm) > slackMinutes)
+  const minDepartureKm = leastToLeave(b);
+  if (excess(a, b, minDepartureKm) > slackMinutes || excess(a, b, b.visit.mostKm) > slackMinutes)
     return false;
   for (const { kneeKm } of b.visit.costCurve) {
-    if (kneeKm > least && kneeKm < b.visit.mostKm && excess(a, b, kneeKm) > slackMinutes)
+    if (kneeKm > minDepartureKm && kneeKm < b.visit.mostKm && excess(a, b, kneeKm) > slackMinutes)
       return false;
   }
   return true;
@@ -121,17 +121,18 @@ const getFixedMinutes = ({ visit, minutes, breakCount }: Label) =>
  */
 function amountsToTry(label: Label, { windows }: Candidate): number[] {
   const { timeCurve, mostKm, reserves } = label.visit;
-  const least = leastToLeave(label, reserves.stop.minKm);
-  if (least > mostKm) return [];
-  const amounts = [least];
-  if (least === mostKm) return amounts;
-  for (const { kneeKm } of timeCurve) if (kneeKm > least && kneeKm < mostKm) amounts.push(kneeKm);
+  const minDepartureKm = leastToLeave(label, reserves.stop.minKm);
+  if (minDepartureKm > mostKm) return [];
+  const amounts = [minDepartureKm];
+  if (minDepartureKm === mostKm) return amounts;
+  for (const { kneeKm } of timeCurve)
+    if (kneeKm > minDepartureKm && kneeKm < mostKm) amounts.push(kneeKm);
   amounts.push(mostKm);
   if (windows === ALWAYS_OPEN) return amounts;
   for (const { opens } of windows) {
     const km = rangeAfter(timeCurve, opens - getFixedMinutes(label));
     if (km >= mostKm) break;
-    if (km > least) amounts.push(km);
+    if (km > minDepartureKm) amounts.push(km);
   }
   return amounts;
 }
