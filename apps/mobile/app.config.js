@@ -13,8 +13,13 @@ const languages = readdirSync(localesDirectory)
   .filter((file) => file.endsWith('.json'))
   .map((file) => path.basename(file, '.json'));
 
+const getLocalePath = (language) => path.join(localesDirectory, `${language}.json`);
+
+// Android compresses assets but not bytecode. English, the fallback, is in the bytecode.
+const translationPaths = languages.filter((language) => language !== 'en').map(getLocalePath);
+
 function readPermissionPrompts(language) {
-  return require(path.join(localesDirectory, `${language}.json`)).device.permissions;
+  return require(getLocalePath(language)).device.permissions;
 }
 
 /** Builds a language's InfoPlist.strings. Android takes no prompt text from the app. */
@@ -81,6 +86,7 @@ module.exports = {
       },
     ],
     ['expo-image-picker', { photosPermission: defaultPrompts.photos, microphonePermission: false }],
+    ['expo-asset', { assets: translationPaths }],
     ['expo-localization', { supportedLocales: languages, supportsRTL: false }],
     [
       'expo-location',

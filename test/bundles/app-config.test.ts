@@ -1,3 +1,4 @@
+import { basename } from 'node:path';
 import { languages } from '@urjapath/domain/languages';
 import { expect, test } from 'vitest';
 import { runExpo } from './expo-cli';
@@ -44,6 +45,12 @@ test('the Android manifest requests only the expected permissions', () => {
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
+});
+
+test('every translation is embedded as an asset', () => {
+  const [, { assets }] = config.plugins.find(([name]: any) => name === 'expo-asset');
+  const expected = languages.filter((code) => code !== 'en').map((code) => `${code}.json`);
+  expect(assets.map((path: string) => basename(path)).sort()).toEqual(expected.sort());
 });
 
 test('Info.plist has only the expected permission prompts', () => {

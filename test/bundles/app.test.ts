@@ -39,6 +39,20 @@ describe.each(['android', 'ios'])('the production bundle for %s', (platform) => 
     expect(sources.filter((source) => source.includes('/@firebase/app/'))).toHaveLength(1);
   });
 
+  test.each(['/react-hook-form/', '/redux-toolkit.'])('contains one build of %s', (pathPart) => {
+    expect(sources.filter((source) => source.includes(pathPart))).toHaveLength(1);
+  });
+
+  test('contains no translation', () => {
+    expect(sources.filter((source) => source.startsWith('packages/strings/locales/'))).toEqual([
+      'packages/strings/locales/en.json',
+    ]);
+  });
+
+  test("contains neither the server's request table nor its road graph", () => {
+    expect(sources.filter((source) => /domain\/src\/(requests|roads)\//.test(source))).toEqual([]);
+  });
+
   test("contains Firebase Auth's React Native build, which persists the session", () => {
     expect(sources).toContainEqual(expect.stringContaining('/@firebase/auth/dist/rn/'));
   });
@@ -60,11 +74,11 @@ describe('the Android bundle, run with native stubs', () => {
     expect(app.findEvaluated(/firebase/)).toEqual([]);
   });
 
-  test('completes a launch without evaluating zod, towns, other languages or other screens', async () => {
+  test('completes a launch without evaluating zod, towns or other screens', async () => {
     const app = launchApp();
     await app.waitForView('Show list');
     await expect.poll(() => app.findEvaluated(/\/axios\//), { timeout: 30_000 }).not.toEqual([]);
-    expect(app.findEvaluated(/\/zod\/|towns|locales\/(?!en)|screens\/.*-screen\.tsx/)).toEqual([
+    expect(app.findEvaluated(/\/zod\/|towns|screens\/.*-screen\.tsx/)).toEqual([
       '/apps/mobile/src/screens/map/map-screen.tsx',
     ]);
   });

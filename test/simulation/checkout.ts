@@ -1,5 +1,6 @@
+import type { ProviderChoice } from '@urjapath/domain/pay-choice';
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { InputOf, ProviderChoice, RequestName } from '@urjapath/domain/requests';
+import type { InputOf, RequestName } from '@urjapath/domain/requests';
 import type { TestCaller } from '../support/callers';
 import { sendRequest, waitMinutes } from './client';
 import type { SimulationContext } from './context';

@@ -1,3 +1,4 @@
+import { importLocale } from '@urjapath/strings/import-locale';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createApp } from '@/create-app';
 import { backend } from '@/services/backend';
@@ -28,6 +29,7 @@ export const App = createApp({
     locationTracker,
     checkout,
     files,
+    readLocale: importLocale,
     secrets,
     notifications,
     push: alertsAsPush,

@@ -1,8 +1,8 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { emptyBill } from '@urjapath/domain/money';
+import { isManagerFunded, type PayChoice } from '@urjapath/domain/pay-choice';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { ProductName, Purchase, Resource } from '@urjapath/domain/purchases';
-import { isManagerFunded, type PayChoice } from '@urjapath/domain/requests';
 import type { Call } from '../core/call';
 import type { Caller } from '../core/caller';
 import { digest, newId, newReadableCode } from '../core/ids';

@@ -1,7 +1,7 @@
 import { Refusal } from '@urjapath/domain/errors';
+import { isFleetChoice, type PayChoice } from '@urjapath/domain/pay-choice';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import { nextPaymentPoll, type Purchase } from '@urjapath/domain/purchases';
-import { isFleetChoice, type PayChoice } from '@urjapath/domain/requests';
 import type { Instant } from '@urjapath/domain/time';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import { newId } from '../core/ids';

@@ -1,7 +1,7 @@
 import { Refusal } from '@urjapath/domain/errors';
+import { isFleetChoice, type FleetChoice, type PayChoice } from '@urjapath/domain/pay-choice';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
-import { isFleetChoice, type FleetChoice, type PayChoice } from '@urjapath/domain/requests';
 import type { Instant } from '@urjapath/domain/time';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import type { Server } from '../core/server';

@@ -1,6 +1,6 @@
 import { Refusal } from '@urjapath/domain/errors';
+import type { ProviderChoice } from '@urjapath/domain/pay-choice';
 import { paymentPolicy } from '@urjapath/domain/policy';
-import type { ProviderChoice } from '@urjapath/domain/requests';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import type { Server } from '../core/server';
 import { answerWithin } from '../core/timeout';

@@ -1,4 +1,4 @@
-import { searchLocalities } from '@urjapath/domain/search';
+import { searchLocalities } from '@urjapath/domain/localities';
 import { modes } from '@urjapath/domain/stations';
 import { MINUTE } from '@urjapath/domain/time';
 import type { Feature } from '../core/feature';

@@ -2,9 +2,10 @@ import type { Alert } from '@urjapath/domain/alerts';
 import { languages } from '@urjapath/domain/languages';
 import { expect, test } from 'vitest';
 import { createI18n, getAlertText, loadLocale } from '.';
+import { importLocale } from './import-locale';
 
 const i18n = createI18n();
-await Promise.all(languages.map((language) => loadLocale(i18n, language)));
+await Promise.all(languages.map((language) => loadLocale(i18n, language, importLocale)));
 
 const templateByCode: Record<string, string> = i18n.getResource('en', 'translation', 'alerts');
 

@@ -1,4 +1,4 @@
 export { getAlertText } from './alerts';
 export { formatDate, formatTime, getDateParts } from './dates';
-export { createI18n, loadLocale, type English } from './locales';
+export { createI18n, loadLocale, type English, type LocaleReader } from './locales';
 export { fillSentence } from './sentences';

@@ -3,22 +3,13 @@ import { createInstance, type i18n as I18n, type Module } from 'i18next';
 import english from '../locales/en.json';
 
 export type English = typeof english;
+export type LocaleReader = (language: Exclude<Language, 'en'>) => Promise<object>;
 
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: English };
   }
 }
-
-/** English is always loaded, as the fallback. Any other language loads when it is first used. */
-const localeLoaders: Record<Exclude<Language, 'en'>, () => Promise<{ default: object }>> = {
-  hi: () => import('../locales/hi.json'),
-  ta: () => import('../locales/ta.json'),
-  te: () => import('../locales/te.json'),
-  kn: () => import('../locales/kn.json'),
-  mr: () => import('../locales/mr.json'),
-  bn: () => import('../locales/bn.json'),
-};
 
 /** Returns an i18next instance that is ready to use in English. */
 export function createI18n(plugins: Module[] = []): I18n {
@@ -37,8 +28,12 @@ export function createI18n(plugins: Module[] = []): I18n {
   return i18n;
 }
 
-export async function loadLocale(i18n: I18n, language: Language): Promise<void> {
+/** Adds a language on its first use. English is always loaded, as the fallback. */
+export async function loadLocale(
+  i18n: I18n,
+  language: Language,
+  readLocale: LocaleReader,
+): Promise<void> {
   if (language === 'en' || i18n.hasResourceBundle(language, 'translation')) return;
-  const locale = await localeLoaders[language]();
-  i18n.addResourceBundle(language, 'translation', locale.default);
+  i18n.addResourceBundle(language, 'translation', await readLocale(language));
 }

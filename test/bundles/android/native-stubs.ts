@@ -1,7 +1,10 @@
 // The globals that React Native's Android host gives a bundle. No stub touches the network.
 
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { BENGALURU, PHONE } from '../../support/journeys/settings';
+import { root } from '../sources';
 
 const WINDOW = { ...PHONE, scale: 2, fontScale: 1 };
 
@@ -71,11 +74,20 @@ export function createNativeModules(storage: Map<string, string>, isConnected: b
 
 /** Bugsnag looks for unsent reports at launch. */
 class EmptyDirectory {
-  uri = 'file:///cache/';
   exists = true;
+  constructor(readonly uri: string) {}
   validatePath() {}
   listAsRecords() {
     return [];
+  }
+}
+
+/** Reads the translations that app.config.js embeds as Android assets. */
+class AssetFile {
+  constructor(readonly uri: string) {}
+  validatePath() {}
+  text() {
+    return readFile(join(root, this.uri.replace('asset://', 'packages/strings/locales')), 'utf8');
   }
 }
 
@@ -97,7 +109,12 @@ export function createExpoGlobal() {
     ExpoNotificationsEmitter: { getLastNotificationResponse: () => null },
     ExpoUpdates: { manifest: null, manifestString: null },
     ExponentConstants: { manifest: { version: '1.0.0' }, executionEnvironment: 'bare' },
-    FileSystem: { cacheDirectory: 'file:///cache/', FileSystemDirectory: EmptyDirectory },
+    FileSystem: {
+      cacheDirectory: 'file:///cache/',
+      bundleDirectory: 'asset://',
+      FileSystemDirectory: EmptyDirectory,
+      FileSystemFile: AssetFile,
+    },
   };
   return {
     modules: createRegistry(modules),

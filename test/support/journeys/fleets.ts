@@ -1,7 +1,7 @@
 import { showcase } from '@urjapath/dev-server/sample/index';
 import { staffedShowcase } from '@urjapath/dev-server/sample/staffed';
-import type { FleetChoice } from '@urjapath/domain/requests';
 import type { Backend } from '.';
+import type { FleetChoice } from '@urjapath/domain/pay-choice';
 import type { TestUser } from '../callers';
 import type { TestFleet } from '../fleets';
 

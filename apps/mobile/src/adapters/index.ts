@@ -1,3 +1,4 @@
+import type { LocaleReader } from '@urjapath/strings';
 import type { Checkout, DatePicker, Files, LocationTracker, Nfc, Secrets } from './device';
 import type { OpenFirebase } from './clients';
 import type { MapView } from './map-view';
@@ -16,6 +17,7 @@ export interface Adapters {
   locationTracker: LocationTracker;
   checkout: Checkout;
   files: Files;
+  readLocale: LocaleReader;
   secrets: Secrets;
   notifications: Notifications;
   /** Without one, alerts still reach the inbox. */

@@ -1,5 +1,5 @@
 import { formatRupees, type Paise } from '@urjapath/domain/money';
-import type { PayChoice } from '@urjapath/domain/requests';
+import type { PayChoice } from '@urjapath/domain/pay-choice';
 import { useTranslation } from 'react-i18next';
 import type { Buying } from '@/hooks/use-buy';
 import { useOnline } from '@/hooks/use-online';

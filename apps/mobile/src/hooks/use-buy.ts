@@ -1,7 +1,8 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { isDefinite, type Outcome } from '@urjapath/api';
+import { isFleetChoice } from '@urjapath/domain/pay-choice';
 import type { Purchase } from '@urjapath/domain/purchases';
-import { isFleetChoice, type InputOf } from '@urjapath/domain/requests';
+import type { InputOf } from '@urjapath/domain/requests';
 import { SECOND } from '@urjapath/domain/time';
 import type { Failure } from '@urjapath/domain/wire';
 import { useEffect, useEffectEvent, useState } from 'react';

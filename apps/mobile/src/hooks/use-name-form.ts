@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { typedName } from '@urjapath/domain/accounts';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 import { useSaveProfile } from './use-profile';
 
-const resolver = zodResolver(z.object({ name: typedName }));
+const resolver = createSchemaResolver(z.object({ name: typedName }));
 
 export function useNameForm(name: string, onSaved?: () => void) {
   const task = useSaveProfile();

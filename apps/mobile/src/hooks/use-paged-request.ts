@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { requests, type InputOf, type ResultOf } from '@urjapath/domain/requests';
+import type { InputOf, ResultOf } from '@urjapath/domain/requests';
 import { SECOND } from '@urjapath/domain/time';
 import { useMemo } from 'react';
 import { pagedApi, type PagedRequest } from '@/services/pages';
@@ -12,11 +12,15 @@ const GUEST_POLL_INTERVAL = 15 * SECOND;
 
 /**
  * A list that the server hands out a page at a time. While open, it is fetched again with each new
- * alert. A guest gets no alerts, so theirs is polled.
+ * alert. A guest gets no alerts, so their own records (`isPersonal`) are polled.
  */
-export function usePagedRequest<Name extends PagedRequest>(name: Name, input: InputOf<Name>) {
+export function usePagedRequest<Name extends PagedRequest>(
+  name: Name,
+  input: InputOf<Name>,
+  { isPersonal = false } = {},
+) {
   const userId = useUser()?.id ?? null;
-  const isPolled = useIsFocused() && !userId && requests[name].who === 'buyer';
+  const isPolled = useIsFocused() && !userId && isPersonal;
   const query = pagedApi.usePagesInfiniteQuery(
     { name, input, userId },
     { pollingInterval: isPolled ? GUEST_POLL_INTERVAL : 0 },

@@ -1,6 +1,6 @@
 import { parseDecimal, parseName, parsePhone } from '@urjapath/domain/input';
+import { fleetChoice, providerChoice, type PayChoice } from '@urjapath/domain/pay-choice';
 import type { Customer, CustomerField, PaymentMethod } from '@urjapath/domain/purchases';
-import { fleetChoice, providerChoice, type PayChoice } from '@urjapath/domain/requests';
 import { useState } from 'react';
 import { useForm, type FieldErrors, type Resolver } from 'react-hook-form';
 import { Platform } from 'react-native';

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { newPassword, typedEmail } from '@urjapath/domain/accounts';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { leaveAccount, submitEmail, type EmailStep } from '@/services/sign-in';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 import { useLanguage } from './use-language';
 import { useTask } from './use-task';
 
@@ -17,7 +17,7 @@ export function useEmailForm(first: EmailStep = 'signIn', email = '') {
   const task = useTask(submitEmail);
   const { control, handleSubmit, clearErrors } = useForm({
     defaultValues: { email, password: '' },
-    resolver: zodResolver(z.object({ email: typedEmail, password: passwords[step] })),
+    resolver: createSchemaResolver(z.object({ email: typedEmail, password: passwords[step] })),
   });
 
   const submit = handleSubmit(async (typed) => {

@@ -1,7 +1,5 @@
 import { languages, type Language } from '@urjapath/domain/languages';
-import { loadLocale } from '@urjapath/strings';
 import { getLocales } from 'expo-localization';
-import { i18n } from './instance';
 
 /** Each name is in its own script, so that its readers find it whatever language is showing. */
 export const languageNames: Record<Language, string> = {
@@ -20,8 +18,4 @@ export function deviceLanguage(): Language {
     languages.filter((code) => code === languageCode),
   );
   return match ?? 'en';
-}
-
-export function loadLanguage(language: Language): Promise<void> {
-  return loadLocale(i18n, language);
 }

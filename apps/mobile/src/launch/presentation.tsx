@@ -3,30 +3,32 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
 import type { Language } from '@urjapath/domain/languages';
+import { loadLocale } from '@urjapath/strings';
+import { useAdapters } from '@/hooks/use-adapters';
 import { useLanguage } from '@/hooks/use-language';
 import { useSetting } from '@/hooks/use-setting';
 import { i18n } from '@/i18n/instance';
-import { loadLanguage } from '@/i18n/languages';
 import { ThemeProvider } from '@/theme';
 
 /** The chosen language, once its words are in. Null until the first one is. */
 function useShownLanguage(): Language | null {
   const [chosen] = useLanguage();
+  const { readLocale } = useAdapters();
   const [shown, setShown] = useState<Language | null>(null);
 
   useEffect(() => {
-    let wanted = true;
+    let isCurrent = true;
     function show() {
-      if (!wanted) return;
+      if (!isCurrent) return;
       void i18n.changeLanguage(chosen);
       setShown(chosen);
     }
     // A file that fails to load leaves English in its place.
-    loadLanguage(chosen).then(show, show);
+    loadLocale(i18n, chosen, readLocale).then(show, show);
     return () => {
-      wanted = false;
+      isCurrent = false;
     };
-  }, [chosen]);
+  }, [chosen, readLocale]);
 
   return shown;
 }

@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { PayChoice } from '@urjapath/domain/pay-choice';
 import { paymentPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
-import type { InputOf, PayChoice, RequestName, ResultOf } from '@urjapath/domain/requests';
+import type { InputOf, RequestName, ResultOf } from '@urjapath/domain/requests';
 import { guestAdopted } from './account';
 import { signedOut } from './auth';
 

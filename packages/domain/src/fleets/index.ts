@@ -4,4 +4,10 @@ export * from './limits';
 export * from './model';
 export * from './reports';
 export * from './roster';
-export { creditPaise, fleetVehicleSchema, limitsSchema, tankCapacityRange } from './schemas';
+export {
+  creditPaise,
+  fleetVehicleSchema,
+  limitsSchema,
+  tankCapacityRange,
+  typedInvitation,
+} from './schemas';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { parseName, parsePhone } from '../input';
 import { fleetPolicy } from '../policy';
 import { id } from '../schemas';
 import { vehicleSchema } from '../vehicles';
-import { energyKinds, type FleetLimits, type FleetVehicleDetails } from './model';
+import { energyKinds, invitableRoles, type FleetLimits, type FleetVehicleDetails } from './model';
 
 export const tankCapacityRange = { min: 0.5, max: 1000 } as const;
 
@@ -25,3 +26,10 @@ export const fleetVehicleSchema = vehicleSchema.omit({ id: true }).extend({
   tankCapacity: z.number().min(tankCapacityRange.min).max(tankCapacityRange.max).nullable(),
   memberId: id.nullable(),
 }) satisfies z.ZodType<FleetVehicleDetails>;
+
+/** Reads an invitation as it was typed, for the form and the server. */
+export const typedInvitation = z.object({
+  name: z.string().transform(parseName).pipe(z.string()),
+  phone: z.string().transform(parsePhone).pipe(z.string()),
+  role: z.enum(invitableRoles),
+});

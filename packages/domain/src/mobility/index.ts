@@ -1,3 +1,4 @@
+export { meetingSchema } from './meeting';
 export * from './model';
 export * from './quote';
 export * from './rules';

@@ -1,6 +1,7 @@
 import { roundPosition, type Position } from '../geo';
+import { simplify } from '../plane';
 import { tripPolicy } from '../policy';
-import { measureWay, retracedKm, simplify, wayThrough, type Way } from '../roads';
+import { measureWay, retracedKm, wayThrough, type Way } from '../roads';
 import { MINUTE } from '../time';
 import { extendRoute, type Arrival, type RoutePoint, type TripPlan, type TripStop } from '../trips';
 import { backupFor } from './backup';

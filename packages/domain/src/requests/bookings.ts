@@ -3,12 +3,12 @@ import type { Booking, CancelTerms, CounterBooking, SwapRecord } from '../bookin
 import type { Values } from '../errors';
 import type { ErrorCode } from '../message-codes';
 import type { Paise } from '../money';
+import { payChoice } from '../pay-choice';
 import { bookingPolicy } from '../policy';
 import type { Purchase } from '../purchases';
 import { id, instant, paise, text } from '../schemas';
 import { fuels } from '../stations';
 import { MINUTE } from '../time';
-import { payChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { allStaff, managers, reason } from './staff';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { ChargerMatch, Session } from '../charging';
+import { payChoice } from '../pay-choice';
 import { chargingPolicy } from '../policy';
 import type { Purchase } from '../purchases';
 import { id, instant, paise, position, text } from '../schemas';
-import { payChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 
 const connector = z.object({ stationId: id, connectorId: id });

@@ -2,36 +2,28 @@ import { z } from 'zod';
 import {
   creditPaise,
   fleetVehicleSchema,
-  invitableRoles,
   limitsSchema,
+  typedInvitation,
   type Allowance,
   type CreditStatus,
   type Fleet,
   type FleetMember,
   type FleetPayment,
 } from '../fleets';
-import { parseName, parsePhone } from '../input';
 import { typedBilling, type Invoice } from '../invoices';
 import type { Paise } from '../money';
+import { payChoice, providerChoice } from '../pay-choice';
 import { dateSchema, monthSchema } from '../periods';
 import { fleetPolicy } from '../policy';
 import type { Purchase } from '../purchases';
 import { id, text } from '../schemas';
 import type { Vehicle } from '../vehicles';
 import { paged, type Page } from './paging';
-import { payChoice, providerChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { admin, reason } from './staff';
 
 const fleetInput = z.object({ fleetId: id });
 const settingsShape = { billing: typedBilling, asksOdometer: z.boolean() };
-
-/** Reads an invitation as it was typed, for the form and the server. */
-export const typedInvitation = z.object({
-  name: z.string().transform(parseName).pipe(z.string()),
-  phone: z.string().transform(parsePhone).pipe(z.string()),
-  role: z.enum(invitableRoles),
-});
 
 export interface StaffFleet extends Fleet {
   status: CreditStatus;

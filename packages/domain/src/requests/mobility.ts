@@ -1,22 +1,15 @@
 import { z } from 'zod';
 import type { HubSite } from '../hubs';
-import { parsePhone } from '../input';
-import { crewFailures, crewSteps, type MobilityRequest } from '../mobility';
+import { crewFailures, crewSteps, meetingSchema, type MobilityRequest } from '../mobility';
+import { payChoice } from '../pay-choice';
 import { mobilityPolicy } from '../policy';
 import type { Purchase } from '../purchases';
 import { id, paise, position } from '../schemas';
-import { payChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { managers, reason } from './staff';
 
 /** Watt-hours for a charge, and packs for a swap. */
 const delivered = z.int().min(1).max(mobilityPolicy.maxDeliveredWh);
-
-/** How the crew finds and reaches the driver. */
-export const meetingSchema = z.object({
-  landmark: z.string().trim().max(mobilityPolicy.maxLandmarkLength),
-  phone: z.string().transform(parsePhone).pipe(z.string()),
-});
 
 /** No flag guards these, because a job exists only once it has been paid for. */
 const crewWork = <Input extends z.ZodType>(input: Input) =>

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { HubPlace, SharedVehicle } from '../hubs';
+import { payChoice } from '../pay-choice';
 import type { Purchase } from '../purchases';
 import type { Ride, RideDebt } from '../rides';
 import { id, paise, position, text } from '../schemas';
 import type { Station } from '../stations';
 import { paged, type Page } from './paging';
-import { payChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { managers, reason } from './staff';
 

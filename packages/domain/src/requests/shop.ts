@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { payChoice } from '../pay-choice';
 import { shopPolicy } from '../policy';
 import type { Purchase } from '../purchases';
 import { id, text } from '../schemas';
@@ -11,7 +12,6 @@ import {
   type ShopProduct,
 } from '../shop';
 import { paged, type Page } from './paging';
-import { payChoice } from './purchases';
 import { purchaseInput, returns, type RequestTable } from './spec';
 import { admin, reason } from './staff';
 

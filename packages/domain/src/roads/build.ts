@@ -1,10 +1,10 @@
 import { distanceKm } from '../geo';
 import { groupBy } from '../groups';
+import { simplify } from '../plane';
 import { roadPolicy } from '../policy';
 import { splitAtJunctions } from './junctions';
 import { roadKinds, type RoadEdge, type RoadLine } from './model';
 import { Networks } from './networks';
-import { simplify } from './plane';
 
 /** Edges between the same junctions whose lengths differ by less than this share are one road. */
 const SAME_LENGTH = 0.03;

@@ -1,8 +1,8 @@
 import type { Position } from '../geo';
+import { KM_PER_DEGREE } from '../plane';
 import { roadPolicy } from '../policy';
 import { Lines } from './lines';
 import { STREET, type Access, type Pace } from './model';
-import { KM_PER_DEGREE } from './plane';
 import { linesOf, type EdgeRow } from './rows';
 
 const RADIANS = Math.PI / 180;

@@ -2,7 +2,6 @@ export { buildRoads } from './build';
 export { readRoadFile, type RoadFile, type RoadSkip } from './geojson';
 export { RoadGraph } from './graph';
 export { minutesPerKm, type Access, type Pace, type Spot, type Way } from './model';
-export { narrowing, nearestShare, simplify } from './plane';
 export { PointIndex } from './point-index';
 export { edgeRow, type EdgeRow } from './rows';
 export { straightRoads } from './straight';

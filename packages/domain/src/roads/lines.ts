@@ -1,8 +1,8 @@
 import Flatbush from 'flatbush';
 import { boundsOf, distanceKm, type Position } from '../geo';
+import { boxAround, KM_PER_DEGREE, narrowing, nearestShare } from '../plane';
 import { roadPolicy } from '../policy';
 import { isEstimated, type RoadLine } from './model';
-import { boxAround, KM_PER_DEGREE, narrowing, nearestShare } from './plane';
 
 /** Segments that share one box in the index. */
 const RUN = 6;

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 import { distanceKm, type Position } from '../geo';
-import { KM_PER_DEGREE, narrowing } from './plane';
+import { KM_PER_DEGREE, narrowing } from '../plane';
 
 export class PointIndex<Item extends Position> {
   private readonly index: Flatbush | null;

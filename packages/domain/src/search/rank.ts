@@ -1,8 +1,20 @@
-import { contains } from '../geo';
+import { contains, type Bounds, type Position } from '../geo';
 import type { FoundPlace } from '../places';
 import { MATCH_COST } from '../spelling';
-import type { FoundLocality } from './localities';
 import type { FoundStation } from './station-index';
+
+/** A neighbourhood or street that stations have in their addresses. */
+export interface FoundLocality extends Position {
+  kind: 'locality';
+  name: string;
+  town: string;
+  bounds: Bounds;
+  stationCount: number;
+  /** See `MATCH_COST`. */
+  cost: number;
+  /** The name in the reader's script. */
+  foundAs?: string;
+}
 
 export type FoundArea = FoundPlace | FoundLocality;
 

@@ -4,10 +4,10 @@ import {
   buildShard,
   parseQuery,
   rankAreas,
-  searchLocalities,
   StationIndex,
   type StationEntry,
 } from '.';
+import { searchLocalities } from '../localities';
 import { searchPlaces } from '../places';
 
 const HERE = { lat: 13, lng: 77.6 };

@@ -1,7 +1,7 @@
 import { distanceKm, type Position } from '../geo';
 import { sumBy } from '../groups';
+import { narrowing, nearestShare } from '../plane';
 import { tripPolicy } from '../policy';
-import { narrowing, nearestShare } from '../roads';
 import type { Leg, RoutePoint, TripPlan, TripStop } from './model';
 
 /** Two passes of one road are equally near, give or take the route's simplification. */

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { typedPhone } from '@urjapath/domain/accounts';
 import { accountPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
@@ -11,8 +10,9 @@ import { useNow } from '@/hooks/use-now';
 import { useTask } from '@/hooks/use-task';
 import { newRequestId } from '@/services/ids';
 import { addPhone, signInWithCode } from '@/services/sign-in';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 
-const resolver = zodResolver(z.object({ phone: typedPhone }));
+const resolver = createSchemaResolver(z.object({ phone: typedPhone }));
 
 /** Asks for a number, sends it a one-time code, and checks the answer. */
 export function usePhoneCode(purpose: 'signIn' | 'addPhone') {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Outcome } from '@urjapath/api';
 import {
   asTyped,
@@ -14,8 +13,9 @@ import { useSetting } from '@/hooks/use-setting';
 import { useTask } from '@/hooks/use-task';
 import { newRequestId } from '@/services/ids';
 import { removeVehicle, saveVehicle } from '@/services/vehicles';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 
-const resolver = zodResolver(typedVehicle);
+const resolver = createSchemaResolver(typedVehicle);
 
 /** Edits a vehicle, or starts a new one of the current mode's kind. */
 export function useVehicleForm(existing?: Vehicle) {

@@ -5,6 +5,7 @@ import { openFirebase } from '@/services/phone-clients';
 import { checkout } from './checkout';
 import { DatePicker } from './date-picker';
 import { files } from './files';
+import { readLocale } from './locales';
 import { locationTracker } from './location-tracker';
 import { nfc } from './nfc';
 import { notifications } from './notifications';
@@ -17,6 +18,7 @@ export const phoneAdapters: Omit<Adapters, 'push'> = {
   locationTracker,
   checkout,
   files,
+  readLocale,
   secrets: { get: getItemAsync, set: setItemAsync },
   notifications,
 };

@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { typedBilling, type BillingDetails } from '@urjapath/domain/invoices';
 import { useForm } from 'react-hook-form';
 import { useAction } from '@/hooks/use-action';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 
-const resolver = zodResolver(typedBilling);
+const resolver = createSchemaResolver(typedBilling);
 
 function toFormValues(details: BillingDetails | null) {
   return { name: '', address: '', stateCode: '', ...details, gstin: details?.gstin ?? '' };

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { careServices, typedCare, type CareService } from '@urjapath/domain/care';
 import { carePolicy } from '@urjapath/domain/policy';
 import { useEffect, useState } from 'react';
@@ -16,8 +15,9 @@ import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import { useAttachments } from '@/hooks/use-attachments';
 import type { ScreenProps } from '@/types/navigation';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 
-const resolver = zodResolver(typedCare);
+const resolver = createSchemaResolver(typedCare);
 const blank = { service: 'lifecycle' as CareService, packId: '', details: '' };
 const icons = { lifecycle: 'pulse-outline', recycle: 'leaf-outline' } as const;
 

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { canManageRole, invitableRoles } from '@urjapath/domain/fleets';
-import { typedInvitation } from '@urjapath/domain/requests';
+import { canManageRole, invitableRoles, typedInvitation } from '@urjapath/domain/fleets';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '@/components/choice-row';
@@ -11,10 +9,11 @@ import { Stack } from '@/components/stack';
 import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import type { ScreenProps } from '@/types/navigation';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 import { useFinish } from './use-finish';
 import { useMembership } from './use-fleet';
 
-const resolver = zodResolver(typedInvitation);
+const resolver = createSchemaResolver(typedInvitation);
 
 export function FleetInviteScreen({ route }: ScreenProps<'FleetInvite'>) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { energyKinds, type EnergyKind } from '@urjapath/domain/fleets';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -14,11 +13,12 @@ import { TaskFooter } from '@/components/task-footer';
 import { ChipField } from '@/components/vehicles/chip-field';
 import { useAction } from '@/hooks/use-action';
 import type { ScreenProps } from '@/types/navigation';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 import { amountLimits, formatEnergyKind, formatHour } from './format';
 import { toFormValues, typedLimits } from './limits-form';
 import { useFinish } from './use-finish';
 
-const resolver = zodResolver(typedLimits);
+const resolver = createSchemaResolver(typedLimits);
 const hourFields = ['from', 'to'] as const;
 
 export function FleetLimitsScreen({ route }: ScreenProps<'FleetLimits'>) {

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { isFleetChoice, type PayChoice } from '@urjapath/domain/requests';
+import { isFleetChoice, type PayChoice } from '@urjapath/domain/pay-choice';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { Fleet } from '@urjapath/domain/fleets';
 import { typedBilling } from '@urjapath/domain/invoices';
 import { useState } from 'react';
@@ -15,10 +14,11 @@ import { SwitchRow } from '@/components/switch-row';
 import { TaskFooter } from '@/components/task-footer';
 import { useAction } from '@/hooks/use-action';
 import type { ScreenProps } from '@/types/navigation';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 import { useFinish } from './use-finish';
 import { useFleet } from './use-fleet';
 
-const resolver = zodResolver(typedBilling);
+const resolver = createSchemaResolver(typedBilling);
 const emptyBilling = { name: '', address: '', stateCode: '' };
 
 /** Without `fleet`, it starts one. */

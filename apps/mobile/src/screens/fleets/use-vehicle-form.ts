@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { fleetVehicleSchema, type FleetVehicle } from '@urjapath/domain/fleets';
 import { parseDecimal } from '@urjapath/domain/input';
 import {
@@ -11,9 +10,10 @@ import {
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useAction } from '@/hooks/use-action';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 import { useFinish } from './use-finish';
 
-const resolver = zodResolver(typedVehicle);
+const resolver = createSchemaResolver(typedVehicle);
 const blankVehicle: Vehicle = { ...plainVehicle('', 'ev', 'car'), id: '', plate: '' };
 const actionOptions = { refreshes: ['fleet.myVehicles'] } as const;
 

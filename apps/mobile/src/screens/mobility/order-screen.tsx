@@ -1,8 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ErrorCode } from '@urjapath/domain/errors';
 import { formatPhone } from '@urjapath/domain/input';
+import { meetingSchema } from '@urjapath/domain/mobility';
+import type { PayChoice } from '@urjapath/domain/pay-choice';
 import { hubPolicy, mobilityPolicy } from '@urjapath/domain/policy';
-import { meetingSchema, type PayChoice } from '@urjapath/domain/requests';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';
@@ -20,12 +20,13 @@ import { usePayChoice } from '@/hooks/use-pay-choice';
 import { useUser } from '@/hooks/use-user';
 import { describeFailure, formatDuration } from '@/i18n';
 import type { ScreenProps } from '@/types/navigation';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 import { HubChoice } from './hub-choice';
 import { ServiceFields } from './service-fields';
 import { useMobilityQuote } from './use-mobility-quote';
 
 const STALE_QUOTE_ERRORS: ErrorCode[] = ['help_price_changed', 'no_crew_on_duty'];
-const resolver = zodResolver(meetingSchema);
+const resolver = createSchemaResolver(meetingSchema);
 
 export function MobilityOrderScreen({ route: { params } }: ScreenProps<'MobilityOrder'>) {
   const { t } = useTranslation();

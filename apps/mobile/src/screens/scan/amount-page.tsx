@@ -1,7 +1,7 @@
 import type { ChargerOffer } from '@urjapath/domain/charging';
 import { toRupees } from '@urjapath/domain/money';
+import type { PayChoice } from '@urjapath/domain/pay-choice';
 import { chargingPolicy } from '@urjapath/domain/policy';
-import type { PayChoice } from '@urjapath/domain/requests';
 import type { Station } from '@urjapath/domain/stations';
 import { priceSummary, type Tariff } from '@urjapath/domain/tariffs';
 import { takesPlug } from '@urjapath/domain/vehicles';

@@ -1,4 +1,4 @@
-import type { PayChoice } from '@urjapath/domain/requests';
+import type { PayChoice } from '@urjapath/domain/pay-choice';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BillView } from '@/components/bill';

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { formatPhone } from '@urjapath/domain/input';
 import { typedAddress } from '@urjapath/domain/shop';
 import { useEffect } from 'react';
@@ -7,8 +6,9 @@ import { useProfile } from '@/hooks/use-profile';
 import { useUser } from '@/hooks/use-user';
 import { addressTyped } from '@/store/cart';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 
-const resolver = zodResolver(typedAddress);
+const resolver = createSchemaResolver(typedAddress);
 const blank = { street: '', landmark: '', city: '', stateCode: '', pinCode: '' };
 
 /** The delivery address. The phone keeps it as it is typed. */

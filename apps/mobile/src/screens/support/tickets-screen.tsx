@@ -12,7 +12,7 @@ import { TicketHeading } from './ticket-heading';
 
 export function TicketsScreen({ navigation }: ScreenProps<'Tickets'>) {
   const { t } = useTranslation();
-  const list = usePagedRequest('ticket.list', {});
+  const list = usePagedRequest('ticket.list', {}, { isPersonal: true });
 
   return (
     <Page

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused } from '@react-navigation/native';
 import { typedMessage, type Ticket } from '@urjapath/domain/support';
 import { SECOND } from '@urjapath/domain/time';
@@ -10,6 +9,7 @@ import { useLiveDoc } from '@/hooks/use-live';
 import { useRequest } from '@/hooks/use-request';
 import { getTicketPath } from '@/services/paths';
 import { useAppSelector } from '@/store/hooks';
+import { createSchemaResolver } from '@/utils/schema-resolver';
 
 const GUEST_POLL = 10 * SECOND;
 
@@ -25,7 +25,7 @@ export function useTicket(ticketId: string): Remote<Ticket | null> {
   return listening ? live : asked;
 }
 
-const resolver = zodResolver(z.object({ text: typedMessage }));
+const resolver = createSchemaResolver(z.object({ text: typedMessage }));
 
 /** A message to support that is being written, with its photos. */
 export function useMessageDraft() {

@@ -2,21 +2,8 @@ import { listAddressNames } from '../addresses';
 import { distanceKm, getBoundsAround, type Bounds, type Position } from '../geo';
 import { getMedian, groupBy } from '../groups';
 import { searchPolicy } from '../policy/search';
+import type { FoundLocality, StationIndex } from '../search';
 import { getReaderSpelling, MATCH_COST, soundOf, typedWords, wordsOf } from '../spelling';
-import type { StationIndex } from './station-index';
-
-/** A neighbourhood or street that stations have in their addresses. */
-export interface FoundLocality extends Position {
-  kind: 'locality';
-  name: string;
-  town: string;
-  bounds: Bounds;
-  stationCount: number;
-  /** See `MATCH_COST`. */
-  cost: number;
-  /** The name in the reader's script. */
-  foundAs?: string;
-}
 
 type Mention = Position & Pick<FoundLocality, 'name' | 'town' | 'cost'>;
 
