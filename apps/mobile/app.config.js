@@ -16,7 +16,10 @@ const languages = readdirSync(localesDirectory)
 const getLocalePath = (language) => path.join(localesDirectory, `${language}.json`);
 
 // Android compresses assets but not bytecode. English, the fallback, is in the bytecode.
-const translationPaths = languages.filter((language) => language !== 'en').map(getLocalePath);
+const assetPaths = [
+  ...languages.filter((language) => language !== 'en').map(getLocalePath),
+  path.join(require.resolve('@urjapath/domain/towns'), '../towns.json'),
+];
 
 function readPermissionPrompts(language) {
   return require(getLocalePath(language)).device.permissions;
@@ -86,7 +89,7 @@ module.exports = {
       },
     ],
     ['expo-image-picker', { photosPermission: defaultPrompts.photos, microphonePermission: false }],
-    ['expo-asset', { assets: translationPaths }],
+    ['expo-asset', { assets: assetPaths }],
     ['expo-localization', { supportedLocales: languages, supportsRTL: false }],
     [
       'expo-location',

@@ -47,10 +47,12 @@ test('the Android manifest requests only the expected permissions', () => {
   ]);
 });
 
-test('every translation is embedded as an asset', () => {
+test('the translations and the town list are embedded as assets', () => {
   const [, { assets }] = config.plugins.find(([name]: any) => name === 'expo-asset');
   const expected = languages.filter((code) => code !== 'en').map((code) => `${code}.json`);
-  expect(assets.map((path: string) => basename(path)).sort()).toEqual(expected.sort());
+  expect(assets.map((path: string) => basename(path)).sort()).toEqual(
+    [...expected, 'towns.json'].sort(),
+  );
 });
 
 test('Info.plist has only the expected permission prompts', () => {

@@ -43,8 +43,8 @@ describe.each(['android', 'ios'])('the production bundle for %s', (platform) => 
     expect(sources.filter((source) => source.includes(pathPart))).toHaveLength(1);
   });
 
-  test('contains no translation', () => {
-    expect(sources.filter((source) => source.startsWith('packages/strings/locales/'))).toEqual([
+  test('contains no translation or town list', () => {
+    expect(sources.filter((source) => /strings\/locales|towns/.test(source))).toEqual([
       'packages/strings/locales/en.json',
     ]);
   });
@@ -74,11 +74,11 @@ describe('the Android bundle, run with native stubs', () => {
     expect(app.findEvaluated(/firebase/)).toEqual([]);
   });
 
-  test('completes a launch without evaluating zod, towns or other screens', async () => {
+  test('completes a launch without evaluating zod or other screens', async () => {
     const app = launchApp();
     await app.waitForView('Show list');
     await expect.poll(() => app.findEvaluated(/\/axios\//), { timeout: 30_000 }).not.toEqual([]);
-    expect(app.findEvaluated(/\/zod\/|towns|screens\/.*-screen\.tsx/)).toEqual([
+    expect(app.findEvaluated(/\/zod\/|screens\/.*-screen\.tsx/)).toEqual([
       '/apps/mobile/src/screens/map/map-screen.tsx',
     ]);
   });
@@ -96,6 +96,13 @@ describe('the Android bundle, run with native stubs', () => {
     await app.pressView('Account');
     await app.pressView('Sign in');
     await app.waitForView('Mobile number');
+    expect(app.errors).toEqual([]);
+  });
+
+  test('loads the town list on first use', async () => {
+    const app = launchApp({ isConnected: false });
+    await app.enterText('Place or station', 'Mysore');
+    await app.waitForView('Karnataka');
     expect(app.errors).toEqual([]);
   });
 

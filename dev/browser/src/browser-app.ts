@@ -1,11 +1,10 @@
-import { importLocale } from '@urjapath/strings/import-locale';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createApp } from '@/create-app';
 import { backend } from '@/services/backend';
 import { createFirebaseClients } from '@/services/clients';
 import { alertsAsPush } from './alerts-as-push';
 import { DatePicker } from './date-picker';
-import { checkout, files, nfc, secrets } from './device';
+import { assets, checkout, files, nfc, secrets } from './device';
 import { emulatorsAt } from './emulators';
 import { locationTracker } from './location-tracker';
 import { BrowserMap } from './map/browser-map';
@@ -29,7 +28,7 @@ export const App = createApp({
     locationTracker,
     checkout,
     files,
-    readLocale: importLocale,
+    assets,
     secrets,
     notifications,
     push: alertsAsPush,

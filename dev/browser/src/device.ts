@@ -1,4 +1,5 @@
-import type { Checkout, Files, Nfc, Secrets } from '@/adapters';
+import { importLocale } from '@urjapath/strings/import-locale';
+import type { Assets, Checkout, Files, Nfc, Secrets } from '@/adapters';
 
 /** A computer has no reader, so the app hides the option. */
 export const nfc: Nfc = {
@@ -10,6 +11,11 @@ export const nfc: Nfc = {
 
 export const checkout: Checkout = {
   open: async (url) => window.open(url, '_blank', 'popup,width=420,height=720') !== null,
+};
+
+export const assets: Assets = {
+  readLocale: importLocale,
+  readTownList: async () => (await import('@urjapath/domain/towns')).townList,
 };
 
 export const secrets: Secrets = {

@@ -123,5 +123,17 @@ export function launchAndroidBundle(
     sendEvent(await waitForView(label, ({ props }) => Boolean(props.onClick)), 'topClick');
   }
 
-  return { errors, evaluatedModules, waitForView, pressView, stop: () => lifetime.abort() };
+  async function enterText(label: string, text: string): Promise<void> {
+    const input = await waitForView(label, ({ props }) => 'mostRecentEventCount' in props);
+    sendEvent(input, 'topChange', { text, eventCount: 1 });
+  }
+
+  return {
+    errors,
+    evaluatedModules,
+    waitForView,
+    pressView,
+    enterText,
+    stop: () => lifetime.abort(),
+  };
 }

@@ -82,12 +82,13 @@ class EmptyDirectory {
   }
 }
 
-/** Reads the translations that app.config.js embeds as Android assets. */
+/** Reads the files that app.config.js embeds as Android assets. */
 class AssetFile {
   constructor(readonly uri: string) {}
   validatePath() {}
   text() {
-    return readFile(join(root, this.uri.replace('asset://', 'packages/strings/locales')), 'utf8');
+    const directory = this.uri.endsWith('/towns.json') ? 'domain/src/towns' : 'strings/locales';
+    return readFile(join(root, 'packages', this.uri.replace('asset://', directory)), 'utf8');
   }
 }
 

@@ -12,7 +12,7 @@ function flattenNodes(nodes: ViewNode[]): ViewNode[] {
 
 /** The texts and accessibility labels of a view and its descendants. */
 export function listLabels(view: ViewNode): unknown[] {
-  return flattenNodes([view]).flatMap(({ props }) => props.text ?? props.accessibilityLabel ?? []);
+  return flattenNodes([view]).flatMap(({ props }) => props.text || props.accessibilityLabel || []);
 }
 
 function cloneNode(node: ViewNode, changedProps: object, children: ViewNode[]): ViewNode {
@@ -44,6 +44,7 @@ export function createViewTree(onCommit: (views: ViewNode[]) => void) {
   });
   return {
     uiManager,
-    sendEvent: (view: ViewNode, type: string) => dispatchEvent(view.instanceHandle, type, {}),
+    sendEvent: (view: ViewNode, type: string, payload = {}) =>
+      dispatchEvent(view.instanceHandle, type, payload),
   };
 }

@@ -1,4 +1,6 @@
 import type { Position } from '@urjapath/domain/geo';
+import type { TownList } from '@urjapath/domain/places';
+import type { LocaleReader } from '@urjapath/strings';
 import type { ComponentType } from 'react';
 
 type NfcReading =
@@ -53,6 +55,12 @@ export interface Files {
   sharePdf(file: { name: string; html: string }): Promise<void>;
   /** Asks the user for a file. Null if they cancel. */
   pickFile(): Promise<{ size: number; text(): Promise<string> } | null>;
+}
+
+/** Data that ships with the app, outside its code. */
+export interface Assets {
+  readLocale: LocaleReader;
+  readTownList(): Promise<TownList>;
 }
 
 export interface Secrets {

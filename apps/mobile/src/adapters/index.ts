@@ -1,5 +1,4 @@
-import type { LocaleReader } from '@urjapath/strings';
-import type { Checkout, DatePicker, Files, LocationTracker, Nfc, Secrets } from './device';
+import type { Assets, Checkout, DatePicker, Files, LocationTracker, Nfc, Secrets } from './device';
 import type { OpenFirebase } from './clients';
 import type { MapView } from './map-view';
 import type { Notifications, PushChannel } from './messages';
@@ -17,7 +16,7 @@ export interface Adapters {
   locationTracker: LocationTracker;
   checkout: Checkout;
   files: Files;
-  readLocale: LocaleReader;
+  assets: Assets;
   secrets: Secrets;
   notifications: Notifications;
   /** Without one, alerts still reach the inbox. */

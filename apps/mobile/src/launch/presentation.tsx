@@ -13,7 +13,7 @@ import { ThemeProvider } from '@/theme';
 /** The chosen language, once its words are in. Null until the first one is. */
 function useShownLanguage(): Language | null {
   const [chosen] = useLanguage();
-  const { readLocale } = useAdapters();
+  const { readLocale } = useAdapters().assets;
   const [shown, setShown] = useState<Language | null>(null);
 
   useEffect(() => {

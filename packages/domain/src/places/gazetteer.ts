@@ -3,7 +3,12 @@ import { groupBy } from '../groups';
 import { soundOf, Vocabulary, wordsOf } from '../spelling';
 import { STATES } from './states';
 import { townNames } from './town-names';
-import generated from './towns.generated.json' with { type: 'json' };
+
+/** The content of `towns/towns.json`. */
+export interface TownList {
+  /** `name|stateCode|lat|lng|population`, largest first. */
+  towns: string[];
+}
 
 export interface Place extends Position {
   name: string;
@@ -53,11 +58,11 @@ function states(): Known[] {
   });
 }
 
-export function listTowns(): Known[] {
+export function listTowns({ towns }: TownList): Known[] {
   const renamed = new Map(
     townNames().flatMap(({ state, names }) => names.map((name) => [state + name, names])),
   );
-  return generated.towns.map((line) => {
+  return towns.map((line) => {
     const [listedAs = '', code = '', lat, lng, people] = line.split('|');
     const names = renamed.get(code + listedAs) ?? [listedAs];
     // The largest town comes first. A smaller one of the same name has none of its other names.
@@ -81,8 +86,10 @@ function spellingsOf({ place, people, names }: Known): Spelling[] {
   );
 }
 
-export function buildGazetteer() {
-  const spellings = [...states(), ...listTowns()].flatMap(spellingsOf);
+export function buildGazetteer(townList: TownList) {
+  const spellings = [...states(), ...listTowns(townList)].flatMap(spellingsOf);
   const bySound = groupBy(spellings, ({ letters }) => soundOf(letters));
   return { bySound, vocabulary: new Vocabulary().add(bySound.keys()) };
 }
+
+export type Gazetteer = ReturnType<typeof buildGazetteer>;

@@ -1,6 +1,8 @@
 import { searchPolicy } from '../policy/search';
 import { getIndicScript, getReaderSpelling, MATCH_COST, typedWords } from '../spelling';
-import { buildGazetteer, lettersOf, type Place, type Spelling } from './gazetteer';
+import { lettersOf, type Gazetteer, type Place, type Spelling } from './gazetteer';
+
+export { buildGazetteer, type TownList } from './gazetteer';
 
 export interface FoundPlace extends Place {
   /** See `MATCH_COST`. */
@@ -20,12 +22,9 @@ const ADMINISTRATIVE_SUFFIX =
 
 type Match = Spelling & { isExact: boolean; cost: number; weight: number };
 
-let gazetteer: ReturnType<typeof buildGazetteer> | undefined;
-
-function findMatches(words: string[]): Match[] {
+function findMatches({ bySound, vocabulary }: Gazetteer, words: string[]): Match[] {
   const typed = words.length > 1 ? lettersOf(words) : words.join('');
   if (typed.length < searchPolicy.shortestText) return [];
-  const { bySound, vocabulary } = (gazetteer ??= buildGazetteer());
   return [...vocabulary.findMatches(typed)]
     .flatMap(([sound, soundCost]) =>
       (bySound.get(sound) ?? []).map((spelling) => {
@@ -42,14 +41,14 @@ function findMatches(words: string[]): Match[] {
 }
 
 /** For "Aurangabad, Bihar". */
-function findMatchesInState(words: string[]): Match[] {
+function findMatchesInState(gazetteer: Gazetteer, words: string[]): Match[] {
   return words.flatMap((_, splitIndex) => {
     if (splitIndex === 0) return [];
-    const state = findMatches(words.slice(splitIndex)).find(
+    const state = findMatches(gazetteer, words.slice(splitIndex)).find(
       ({ place, cost }) => place.name === place.state && cost <= MATCH_COST.twoTypos,
     );
     if (!state) return [];
-    return findMatches(words.slice(0, splitIndex)).filter(
+    return findMatches(gazetteer, words.slice(0, splitIndex)).filter(
       ({ place }) => place.state === state.place.name,
     );
   });
@@ -61,12 +60,12 @@ function getReaderName({ name, allNames, cost }: Match, text: string, bestCost: 
   return inScript ?? getReaderSpelling(text, { name, cost }, bestCost) ?? allNames[0] ?? name;
 }
 
-/** Towns and states, exact names first and then the larger ones. The first call builds an index. */
-export function searchPlaces(text: string): FoundPlace[] {
+/** Towns and states, exact names first and then the larger ones. */
+export function searchPlaces(gazetteer: Gazetteer, text: string): FoundPlace[] {
   const query = text.replace(ADMINISTRATIVE_SUFFIX, '');
   const words = typedWords(query);
-  const plain = findMatches(words);
-  const inState = plain[0]?.isExact ? [] : findMatchesInState(words);
+  const plain = findMatches(gazetteer, words);
+  const inState = plain[0]?.isExact ? [] : findMatchesInState(gazetteer, words);
   const preferred = inState.filter(({ cost }) => cost < (plain[0]?.cost ?? Infinity));
   const bestCost = Math.min(...plain.map(({ cost }) => cost));
   const found = new Map<Place, FoundPlace>();

@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { searchPlaces } from '.';
+import { buildGazetteer, searchPlaces } from '.';
 import { liesInIndia } from '../india';
+import { townList } from '../towns';
 import { buildGazetteer } from './gazetteer';
 import { townNames } from './town-names';
+
+const gazetteer = buildGazetteer(townList);
 
 it.each([
   ['  mumbai ', 'Mumbai, Maharashtra'],
@@ -34,18 +37,18 @@ it.each([
   // Exact, although a far larger city is one slip away.
   ['Dehri', 'Dehri, Bihar'],
 ])('finds "%s" as %s', (text, expected) => {
-  const [first] = searchPlaces(text);
+  const [first] = searchPlaces(gazetteer, text);
   expect(`${first?.name}, ${first?.state}`).toBe(expected);
 });
 
 it('gives the typed spelling to the best match only', () => {
-  const named = searchPlaces('ஆம்பூர்').filter(({ foundAs }) => foundAs === 'ஆம்பூர்');
+  const named = searchPlaces(gazetteer, 'ஆம்பூர்').filter(({ foundAs }) => foundAs === 'ஆம்பூர்');
   expect(named.map(({ name }) => name)).toEqual(['Ambur']);
 });
 
 it('finds each town first by every one of its names', () => {
   const missed = townNames().flatMap(({ names }) =>
-    names.filter((name) => searchPlaces(name)[0]?.name !== names[0]),
+    names.filter((name) => searchPlaces(gazetteer, name)[0]?.name !== names[0]),
   );
   expect(missed).toEqual([]);
 });
@@ -62,7 +65,9 @@ it('finds nothing for nothing, and a short list without repeats for anything', (
     fc.property(
       fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z ]{2,6}$/)),
       (text) => {
-        const found = searchPlaces(text).map(({ name, lat, lng }) => [name, lat, lng].join());
+        const found = searchPlaces(gazetteer, text).map(({ name, lat, lng }) =>
+          [name, lat, lng].join(),
+        );
         expect(found).toEqual([...new Set(found)].slice(0, 10));
       },
     ),

@@ -8,7 +8,10 @@ import {
   type StationEntry,
 } from '.';
 import { searchLocalities } from '../localities';
-import { searchPlaces } from '../places';
+import { buildGazetteer, searchPlaces } from '../places';
+import { townList } from '../towns';
+
+const gazetteer = buildGazetteer(townList);
 
 const HERE = { lat: 13, lng: 77.6 };
 
@@ -96,7 +99,11 @@ it('finds a locality in an address, under the spelling that was typed', () => {
 
 it('prefers a locality to a loose guess at a town', () => {
   const localities = searchLocalities([index], 'Andheri', HERE);
-  const areas = rankAreas(searchPlaces('Andheri'), localities, index.search('Andheri', HERE));
+  const areas = rankAreas(
+    searchPlaces(gazetteer, 'Andheri'),
+    localities,
+    index.search('Andheri', HERE),
+  );
   expect(areas.map(({ name }) => name)).toEqual(['Andheri East']);
 });
 

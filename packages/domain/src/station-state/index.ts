@@ -4,6 +4,7 @@ import { lettersOf, listTowns } from '../places/gazetteer';
 import { invoicePolicy } from '../policy';
 import { wordsOf } from '../spelling';
 import type { Station } from '../stations';
+import { townList } from '../towns';
 
 let cachedTowns: ReturnType<typeof listTowns> | undefined;
 
@@ -15,7 +16,7 @@ const normalizeName = (name: string) => lettersOf(wordsOf(name)).replace(/\d/g, 
  * address names, then that of a town that the address names, then that of the nearest town.
  */
 export function inferStateCode(station: Pick<Station, 'lat' | 'lng' | 'city' | 'address'>): string {
-  cachedTowns ??= listTowns();
+  cachedTowns ??= listTowns(townList);
   const distances = cachedTowns.map(({ place }) => distanceKm(station, place));
   const maxDistanceKm = Math.min(...distances) + invoicePolicy.stateSearchRadiusKm;
   const nearbyTowns = cachedTowns

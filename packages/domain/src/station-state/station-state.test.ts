@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { inferStateCode } from '.';
 import { gstStates } from '../input';
 import { listTowns } from '../places/gazetteer';
+import { townList } from '../towns';
 
 test.each([
   { lat: 12.97, lng: 77.6, city: 'Bangalore', address: 'Residency Road', expected: '29' },
@@ -17,6 +18,6 @@ test.each([
 );
 
 test('the state of every town has a GST code', () => {
-  const states = new Set(listTowns().map(({ place }) => place.state));
+  const states = new Set(listTowns(townList).map(({ place }) => place.state));
   expect([...states].filter((state) => !Object.values(gstStates).includes(state))).toEqual([]);
 });

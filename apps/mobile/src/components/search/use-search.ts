@@ -1,10 +1,20 @@
 import type { Position } from '@urjapath/domain/geo';
-import type { FoundArea, FoundStation, SearchFilter } from '@urjapath/domain/search';
+import {
+  buildShard,
+  getSearchEntry,
+  parseQuery,
+  rankAreas,
+  shouldStationsLead,
+  StationIndex,
+  type FoundArea,
+  type FoundStation,
+  type SearchFilter,
+} from '@urjapath/domain/search';
 import { searchPolicy } from '@urjapath/domain/policy';
 import type { Mode } from '@urjapath/domain/stations';
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
-import { useFinder } from '@/hooks/use-finder';
 import { useOnline } from '@/hooks/use-online';
+import { usePlaceSearch } from '@/hooks/use-place-search';
 import { useRequest } from '@/hooks/use-request';
 import { useSavedPins } from '@/hooks/use-saved-pins';
 
@@ -38,18 +48,14 @@ function useHasPaused(text: string): boolean {
 
 function useSavedMatches(typed: string, mode: Mode, { lat, lng }: Position): FoundStation[] {
   const text = useDeferredValue(typed);
-  const finder = useFinder(text);
   const savedPins = useSavedPins();
   const searching = text !== '';
   const index = useMemo(
     () =>
-      finder && searching
-        ? new finder.StationIndex().load(
-            mode,
-            finder.buildShard(savedPins(mode).map(finder.getSearchEntry)),
-          )
+      searching
+        ? new StationIndex().load(mode, buildShard(savedPins(mode).map(getSearchEntry)))
         : null,
-    [finder, searching, savedPins, mode],
+    [searching, savedPins, mode],
   );
   return useMemo(() => index?.search(text, { lat, lng }) ?? [], [index, text, lat, lng]);
 }
@@ -62,8 +68,9 @@ export function useSearch(text: string, currentMode: Mode, from: Position | null
   const { lat, lng } = from ?? searchPolicy.centreOfIndia;
   const near = { lat: roughly(lat), lng: roughly(lng) };
   const online = useOnline();
-  const finder = useFinder(text);
-  const { filter, name } = finder?.parseQuery(text) ?? { filter: null, name: text };
+  const searchPlaces = usePlaceSearch(text);
+  // With no text, nothing here may call the search modules: that would evaluate them at launch.
+  const { filter, name } = text ? parseQuery(text) : { filter: null, name: text };
   const mode = filter?.mode ?? currentMode;
   const canSend = useHasPaused(text) && online && text !== '';
   const stationQuery = useRequest('search.stations', canSend ? { text, mode, near } : null);
@@ -72,13 +79,13 @@ export function useSearch(text: string, currentMode: Mode, from: Position | null
     canSend && name ? { text: name, near } : null,
   );
   const savedStations = useSavedMatches(text, mode, near);
-  const places = useMemo(() => finder?.searchPlaces(name) ?? [], [finder, name]);
+  const places = useMemo(() => searchPlaces?.(name) ?? [], [searchPlaces, name]);
 
   const stations = stationQuery.data ?? savedStations;
-  const areas = finder?.rankAreas(places, localityQuery.data ?? [], stations) ?? [];
+  const areas = text ? rankAreas(places, localityQuery.data ?? [], stations) : [];
 
   function getState(): Search['state'] {
-    if (finder && stationQuery.data && (localityQuery.data || !name)) return 'complete';
+    if (searchPlaces && stationQuery.data && (localityQuery.data || !name)) return 'complete';
     if (!online) return 'offline';
     return stationQuery.error || localityQuery.error ? 'failed' : 'searching';
   }
@@ -88,7 +95,7 @@ export function useSearch(text: string, currentMode: Mode, from: Position | null
     name,
     areas,
     stations,
-    stationsLead: finder?.shouldStationsLead(areas, stations) ?? false,
+    stationsLead: text !== '' && shouldStationsLead(areas, stations),
     state: getState(),
     retry() {
       stationQuery.retry();

@@ -2,10 +2,10 @@ import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { Adapters } from '@/adapters';
 import { createMapboxView } from '@/platform/map/mapbox-view';
 import { openFirebase } from '@/services/phone-clients';
+import { assets } from './assets';
 import { checkout } from './checkout';
 import { DatePicker } from './date-picker';
 import { files } from './files';
-import { readLocale } from './locales';
 import { locationTracker } from './location-tracker';
 import { nfc } from './nfc';
 import { notifications } from './notifications';
@@ -18,7 +18,7 @@ export const phoneAdapters: Omit<Adapters, 'push'> = {
   locationTracker,
   checkout,
   files,
-  readLocale,
+  assets,
   secrets: { get: getItemAsync, set: setItemAsync },
   notifications,
 };
