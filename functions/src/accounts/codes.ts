@@ -1,16 +1,19 @@
 import { randomInt } from 'node:crypto';
-import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
-import { accountPolicy, type Rate } from '@urjapath/domain/policy';
-import type { CodeAnswer, ParsedInputOf } from '@urjapath/domain/requests';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '@urjapath/domain/errors';
+import { accountPolicy } from '@urjapath/domain/policy';
+import type { CodeAnswer, ParsedInputOf, SentCode } from '@urjapath/domain/requests';
 import { SECOND, type Instant } from '@urjapath/domain/time';
 import type { SmsChannel } from '../adapters/sms-channel';
 import type { Call } from '../core/call';
 import { collection } from '../core/collection';
 import { digest } from '../core/ids';
-import { refundUse, spend } from '../core/limits';
-import { describeError } from '../core/server';
+import { readLimitCounter, refundUse } from '../core/limits';
+import { describeError, type Server } from '../core/server';
 import { answerWithin } from '../core/timeout';
 import { Work } from '../core/work';
+import { getCodeScope, spendAll, spendSmsBudget, type CodeScope } from './code-limits';
+import { readDevice, type Device } from './devices';
 import { findUser } from './logins';
 import { buildSignInSms } from './sign-in-sms';
 
@@ -30,48 +33,13 @@ type CodeRequest = ParsedInputOf<'account.sendCode'>;
 
 const signInCodes = collection<SignInCode>('signInCodes');
 
-const idOf = (phone: string) => digest('sign-in', phone);
-
-async function spendAll(work: Work, key: string, rates: readonly Rate[], refusal: ErrorCode) {
-  try {
-    await Promise.all(rates.map((rate) => spend(work, key, rate)));
-  } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    throw new Refusal(refusal, { retryAt: work.now + Number(error.values.seconds) * SECOND });
-  }
-}
-
-/** Each address has its own share of a number's limit, so one caller cannot lock the number out. */
-function getNumberLimits(phone: string, address: string): [key: string, rates: readonly Rate[]][] {
-  return [
-    [`sms to ${phone} from ${address}`, accountPolicy.sendsPerNumberAndAddress],
-    [`sms to ${phone}`, accountPolicy.sendsPerNumber],
-  ];
-}
-
-/** Numbers with an account share no limit with new numbers, which anyone can make up. */
-async function countSend(work: Work, phone: string, address: string, hasAccount: boolean) {
-  const last = await work.get(signInCodes, idOf(phone));
-  const wait = last ? last.sentAt + accountPolicy.resendWait - work.now : 0;
-  if (wait > 0) throw new Refusal('code_too_soon', { count: Math.ceil(wait / SECOND) });
-  await Promise.all(
-    getNumberLimits(phone, address).map(([key, rates]) => spendAll(work, key, rates, 'code_limit')),
-  );
-  if (address) {
-    const key = hasAccount ? `sms to accounts from ${address}` : `sms from ${address}`;
-    await spendAll(work, key, accountPolicy.sendsPerAddress, 'sms_unavailable');
-  }
-  if (!hasAccount) await spendAll(work, 'sms', accountPolicy.sendsToNewNumbers, 'sms_unavailable');
-}
-
 /** Not an outbox task, which would have to store the code. The driver asks again instead. */
 async function deliver(
-  { server, caller }: Call,
+  server: Server,
   sms: SmsChannel,
-  request: CodeRequest,
-  code: string,
+  scope: CodeScope,
+  { phone, language, attempt, code }: CodeRequest & { code: string },
 ) {
-  const { phone, language, attempt } = request;
   const sending = sms.send(buildSignInSms(phone, language, code));
   const { status } = await answerWithin(accountPolicy.smsTimeout, 'The SMS channel', sending).catch(
     (error: unknown) => {
@@ -83,67 +51,94 @@ async function deliver(
   );
   if (status === 'sent') return;
   await Work.run(server, async (work) => {
-    const stored = await work.get(signInCodes, idOf(phone));
+    const stored = await work.get(signInCodes, scope.codeId);
     if (stored?.codeHash === digest(attempt, code)) work.remove(signInCodes, stored.id);
     // The limits that cap the bill keep their count: a send that timed out may have been charged.
-    for (const [key, rates] of getNumberLimits(phone, caller.address)) {
-      await Promise.all(rates.map((rate) => refundUse(work, key, rate)));
-    }
+    await Promise.all(scope.sendLimits.map(([key, rate]) => refundUse(work, key, rate)));
   });
   throw new Refusal(status === 'rejected' ? 'sms_rejected' : 'sms_failed');
 }
 
-export async function sendCode(call: Call, request: CodeRequest) {
-  const { server, caller, commit } = call;
+async function countSend(work: Work, { codeId, sendLimits }: CodeScope): Promise<void> {
+  const [last] = await Promise.all([
+    work.get(signInCodes, codeId),
+    ...sendLimits.map(([key, rate]) => readLimitCounter(work, key, rate)),
+  ]);
+  const wait = last ? last.sentAt + accountPolicy.resendWait - work.now : 0;
+  if (wait > 0) throw new Refusal('code_too_soon', { count: Math.ceil(wait / SECOND) });
+  await spendAll(work, sendLimits, 'code_limit');
+}
+
+export async function sendCode(
+  { server, caller, commit }: Call,
+  request: CodeRequest,
+): Promise<SentCode> {
   const { sms } = server;
   if (!sms) throw new Refusal('sms_unavailable');
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const hasAccount = (await findUser(server.auth, { phoneNumber: request.phone })) !== null;
-  return commit(async (work) => {
-    await countSend(work, request.phone, caller.address, hasAccount);
+  const [user, device] = await Promise.all([
+    findUser(server.auth, { phoneNumber: request.phone }),
+    readDevice(server, request),
+  ]);
+  const scope = getCodeScope(request.phone, caller.address, device);
+  const sendSms = () => deliver(server, sms, scope, { ...request, code });
+
+  /** Neither an error nor the reply's timing may show whether the number has an account. */
+  async function sendSmsIfRegistered(): Promise<void> {
+    await Promise.allSettled([user && sendSms(), sleep(accountPolicy.pausedReplyDelay)]);
+  }
+
+  async function storeCode(work: Work): Promise<SentCode> {
+    await countSend(work, scope);
+    const { isSignUpPaused } = device?.isKnown
+      ? { isSignUpPaused: false }
+      : await spendSmsBudget(work, caller.address, user !== null);
     work.put(signInCodes, {
-      id: idOf(request.phone),
+      id: scope.codeId,
       attemptHash: digest(request.attempt),
       codeHash: digest(request.attempt, code),
       guessesLeft: accountPolicy.guessesPerCode,
       sentAt: work.now,
       deleteAt: new Date(work.now + accountPolicy.codeLifetime),
     });
-    work.afterCommit(() => deliver(call, sms, request, code));
-    return { resendAt: work.now + accountPolicy.resendWait };
-  }, signInCodes.path);
+    work.afterCommit(isSignUpPaused ? sendSmsIfRegistered : sendSms);
+    return { resendAt: work.now + accountPolicy.resendWait, isSignUpPaused };
+  }
+
+  // New numbers contend for their shared counters. Existing drivers must not queue behind them.
+  return commit(storeCode, user ? scope.codeId : signInCodes.path);
 }
 
-/** Uses up a code, or refuses. It is never replayed, so it stays outside `call.commit`. */
-export async function redeemCode({ server, caller }: Call, { phone, attempt, code }: CodeAnswer) {
-  const id = idOf(phone);
+/**
+ * Uses up a code, or refuses. It is never replayed, so it stays outside `call.commit`. Returns the
+ * caller's device, for `rememberDevice`.
+ */
+export async function redeemCode({ server, caller }: Call, answer: CodeAnswer): Promise<Device> {
+  const { phone, attempt, code } = answer;
+  const device = await readDevice(server, answer);
+  const { codeId, guessLimits } = getCodeScope(phone, caller.address, device);
   // Thrown inside the transaction, a wrong guess would undo its own counting.
-  async function judge(work: Work): Promise<Refusal | null> {
-    const stored = await work.get(signInCodes, id);
+  async function checkCode(work: Work): Promise<Refusal | null> {
+    const [stored] = await Promise.all([
+      work.get(signInCodes, codeId),
+      ...guessLimits.map(([key, rate]) => readLimitCounter(work, key, rate)),
+    ]);
     // Without the attempt's secret a guess cannot be right, so it costs the number's owner nothing.
     const live =
       stored?.attemptHash === digest(attempt) &&
       work.now < stored.sentAt + accountPolicy.codeLifetime;
     if (!live) return new Refusal('code_expired');
     if (stored.guessesLeft === 0) return new Refusal('code_spent');
-    const { guessesPerNumber, guessesPerNumberAndAddress } = accountPolicy;
-    await Promise.all([
-      spendAll(
-        work,
-        `guess at ${phone} from ${caller.address}`,
-        [guessesPerNumberAndAddress],
-        'code_limit',
-      ),
-      spendAll(work, `guess at ${phone}`, [guessesPerNumber], 'code_limit'),
-    ]);
+    await spendAll(work, guessLimits, 'code_limit');
     if (stored.codeHash === digest(attempt, code)) {
-      work.remove(signInCodes, id);
+      work.remove(signInCodes, codeId);
       return null;
     }
     const count = stored.guessesLeft - 1;
     work.put(signInCodes, { ...stored, guessesLeft: count });
     return count > 0 ? new Refusal('code_wrong', { count }) : new Refusal('code_spent');
   }
-  const refusal = await Work.run(server, judge, id);
+  const refusal = await Work.run(server, checkCode, codeId);
   if (refusal) throw refusal;
+  return device;
 }

@@ -4,6 +4,7 @@ import type { Handlers } from '../core/call';
 import type { Feature } from '../core/feature';
 import { Work } from '../core/work';
 import { redeemCode, sendCode } from './codes';
+import { rememberDevice } from './devices';
 import { attachPhone, userOfPhone } from './logins';
 import { users } from './records';
 
@@ -14,8 +15,9 @@ const handlers: Handlers<keyof typeof accountRequests> = {
 
   async 'account.signIn'(call, answer) {
     const { server } = call;
-    await redeemCode(call, answer);
+    const device = await redeemCode(call, answer);
     const { uid } = await userOfPhone(server.auth, answer.phone);
+    await rememberDevice(server, device, uid);
     return { token: await server.auth.createCustomToken(uid) };
   },
 
@@ -25,11 +27,12 @@ const handlers: Handlers<keyof typeof accountRequests> = {
     const { phoneNumber, emailVerified } = await server.auth.getUser(caller.userId);
     if (phoneNumber === answer.phone) return null;
     if (phoneNumber) throw new Refusal('wrong_state');
-    await redeemCode(call, answer);
+    const device = await redeemCode(call, answer);
     await Work.run(server, async (work) =>
       work.merge(users, caller.userId, { phonePredatesEmailVerification: !emailVerified }),
     );
     await attachPhone(server.auth, caller.userId, answer.phone);
+    await rememberDevice(server, device, caller.userId);
     return null;
   },
 };

@@ -24,6 +24,12 @@ export function readLimitCounter(work: Work, key: string, rate: Rate) {
   return work.get(limits, digest(key, rate.per));
 }
 
+/** It takes no lock, so it does not contend with the callers that spend from the limit. */
+export async function isLimitReached(work: Work, key: string, rate: Rate): Promise<boolean> {
+  const counter = await work.getUnlocked(limits, digest(key, rate.per));
+  return counter !== null && counter.until > work.now && counter.used >= rate.count;
+}
+
 /** Counts one use against a limit that all instances share. It costs a read and a write. */
 export async function spend(work: Work, key: string, rate: Rate) {
   const id = digest(key, rate.per);

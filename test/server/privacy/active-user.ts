@@ -49,7 +49,12 @@ interface Context {
 }
 
 async function fillProfile({ world, user }: Context) {
-  await user.call('account.sendCode', { phone, attempt: randomUUID(), language: 'en' });
+  await user.call('account.sendCode', {
+    phone,
+    attempt: randomUUID(),
+    deviceKey: randomUUID(),
+    language: 'en',
+  });
   await user.call('push.register', { token: PERSONAL_DATA.pushToken });
   await user.call('billing.save', { details: { ...MAHARASHTRA_BUSINESS, name, address: street } });
   const profile = world.db.doc(`users/${user.userId}`);

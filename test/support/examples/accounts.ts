@@ -14,7 +14,12 @@ export const accountExamples = {
     isScoped: false,
     prepare: async (world) => ({
       caller: world.guest(),
-      input: { phone: `+918${randomInt(1e8, 1e9)}`, attempt: randomUUID(), language: 'en' },
+      input: {
+        phone: `+918${randomInt(1e8, 1e9)}`,
+        attempt: randomUUID(),
+        deviceKey: randomUUID(),
+        language: 'en',
+      },
     }),
   },
   'account.signIn': {

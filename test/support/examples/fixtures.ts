@@ -31,7 +31,11 @@ async function createOperator(world: World): Promise<string> {
 
 /** Requests a sign-in code for a new phone number, and returns the correct answer. */
 export async function requestCode(world: World) {
-  const address = { phone: `+918${randomInt(1e8, 1e9)}`, attempt: randomUUID() };
+  const address = {
+    phone: `+918${randomInt(1e8, 1e9)}`,
+    attempt: randomUUID(),
+    deviceKey: randomUUID(),
+  };
   await world.guest().call('account.sendCode', { ...address, language: 'en' });
   return { ...address, code: world.sms.codesFor(address.phone)[0]! };
 }

@@ -14,6 +14,7 @@ import { store } from '@/store';
 import { guestAdopted } from '@/store/account';
 import { backend } from './backend';
 import { requireConnection } from './connection';
+import { getDeviceKey } from './device-key';
 import { send } from './requests';
 
 const refusals: Record<string, ErrorCode> = {
@@ -37,13 +38,18 @@ async function askAuth(ask: (auth: Auth) => Promise<unknown>): Promise<void> {
   });
 }
 
+/** Sign-in works without the key, so a keychain error only omits it. */
+export async function addDeviceKey<Input extends object>(input: Input) {
+  return { ...input, deviceKey: await getDeviceKey().catch(() => undefined) };
+}
+
 export async function signInWithCode(answer: CodeAnswer): Promise<void> {
-  const { token } = await send('account.signIn', answer);
+  const { token } = await send('account.signIn', await addDeviceKey(answer));
   await askAuth((auth) => signInWithCustomToken(auth, token));
 }
 
 export async function addPhone(answer: CodeAnswer): Promise<void> {
-  await send('account.addPhone', answer);
+  await send('account.addPhone', await addDeviceKey(answer));
   await askAuth(async ({ currentUser }) => {
     // The server reads the number from the token, so that is renewed before any screen sees it.
     await currentUser?.getIdToken(true);

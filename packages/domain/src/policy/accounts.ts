@@ -19,6 +19,10 @@ export const accountPolicy = {
     { count: 2000, per: HOUR },
     { count: 20_000, per: DAY },
   ],
+  /** While sign-ups are paused every reply takes this long, whether or not an SMS is sent. */
+  pausedReplyDelay: 2 * SECOND,
+  /** Per number. Each has the limits of an address, and counts towards no other. */
+  maxKnownDevices: 3,
   shortestPassword: 8,
   mostVehicles: 50,
   ordersPerPage: 20,

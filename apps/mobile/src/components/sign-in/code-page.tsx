@@ -52,7 +52,9 @@ export function CodePage({ title, flow, phone, resendAt }: Props) {
     >
       <Headline
         title={t('signIn.code.headline')}
-        message={t('signIn.code.message', { phone: formatPhone(phone) })}
+        message={t(flow.sent?.isSignUpPaused ? 'signIn.code.signUpPaused' : 'signIn.code.message', {
+          phone: formatPhone(phone),
+        })}
       />
       <CodeField
         autoFocus

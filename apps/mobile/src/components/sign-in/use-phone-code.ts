@@ -1,6 +1,6 @@
 import { typedPhone } from '@urjapath/domain/accounts';
 import { accountPolicy } from '@urjapath/domain/policy';
-import type { Instant } from '@urjapath/domain/time';
+import type { SentCode } from '@urjapath/domain/requests';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -9,7 +9,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { useTask } from '@/hooks/use-task';
 import { newRequestId } from '@/services/ids';
-import { addPhone, signInWithCode } from '@/services/sign-in';
+import { addDeviceKey, addPhone, signInWithCode } from '@/services/sign-in';
 import { createSchemaResolver } from '@/utils/schema-resolver';
 
 const resolver = createSchemaResolver(z.object({ phone: typedPhone }));
@@ -19,7 +19,7 @@ export function usePhoneCode(purpose: 'signIn' | 'addPhone') {
   const [language] = useLanguage();
   const [attempt] = useState(newRequestId);
   const now = useNow();
-  const [lastSent, setLastSent] = useState<{ phone: string; resendAt: Instant } | null>(null);
+  const [lastSent, setLastSent] = useState<(SentCode & { phone: string }) | null>(null);
   const [isEditingNumber, setIsEditingNumber] = useState(true);
   const sent = isEditingNumber ? null : lastSent;
   const { control, handleSubmit } = useForm({ defaultValues: { phone: '' }, resolver });
@@ -27,7 +27,7 @@ export function usePhoneCode(purpose: 'signIn' | 'addPhone') {
   const checking = useTask(purpose === 'signIn' ? signInWithCode : addPhone);
 
   async function sendTo({ phone }: { phone: string }): Promise<void> {
-    const outcome = await sending.run({ phone, attempt, language });
+    const outcome = await sending.run(await addDeviceKey({ phone, attempt, language }));
     if ('error' in outcome) return;
     checking.reset();
     setLastSent({ phone, ...outcome.result });
