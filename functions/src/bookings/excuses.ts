@@ -4,6 +4,7 @@ import {
   type Booking,
   type ExcuseReason,
 } from '@urjapath/domain/bookings';
+import { bookingPolicy } from '@urjapath/domain/policy';
 import type { Work } from '../core/work';
 import { tripStopFailed } from '../trips/watch';
 import { bookings } from './records';
@@ -36,8 +37,10 @@ export async function excuseLaterStops(work: Work, stop: Booking): Promise<void>
 
 /** The same for a failed stop that has no booking. */
 export const followTripFailures = tripStopFailed.listen(
-  async (work, { userId, tripId, laterStationIds }) => {
+  async (work, { userId, tripId, verifiedAt, laterStationIds }) => {
     for (const booking of await findTripBookings(work, userId, tripId)) {
+      // A stop that was added once cancelling cost a fee could have been chosen to avoid that fee.
+      if (verifiedAt >= booking.slotStart - bookingPolicy.freeCancelBefore) continue;
       if (laterStationIds.includes(booking.stationId)) excuseLaterStop(work, booking, null);
     }
   },

@@ -1,4 +1,6 @@
+import { isDeepStrictEqual } from 'node:util';
 import { liveTripPolicy, tripPolicy } from '@urjapath/domain/policy';
+import type { Instant } from '@urjapath/domain/time';
 import { hasStopFailed, type WatchedStop } from '@urjapath/domain/trips';
 import pLimit from 'p-limit';
 import { sendAlert } from '../alerts/send';
@@ -12,12 +14,17 @@ import { connectorsOf, stations } from '../stations/records';
 
 const MAX_CONCURRENT_REVIEWS = 8;
 
+interface StoredStop extends WatchedStop {
+  /** When the server saw that it could serve. Missing if it could not. */
+  verifiedAt?: Instant;
+}
+
 /** `tripWatches/{userId}`: the stops ahead of a running trip. It has no position and neither end. */
 interface TripWatch {
   id: string;
   userId: string;
   tripId: string;
-  stops: WatchedStop[];
+  stops: StoredStop[];
   /** Those of `stops`, for the query by station. */
   stationIds: string[];
   /** The failures that the driver has been alerted to. */
@@ -28,9 +35,36 @@ interface TripWatch {
 
 const tripWatches = collection<TripWatch>('tripWatches');
 
-export const tripStopFailed = topic<{ userId: string; tripId: string; laterStationIds: string[] }>(
-  'trip.stopFailed',
-);
+/** A stop that could serve at `verifiedAt` no longer can. */
+export const tripStopFailed = topic<{
+  userId: string;
+  tripId: string;
+  verifiedAt: Instant;
+  laterStationIds: string[];
+}>('trip.stopFailed');
+
+/** Reads outside the transaction, so that trips never lock a network's feed. */
+async function readSite(work: Work, stationId: string) {
+  const [station, connectors] = await Promise.all([
+    work.getUnlocked(stations, stationId),
+    readAll(connectorsOf(stationId).in(work.server.db)),
+  ]);
+  return { station, connectors };
+}
+
+/** A phone can name any stop, so a failure counts only for one that the server saw working. */
+async function verifyStop(
+  work: Work,
+  stop: WatchedStop,
+  stored: StoredStop[],
+): Promise<StoredStop> {
+  const verified = stored.find(
+    ({ verifiedAt, ...fields }) => verifiedAt !== undefined && isDeepStrictEqual(fields, stop),
+  );
+  if (verified) return verified;
+  const hasFailed = hasStopFailed(await readSite(work, stop.stationId), stop, work.now);
+  return hasFailed ? stop : { ...stop, verifiedAt: work.now };
+}
 
 export async function watchTrip(work: Work, userId: string, tripId: string, stops: WatchedStop[]) {
   const last = stops.at(-1);
@@ -43,20 +77,11 @@ export async function watchTrip(work: Work, userId: string, tripId: string, stop
     id: userId,
     userId,
     tripId,
-    stops,
+    stops: await Promise.all(stops.map((stop) => verifyStop(work, stop, previous?.stops ?? []))),
     stationIds,
     failedStationIds: alertedIds.filter((id) => stationIds.includes(id)),
     deleteAt: new Date(endsAt + liveTripPolicy.expiresAfter),
   });
-}
-
-/** Reads outside the transaction, so that trips never lock a network's feed. */
-async function readSite(work: Work, stationId: string) {
-  const [station, connectors] = await Promise.all([
-    work.getUnlocked(stations, stationId),
-    readAll(connectorsOf(stationId).in(work.server.db)),
-  ]);
-  return { station, connectors };
 }
 
 async function alertDriver(work: Work, { userId, tripId }: TripWatch, stop: WatchedStop) {
@@ -89,7 +114,10 @@ export async function reviewTripStop(work: Work, userId: string, stationId: stri
   });
   if (!hasFailed) return false;
   const laterStationIds = watch.stationIds.slice(watch.stationIds.indexOf(stationId) + 1);
-  await work.emit(tripStopFailed, { userId, tripId: watch.tripId, laterStationIds });
+  const { verifiedAt } = stop;
+  if (verifiedAt !== undefined) {
+    await work.emit(tripStopFailed, { userId, tripId: watch.tripId, verifiedAt, laterStationIds });
+  }
   await alertDriver(work, watch, stop);
   return true;
 }

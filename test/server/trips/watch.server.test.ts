@@ -128,3 +128,40 @@ test('a failed stop with no booking excuses the bookings after it, and not those
     { excused: true },
   ]);
 });
+
+async function bookAfterUnbookedStop() {
+  const [failing, later] = [await pump(), await pump()];
+  const driver = await later.newDriver();
+  const { booking } = await later.book({ tripId: 'trip' }, driver);
+  const attendant = await failing.attendant();
+  const stops = [failing, later].map(({ stationId }) =>
+    createStop(stationId, { gun: null, fuel: 'petrol', readyAt: later.slotStart }),
+  );
+  return {
+    booking,
+    slotStart: later.slotStart,
+    watchStops: () => driver.call('trip.watch', { tripId: 'trip', stops }),
+    markSoldOut: (fuel: 'petrol' | 'cng') =>
+      attendant.call('staff.fuel.setAvailable', {
+        stationId: failing.stationId,
+        fuel,
+        available: false,
+      }),
+  };
+}
+
+test('a stop that had failed before it was watched excuses no booking', async () => {
+  const { booking, watchStops, markSoldOut } = await bookAfterUnbookedStop();
+  await markSoldOut('petrol');
+  await watchStops();
+  await markSoldOut('cng');
+  expect((await booking()).excused).toBe(false);
+});
+
+test('a stop that is added after free cancellation has ended excuses no booking', async () => {
+  const { booking, slotStart, watchStops, markSoldOut } = await bookAfterUnbookedStop();
+  world().clock.advance(slotStart - HOUR - world().now());
+  await watchStops();
+  await markSoldOut('petrol');
+  expect((await booking()).excused).toBe(false);
+});
