@@ -6,6 +6,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { getClientAddress } from './core/client-address';
 import type { HttpRequest } from './core/http';
 import { runJob } from './core/jobs';
+import { registerSecret } from './core/redact';
 import type { Job } from './core/server';
 import { createServer, type ServerParts } from './create-server';
 import { endpoints, type EndpointName } from './endpoints';
@@ -58,7 +59,12 @@ export function createFunctions(
     maxInstances = DEFAULT_MAX_INSTANCES,
   }: Pick<HttpsOptions, 'secrets' | 'maxInstances'> = {},
 ) {
-  const server = lazily(() => createServer({ ...parts(), app: initializeApp(), log: logger }));
+  const server = lazily(() => {
+    for (const secret of secrets) {
+      registerSecret(process.env[typeof secret === 'string' ? secret : secret.name]);
+    }
+    return createServer({ ...parts(), app: initializeApp(), log: logger });
+  });
   const shared = { region: FUNCTIONS_REGION, memory: '512MiB', secrets, maxInstances } as const;
 
   function serve(name: EndpointName) {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { redactSecrets } from './redact';
+import { redactSecrets, registerSecret } from './redact';
 
 test.each([
   ['401 for Bearer sk_live_abc123', '401 for Bearer [redacted]'],
@@ -14,4 +14,9 @@ test.each([
 test('ids, times and amounts are kept', () => {
   const text = 'purchases/Zk3P0aQ9x is due at 1893990600000 for 20000 paise: HTTP 503';
   expect(redactSecrets(text)).toBe(text);
+});
+
+test('a registered secret is redacted although it matches no pattern', () => {
+  registerSecret('plum-otter-7');
+  expect(redactSecrets('plum-otter-7 was refused')).toBe('[redacted] was refused');
 });
