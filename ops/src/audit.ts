@@ -1,7 +1,8 @@
 import { userInfo } from 'node:os';
+import { newId } from '@urjapath/functions/core/ids';
 import type { Server } from '@urjapath/functions/core/server';
 import { Work } from '@urjapath/functions/core/work';
-import { logChange } from '@urjapath/functions/office/audit';
+import { logChange, markFinished } from '@urjapath/functions/office/audit';
 
 type LoggedCommand = 'grant' | 'revoke' | 'import-stations' | 'import-roads';
 
@@ -15,17 +16,31 @@ function getSystemUsername(): string {
 }
 
 /** Adds an audit entry to the transaction that makes the change. `input` may hold a `reason`. */
-export function logCommand(work: Work, command: LoggedCommand, input: object): Promise<void> {
+export function logCommand(
+  work: Work,
+  command: LoggedCommand,
+  input: object,
+  result: object | null = null,
+): Promise<void> {
   const actorId = `ops:${getSystemUsername()}`;
   return logChange(
     work,
     { request: `ops.${command}`, actorId, roles: [], operatorId: null },
     input,
-    null,
+    result,
   );
 }
 
-/** Call before a change that spans several transactions, so that a crash leaves none unlogged. */
-export function logCommandAttempt(server: Server, command: LoggedCommand, input: object) {
-  return Work.run(server, (work) => logCommand(work, command, input));
+/** Logs a change that spans several transactions as unfinished, until it has succeeded. */
+export async function runLoggedCommand<Result>(
+  server: Server,
+  command: LoggedCommand,
+  input: object,
+  change: () => Promise<Result>,
+): Promise<Result> {
+  const attempt = { auditEntryId: newId() };
+  await Work.run(server, (work) => logCommand(work, command, input, attempt));
+  const result = await change();
+  await markFinished(server, attempt);
+  return result;
 }

@@ -86,11 +86,12 @@ export async function importFile(file: string, options: ImportOptions, context: 
   }
 
   const { importList } = await import('@urjapath/functions/lists/import');
-  const { logCommandAttempt } = await import('./audit');
-  const counts = await context.withServer(async (server) => {
-    await logCommandAttempt(server, 'import-stations', { fileName: basename(file), ...options });
-    return importList(server, list, progressReporter());
-  });
+  const { runLoggedCommand } = await import('./audit');
+  const counts = await context.withServer((server) =>
+    runLoggedCommand(server, 'import-stations', { fileName: basename(file), ...options }, () =>
+      importList(server, list, progressReporter()),
+    ),
+  );
   const { added, changed, unchanged, servedByPartner } = counts;
   lines.push(
     `Added: ${figure(added)}. Changed: ${figure(changed)}. Unchanged: ${figure(unchanged)}. Shown as a partner's station: ${figure(servedByPartner)}.`,

@@ -13,6 +13,11 @@ import { attachLogins } from './logins';
 
 export const audit = collection<AuditEntry>('audit');
 
+/** The result that is logged for a change that has not run yet. */
+interface Attempt {
+  auditEntryId: string;
+}
+
 /** Adds a request to the log, in the transaction that made its change. */
 export async function logChange(
   work: Work,
@@ -24,9 +29,10 @@ export async function logChange(
   const descriptions = getDescribedChanges(work) ?? [
     await describeSubject(work, action.request, fields.subjectId ?? action.operatorId),
   ];
+  const attemptId = (result as Partial<Attempt> | null)?.auditEntryId;
   for (const description of descriptions) {
     work.create(audit, {
-      id: newId(),
+      ...(attemptId ? { id: attemptId, isUnfinished: true } : { id: newId() }),
       at: work.now,
       ...action,
       ...fields,
@@ -48,13 +54,24 @@ export const logStaffRequests = requestCommitted.listen(async (work, committed) 
   await logChange(work, action, input, result);
 });
 
+export async function markFinished({ db }: Server, { auditEntryId }: Partial<Attempt>) {
+  if (auditEntryId) await audit.in(db).doc(auditEntryId).update({ isUnfinished: false });
+}
+
 /**
- * Logs a request that spans several transactions before it starts, so a crash leaves no change
- * unlogged. Returns false when the request id has already been committed.
+ * Runs a request that spans several transactions. It is logged as unfinished before it starts, so
+ * a crash leaves no change unlogged. `isRepeat` is true if the request id was committed before.
  */
-export async function logAttempt({ commit }: Call, subjectId?: string): Promise<boolean> {
-  const attempt = newId();
-  return (await commit(async () => ({ id: subjectId, attempt }))).attempt === attempt;
+export async function runLogged<Result>(
+  { server, commit }: Call,
+  change: (isRepeat: boolean) => Promise<Result>,
+  subjectId?: string,
+): Promise<Result> {
+  const auditEntryId = newId();
+  const attempt = await commit(async () => ({ id: subjectId, auditEntryId }));
+  const result = await change(attempt.auditEntryId !== auditEntryId);
+  await markFinished(server, attempt);
+  return result;
 }
 
 async function attachMemberNames(server: Server, entries: AuditEntry[]): Promise<AuditEntry[]> {

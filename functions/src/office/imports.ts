@@ -3,7 +3,7 @@ import type { importRequests, ParsedInputOf } from '@urjapath/domain/requests';
 import type { Handlers } from '../core/call';
 import { importList, previewImport } from '../lists/import';
 import { readStationList } from '../lists/read';
-import { logAttempt } from './audit';
+import { runLogged } from './audit';
 
 function parseListFile({
   fileBase64,
@@ -34,7 +34,6 @@ export const importHandlers: Handlers<keyof typeof importRequests> = {
 
   async 'staff.list.import'(call, file) {
     const list = await parseListFile(file);
-    await logAttempt(call);
-    return importList(call.server, list);
+    return runLogged(call, () => importList(call.server, list));
   },
 };

@@ -15,7 +15,7 @@ import {
 } from '../networks/connection';
 import { NetworkError } from '../networks/errors';
 import { networks, type Network } from '../networks/records';
-import { logAttempt } from './audit';
+import { runLogged } from './audit';
 
 /** How long staff wait for a pull, before the scheduled job takes it over. */
 const SYNC_TIMEOUT = MINUTE;
@@ -66,21 +66,21 @@ export const networkHandlers: Handlers<keyof typeof staffNetworkRequests> = {
 
   async 'staff.network.connect'(call, details) {
     const id = networkIdOf(details.name);
-    const isRepeat = !(await logAttempt(call, id));
-    // The first try has then used up the network's token.
-    if (isRepeat && (await networks.read(call.server.db, id))?.status === 'connected')
-      return { id };
-    await connectNetwork(call.server, details).catch(rethrowAsRefusal);
+    async function connectOnce(isRepeat: boolean): Promise<void> {
+      // The first try has then used up the network's token.
+      if (isRepeat && (await networks.read(call.server.db, id))?.status === 'connected') return;
+      await connectNetwork(call.server, details).catch(rethrowAsRefusal);
+    }
+    await runLogged(call, connectOnce, id);
     return { id };
   },
 
   async 'staff.network.sync'(call, { networkId }) {
     await requireNetwork(call, networkId);
-    await logAttempt(call);
     const stopAt = performance.now() + SYNC_TIMEOUT;
     const hasTime = () => performance.now() < stopAt;
-    const pulls = await syncNetwork(call.server, networkId, { full: true, hasTime }).catch(
-      rethrowAsRefusal,
+    const pulls = await runLogged(call, () =>
+      syncNetwork(call.server, networkId, { full: true, hasTime }).catch(rethrowAsRefusal),
     );
     const outcomes = Object.values(pulls).map((pull) => pull?.outcome);
     const worst = (['failed', 'paused'] as const).find((outcome) => outcomes.includes(outcome));
@@ -89,15 +89,13 @@ export const networkHandlers: Handlers<keyof typeof staffNetworkRequests> = {
 
   async 'staff.network.rotate'(call, { networkId }) {
     await requireNetwork(call, networkId);
-    await logAttempt(call);
-    await rotateCredentials(call.server, networkId).catch(rethrowAsRefusal);
+    await runLogged(call, () => rotateCredentials(call.server, networkId).catch(rethrowAsRefusal));
     return null;
   },
 
   async 'staff.network.disconnect'(call, { networkId }) {
     await requireNetwork(call, networkId);
-    await logAttempt(call);
-    await disconnectNetwork(call.server, networkId);
+    await runLogged(call, () => disconnectNetwork(call.server, networkId));
     return null;
   },
 };

@@ -17,7 +17,7 @@ import { recheck } from '../purchases/recheck';
 import { ledger, payments, purchases } from '../purchases/records';
 import { refundDebtFirst } from '../rides/debts';
 import { contactOf } from '../support/contact';
-import { logAttempt } from './audit';
+import { runLogged } from './audit';
 
 /** Entries of one transaction share their time. This is the order in which money moves. */
 const LEDGER_ORDER = ['paid', 'kept', 'loss', 'refunded', 'returned'];
@@ -76,8 +76,7 @@ export const orderHandlers: Handlers<keyof typeof staffOrderRequests> = {
 
   async 'staff.order.recheck'(call, { purchaseId }) {
     const purchase = await readManagedOrder(call, purchaseId);
-    await logAttempt(call);
-    await recheck(call.server, purchase);
+    await runLogged(call, () => recheck(call.server, purchase));
     return null;
   },
 

@@ -21,14 +21,15 @@ export const importRoads: OpsCommand = (program, { print, withServer }) => {
     .action(async (file: string, options: { credit?: string; reason?: string }) => {
       const { parseRoadFile, roadsFrom } = await import('@urjapath/functions/roads/file');
       const { storeRoads } = await import('@urjapath/functions/roads/store');
-      const { logCommandAttempt } = await import('../audit');
+      const { runLoggedCommand } = await import('../audit');
       const built = roadsFrom(parseRoadFile(await readUserFile(file)));
       const { roads, rows, skipped } = built;
       const credit = options.credit?.trim() || built.credit;
-      const { storedBytes } = await withServer(async (server) => {
-        await logCommandAttempt(server, 'import-roads', { fileName: basename(file), ...options });
-        return storeRoads(server, { ...built, credit });
-      });
+      const { storedBytes } = await withServer((server) =>
+        runLoggedCommand(server, 'import-roads', { fileName: basename(file), ...options }, () =>
+          storeRoads(server, { ...built, credit }),
+        ),
+      );
       const nodes = new Set(rows.flatMap(([from, to]) => [from, to])).size;
       const lines = [
         `Roads: ${roads}`,

@@ -105,6 +105,16 @@ test('a network’s tokens reach neither the console nor the log', async () => {
     expect(exposed).not.toContain(secret);
 });
 
+test.each([
+  { outcome: 'succeeds', change: {}, isUnfinished: false },
+  { outcome: 'is refused', change: { token: 'wrong-token' }, isUnfinished: true },
+])('the log shows that connecting a network $outcome', async ({ change, isUnfinished }) => {
+  const input = { ...(await createNetworkInput(world)), ...change };
+  await Promise.allSettled([admin.call('staff.network.connect', input)]);
+  const entries = (await world.list('audit')).filter(({ details }) => details.includes(input.name));
+  expect(entries).toMatchObject([{ isUnfinished }]);
+});
+
 test('a new station is listed as not bookable until it has a price', async () => {
   const { operatorId } = await createFuelStation(world);
   expect((await admin.call('staff.station.list', { operatorId })).items).toMatchObject([

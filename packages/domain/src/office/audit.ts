@@ -22,7 +22,7 @@ export interface AuditChange {
   after: AuditValue;
 }
 
-/** `audit/{id}`, append-only. It names account holders only by their user id. */
+/** `audit/{id}`, never deleted. It names account holders only by their user id. */
 export interface AuditEntry {
   id: string;
   at: Instant;
@@ -39,6 +39,8 @@ export interface AuditEntry {
   /** Its name or reference at the time. Null for a person, whose login is looked up. */
   subjectName: string | null;
   changes: AuditChange[];
+  /** For a change that spans transactions: true while it runs, and if it failed. */
+  isUnfinished?: boolean;
   /** Null for routine work. */
   reason: string | null;
   /** The rest of the request, as JSON. */

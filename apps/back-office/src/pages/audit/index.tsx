@@ -30,8 +30,10 @@ const SUBJECT_LINKS: Partial<Record<AuditSubjectType, (id: string) => string>> =
   fleet: createRecordLink('/fleets'),
 };
 
-const formatRequest = ({ request }: AuditRow) =>
-  i18n.t(`audit.requests.${request}`, { defaultValue: request });
+function formatRequest({ request, isUnfinished }: AuditRow): string {
+  const action = i18n.t(`audit.requests.${request}`, { defaultValue: request });
+  return isUnfinished ? i18n.t('audit.unfinished', { action }) : action;
+}
 
 const formatReason = ({ reason }: AuditRow) => reason ?? i18n.t('audit.routine');
 
