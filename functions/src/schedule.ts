@@ -8,6 +8,7 @@ import { lateInvoicing } from './invoices/missing-gstin';
 import { stationLists } from './lists';
 import { siteDownDeadline } from './office/outages';
 import { erasure } from './privacy/deletion';
+import { invoiceRetention } from './privacy/retention';
 import { rescoring } from './reliability/score';
 import { stationSearch } from './search';
 import { stuckOrders } from './shop/orders';
@@ -35,7 +36,11 @@ const infrequentJobs: Job[] = [
   ...(stationSearch.jobs ?? []),
 ];
 
+/** Its work falls due once a year, so a late retry is harmless. */
+const RETENTION_PERIOD_MINUTES = 30;
+
 export function getJobPeriodMinutes(job: Job): number {
+  if (job === invoiceRetention) return RETENTION_PERIOD_MINUTES;
   if (infrequentJobs.includes(job)) return MAX_JOB_PERIOD_MINUTES;
   return Math.min(Math.ceil(job.every / MINUTE), MAX_JOB_PERIOD_MINUTES);
 }

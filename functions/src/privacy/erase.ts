@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '@urjapath/domain/groups';
+import { fundingSources } from '@urjapath/domain/purchases';
 import type { Firestore, Query } from 'firebase-admin/firestore';
 import { findUser } from '../accounts/logins';
 import { users } from '../accounts/records';
@@ -10,23 +11,12 @@ import { mobilityRequests } from '../mobility/records';
 import { audit } from '../office/audit';
 import { purchases } from '../purchases/records';
 import { tickets } from '../support/tickets';
+import { clearRecords } from './clear-records';
 import { keptRecords } from './kept';
 import { filedUnder } from './traces';
 
-const PAGE_SIZE = 200;
 /** The most values that Firestore takes in an `in` filter. */
 const IDS_PER_QUERY = 30;
-
-/** Deletes what a query finds, or overwrites it with `blanks`, which must make it stop matching. */
-async function clearRecords(records: Query, blanks?: object): Promise<void> {
-  const { docs } = await records.select().limit(PAGE_SIZE).get();
-  if (docs.length === 0) return;
-  // Not one batch: deleted documents count towards its limit of 10 MiB, which 26 photos exceed.
-  const writer = records.firestore.bulkWriter();
-  const writes = docs.map(({ ref }) => (blanks ? writer.update(ref, blanks) : writer.delete(ref)));
-  await Promise.all([...writes, writer.close()]);
-  if (docs.length === PAGE_SIZE) await clearRecords(records, blanks);
-}
 
 async function listOwnedIds(records: Query, userId: string): Promise<string[]> {
   return (await records.where('userId', '==', userId).select().get()).docs.map(({ id }) => id);
@@ -62,9 +52,11 @@ export async function erase(server: Server, userId: string): Promise<void> {
   if (await findUser(auth, { uid: userId })) await auth.deleteUser(userId);
   await eraseFleetMember(server, userId);
   await clearReferences(server, userId);
+  const ownPurchases = purchases.in(db).where('userId', '==', userId);
   // A battery care order is titled with the id of the driver's own pack.
-  const care = purchases.in(db).where('userId', '==', userId).where('product', '==', 'care');
-  await clearRecords(care, { title: '', userId: null });
+  await clearRecords(ownPurchases.where('product', '==', 'care'), { title: '', userId: null });
+  // A fleet's order keeps its vehicle, which is the fleet's and keys the fleet's reports.
+  await clearRecords(ownPurchases.where('funding.source', 'in', fundingSources), { userId: null });
   for (const { name, records } of await filedUnder(db, userId)) {
     const blanks = keptRecords[name];
     await clearRecords(records, blanks && { ...blanks, userId: null });

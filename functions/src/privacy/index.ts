@@ -12,6 +12,7 @@ import { filterOwedBy } from '../rides/debts';
 import { rideDebts } from '../rides/records';
 import { cancelDeletion, deletions, erasure, isLastAdmin } from './deletion';
 import { exportPage } from './export';
+import { invoiceRetention } from './retention';
 
 async function status({ server: { db }, caller }: SignedInCall): Promise<DeletionStatus> {
   const own = purchases.in(db).where('userId', '==', caller.userId);
@@ -56,4 +57,4 @@ const handlers: Handlers<keyof typeof privacyRequests> = {
   'privacy.undoDeletion': changing(undo),
 };
 
-export const privacy: Feature = { handlers, deadlines: [erasure] };
+export const privacy: Feature = { handlers, deadlines: [erasure], jobs: [invoiceRetention] };

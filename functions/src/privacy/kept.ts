@@ -35,7 +35,7 @@ export const keptRecords: Redactions = {
   // Only a fleet manager's attempts name a user.
   payments: {},
   purchases: { vehicle: null },
-  // An invoice may never change, so it goes on naming its buyer and vehicle.
-  invoices: {},
+  // By law an invoice goes on naming its buyer and vehicle, until `invoiceRetention` redacts it.
+  invoices: { assignedVehicle: null, awaitsRedaction: true },
   ...Object.fromEntries(Object.values(redactionsByProduct).flatMap(Object.entries)),
 };

@@ -97,6 +97,16 @@ describe('deleting an account', () => {
     expect(items).toHaveLength(1);
   });
 
+  test("still lets a later refund correct the fleet's report", async () => {
+    const { driver, fleetId, electricCabId, completeCharge } = await setUpFleet();
+    const { id: purchaseId } = await completeCharge();
+    await erase(world().server, driver.userId);
+    const admin = await world().staff('admin');
+    await admin.call('staff.order.refund', { purchaseId, amountPaise: 18_00, reason: 'Goodwill' });
+    const report = await world().read(`fleets/${fleetId}/reports/${monthOf(world().now())}`);
+    expect(report.vehicles[electricCabId].spentPaise).toBe(100_00);
+  });
+
   test("passes an owner's fleet to a manager", async () => {
     const { owner, fleetId, addMember } = await setUpFleet();
     const manager = await addMember('manager');

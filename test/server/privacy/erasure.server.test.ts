@@ -2,6 +2,8 @@ import { assertFails } from '@firebase/rules-unit-testing';
 import { seedWorld } from '@urjapath/dev-server/sample/index';
 import { privacyPolicy } from '@urjapath/domain/policy';
 import { requests, type RequestName } from '@urjapath/domain/requests';
+import { istMidnight } from '@urjapath/domain/time';
+import { invoiceRetention } from '@urjapath/functions/privacy/retention';
 import type { DocumentData, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import type { TestUser } from '../../support/callers';
@@ -159,5 +161,29 @@ describe('the erased user’s unexpired token', () => {
     const vehicle = user.vehicles[0]!;
     await assertFails(profile.set({ id: user.userId, name: PERSONAL_DATA.name }));
     await assertFails(profile.collection('vehicles').doc(vehicle.id).set(vehicle));
+  });
+});
+
+// The invoices are from January 2030, and that year's annual return is due on 31 December 2030.
+describe('the retention job', () => {
+  const expiresAt = istMidnight('2037-01-01');
+
+  async function runJobAt(now: number) {
+    await invoiceRetention.run({ ...world.server, clock: { now: () => now } }, () => true);
+    return JSON.stringify(await world.list('invoices'));
+  }
+
+  test('keeps the buyer for 72 months after the annual return is due', async () => {
+    expect(await runJobAt(expiresAt - 1)).toContain(PERSONAL_DATA.name);
+  });
+
+  test('then removes all personal data from the invoices', async () => {
+    const invoicesJson = await runJobAt(expiresAt);
+    expect(SEARCH_TERMS.filter(([, term]) => invoicesJson.includes(String(term)))).toEqual([]);
+  });
+
+  test('leaves the books in balance', async () => {
+    await runJobAt(expiresAt);
+    await world.expectBooksToBalance();
   });
 });

@@ -1,6 +1,7 @@
 import type { MigrationStep } from '../step';
 import { addPinAmenities } from './add-pin-amenities';
 import { nameAuditSubjects } from './audit-subjects';
+import { markErasedInvoices } from './erased-invoices';
 import { addListIdentities } from './list-identities';
 import { addBookingFields } from './booking-fields';
 import { compareStoredCdrs } from './compare-cdrs';
@@ -22,4 +23,5 @@ export const migrationSteps: MigrationStep[] = [
   markPartnerLeaves,
   // It reads the tiles, so it follows the steps that convert them.
   addSearchSupplies,
+  markErasedInvoices,
 ];

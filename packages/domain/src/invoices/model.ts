@@ -23,7 +23,7 @@ export type InvoiceForm = (typeof invoiceForms)[number];
 
 /**
  * `invoices/{id}`, under the purchase's id or, for a note, the refund's. What it says is fixed
- * when the money is kept or given back. Only its number, its owner and `missingGstin` change.
+ * when the money is kept or given back. While the law requires it, nothing printed on it changes.
  */
 export interface StoredInvoice {
   id: string;
@@ -36,6 +36,8 @@ export interface StoredInvoice {
   issuedAt: Instant;
   /** Null for a guest or a fleet, and once the account is deleted. */
   userId: string | null;
+  /** Set at its owner's erasure, until the retention period ends and `buyer` and `vehicle` go. */
+  awaitsRedaction?: boolean;
   /** The fleet that paid. */
   fleetId?: string;
   purchaseId: string;

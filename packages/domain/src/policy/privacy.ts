@@ -11,5 +11,7 @@ export const privacyPolicy = {
   lookAgainAfter: HOUR,
   /** Longer than any request runs. A last pass then removes what one wrote on its way out. */
   lastPassAfter: 10 * MINUTE,
+  /** CGST Act, section 36: 72 months from the due date of the financial year's annual return. */
+  invoiceRetentionYears: 6,
   exportPageRecords: 100,
 } as const;

@@ -2,7 +2,7 @@ import type { Paise } from '../money';
 import { privacyPolicy } from '../policy';
 import type { Purchase } from '../purchases';
 import type { Transitions } from '../states';
-import type { Instant } from '../time';
+import { istClock, istMidnight, type Instant } from '../time';
 
 /** `checking` is a second pass, for whatever a request wrote while the first one ran. */
 type DeletionStage = 'waiting' | 'erasing' | 'checking';
@@ -57,4 +57,13 @@ export function deletionDates(requestedAt: Instant): DeletionDates {
     eraseAt: requestedAt + privacyPolicy.undoWindow,
     latestAt: requestedAt + privacyPolicy.promisedWithin,
   };
+}
+
+/**
+ * The law no longer requires an invoice that was issued before this. A financial year ends on
+ * 31 March, and its annual return is due on 31 December.
+ */
+export function getRetentionCutoff(now: Instant): Instant {
+  const lastExpiredYear = istClock(now).year() - privacyPolicy.invoiceRetentionYears - 1;
+  return istMidnight(`${lastExpiredYear}-04-01`);
 }
