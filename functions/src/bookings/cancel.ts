@@ -15,12 +15,16 @@ import { readLatestPayment } from '../purchases/payment-record';
 import { settle } from '../purchases/settle';
 import { readSlotDays } from './capacity';
 import { bookings } from './records';
-import { excuseIfChargingSeparately } from './same-service';
+import { excuseIfChargingSeparately, readRunningCharges } from './same-service';
 import { readSite, saveReview } from './trouble';
 
 export async function termsNow(work: Work, before: Booking): Promise<CancelTerms> {
   requireAwaitingService(before);
-  const booking = await saveReview(work, before, await readSite(work, before));
+  const [site] = await Promise.all([
+    readSite(work, before),
+    before.type === 'charge' && !cancelsFree(before, work.now) && readRunningCharges(work, before),
+  ]);
+  const booking = await saveReview(work, before, site);
   if (!cancelsFree(booking, work.now)) await excuseIfChargingSeparately(work, booking);
   return cancelTerms(await work.need(bookings, booking.id), work.now);
 }

@@ -13,14 +13,14 @@ import { bookingPolicy } from '@urjapath/domain/policy';
 import type { Instant } from '@urjapath/domain/time';
 import { holdOf } from '../charging/holds';
 import type { Work } from '../core/work';
-import { releaseHold } from '../networks/reservations';
+import { readConnectorNetwork, readPurchaseToken, releaseHold } from '../networks/reservations';
 import { reschedulePurchase } from '../purchases/funding';
 import { findBookingShortage, freeSlot, readSlotDays, readStation, takeSlot } from './capacity';
 import { claimCharger, releaseCharger } from './charger';
 import { excuseBooking } from './excuses';
 import { releasePacks } from './packs';
 import { bookings } from './records';
-import { review, type ReviewOptions } from './trouble';
+import { readSite, review, type ReviewOptions } from './trouble';
 
 export function requireMovable(booking: Booking): void {
   requireAwaitingService(booking);
@@ -37,6 +37,18 @@ export function createMovedBooking(before: Booking, slotStart: Instant, now: Ins
     moved: before.moved !== 'late' && now < lateFrom(before) ? 'early' : 'late',
     moveCount: before.moveCount + 1,
   };
+}
+
+/** Reads concurrently what `transferBooking` would read in sequence. */
+export async function prefetchTransfer(work: Work, booking: Booking): Promise<void> {
+  const connector = booking.type === 'charge' && booking.connector;
+  await Promise.all([
+    readSite(work, booking),
+    readSlotDays(work, booking),
+    connector && holdOf(work, connector.evseKey),
+    connector && readConnectorNetwork(work, connector),
+    connector && readPurchaseToken(work, booking.id),
+  ]);
 }
 
 export async function findMoveProblem(
@@ -83,7 +95,10 @@ export async function moveBooking(work: Work, before: Booking, slotStart: Instan
   requireMovable(before);
   if (slotStart === before.slotStart) throw new Refusal('same_slot');
   const after = createMovedBooking(before, slotStart, work.now);
-  const problem = await findMoveProblem(work, before, after);
+  const [problem] = await Promise.all([
+    findMoveProblem(work, before, after),
+    prefetchTransfer(work, before),
+  ]);
   if (problem) throw new Refusal(problem);
   await reschedulePurchase(work, before.id, slotStart);
   return transferBooking(work, before, after);

@@ -1,6 +1,7 @@
 import {
-  BOOKING_CODE_LENGTH,
   awaitsService,
+  BOOKING_CODE_LENGTH,
+  bookingTransitions,
   cellAt,
   getPackHoldStart,
   getPackResourceKey,
@@ -8,11 +9,11 @@ import {
   isReliable,
   nextLook,
   quoteBooking,
+  resourcesFor,
   resourcesOf,
   slotProblem,
   spanOf,
   switchFor,
-  bookingTransitions,
   type Booking,
   type BookingQuote,
   type QuoteFacts,
@@ -35,6 +36,7 @@ import { readLimitCounter, spend } from '../core/limits';
 import type { Server } from '../core/server';
 import type { Work } from '../core/work';
 import { buy } from '../purchases/buy';
+import { readHoldHistory } from '../purchases/hold-history';
 import type { Product } from '../purchases/product';
 import { setOrderStatus } from '../purchases/status';
 import { requireService } from '../settings/flags';
@@ -157,6 +159,9 @@ export const buyBooking: Handlers['booking.buy'] = async (call, order) => {
     readLimitCounter(work, limitKey, bookingPolicy.bookingsPerDriver),
     readStation(work, { stationId, type: wanted.type }),
     readSlotDays(work, { stationId, ...getOrderSlot(order, work.now) }),
+    ...resourcesFor(wanted.type, connector?.evseKey, order.parking).map((name) =>
+      readHoldHistory(work, { key: getSlotResourceKey(stationId, name) }),
+    ),
   ];
 
   async function validate(work: Work): Promise<void> {

@@ -16,9 +16,11 @@ import { isDriverFailure } from '@urjapath/domain/charging';
 import { Refusal } from '@urjapath/domain/errors';
 import type { Connector } from '@urjapath/domain/stations';
 import { stopForBooking } from '../charging/handover';
+import { holdOf } from '../charging/holds';
 import { sessions, startAbandoned } from '../charging/records';
 import { openSession, startSession } from '../charging/start';
 import type { Work } from '../core/work';
+import { readPurchaseToken } from '../networks/reservations';
 import { purchases } from '../purchases/records';
 import { setOrderStatus } from '../purchases/status';
 import { beginService, checkIn } from './arrive';
@@ -86,7 +88,14 @@ export async function startCharge(work: Work, before: Booking, pluggedIn: boolea
   const arrived = await checkIn(work, before);
   if (arrived.type !== 'charge') throw new Refusal('not_found');
   requireAwaitingService(arrived);
-  const reported = await readSite(work, arrived);
+  const [reported] = await Promise.all([
+    readSite(work, arrived),
+    // Prefetched for `startBookedSession`.
+    work.get(sessions, arrived.id),
+    findVehicle(work, arrived),
+    holdOf(work, arrived.connector.evseKey),
+    readPurchaseToken(work, arrived.id),
+  ]);
   const isOwnVehicle = pluggedIn && mayBeOwnVehicle(arrived, reported.charger);
   const site = isOwnVehicle ? applyPlugConfirmation(arrived, reported) : reported;
   const unreviewed = isOwnVehicle ? await withdrawProvisionalExcuses(work, arrived) : arrived;

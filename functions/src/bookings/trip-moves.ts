@@ -12,7 +12,13 @@ import type { Work } from '../core/work';
 import { reschedulePurchase } from '../purchases/funding';
 import { listEquivalentBays } from './bays';
 import { ownBooking } from './deadline';
-import { createMovedBooking, findMoveProblem, requireMovable, transferBooking } from './move';
+import {
+  createMovedBooking,
+  findMoveProblem,
+  prefetchTransfer,
+  requireMovable,
+  transferBooking,
+} from './move';
 
 /** The booking at each bay that it could use, its own first. */
 async function listBayOptions(work: Work, booking: Booking): Promise<Booking[]> {
@@ -29,7 +35,10 @@ async function planMove(work: Work, before: Booking, arriveAt: Instant): Promise
   if (fitsArrival(before, arriveAt)) return null;
   requireMovable(before);
 
-  const bayOptions = await listBayOptions(work, before);
+  const [bayOptions] = await Promise.all([
+    listBayOptions(work, before),
+    prefetchTransfer(work, before),
+  ]);
   let firstProblem: ErrorCode | undefined;
   for (const slotStart of listArrivalSlotStarts(Math.max(arriveAt, work.now))) {
     if (slotStart === before.slotStart) return null;

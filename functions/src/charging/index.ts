@@ -47,8 +47,12 @@ const handlers: Handlers<keyof typeof chargingRequests> = {
 
   'charge.stop': (call, { purchaseId }) =>
     call.commit(async (work) => {
+      const [purchase] = await Promise.all([
+        work.get(purchases, purchaseId),
+        work.get(sessions, purchaseId),
+      ]);
+      ownedBy(call.caller, purchase);
       const session = await sessionDeadline.current(work, purchaseId);
-      ownedBy(call.caller, await work.get(purchases, purchaseId));
       if (session.status === 'awaiting_confirmation' || session.awaitingPlug) {
         return failSession(work, session, 'cancelled');
       }

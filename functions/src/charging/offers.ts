@@ -13,6 +13,7 @@ import { pickTariff, type Tariff } from '@urjapath/domain/tariffs';
 import type { Instant } from '@urjapath/domain/time';
 import type { Call } from '../core/call';
 import { callerKey } from '../core/caller';
+import { createReader } from '../core/document-loader';
 import type { Server } from '../core/server';
 import { purchases } from '../purchases/records';
 import { connectorsOf, stations, tariffs } from '../stations/records';
@@ -22,9 +23,10 @@ import { chargerHolds, sessions } from './records';
 // Stations and tariffs are read outside transactions, so that buyers never lock a network's feed.
 
 export async function readCharger(server: Server, ids: { stationId: string; connectorId: string }) {
+  const read = createReader(server.db);
   const [station, connector] = await Promise.all([
-    stations.read(server.db, ids.stationId),
-    connectorsOf(ids.stationId).read(server.db, ids.connectorId),
+    read(stations, ids.stationId),
+    read(connectorsOf(ids.stationId), ids.connectorId),
   ]);
   if (!station || !connector) throw new Refusal('charger_not_registered');
   return { station, connector };
@@ -35,7 +37,8 @@ export async function readTariffAt(
   connector: Connector,
   at: Instant,
 ): Promise<Tariff | null> {
-  const found = await Promise.all(connector.tariffIds.map((id) => tariffs.read(server.db, id)));
+  const read = createReader(server.db);
+  const found = await Promise.all(connector.tariffIds.map((id) => read(tariffs, id)));
   return pickTariff(
     found.filter((tariff) => tariff !== null),
     at,

@@ -4,6 +4,7 @@ import type { RequestSpec } from '@urjapath/domain/requests';
 import { GUEST_SECRET_HEADER } from '@urjapath/domain/wire';
 import type { DecodedIdToken } from 'firebase-admin/auth';
 import { collection } from './collection';
+import type { ReadDocument } from './document-loader';
 import type { HttpRequest } from './http';
 import { digest } from './ids';
 import type { Server } from './server';
@@ -25,7 +26,12 @@ export function callerKey(caller: Pick<Caller, 'userId' | 'guestKey'>): string |
   return caller.userId ?? caller.guestKey;
 }
 
-async function verify(server: Server, authorization: string): Promise<DecodedIdToken> {
+/** Null for a request that carries no token. */
+export async function verifyToken(
+  server: Server,
+  { headers: { authorization } }: HttpRequest,
+): Promise<DecodedIdToken | null> {
+  if (!authorization) return null;
   try {
     return await server.auth.verifyIdToken(authorization.replace(/^Bearer /, ''));
   } catch (error) {
@@ -36,13 +42,16 @@ async function verify(server: Server, authorization: string): Promise<DecodedIdT
   }
 }
 
-export async function identify(server: Server, request: HttpRequest): Promise<Caller> {
-  const { authorization, [GUEST_SECRET_HEADER]: secret } = request.headers;
+export async function identify(
+  request: HttpRequest,
+  token: DecodedIdToken | null,
+  read: ReadDocument,
+): Promise<Caller> {
+  const secret = request.headers[GUEST_SECRET_HEADER];
   if (secret !== undefined && !/^[\w-]{32,128}$/.test(secret)) {
     throw new Refusal('invalid_input', { field: GUEST_SECRET_HEADER });
   }
-  const token = authorization ? await verify(server, authorization) : null;
-  const granted = token && (await access.read(server.db, token.uid));
+  const granted = token && (await read(access, token.uid));
   if (granted?.erased) throw new Refusal('sign_in_required');
   const claimed: unknown[] = Array.isArray(token?.roles) ? token.roles : [];
   return {

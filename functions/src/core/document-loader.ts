@@ -1,5 +1,5 @@
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import type { Stored } from './collection';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type { Collection, Stored } from './collection';
 
 /** Resolves once the pending promise callbacks have run. */
 const waitForNextTick = () =>
@@ -22,4 +22,18 @@ export function createDocumentLoader(fetchAll: (paths: string[]) => Promise<Docu
     batch ??= waitForNextTick().then(fetchQueued);
     return ((await batch)[index]?.data() as Stored | undefined) ?? null;
   };
+}
+
+export type ReadDocument = <Doc extends Stored>(
+  from: Collection<Doc>,
+  id: string,
+) => Promise<Doc | null>;
+
+/** Reads outside a transaction. Concurrent reads share a round trip. */
+export function createReader(db: Firestore): ReadDocument {
+  const loadDocument = createDocumentLoader((paths) =>
+    db.getAll(...paths.map((path) => db.doc(path))),
+  );
+  return <Doc extends Stored>(from: Collection<Doc>, id: string) =>
+    loadDocument(`${from.path}/${id}`) as Promise<Doc | null>;
 }

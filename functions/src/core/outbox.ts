@@ -2,6 +2,7 @@ import { HOUR, MINUTE, SECOND, type Instant } from '@urjapath/domain/time';
 import { clearAttention, raiseAttention, type AttentionFacts } from './attention';
 import { collection } from './collection';
 import { isDue, type Due } from './deadlines';
+import { createReader } from './document-loader';
 import { newId } from './ids';
 import {
   describeError,
@@ -57,11 +58,12 @@ export function task<Payload>(runner: TaskRunner<Payload>) {
     ...runner,
     enqueue(work: Work, payload: Payload, about: TaskContext = {}): void {
       // The sweep would never run it, so an entry would only cost two writes.
-      if (!runner.retry) return work.afterCommit(() => runOnce(work.server, runner, payload));
+      if (!runner.retry)
+        return work.afterCommit(() => runOnce(work.server, runner, payload, work.readCommitted));
       const entry = store(work, payload, about, 1);
       // The decision stands whatever happens here, so its caller must not see an error.
       work.afterCommit(() =>
-        attempt(work.server, runner, entry).catch((error: unknown) =>
+        attempt(work.server, runner, entry, work.readCommitted).catch((error: unknown) =>
           work.server.log.error('The outbox was not updated', { detail: describeError(error) }),
         ),
       );
@@ -73,18 +75,28 @@ export function task<Payload>(runner: TaskRunner<Payload>) {
   };
 }
 
-async function runOnce<Payload>(server: Server, runner: TaskRunner<Payload>, payload: Payload) {
+async function runOnce<Payload>(
+  server: Server,
+  runner: TaskRunner<Payload>,
+  payload: Payload,
+  read = createReader(server.db),
+) {
   try {
-    await runner.run(server, payload);
+    await runner.run(server, payload, read);
   } catch (error) {
     server.log.warn('A task failed', { detail: `${runner.name}: ${describeError(error)}` });
   }
 }
 
-async function attempt(server: Server, runner: TaskRunner, entry: OutboxEntry): Promise<void> {
+async function attempt(
+  server: Server,
+  runner: TaskRunner,
+  entry: OutboxEntry,
+  read = createReader(server.db),
+): Promise<void> {
   let outcome: TaskOutcome;
   try {
-    outcome = await runner.run(server, entry.payload as never);
+    outcome = await runner.run(server, entry.payload as never, read);
   } catch (error) {
     const detail = `${entry.task}: ${describeError(error)}`;
     server.log.warn('A task failed', { id: entry.id, detail });

@@ -1,15 +1,17 @@
 import { Refusal, type ErrorCode } from '@urjapath/domain/errors';
+import { isOn, PLATFORM } from '@urjapath/domain/flags';
 import { requestPolicy } from '@urjapath/domain/policy';
 import { requests, type RequestName, type RequestSpec } from '@urjapath/domain/requests';
 import { routerOf, type ReplyBody, type RouterName, type Success } from '@urjapath/domain/wire';
 import { z } from 'zod';
 import { openCall, type Call } from './call';
-import { admit, callerKey, identify } from './caller';
+import { admit, callerKey, identify, verifyToken } from './caller';
+import { createReader } from './document-loader';
 import { isContentionError, isOutageError } from './firestore-errors';
 import { json, jsonBody, type Endpoint, type HttpRequest } from './http';
 import { throttle } from './limits';
 import { describeError, getStackFrames, type Server } from './server';
-import { isFlagOn } from './settings';
+import { settings } from './settings';
 
 const envelope = z.object({ id: z.string().regex(/^[A-Za-z0-9-]{16,64}$/), input: z.unknown() });
 
@@ -55,14 +57,16 @@ export function requestRouter(server: Server, router: RouterName): Endpoint {
     }
     if (request.address) limitAddress(request.address, server.clock.now());
 
-    const [caller, isEnabled] = await Promise.all([
-      identify(server, request),
-      spec.flag ? isFlagOn(server, spec.flag) : true,
+    const token = await verifyToken(server, request);
+    const read = createReader(server.db);
+    const [caller, platform] = await Promise.all([
+      identify(request, token, read),
+      spec.flag ? read(settings, PLATFORM) : null,
     ]);
     const key = callerKey(caller);
     if (key) limitCaller(key, server.clock.now());
     admit(caller, spec.who);
-    if (!isEnabled) throw new Refusal('feature_off');
+    if (spec.flag && !isOn(platform, spec.flag)) throw new Refusal('feature_off');
 
     const body = parse(envelope, jsonBody(request));
     const input = parse(spec.input, body.input);

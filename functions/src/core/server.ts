@@ -4,6 +4,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Adapters } from '../adapters';
 import type { Config } from './config';
+import type { ReadDocument } from './document-loader';
 import { redactSecrets } from './redact';
 
 const MAX_DETAIL_LENGTH = 300;
@@ -40,7 +41,8 @@ export interface TaskRunner<Payload = never> {
   name: string;
   /** A task that is unsafe to repeat is tried once, and its record's deadline covers a loss. */
   retry: boolean;
-  run(server: Server, payload: Payload): Promise<TaskOutcome>;
+  /** On the first try, `read` returns documents as the transaction that queued it left them. */
+  run(server: Server, payload: Payload, read: ReadDocument): Promise<TaskOutcome>;
 }
 
 /** Work that repeats on a period and belongs to no one record. */

@@ -1,10 +1,5 @@
-import { isOn, PLATFORM, type FlagName, type PlatformSettings } from '@urjapath/domain/flags';
+import type { PlatformSettings } from '@urjapath/domain/flags';
 import { collection } from './collection';
-import type { Server } from './server';
 
+/** Read it without a lock, so that requests do not queue on one shared document. */
 export const settings = collection<PlatformSettings>('settings');
-
-/** Reads outside any transaction, so that requests do not queue on one shared document. */
-export async function isFlagOn(server: Server, flag: FlagName): Promise<boolean> {
-  return isOn(await settings.read(server.db, PLATFORM), flag);
-}

@@ -2,7 +2,7 @@ import { Refusal } from '@urjapath/domain/errors';
 import type { Instant } from '@urjapath/domain/time';
 import type { PartialWithFieldValue, Query, Transaction } from 'firebase-admin/firestore';
 import type { Collection, Stored } from './collection';
-import { createDocumentLoader } from './document-loader';
+import { createDocumentLoader, createReader, type ReadDocument } from './document-loader';
 import type { Listener, Server } from './server';
 import { inTurn } from './turns';
 
@@ -30,15 +30,14 @@ export class Work {
   private readonly loadLocked = createDocumentLoader((paths) =>
     this.getOpenTransaction().getAll(...paths.map((path) => this.server.db.doc(path))),
   );
-  private readonly loadUnlocked = createDocumentLoader((paths) =>
-    this.server.db.getAll(...paths.map((path) => this.server.db.doc(path))),
-  );
+  private readonly readUnlocked: ReadDocument;
 
   private constructor(
     readonly server: Server,
     private readonly transaction: Transaction,
   ) {
     this.now = server.clock.now();
+    this.readUnlocked = createReader(server.db);
   }
 
   /**
@@ -79,9 +78,12 @@ export class Work {
 
   /** For documents that many transactions share. It takes no lock, and ignores pending writes. */
   getUnlocked<Doc extends Stored>(from: Collection<Doc>, id: string): Promise<Doc | null> {
-    const path = `${from.path}/${id}`;
-    return this.cacheRead(path, () => this.loadUnlocked(path) as Promise<Doc | null>);
+    return this.cacheRead(`${from.path}/${id}`, () => this.readUnlocked(from, id));
   }
+
+  /** For a follow-up. A document that this transaction locked or wrote costs no further read. */
+  readonly readCommitted: ReadDocument = (from, id) =>
+    this.known.has(`${from.path}/${id}`) ? this.get(from, id) : this.readUnlocked(from, id);
 
   /** Calls `read` at most once per transaction for each `key`. */
   cacheRead<Result>(key: string, read: () => Promise<Result>): Promise<Result> {

@@ -16,7 +16,7 @@ import type { ProductName, Purchase } from '@urjapath/domain/purchases';
 import { istDate, type Instant } from '@urjapath/domain/time';
 import { bookings } from '../bookings/records';
 import type { Handlers } from '../core/call';
-import type { Collection, Stored } from '../core/collection';
+import { createReader, type ReadDocument } from '../core/document-loader';
 import { settings } from '../core/settings';
 import type { Work } from '../core/work';
 import { fleetFundingRequested } from '../purchases/funding';
@@ -27,8 +27,6 @@ import { alertManagers } from './alerts';
 import { reserveCredit } from './credit';
 import { fleets, getUsageCollection, getUsageId } from './records';
 
-type ReadDocument = <Doc extends Stored>(from: Collection<Doc>, id: string) => Promise<Doc | null>;
-
 interface Spender {
   fleet: Fleet;
   member: FleetMember;
@@ -37,6 +35,10 @@ interface Spender {
 
 const fundableProducts: ProductName[] = ['charge', 'booking', 'mobility'];
 
+function readUsage(read: ReadDocument, fleetId: string, subjectId: string, date: string) {
+  return read(getUsageCollection(fleetId), getUsageId(date, subjectId));
+}
+
 async function readAllowance(
   read: ReadDocument,
   { fleet, member, vehicle }: Spender,
@@ -44,7 +46,7 @@ async function readAllowance(
   now: Instant,
 ): Promise<Allowance> {
   const budgets = [member, vehicle].map(async ({ id, limits }) =>
-    createBudget(limits, await read(getUsageCollection(fleet.id), getUsageId(date, id)), date),
+    createBudget(limits, await readUsage(read, fleet.id, id, date), date),
   );
   return {
     status: getCreditStatus(fleet, now),
@@ -67,6 +69,10 @@ async function readSpender(work: Work, fleetId: string, purchase: Purchase): Pro
     work.need(fleets, fleetId),
     readMember(work.server.db, fleetId, memberId),
     getDrivableVehicle(work, fleetId, userId, vehicleId),
+    // Prefetched for `requireCredit`.
+    ...[memberId, vehicleId].map((id) =>
+      readUsage(work.get.bind(work), fleetId, id, istDate(purchase.serviceAt)),
+    ),
   ]);
   if (!isOn(platform, 'fleets')) throw new Refusal('feature_off');
   if (!member) throw new Refusal('not_found');
@@ -132,6 +138,5 @@ export const getAllowance: Handlers['fleet.allowance'] = async (call, { vehicleI
   if (!fleet || !member || !vehicle || !canDrive(memberId, vehicle)) {
     throw new Refusal('vehicle_unknown');
   }
-  const read: ReadDocument = (from, id) => from.read(db, id);
-  return readAllowance(read, { fleet, member, vehicle }, date, clock.now());
+  return readAllowance(createReader(db), { fleet, member, vehicle }, date, clock.now());
 };

@@ -12,12 +12,13 @@ import { mobilityPolicy } from '@urjapath/domain/policy';
 import { canMove, isFinal } from '@urjapath/domain/states';
 import { ownVehicle } from '../accounts/records';
 import type { Handlers } from '../core/call';
-import { spend } from '../core/limits';
+import { readLimitCounter, spend } from '../core/limits';
 import type { Work } from '../core/work';
 import { ordersOf } from '../hubs/orders';
 import { siteOf } from '../hubs/records';
 import { buy, type Offer } from '../purchases/buy';
 import { ownPurchase } from '../purchases/owner';
+import { readLatestPayment } from '../purchases/payment-record';
 import type { Product } from '../purchases/product';
 import { settle } from '../purchases/settle';
 import { voidPurchase } from '../purchases/unpaid';
@@ -27,11 +28,13 @@ import { listCrewOnDuty } from './duty';
 import { closeJob, closeSettledJob, offerJob, standDown } from './progress';
 import { jobContacts, mobilityRequests } from './records';
 
+const getLimitKey = (userId: string) => `mobility ${userId}`;
+
 /** A vehicle has one request at a time. One that this transaction ended still matches the query. */
 async function makeWay(work: Work, userId: string, vehicleId: string): Promise<void> {
   const [openJobs] = await Promise.all([
     ordersOf(work, userId, mobilityRequests, openJobStatuses),
-    spend(work, `mobility ${userId}`, mobilityPolicy.requestsPerDriver),
+    spend(work, getLimitKey(userId), mobilityPolicy.requestsPerDriver),
   ]);
   if (
     openJobs.some(
@@ -46,11 +49,14 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
   const { userId } = call.caller;
   const { hubId, pin, landmark, phone, shownPaise = Infinity } = order;
 
+  const readCrewIds = (work: Work) =>
+    work.cacheRead('crew on duty', () => listCrewOnDuty(call.server, hubId, userId));
+
   /** Runs for a resumed order too, since the crew may have gone off duty meanwhile. */
   async function requireCrew(work: Work): Promise<void> {
     const { station } = await siteOf(work, hubId);
     const [crewIds] = await Promise.all([
-      listCrewOnDuty(call.server, hubId, userId),
+      readCrewIds(work),
       requireService(call.server, station.operatorId, 'crew'),
     ]);
     if (crewIds.length === 0) throw new Refusal('no_crew_on_duty', { hub: station.name });
@@ -95,14 +101,22 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
 
   return buy(call, order, quoteHelp, {
     product: 'mobility',
-    prefetch: (work) => [siteOf(work, hubId), ownVehicle(work, userId, order.vehicleId)],
+    prefetch: (work) => [
+      siteOf(work, hubId),
+      readCrewIds(work),
+      ownVehicle(work, userId, order.vehicleId),
+      readLimitCounter(work, getLimitKey(userId), mobilityPolicy.requestsPerDriver),
+    ],
     validate: requireCrew,
   });
 };
 
 export const cancelHelp: Handlers['mobility.cancel'] = (call, { purchaseId, feePaise }) =>
   call.commit(async (work) => {
-    const { state } = await ownPurchase(work, call.caller, purchaseId);
+    const [{ state }] = await Promise.all([
+      ownPurchase(work, call.caller, purchaseId),
+      work.get(mobilityRequests, purchaseId),
+    ]);
     if (state === 'unpaid') await voidPurchase(work, purchaseId, 'cancelled');
     const job = await jobDeadline.current(work, purchaseId);
     if (job.status === 'charging' || job.status === 'completed') throw new Refusal('job_started');
@@ -113,7 +127,7 @@ export const cancelHelp: Handlers['mobility.cancel'] = (call, { purchaseId, feeP
     if (bill.totalPaise > feePaise) {
       throw new Refusal('call_out_fee_due', { feePaise: bill.totalPaise });
     }
-    await standDown(work, job);
+    await Promise.all([standDown(work, job), readLatestPayment(work, purchaseId)]);
     await settle(work, purchaseId, { bill, status: 'cancelled', reason: 'cancelled' });
     return work.need(mobilityRequests, purchaseId);
   }, purchaseId);

@@ -1,4 +1,5 @@
 import type { Party } from '@urjapath/domain/ocpi';
+import { createReader } from '../core/document-loader';
 import type { Server } from '../core/server';
 import { sharesOrigin } from './addresses';
 import { NetworkError } from './errors';
@@ -51,9 +52,10 @@ function buildClient(
 }
 
 export async function findClient(server: Server, networkId: string): Promise<Client | null> {
+  const read = createReader(server.db);
   const [network, credentials] = await Promise.all([
-    networks.read(server.db, networkId),
-    networkCredentials.read(server.db, networkId),
+    read(networks, networkId),
+    read(networkCredentials, networkId),
   ]);
   return buildClient(server, network, credentials);
 }

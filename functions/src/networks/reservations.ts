@@ -1,5 +1,5 @@
 import { objectKey } from '@urjapath/domain/ocpi';
-import type { Span } from '@urjapath/domain/stations';
+import type { Connector, Span } from '@urjapath/domain/stations';
 import type { Instant } from '@urjapath/domain/time';
 import type { Work } from '../core/work';
 import { book } from './booking-requests';
@@ -14,6 +14,11 @@ export { holdChanged } from './reports';
 
 export function readPurchaseToken(work: Work, purchaseId: string): Promise<ChargeToken | null> {
   return work.get(chargeTokens, referenceOf(purchaseId));
+}
+
+/** It takes no lock, so that bookings do not queue on the network's document. */
+export async function readConnectorNetwork(work: Work, { ocpi }: Pick<Connector, 'ocpi'>) {
+  return ocpi && work.getUnlocked(networks, ocpi.networkId);
 }
 
 /** Cancels the purchase's reservation and its advance booking, unless a charge has used them. */
@@ -50,9 +55,7 @@ export async function requestAdvanceBooking(
   work: Work,
   order: TokenOrder & Span,
 ): Promise<boolean> {
-  const { ocpi } = order.connector;
-  // Read outside the transaction, so that bookings do not queue on the network's document.
-  const network = ocpi && (await networks.read(work.server.db, ocpi.networkId));
+  const network = await readConnectorNetwork(work, order.connector);
   if (network?.status !== 'connected' || !network.modules.includes('bookings')) return false;
   book(work, await tokenToHold(work, order), order);
   return true;

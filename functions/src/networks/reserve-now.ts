@@ -22,9 +22,9 @@ export async function takeReservationStatus(work: Work, command: CommandRef, sta
 export const reserveTask = task<CommandRef>({
   name: 'network.reserve',
   retry: true,
-  async run(server, command) {
+  async run(server, command, read) {
     const { tokenId, commandId } = command;
-    const token = await chargeTokens.read(server.db, tokenId);
+    const token = await read(chargeTokens, tokenId);
     if (token?.reservation?.commandId !== commandId || token.start) return 'done';
     const { id, status, until } = token.reservation;
     if (status !== 'asked' || until <= server.clock.now()) return 'done';

@@ -24,8 +24,8 @@ export async function takeStartResult(
 export const startTask = task<CommandRef>({
   name: 'network.start',
   retry: false,
-  async run(server, command) {
-    const token = await chargeTokens.read(server.db, command.tokenId);
+  async run(server, command, read) {
+    const token = await read(chargeTokens, command.tokenId);
     if (!token || token.blocked) return 'done';
     const reply = await exchangeCommand(server, token, {
       type: 'START_SESSION',

@@ -9,8 +9,8 @@ import { chargeTokens, referenceOf, type ChargeToken } from './tokens';
 export const stopTask = task<CommandRef & { sessionId: string; giveUpAt: Instant }>({
   name: 'network.stop',
   retry: true,
-  async run(server, { tokenId, commandId, sessionId, giveUpAt }) {
-    const token = await chargeTokens.read(server.db, tokenId);
+  async run(server, { tokenId, commandId, sessionId, giveUpAt }, read) {
+    const token = await read(chargeTokens, tokenId);
     // Only the newest stop is retried, so asking again never piles up work.
     if (token?.stopCommandId !== commandId || server.clock.now() > giveUpAt) return 'done';
     if (token.session?.id === sessionId && token.session.ended) return 'done';

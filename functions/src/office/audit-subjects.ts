@@ -4,7 +4,7 @@ import { toPaise } from '@urjapath/domain/money';
 import { diffFields, type AuditDescription, type AuditSubjectType } from '@urjapath/domain/office';
 import type { Station } from '@urjapath/domain/stations';
 import { access } from '../core/caller';
-import type { Collection, Stored } from '../core/collection';
+import type { ReadDocument } from '../core/document-loader';
 import { settings } from '../core/settings';
 import type { Work } from '../core/work';
 import { hubs } from '../hubs/records';
@@ -22,7 +22,6 @@ interface Snapshot {
   fields: object;
 }
 
-type ReadDocument = <Doc extends Stored>(from: Collection<Doc>, id: string) => Promise<Doc | null>;
 type SnapshotReader = (read: ReadDocument, id: string) => Promise<Snapshot | null>;
 
 function getStationFields(station: Station): object {

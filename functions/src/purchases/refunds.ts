@@ -221,10 +221,10 @@ async function syncRefund(
 export const followRefund = task<{ id: string; key: string; paymentId: string }>({
   name: 'refund',
   retry: true,
-  async run(server, { id, key, paymentId }): Promise<'done' | 'later'> {
+  async run(server, { id, key, paymentId }, read): Promise<'done' | 'later'> {
     const [snapshot, payment] = await Promise.all([
       refunds.in(server.db).doc(id).get(),
-      payments.read(server.db, paymentId),
+      read(payments, paymentId),
     ]);
     const refund = snapshot.data();
     if (refund?.key !== key || refund.status !== 'started') return 'done';
