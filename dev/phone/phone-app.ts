@@ -14,6 +14,7 @@ export const App = createApp({
   adapters: {
     ...phoneAdapters,
     openFirebase: (options) => emulators.connect(phoneAdapters.openFirebase(options)),
+    openPublicDb: (options) => emulators.connectLiteDb(phoneAdapters.openPublicDb(options)),
     push: alertsAsPush,
   },
   crashReports: bugsnagKey ? startCrashReports(bugsnagKey) : { report: console.error },

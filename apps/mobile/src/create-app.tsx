@@ -5,12 +5,9 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import type { Adapters, CrashReports } from '@/adapters';
 import type { AppConfig } from '@/config';
-import { ErrorBoundary } from '@/launch/error-boundary';
-import { FirstScreen } from '@/launch/first-screen';
-import { Presentation } from '@/launch/presentation';
+import { Launcher } from '@/launch/launcher';
 import { connectBackend } from '@/services/backend';
 import { followConnection } from '@/services/connection';
-import { preloadMap } from '@/services/preload-map';
 import { persistor, store } from '@/store';
 
 interface AppOptions {
@@ -29,12 +26,8 @@ export function createApp({ config, adapters, crashReports }: AppOptions): Compo
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
-          <PersistGate persistor={persistor} onBeforeLift={preloadMap}>
-            <Presentation>
-              <ErrorBoundary crashReports={crashReports}>
-                <FirstScreen />
-              </ErrorBoundary>
-            </Presentation>
+          <PersistGate persistor={persistor}>
+            <Launcher crashReports={crashReports} />
           </PersistGate>
         </Provider>
       </SafeAreaProvider>

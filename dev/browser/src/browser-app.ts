@@ -1,7 +1,7 @@
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { createApp } from '@/create-app';
 import { backend } from '@/services/backend';
-import { createFirebaseClients } from '@/services/clients';
+import { createFirebaseClients, openPublicDb } from '@/services/clients';
 import { alertsAsPush } from './alerts-as-push';
 import { DatePicker } from './date-picker';
 import { assets, checkout, files, nfc, secrets } from './device';
@@ -22,6 +22,7 @@ export const App = createApp({
   adapters: {
     openFirebase: (options) =>
       emulators.connect(createFirebaseClients(options, browserLocalPersistence)),
+    openPublicDb: (options) => emulators.connectLiteDb(openPublicDb(options)),
     MapView: 'WebGLRenderingContext' in globalThis ? BrowserMap : FallbackMap,
     DatePicker,
     nfc,

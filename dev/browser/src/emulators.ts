@@ -38,14 +38,19 @@ export function emulatorsAt(base: number) {
   };
   const config: AppConfig = { firebase, functionsUrl, links };
 
+  function connectLiteDb(db: lite.Firestore): lite.Firestore {
+    lite.connectFirestoreEmulator(db, HOST, firestorePort);
+    return db;
+  }
+
   function connect(clients: FirebaseClients): FirebaseClients {
     connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });
     connectFirestoreEmulator(clients.streamDb, HOST, firestorePort);
     connectFirestoreEmulator(clients.publicStreamDb, HOST, firestorePort);
-    lite.connectFirestoreEmulator(clients.db, HOST, firestorePort);
+    connectLiteDb(clients.db);
     flushSnapshotsAfterDenial(clients.streamDb);
     return clients;
   }
 
-  return { config, connect };
+  return { config, connect, connectLiteDb };
 }

@@ -17,3 +17,6 @@ export interface FirebaseClients {
 }
 
 export type OpenFirebase = (options: FirebaseOptions) => FirebaseClients;
+
+/** For the first map tiles. It needs neither Auth nor the listeners' SDK, which are slow to load. */
+export type OpenPublicDb = (options: FirebaseOptions) => lite.Firestore;

@@ -1,5 +1,5 @@
 import type { Assets, Checkout, DatePicker, Files, LocationTracker, Nfc, Secrets } from './device';
-import type { OpenFirebase } from './clients';
+import type { OpenFirebase, OpenPublicDb } from './clients';
 import type { MapView } from './map-view';
 import type { Notifications, PushChannel } from './messages';
 
@@ -10,6 +10,7 @@ export type * from './messages';
 /** What an entry point hands to `createApp`. */
 export interface Adapters {
   openFirebase: OpenFirebase;
+  openPublicDb: OpenPublicDb;
   MapView: MapView;
   DatePicker: DatePicker;
   nfc: Nfc;

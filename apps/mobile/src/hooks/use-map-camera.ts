@@ -4,11 +4,10 @@ import { useWindowDimensions } from 'react-native';
 import type { Camera, Viewport } from '@/adapters/map-view';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { mapMoved } from '@/store/map';
-import { calculateViewport, INDIA_BOUNDS } from '@/utils/map-viewport';
+import { calculateViewport, INDIA_BOUNDS, NEIGHBOURHOOD_ZOOM } from '@/utils/map-viewport';
 import { useOnline } from './use-online';
 
 const INDIA: Camera = { bounds: INDIA_BOUNDS };
-export const NEIGHBOURHOOD_ZOOM = 12;
 
 /** Where the map looks: at the driver once they are found, and until then where it was left. */
 export function useMapCamera(position: Position | null, { top, bottom } = { top: 0, bottom: 0 }) {

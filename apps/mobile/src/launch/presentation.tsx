@@ -1,4 +1,3 @@
-import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
@@ -33,7 +32,7 @@ function useShownLanguage(): Language | null {
   return shown;
 }
 
-/** Applies the user's language and theme. The splash screen stays until both are ready. */
+/** Applies the user's language and theme. It renders nothing until both are ready. */
 export function Presentation({ children }: { children: ReactNode }) {
   const language = useShownLanguage();
   const [theme] = useSetting('theme');
@@ -48,7 +47,7 @@ export function Presentation({ children }: { children: ReactNode }) {
 
   if (!language) return null;
   return (
-    <ThemeProvider scheme={scheme} language={language} onReady={hideSplash}>
+    <ThemeProvider scheme={scheme} language={language}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       {children}
     </ThemeProvider>

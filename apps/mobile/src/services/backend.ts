@@ -1,7 +1,9 @@
+import type { Firestore } from 'firebase/firestore/lite';
 import type { Adapters, FirebaseClients } from '@/adapters';
 import type { AppConfig } from '@/config';
 
 interface Backend extends FirebaseClients {
+  publicDb: Firestore;
   functionsUrl: string;
   links: AppConfig['links'];
   adapters: Adapters;
@@ -10,6 +12,7 @@ interface Backend extends FirebaseClients {
 let connected: Backend | undefined;
 // Firebase can be set up only once, and a reload during development runs `createApp` again.
 let clients: FirebaseClients | undefined;
+let publicDb: Firestore | undefined;
 
 /** Firebase opens when a client is first read, so saved stations show before its code is evaluated. */
 export function connectBackend(config: AppConfig, adapters: Adapters): void {
@@ -18,6 +21,9 @@ export function connectBackend(config: AppConfig, adapters: Adapters): void {
     functionsUrl: config.functionsUrl,
     links: config.links,
     adapters,
+    get publicDb() {
+      return (publicDb ??= adapters.openPublicDb(config.firebase));
+    },
     get auth() {
       return getClients().auth;
     },

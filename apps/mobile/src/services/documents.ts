@@ -28,8 +28,11 @@ async function ask<Answer>(start: () => Promise<Answer>): Promise<Answer> {
 const at = (path: string) => doc(backend().db, path);
 
 /** Always the server's answer. Null when there is no such document. */
-export async function readDoc<Doc>(path: string): Promise<Doc | null> {
-  const snapshot = await ask(() => getDoc(at(path)));
+export async function readDoc<Doc>(
+  path: string,
+  dbName: 'db' | 'publicDb' = 'db',
+): Promise<Doc | null> {
+  const snapshot = await ask(() => getDoc(doc(backend()[dbName], path)));
   return snapshot.exists() ? recordOf<Doc>(snapshot) : null;
 }
 

@@ -31,21 +31,14 @@ function useReducedMotion(): boolean {
 }
 
 interface ProviderProps extends Pick<ThemeSettings, 'scheme' | 'language'> {
-  /** Called once the first fonts are in, when the splash screen can go. */
-  onReady?: () => void;
   children: ReactNode;
 }
 
-export function ThemeProvider({ scheme, language, onReady, children }: ProviderProps) {
+export function ThemeProvider({ scheme, language, children }: ProviderProps) {
   const loaded = useLoadedScript(language);
   const compact = useWindowDimensions().height < COMPACT_BELOW;
   const reducedMotion = useReducedMotion();
-  const ready = loaded !== null;
-  useEffect(() => {
-    if (ready) onReady?.();
-  }, [ready, onReady]);
-
-  if (!ready) return null;
+  if (!loaded) return null;
   const theme = themeFor({ scheme, language: loaded, compact, reducedMotion, washed: false });
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

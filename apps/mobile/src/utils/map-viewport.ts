@@ -6,6 +6,7 @@ type Framing = Pick<MapViewProps, 'camera' | 'covered'>;
 type Size = { width: number; height: number };
 
 export const INDIA_BOUNDS = { south: 8, west: 69, north: 33, east: 93 };
+export const NEIGHBOURHOOD_ZOOM = 12;
 export const ZOOM_LIMITS = { min: 2.5, max: 18 };
 
 /** Half the width of a chosen marker, in dp. */

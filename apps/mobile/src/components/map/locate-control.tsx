@@ -2,8 +2,8 @@ import type { Position } from '@urjapath/domain/geo';
 import { useTranslation } from 'react-i18next';
 import { RoundControl } from '@/components/round-control';
 import { useLocation } from '@/hooks/use-location';
-import { NEIGHBOURHOOD_ZOOM } from '@/hooks/use-map-camera';
 import { useToast } from '@/hooks/use-toast';
+import { NEIGHBOURHOOD_ZOOM } from '@/utils/map-viewport';
 
 interface Props {
   onMove: (camera: { centre: Position; zoom: number }) => void;

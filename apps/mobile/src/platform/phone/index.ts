@@ -1,6 +1,7 @@
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import type { Adapters } from '@/adapters';
 import { createMapboxView } from '@/platform/map/mapbox-view';
+import { openPublicDb } from '@/services/clients';
 import { openFirebase } from '@/services/phone-clients';
 import { assets } from './assets';
 import { checkout } from './checkout';
@@ -12,6 +13,7 @@ import { notifications } from './notifications';
 
 export const phoneAdapters: Omit<Adapters, 'push'> = {
   openFirebase,
+  openPublicDb,
   MapView: createMapboxView(process.env.EXPO_PUBLIC_MAPBOX_TOKEN ?? ''),
   DatePicker,
   nfc,

@@ -2,8 +2,8 @@ import type { Mode } from '@urjapath/domain/stations';
 import { useTranslation } from 'react-i18next';
 import type { Camera } from '@/adapters/map-view';
 import type { EmptyStateProps } from '@/components/empty-state';
-import { NEIGHBOURHOOD_ZOOM } from '@/hooks/use-map-camera';
 import { useMapFilter } from '@/hooks/use-map-filter';
+import { NEIGHBOURHOOD_ZOOM } from '@/utils/map-viewport';
 import type { MapStations } from './use-map-stations';
 
 /** Why there is no station to show, and one way forward. Null while there are some, or may be. */

@@ -10,8 +10,9 @@ import { PlacePicker } from '@/components/search/place-picker';
 import { Stack } from '@/components/stack';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLocation } from '@/hooks/use-location';
-import { NEIGHBOURHOOD_ZOOM, useMapCamera } from '@/hooks/use-map-camera';
+import { useMapCamera } from '@/hooks/use-map-camera';
 import { makeStyles, useTheme } from '@/theme';
+import { NEIGHBOURHOOD_ZOOM } from '@/utils/map-viewport';
 
 /** Below this zoom a tap is too coarse to locate a vehicle, so each tap also zooms in. */
 const STREET_ZOOM = 15;

@@ -7,8 +7,9 @@ import type { Viewport } from '@/adapters/map-view';
 import { ConfirmSheet } from '@/components/confirm-sheet';
 import { useAdapters } from '@/hooks/use-adapters';
 import { useLocation } from '@/hooks/use-location';
-import { NEIGHBOURHOOD_ZOOM, useMapCamera } from '@/hooks/use-map-camera';
+import { useMapCamera } from '@/hooks/use-map-camera';
 import { makeStyles, useTheme } from '@/theme';
+import { NEIGHBOURHOOD_ZOOM } from '@/utils/map-viewport';
 
 /** A tap on a map of the country is too coarse, so each one also zooms in. */
 const ZOOM_STEP = 3;

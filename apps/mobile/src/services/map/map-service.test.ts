@@ -18,12 +18,16 @@ const around = (lat: number, lng: number, half: number) => ({
 });
 const town = around(13.2, 77.8, 0.1);
 
-function answer(id: string, listener: Listener) {
+function getTile(id: string) {
   const key = id.slice(tileId('electric', '').length);
-  listener.onData({
+  return {
     id,
     content: id === outlineId('electric') ? layer.outlineText : layer.contents.get(key)!,
-  });
+  };
+}
+
+function answer(id: string, listener: Listener) {
+  listener.onData(getTile(id));
 }
 
 async function launch(saved = new Map<string, SavedTile>(), server = answer) {
@@ -118,4 +122,32 @@ it('asks for nothing while offline, and catches up afterwards', async () => {
   expect(open.size).toBe(0);
   service.setOnline(true);
   expect(await service.load('electric', town)).toMatchObject({ state: 'live', pins });
+});
+
+const readTile = async (path: string) => getTile(path.replace('tiles/', ''));
+
+it('shows prefetched stations before any listener opens', async () => {
+  const { service, reads } = await launch();
+  await service.prefetch('electric', Promise.resolve(town), readTile);
+  service.showSaved('electric', town);
+  const { pins } = service.current();
+  expect(reads).toEqual([]);
+  expect(pins).toEqual((await service.load('electric', town)).pins);
+});
+
+it('keeps a listener’s tile when an older prefetch arrives after it', async () => {
+  const { service, saved } = await launch();
+  await service.prefetch('electric', Promise.resolve(town), async () => {
+    await service.load('electric', town);
+    return { id: outlineId('electric'), content: 'older' };
+  });
+  expect(saved.get(outlineId('electric'))?.content).toBe(layer.outlineText);
+});
+
+it('loads through listeners after a failed prefetch', async () => {
+  const { service } = await launch();
+  await service.prefetch('electric', Promise.resolve(town), () =>
+    Promise.reject(new Error('offline')),
+  );
+  expect((await service.load('electric', town)).pins).not.toEqual([]);
 });

@@ -28,6 +28,8 @@ export interface MapSources {
   shelf?: TileShelf;
 }
 
+type ReadTile = (path: string) => Promise<TileDocument | null>;
+
 export interface MapContent {
   layer: Mode | null;
   /** With `cells`, these stand for each station in view once. Both reach past the view's edges. */
@@ -88,7 +90,7 @@ export function createMapService({ watch, now, shelf }: MapSources) {
       cells: drawn.flatMap((tile) => tile.cells),
       nearby: pinsOf(plan.all.flatMap((key) => bestKnown(cache, layer, key))),
       state,
-      saved: cache.get(outlineId(layer)) !== undefined,
+      saved: hasOutline(layer),
     };
     listeners.forEach((listener) => listener());
   }
@@ -102,14 +104,15 @@ export function createMapService({ watch, now, shelf }: MapSources) {
   const endAll = () => [...watches.keys()].forEach(end);
   const inUse = (id: string) => needed.includes(id) || modes.map(outlineId).includes(id);
 
+  /** An empty response never replaces what was saved. A tile that is really gone leaves the outline. */
+  function saveTile(id: string, doc: TileDocument | null): boolean {
+    if (!doc || doc.content === EMPTY_OUTLINE) return false;
+    cache.put({ id, content: doc.content, savedAt: now() }, inUse).forEach(end);
+    return true;
+  }
+
   function receive(id: string, entry: Watch, doc: TileDocument | null): void {
-    if (doc && doc.content !== EMPTY_OUTLINE) {
-      entry.state = 'live';
-      cache.put({ id, content: doc.content, savedAt: now() }, inUse).forEach(end);
-    } else {
-      // An empty answer never replaces what was saved. A tile that is really gone leaves the outline.
-      entry.state = cache.get(id) ? 'stale' : 'live';
-    }
+    entry.state = saveTile(id, doc) || !cache.get(id) ? 'live' : 'stale';
     if (view && id === outlineId(view.layer)) follow();
   }
 
@@ -172,17 +175,36 @@ export function createMapService({ watch, now, shelf }: MapSources) {
     redraw();
   }
 
-  /** At launch: publishes a view's saved tiles, or starts fetching if the layer has none. */
-  function preload(layer: Mode, bounds: Bounds): void {
-    if (view) return;
-    if (cache.get(outlineId(layer))) {
-      view = { layer, bounds };
-      plan = planView(knownOutline(cache, layer), bounds);
-      publish('loading');
-    } else {
-      show(layer, bounds);
+  const hasOutline = (layer: Mode) => cache.get(outlineId(layer)) !== undefined;
+
+  async function fetchMissing(ids: string[], readTile: ReadTile): Promise<void> {
+    async function fetchTile(id: string): Promise<void> {
+      const doc = await readTile(`tiles/${id}`);
+      // A listener may have delivered a newer version meanwhile.
+      if (!cache.get(id)) saveTile(id, doc);
     }
-    // The watches expire unless the map screen takes them over.
+    await Promise.allSettled(ids.filter((id) => !cache.get(id)).map(fetchTile));
+    if (view) redraw();
+  }
+
+  /** Saves a view's missing tiles without listening. The outline loads while `bounds` resolves. */
+  async function prefetch(layer: Mode, bounds: Promise<Bounds>, readTile: ReadTile) {
+    await fetchMissing([outlineId(layer)], readTile);
+    const { all } = planView(knownOutline(cache, layer), await bounds);
+    // Once the map is on screen, its listeners read the same tiles.
+    if (!view)
+      await fetchMissing(
+        all.map((key) => tileId(layer, key)),
+        readTile,
+      );
+  }
+
+  /** Publishes a view's saved tiles, so that the map screen's first render has them. */
+  function showSaved(layer: Mode, bounds: Bounds): void {
+    if (view) return;
+    view = { layer, bounds };
+    plan = planView(knownOutline(cache, layer), bounds);
+    publish('loading');
     hide();
   }
 
@@ -196,7 +218,9 @@ export function createMapService({ watch, now, shelf }: MapSources) {
     restored: cache.restore().then(redraw),
     show,
     hide,
-    preload,
+    hasOutline,
+    prefetch,
+    showSaved,
     subscribe,
     current: () => content,
     /** Every station of a layer that is on the phone. */
