@@ -59,6 +59,7 @@ test(
       await stationCard(page, cabinet.name).click();
       await expect(shown(page, '11 packs ready').first()).toBeVisible();
       await checkpoint(page, 'swap station for a repeat');
+      await expect(page.getByRole('link', { name: 'Privacy policy' })).toBeVisible();
       await button(page, 'Swap now for ₹90').click();
     });
     expect(taps).toBe(2);

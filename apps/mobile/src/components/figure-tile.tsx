@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Tone } from '@urjapath/tokens';
-import { makeStyles, useTheme } from '@/theme';
+import { makeStyles } from '@/theme';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './stack';
 import { Text } from './text';
 
-/** On a compact screen, a longer value would wrap at title size. */
+/** A longer value would wrap at title size. */
 const MAX_TITLE_LENGTH = 9;
 /** It grows with the text size, so that large text on a narrow screen gets one tile a row. */
 const MIN_TILE_WIDTH = 120;
@@ -22,7 +22,6 @@ interface Props {
 
 export function FigureTile({ label, value, unit, icon, tone = 'green' }: Props) {
   const styles = useStyles();
-  const { compact } = useTheme();
   const { fontScale } = useWindowDimensions();
   const minWidth = MIN_TILE_WIDTH * Math.min(fontScale, 2);
   return (
@@ -34,7 +33,7 @@ export function FigureTile({ label, value, unit, icon, tone = 'green' }: Props) 
             {label}
           </Text>
         </Row>
-        <Text variant={compact && value.length > MAX_TITLE_LENGTH ? 'section' : 'title'}>
+        <Text variant={value.length > MAX_TITLE_LENGTH ? 'section' : 'title'}>
           {value}
           {!!unit && <Text color="quiet"> {unit}</Text>}
         </Text>

@@ -37,7 +37,7 @@ export function PageHeader({ title, subtitle, tab, action, onBack }: HeaderProps
           back && <RoundControl icon="chevron-back" label={t('components.back')} onPress={back} />
         )}
       </View>
-      <Stack gap="none" grow>
+      <Stack gap="none" grow style={styles.titles}>
         <Text role="heading" variant="section" center={!tab} numberOfLines={3}>
           {title}
         </Text>
@@ -54,5 +54,6 @@ export function PageHeader({ title, subtitle, tab, action, onBack }: HeaderProps
 
 const useStyles = makeStyles(({ space, touch }) => ({
   header: { minHeight: 60, paddingHorizontal: space.md, paddingVertical: space.xs },
+  titles: { paddingVertical: space.xs },
   end: { minWidth: touch, alignItems: 'center' },
 }));

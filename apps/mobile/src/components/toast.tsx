@@ -1,3 +1,4 @@
+import { palettes } from '@urjapath/tokens';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -51,8 +52,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 }
 
 const useStyles = makeStyles(({ colors, shadows, space }) => ({
-  // The edge separates the toast from a feature card beneath it.
-  toast: { borderColor: colors.edge, boxShadow: shadows.floating },
+  toast: {
+    // The dark theme's feature card is green, which would make a failure read as good news.
+    backgroundColor: palettes.light.colors.feature,
+    // The edge separates the toast from a feature card beneath it.
+    borderColor: colors.edge,
+    boxShadow: shadows.floating,
+  },
   // Below the header, so that Back and the page's action stay within reach.
   place: {
     position: 'absolute',

@@ -18,7 +18,7 @@ export function vehicleItem(vehicle: VehiclePreset & { plate?: string }): ItemPr
     tone: kind === 'ev' ? 'green' : 'blue',
     title: label,
     detail: joinFacts([
-      plate,
+      plate !== label && plate,
       i18n.t(`vehicles.kinds.${kind}`),
       batteryKwh !== null && formatEnergy(batteryKwh * 1000),
     ]),
@@ -27,7 +27,7 @@ export function vehicleItem(vehicle: VehiclePreset & { plate?: string }): ItemPr
 
 /** Family car · KA01AB1234 */
 export function vehicleName({ label, plate }: NonNullable<Purchase['vehicle']>): string {
-  return joinFacts([label, plate]);
+  return joinFacts([label, plate !== label && plate]);
 }
 
 /** LFP 48 V, 2 kWh. A pack type of another form is shown as it is. */

@@ -37,6 +37,7 @@ function nextStep(booking: Booking, now: Instant) {
   if (state === 'confirmed') return `${type}.checkIn` as const;
   if (servedFrom !== null || type === 'parking') return `${type}.underWay` as const;
   if (type === 'charge' && now > slotEnd(booking)) return 'charge.overdue';
+  if (type === 'charge' && booking.trouble === 'broken') return 'charge.broken';
   return `${type}.checkedIn` as const;
 }
 

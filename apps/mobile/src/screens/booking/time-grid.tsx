@@ -42,6 +42,12 @@ function DayTimes({ choice: { chosen, pickTime }, describe, times }: Props & { t
   const chosenIndex = inPart.findIndex(({ slot }) => slot === chosen);
   const first = Math.floor(Math.max(0, chosenIndex) / SHOWN_AT_FIRST) * SHOWN_AT_FIRST;
   const shown = opened ? inPart : inPart.slice(first, first + SHOWN_AT_FIRST);
+  const freeSlots = shown.filter(({ shortage }) => !shortage).map(({ slot }) => slot);
+  const descriptions = new Map(
+    [...freeSlots, ...(chosen ? [chosen] : [])].map((slot) => [slot, describe(slot)]),
+  );
+  // A price that every time shares is already in the footer.
+  const doDescriptionsDiffer = !chosen || new Set(descriptions.values()).size > 1;
   const inkOf = (slot: Slot) => (slot === chosen ? 'onBrand' : undefined);
 
   return (
@@ -62,7 +68,9 @@ function DayTimes({ choice: { chosen, pickTime }, describe, times }: Props & { t
       <Row wrap role="radiogroup" aria-label={t('booking.picker.time')} style={styles.grid}>
         {shown.map(({ slot, shortage }) => {
           const time = formatTime(slot.slotStart);
-          const detail = shortage ? t(`booking.picker.shortages.${shortage}`) : describe(slot);
+          const detail = shortage
+            ? t(`booking.picker.shortages.${shortage}`)
+            : descriptions.get(slot);
           const ink = inkOf(slot);
           return (
             <ChoiceTile
@@ -76,7 +84,7 @@ function DayTimes({ choice: { chosen, pickTime }, describe, times }: Props & { t
               <Text bold color={shortage ? 'quiet' : ink} style={shortage && styles.struck}>
                 {time}
               </Text>
-              {!!detail && (
+              {!!detail && (shortage !== null || doDescriptionsDiffer) && (
                 <Text variant="note" color={ink ?? 'quiet'}>
                   {detail}
                 </Text>

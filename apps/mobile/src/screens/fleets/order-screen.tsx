@@ -100,6 +100,7 @@ function PaymentFooter({ order, choice }: { order: FleetOrder; choice: PayChoice
       <TaskSheet
         open={isDeclining}
         title={t('fleets.orders.declineTitle')}
+        message={t('fleets.orders.declineMessage')}
         task={declineTask}
         confirm={{
           kind: 'danger',

@@ -3,6 +3,7 @@ import { StationAnnouncements } from '@/components/announcements';
 import { BookParking, BookSwap } from '@/screens/station/booking-actions';
 import { CompactAmenities, Directions } from './amenities';
 import { ChargerOutlook } from './charger-outlook';
+import { CheckoutNotice } from './checkout-notice';
 import { Connectors } from './connectors';
 import { FaultReport } from './fault-report';
 import { Fuels } from './fuels';
@@ -39,4 +40,5 @@ export const sections: ComponentType<SectionProps>[] = [
   Reliability,
   FaultReport,
   Hours,
+  CheckoutNotice,
 ];
