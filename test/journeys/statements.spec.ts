@@ -7,6 +7,7 @@ import { checkpoint, expect, type Backend } from '../support/journeys';
 import { submitDialog, test } from '../support/journeys/back-office';
 import { button, factRow } from '../support/journeys/charging';
 import { downloadText } from '../support/journeys/downloads';
+import { SMALL_PHONE } from '../support/journeys/settings';
 
 const PHONE = { width: 390, height: 844 };
 
@@ -125,6 +126,11 @@ test.describe('statements', { tag: '@statements' }, () => {
     const page = await openConsole({ as: 'admin', path: '/differences' });
     await expect(page.getByRole('row', { name: /₹295.00 ₹118.00 ₹177.00/ })).toBeVisible();
     await checkpoint(page, 'differences');
+    const desktopSize = page.viewportSize()!;
+    await page.setViewportSize(SMALL_PHONE);
+    await expect(getButton(page, 'Reject')).toBeInViewport({ ratio: 1 });
+    await checkpoint(page, 'differences on a phone');
+    await page.setViewportSize(desktopSize);
 
     await getButton(page, 'Accept').click();
     await submitDialog(page);

@@ -76,7 +76,7 @@ export function SearchBox({ label, defaultValue = '', onSearch }: SearchBoxProps
         maxLength={searchPolicy.longestText}
         value={text}
         onChange={(event) => handleChange(event.target.value)}
-        className="input pl-10"
+        className="input pl-10 text-ellipsis"
       />
       <Button type="submit" className="shrink-0">
         {t('common.search')}

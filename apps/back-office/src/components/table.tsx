@@ -12,6 +12,8 @@ export interface Column<Row> {
   isNumeric?: boolean;
   /** Hidden on a phone. */
   isSecondary?: boolean;
+  /** Holds buttons. On a phone they get a line of their own, under the row's other cells. */
+  isAction?: boolean;
 }
 
 interface TableProps<Row> {
@@ -21,18 +23,29 @@ interface TableProps<Row> {
   onSelect?(row: Row): void;
 }
 
-function getCellClasses({ isNumeric, isSecondary }: Column<never>): string {
-  return `px-4 py-3 ${isNumeric ? 'text-right whitespace-nowrap tabular-nums' : 'text-left'} ${isSecondary ? 'max-md:hidden' : ''}`;
+function getCellClasses({ isNumeric, isSecondary, isAction }: Column<never>): string {
+  const alignment = isNumeric ? 'text-right whitespace-nowrap tabular-nums' : 'text-left';
+  const phoneLayout = isAction
+    ? 'max-md:basis-full max-md:pt-0 max-md:empty:hidden'
+    : 'first:flex-1';
+  return `px-4 py-3 ${alignment} ${isSecondary ? 'max-md:hidden' : phoneLayout}`;
 }
 
 export function Table<Row>({ label, columns, rows, onSelect }: TableProps<Row>) {
+  const rowLayout = columns.some(({ isAction }) => isAction)
+    ? 'flex-wrap items-center max-md:flex'
+    : '';
   return (
     <div className="overflow-x-auto">
       <table aria-label={label} className="w-full">
         <thead className="bg-inset">
-          <tr>
+          <tr className={rowLayout}>
             {columns.map((column) => (
-              <th key={column.header} scope="col" className={`caption ${getCellClasses(column)}`}>
+              <th
+                key={column.header}
+                scope="col"
+                className={`caption ${getCellClasses(column)} ${column.isAction ? 'max-md:hidden' : ''}`}
+              >
                 {column.header}
               </th>
             ))}
@@ -43,7 +56,7 @@ export function Table<Row>({ label, columns, rows, onSelect }: TableProps<Row>) 
             <tr
               key={rowIndex}
               onClick={() => onSelect?.(row)}
-              className={`border-t ${onSelect ? 'cursor-pointer hover:bg-inset' : ''}`}
+              className={`border-t ${rowLayout} ${onSelect ? 'cursor-pointer hover:bg-inset' : ''}`}
             >
               {columns.map((column, columnIndex) => (
                 <td key={column.header} className={getCellClasses(column)}>

@@ -119,6 +119,7 @@ export default function ProductsPage() {
     },
     {
       header: t('common.actions'),
+      isAction: true,
       isNumeric: true,
       render: (product) => <ProductActions key={product.id} {...product} />,
     },

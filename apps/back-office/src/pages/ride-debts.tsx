@@ -34,6 +34,7 @@ export default function RideDebtsPage() {
     },
     {
       header: t('rideDebts.action'),
+      isAction: true,
       isNumeric: true,
       render: ({ id, reference, amountPaise }) => (
         <ActionButton

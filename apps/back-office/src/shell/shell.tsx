@@ -1,7 +1,7 @@
 import { businessOutline, chevronDownOutline, logOutOutline, menuOutline } from 'ionicons/icons';
-import { Suspense, useState } from 'react';
+import { Suspense, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, Outlet } from 'react-router-dom';
+import { NavLink, Outlet, useLocation } from 'react-router-dom';
 import { Badge } from '../components/badge';
 import { Button, IconButton } from '../components/button';
 import { Icon } from '../components/icon';
@@ -17,6 +17,12 @@ import { navigationGroups } from './navigation';
 function Navigation({ onNavigate }: { onNavigate?(): void }) {
   const { t } = useTranslation();
   const { role } = useStaff();
+  const { pathname } = useLocation();
+  const navRef = useRef<HTMLElement>(null);
+  // An admin's menu is taller than a laptop's screen.
+  useEffect(() => {
+    navRef.current?.querySelector('[aria-current=page]')?.scrollIntoView({ block: 'nearest' });
+  }, [pathname]);
   const groups = navigationGroups
     .map(({ name, pages }) => ({
       name,
@@ -24,7 +30,7 @@ function Navigation({ onNavigate }: { onNavigate?(): void }) {
     }))
     .filter(({ pages }) => pages.length > 0);
   return (
-    <nav className="space-y-4">
+    <nav ref={navRef} className="space-y-4">
       {groups.map((group) => (
         <div key={group.name} className="space-y-0.5">
           <p className="caption px-3 py-1">{t(`shell.groups.${group.name}`)}</p>

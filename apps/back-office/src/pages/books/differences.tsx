@@ -78,7 +78,7 @@ export default function DifferencesPage() {
           claim.status === 'accepted' ? claim.acceptedPaise : getOutstandingDifference(claim),
         ),
     },
-    { header: t('books.differences.decision'), render: renderDecision },
+    { header: t('books.differences.decision'), isAction: true, render: renderDecision },
   ];
   return (
     <Page title={t('books.differences.title')} subtitle={t('books.differences.subtitle')}>

@@ -69,8 +69,8 @@ function InvoiceRegister({ operatorId, month }: MonthProps) {
       isSecondary: true,
       render: ({ seller, title }) => (
         <ItemText
-          title={operatorId ? title : seller.name}
-          subtitle={seller.gstin ?? t('books.tax.noGstin')}
+          title={seller.name}
+          subtitle={joinParts(seller.gstin ?? t('books.tax.noGstin'), title)}
         />
       ),
     },

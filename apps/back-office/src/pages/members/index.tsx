@@ -70,6 +70,7 @@ export default function MembersPage() {
     },
     {
       header: t('common.actions'),
+      isAction: true,
       isNumeric: true,
       render: (member) => (
         <div key={member.id} className="flex flex-wrap justify-end">

@@ -45,6 +45,7 @@ export function DailyChart({ metric, days }: { metric: Metric; days: DayTotals[]
               tickFormatter={(value: number) => formatValue(value)}
             />
             <Tooltip
+              separator=": "
               contentStyle={TOOLTIP_STYLE}
               itemStyle={{ color: 'var(--token-heading)' }}
               formatter={(value) => formatValue(Number(value))}
