@@ -101,8 +101,8 @@ describe('the Android bundle, run with native stubs', () => {
 
   test('loads the town list on first use', async () => {
     const app = launchApp({ isConnected: false });
-    await app.enterText('Place or station', 'Mysore');
-    await app.waitForView('Karnataka');
+    await app.enterText('Search stations or places', 'Mysore');
+    await app.waitForView('Mysuru · Karnataka');
     expect(app.errors).toEqual([]);
   });
 

@@ -1,5 +1,5 @@
 import { listAddressNames } from '../addresses';
-import { distanceKm, getBoundsAround, type Bounds, type Position } from '../geo';
+import { distanceKm, getBoundsAround, type Position } from '../geo';
 import { getMedian, groupBy } from '../groups';
 import { searchPolicy } from '../policy/search';
 import type { FoundLocality, StationIndex } from '../search';

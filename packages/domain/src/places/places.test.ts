@@ -3,7 +3,6 @@ import { expect, it } from 'vitest';
 import { buildGazetteer, searchPlaces } from '.';
 import { liesInIndia } from '../india';
 import { townList } from '../towns';
-import { buildGazetteer } from './gazetteer';
 import { townNames } from './town-names';
 
 const gazetteer = buildGazetteer(townList);
@@ -54,13 +53,15 @@ it('finds each town first by every one of its names', () => {
 });
 
 it('has a state and a position in India for every place', () => {
-  const places = [...buildGazetteer().bySound.values()].flat().map(({ place }) => place);
+  const places = [...gazetteer.bySound.values()].flat().map(({ place }) => place);
   expect(new Set(places).size).toBeGreaterThan(3400);
   expect(places.filter((place) => !place.state || !liesInIndia(place))).toEqual([]);
 });
 
 it('finds nothing for nothing, and a short list without repeats for anything', () => {
-  expect(['', ' ', '?!', 'm', 'qxjqxj'].flatMap(searchPlaces)).toEqual([]);
+  expect(['', ' ', '?!', 'm', 'qxjqxj'].flatMap((text) => searchPlaces(gazetteer, text))).toEqual(
+    [],
+  );
   fc.assert(
     fc.property(
       fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z ]{2,6}$/)),
