@@ -14,9 +14,13 @@ import { bookings } from './records';
 import { refreshPurchaseVehicle } from './vehicle';
 
 /** From here on the booking cannot be cancelled or missed. `dueAt` is when its service runs out. */
+export function markInService(work: Work, booking: Booking, dueAt: Instant | null) {
+  return work.patch(bookings, booking.id, { servedFrom: work.now, trouble: null, dueAt });
+}
+
 export async function beginService(work: Work, booking: Booking, dueAt: Instant | null) {
   await refreshPurchaseVehicle(work, booking);
-  return work.patch(bookings, booking.id, { servedFrom: work.now, trouble: null, dueAt });
+  return markInService(work, booking, dueAt);
 }
 
 /** Checking in twice changes nothing. */

@@ -15,23 +15,24 @@ import { readLatestPayment } from '../purchases/payment-record';
 import { settle } from '../purchases/settle';
 import { readSlotDays } from './capacity';
 import { bookings } from './records';
-import { excuseIfChargingSeparately, readRunningCharges } from './same-service';
+import { excuseIfChargingSeparately } from './same-service';
 import { readSite, saveReview } from './trouble';
 
-export async function termsNow(work: Work, before: Booking): Promise<CancelTerms> {
+async function reviewTerms(work: Work, before: Booking): Promise<CancelTerms> {
   requireAwaitingService(before);
-  const [site] = await Promise.all([
-    readSite(work, before),
-    before.type === 'charge' && !cancelsFree(before, work.now) && readRunningCharges(work, before),
-  ]);
-  const booking = await saveReview(work, before, site);
+  return cancelTerms(await saveReview(work, before, await readSite(work, before)), work.now);
+}
+
+export async function termsNow(work: Work, before: Booking): Promise<CancelTerms> {
+  await reviewTerms(work, before);
+  const booking = await work.need(bookings, before.id);
   if (!cancelsFree(booking, work.now)) await excuseIfChargingSeparately(work, booking);
   return cancelTerms(await work.need(bookings, booking.id), work.now);
 }
 
 export async function cancelBooking(work: Work, booking: Booking, agreedRefund: Paise) {
-  const [{ fee, refundPaise }] = await Promise.all([
-    termsNow(work, booking),
+  const [terms] = await Promise.all([
+    reviewTerms(work, booking),
     // Prefetched for `settle`.
     readInvoiceParties(work, booking),
     readLatestPayment(work, booking.id),
@@ -39,6 +40,11 @@ export async function cancelBooking(work: Work, booking: Booking, agreedRefund: 
     booking.type === 'charge' && holdOf(work, booking.connector.evseKey),
     booking.type === 'charge' && readPurchaseToken(work, booking.id),
   ]);
+  // A charge that began after the driver saw the fee needs no query: completing it refunds the fee.
+  const { fee, refundPaise } =
+    terms.refundPaise === agreedRefund
+      ? terms
+      : await termsNow(work, await work.need(bookings, booking.id));
   if (refundPaise !== agreedRefund) throw new Refusal('refund_changed', { refundPaise });
   await settle(work, booking.id, { bill: fee, status: 'cancelled', reason: 'cancelled' });
   return work.need(bookings, booking.id);

@@ -24,20 +24,16 @@ function getChargeStart({ timeline }: Purchase): Instant | null {
   return timeline.filter(({ status }) => status === 'starting').pop()?.at ?? null;
 }
 
-/** The driver's running charges at the booking's station. It queries once per transaction. */
-export function readRunningCharges(work: Work, { id, userId, stationId }: Booking) {
-  const query = purchases
-    .in(work.server.db)
-    .where('userId', '==', userId)
-    .where('stationId', '==', stationId)
-    .where('status', 'in', ['charging', 'stopping']);
-  return work.cacheRead(`running charges for ${id}`, () => readAll(query));
-}
-
 /** Call it before keeping a fee, which would only be refunded when the running charge completes. */
 export async function excuseIfChargingSeparately(work: Work, booking: Booking): Promise<void> {
   if (booking.type !== 'charge' || booking.excused) return;
-  const running = await readRunningCharges(work, booking);
+  const running = await readAll(
+    purchases
+      .in(work.server.db)
+      .where('userId', '==', booking.userId)
+      .where('stationId', '==', booking.stationId)
+      .where('status', 'in', ['charging', 'stopping']),
+  );
   if (running.map(getChargeStart).some((at) => at !== null && isInVisitWindow(booking, at))) {
     await excuseBooking(work, booking.id, 'served_separately');
   }

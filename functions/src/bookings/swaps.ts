@@ -26,7 +26,7 @@ import { readInvoiceParties } from '../invoices/issue';
 import { purchases } from '../purchases/records';
 import { areRewardsEnabled } from '../rewards';
 import { stations } from '../stations/records';
-import { beginService, checkIn } from './arrive';
+import { checkIn, markInService } from './arrive';
 import { readSlotDays } from './capacity';
 import { ownBooking } from './deadline';
 import { completeBooking, failBooking } from './end';
@@ -34,6 +34,7 @@ import { excuseBooking } from './excuses';
 import { holdDuePacks } from './packs';
 import { bookings, swaps } from './records';
 import { readVisitBookings } from './same-service';
+import { refreshPurchaseVehicle } from './vehicle';
 
 type Exchange = Pick<SwapRecord, 'oldPacks' | 'newPacks'>;
 
@@ -81,7 +82,7 @@ async function prefetchSettlement(work: Work, booking: Booking): Promise<void> {
 export async function completeSwap(work: Work, booking: Booking, exchange: Exchange) {
   const record = (await work.get(swaps, booking.id)) ?? openSwap(work, booking, null);
   work.put(swaps, { ...record, ...exchange });
-  await prefetchSettlement(work, booking);
+  await Promise.all([prefetchSettlement(work, booking), refreshPurchaseVehicle(work, booking)]);
   await completeBooking(work, booking);
 }
 
@@ -225,7 +226,7 @@ export const swapHandlers: Handlers<'swap.findCabinet' | 'swap.lookUp' | 'swap.s
       const arrived = await holdDuePacks(work, await checkIn(work, booking));
       // Any packs in the cabinet are then held for other riders.
       if (arrived.packHold === 'none') throw new Refusal('packs_unavailable');
-      await beginService(work, arrived, null);
+      await markInService(work, arrived, null);
       const record = openSwap(work, booking, cabinet.cabinetId);
       await sendToCabinet(work, record);
       return record;

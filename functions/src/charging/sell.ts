@@ -5,6 +5,7 @@ import {
   type Session,
 } from '@urjapath/domain/charging';
 import { Refusal } from '@urjapath/domain/errors';
+import { isFleetChoice } from '@urjapath/domain/pay-choice';
 import { chargingPolicy } from '@urjapath/domain/policy';
 import type { Purchase } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
@@ -13,6 +14,7 @@ import type { Handlers } from '../core/call';
 import { callerKey } from '../core/caller';
 import { limitGuestAddress, readLimitCounter, spend } from '../core/limits';
 import type { Work } from '../core/work';
+import { readPurchaseToken } from '../networks/reservations';
 import { buy } from '../purchases/buy';
 import { readHoldHistory } from '../purchases/hold-history';
 import type { Product } from '../purchases/product';
@@ -85,12 +87,14 @@ export const buyCharge: Handlers['charge.buy'] = async (call, input) => {
     {
       product: 'charge',
       lockKey: connector.evseKey,
-      prefetch: (work) => [
+      prefetch: (work, purchaseId) => [
         holdOf(work, connector.evseKey),
         readTariff(work),
         readVehicle(work),
         readLimitCounter(work, limitKey, chargingPolicy.purchasesPerCaller),
         readHoldHistory(work, resource),
+        // A fleet's credit starts the charge in the same transaction.
+        isFleetChoice(input.pay) && readPurchaseToken(work, purchaseId),
       ],
       validate(work) {
         const problem = siteProblem(station, connector, work.now, input);

@@ -39,7 +39,7 @@ interface BuyOptions {
    * Starts the reads that later steps repeat, so that they share the first round trip. It must not
    * write. A rejection is left to the step that needs the result.
    */
-  prefetch?(work: Work): unknown[];
+  prefetch?(work: Work, purchaseId: string): unknown[];
   /** Checks that also apply to a resumed order, which is not quoted again. */
   validate?(work: Work): unknown;
   /** How many unpaid orders of `product` a buyer may have. */
@@ -109,8 +109,7 @@ export async function buy(
   const funder = chooseFunder(server, pay);
   const fingerprint = digest(terms);
 
-  async function createOrder(work: Work, unpaid: Purchase[]): Promise<Purchase> {
-    const id = newId();
+  async function createOrder(work: Work, id: string, unpaid: Purchase[]): Promise<Purchase> {
     const replaced = await replaceUnpaid(work, unpaid, options);
     const { resources = [], ...offer } = await quote(work, id);
     const opened = openPurchase(work, caller, id, offer);
@@ -131,14 +130,15 @@ export async function buy(
   let resumed: Purchase | undefined;
   let funded: Purchase | undefined;
   const purchaseId = await call.commit(async (work) => {
+    const newPurchaseId = newId();
     const [unpaid] = await Promise.all([
       findUnpaid(work, ownerOf(caller), product),
-      Promise.allSettled(options.prefetch?.(work) ?? []),
+      Promise.allSettled(options.prefetch?.(work, newPurchaseId) ?? []),
     ]);
     await validate?.(work);
     resumed = unpaid.find((each) => each.fingerprint === fingerprint);
     if (resumed) await requireAvailable(work, resumed);
-    const purchase = resumed ?? (await createOrder(work, unpaid));
+    const purchase = resumed ?? (await createOrder(work, newPurchaseId, unpaid));
     if (purchase.quote.totalPaise > 0) funded = await funder.fund(work, purchase);
     else await markPaid(work, purchase);
     return purchase.id;

@@ -5,8 +5,9 @@ import { nextPaymentPoll, type Purchase } from '@urjapath/domain/purchases';
 import type { Instant } from '@urjapath/domain/time';
 import type { PaymentProvider } from '../adapters/payment-provider';
 import { newId } from '../core/ids';
+import { readVersions, runOnVersions } from '../core/optimistic-work';
 import { describeError, type Server } from '../core/server';
-import { Work } from '../core/work';
+import type { Work } from '../core/work';
 import { progressOf, savePayment } from './payment-record';
 import { productOf } from './product';
 import { askProvider } from './providers';
@@ -64,7 +65,7 @@ export async function openCheckout(
   if (isFleetChoice(pay) || !payment || payment.checkoutUrl || dueAt === null) return purchase;
 
   const ownPages = `${server.config.publicUrl}/payments`;
-  const created = await askProvider(server, payment.providerId, (provider) =>
+  const creating = askProvider(server, payment.providerId, (provider) =>
     provider.createPayment({
       reference: payment.id,
       amountPaise: purchase.quote.totalPaise,
@@ -76,10 +77,14 @@ export async function openCheckout(
   ).catch((error: unknown) => {
     server.log.warn('A checkout did not open', { id: payment.id, detail: describeError(error) });
   });
+  const [created, versions] = await Promise.all([
+    creating,
+    readVersions(server, [`${payments.path}/${payment.id}`, `${purchases.path}/${purchaseId}`]),
+  ]);
   if (!created) return purchase;
 
   const { providerRef, action } = created;
-  return Work.run(server, async (work) => {
+  const saveCheckout = async (work: Work) => {
     const [stored] = await Promise.all([
       work.need(payments, payment.id),
       work.get(purchases, purchaseId),
@@ -91,5 +96,6 @@ export async function openCheckout(
       checkoutForm: action.kind === 'form' ? { url: action.url, fields: action.fields } : null,
     });
     return work.need(purchases, purchaseId);
-  });
+  };
+  return runOnVersions(server, versions, saveCheckout, purchaseId);
 }

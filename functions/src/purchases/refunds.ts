@@ -9,15 +9,13 @@ import {
   type RefundProgress,
   type RefundReason,
 } from '@urjapath/domain/purchases';
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ProviderRefund } from '../adapters/payment-provider';
 import { sendAlert, type AlertDraft } from '../alerts/send';
 import { clearAttention, raiseAttention } from '../core/attention';
-import { updateIfUnchanged } from '../core/conditional-update';
 import { newId } from '../core/ids';
+import { readVersions, runOnVersions } from '../core/optimistic-work';
 import { finishTask, task } from '../core/outbox';
 import type { Server } from '../core/server';
-import { inTurn } from '../core/turns';
 import { Work } from '../core/work';
 import { post } from './ledger';
 import { savePayment } from './payment-record';
@@ -187,13 +185,7 @@ export async function checkRefund(server: Server, refund: Refund): Promise<boole
   return isDone;
 }
 
-/** Given the `snapshot` that `refund` came from, it records acceptance without a transaction. */
-async function syncRefund(
-  server: Server,
-  refund: Refund,
-  payment: Payment | null,
-  snapshot?: DocumentSnapshot<Refund>,
-) {
+async function syncRefund(server: Server, refund: Refund, payment: Payment | null) {
   if (!payment) throw new Error(`Refund ${refund.id} has no payment`);
   const order = {
     refundId: refund.key,
@@ -201,20 +193,19 @@ async function syncRefund(
     providerPaymentId: payment.providerPaymentId,
     amountPaise: refund.amountPaise,
   };
-  const seen = await askProvider(server, payment.providerId, (provider) =>
-    refund.accepted ? provider.getRefund(order) : provider.refund(order),
-  );
+  const [seen, versions] = await Promise.all([
+    askProvider(server, payment.providerId, (provider) =>
+      refund.accepted ? provider.getRefund(order) : provider.refund(order),
+    ),
+    // Recording that a refund was accepted changes no other document, so it needs no transaction.
+    !refund.accepted && readVersions(server, [`${refunds.path}/${refund.id}`]),
+  ]);
   const pending = seen.status === 'pending';
-  if (pending && !isSlow(refund, server.clock.now())) {
-    if (refund.accepted) return false;
-    const isRecorded =
-      snapshot &&
-      (await inTurn(server.db, refund.purchaseId, () =>
-        updateIfUnchanged(snapshot, { accepted: true }),
-      ));
-    if (isRecorded) return false;
-  }
-  await Work.run(server, (work) => applyRefund(work, refund, seen), refund.purchaseId);
+  if (pending && refund.accepted && !isSlow(refund, server.clock.now())) return false;
+  const applyStatus = (work: Work) => applyRefund(work, refund, seen);
+  await (versions && pending
+    ? runOnVersions(server, versions, applyStatus, refund.purchaseId)
+    : Work.run(server, applyStatus, refund.purchaseId));
   return !pending;
 }
 
@@ -222,12 +213,8 @@ export const followRefund = task<{ id: string; key: string; paymentId: string }>
   name: 'refund',
   retry: true,
   async run(server, { id, key, paymentId }, read): Promise<'done' | 'later'> {
-    const [snapshot, payment] = await Promise.all([
-      refunds.in(server.db).doc(id).get(),
-      read(payments, paymentId),
-    ]);
-    const refund = snapshot.data();
+    const [refund, payment] = await Promise.all([read(refunds, id), read(payments, paymentId)]);
     if (refund?.key !== key || refund.status !== 'started') return 'done';
-    return (await syncRefund(server, refund, payment, snapshot)) ? 'done' : 'later';
+    return (await syncRefund(server, refund, payment)) ? 'done' : 'later';
   },
 });
