@@ -99,8 +99,12 @@ export async function findSharedVehicle(work: Work, id: string): Promise<ListedV
 export async function readSharedVehicle(
   { db }: Server,
   ids: string[],
+  expectedHubId?: string,
 ): Promise<ListedVehicle | null> {
   if (ids.length === 0) return null;
+  const expectedHub = expectedHubId ? await hubs.read(db, expectedHubId) : null;
+  const listed = expectedHub && selectVehicle(expectedHub, ids);
+  if (listed) return listed;
   const [hub] = await readAll(filterByVehicleIds(hubs.in(db), ids));
   return selectVehicle(hub, ids);
 }

@@ -34,11 +34,15 @@ async function noteBattery(work: Work, hubId: string, id: string, report: LockRe
   await changeVehicle(work, hubId, 'sharedVehicles', { id, ...parkedAs(report, work.now) });
 }
 
-async function findVehicleByCode(server: Server, code: string): Promise<ListedVehicle> {
+async function findVehicleByCode(
+  server: Server,
+  code: string,
+  hubId?: string,
+): Promise<ListedVehicle> {
   if (!server.locks) throw new Refusal('locks_unavailable');
   const meaning = readCode(code);
   const ids = 'readings' in meaning ? meaning.readings.map(({ key }) => key) : [];
-  const found = await readSharedVehicle(server, ids);
+  const found = await readSharedVehicle(server, ids, hubId);
   if (!found) throw new Refusal('ride_code_unknown');
   return found;
 }
@@ -102,7 +106,7 @@ export const buyRide: Handlers['ride.buy'] = async (call, order) => {
   const { server } = call;
   const { userId, phone } = call.caller;
   if (!phone) throw new Refusal('ride_needs_phone');
-  const sighting = await refreshVehicle(server, await findVehicleByCode(server, code));
+  const sighting = await refreshVehicle(server, await findVehicleByCode(server, code, order.hubId));
   const { hubId } = sighting;
   const limitKey = `rides ${userId}`;
   const resource = { key: `vehicle ${sighting.vehicle.id}` };

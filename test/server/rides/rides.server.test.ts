@@ -28,6 +28,12 @@ function breakLocks(fault: keyof ReturnType<typeof world>['locks']['faults']) {
   onTestFinished(() => void (world().locks.faults[fault] = false));
 }
 
+test('a vehicle that is no longer at the looked-up hub is sold at its own', async () => {
+  const [hub, otherHub] = [await newHub(), await newHub()];
+  const order = { code: hub.bikes[0], hubId: otherHub.hubId, pay: pay() };
+  expect((await (await world().driver()).call('ride.buy', order)).stationId).toBe(hub.hubId);
+});
+
 test('the clock runs from the unlock to the lock, and the vehicle stays where it was left', async () => {
   const hub = await newHub();
   const [ours, rivals] = [await newHub({ operatorId: hub.operatorId }), await newHub()];

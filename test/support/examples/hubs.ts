@@ -74,8 +74,8 @@ export const hubExamples = {
     async prepare(world) {
       const [{ bikeCode: code }, driver] = await Promise.all([createHub(world), world.driver()]);
       // As in the app, a lookup comes first. It stores the battery level.
-      await driver.call('ride.lookUp', { code });
-      return { caller: driver, input: { code, pay: getPayChoice(world) } };
+      const { hub } = await driver.call('ride.lookUp', { code });
+      return { caller: driver, input: { code, hubId: hub.id, pay: getPayChoice(world) } };
     },
   },
   'ride.returnHubs': {

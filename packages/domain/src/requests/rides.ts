@@ -33,6 +33,8 @@ export const rideRequests = {
     who: 'driver',
     flag: 'sharedMobility',
     input: scanned.extend({
+      /** Where `ride.lookUp` found the vehicle. It saves a search of all hubs. */
+      hubId: id.optional(),
       /** The prices that the rider was shown. Dearer ones are refused. */
       shown: z.object({ ratePaise: paise, depositPaise: paise }).optional(),
       pay: payChoice,

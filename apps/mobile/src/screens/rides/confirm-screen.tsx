@@ -39,7 +39,9 @@ function ConfirmPage({ vehicle, hub }: StackParams['RideConfirm']) {
           action={sentence('rides.confirm.pay', { depositPaise })}
           choice={payChoice}
           buying={buying}
-          onPay={(pay) => buying.buy({ code, shown: { ratePaise, depositPaise }, pay })}
+          onPay={(pay) =>
+            buying.buy({ code, hubId: hub.id, shown: { ratePaise, depositPaise }, pay })
+          }
         />
       }
     >
