@@ -1,6 +1,13 @@
 import { Refusal } from '@urjapath/domain/errors';
 import type { Instant } from '@urjapath/domain/time';
-import type { PartialWithFieldValue, Query, Transaction } from 'firebase-admin/firestore';
+import {
+  FieldPath,
+  FieldValue,
+  type PartialWithFieldValue,
+  type Query,
+  type SetOptions,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import type { Collection, Stored } from './collection';
 import { createDocumentLoader, createReader, type ReadDocument } from './document-loader';
 import type { Listener, Server } from './server';
@@ -22,7 +29,7 @@ export class Work {
   private readonly known = new Map<string, Promise<Stored | null>>();
   private readonly changes = new Map<string, Stored | null>();
   private readonly created = new Set<string>();
-  private readonly merges: [path: string, fields: object][] = [];
+  private readonly merges: [path: string, fields: object, options: SetOptions][] = [];
   private readonly followUps: (() => Promise<void>)[] = [];
   private readonly cachedReads = new Map<string, Promise<unknown>>();
   private isClosed = false;
@@ -136,7 +143,23 @@ export class Work {
     id: string,
     fields: PartialWithFieldValue<NoInfer<Doc>>,
   ): void {
-    this.merges.push([`${into.path}/${id}`, { ...fields, id }]);
+    this.merges.push([`${into.path}/${id}`, { ...fields, id }, { merge: true }]);
+  }
+
+  /** Like `merge`, but replaces whole entries of the map `field`. A null entry is deleted. */
+  replaceEntries<Doc extends Stored, Field extends keyof Doc & string>(
+    into: Collection<Doc>,
+    id: string,
+    field: Field,
+    entries: [key: string, value: Doc[Field][keyof Doc[Field]] | null][],
+  ): void {
+    const values = entries.map(([key, value]) => [key, value ?? FieldValue.delete()]);
+    const mergeFields = entries.map(([key]) => new FieldPath(field, key));
+    this.merges.push([
+      `${into.path}/${id}`,
+      { [field]: Object.fromEntries(values) },
+      { mergeFields },
+    ]);
   }
 
   remove<Doc extends Stored>(from: Collection<Doc>, id: string): void {
@@ -173,8 +196,8 @@ export class Work {
       else if (this.created.has(path)) this.transaction.create(db.doc(path), doc);
       else this.transaction.set(db.doc(path), doc);
     }
-    for (const [path, fields] of this.merges) {
-      this.transaction.set(db.doc(path), fields, { merge: true });
+    for (const [path, fields, options] of this.merges) {
+      this.transaction.set(db.doc(path), fields, options);
     }
   }
 }

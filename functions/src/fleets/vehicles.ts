@@ -47,7 +47,8 @@ async function saveVehicles(work: Work, fleetId: string, changed: FleetVehicle[]
     if (plate && plates.has(plate)) throw new Refusal('fleet_plate_taken', { plate });
     plates.add(plate);
   }
-  work.put(vehicleRosters, { id: fleetId, vehicles });
+  const entries = changed.map((vehicle): [string, FleetVehicle] => [vehicle.id, vehicle]);
+  work.replaceEntries(vehicleRosters, fleetId, 'vehicles', entries);
 }
 
 async function listDrivableVehicles(
@@ -90,8 +91,7 @@ export const vehicleHandlers: Handlers<`fleet.${'addVehicles' | 'updateVehicle' 
       commit(async (work) => {
         requireManager(await getMembership(work, fleetId, caller.userId));
         const { id } = await getVehicle(work, fleetId, vehicleId);
-        const { [id]: removed, ...vehicles } = (await work.need(vehicleRosters, fleetId)).vehicles;
-        work.put(vehicleRosters, { id: fleetId, vehicles });
+        work.replaceEntries(vehicleRosters, fleetId, 'vehicles', [[id, null]]);
         return null;
       }, fleetId),
 

@@ -122,3 +122,21 @@ describe('deleting an account', () => {
     expect(await world().read(`attention/fleet_abandoned~${fleetId}`)).toBeTruthy();
   });
 });
+
+describe('the vehicle roster', () => {
+  const readVehicles = async (fleetId: string) =>
+    (await world().read(`fleetVehicles/${fleetId}`)).vehicles;
+
+  test('drops a limit that new limits omit', async () => {
+    const { fleetId, cngCabId, setLimits } = await setUpFleet();
+    await setLimits(cngCabId, { dayPaise: 500_00 });
+    await setLimits(cngCabId, { monthPaise: 900_00 });
+    expect((await readVehicles(fleetId))[cngCabId].limits).toEqual({ monthPaise: 900_00 });
+  });
+
+  test('keeps the other vehicles when one is removed', async () => {
+    const { owner, fleetId, cngCabId, electricCabId } = await setUpFleet();
+    await owner.call('fleet.removeVehicle', { fleetId, vehicleId: cngCabId });
+    expect(Object.keys(await readVehicles(fleetId))).toEqual([electricCabId]);
+  });
+});
