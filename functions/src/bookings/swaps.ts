@@ -34,7 +34,7 @@ import { excuseBooking } from './excuses';
 import { holdDuePacks } from './packs';
 import { bookings, swaps } from './records';
 import { readVisitBookings } from './same-service';
-import { refreshPurchaseVehicle } from './vehicle';
+import { findVehicle, refreshPurchaseVehicle } from './vehicle';
 
 type Exchange = Pick<SwapRecord, 'oldPacks' | 'newPacks'>;
 
@@ -75,6 +75,7 @@ async function prefetchSettlement(work: Work, booking: Booking): Promise<void> {
     readInvoiceParties(work, booking),
     areRewardsEnabled(work, booking.operatorId),
     readPushTokens(work, booking.userId),
+    findVehicle(work, booking),
     booking.servedFrom !== null && readVisitBookings(work, booking, booking.servedFrom),
   ]);
 }
@@ -82,7 +83,8 @@ async function prefetchSettlement(work: Work, booking: Booking): Promise<void> {
 export async function completeSwap(work: Work, booking: Booking, exchange: Exchange) {
   const record = (await work.get(swaps, booking.id)) ?? openSwap(work, booking, null);
   work.put(swaps, { ...record, ...exchange });
-  await Promise.all([prefetchSettlement(work, booking), refreshPurchaseVehicle(work, booking)]);
+  await prefetchSettlement(work, booking);
+  await refreshPurchaseVehicle(work, booking);
   await completeBooking(work, booking);
 }
 
@@ -120,12 +122,18 @@ async function takeOutcome(work: Work, id: string, progress: SwapProgress): Prom
 export const cabinetTask = task<SwapOrder>({
   name: 'swap.cabinet',
   retry: false,
-  async run(server, order) {
+  async run(server, order, read) {
     const lastChance = server.clock.now() >= order.expiresAt;
     const answer = await askCabinets(server, (cabinets) => cabinets.swap(order));
     const progress = answer ?? { status: 'working' };
     if (progress.status !== 'working' || lastChance) {
-      await Work.run(server, (work) => takeOutcome(work, order.swapId, progress), order.swapId);
+      const booking = await read(bookings, order.swapId);
+      const settleSwap = (work: Work) =>
+        Promise.all([
+          takeOutcome(work, order.swapId, progress),
+          booking && progress.status === 'done' && prefetchSettlement(work, booking),
+        ]);
+      await Work.run(server, settleSwap, order.swapId);
     }
     return 'done';
   },

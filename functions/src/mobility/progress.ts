@@ -67,13 +67,17 @@ async function releaseCrew(work: Work, { crewId, hubId, supportVehicle }: Mobili
 
 /** Puts a job before the hub's crew: for the first time, or because it was handed back. */
 export async function offerJob(work: Work, job: MobilityRequest, handedBack: JobFailure | null) {
-  await releaseCrew(work, job);
+  const [crewIds] = await Promise.all([
+    listCrewOnDuty(work.server, job.hubId, job.userId),
+    releaseCrew(work, job),
+  ]);
   const unassigned = { ...job, crewId: null, supportVehicle: null, handedBack };
   const offered = await moveJob(work, unassigned, 'requested');
-  await tellDriver(work, offered, handedBack ? 'mobility_handed_back' : 'mobility_requested');
-  for (const crewId of await listCrewOnDuty(work.server, job.hubId, job.userId)) {
-    if (crewId !== job.crewId) await tellCrew(work, crewId, job, 'job_offered');
-  }
+  const otherCrewIds = crewIds.filter((crewId) => crewId !== job.crewId);
+  await Promise.all([
+    tellDriver(work, offered, handedBack ? 'mobility_handed_back' : 'mobility_requested'),
+    ...otherCrewIds.map((crewId) => tellCrew(work, crewId, job, 'job_offered')),
+  ]);
   return offered;
 }
 
