@@ -226,6 +226,7 @@ test('a fleet scooter swaps on credit', tags, async ({ openApp, backend }) => {
   const { name } = await backend.read(`stations/${staffedShowcase.swap}`);
 
   const page = await openApp({ as: await fleet.addMember() });
+  await page.getByRole('checkbox', { name: `Fits ${scooter.label}` }).click();
   await stationCard(page, name).click();
   await button(page, /^Swap now.*₹/).click();
   await expect(page.getByTestId('booking-code')).toBeVisible();
