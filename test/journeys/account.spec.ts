@@ -4,6 +4,8 @@ import { logins } from '@urjapath/dev-server/logins';
 import { origin } from '@urjapath/dev-server/ports';
 import { showcase } from '@urjapath/dev-server/sample/showcase';
 import { noScope } from '@urjapath/domain/access';
+import { accountPolicy, type Rate } from '@urjapath/domain/policy';
+import { digest } from '@urjapath/functions/core/ids';
 import {
   checkpoint,
   expect,
@@ -12,6 +14,7 @@ import {
   payAtCheckout,
   readStorage,
   test,
+  type Backend,
 } from '../support/journeys';
 import { openTab, requestCode, selectOption, verifyPhone } from '../support/journeys/account';
 import {
@@ -41,6 +44,11 @@ async function openProfile(page: Page) {
 async function submitPassword(page: Page, password: string, buttonLabel: string) {
   await textbox(page, 'Password').fill(password);
   await button(page, buttonLabel).click();
+}
+
+async function exhaustLimit({ db, now }: Backend, key: string, { count, per }: Rate) {
+  const id = digest(key, per);
+  await db.doc(`limits/${id}`).set({ id, used: count, until: (await now()) + per });
 }
 
 /** Opens the latest link that the Auth emulator issued for `email`. */
@@ -140,6 +148,32 @@ test.describe('sign-in', { tag: '@account' }, () => {
     await button(page, 'Payment history').click();
     await expect(order).toContainText(/₹200.*₹82 back to you.*Refunded.*Bank reference/);
     await checkpoint(page, 'payment history');
+  });
+
+  test('a phone that has signed in is not locked out by other callers', async ({
+    openApp,
+    backend,
+  }) => {
+    await backend.driver({ phone: PHONE_NUMBER });
+    const page = await openApp();
+    await openSignIn(page);
+    await verifyPhone(page, backend, PHONE_NUMBER);
+    await button(page, 'Sign out').click();
+    await button(page, 'Yes, sign out').click();
+    await exhaustLimit(backend, `sms to ${PHONE_NUMBER}`, accountPolicy.sendsPerNumber[0]);
+    await button(page, 'Sign in').click();
+    await verifyPhone(page, backend, PHONE_NUMBER);
+    await expect(button(page, /Test driver/)).toBeVisible();
+  });
+
+  test('a new number is told when sign-ups by phone are paused', async ({ openApp, backend }) => {
+    await exhaustLimit(backend, 'sms', accountPolicy.sendsToNewNumbers[0]);
+    const page = await openApp();
+    await openSignIn(page);
+    await textbox(page, 'Mobile number').fill(PHONE_NUMBER);
+    await button(page, 'Send code').click();
+    await expect(shown(page, /We can't open new accounts by phone right now/)).toBeVisible();
+    await checkpoint(page, 'sign-ups paused');
   });
 
   test('signing out clears personal data from storage', async ({ openApp, backend }) => {

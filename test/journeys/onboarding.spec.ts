@@ -1,4 +1,6 @@
-import { checkpoint, expect, goOffline, relaunch, test } from '../support/journeys';
+import { showcase } from '@urjapath/dev-server/sample/showcase';
+import { checkpoint, expect, goOffline, readStorage, relaunch, test } from '../support/journeys';
+import { stationCard } from '../support/journeys/booking';
 
 test(
   'a newcomer reaches the map as a guest, and is welcomed only once',
@@ -17,5 +19,18 @@ test(
     await relaunch(page, () => goOffline(page));
     await expect(mapTab).toBeVisible();
     await expect(welcome).toBeHidden();
+  },
+);
+
+test(
+  'the nearby stations are fetched during Onboarding',
+  { tag: '@onboarding' },
+  async ({ openApp }) => {
+    const { stationName } = showcase['2.2.1'];
+    const page = await openApp({ preferences: { onboarded: false } });
+    await expect.poll(() => readStorage(page)).toContain(stationName);
+    await goOffline(page);
+    await page.getByRole('button', { name: 'Continue as guest' }).click();
+    await expect(stationCard(page, stationName)).toBeVisible();
   },
 );
