@@ -166,7 +166,7 @@ test(
     await expect(button(page, 'Turn the torch on')).toBeVisible();
     await checkpoint(page, 'scan');
 
-    // Chromium reads its picture when the camera opens.
+    // The camera reads the shown code when it opens.
     await button(page, 'Paste or type the code').click();
     showToCamera(charger.code);
     await button(page, 'Use the camera').click();

@@ -1,38 +1,47 @@
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
-import { inRepository } from '@urjapath/dev-server/launch/paths';
+import type { BrowserContext } from '@playwright/test';
 import QRCode from 'qrcode';
-import { base } from './settings';
 
-const WIDTH = 640;
-const HEIGHT = 480;
-const CODE_SIZE = 240;
-const file = inRepository('.cache', `camera-${base}.y4m`);
+let shownCode: string | null = null;
 
-export const cameraArguments = [
-  '--use-fake-device-for-media-stream',
-  `--use-file-for-fake-video-capture=${file}`,
-];
+/** Sets the QR code that a camera sees when it next opens. Null shows no code. */
+export function showToCamera(code: string | null): void {
+  shownCode = code;
+}
 
-/** Puts a QR code, or a bare wall, before the camera. Chromium looks when the camera next opens. */
-export function showToCamera(text: string | null): void {
-  const brightness = Buffer.alloc(WIDTH * HEIGHT, text ? 235 : 70);
-  if (text) {
-    const { modules } = QRCode.create(text);
-    const scale = Math.floor(CODE_SIZE / modules.size);
-    const side = scale * modules.size;
-    const corner = Math.floor((HEIGHT - side) / 2) * WIDTH + Math.floor((WIDTH - side) / 2);
-    for (let y = 0; y < side; y += 1) {
-      for (let x = 0; x < side; x += 1) {
-        const dark = modules.get(Math.floor(y / scale), Math.floor(x / scale));
-        if (dark) brightness[corner + y * WIDTH + x] = 16;
-      }
-    }
-  }
-  const header = Buffer.from(`YUV4MPEG2 W${WIDTH} H${HEIGHT} F5:1 Ip A1:1 C420jpeg\nFRAME\n`);
-  const noColour = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
-  mkdirSync(dirname(file), { recursive: true });
-  // A camera that is still open must not read half of a frame.
-  writeFileSync(`${file}.next`, Buffer.concat([header, brightness, noColour]));
-  renameSync(`${file}.next`, file);
+/**
+ * Gives the context's pages a camera whose frames come from a canvas. Chromium's fake device is
+ * not used: it starts a capture process on demand, and a journey fails if that process does.
+ */
+export async function installCamera(context: BrowserContext, isAllowed: boolean): Promise<void> {
+  await context.exposeFunction('getCodeImage', async () => {
+    return shownCode && [...(await QRCode.toBuffer(shownCode, { width: 280 }))];
+  });
+  await context.addInitScript(replaceGetUserMedia, isAllowed);
+}
+
+/** Runs in the page, so it can use nothing else in this module. */
+function replaceGetUserMedia(isAllowed: boolean): void {
+  const FRAME_INTERVAL_MS = 200;
+  // about:blank is not a secure context.
+  if (!navigator.mediaDevices) return;
+
+  navigator.mediaDevices.getUserMedia = async () => {
+    if (!isAllowed) throw new DOMException('Permission denied', 'NotAllowedError');
+    const pngBytes: number[] | null = await (globalThis as any).getCodeImage();
+    const image = pngBytes && (await createImageBitmap(new Blob([Uint8Array.from(pngBytes)])));
+    const canvas = Object.assign(document.createElement('canvas'), { width: 640, height: 480 });
+    const graphics = canvas.getContext('2d')!;
+    const stream = canvas.captureStream();
+
+    // A canvas stream emits a frame only when the canvas is drawn on.
+    const timer = setInterval(() => {
+      if (!stream.active) return clearInterval(timer);
+      graphics.fillStyle = image ? 'white' : 'dimgray';
+      graphics.fillRect(0, 0, canvas.width, canvas.height);
+      if (!image) return;
+      const left = (canvas.width - image.width) / 2;
+      graphics.drawImage(image, left, (canvas.height - image.height) / 2);
+    }, FRAME_INTERVAL_MS);
+    return stream;
+  };
 }

@@ -3,7 +3,7 @@ import { HOST } from '@urjapath/dev-server/ports';
 import { assertIndexesDeclared } from '../indexes';
 import { controls, openBackend, type Backend } from './backend';
 import { connectToBackend, startBackendProcess, type FunctionsRuntime } from './backend-process';
-import { cameraArguments, showToCamera } from './camera';
+import { installCamera, showToCamera } from './camera';
 import { phoneContext, signInWithToken, type PhoneOptions } from './phone';
 import { appUrl, chromiumOptions, projectId } from './settings';
 
@@ -39,7 +39,7 @@ const BACKEND_START_TIMEOUT_MS = 300_000;
 
 export const test = plain.extend<Fixtures, WorkerOptions & { backend: Backend }>({
   functionsRuntime: ['in-process', { scope: 'worker', option: true }],
-  launchOptions: [({}, use) => use(chromiumOptions(...cameraArguments)), { scope: 'worker' }],
+  launchOptions: [({}, use) => use(chromiumOptions()), { scope: 'worker' }],
   baseURL: ({}, use) => use(appUrl),
 
   backend: [
@@ -87,10 +87,12 @@ export const test = plain.extend<Fixtures, WorkerOptions & { backend: Backend }>
   async openApp({ browser, backend, guard }, use) {
     const phones: BrowserContext[] = [];
     await use(async ({ as, path = '/', webGl = false, ...options } = {}) => {
-      const phone = await browser.newContext(phoneContext(options));
+      const contextOptions = phoneContext(options);
+      const phone = await browser.newContext(contextOptions);
       phones.push(phone);
       guard(phone);
       await connectToBackend(phone);
+      await installCamera(phone, contextOptions.permissions!.includes('camera'));
       if (!webGl) await phone.addInitScript('delete globalThis.WebGLRenderingContext');
       const page = await phone.newPage();
       await page.goto(path);
