@@ -115,14 +115,16 @@ async function pressControl(name: string, role = 'button'): Promise<void> {
   await advanceTime(100);
 }
 
-async function showToCamera(data: string): Promise<void> {
+async function emitCameraEvent(handlerName: string, nativeEvent: object): Promise<void> {
   const { CameraView } = require('expo-camera');
   const camera = await ui.waitFor(() => ui.screen.UNSAFE_getByType(CameraView));
   const nativeView = camera.find((node) => typeof node.type === 'string');
-  await ui.act(async () =>
-    nativeView.props.onBarcodeScanned({ nativeEvent: { type: 'qr', data } }),
-  );
+  await ui.act(async () => nativeView.props[handlerName]({ nativeEvent }));
   await advanceTime(100);
+}
+
+function showToCamera(data: string): Promise<void> {
+  return emitCameraEvent('onBarcodeScanned', { type: 'qr', data });
 }
 
 async function launchAndPay(): Promise<void> {
@@ -217,6 +219,24 @@ describe('scanning', () => {
     await advanceTime(1000);
     expect(await ui.screen.findByText('Pay ₹200')).toBeTruthy();
     expect(backend.getRequests('charge.lookUp')).toMatchObject([{ input: { code: CHARGER_CODE } }]);
+  });
+});
+
+describe('a camera that fails to start', () => {
+  beforeEach(async () => {
+    await launchScanner();
+    await emitCameraEvent('onMountError', { message: 'The camera is in use' });
+  });
+
+  test('gives way to the code field', async () => {
+    expect(await ui.screen.findByText("The camera didn't start")).toBeTruthy();
+    expect(ui.screen.getByLabelText('Charger code')).toBeTruthy();
+  });
+
+  test('scans after a retry', async () => {
+    await pressControl('Try the camera again');
+    await showToCamera(CHARGER_CODE);
+    expect(await ui.screen.findByText('Is this your charger?')).toBeTruthy();
   });
 });
 
