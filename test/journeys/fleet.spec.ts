@@ -20,6 +20,7 @@ import {
 } from '../support/journeys/charging';
 import { downloadText } from '../support/journeys/downloads';
 import { completeFleetCharge, recordFill } from '../support/journeys/fleets';
+import { SMALL_PHONE } from '../support/journeys/settings';
 import { openMenuEntry, textbox } from '../support/journeys/shop';
 
 const tags = { tag: '@fleet' };
@@ -215,6 +216,25 @@ test(
     await checkpoint(ownerPage, 'fleet repayment receipt');
     expect((await fleet.readFleet()).owedPaise).toBe(0);
     await backend.expectBooksToBalance();
+  },
+);
+
+test(
+  'on a small phone, Confirm scrolls to a missing odometer reading',
+  tags,
+  async ({ openApp, backend }) => {
+    const fleet = await createFleet(backend, { asksOdometer: true });
+    const page = await openApp({ as: await fleet.addMember(), viewport: SMALL_PHONE });
+    await openCodeField(page);
+    await enterCode(page, showcase['2.2.1'].code);
+    await expect(button(page, 'Confirm ₹200')).toBeEnabled();
+    await expect(textbox(page, 'Odometer')).not.toBeInViewport();
+
+    await button(page, 'Confirm ₹200').click();
+    await expect(textbox(page, 'Odometer')).toBeInViewport();
+    await textbox(page, 'Odometer').fill('12,000');
+    await button(page, 'Confirm ₹200').click();
+    await expect(button(page, 'Stop charging')).toBeVisible();
   },
 );
 

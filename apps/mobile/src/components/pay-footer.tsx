@@ -5,11 +5,12 @@ import type { Buying } from '@/hooks/use-buy';
 import { useOnline } from '@/hooks/use-online';
 import type { PayChoiceForm } from '@/hooks/use-pay-choice';
 import { describeFailure } from '@/i18n';
+import { useTheme } from '@/theme';
 import { Button } from './button';
-import { FleetPayerFields } from './fleet-payer-fields';
 import { summarizeFleetPayer } from './fleet-payer-text';
 import { Footer, type FooterProps } from './footer';
 import { Note } from './note';
+import { OdometerField } from './odometer-field';
 
 interface Props extends Partial<Omit<FooterProps, 'reason'>> {
   /** Null while the screen has nothing that can be bought. */
@@ -20,6 +21,8 @@ interface Props extends Partial<Omit<FooterProps, 'reason'>> {
   formError?: string | null;
   /** Replaces "Pay ₹200". */
   action?: string;
+  /** Set on a screen that has no `ProviderChoice`. */
+  isStandalone?: boolean;
   choice: PayChoiceForm;
   buying: Buying;
   onPay: (pay: PayChoice) => unknown;
@@ -31,6 +34,7 @@ export function PayFooter({
   blocker,
   formError,
   action,
+  isStandalone,
   choice,
   buying,
   onPay,
@@ -39,6 +43,7 @@ export function PayFooter({
 }: Props) {
   const { t } = useTranslation();
   const online = useOnline();
+  const { compact } = useTheme();
   const { fleet } = choice;
   const unpayable = choice.providers.empty && !fleet ? t('errors.payments_unavailable') : blocker;
   const reason = online ? unpayable : t('components.needsConnection');
@@ -53,7 +58,17 @@ export function PayFooter({
 
   return (
     <Footer {...summary} reason={reason ?? (fleet && summarizeFleetPayer(fleet))}>
-      <FleetPayerFields choice={choice} />
+      {(isStandalone || !compact) && <OdometerField choice={choice} />}
+      {fleet?.allowance.error && (
+        <Note tone="amber" message={describeFailure(fleet.allowance.error)}>
+          <Button
+            kind="outline"
+            small
+            label={t('components.retry')}
+            onPress={fleet.allowance.retry}
+          />
+        </Note>
+      )}
       {buying.checking && (
         <Note tone="amber" icon="time-outline" message={t('payment.checking.title')} />
       )}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { PayChoiceForm } from '@/hooks/use-pay-choice';
 import { describeFailure } from '@/i18n';
+import { useTheme } from '@/theme';
 import { Button } from './button';
 import { ChoiceRow } from './choice-row';
 import { describeFleetPayer } from './fleet-payer-text';
@@ -8,6 +9,7 @@ import { FormField } from './form-field';
 import { IconLine } from './icon-line';
 import { LegalNotice } from './legal-notice';
 import { Note } from './note';
+import { OdometerField } from './odometer-field';
 import { SectionHeading } from './section-heading';
 import { CardSkeletons } from './skeleton';
 import { Stack } from './stack';
@@ -32,6 +34,7 @@ const inputs = {
 /** The driver's fleet and the payment providers, and whatever the chosen one needs to know. */
 export function ProviderChoice({ choice }: { choice: PayChoiceForm }) {
   const { t } = useTranslation();
+  const { compact } = useTheme();
   const { providers, provider, fleetOption, choose, control } = choice;
   return (
     <Stack gap="md">
@@ -67,6 +70,8 @@ export function ProviderChoice({ choice }: { choice: PayChoiceForm }) {
           ))}
         </Stack>
       )}
+      {/* In the footer of a small screen, it would leave the form no room above the keyboard. */}
+      {compact && <OdometerField choice={choice} />}
       {choice.fleet && (
         <IconLine icon="return-down-back-outline" text={t('fleets.pay.refundsToFleet')} />
       )}

@@ -72,6 +72,7 @@ export function ImmediateFooter({ at, type }: { at: SectionProps; type: 'swap' |
     const totalPaise = quote?.bill.totalPaise;
     return (
       <PayFooter
+        isStandalone
         label={joinFacts([
           fill && t(`fuels.${fill.fuel}`),
           t('swap.usual', { vehicle: vehicle.label, provider: choice.payerName }),
