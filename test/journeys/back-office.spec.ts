@@ -1,3 +1,4 @@
+import { logins } from '@urjapath/dev-server/logins';
 import { staffedShowcase } from '@urjapath/dev-server/sample/index';
 import { MINUTE } from '@urjapath/domain/time';
 import { checkpoint, expect, relaunch, type Backend } from '../support/journeys';
@@ -153,6 +154,12 @@ test.describe('the back office', { tag: '@back-office' }, () => {
       await expect(page.getByLabel('Your reply')).toHaveCount(0);
       await expect(shown(app, 'Glad that it worked.')).toBeVisible();
     });
+  });
+
+  test('an admin is offered Remove for others only', async ({ openConsole }) => {
+    const page = await openConsole({ as: 'admin', path: '/staff' });
+    await expect(page.getByRole('row', { name: logins.operator.email })).toContainText('Remove');
+    await expect(page.getByRole('row', { name: logins.admin.email })).not.toContainText('Remove');
   });
 
   test('a new crew member gets jobs', async ({ openApp, openConsole, backend }) => {

@@ -8,6 +8,7 @@ export type StaffRole = (typeof staffRoles)[number];
 export type OperatorRef = Pick<Operator, 'id' | 'name'>;
 
 interface Staff {
+  userId: string;
   role: StaffRole;
   /** The staff member's employer, or an admin's operator filter. Null means all operators. */
   operator: OperatorRef | null;

@@ -55,6 +55,7 @@ function SignedInSession({ user }: { user: User }) {
       {(profile) => (
         <StaffContext
           value={{
+            userId: user.id,
             role,
             operator: role === 'admin' ? operatorFilter : profile.operator,
             selectOperator,

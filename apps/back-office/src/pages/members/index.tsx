@@ -13,9 +13,11 @@ import { AppointButton, EditWorkplaceButtons, getGrantableRoles } from './appoin
 
 function RevokeButton({ member }: { member: Member }) {
   const { t } = useTranslation();
-  const revocableRoles = getGrantableRoles(useStaff().role).filter((role) =>
-    member.roles.includes(role),
-  );
+  const staff = useStaff();
+  const revocableRoles = getGrantableRoles(staff.role).filter((role) => {
+    const isOwnAdminRole = role === 'admin' && member.id === staff.userId;
+    return member.roles.includes(role) && !isOwnAdminRole;
+  });
   if (revocableRoles.length === 0) return null;
   return (
     <ActionButton
