@@ -36,7 +36,7 @@ test(
       await card.click();
       await expect(getButton(page, 'Navigate')).toBeVisible();
       await expect(getText(page, '₹80/kg')).toBeInViewport();
-      await getButton(page, 'Report the CNG queue').click();
+      await getButton(page, 'Report the queue: CNG').click();
       await page.getByRole('radio', { name: '20 min wait' }).click();
       await expect(getText(page, 'Other drivers can see it now.')).toBeVisible();
       await page.getByRole('radio', { name: 'Low pressure' }).click();
