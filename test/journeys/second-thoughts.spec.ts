@@ -23,7 +23,7 @@ import {
 } from '../support/journeys/purchase-flows';
 
 const CHECKING = "Checking. Don't pay again";
-const BUY_REQUEST = /\.(buy|payDebt)$/;
+const BUY_REQUEST = /\.(buy|payDebt|repay)$/;
 const charger = showcase['2.2.1'];
 const listNames = { upcoming: /^Upcoming/, on_delivery: /^On-delivery/ };
 

@@ -5,9 +5,11 @@ import type { OrderKind } from '@urjapath/domain/purchases';
 import type { Station } from '@urjapath/domain/stations';
 import { MINUTE } from '@urjapath/domain/time';
 import { expect, type AppOptions, type Backend } from '.';
+import { createFleet, FLEET_BILLING } from '../fleets';
 import { openTab, selectOption } from './account';
 import { stationCard } from './booking';
 import { button, enterCode, heading, openCodeField, shown } from './charging';
+import { completeFleetCharge } from './fleets';
 import { hubFleet } from './hubs';
 import { openMenuEntry, textbox } from './shop';
 
@@ -69,7 +71,7 @@ const roadsideHelp = {
   getPaidMarker: (page: Page) => heading(page, 'Finding you a crew'),
 };
 
-/** Every kind of purchase that a driver pays for. */
+/** Every kind of purchase but battery care, which is free. */
 export const purchaseFlows = {
   charge: {
     prepare: async () => ({}),
@@ -164,7 +166,20 @@ export const purchaseFlows = {
     },
     getPaidMarker: (page) => heading(page, 'Order placed'),
   },
-} satisfies Partial<Record<OrderKind, PurchaseFlow>>;
+
+  fleet_payment: {
+    async prepare(backend) {
+      const fleet = await createFleet(backend);
+      await completeFleetCharge(backend, fleet, await fleet.addMember(), 1000);
+      return { as: fleet.owner };
+    },
+    async openForm(page) {
+      await openMenuEntry(page, FLEET_BILLING.name);
+      await button(page, 'Pay what is owed').click();
+    },
+    getPaidMarker: (page) => heading(page, 'Receipt'),
+  },
+} satisfies Record<Exclude<OrderKind, 'care'>, PurchaseFlow>;
 
 /** Presses Back on each screen, down to the tabs. */
 export async function goBackToTabs(page: Page): Promise<void> {
