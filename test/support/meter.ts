@@ -4,8 +4,11 @@ import { Firestore, Query, Transaction, WriteBatch } from 'firebase-admin/firest
  * Counts the document reads and writes that this process makes during `work`, as Firestore bills
  * them: a query that finds nothing is still one read.
  */
-export async function metered<Result>(work: () => Promise<Result>) {
-  const bill = { reads: 0, writes: 0, writtenPaths: new Set<string>() };
+export async function metered<Result>(
+  work: () => Promise<Result>,
+  onWrite?: (path: string) => void,
+) {
+  const bill = { reads: 0, writes: 0 };
   const restores: (() => void)[] = [];
 
   function watch(prototype: any, methods: string[], count: (outcome: any, target: any) => unknown) {
@@ -34,7 +37,7 @@ export async function metered<Result>(work: () => Promise<Result>) {
   watch(Transaction.prototype, ['get', 'getAll'], countReads);
   watch(WriteBatch.prototype, ['create', 'set', 'update', 'delete'], (batch, reference) => {
     bill.writes += 1;
-    bill.writtenPaths.add(reference.path);
+    onWrite?.(reference.path);
     return batch;
   });
   try {
@@ -43,4 +46,11 @@ export async function metered<Result>(work: () => Promise<Result>) {
   } finally {
     for (const restore of restores) restore();
   }
+}
+
+/** Separate from `metered`, where the paths would add to a benchmark's memory figure. */
+export async function recordWrites<Result>(work: () => Promise<Result>) {
+  const writtenPaths = new Set<string>();
+  const { result } = await metered(work, (path) => writtenPaths.add(path));
+  return { result, writtenPaths };
 }
