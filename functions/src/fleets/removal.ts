@@ -1,5 +1,6 @@
 import { Refusal } from '@urjapath/domain/errors';
 import { canManageRole, type FleetMember, type FleetMembership } from '@urjapath/domain/fleets';
+import { readPushTokens } from '../alerts/push-tokens';
 import { sendAlert } from '../alerts/send';
 import { cancelBooking, termsNow } from '../bookings/cancel';
 import { bookingDeadline } from '../bookings/deadline';
@@ -43,8 +44,12 @@ async function removeMember(work: Work, fleetId: string, member: FleetMember, ac
   if (!membership?.role) return;
 
   work.put(memberships, { ...membership, role: null });
-  await cancelUpcomingOrders(work, membership);
-  if (membership.userId === actorId) return;
+  const needsAlert = membership.userId !== actorId;
+  await Promise.all([
+    cancelUpcomingOrders(work, membership),
+    needsAlert && readPushTokens(work, membership.userId),
+  ]);
+  if (!needsAlert) return;
   const values = { firm: membership.fleetName };
   await sendAlert(work, membership.userId, { type: 'booking', code: 'fleet_removed', values });
 }

@@ -30,18 +30,20 @@ import { jobContacts, mobilityRequests } from './records';
 
 const getLimitKey = (userId: string) => `mobility ${userId}`;
 
-/** A vehicle has one request at a time. One that this transaction ended still matches the query. */
-async function makeWay(work: Work, userId: string, vehicleId: string): Promise<void> {
-  const [openJobs] = await Promise.all([
+function readOpenJobs(work: Work, userId: string) {
+  return work.cacheRead('open jobs', () =>
     ordersOf(work, userId, mobilityRequests, openJobStatuses),
-    spend(work, getLimitKey(userId), mobilityPolicy.requestsPerDriver),
-  ]);
-  if (
-    openJobs.some(
-      ({ vehicle, status }) => vehicle.id === vehicleId && !isFinal(mobilityTransitions, status),
-    )
-  ) {
-    throw new Refusal('help_already_asked');
+  );
+}
+
+/** A vehicle has one request at a time. One that this transaction ended still matches the query. */
+async function admitRequest(work: Work, userId: string, vehicleId: string): Promise<void> {
+  await spend(work, getLimitKey(userId), mobilityPolicy.requestsPerDriver);
+  for (const { id } of await readOpenJobs(work, userId)) {
+    const { vehicle, status } = await work.need(mobilityRequests, id);
+    if (vehicle.id === vehicleId && !isFinal(mobilityTransitions, status)) {
+      throw new Refusal('help_already_asked');
+    }
   }
 }
 
@@ -71,7 +73,7 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
     const terms = quoteMobility(site, vehicle, order, work.now);
     const quote = mobilityBill(terms);
     if (quote.totalPaise > shownPaise) throw new Refusal('help_price_changed');
-    await makeWay(work, userId, vehicle.id);
+    await admitRequest(work, userId, vehicle.id);
 
     work.create(jobContacts, { id, userId, phone });
     work.create(mobilityRequests, {
@@ -104,6 +106,7 @@ export const buyHelp: Handlers['mobility.buy'] = (call, order) => {
     prefetch: (work) => [
       siteOf(work, hubId),
       readCrewIds(work),
+      readOpenJobs(work, userId),
       ownVehicle(work, userId, order.vehicleId),
       readLimitCounter(work, getLimitKey(userId), mobilityPolicy.requestsPerDriver),
     ],
